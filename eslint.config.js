@@ -1,0 +1,98 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// Each layer may import only from the layers after it.
+const LAYERS = [
+  ['app'],
+  ['components', 'styles'],
+  ['hooks'],
+  ['contexts'],
+  ['services', 'design'],
+  ['utils'],
+  ['types', 'constants'],
+];
+const SHIPPED_DIRECTORIES = LAYERS.flat();
+
+const layerZones = LAYERS.slice(1).map((directories, index) => ({
+  target: directories,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run one way: app, components, hooks, contexts, services, utils, types.',
+}));
+
+const textPrimitiveRestriction = {
+  name: 'react-native',
+  importNames: ['Text', 'TextInput'],
+  message: 'Use Typography or TextField from @/components/ui.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'android/', 'dev/public/vendor/']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: [textPrimitiveRestriction] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            {
+              target: [...SHIPPED_DIRECTORIES, 'modules', 'plugins', 'index.ts'],
+              from: ['dev', 'test', 'bench', 'scripts'],
+              message: 'Shipped code must not import development code.',
+            },
+            {
+              target: [
+                ...SHIPPED_DIRECTORIES.filter((directory) => directory !== 'services'),
+                'services/*.ts',
+                'services/!(device)/**',
+              ],
+              from: 'services/device',
+              message: 'Only entry points import device adapters.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['services/**', 'utils/**'],
+    ignores: ['services/device/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@expo|@react-native)',
+              message: 'Services outside services/device must also run in Node.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['components/ui/Typography.tsx', 'components/ui/TextField.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
+]);

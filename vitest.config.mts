@@ -1,0 +1,13 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
+  test: {
+    include: ['test/**/*.test.ts'],
+    env: { TZ: 'Europe/London' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
