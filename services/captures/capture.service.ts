@@ -1,0 +1,69 @@
+import { PAGE_SIZE } from '@/constants/limits';
+import type { CoreServices } from '@/services/coreServices';
+import type { ItemInput } from '@/services/items/itemFactory';
+import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
+import { validateText } from '@/services/items/itemValidation';
+import { insertItems, updateItem } from '@/services/items/itemWrite.repository';
+import { runUndoable } from '@/services/items/undo';
+import type { Capture, Memory, Page, PageCursor, Task, Undoable } from '@/types/items';
+import { UserFacingError } from '@/utils/errors';
+
+import { countInboxRows, selectInboxPage } from './capture.repository';
+import { convertCapture } from './captureConversion';
+import { splitTextCapture } from './captureParts';
+
+export interface CaptureService {
+  listInbox(cursor?: PageCursor | null, pageSize?: number): Promise<Page<Capture>>;
+  /** Capped; display it with `formatCount`. */
+  countInbox(): Promise<number>;
+  getCapture(id: string): Promise<Capture | null>;
+  /**
+   * Sets the text of a text capture or the transcript of a voice capture. Resolves to the updated
+   * capture, followed by further captures when the text exceeds `maxCaptureLength`.
+   */
+  editCaptureText(id: string, text: string): Promise<Capture[]>;
+  /** Turns each capture into the items that `buildInputs` returns for it, in one transaction. */
+  convertCaptures(
+    ids: string[],
+    buildInputs: (capture: Capture) => ItemInput[],
+  ): Promise<Undoable & { result: (Task | Memory)[] }>;
+}
+
+export function createCaptureService(core: CoreServices): CaptureService {
+  const { database, platform } = core;
+
+  return {
+    listInbox: (cursor = null, pageSize = PAGE_SIZE) =>
+      database.runRead((reader) => selectInboxPage(reader, cursor, pageSize)),
+
+    countInbox: () => database.runRead(countInboxRows),
+
+    getCapture: (id) => database.runRead((reader) => findItem(reader, 'capture', id)),
+
+    editCaptureText: (id, rawText) =>
+      database.runTransaction(async (transaction) => {
+        const capture = await requireItem(transaction, 'capture', id);
+        const text = validateText(rawText).trim();
+        const updatedAt = platform.clock.getNow().toISOString();
+        if (capture.kind === 'voice') {
+          return [await updateItem(transaction, capture, { transcript: text || null, updatedAt })];
+        }
+        if (!text) {
+          throw new UserFacingError(`text is empty for capture ${id}`, 'Some text is needed.');
+        }
+        const [firstPart, ...laterParts] = splitTextCapture(capture, text, platform.generateId);
+        const updated = await updateItem(transaction, capture, { ...firstPart, updatedAt });
+        await insertItems(transaction, laterParts);
+        return [updated, ...laterParts];
+      }),
+
+    convertCaptures: (ids, buildInputs) =>
+      runUndoable(database, async (transaction) => {
+        const items: (Task | Memory)[] = [];
+        for (const capture of await findItemsOfType(transaction, 'capture', ids)) {
+          items.push(...(await convertCapture(core, transaction, capture, buildInputs(capture))));
+        }
+        return items;
+      }),
+  };
+}

@@ -1,0 +1,79 @@
+import type { Platform } from '@/types/platform';
+import type { Worker } from '@/types/worker';
+import { combineSubscriptions } from '@/utils/emitter';
+
+import { type CaptureService, createCaptureService } from './captures/capture.service';
+import { createDraftService, type DraftService } from './captures/draft.service';
+import { createIntakeService, type IntakeService } from './captures/intake.service';
+import { type CoreServices, createCoreServices } from './coreServices';
+import { type ConversionService, createConversionService } from './items/conversion.service';
+import { createMemoryService, type MemoryService } from './memories/memory.service';
+import { createSearchService, type SearchService } from './search/search.service';
+import { createSearchCompactionWorker } from './search/search.worker';
+import { createTagService, type TagService } from './tags/tag.service';
+import { createTaskService, type TaskService } from './tasks/task.service';
+import { createTrashService, type TrashService } from './trash/trash.service';
+import { createTrashWorker } from './trash/trash.worker';
+
+export interface Services extends CoreServices {
+  intake: IntakeService;
+  drafts: DraftService;
+  captures: CaptureService;
+  tasks: TaskService;
+  memories: MemoryService;
+  conversion: ConversionService;
+  tags: TagService;
+  trash: TrashService;
+  search: SearchService;
+  /**
+   * Runs every worker once, in order, and never rejects. The app calls it after its first screen
+   * has rendered; headless tasks await it.
+   */
+  processPendingWork(): Promise<void>;
+  /** Unsubscribes the workers and closes the database. */
+  dispose(): Promise<void>;
+}
+
+/** The composition root. Screens and headless tasks of one process share one instance. */
+export async function createServices(platform: Platform): Promise<Services> {
+  const core = await createCoreServices(platform);
+  const { crashLog, database } = core;
+
+  const intake = createIntakeService(core);
+  const drafts = createDraftService(core, intake);
+  const captures = createCaptureService(core);
+  const tasks = createTaskService(core);
+  const memories = createMemoryService(core);
+  const trash = createTrashService(core);
+  const search = createSearchService(core);
+
+  const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
+  const unsubscribeWorkers = combineSubscriptions(
+    workers.map((worker) => worker.subscribeToEvents()),
+  );
+
+  // On a full disk the drafts stay stored and the app must still open.
+  await drafts.recoverDrafts().catch((error) => crashLog.reportError('drafts.recover', error));
+
+  return {
+    ...core,
+    intake,
+    drafts,
+    captures,
+    tasks,
+    memories,
+    conversion: createConversionService(core),
+    tags: createTagService(core),
+    trash,
+    search,
+    async processPendingWork() {
+      for (const worker of workers) {
+        await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
+      }
+    },
+    async dispose() {
+      unsubscribeWorkers();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import type { DatabaseDriver, SqlConnection, SqlExecutor } from '@/types/database';
+import type { ItemChange } from '@/types/items';
+import type { Unsubscribe } from '@/types/system';
+import { createSerialQueue } from '@/utils/concurrency';
+import { createEmitter } from '@/utils/emitter';
+
+import { migrateDatabase } from './migrations';
+import { runInTransaction } from './sql';
+
+export interface Transaction extends SqlExecutor {
+  /** Filled by the item repository and published after the commit. */
+  readonly itemChanges: ItemChange[];
+}
+
+export interface DatabaseEvent {
+  /** Empty when the commit changed no capture, task or memory. */
+  itemChanges: ItemChange[];
+  /** True when a restore replaced every table. */
+  isReplaced: boolean;
+}
+
+export interface TransactionOptions {
+  /** Suppresses the change event. For writes that no screen or worker reads. */
+  isSilent?: boolean;
+}
+
+/**
+ * All functions share one queue, so a read never sees uncommitted rows. A job must use only the
+ * executor that it receives: calling back into `Database` from a job deadlocks.
+ */
+export interface Database {
+  runRead<Result>(job: (reader: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Resolves after a durable commit. Rolls back when `job` throws. */
+  runTransaction<Result>(
+    job: (transaction: Transaction) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result>;
+  /** Gives `job` the connection outside a transaction, for snapshots and restores. */
+  runExclusive<Result>(job: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /** Publishes an `isReplaced` event after `SqlConnection.replaceFromFile`. */
+  notifyReplaced(): void;
+  addChangeListener(listener: (event: DatabaseEvent) => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+`;
+
+export async function executeTransaction<Result>(
+  connection: SqlExecutor,
+  job: (transaction: Transaction) => Promise<Result>,
+): Promise<{ result: Result; itemChanges: ItemChange[] }> {
+  const itemChanges: ItemChange[] = [];
+  const result = await runInTransaction(connection, () =>
+    job({
+      itemChanges,
+      executeScript: (sql) => connection.executeScript(sql),
+      runStatement: (sql, parameters) => connection.runStatement(sql, parameters),
+      queryRows: (sql, parameters) => connection.queryRows(sql, parameters),
+    }),
+  );
+  return { result, itemChanges };
+}
+
+/** Rejects when the file cannot be opened or migrated. The file is never deleted or replaced. */
+export async function openDatabase(
+  driver: DatabaseDriver,
+  onListenerError: (error: unknown) => void,
+): Promise<Database> {
+  const connection = await driver.openMainDatabase();
+  try {
+    await connection.executeScript(CONNECTION_PRAGMAS);
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const enqueue = createSerialQueue();
+  const emitter = createEmitter<DatabaseEvent>();
+
+  return {
+    runRead: (job) => enqueue(() => job(connection)),
+    runTransaction: (job, options) =>
+      enqueue(async () => {
+        const { result, itemChanges } = await executeTransaction(connection, job);
+        if (!options?.isSilent) emitter.emitEvent({ itemChanges, isReplaced: false });
+        return result;
+      }),
+    runExclusive: (job) => enqueue(() => job(connection)),
+    notifyReplaced: () => emitter.emitEvent({ itemChanges: [], isReplaced: true }),
+    addChangeListener: (listener) =>
+      emitter.addListener((event) => {
+        // A throwing listener must not make a committed write look failed.
+        try {
+          listener(event);
+        } catch (error) {
+          onListenerError(error);
+        }
+      }),
+    close: () => enqueue(() => connection.close()),
+  };
+}

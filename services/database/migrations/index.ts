@@ -1,0 +1,32 @@
+import type { SqlExecutor } from '@/types/database';
+import { UserFacingError } from '@/utils/errors';
+
+import { runInTransaction } from '../sql';
+import { ITEMS_MIGRATION } from './items.migration';
+import { SEARCH_MIGRATION } from './search.migration';
+
+/** Migration N is at index N - 1. Append only: a released migration is never edited. */
+export const MIGRATIONS: readonly string[] = [ITEMS_MIGRATION, SEARCH_MIGRATION];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export async function getSchemaVersion(connection: SqlExecutor): Promise<number> {
+  const [row] = await connection.queryRows<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
+/** Applies all pending migrations in one transaction. */
+export async function migrateDatabase(connection: SqlExecutor): Promise<void> {
+  const version = await getSchemaVersion(connection);
+  if (version === SCHEMA_VERSION) return;
+  if (version > SCHEMA_VERSION) {
+    throw new UserFacingError(
+      `Database user_version ${version} exceeds SCHEMA_VERSION ${SCHEMA_VERSION}`,
+      'This data was saved by a newer version of OhAlso. Update the app to open it.',
+    );
+  }
+  await runInTransaction(connection, async () => {
+    for (const migration of MIGRATIONS.slice(version)) await connection.executeScript(migration);
+    await connection.executeScript(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+  });
+}

@@ -1,0 +1,25 @@
+export const SEARCH_MIGRATION = `
+  -- id is the rowid in search_index and increases with the item's created_at.
+  CREATE TABLE search_documents (id INTEGER PRIMARY KEY, item_id TEXT NOT NULL UNIQUE) STRICT;
+
+  -- Text arrives folded and space-separated, so the ascii tokenizer only has to split it.
+  CREATE VIRTUAL TABLE search_index USING fts5 (
+    title, body, original, scope,
+    content = '', contentless_delete = 1, prefix = '1 2 3',
+    tokenize = "ascii tokenchars '_$#%@&+'"
+  );
+
+  -- The vocabulary for prefix, inflection, typo and substring matching.
+  CREATE TABLE search_terms (id INTEGER PRIMARY KEY, term TEXT NOT NULL UNIQUE) STRICT;
+  CREATE VIRTUAL TABLE search_term_trigrams USING fts5 (
+    term, content = 'search_terms', content_rowid = 'id', columnsize = 0,
+    tokenize = 'trigram case_sensitive 1'
+  );
+  CREATE TRIGGER search_terms_insert AFTER INSERT ON search_terms BEGIN
+    INSERT INTO search_term_trigrams (rowid, term) VALUES (new.id, new.term);
+  END;
+  CREATE TRIGGER search_terms_delete AFTER DELETE ON search_terms BEGIN
+    INSERT INTO search_term_trigrams (search_term_trigrams, rowid, term)
+    VALUES ('delete', old.id, old.term);
+  END;
+`;

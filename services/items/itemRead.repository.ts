@@ -1,0 +1,75 @@
+import type { SqlExecutor, SqlValue } from '@/types/database';
+import type { Item, ItemOfType, ItemType, Memory, Task } from '@/types/items';
+import { UserFacingError } from '@/utils/errors';
+
+import { decodeItem, ITEM_TABLES, ITEM_TYPES, type ItemRow } from './itemTables';
+
+/** `clauses` is the SQL after the table name: joins, WHERE, ORDER BY and LIMIT. */
+export async function selectItems<Type extends ItemType>(
+  reader: SqlExecutor,
+  type: Type,
+  clauses: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<ItemOfType<Type>[]> {
+  const tableName = ITEM_TABLES[type].name;
+  const rows = await reader.queryRows<ItemRow>(
+    `SELECT ${tableName}.* FROM ${tableName} ${clauses}`,
+    parameters,
+  );
+  return rows.map((row) => decodeItem(type, row));
+}
+
+export async function findItem<Type extends ItemType>(
+  reader: SqlExecutor,
+  type: Type,
+  id: string,
+): Promise<ItemOfType<Type> | null> {
+  const [item] = await selectItems(reader, type, 'WHERE id = ?', [id]);
+  return item ?? null;
+}
+
+export async function requireItem<Type extends ItemType>(
+  reader: SqlExecutor,
+  type: Type,
+  id: string,
+): Promise<ItemOfType<Type>> {
+  const item = await findItem(reader, type, id);
+  if (!item) throw new UserFacingError(`No ${type} has id ${id}`, "That item isn't here any more.");
+  return item;
+}
+
+export async function findItemsOfType<Type extends ItemType>(
+  reader: SqlExecutor,
+  type: Type,
+  ids: readonly string[],
+): Promise<ItemOfType<Type>[]> {
+  if (ids.length === 0) return [];
+  return selectItems(reader, type, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
+}
+
+/** Items of any type, in the order of `ids`. Unknown and repeated ids are skipped. */
+export async function findItems(reader: SqlExecutor, ids: readonly string[]): Promise<Item[]> {
+  const itemsById = new Map<string, Item>();
+  for (const type of ITEM_TYPES) {
+    const missingIds = ids.filter((id) => !itemsById.has(id));
+    const items = await findItemsOfType(reader, type, missingIds);
+    for (const item of items) itemsById.set(item.id, item);
+  }
+  return [...new Set(ids)].flatMap((id) => itemsById.get(id) ?? []);
+}
+
+/** Tasks and memories created from the given captures, including those in Trash. */
+export async function findItemsByCaptureIds(
+  reader: SqlExecutor,
+  captureIds: readonly string[],
+): Promise<(Task | Memory)[]> {
+  if (captureIds.length === 0) return [];
+  const clauses = 'WHERE capture_id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(captureIds)];
+  return [
+    ...(await selectItems(reader, 'task', clauses, parameters)),
+    ...(await selectItems(reader, 'memory', clauses, parameters)),
+  ];
+}

@@ -1,0 +1,73 @@
+import type { Database, Transaction } from '@/services/database/database.service';
+import type { Item, ItemChange, Undoable } from '@/types/items';
+import { UserFacingError } from '@/utils/errors';
+
+import { findItems } from './itemRead.repository';
+import { applyItemChanges } from './itemWrite.repository';
+
+/** Merges successive changes of one item into a single change, keyed by item id. */
+function mergeChangesById(changes: ItemChange[]): Map<string, ItemChange> {
+  const changesById = new Map<string, ItemChange>();
+  for (const change of changes) {
+    const item = change.current ?? change.previous;
+    if (!item) continue;
+    const firstChange = changesById.get(item.id) ?? change;
+    changesById.set(item.id, { previous: firstChange.previous, current: change.current });
+  }
+  return changesById;
+}
+
+/** Reverts only the fields that `change` modified, so later edits of other fields survive. */
+function revertItem(stored: Item | null, { previous, current }: ItemChange): Item | null {
+  if (!stored || !previous || previous.type !== current?.type) return previous;
+  const modifiedFields = Object.entries(previous).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(current[field as keyof Item]),
+  );
+  return { ...stored, ...Object.fromEntries(modifiedFields) };
+}
+
+function canRevert(stored: Item | null, { previous, current }: ItemChange): boolean {
+  if (stored?.type !== current?.type) return false;
+  // Reverting an insert or a conversion drops the whole row, with any edits made since.
+  return previous?.type === current?.type || stored?.updatedAt === current?.updatedAt;
+}
+
+async function revertChanges(transaction: Transaction, changes: ItemChange[]): Promise<void> {
+  const changesById = mergeChangesById(changes);
+  const storedItems = await findItems(transaction, [...changesById.keys()]);
+  const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
+  const reversals = [...changesById].map(([id, change]) => {
+    const stored = storedItemsById.get(id) ?? null;
+    if (!canRevert(stored, change)) {
+      throw new UserFacingError(
+        `Item ${id} was edited, converted or purged after the change to undo`,
+        "That has changed since, so it can't be undone.",
+      );
+    }
+    return { previous: stored, current: revertItem(stored, change) };
+  });
+  await applyItemChanges(transaction, reversals);
+}
+
+/** Runs `job` in a transaction. `undo` reverts its item changes, at most once. */
+export async function runUndoable<Result>(
+  database: Database,
+  job: (transaction: Transaction) => Promise<Result>,
+): Promise<Undoable & { result: Result }> {
+  const { result, changes } = await database.runTransaction(async (transaction) => ({
+    result: await job(transaction),
+    changes: transaction.itemChanges,
+  }));
+
+  let reversal: Promise<void> | null = null;
+  async function undo(): Promise<void> {
+    reversal ??= database.runTransaction((transaction) => revertChanges(transaction, changes));
+    try {
+      await reversal;
+    } catch (error) {
+      reversal = null;
+      throw error;
+    }
+  }
+  return { result, undo };
+}

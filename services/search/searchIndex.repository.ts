@@ -1,0 +1,168 @@
+import { SECOND_MS } from '@/constants/time';
+import { findItemsByCaptureIds, findItemsOfType } from '@/services/items/itemRead.repository';
+import type { SqlExecutor } from '@/types/database';
+import type { Item, ItemChange } from '@/types/items';
+import { getCaptureText, getSourceCaptureId } from '@/utils/items';
+
+import { getSearchableText, getTypeScopeTerm, TRASH_SCOPE_TERM } from './searchableText';
+import { extractTerms } from './tokenizer';
+
+// A document id is the item's creation second times this value, plus a sequence number.
+const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
+
+/** A sorted capture has no document: its text is the `original` column of its items. */
+function isIndexed(item: Item): boolean {
+  return item.type !== 'capture' || item.state !== 'sorted';
+}
+
+function getScope(item: Item): string {
+  const typeTerm = getTypeScopeTerm(item.type);
+  return item.deletedAt ? `${typeTerm} ${TRASH_SCOPE_TERM}` : typeTerm;
+}
+
+function getFullText(item: Item): string {
+  return Object.values(getSearchableText(item)).join('\n');
+}
+
+function hasTextChanged({ previous, current }: ItemChange): boolean {
+  return !previous || !current || getFullText(previous) !== getFullText(current);
+}
+
+function needsReindexing(change: ItemChange): boolean {
+  const { previous, current } = change;
+  if (!previous || !current) return true;
+  return (
+    hasTextChanged(change) ||
+    isIndexed(previous) !== isIndexed(current) ||
+    getScope(previous) !== getScope(current) ||
+    getSourceCaptureId(previous) !== getSourceCaptureId(current)
+  );
+}
+
+/** The text of each item's source capture, keyed by capture id. */
+export async function loadOriginalTexts(
+  reader: SqlExecutor,
+  items: Item[],
+): Promise<Map<string | null, string>> {
+  const captureIds = items.flatMap((item) => getSourceCaptureId(item) ?? []);
+  const captures = await findItemsOfType(reader, 'capture', captureIds);
+  return new Map(captures.map((capture) => [capture.id, getCaptureText(capture)]));
+}
+
+async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
+  if (items.length === 0) return;
+  const originalTexts = await loadOriginalTexts(writer, items);
+  const vocabulary = new Set<string>();
+  function foldColumn(text: string): string {
+    const terms = extractTerms(text);
+    for (const term of terms) vocabulary.add(term);
+    return terms.join(' ');
+  }
+
+  const documents = items.map((item) => {
+    const { title, tags, body } = getSearchableText(item);
+    const original = originalTexts.get(getSourceCaptureId(item)) ?? '';
+    return {
+      id: item.id,
+      firstId: Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND,
+      title: foldColumn(`${title} ${tags}`),
+      body: foldColumn(body),
+      original: original === title ? '' : foldColumn(original),
+      scope: getScope(item),
+    };
+  });
+  // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
+  const documentsJson = JSON.stringify(documents.sort((a, b) => a.firstId - b.firstId));
+
+  for (const { id, firstId } of documents) {
+    await writer.runStatement(
+      `INSERT INTO search_documents (item_id, id) VALUES (
+         ?, coalesce((SELECT max(id) + 1 FROM search_documents WHERE id >= ? AND id < ?), ?)
+       )`,
+      [id, firstId, firstId + DOCUMENT_IDS_PER_SECOND, firstId],
+    );
+  }
+  await writer.runStatement(
+    'INSERT OR IGNORE INTO search_terms (term) SELECT value FROM json_each(?)',
+    [JSON.stringify([...vocabulary])],
+  );
+  await writer.runStatement(
+    `INSERT INTO search_index (rowid, title, body, original, scope)
+     SELECT (SELECT id FROM search_documents WHERE item_id = value ->> 'id'),
+            value ->> 'title', value ->> 'body', value ->> 'original', value ->> 'scope'
+     FROM json_each(?)`,
+    [documentsJson],
+  );
+}
+
+async function deleteDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
+  if (items.length === 0) return;
+  const source = 'search_documents WHERE item_id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(items.map((item) => item.id))];
+  await writer.runStatement(
+    `DELETE FROM search_index WHERE rowid IN (SELECT id FROM ${source})`,
+    parameters,
+  );
+  await writer.runStatement(`DELETE FROM ${source}`, parameters);
+}
+
+async function deleteUnusedTerms(writer: SqlExecutor, changes: ItemChange[]): Promise<void> {
+  const removedTerms = changes.flatMap(({ previous, current }) => {
+    if (!previous) return [];
+    const currentTerms = new Set(current ? extractTerms(getFullText(current)) : []);
+    return extractTerms(getFullText(previous)).filter((term) => !currentTerms.has(term));
+  });
+  if (removedTerms.length === 0) return;
+  await writer.runStatement(
+    `DELETE FROM search_terms WHERE term IN (SELECT value FROM json_each(?))
+     AND NOT EXISTS (SELECT 1 FROM search_index WHERE search_index MATCH '"' || term || '"')`,
+    [JSON.stringify([...new Set(removedTerms)])],
+  );
+}
+
+/** Must run after the item rows are written. */
+export async function updateSearchIndex(
+  writer: SqlExecutor,
+  allChanges: ItemChange[],
+): Promise<void> {
+  const changes = allChanges.filter(needsReindexing);
+  const textChanges = changes.filter(hasTextChanged);
+  const previousItems = changes.flatMap((change) => change.previous ?? []);
+  const currentItems = changes.flatMap((change) => change.current ?? []);
+
+  const editedCaptureIds = textChanges.flatMap(({ previous, current }) =>
+    [previous, current].flatMap((item) => (item && !isIndexed(item) ? item.id : [])),
+  );
+  const currentIds = new Set(currentItems.map((item) => item.id));
+  const dependentItems = (await findItemsByCaptureIds(writer, editedCaptureIds)).filter(
+    (item) => !currentIds.has(item.id),
+  );
+
+  await deleteDocuments(writer, [...previousItems, ...dependentItems]);
+  await insertDocuments(writer, [...currentItems.filter(isIndexed), ...dependentItems]);
+  await deleteUnusedTerms(writer, textChanges);
+}
+
+const MERGE_PAGE_COUNT = 64;
+
+/** Rewrites part of each FTS5 index without deleted entries. Resolves to false when finished. */
+export async function mergeIndexSegments(
+  writer: SqlExecutor,
+  isFirstStep: boolean,
+): Promise<boolean> {
+  const countChanges = async (): Promise<number> =>
+    (await writer.queryRows<{ total: number }>('SELECT total_changes() AS total'))[0]?.total ?? 0;
+
+  let hasMerged = false;
+  for (const table of ['search_index', 'search_term_trigrams']) {
+    const changesBefore = await countChanges();
+    // A negative page count starts a merge of all segments; a positive one continues it.
+    const pageCount = isFirstStep ? -MERGE_PAGE_COUNT : MERGE_PAGE_COUNT;
+    await writer.runStatement(
+      `INSERT INTO ${table} (${table}, rank) VALUES ('merge', ${pageCount})`,
+    );
+    // FTS5 documents a difference of 2 or more as "work was performed".
+    if ((await countChanges()) - changesBefore >= 2) hasMerged = true;
+  }
+  return hasMerged;
+}

@@ -1,0 +1,84 @@
+const MIN_TYPO_LENGTH = 4;
+const MAX_TYPO_LENGTH = 30;
+const MIN_ROOT_LENGTH = 3;
+
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'αβγδεζηθικλμνξοπρστυφχψω',
+  'абвгдежзиклмнопрстуфхцчшщъыьэюяієґ',
+  'אבגדהוזחטיךכלםמןנסעףפץצקרשת',
+  'ابتثجحخدذرزسشصضطظعغفقكلمنهويةىء',
+];
+
+/** Strings one insertion, deletion, substitution or transposition away. Numbers have none. */
+export function generateTypoVariants(term: string): string[] {
+  if (term.length < MIN_TYPO_LENGTH || term.length > MAX_TYPO_LENGTH) return [];
+  if (/^\d+$/.test(term)) return [];
+  const alphabet = ALPHABETS.find((letters) => [...term].some((c) => letters.includes(c))) ?? term;
+
+  const variants: string[] = [];
+  for (let index = 0; index <= term.length; index += 1) {
+    const prefix = term.slice(0, index);
+    const suffix = term.slice(index);
+    const nextSuffix = suffix.slice(1);
+    variants.push(prefix + nextSuffix);
+    variants.push(prefix + suffix.charAt(1) + suffix.charAt(0) + suffix.slice(2));
+    for (const letter of alphabet) {
+      variants.push(prefix + letter + suffix, prefix + letter + nextSuffix);
+    }
+  }
+  return variants;
+}
+
+/** Pairs of an English root ending and the inflected ending that replaces it. */
+const INFLECTION_RULES: [rootEnding: string, inflectedEnding: string][] = Object.entries({
+  '': ['s', 'es', 'ed', 'ing', 'ings', 'er', 'ers', 'est', 'ly', 'ment', 'ments', 'ness', 'ation'],
+  e: ['ed', 'ing', 'er', 'ers', 'est', 'ion', 'ions', 'ation', 'ations'],
+  y: ['ies', 'ied', 'ier', 'iest', 'ily'],
+  f: ['ves'],
+  fe: ['ves'],
+}).flatMap(([rootEnding, endings]) =>
+  endings.map((ending): [string, string] => [rootEnding, ending]),
+);
+const CONSONANT_DOUBLING_ENDINGS = ['ed', 'ing', 'er', 'ers', 'est'];
+const DOUBLED_CONSONANT_PATTERN = /^(.+([^aeiou]))\2(?:ed|ing|ers?|est)$/;
+
+const IRREGULAR_FORMS = [
+  ['child', 'children'],
+  ['person', 'people'],
+  ['tooth', 'teeth'],
+  ['foot', 'feet'],
+  ['mouse', 'mice'],
+  ['man', 'men'],
+  ['woman', 'women'],
+  ['buy', 'bought'],
+  ['pay', 'paid'],
+  ['send', 'sent'],
+  ['lend', 'lent'],
+  ['leave', 'left'],
+];
+
+function findRoots(term: string): string[] {
+  const roots = [term, term.replace(DOUBLED_CONSONANT_PATTERN, '$1')];
+  for (const [rootEnding, ending] of INFLECTION_RULES) {
+    if (term.endsWith(ending)) roots.push(term.slice(0, -ending.length) + rootEnding);
+  }
+  return [...new Set(roots)].filter((root) => root.length >= MIN_ROOT_LENGTH);
+}
+
+/** Possible English inflections of `term`. Most are not words; the vocabulary filters them. */
+export function generateInflections(term: string): string[] {
+  if (!/^[a-z]+$/.test(term)) return [];
+  const inflections: string[] = [];
+  for (const root of findRoots(term)) {
+    inflections.push(root, ...(IRREGULAR_FORMS.find((forms) => forms.includes(root)) ?? []));
+    for (const [rootEnding, ending] of INFLECTION_RULES) {
+      if (!root.endsWith(rootEnding)) continue;
+      inflections.push(root.slice(0, root.length - rootEnding.length) + ending);
+    }
+    for (const ending of CONSONANT_DOUBLING_ENDINGS) {
+      inflections.push(root + root.slice(-1) + ending);
+    }
+  }
+  return inflections;
+}

@@ -1,0 +1,111 @@
+import dayjs from 'dayjs';
+
+import { MINUTE_MS } from '@/constants/time';
+import {
+  buildPage,
+  countRowsCapped,
+  getDescendingBounds,
+  MAX_SORT_KEY,
+} from '@/services/database/sql';
+import { selectItems } from '@/services/items/itemRead.repository';
+import type { SqlExecutor } from '@/types/database';
+import type { Page, PageCursor, Task } from '@/types/items';
+import { DUE_KINDS, type DueKind, parseDueAt, serializeDueAt } from '@/utils/dueAt';
+
+type DatedSection = 'overdue' | 'today' | 'upcoming';
+export type TaskSection = DatedSection | 'noDate' | 'done';
+
+/** A dated section merges one index range per `DueKind`; the other sections use `newestFirst`. */
+export type TaskCursor = Partial<Record<DueKind | 'newestFirst', PageCursor>>;
+
+/** Part of the partial indexes `tasks_dated` and `tasks_undated`. */
+export const OPEN_TASK_CONDITION = 'done_at IS NULL AND deleted_at IS NULL AND parked_at IS NULL';
+
+const NEWEST_FIRST_SECTIONS = {
+  noDate: { condition: `due_at IS NULL AND ${OPEN_TASK_CONDITION}`, sortColumn: 'created_at' },
+  done: { condition: 'done_at IS NOT NULL AND deleted_at IS NULL', sortColumn: 'done_at' },
+};
+
+/** The half-open range of `due_at` values of one kind that belongs to `section`. */
+function getDueRange(section: DatedSection, kind: DueKind, now: Date): [string, string] {
+  const currentMinute = serializeDueAt(new Date(now.getTime() - (now.getTime() % MINUTE_MS)), kind);
+  const nextMidnight = serializeDueAt(dayjs(now).add(1, 'day').startOf('day'), kind);
+  if (section === 'overdue') return ['', currentMinute];
+  return section === 'today' ? [currentMinute, nextMidnight] : [nextMidnight, MAX_SORT_KEY];
+}
+
+async function selectDatedPage(
+  reader: SqlExecutor,
+  section: DatedSection,
+  now: Date,
+  cursor: TaskCursor,
+  pageSize: number,
+): Promise<Page<Task, TaskCursor>> {
+  const entries: { task: Task; kind: DueKind; dueAt: string; dueMs: number }[] = [];
+  for (const kind of DUE_KINDS) {
+    const [rangeStart, rangeEnd] = getDueRange(section, kind, now);
+    const start = cursor[kind] ?? { sortKey: rangeStart, id: '' };
+    const tasks = await selectItems(
+      reader,
+      'task',
+      `WHERE due_kind = ? AND (due_at, id) > (?, ?) AND due_at < ? AND ${OPEN_TASK_CONDITION}
+       ORDER BY due_at, id LIMIT ?`,
+      [kind, start.sortKey, start.id, rangeEnd, pageSize + 1],
+    );
+    for (const task of tasks) {
+      const { dueAt } = task;
+      if (dueAt) entries.push({ task, kind, dueAt, dueMs: parseDueAt(dueAt).valueOf() });
+    }
+  }
+
+  const pageEntries = entries.sort((a, b) => a.dueMs - b.dueMs).slice(0, pageSize);
+  const nextCursor = { ...cursor };
+  for (const { task, kind, dueAt } of pageEntries) {
+    nextCursor[kind] = { sortKey: dueAt, id: task.id };
+  }
+  return {
+    items: pageEntries.map((entry) => entry.task),
+    nextCursor: entries.length > pageSize ? nextCursor : null,
+  };
+}
+
+export async function selectSectionPage(
+  reader: SqlExecutor,
+  section: TaskSection,
+  now: Date,
+  cursor: TaskCursor | null,
+  pageSize: number,
+): Promise<Page<Task, TaskCursor>> {
+  if (section !== 'noDate' && section !== 'done') {
+    return selectDatedPage(reader, section, now, cursor ?? {}, pageSize);
+  }
+  const { condition, sortColumn } = NEWEST_FIRST_SECTIONS[section];
+  const tasks = await selectItems(
+    reader,
+    'task',
+    `WHERE ${condition} AND (${sortColumn}, id) < (?, ?)
+     ORDER BY ${sortColumn} DESC, id DESC LIMIT ?`,
+    [...getDescendingBounds(cursor?.newestFirst ?? null), pageSize + 1],
+  );
+  const { items, nextCursor } = buildPage(tasks, pageSize, (task) => task.doneAt ?? task.createdAt);
+  return { items, nextCursor: nextCursor && { newestFirst: nextCursor } };
+}
+
+export async function countSectionRows(
+  reader: SqlExecutor,
+  section: TaskSection,
+  now: Date,
+): Promise<number> {
+  if (section === 'noDate' || section === 'done') {
+    return countRowsCapped(reader, `tasks WHERE ${NEWEST_FIRST_SECTIONS[section].condition}`);
+  }
+  let rowCount = 0;
+  for (const kind of DUE_KINDS) {
+    rowCount += await countRowsCapped(
+      reader,
+      `tasks WHERE due_kind = ? AND due_at >= ? AND due_at < ? AND ${OPEN_TASK_CONDITION}`,
+      [kind, ...getDueRange(section, kind, now)],
+    );
+  }
+  return rowCount;
+}

@@ -1,0 +1,107 @@
+import { PAGE_SIZE } from '@/constants/limits';
+import { DAY_MS } from '@/constants/time';
+import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import type { CoreServices } from '@/services/coreServices';
+import { MAX_SORT_KEY } from '@/services/database/sql';
+import { findItems } from '@/services/items/itemRead.repository';
+import { updateItems } from '@/services/items/itemWrite.repository';
+import { runUndoable } from '@/services/items/undo';
+import type { Item, Page, PageCursor, Undoable } from '@/types/items';
+import { yieldToEventLoop } from '@/utils/concurrency';
+
+import { purgeItems } from './purge';
+import { countRowsDeletedBefore, selectTrashPage } from './trash.repository';
+
+// Small enough that a capture queued behind one batch is not noticeably delayed.
+const PURGE_BATCH_SIZE = 100;
+
+export interface TrashService {
+  listTrash(cursor?: PageCursor | null, pageSize?: number): Promise<Page<Item>>;
+  /** Exact count, for the Empty Trash confirmation. */
+  countTrash(): Promise<number>;
+  /** Exact count of the items that a retention of `retentionDays` would purge now. */
+  countExpiredItems(retentionDays: number): Promise<number>;
+  moveToTrash(ids: string[]): Promise<Undoable>;
+  restoreItems(ids: string[]): Promise<Undoable>;
+  /** Ignores items that are not in Trash. */
+  deleteForever(ids: string[]): Promise<void>;
+  emptyTrash(): Promise<void>;
+  purgeExpiredItems(): Promise<void>;
+}
+
+/** Whole days until the purge, rounded up; null when retention is unlimited. */
+export function getDaysLeft(
+  deletedAt: string,
+  retentionDays: number | null,
+  now: Date,
+): number | null {
+  if (retentionDays === null) return null;
+  const elapsedDays = Math.max(0, now.getTime() - Date.parse(deletedAt)) / DAY_MS;
+  return Math.max(0, Math.ceil(retentionDays - elapsedDays));
+}
+
+export function createTrashService(core: CoreServices): TrashService {
+  const { database, settings } = core;
+  const { clock } = core.platform;
+
+  function getExpiryCutoff(retentionDays: number): string {
+    return new Date(clock.getNow().getTime() - retentionDays * DAY_MS).toISOString();
+  }
+
+  function setItemsTrashed(ids: string[], isTrashed: boolean): Promise<Undoable> {
+    return runUndoable(database, async (transaction) => {
+      const items = await findItems(transaction, ids);
+      // A sorted capture belongs to its items and is purged with the last of them.
+      const affectedItems = items.filter(
+        (item) =>
+          Boolean(item.deletedAt) !== isTrashed &&
+          !(item.type === 'capture' && item.state === 'sorted'),
+      );
+      const deletedAt = isTrashed ? clock.getNow().toISOString() : null;
+      await updateItems(transaction, affectedItems, { deletedAt });
+    });
+  }
+
+  async function deleteForever(ids: string[]): Promise<void> {
+    await database.runTransaction(async (transaction) => {
+      const items = await findItems(transaction, ids);
+      const trashedItems = items.filter((item) => item.deletedAt !== null);
+      await purgeItems(transaction, trashedItems);
+    });
+    await deleteQueuedAudio(core);
+  }
+
+  /** Pages from newest to oldest, so an item that is trashed during the purge survives it. */
+  async function purgeItemsDeletedBefore(cutoff: string): Promise<void> {
+    let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
+    while (cursor) {
+      const page: Page<Item> = await listTrash(cursor, PURGE_BATCH_SIZE);
+      if (page.items.length > 0) await deleteForever(page.items.map((item) => item.id));
+      cursor = page.nextCursor;
+      if (cursor) await yieldToEventLoop();
+    }
+  }
+
+  function listTrash(cursor: PageCursor | null = null, pageSize = PAGE_SIZE): Promise<Page<Item>> {
+    return database.runRead((reader) => selectTrashPage(reader, cursor, pageSize));
+  }
+
+  return {
+    listTrash,
+    countTrash: () => database.runRead((reader) => countRowsDeletedBefore(reader, MAX_SORT_KEY)),
+    countExpiredItems: (retentionDays) =>
+      database.runRead((reader) => countRowsDeletedBefore(reader, getExpiryCutoff(retentionDays))),
+    moveToTrash: (ids) => setItemsTrashed(ids, true),
+    restoreItems: (ids) => setItemsTrashed(ids, false),
+    deleteForever,
+    emptyTrash: () => purgeItemsDeletedBefore(MAX_SORT_KEY),
+    async purgeExpiredItems() {
+      // Finishes the file deletions of a purge that was killed.
+      await deleteQueuedAudio(core);
+      const { trashRetentionDays } = settings.getSettings();
+      if (trashRetentionDays !== null) {
+        await purgeItemsDeletedBefore(getExpiryCutoff(trashRetentionDays));
+      }
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { DatabaseDriver } from './database';
+import type { FileStore, Sharing } from './files';
+import type {
+  AppLifecycle,
+  Clock,
+  DeviceInfo,
+  KeyValueStore,
+  Network,
+  Permissions,
+} from './system';
+
+/** Everything outside the app. Each entry point builds one and passes it to `createServices`. */
+export interface Platform {
+  databaseDriver: DatabaseDriver;
+  settingsStore: KeyValueStore;
+  secretStore: KeyValueStore;
+  files: FileStore;
+  sharing: Sharing;
+  clock: Clock;
+  network: Network;
+  permissions: Permissions;
+  lifecycle: AppLifecycle;
+  device: DeviceInfo;
+  generateId(): string;
+}

@@ -1,0 +1,29 @@
+import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
+import type { Capture, Item } from '@/types/items';
+
+/** The typed text or the transcript; empty for a recording without a transcript. */
+export function getCaptureText(capture: Capture): string {
+  return capture.text ?? capture.transcript ?? '';
+}
+
+/** Formats as `m:ss`. */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.floor(durationSec);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+export function getItemTitle(item: Item): string {
+  if (item.type !== 'capture') return item.title;
+  const text = getCaptureText(item);
+  if (text) return text;
+  return item.durationSec ? `Voice note, ${formatDuration(item.durationSec)}` : 'Voice note';
+}
+
+export function formatCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+/** The id of the capture that a task or memory was created from. */
+export function getSourceCaptureId(item: Item): string | null {
+  return item.type === 'capture' ? null : item.captureId;
+}
