@@ -41,6 +41,8 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      // fast-check, dayjs and Papa Parse are documented for use through their default export.
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

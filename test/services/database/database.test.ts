@@ -1,0 +1,61 @@
+import { expect, test, vi } from 'vitest';
+
+import { createServices } from '@/services/createServices';
+import { getSchemaVersion, MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
+import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
+import { createNodePlatform } from '@/test/support/nodePlatform';
+import { createTemporaryDirectory, createTestApp } from '@/test/support/testApp';
+
+async function prepareDatabase(platform, sql) {
+  const connection = await platform.databaseDriver.openMainDatabase();
+  await connection.executeScript(sql);
+  await connection.close();
+}
+
+test('a corrupt database file is reported and left unchanged', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const platform = createNodePlatform(createTemporaryDirectory());
+  const content = 'not a database '.repeat(100);
+  await platform.files.writeText(MAIN_DATABASE_PATH, content);
+  await expect(createServices(platform)).rejects.toThrow('not a database');
+  expect(await platform.files.readText(MAIN_DATABASE_PATH)).toBe(content);
+});
+
+test('a database from a newer release is refused', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const platform = createNodePlatform(createTemporaryDirectory());
+  await prepareDatabase(platform, `PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+  await expect(createServices(platform)).rejects.toThrow('exceeds SCHEMA_VERSION');
+});
+
+test('an older database receives only its pending migrations', async () => {
+  const app = await createTestApp({
+    configurePlatform: (platform) =>
+      prepareDatabase(platform, `${MIGRATIONS[0]}; PRAGMA user_version = 1`),
+  });
+  expect(await app.services.database.runRead(getSchemaVersion)).toBe(SCHEMA_VERSION);
+});
+
+test('a failed transaction is rolled back and publishes no event', async () => {
+  const app = await createTestApp();
+  await app.addMemory('kept');
+  const listener = vi.fn();
+  await app.services.processPendingWork();
+  app.services.database.addChangeListener(listener);
+  const transaction = app.services.database.runTransaction(async (writer) => {
+    await writer.runStatement('DELETE FROM memories');
+    throw new Error('injected failure');
+  });
+  await expect(transaction).rejects.toThrow('injected failure');
+  expect(await app.services.memories.countMemories()).toBe(1);
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a throwing change listener does not fail the committed write', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await createTestApp();
+  app.services.database.addChangeListener(() => {
+    throw new Error('injected failure');
+  });
+  await expect(app.addTextCapture('milk')).resolves.toMatchObject({ text: 'milk' });
+});

@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { buildVerbatimInput } from '@/services/captures/captureConversion';
+import { selectItems } from '@/services/items/itemRead.repository';
+import { createTestApp } from '@/test/support/testApp';
+import { UserFacingError } from '@/utils/errors';
+
+const WORDS = ['apple', 'brick', 'cloud', 'daisy', 'eagle'];
+
+const OPERATIONS = {
+  capture: ({ services }, _, text) =>
+    services.intake.saveCapture({ kind: 'text', source: 'app', text }),
+  edit({ services }, { id, type }, text) {
+    if (type === 'capture') return services.captures.editCaptureText(id, text);
+    if (type === 'task') return services.tasks.updateTask(id, { title: text });
+    return services.memories.updateMemory(id, { body: text, tags: text.split(' ') });
+  },
+  sort: ({ services }, { id }, text) =>
+    services.captures.convertCaptures([id], (capture) => [
+      buildVerbatimInput(capture, 'memory'),
+      { type: 'task', title: text },
+    ]),
+  convert: ({ services }, { id, type }) =>
+    type === 'task'
+      ? services.conversion.convertTaskToMemory(id)
+      : services.conversion.convertMemoryToTask(id),
+  trash: ({ services }, { id }) => services.trash.moveToTrash([id]),
+  restore: ({ services }, { id }) => services.trash.restoreItems([id]),
+  purge: ({ services }) => services.trash.emptyTrash(),
+  undo: (app) => app.lastResult?.undo?.(),
+};
+
+function listAllItems(app) {
+  return app.services.database.runRead(async (reader) => [
+    ...(await selectItems(reader, 'capture', 'ORDER BY rowid')),
+    ...(await selectItems(reader, 'task', 'ORDER BY rowid')),
+    ...(await selectItems(reader, 'memory', 'ORDER BY rowid')),
+  ]);
+}
+
+async function selectColumn(app, sql, parameters = []) {
+  const rows = await app.services.database.runRead((reader) => reader.queryRows(sql, parameters));
+  return rows.map((row) => Object.values(row)[0]).sort();
+}
+
+async function expectIndexToMatchTables(app) {
+  const items = await listAllItems(app);
+  function containsWord(item, word) {
+    const original = items.find((capture) => capture.id === item.captureId)?.text;
+    return [item.text, item.title, item.notes, item.body, item.tags, original]
+      .join()
+      .includes(word);
+  }
+  const indexSql = `SELECT item_id FROM search_index
+    LEFT JOIN search_documents ON id = search_index.rowid WHERE search_index MATCH ?`;
+
+  for (const word of WORDS) {
+    const matches = items.filter((item) => item.state !== 'sorted' && containsWord(item, word));
+    const liveIds = matches.filter((item) => !item.deletedAt).map((item) => item.id);
+    const trashedIds = matches.filter((item) => item.deletedAt).map((item) => item.id);
+    expect(await selectColumn(app, indexSql, [`${word} NOT _trash`])).toEqual(liveIds.sort());
+    expect(await selectColumn(app, indexSql, [`${word} AND _trash`])).toEqual(trashedIds.sort());
+  }
+  expect(await selectColumn(app, "SELECT term FROM search_terms WHERE term <> '#'")).toEqual(
+    WORDS.filter((word) => items.some((item) => containsWord(item, word))),
+  );
+}
+
+test('the index agrees with the tables after any edits, purges and restores', async () => {
+  const step = fc.record({
+    operation: fc.constantFrom(...Object.keys(OPERATIONS)),
+    itemIndex: fc.nat(),
+    words: fc.subarray(WORDS, { minLength: 1, maxLength: 2 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 40 }), async (steps) => {
+      const app = await createTestApp();
+      for (const { operation, itemIndex, words } of steps) {
+        const items = await listAllItems(app);
+        const runOperation = items.length > 0 ? OPERATIONS[operation] : OPERATIONS.capture;
+        try {
+          app.lastResult = await runOperation(
+            app,
+            items[itemIndex % items.length],
+            words.join(' '),
+          );
+        } catch (error) {
+          if (!(error instanceof UserFacingError)) throw error;
+        }
+        await expectIndexToMatchTables(app);
+      }
+    }),
+    { seed: 20270108, numRuns: 30 },
+  );
+});
+
+test('a purged word is absent from the bytes of a database snapshot', async () => {
+  const app = await createTestApp();
+  await app.addMemory('kept');
+  const { id } = await app.addMemory('xylophonist');
+  await app.services.trash.moveToTrash([id]);
+  await app.services.trash.emptyTrash();
+  await app.services.processPendingWork();
+
+  await app.services.database.runExclusive((connection) => connection.copyToFile('snapshot.db'));
+  expect(readFileSync(join(app.rootDirectory, 'snapshot.db')).includes('phonist')).toBe(false);
+});
