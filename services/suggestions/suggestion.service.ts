@@ -1,0 +1,125 @@
+import { buildVerbatimInput, convertCapture } from '@/services/captures/captureConversion';
+import type { CoreServices } from '@/services/coreServices';
+import type { ItemInput } from '@/services/items/itemFactory';
+import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
+import { updateItem } from '@/services/items/itemWrite.repository';
+import { runUndoable } from '@/services/items/undo';
+import type { SqlExecutor } from '@/types/database';
+import type { Capture, Memory, Task, Undoable } from '@/types/items';
+import { getCaptureText } from '@/utils/items';
+
+import type { Suggester } from './suggester';
+import { buildItemInput, type Suggestion } from './suggestion';
+import type { TextOrigin } from './textOrigin';
+
+type Conversion = Undoable & { result: (Task | Memory)[] };
+
+export interface SuggestionService {
+  /** For text that is being typed. Empty when the text cannot be read. */
+  suggestForText(text: string, hint?: Capture['hint']): Promise<Suggestion[]>;
+  /**
+   * Dates are resolved against the capture's own time and zone. Empty when the capture has no
+   * words, cannot be read, or its suggestion was rejected.
+   */
+  suggestForCapture(capture: Capture): Promise<Suggestion[]>;
+  /** Reads the non-blank `text`, a part of `capture`, as exactly one item, of `type` when given. */
+  suggestForPiece(capture: Capture, text: string, type?: Suggestion['type']): Promise<Suggestion>;
+  /**
+   * The suggestions that are clearly tasks and have a `dueAt`, which may be in the past. Depends
+   * only on `capture` and the locale, and does not use the database.
+   */
+  findDatedTasks(capture: Capture): Promise<Suggestion[]>;
+  /** Creates every suggested item. A capture without a suggestion stays in the Inbox. */
+  acceptSuggestions(captureIds: string[]): Promise<Conversion>;
+  /** Make Task and Make Memory: one item per capture. A task takes the suggested date. */
+  convertCapturesToType(captureIds: string[], type: Suggestion['type']): Promise<Conversion>;
+  rejectSuggestion(captureId: string): Promise<Undoable>;
+}
+
+/** The text to analyse; empty when the capture must get no suggestion. */
+function getSuggestibleText(capture: Capture): string {
+  return capture.suggestionRejected ? '' : getCaptureText(capture).trim();
+}
+
+export function createSuggestionService(core: CoreServices): SuggestionService {
+  const { database, platform } = core;
+
+  /** Keeps chrono-node and the word lists out of start-up. */
+  async function loadSuggester(): Promise<Suggester> {
+    const { createSuggester } = await import('./suggester');
+    return createSuggester(platform);
+  }
+
+  async function suggestItems(text: string, origin: TextOrigin): Promise<Suggestion[]> {
+    if (!text) return [];
+    const suggester = await loadSuggester();
+    return database.runRead((reader) => suggester.suggestItems(reader, text, origin));
+  }
+
+  function convertCaptures(
+    captureIds: string[],
+    buildInputs: (reader: SqlExecutor, capture: Capture) => Promise<ItemInput[]>,
+  ): Promise<Conversion> {
+    return runUndoable(database, async (transaction) => {
+      // All inputs are built first, so that a new item cannot alter a suggestion the user saw.
+      const inputsByCapture = new Map<Capture, ItemInput[]>();
+      for (const capture of await findItemsOfType(transaction, 'capture', captureIds)) {
+        const inputs = await buildInputs(transaction, capture);
+        if (inputs.length > 0) inputsByCapture.set(capture, inputs);
+      }
+      const items: (Task | Memory)[] = [];
+      for (const [capture, inputs] of inputsByCapture) {
+        items.push(...(await convertCapture(core, transaction, capture, inputs)));
+      }
+      return items;
+    });
+  }
+
+  return {
+    suggestForText(text, hint = 'none') {
+      const now = platform.clock.getNow();
+      return suggestItems(text.trim(), {
+        createdAt: now.toISOString(),
+        timeZone: platform.clock.getTimeZone(),
+        utcOffsetMin: -now.getTimezoneOffset(),
+        hint,
+      });
+    },
+
+    suggestForCapture: (capture) => suggestItems(getSuggestibleText(capture), capture),
+
+    async suggestForPiece(capture, text, type) {
+      const suggester = await loadSuggester();
+      return database.runRead((reader) => suggester.suggestSingleItem(reader, text, capture, type));
+    },
+
+    async findDatedTasks(capture) {
+      const text = getSuggestibleText(capture);
+      return text ? (await loadSuggester()).findDatedTasks(text, capture) : [];
+    },
+
+    async acceptSuggestions(captureIds) {
+      const suggester = await loadSuggester();
+      return convertCaptures(captureIds, async (reader, capture) => {
+        const text = getSuggestibleText(capture);
+        return (await suggester.suggestItems(reader, text, capture)).map(buildItemInput);
+      });
+    },
+
+    async convertCapturesToType(captureIds, type) {
+      const suggester = await loadSuggester();
+      return convertCaptures(captureIds, async (reader, capture) => {
+        const text = getSuggestibleText(capture);
+        if (!text) return [buildVerbatimInput(capture, type)];
+        return [buildItemInput(await suggester.suggestSingleItem(reader, text, capture, type))];
+      });
+    },
+
+    rejectSuggestion: (captureId) =>
+      runUndoable(database, async (transaction) => {
+        const capture = await requireItem(transaction, 'capture', captureId);
+        const updatedAt = platform.clock.getNow().toISOString();
+        await updateItem(transaction, capture, { suggestionRejected: true, updatedAt });
+      }),
+  };
+}
