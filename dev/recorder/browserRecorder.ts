@@ -1,0 +1,123 @@
+import { LIMITS } from '@/constants/limits';
+import { createRecorderBusyError } from '@/services/recording/recordingErrors';
+import type { FileStore } from '@/types/files';
+import type { Recorder, RecordingRequest, RecordingSession } from '@/types/recorder';
+import { createSerialQueue } from '@/utils/concurrency';
+
+import { getPeakAmplitude, openMicrophone } from './microphone';
+import {
+  assembleRecording,
+  deleteSessionFiles,
+  type FinishedRecording,
+  getSamplesDurationMs,
+  listUnfinishedRecordings,
+  type RecordingMetadata,
+  writeChunk,
+  writeMetadata,
+} from './recordingChunks';
+
+const CHUNK_SAMPLE_COUNT = LIMITS.audioSampleRateHz / 2;
+const VIBRATION_MS = 60;
+
+export interface BrowserRecorder extends Recorder {
+  /** Ends the running recording as an incoming call does. */
+  interruptRecording(): void;
+  /** Finishes the recordings that a reload cut off. Call it before the first recording starts. */
+  recoverRecordings(): Promise<void>;
+}
+
+/**
+ * Records the real microphone. `publishRecording` writes the outbox entry of each finished or
+ * recovered recording, as the Kotlin module does.
+ */
+export function createBrowserRecorder(
+  files: FileStore,
+  publishRecording: (recording: FinishedRecording) => Promise<void>,
+): BrowserRecorder {
+  let activeRequest: RecordingRequest | null = null;
+
+  async function finishRecording(
+    metadata: RecordingMetadata,
+    meteredLevels: number[] = [],
+  ): Promise<FinishedRecording | null> {
+    const recording = await assembleRecording(files, metadata);
+    if (recording) {
+      const audioLevels = meteredLevels.length > 0 ? meteredLevels : recording.audioLevels;
+      await publishRecording({ ...recording, audioLevels });
+    }
+    await deleteSessionFiles(files, metadata.id);
+    return recording;
+  }
+
+  async function openSession({
+    onEnded,
+    ...metadata
+  }: RecordingRequest): Promise<RecordingSession> {
+    const enqueueWrite = createSerialQueue();
+    const unwrittenSamples: number[] = [];
+    let sampleCount = 0;
+    let chunkCount = 0;
+    let peakAmplitude = 0;
+
+    function flushSamples(): Promise<void> {
+      const samples = Int16Array.from(unwrittenSamples.splice(0));
+      const chunkIndex = chunkCount;
+      chunkCount += 1;
+      // A failed write ends the recording, and the earlier chunks are kept.
+      return enqueueWrite(() => writeChunk(files, metadata.id, chunkIndex, samples)).catch(onEnded);
+    }
+
+    await writeMetadata(files, metadata);
+    const closeMicrophone = await openMicrophone((samples) => {
+      unwrittenSamples.push(...samples);
+      sampleCount += samples.length;
+      peakAmplitude = Math.max(peakAmplitude, getPeakAmplitude(samples));
+      if (unwrittenSamples.length >= CHUNK_SAMPLE_COUNT) void flushSamples();
+    });
+
+    async function closeSession(): Promise<void> {
+      activeRequest = null;
+      await closeMicrophone();
+      await flushSamples();
+    }
+
+    return {
+      getDurationMs: () => getSamplesDurationMs(sampleCount),
+      getAmplitude() {
+        const amplitude = peakAmplitude;
+        peakAmplitude = 0;
+        return amplitude;
+      },
+      async stop(audioLevels) {
+        await closeSession();
+        const recording = await finishRecording(metadata, audioLevels);
+        return recording && { audioPath: recording.audioPath, durationMs: recording.durationMs };
+      },
+      async cancel() {
+        await closeSession();
+        await deleteSessionFiles(files, metadata.id);
+      },
+    };
+  }
+
+  return {
+    async startRecording(request) {
+      if (activeRequest) throw createRecorderBusyError();
+      activeRequest = request;
+      try {
+        return await openSession(request);
+      } catch (error) {
+        activeRequest = null;
+        await deleteSessionFiles(files, request.id);
+        throw error;
+      }
+    },
+    playVibration: () => void navigator.vibrate?.(VIBRATION_MS),
+    interruptRecording: () => activeRequest?.onEnded(),
+    async recoverRecordings() {
+      for (const metadata of await listUnfinishedRecordings(files)) {
+        if (metadata.id !== activeRequest?.id) await finishRecording(metadata);
+      }
+    },
+  };
+}
