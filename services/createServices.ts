@@ -10,6 +10,7 @@ import { type ConversionService, createConversionService } from './items/convers
 import { createMemoryService, type MemoryService } from './memories/memory.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
+import { createSuggestionService, type SuggestionService } from './suggestions/suggestion.service';
 import { createTagService, type TagService } from './tags/tag.service';
 import { createTaskService, type TaskService } from './tasks/task.service';
 import { createTrashService, type TrashService } from './trash/trash.service';
@@ -25,6 +26,7 @@ export interface Services extends CoreServices {
   tags: TagService;
   trash: TrashService;
   search: SearchService;
+  suggestions: SuggestionService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -46,6 +48,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const memories = createMemoryService(core);
   const trash = createTrashService(core);
   const search = createSearchService(core);
+  const suggestions = createSuggestionService(core);
 
   const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
   const unsubscribeWorkers = combineSubscriptions(
@@ -66,6 +69,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     tags: createTagService(core),
     trash,
     search,
+    suggestions,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
