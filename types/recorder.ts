@@ -31,10 +31,11 @@ export interface RecordingSession {
   cancel(): Promise<void>;
 }
 
-export type RecordingCue = 'started' | 'warning' | 'stopped';
-
+/**
+ * A recorder vibrates when the microphone is live, at `recordingWarningMs` and at the stop. It does
+ * so by itself, because JavaScript timers are paused while the app is in the background.
+ */
 export interface Recorder {
   /** Resolves when the microphone is live. Rejects while another recording is running. */
   startRecording(request: RecordingRequest): Promise<RecordingSession>;
-  playVibration(cue: RecordingCue): void;
 }

@@ -26,6 +26,11 @@ export interface BrowserRecorder extends Recorder {
   recoverRecordings(): Promise<void>;
 }
 
+function playVibration(): void {
+  // Firefox and Safari have no `vibrate`.
+  navigator.vibrate?.(VIBRATION_MS);
+}
+
 /**
  * Records the real microphone. `publishRecording` writes the outbox entry of each finished or
  * recovered recording, as the Kotlin module does.
@@ -74,9 +79,13 @@ export function createBrowserRecorder(
       peakAmplitude = Math.max(peakAmplitude, getPeakAmplitude(samples));
       if (unwrittenSamples.length >= CHUNK_SAMPLE_COUNT) void flushSamples();
     });
+    playVibration();
+    const warningTimer = setTimeout(playVibration, LIMITS.recordingWarningMs);
 
     async function closeSession(): Promise<void> {
       activeRequest = null;
+      clearTimeout(warningTimer);
+      playVibration();
       await closeMicrophone();
       await flushSamples();
     }
@@ -112,7 +121,6 @@ export function createBrowserRecorder(
         throw error;
       }
     },
-    playVibration: () => void navigator.vibrate?.(VIBRATION_MS),
     interruptRecording: () => activeRequest?.onEnded(),
     async recoverRecordings() {
       for (const metadata of await listUnfinishedRecordings(files)) {

@@ -1,5 +1,5 @@
-/** Amplitudes at or below this level, in dBFS, are drawn as silence. */
-const NOISE_FLOOR_DB = -50;
+/** Amplitudes at or below this level, in dBFS, are silence. The Kotlin recorder uses the same. */
+const NOISE_FLOOR_DB = -60;
 
 /** Maps a linear amplitude to a bar height from 0 to 1 on a decibel scale. */
 export function convertAmplitudeToLevel(amplitude: number): number {

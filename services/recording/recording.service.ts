@@ -74,9 +74,6 @@ export function createRecordingService(
     if (!activeRecording) return;
     const { session, levels } = activeRecording;
     const durationMs = session.getDurationMs();
-    if (state.durationMs < LIMITS.recordingWarningMs && durationMs >= LIMITS.recordingWarningMs) {
-      recorder.playVibration('warning');
-    }
     levels.push(convertAmplitudeToLevel(session.getAmplitude()));
     updateState({ durationMs, recentLevels: levels.slice(-LIMITS.waveformLevelCount) });
     if (durationMs >= LIMITS.maxRecordingMs) void stopRecording('timeLimit');
@@ -99,7 +96,6 @@ export function createRecordingService(
     activeRecording = { request, session, levels: [], stopMetering };
     updateState({ status: 'recording' });
     if (hasEnded) await stopRecording('interruption');
-    else recorder.playVibration('started');
   }
 
   /** Runs `job` on the active recording and returns to idle. Null when nothing is recording. */
@@ -113,7 +109,6 @@ export function createRecordingService(
       return await job(activeRecording);
     } finally {
       activeRecording = null;
-      recorder.playVibration('stopped');
       updateState({ status: 'idle' });
     }
   }
