@@ -8,6 +8,7 @@ import { createIntakeService, type IntakeService } from './captures/intake.servi
 import { type CoreServices, createCoreServices } from './coreServices';
 import { type ConversionService, createConversionService } from './items/conversion.service';
 import { createMemoryService, type MemoryService } from './memories/memory.service';
+import { createRecordingService, type RecordingService } from './recording/recording.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
 import { createSuggestionService, type SuggestionService } from './suggestions/suggestion.service';
@@ -27,6 +28,7 @@ export interface Services extends CoreServices {
   trash: TrashService;
   search: SearchService;
   suggestions: SuggestionService;
+  recording: RecordingService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -49,6 +51,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const trash = createTrashService(core);
   const search = createSearchService(core);
   const suggestions = createSuggestionService(core);
+  const recording = createRecordingService(core, intake, platform.recorder);
 
   const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
   const unsubscribeWorkers = combineSubscriptions(
@@ -70,6 +73,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     trash,
     search,
     suggestions,
+    recording,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

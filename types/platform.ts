@@ -1,5 +1,6 @@
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
+import type { Recorder } from './recorder';
 import type {
   AppLifecycle,
   Clock,
@@ -21,5 +22,6 @@ export interface Platform {
   permissions: Permissions;
   lifecycle: AppLifecycle;
   device: DeviceInfo;
+  recorder: Recorder;
   generateId(): string;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Platform } from '@/types/platform';
 
+import { createFakeRecorder } from './fakeRecorder';
 import {
   createFakeClock,
   createFakeKeyValueStore,
@@ -15,13 +16,15 @@ import { createNodeFileStore } from './nodeFileStore';
 
 /** Real SQLite and real files under `rootDirectory`; controllable fakes for the rest. */
 export function createNodePlatform(rootDirectory: string, startTime?: string) {
+  const files = createNodeFileStore(rootDirectory);
+  const clock = createFakeClock(startTime);
   return {
     databaseDriver: createNodeDatabaseDriver(rootDirectory),
-    files: createNodeFileStore(rootDirectory),
+    files,
     settingsStore: createFakeKeyValueStore(),
     secretStore: createFakeKeyValueStore(),
     sharing: createFakeSharing(),
-    clock: createFakeClock(startTime),
+    clock,
     network: createFakeNetwork(),
     permissions: createFakePermissions(),
     lifecycle: createFakeLifecycle(),
@@ -30,6 +33,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
       appVersion: '1.0.0',
       getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
     },
+    recorder: createFakeRecorder(files, clock),
     generateId: (): string => randomUUID(),
   } satisfies Platform;
 }
