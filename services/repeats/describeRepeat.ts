@@ -1,0 +1,126 @@
+import dayjs from 'dayjs';
+
+import { parseDueAt } from '@/utils/dueAt';
+
+import { DAYS_PER_WEEK, serializeWallTime } from './calendar';
+import { type Frequency, parseRepeatRule, parseUntil, type RepeatRule } from './repeatRule';
+import type { RepeatFields } from './taskSchedule';
+
+export const FREQUENCY_UNITS: Record<Frequency, string> = {
+  HOURLY: 'hour',
+  DAILY: 'day',
+  WEEKLY: 'week',
+  MONTHLY: 'month',
+  YEARLY: 'year',
+};
+
+const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+/** Keyed by the sorted weekday numbers of the group. */
+const WEEKDAY_GROUP_NAMES: Record<string, string> = {
+  '12345': 'weekday',
+  '06': 'weekend day',
+  '0123456': 'day',
+};
+
+function joinWords(words: string[]): string {
+  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join();
+}
+
+function formatNumericOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th')}`;
+}
+
+function formatPosition(position: number): string {
+  if (position === -1) return 'last';
+  if (position < 0) return `${formatPosition(-position)} to last`;
+  return ORDINAL_WORDS[position - 1] ?? formatNumericOrdinal(position);
+}
+
+function formatMonthDay(monthDay: number): string {
+  return monthDay > 0 ? formatNumericOrdinal(monthDay) : `${formatPosition(monthDay)} day`;
+}
+
+/** 0 is Sunday. */
+export function formatWeekday(weekday: number, format: 'ddd' | 'dddd'): string {
+  return dayjs(0).day(weekday).format(format);
+}
+
+function formatMonth(month: number): string {
+  return dayjs(new Date(1970, month - 1)).format('MMMM');
+}
+
+function findWeekdayGroupName({ weekdays }: RepeatRule): string | undefined {
+  if (weekdays.some(({ ordinal }) => ordinal !== null)) return undefined;
+  const weekdayNumbers = weekdays.map(({ weekday }) => weekday).sort();
+  return WEEKDAY_GROUP_NAMES[weekdayNumbers.join('')];
+}
+
+function describeWeekdays({ weekdays }: RepeatRule): string {
+  const format = weekdays.length > 2 ? 'ddd' : 'dddd';
+  const getMondayIndex = (weekday: number): number => (weekday + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const names = [...weekdays]
+    .sort((a, b) => getMondayIndex(a.weekday) - getMondayIndex(b.weekday))
+    .map(({ weekday, ordinal }) => {
+      const name = formatWeekday(weekday, format);
+      return ordinal === null ? name : `the ${formatPosition(ordinal)} ${name}`;
+    });
+  return joinWords(names);
+}
+
+/** The days that the rule names, such as "the last Friday"; empty when it names none. */
+export function describeRuleDays(rule: RepeatRule): string {
+  const monthDays = joinWords(rule.monthDays.map(formatMonthDay));
+  const days = [describeWeekdays(rule), monthDays && `the ${monthDays}`].filter(Boolean).join(' ');
+  if (rule.setPositions.length === 0 || !days) return days;
+  const candidates =
+    findWeekdayGroupName(rule) ?? (rule.weekdays.length === 1 ? days : `of ${days}`);
+  return `the ${joinWords(rule.setPositions.map(formatPosition))} ${candidates}`;
+}
+
+function describeStartDay(rule: RepeatRule, start: dayjs.Dayjs): string {
+  if (rule.frequency === 'WEEKLY') return start.format('dddd');
+  if (rule.frequency === 'YEARLY' && rule.months.length === 0) return start.format('D MMMM');
+  const usesMonthDay = rule.frequency === 'MONTHLY' || rule.frequency === 'YEARLY';
+  return usesMonthDay ? `the ${formatMonthDay(start.date())}` : '';
+}
+
+function describePattern(rule: RepeatRule, task: Partial<RepeatFields>): string {
+  const unit = FREQUENCY_UNITS[rule.frequency];
+  const period = rule.interval === 1 ? unit : `${rule.interval} ${unit}s`;
+  const ruleDays = describeRuleDays(rule);
+  if (task.repeatFromDone && !ruleDays) {
+    return `${rule.interval === 1 ? `1 ${unit}` : period} after done`;
+  }
+
+  const isWeeklyPattern = rule.frequency === 'WEEKLY' || rule.frequency === 'DAILY';
+  const start = task.repeatStart ?? task.dueAt;
+  const days = ruleDays || (start ? describeStartDay(rule, parseDueAt(start)) : '');
+  if (!days) return `Every ${period}`;
+  if (!isWeeklyPattern || rule.interval > 1 || days.startsWith('the ')) {
+    return `Every ${period} on ${days}`;
+  }
+  return `Every ${(rule.weekdays.length > 2 && findWeekdayGroupName(rule)) || days}`;
+}
+
+function describeTimes({ hours, minutes }: RepeatRule, task: Partial<RepeatFields>): string {
+  const minute = minutes[0] ?? (task.dueAt ? parseDueAt(task.dueAt).minute() : 0);
+  return joinWords(hours.map((hour) => dayjs(0).hour(hour).minute(minute).format('HH:mm')));
+}
+
+function describeEnd({ count, until }: RepeatRule): string {
+  if (count !== null) return count === 1 ? ', once' : `, ${count} times`;
+  if (until === null) return '';
+  return `, until ${parseDueAt(serializeWallTime(parseUntil(until), 'date')).format('D MMM YYYY')}`;
+}
+
+/** The repeat in plain words, such as "Every month on the last Friday". */
+export function describeRepeat(task: Partial<RepeatFields>): string {
+  if (!task.repeatRule) return "Doesn't repeat";
+  const rule = parseRepeatRule(task.repeatRule);
+  const months = joinWords(rule.months.map(formatMonth));
+  const times = describeTimes(rule, task);
+  const phrases = [describePattern(rule, task), months && `in ${months}`, times && `at ${times}`];
+  return phrases.filter(Boolean).join(' ') + describeEnd(rule);
+}

@@ -1,0 +1,200 @@
+import { DAY_MS, HOUR_MS } from '@/constants/time';
+import type { DueAt, Task } from '@/types/items';
+import { isAllDay, parseDueAt, serializeDueAt } from '@/utils/dueAt';
+import { UserFacingError } from '@/utils/errors';
+
+import { getDayNumber, getWallTime, serializeWallTime, type WallTimeMs } from './calendar';
+import { generateOccurrences } from './occurrences';
+import { parseRepeatRule, type RepeatRule, serializeRepeatRule } from './repeatRule';
+
+export type RepeatFields = Pick<Task, 'dueAt' | 'repeatRule' | 'repeatStart' | 'repeatFromDone'>;
+export type ScheduleFields = RepeatFields & Pick<Task, 'reminderOffsetMin'>;
+export type SchedulePatch = Partial<ScheduleFields & Pick<Task, 'snoozedUntil'>>;
+
+const NO_REPEAT = { repeatRule: null, repeatStart: null, repeatFromDone: false } as const;
+
+/** The start of an hourly rule on a task that had no time. */
+const DEFAULT_TIME_OF_DAY_MS = 9 * HOUR_MS;
+
+/** Serializes as all-day or as local clock time, whichever matches `reference`. */
+function serializeLike(wallTimeMs: WallTimeMs, reference: DueAt): DueAt {
+  return serializeWallTime(wallTimeMs, isAllDay(reference) ? 'date' : 'local');
+}
+
+/** A repeating task stores local clock time; any other timed task stores an instant. */
+function convertDueKind(dueAt: DueAt, isRepeating: boolean): DueAt {
+  if (isRepeating) return serializeLike(getWallTime(dueAt), dueAt);
+  return isAllDay(dueAt) ? dueAt : serializeDueAt(parseDueAt(dueAt), 'instant');
+}
+
+/** The clock time of `dueAt` on the local date of `day`. */
+function replaceDate(dueAt: DueAt, day: DueAt | Date): DueAt {
+  const wallTimeMs = getWallTime(dueAt);
+  const dayCount = getDayNumber(getWallTime(day)) - getDayNumber(wallTimeMs);
+  return serializeLike(wallTimeMs + dayCount * DAY_MS, dueAt);
+}
+
+function findOccurrence(rule: RepeatRule, start: DueAt, afterMs: WallTimeMs): DueAt | null {
+  const timeMs = generateOccurrences(rule, getWallTime(start), afterMs).next().value;
+  return timeMs === undefined ? null : serializeLike(timeMs, start);
+}
+
+/**
+ * Yields the open rounds later than `afterMs`: `dueAt`, then the occurrences that follow it.
+ * A repeat counted from completion has one open round at a time.
+ */
+export function* generateRounds(task: RepeatFields, afterMs: WallTimeMs): Generator<DueAt> {
+  const { dueAt, repeatRule } = task;
+  if (!dueAt) return;
+  const dueMs = getWallTime(dueAt);
+  if (dueMs > afterMs) yield dueAt;
+  if (!repeatRule || task.repeatFromDone) return;
+
+  const rule = parseRepeatRule(repeatRule);
+  const startMs = getWallTime(task.repeatStart ?? dueAt);
+  for (const timeMs of generateOccurrences(rule, startMs, Math.max(dueMs, afterMs))) {
+    yield serializeLike(timeMs, dueAt);
+  }
+}
+
+/** False once `round` has been completed, skipped or moved. */
+export function isRoundOpen(task: RepeatFields, round: DueAt): boolean {
+  if (!task.dueAt) return false;
+  if (round === task.dueAt) return true;
+  return generateRounds(task, getWallTime(round) - 1).next().value === round;
+}
+
+/** The fields of the first round after both `now` and `round`; null when the repeat has ended. */
+function findNextRound(task: RepeatFields, now: Date, round?: DueAt): SchedulePatch | null {
+  const { dueAt, repeatRule } = task;
+  if (!dueAt || !repeatRule) return null;
+  const rule = parseRepeatRule(repeatRule);
+
+  if (!task.repeatFromDone) {
+    const afterMs = Math.max(getWallTime(round ?? dueAt), getWallTime(now));
+    const repeatStart = task.repeatStart ?? convertDueKind(dueAt, true);
+    const nextDueAt = findOccurrence(rule, repeatStart, afterMs);
+    return nextDueAt ? { dueAt: nextDueAt, repeatStart } : null;
+  }
+
+  if (rule.count === 1) return null;
+  const start =
+    rule.frequency === 'HOURLY' ? serializeDueAt(now, 'local') : replaceDate(dueAt, now);
+  const nextDueAt = findOccurrence({ ...rule, count: null }, start, getWallTime(start));
+  const nextRule = serializeRepeatRule({ ...rule, count: rule.count && rule.count - 1 });
+  return nextDueAt ? { dueAt: nextDueAt, repeatStart: nextDueAt, repeatRule: nextRule } : null;
+}
+
+/**
+ * Completes a task. A repeating task moves to its next round instead, and missed rounds collapse.
+ * `round` is the round that a notification announced, which can be later than `dueAt`.
+ */
+export function completeRound(task: RepeatFields, now: Date, round?: DueAt): Partial<Task> {
+  const nextRound = findNextRound(task, now, round);
+  return nextRound
+    ? { ...nextRound, lastDoneAt: now.toISOString(), snoozedUntil: null }
+    : { doneAt: now.toISOString(), snoozedUntil: null };
+}
+
+/** Moves to the next round without a completion. With no round left, it removes the due date. */
+export function skipRound(task: ScheduleFields, now: Date): SchedulePatch {
+  // An all-day round that is due today is not late, so it is not skipped with the late ones.
+  const isDateOnly = task.dueAt !== null && isAllDay(task.dueAt) && !task.repeatFromDone;
+  const cutoff = isDateOnly ? new Date(new Date(now).setHours(0, -1)) : now;
+  const nextRound = findNextRound(task, cutoff);
+  return nextRound ? { ...nextRound, snoozedUntil: null } : changeDueAt(task, null);
+}
+
+/** The rule with COUNT reduced by the occurrences before `dueAt`, for use with a new start. */
+function subtractElapsedCount(repeatRule: string, start: DueAt, dueAt: DueAt): string {
+  const rule = parseRepeatRule(repeatRule);
+  if (rule.count === null) return repeatRule;
+  const remaining = [...generateOccurrences(rule, getWallTime(start), getWallTime(dueAt))];
+  return serializeRepeatRule({ ...rule, count: Math.min(rule.count, remaining.length + 1) });
+}
+
+/** An edit of the due date. A repeat restarts from a new date, and ends when `dueAt` is null. */
+export function changeDueAt(task: ScheduleFields, newDueAt: DueAt | null): SchedulePatch {
+  if (!newDueAt) return { ...NO_REPEAT, dueAt: null, reminderOffsetMin: null, snoozedUntil: null };
+  const dueAt = convertDueKind(newDueAt, task.repeatRule !== null);
+  if (dueAt === task.dueAt) return { dueAt };
+  if (!task.dueAt) return { dueAt, reminderOffsetMin: 0, snoozedUntil: null };
+  if (!task.repeatRule) return { dueAt, snoozedUntil: null };
+
+  const start = task.repeatStart ?? task.dueAt;
+  const isSameDate = replaceDate(dueAt, task.dueAt) === dueAt;
+  if (isSameDate && parseRepeatRule(task.repeatRule).frequency !== 'HOURLY') {
+    // Keeps the anchor day: a new time on 28 February must not end "monthly on the 30th".
+    return { dueAt, repeatStart: replaceDate(dueAt, start), snoozedUntil: null };
+  }
+  const repeatRule = subtractElapsedCount(task.repeatRule, start, task.dueAt);
+  return { dueAt, repeatRule, repeatStart: dueAt, snoozedUntil: null };
+}
+
+/** Moves only the current round to the local date of `day`, keeping its time and the anchor. */
+export function moveRoundToDay(task: ScheduleFields, day: Date): SchedulePatch {
+  if (!task.dueAt) return changeDueAt(task, serializeDueAt(day, 'date'));
+  const dueAt = convertDueKind(replaceDate(task.dueAt, day), task.repeatRule !== null);
+  const repeatStart = task.repeatRule && (task.repeatStart ?? convertDueKind(task.dueAt, true));
+  return { dueAt, repeatStart, snoozedUntil: null };
+}
+
+function getRuleStart(rule: RepeatRule, dueAt: DueAt): DueAt {
+  const needsTime = rule.frequency === 'HOURLY' || rule.hours.length + rule.minutes.length > 0;
+  if (!needsTime || !isAllDay(dueAt)) return convertDueKind(dueAt, true);
+  const timeOfDayMs = rule.hours.length > 0 ? 0 : DEFAULT_TIME_OF_DAY_MS;
+  return serializeWallTime(getWallTime(dueAt) + timeOfDayMs, 'local');
+}
+
+/**
+ * Sets or removes the repeat. The due date (today when there is none) moves to the rule's first
+ * occurrence. Throws `UserFacingError` when the rule is unsupported or has no occurrence.
+ */
+export function changeRepeat(
+  task: ScheduleFields,
+  repeat: { repeatRule: string | null; repeatFromDone?: boolean },
+  now: Date,
+): SchedulePatch {
+  if (!repeat.repeatRule) {
+    return { ...NO_REPEAT, dueAt: task.dueAt && convertDueKind(task.dueAt, false) };
+  }
+  const rule = parseRepeatRule(repeat.repeatRule);
+  const start = getRuleStart(rule, task.dueAt ?? serializeDueAt(now, 'date'));
+  // The interval counts from the first occurrence: "every other Monday" starts next Monday.
+  const dueAt = findOccurrence({ ...rule, interval: 1 }, start, getWallTime(start) - 1);
+  if (!dueAt) {
+    throw new UserFacingError(
+      `repeatRule ${repeat.repeatRule} has no occurrence from ${start}`,
+      'That repeat has no dates left.',
+    );
+  }
+  return {
+    dueAt,
+    repeatRule: serializeRepeatRule(rule),
+    repeatStart: dueAt,
+    repeatFromDone: repeat.repeatFromDone ?? false,
+    reminderOffsetMin: task.dueAt ? task.reminderOffsetMin : 0,
+    ...(dueAt !== start && { snoozedUntil: null }),
+  };
+}
+
+/**
+ * Puts the repeat fields of a new or imported task in their stored form without moving `dueAt`.
+ * Throws `UserFacingError` when the rule is unsupported.
+ */
+export function normalizeRepeatFields(input: Partial<RepeatFields>, now: Date): RepeatFields {
+  const { dueAt = null, repeatRule, repeatFromDone = false } = input;
+  if (!repeatRule) return { ...NO_REPEAT, dueAt };
+  const rule = parseRepeatRule(repeatRule);
+  if (!dueAt || isAllDay(dueAt) !== isAllDay(getRuleStart(rule, dueAt))) {
+    const task = { ...NO_REPEAT, dueAt, reminderOffsetMin: null };
+    const firstDueAt = changeRepeat(task, { repeatRule }, now).dueAt;
+    return normalizeRepeatFields({ dueAt: firstDueAt, repeatRule, repeatFromDone }, now);
+  }
+  return {
+    dueAt: convertDueKind(dueAt, true),
+    repeatRule: serializeRepeatRule(rule),
+    repeatStart: convertDueKind(input.repeatStart ?? dueAt, true),
+    repeatFromDone,
+  };
+}
