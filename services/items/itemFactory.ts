@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { normalizeRepeatFields } from '@/services/repeats/taskSchedule';
 import type { SettingsService } from '@/services/settings/settings.service';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { Memory, Task } from '@/types/items';
@@ -62,9 +63,9 @@ export function createItemFactory(
   }
 
   function buildTask(input: TaskInput): Task {
+    const schedule = normalizeRepeatFields(input, platform.clock.getNow());
     const {
-      dueAt = null,
-      reminderOffsetMin = dueAt ? 0 : null,
+      reminderOffsetMin = schedule.dueAt ? 0 : null,
       nudgeIntervalMin = settings.getSettings().defaultNudgeIntervalMin,
     } = input;
     return {
@@ -72,13 +73,10 @@ export function createItemFactory(
       type: 'task',
       notes: validateText(input.notes ?? ''),
       steps: input.steps ?? [],
-      dueAt,
+      ...schedule,
       reminderOffsetMin,
       nudgeIntervalMin,
       snoozedUntil: input.snoozedUntil ?? null,
-      repeatRule: input.repeatRule ?? null,
-      repeatStart: input.repeatStart ?? null,
-      repeatFromDone: input.repeatFromDone ?? false,
       lastDoneAt: input.lastDoneAt ?? null,
       doneAt: input.doneAt ?? null,
       parkedAt: input.parkedAt ?? null,

@@ -20,6 +20,7 @@ export const settingsSchema = z.object({
   quietHoursStart: z.catch(clockTime, '22:00'),
   quietHoursEnd: z.catch(clockTime, '08:00'),
   defaultNudgeIntervalMin: z.catch(z.nullable(positiveInteger), null),
+  snoozeMin: z.catch(positiveInteger, 10),
   remindUnsorted: z.catch(z.boolean(), true),
   dailyNoteTime: z.catch(z.nullable(clockTime), null),
   dailyNoteOffered: z.catch(z.boolean(), false),
