@@ -1,7 +1,7 @@
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database.service';
 import { type ItemInput, splitTitleFromText } from '@/services/items/itemFactory';
-import { applyItemChanges } from '@/services/items/itemWrite.repository';
+import { insertItems, updateItem } from '@/services/items/itemWrite.repository';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import type { Capture, Memory, Task } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
@@ -14,6 +14,22 @@ export function isSortable(capture: Capture): boolean {
 export function buildVerbatimInput(capture: Capture, type: ItemInput['type']): ItemInput {
   const { title, details } = splitTitleFromText(getItemTitle(capture));
   return type === 'task' ? { type, title, notes: details } : { type, title, body: details };
+}
+
+/** Takes `capture` out of the Inbox. `resultId` is the item that it became or was added to. */
+export async function markCaptureSorted(
+  transaction: Transaction,
+  capture: Capture,
+  resultId: string,
+  now: Date,
+): Promise<void> {
+  await updateItem(transaction, capture, {
+    state: 'sorted',
+    resultId,
+    error: null,
+    parkedAt: null,
+    updatedAt: now.toISOString(),
+  });
 }
 
 /**
@@ -35,17 +51,7 @@ export async function convertCapture(
   }
   if (!items[0]) throw new Error(`inputs is empty for capture ${capture.id}`);
 
-  const sortedCapture: Capture = {
-    ...capture,
-    state: 'sorted',
-    resultId: items[0].id,
-    error: null,
-    parkedAt: null,
-    updatedAt: platform.clock.getNow().toISOString(),
-  };
-  await applyItemChanges(transaction, [
-    { previous: capture, current: sortedCapture },
-    ...items.map((item) => ({ previous: null, current: item })),
-  ]);
+  await markCaptureSorted(transaction, capture, items[0].id, platform.clock.getNow());
+  await insertItems(transaction, items);
   return items;
 }
