@@ -1,0 +1,53 @@
+import { selectItems } from '@/services/items/itemRead.repository';
+import { joinExpressions, quoteTerm } from '@/services/search/queryClauses';
+import { selectKnownTerms, selectMatchingItemIds } from '@/services/search/search.repository';
+import { getTypeScopeTerm } from '@/services/search/searchableText';
+import type { SqlExecutor } from '@/types/database';
+import type { Task } from '@/types/items';
+
+// These bound the cost of one lookup, whatever the size of the library.
+const MAX_QUERY_KEYWORD_COUNT = 6;
+const MAX_CANDIDATE_COUNT = 60;
+
+/** An FTS5 expression that matches any two of `expressions`. */
+function buildPairExpression(expressions: string[]): string {
+  const pairs = expressions.slice(0, -1).map((expression, index) => {
+    const laterExpressions = joinExpressions(expressions.slice(index + 1), 'OR');
+    return joinExpressions([expression, laterExpressions], 'AND');
+  });
+  return joinExpressions(pairs, 'OR');
+}
+
+/** The newest unfinished tasks whose title has two of the keywords, or the only keyword. */
+export async function selectCandidateTasks(
+  reader: SqlExecutor,
+  keywordVariants: Set<string>[],
+): Promise<Task[]> {
+  const queriedVariants = keywordVariants.slice(0, MAX_QUERY_KEYWORD_COUNT);
+  const knownTerms = await selectKnownTerms(
+    reader,
+    queriedVariants.flatMap((variants) => [...variants]),
+  );
+  const keywordExpressions = queriedVariants
+    .map((variants) => knownTerms.filter(({ term }) => variants.has(term)))
+    .filter((terms) => terms.length > 0)
+    .map((terms) =>
+      joinExpressions(
+        terms.map(({ term }) => quoteTerm(term)),
+        'OR',
+      ),
+    );
+  const titleExpression =
+    keywordVariants.length === 1 ? keywordExpressions[0] : buildPairExpression(keywordExpressions);
+  if (!titleExpression) return [];
+
+  const expression = `title : (${titleExpression}) AND scope : ${quoteTerm(getTypeScopeTerm('task'))}`;
+  const ids = await selectMatchingItemIds(reader, expression, MAX_CANDIDATE_COUNT);
+  return selectItems(
+    reader,
+    'task',
+    `WHERE id IN (SELECT value FROM json_each(?)) AND done_at IS NULL AND deleted_at IS NULL
+     ORDER BY created_at DESC`,
+    [JSON.stringify(ids)],
+  );
+}

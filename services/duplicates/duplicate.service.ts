@@ -1,0 +1,83 @@
+import { isSortable, markCaptureSorted } from '@/services/captures/captureConversion';
+import type { CoreServices } from '@/services/coreServices';
+import { requireItem } from '@/services/items/itemRead.repository';
+import { updateItem } from '@/services/items/itemWrite.repository';
+import { runUndoable } from '@/services/items/undo';
+import type { Suggestion } from '@/services/suggestions/suggestion';
+import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import type { Capture, DueAt, Task, Undoable } from '@/types/items';
+import { UserFacingError } from '@/utils/errors';
+import { getCaptureText } from '@/utils/items';
+
+import { selectCandidateTasks } from './duplicate.repository';
+import {
+  buildMergePatch,
+  canMergeSchedule,
+  expandKeyword,
+  extractKeywords,
+  findClosestTask,
+} from './duplicateRules';
+
+/** A longer text is a note, not a repeated task title. */
+const MAX_KEYWORD_COUNT = 16;
+
+export interface DuplicateMatch {
+  task: Task;
+  /** The due date that merging gives the task; null when it keeps its own. */
+  newDueAt: DueAt | null;
+}
+
+/** "Already said it?": captures that nearly repeat an unfinished task. */
+export interface DuplicateService {
+  /** `captureSuggestions` are the capture's own. A capture with several never matches. */
+  findDuplicate(capture: Capture, captureSuggestions: Suggestion[]): Promise<DuplicateMatch | null>;
+  /** Adds the capture's new words, tags and date to the task, and marks the capture as sorted. */
+  mergeIntoTask(captureId: string, taskId: string): Promise<Undoable>;
+}
+
+export function createDuplicateService(
+  { database, platform }: CoreServices,
+  suggestions: SuggestionService,
+): DuplicateService {
+  const { clock } = platform;
+
+  return {
+    async findDuplicate(capture, [suggestion, ...otherSuggestions]) {
+      if (otherSuggestions.length > 0) return null;
+      const text = getCaptureText(capture);
+      const keywords = extractKeywords(suggestion?.title ?? text);
+      if (keywords.length === 0 || keywords.length > MAX_KEYWORD_COUNT) return null;
+
+      const keywordVariants = keywords.map(expandKeyword);
+      const tasks = await database.runRead((reader) =>
+        selectCandidateTasks(reader, keywordVariants),
+      );
+      const mergeableTasks = tasks.filter((task) => canMergeSchedule(task, suggestion));
+      const task = findClosestTask(keywordVariants, mergeableTasks);
+      if (!task) return null;
+      const { dueAt = null } = buildMergePatch(task, text, suggestion, clock.getNow());
+      return { task, newDueAt: dueAt };
+    },
+
+    async mergeIntoTask(captureId, taskId) {
+      const [suggestion] = await suggestions.suggestForCapture(
+        await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
+      );
+      return runUndoable(database, async (transaction) => {
+        const capture = await requireItem(transaction, 'capture', captureId);
+        if (!isSortable(capture)) return;
+        const task = await requireItem(transaction, 'task', taskId);
+        if (task.doneAt || task.deletedAt) {
+          throw new UserFacingError(
+            `Task ${taskId} is done or in Trash`,
+            "That task isn't open any more.",
+          );
+        }
+        const now = clock.getNow();
+        const patch = buildMergePatch(task, getCaptureText(capture), suggestion, now);
+        await updateItem(transaction, task, { ...patch, updatedAt: now.toISOString() });
+        await markCaptureSorted(transaction, capture, task.id, now);
+      });
+    },
+  };
+}
