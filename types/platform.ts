@@ -3,6 +3,7 @@ import type { FileStore, Sharing } from './files';
 import type { Recorder } from './recorder';
 import type {
   AppLifecycle,
+  BackButton,
   Clock,
   DeviceInfo,
   KeyValueStore,
@@ -21,6 +22,7 @@ export interface Platform {
   network: Network;
   permissions: Permissions;
   lifecycle: AppLifecycle;
+  backButton: BackButton;
   device: DeviceInfo;
   recorder: Recorder;
   generateId(): string;

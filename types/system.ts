@@ -44,6 +44,11 @@ export interface AppLifecycle {
   addChangeListener(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface BackButton {
+  /** The newest listener runs first. It returns true when it has handled the press. */
+  addListener(listener: () => boolean): Unsubscribe;
+}
+
 export interface LocalePreferences {
   /** BCP 47 tag, such as `en-GB`. */
   languageTag: string;

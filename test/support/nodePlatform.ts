@@ -28,6 +28,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     network: createFakeNetwork(),
     permissions: createFakePermissions(),
     lifecycle: createFakeLifecycle(),
+    backButton: { addListener: () => () => {} },
     device: {
       model: 'Test phone',
       appVersion: '1.0.0',
