@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Tone, TONES, useTheme } from '@/design';
+
+import { useStyles } from './Badge.styles';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      {icon && <Icon name={icon} size="xs" color={foreground} />}
+      <Typography variant="badge" color={foreground} style={styles.label}>
+        {label}
+      </Typography>
+    </View>
+  );
+}

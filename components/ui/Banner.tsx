@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { type Tone, TONES, useTheme } from '@/design';
+
+import { useStyles } from './Banner.styles';
+import { Button, type ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonAction;
+  /** A quieter second choice, such as "Not now". */
+  secondaryAction?: ButtonAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline note, warning or offer. */
+export function Banner({
+  message,
+  title,
+  icon = 'information-circle-outline',
+  tone = 'brand',
+  action,
+  secondaryAction,
+  style,
+}: BannerProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <View style={styles.content}>
+        <Icon name={icon} color={foreground} />
+        <View style={styles.textColumn} aria-live="polite">
+          {title ? <Typography variant="label">{title}</Typography> : null}
+          <Typography variant="caption">{message}</Typography>
+        </View>
+      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {secondaryAction && <Button variant="plain" size="small" {...secondaryAction} />}
+          {action && <Button size="small" {...action} />}
+        </View>
+      )}
+    </View>
+  );
+}

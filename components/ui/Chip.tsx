@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { formatCount } from '@/utils/items';
+
+import { useStyles } from './Chip.styles';
+import { Icon, type IconName } from './Icon';
+import { getToggleStateProps } from './toggleState';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  onPress(): void;
+  /** Leave undefined for a chip that is an action and not a toggle. */
+  isSelected?: boolean;
+  count?: number;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  count,
+  icon,
+  trailingIcon,
+  style,
+  ...touchableProps
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const detailColor = isSelected ? 'onBrand' : 'textSecondary';
+  const countText = count === undefined ? null : formatCount(count);
+
+  return (
+    <Touchable
+      aria-label={countText ? `${label}, ${countText}` : label}
+      style={[styles.touchArea, style]}
+      {...getToggleStateProps(isSelected)}
+      {...touchableProps}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        {icon && <Icon name={icon} size="sm" color={isSelected ? 'onBrand' : 'brandText'} />}
+        <Typography
+          variant="captionStrong"
+          color={isSelected ? 'onBrand' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Typography>
+        {countText !== null && (
+          <Typography variant="caption" color={detailColor}>
+            {countText}
+          </Typography>
+        )}
+        {trailingIcon && <Icon name={trailingIcon} size="sm" color={detailColor} />}
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps {
+  /** The accessible name of the group. */
+  label: string;
+  /** One line that scrolls sideways, with the page margin. By default the chips wrap. */
+  isScrollable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ChipRow({ label, isScrollable = false, style, children }: ChipRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={[!isScrollable && styles.wrappingRow, style]}>
+      {isScrollable ? (
+        <ScrollView
+          horizontal
+          nestedScrollEnabled
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollingRow}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}

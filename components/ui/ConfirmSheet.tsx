@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Typography } from './Typography';
+
+interface ConfirmSheetProps {
+  isOpen: boolean;
+  /** Called on cancel, and also after `onConfirm`. */
+  onClose(): void;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm(): void;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+}: ConfirmSheetProps): ReactNode {
+  function handleConfirm(): void {
+    onConfirm();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      isHeaderHidden
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={handleConfirm}
+          />
+          <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+        </>
+      }
+    >
+      <Typography variant="headline" headingLevel={1}>
+        {title}
+      </Typography>
+      <Typography color="textSecondary">{message}</Typography>
+    </Sheet>
+  );
+}

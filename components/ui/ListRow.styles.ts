@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, SIZE, SPACING } from '@/design';
+
+export const useStyles = defineStyles((colors) => ({
+  row: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  pressedRow: { backgroundColor: colors.surfaceMuted },
+  selectedRow: { backgroundColor: colors.brandSoft },
+  mainLine: { flexDirection: 'row', alignItems: 'center' },
+  pressable: {
+    flex: 1,
+    minHeight: SIZE.touchTarget + SPACING.sm,
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    outlineOffset: -2,
+  },
+  afterLeading: { paddingStart: SPACING.xs },
+  beforeTrailing: { paddingEnd: SPACING.xs },
+  aboveFooter: { paddingBottom: SPACING.xxs },
+  leading: { paddingStart: SPACING.xs },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
+  textColumn: { flex: 1, justifyContent: 'center', gap: SPACING.xxs },
+  titleLine: { flexDirection: 'row', gap: SPACING.sm },
+  title: { flex: 1 },
+  meta: { maxWidth: '40%', paddingTop: SPACING.xxs },
+  footer: {
+    paddingStart: SPACING.lg + SIZE.roundIcon + SPACING.md,
+    paddingEnd: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+}));

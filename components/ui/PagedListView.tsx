@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZE } from '@/design';
+import type { PagedList } from '@/hooks/usePagedList';
+
+import { ErrorState } from './EmptyState';
+import { LoadingState } from './LoadingState';
+
+interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data'> {
+  list: PagedList<Row>;
+  keyExtractor(row: Row): string;
+  /** Replaces the list, including its header, when there are no rows. */
+  emptyState: ReactNode;
+}
+
+/** A FlashList with loading, error and empty states. Its end scrolls clear of the floating button. */
+export function PagedListView<Row>({
+  list,
+  emptyState,
+  contentContainerStyle,
+  ...listProps
+}: PagedListViewProps<Row>): ReactNode {
+  const insets = useSafeAreaInsets();
+  if (list.status === 'pending') return <LoadingState />;
+  if (list.status === 'error') return <ErrorState onRetry={list.retryLoad} />;
+  if (list.items.length === 0) return emptyState;
+
+  return (
+    <FlashList
+      data={list.items}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      // The default anchors the first visible row, which hides a new row inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={StyleSheet.flatten([
+        { paddingBottom: insets.bottom + SIZE.floatingButtonClearance },
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}

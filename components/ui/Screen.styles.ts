@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, SPACING } from '@/design';
+
+export const useStyles = defineStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  title: { flex: 1, marginHorizontal: SPACING.xs },
+  body: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

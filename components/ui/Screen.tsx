@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/design';
+
+import { HeaderBackButton, HeaderBar } from './HeaderBar';
+import { useStyles } from './Screen.styles';
+import { Typography } from './Typography';
+
+interface ScreenProps {
+  title: string;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Set to false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** Pinned to the bottom edge, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A stack screen with a Back button. Scrolling content is padded and keeps the caret in view. */
+export function Screen({
+  title,
+  actions,
+  isScrollable = true,
+  footer,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <HeaderBar>
+        <HeaderBackButton />
+        <Typography variant="headline" headingLevel={1} style={styles.title}>
+          {title}
+        </Typography>
+        {actions}
+      </HeaderBar>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={SPACING.xxxl + (footer ? footerHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: SPACING.xxl + (footer ? 0 : insets.bottom) },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.body, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[styles.footer, { paddingBottom: SPACING.md + insets.bottom }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

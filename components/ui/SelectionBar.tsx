@@ -1,0 +1,76 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { View } from 'react-native';
+
+import { useUiState } from '@/contexts/UiContext';
+import type { Selection } from '@/hooks/useSelection';
+
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useStyles } from './SelectionBar.styles';
+import { Typography } from './Typography';
+
+export interface SelectionAction {
+  label: string;
+  icon: IconName;
+  onPress(selectedIds: string[]): void;
+  /** For an action that asks for confirmation. By default a press clears the selection. */
+  keepsSelection?: boolean;
+}
+
+interface SelectionBarProps {
+  selection: Selection;
+  actions: SelectionAction[];
+}
+
+function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode {
+  const styles = useStyles();
+
+  function runSelectionAction(action: SelectionAction): void {
+    action.onPress(selection.selectedIds);
+    if (!action.keepsSelection) selection.clearSelection();
+  }
+
+  return (
+    <View role="toolbar" aria-label="Selection" style={styles.toolbar}>
+      <IconButton
+        icon="close"
+        label="Cancel selection"
+        color="onBrand"
+        onPress={selection.clearSelection}
+      />
+      <Typography
+        variant="title"
+        color="onBrand"
+        headingLevel={1}
+        aria-live="polite"
+        style={styles.count}
+      >
+        {`${selection.selectedIds.length} selected`}
+      </Typography>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <IconButton
+            key={action.label}
+            icon={action.icon}
+            label={action.label}
+            color="onBrand"
+            onPress={() => runSelectionAction(action)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Render it anywhere in a list screen. While rows are selected, it replaces the `HeaderBar`. */
+export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNode {
+  const setSelectionBar = useUiState((state) => state.setSelectionBar);
+
+  useLayoutEffect(() => {
+    if (!selection.isSelecting) return;
+    setSelectionBar(<SelectionToolbar selection={selection} actions={actions} />);
+    return () => setSelectionBar(null);
+  }, [selection, actions, setSelectionBar]);
+
+  return null;
+}

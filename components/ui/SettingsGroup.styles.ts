@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, RADIUS, SPACING } from '@/design';
+
+export const useStyles = defineStyles((colors) => ({
+  group: { gap: SPACING.sm },
+  caption: { paddingHorizontal: SPACING.xs },
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.surface,
+  },
+  // Every row draws a divider above itself; this offset clips the first one.
+  rows: { marginTop: -StyleSheet.hairlineWidth },
+}));

@@ -1,0 +1,19 @@
+import { BACKDROP_COLOR, defineStyles, RADIUS } from '@/design';
+
+export const HANDLE_AREA_HEIGHT = 24;
+
+export const useStyles = defineStyles((colors) => ({
+  fill: { position: 'absolute', inset: 0 },
+  closing: { pointerEvents: 'none' },
+  dialog: { outlineStyle: 'solid', outlineWidth: 0 },
+  backdrop: { backgroundColor: BACKDROP_COLOR },
+  // Fills the gap under the sheet while the keyboard slides in or out.
+  keyboardUnderlay: { marginTop: 'auto', backgroundColor: colors.surface },
+  sheet: {
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    backgroundColor: colors.surface,
+  },
+  handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: 40, height: 4, borderRadius: RADIUS.full, backgroundColor: colors.borderStrong },
+}));

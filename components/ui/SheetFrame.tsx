@@ -1,0 +1,137 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, View, type ViewInstance } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useUiState } from '@/contexts/UiContext';
+import type { StackedSheet } from '@/contexts/uiStore';
+import { DURATION_MS, SPACING } from '@/design';
+import { useBackButton } from '@/hooks/useBackButton';
+
+import { FocusScope } from './FocusScope';
+import { HANDLE_AREA_HEIGHT, useStyles } from './SheetFrame.styles';
+
+const ANIMATION_CONFIG = { duration: DURATION_MS.normal, easing: Easing.out(Easing.cubic) };
+/** How long the owner has to close a swiped-down sheet before it returns, as after a failed save. */
+const REOPEN_DELAY_MS = 400;
+
+interface SheetFrameProps {
+  sheet: StackedSheet;
+  isTopmost: boolean;
+  hostHeight: number;
+  keyboardHeight: number;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+/** The backdrop, animation, gestures and focus handling of one sheet. */
+export function SheetFrame({
+  sheet,
+  isTopmost,
+  hostHeight,
+  keyboardHeight,
+}: SheetFrameProps): ReactNode {
+  const { key, label, content, isClosing, isDismissible, onClose } = sheet;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const removeSheet = useUiState((state) => state.removeSheet);
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const dialogRef = useRef<ViewInstance>(null);
+  const hasReceivedFocusRef = useRef(false);
+  const [swipeCount, setSwipeCount] = useState(0);
+  const backdropOpacity = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
+
+  useBackButton(isTopmost, onClose);
+
+  useEffect(() => {
+    if (!hasReceivedFocusRef.current) dialogRef.current?.focus();
+  }, []);
+
+  useEffect(() => {
+    backdropOpacity.set(withTiming(isClosing ? 0 : 1, ANIMATION_CONFIG));
+    if (!isClosing) return;
+    bottomSheetRef.current?.forceClose();
+    // A timer, because BottomSheet reports no close for a sheet that had not finished opening.
+    const timer = setTimeout(() => removeSheet(key), ANIMATION_CONFIG.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing, key, removeSheet, backdropOpacity]);
+
+  useEffect(() => {
+    if (swipeCount === 0 || isClosing) return;
+    const timer = setTimeout(() => bottomSheetRef.current?.expand(), REOPEN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [swipeCount, isClosing]);
+
+  function handleSwipeDown(): void {
+    if (isClosing) return;
+    setSwipeCount(swipeCount + 1);
+    onClose();
+  }
+
+  const topInset = insets.top + SPACING.lg;
+  const contentBounds = {
+    maxHeight: hostHeight - topInset - keyboardHeight - HANDLE_AREA_HEIGHT,
+    paddingBottom: SPACING.md + (keyboardHeight > 0 ? 0 : insets.bottom),
+  };
+
+  return (
+    <FocusScope isActive={isTopmost} style={[styles.fill, isClosing && styles.closing]}>
+      <View
+        ref={dialogRef}
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        tabIndex={-1}
+        onFocusCapture={() => {
+          hasReceivedFocusRef.current = true;
+        }}
+        style={[styles.fill, styles.dialog]}
+      >
+        <Animated.View style={[styles.fill, styles.backdrop, backdropStyle]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={isDismissible ? () => onClose() : undefined}
+            style={[styles.fill, styles.dialog]}
+          />
+          <View style={[styles.keyboardUnderlay, { height: keyboardHeight }]} />
+        </Animated.View>
+        <BottomSheet
+          ref={bottomSheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={topInset}
+          bottomInset={keyboardHeight}
+          android_keyboardInputMode="adjustResize"
+          enablePanDownToClose={isDismissible}
+          // Only the handle drags, so fields, pickers and lists keep their own gestures.
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onClose={handleSwipeDown}
+        >
+          <BottomSheetView style={contentBounds}>{content}</BottomSheetView>
+        </BottomSheet>
+      </View>
+    </FocusScope>
+  );
+}

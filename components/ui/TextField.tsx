@@ -1,0 +1,115 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type StyleProp,
+  TextInput,
+  type TextInputInstance,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { TEXT_STYLES, type TextVariant, useTheme } from '@/design';
+
+import { hasModifierKey } from './keyboardEvents';
+import { useStyles } from './TextField.styles';
+import { Typography } from './Typography';
+
+export type TextFieldHandle = TextInputInstance;
+
+interface TextFieldProps extends TextInputProps {
+  /** The accessible name. The `outlined` variant also shows it above the field. */
+  label: string;
+  /** `plain` has no frame, padding or visible label, for use inside a pill or a card. */
+  variant?: 'outlined' | 'plain';
+  textVariant?: TextVariant;
+  helperText?: string;
+  errorMessage?: string | null;
+  /** Called on Ctrl+Enter or Cmd+Enter. */
+  onSubmitShortcut?(): void;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextFieldHandle>;
+}
+
+/**
+ * Also the input for sheets. `SheetHost` keeps every sheet above the keyboard, so the focus
+ * tracking of `BottomSheetTextInput` is not needed. A multiline field grows up to `style.maxHeight`.
+ */
+export function TextField({
+  label,
+  variant = 'outlined',
+  textVariant = 'body',
+  helperText,
+  errorMessage,
+  onSubmitShortcut,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  onKeyPress,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isOutlined = variant === 'outlined';
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    onKeyPress?.(event);
+    const isSubmitShortcut =
+      event.nativeEvent.key === 'Enter' && hasModifierKey(event, ['ctrlKey', 'metaKey']);
+    if (isSubmitShortcut && onSubmitShortcut) {
+      event.preventDefault();
+      onSubmitShortcut();
+    }
+  }
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      {isOutlined && (
+        <Typography variant="captionStrong" color="textSecondary" aria-hidden>
+          {label}
+        </Typography>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(errorMessage)}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.brand}
+        selectionHandleColor={colors.brand}
+        selectionColor={colors.highlight}
+        style={[
+          TEXT_STYLES[textVariant],
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isOutlined && styles.outlined,
+          isOutlined && isFocused && styles.focused,
+          isOutlined && Boolean(errorMessage) && styles.invalid,
+          style,
+        ]}
+        onFocus={(event) => {
+          // Keeps `FocusScope` from restoring focus here, which would reopen the keyboard.
+          event.stopPropagation();
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        onKeyPress={handleKeyPress}
+        {...inputProps}
+      />
+      {errorMessage ? (
+        <Typography variant="caption" color="dangerText" role="alert" aria-live="polite">
+          {errorMessage}
+        </Typography>
+      ) : null}
+      {helperText && !errorMessage ? (
+        <Typography variant="caption" color="textSecondary">
+          {helperText}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useUiState } from '@/contexts/UiContext';
+import { selectHasOpenSheet, type ToastOptions } from '@/contexts/uiStore';
+import { SIZE, SPACING } from '@/design';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useStyles } from './ToastHost.styles';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const SHORT_TIMEOUT_MS = 4000;
+const LONG_TIMEOUT_MS = 10000;
+
+/** Extends `defaultTimeoutMs` to Android's "Time to take action" accessibility setting. */
+function useRecommendedTimeout(defaultTimeoutMs: number): number {
+  const [timeoutMs, setTimeoutMs] = useState(defaultTimeoutMs);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    void AccessibilityInfo.getRecommendedTimeoutMillis(defaultTimeoutMs).then(setTimeoutMs);
+  }, [defaultTimeoutMs]);
+  return timeoutMs;
+}
+
+function Toast({ toast: { message, isError, action } }: { toast: ToastOptions }): ReactNode {
+  const styles = useStyles();
+  const dismissToast = useUiState((state) => state.dismissToast);
+  const [hasFocus, setHasFocus] = useState(false);
+  const isLongLived = Boolean(action || isError);
+  const timeoutMs = useRecommendedTimeout(isLongLived ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
+
+  useEffect(() => {
+    if (hasFocus) return;
+    const timer = setTimeout(dismissToast, timeoutMs);
+    return () => clearTimeout(timer);
+  }, [hasFocus, timeoutMs, dismissToast]);
+
+  function handleActionPress(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      style={[styles.toast, !isLongLived && styles.passive]}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+    >
+      {isError && <Icon name="alert-circle" color="brandTextInverse" />}
+      <Typography color="textInverse" style={styles.message}>
+        {message}
+      </Typography>
+      <View style={styles.buttons}>
+        {action && (
+          <Touchable onPress={handleActionPress} style={styles.action}>
+            <Typography variant="bodyStrong" color="brandTextInverse">
+              {action.label}
+            </Typography>
+          </Touchable>
+        )}
+        {isLongLived && (
+          <IconButton
+            icon="close"
+            iconSize="md"
+            label="Dismiss"
+            color="textInverse"
+            onPress={dismissToast}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The live region for toasts: above the floating button, or at the top while a sheet is open. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useUiState((state) => state.toast);
+  const hasOpenSheet = useUiState(selectHasOpenSheet);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const position = hasOpenSheet
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + SIZE.floatingButtonClearance };
+
+  return (
+    <View role="status" aria-live="polite" collapsable={false} style={[styles.host, position]}>
+      {toast && <Toast key={toast.key} toast={toast} />}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import {
+  type GestureResponderEvent,
+  type KeyDownEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { hasModifierKey } from './keyboardEvents';
+import { useStyles } from './Touchable.styles';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onLongPress' | 'disabled' | 'children'
+> {
+  onPress?(): void;
+  /** On a keyboard, Shift+Enter is the long press. */
+  onLongPress?(): void;
+  isDisabled?: boolean;
+  /** `fade` suits buttons and cards; `highlight` suits full-width rows. */
+  feedback?: 'fade' | 'highlight';
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, pressed and disabled feedback, and keyboard activation. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  onLongPress,
+  isDisabled = false,
+  feedback = 'fade',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (onLongPress && hasModifierKey(event, ['shiftKey'])) onLongPress();
+    else onPress?.();
+  }
+
+  // `Pressable` handles Space only for the button role.
+  function handleKeyDown(event: KeyDownEvent): void {
+    if (role === 'button' || isDisabled || event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      onPress={handlePress}
+      onLongPress={onLongPress && (() => onLongPress())}
+      onKeyDown={handleKeyDown}
+      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from '@/design';
+
+interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+  /** Marks the text as a heading. A screen's title is level 1. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: TypographyProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactNode, useEffect, useState } from 'react';
+
+import type { Services } from '@/services/createServices';
+
+import { useRequiredContext } from './useRequiredContext';
+
+/** First element of the key of every query that is reread after a commit. */
+export const DATABASE_QUERY_SCOPE = 'database';
+
+const ServicesContext = createContext<Services | null>(null);
+
+function createQueryClient({ crashLog }: Services): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => void crashLog.reportError('query', error) }),
+    defaultOptions: {
+      // The default network mode would pause local reads and writes while the phone is offline.
+      // With `gcTime: 0`, an editor never initialises itself from an outdated cache entry.
+      queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+async function refetchDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  const filters = { queryKey: [DATABASE_QUERY_SCOPE] };
+  // Invalidation alone would reuse a first fetch that started before the commit.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactNode {
+  const [queryClient] = useState(() => createQueryClient(services));
+
+  useEffect(
+    () => services.database.addChangeListener(() => void refetchDatabaseQueries(queryClient)),
+    [services, queryClient],
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export interface SheetEntry {
+  id: string;
+  /** Accessible name of the dialog. */
+  label: string;
+  content: ReactNode;
+  isDismissible: boolean;
+  onClose(): void;
+}
+
+export interface StackedSheet extends SheetEntry {
+  /** Differs each time the sheet opens, so its content always mounts with fresh state. */
+  key: number;
+  /** True while the exit animation runs. */
+  isClosing: boolean;
+}
+
+export interface HomePromptRequest {
+  id: string;
+  priority: 'warning' | 'offer';
+}
+
+export interface UiState {
+  toast: (ToastOptions & { key: number }) | null;
+  /** Bottom to top. */
+  sheets: StackedSheet[];
+  /** Replaces the header of the focused screen. */
+  selectionBar: ReactNode;
+  homePromptRequests: HomePromptRequest[];
+  isHomeFocused: boolean;
+  showToast(options: ToastOptions): void;
+  dismissToast(): void;
+  upsertSheet(entry: SheetEntry): void;
+  markSheetClosing(id: string): void;
+  removeSheet(key: number): void;
+  setSelectionBar(selectionBar: ReactNode): void;
+  addHomePromptRequest(request: HomePromptRequest): void;
+  removeHomePromptRequest(id: string): void;
+  setHomeFocused(isHomeFocused: boolean): void;
+}
+
+export function selectHasOpenSheet(state: UiState): boolean {
+  return state.sheets.some((sheet) => !sheet.isClosing);
+}
+
+export function createUiStore(): StoreApi<UiState> {
+  let nextKey = 0;
+
+  return createStore<UiState>((set) => ({
+    toast: null,
+    sheets: [],
+    selectionBar: null,
+    homePromptRequests: [],
+    isHomeFocused: false,
+
+    showToast: (options) => set({ toast: { ...options, key: nextKey++ } }),
+    dismissToast: () => set({ toast: null }),
+
+    upsertSheet: (entry) =>
+      set(({ sheets }) => {
+        const openSheet = sheets.find((sheet) => sheet.id === entry.id && !sheet.isClosing);
+        return {
+          sheets: openSheet
+            ? sheets.map((sheet) => (sheet === openSheet ? { ...sheet, ...entry } : sheet))
+            : [...sheets, { ...entry, key: nextKey++, isClosing: false }],
+        };
+      }),
+    markSheetClosing: (id) =>
+      set(({ sheets }) => ({
+        sheets: sheets.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
+      })),
+    removeSheet: (key) =>
+      set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
+
+    setSelectionBar: (selectionBar) => set({ selectionBar }),
+
+    addHomePromptRequest: (request) =>
+      set(({ homePromptRequests }) => ({ homePromptRequests: [...homePromptRequests, request] })),
+    removeHomePromptRequest: (id) =>
+      set(({ homePromptRequests }) => ({
+        homePromptRequests: homePromptRequests.filter((request) => request.id !== id),
+      })),
+    setHomeFocused: (isHomeFocused) => set({ isHomeFocused }),
+  }));
+}

@@ -1,0 +1,36 @@
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  type ViewStyle,
+} from 'react-native';
+
+import { type ColorScheme, resolveColors, type ThemeColors } from './colors';
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: ThemeColors;
+}
+
+const THEMES: Record<ColorScheme, Theme> = {
+  light: { scheme: 'light', colors: resolveColors('light') },
+  dark: { scheme: 'dark', colors: resolveColors('dark') },
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
+
+/** Returns a hook for the styles of the current theme. `buildStyles` runs once per theme. */
+export function defineStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  buildStyles: (colors: ThemeColors) => Styles,
+): () => Styles {
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+  function getStyles({ scheme, colors }: Theme): Styles {
+    return (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(colors)));
+  }
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}
