@@ -6,6 +6,7 @@ import { type CaptureService, createCaptureService } from './captures/capture.se
 import { createDraftService, type DraftService } from './captures/draft.service';
 import { createIntakeService, type IntakeService } from './captures/intake.service';
 import { type CoreServices, createCoreServices } from './coreServices';
+import { createDuplicateService, type DuplicateService } from './duplicates/duplicate.service';
 import { type ConversionService, createConversionService } from './items/conversion.service';
 import { createMemoryService, type MemoryService } from './memories/memory.service';
 import { createRecordingService, type RecordingService } from './recording/recording.service';
@@ -16,6 +17,7 @@ import { createTagService, type TagService } from './tags/tag.service';
 import { createTaskService, type TaskService } from './tasks/task.service';
 import { createTrashService, type TrashService } from './trash/trash.service';
 import { createTrashWorker } from './trash/trash.worker';
+import { createTriageService, type TriageService } from './triage/triage.service';
 
 export interface Services extends CoreServices {
   intake: IntakeService;
@@ -29,6 +31,8 @@ export interface Services extends CoreServices {
   search: SearchService;
   suggestions: SuggestionService;
   recording: RecordingService;
+  duplicates: DuplicateService;
+  triage: TriageService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -52,6 +56,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   const search = createSearchService(core);
   const suggestions = createSuggestionService(core);
   const recording = createRecordingService(core, intake, platform.recorder);
+  const duplicates = createDuplicateService(core, suggestions);
+  const triage = createTriageService(core);
 
   const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
   const unsubscribeWorkers = combineSubscriptions(
@@ -74,6 +80,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     search,
     suggestions,
     recording,
+    duplicates,
+    triage,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

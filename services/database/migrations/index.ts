@@ -1,12 +1,13 @@
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
+import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
 import { SEARCH_MIGRATION } from './search.migration';
 
 /** Migration N is at index N - 1. Append only: a released migration is never edited. */
-export const MIGRATIONS: readonly string[] = [ITEMS_MIGRATION, SEARCH_MIGRATION];
+export const MIGRATIONS: readonly string[] = [ITEMS_MIGRATION, SEARCH_MIGRATION, TRIAGE_MIGRATION];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
