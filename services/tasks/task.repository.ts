@@ -27,7 +27,7 @@ const NEWEST_FIRST_SECTIONS = {
 };
 
 /** The half-open range of `due_at` values of one kind that belongs to `section`. */
-function getDueRange(section: DatedSection, kind: DueKind, now: Date): [string, string] {
+export function getDueRange(section: DatedSection, kind: DueKind, now: Date): [string, string] {
   const currentMinute = serializeDueAt(new Date(now.getTime() - (now.getTime() % MINUTE_MS)), kind);
   const nextMidnight = serializeDueAt(dayjs(now).add(1, 'day').startOf('day'), kind);
   if (section === 'overdue') return ['', currentMinute];
@@ -108,4 +108,25 @@ export async function countSectionRows(
     );
   }
   return rowCount;
+}
+
+/** The open tasks that are overdue at `time`: the earliest `limitPerKind` of each `DueKind`. */
+export async function selectOverdueTasks(
+  reader: SqlExecutor,
+  time: Date,
+  limitPerKind: number,
+): Promise<Task[]> {
+  const tasksByKind: Task[][] = [];
+  for (const kind of DUE_KINDS) {
+    const [, rangeEnd] = getDueRange('overdue', kind, time);
+    tasksByKind.push(
+      await selectItems(
+        reader,
+        'task',
+        `WHERE due_kind = ? AND due_at < ? AND ${OPEN_TASK_CONDITION} ORDER BY due_at LIMIT ?`,
+        [kind, rangeEnd, limitPerKind],
+      ),
+    );
+  }
+  return tasksByKind.flat();
 }

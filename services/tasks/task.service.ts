@@ -2,22 +2,32 @@ import { PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { validateText, validateTitle } from '@/services/items/itemValidation';
-import { updateItem, updateItems } from '@/services/items/itemWrite.repository';
+import { applyItemChanges, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { changeDueAt, completeRound, type SchedulePatch } from '@/services/repeats/taskSchedule';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { normalizeTags } from '@/services/tags/tagNames';
-import type { Page, Task, Undoable } from '@/types/items';
+import type { SqlExecutor } from '@/types/database';
+import type { DueAt, Page, Task, Undoable } from '@/types/items';
 
+import { selectFocusCandidates } from './focus.repository';
+import { chooseFocusTask } from './focusRules';
+import { buildReschedulePatch, type RescheduleTarget } from './rescheduleRules';
 import {
   countSectionRows,
+  selectOverdueTasks,
   selectSectionPage,
   type TaskCursor,
   type TaskSection,
 } from './task.repository';
+import { validateSteps } from './taskSteps';
 
-export type TaskPatch = Partial<
-  Pick<Task, 'title' | 'notes' | 'tags' | 'dueAt' | 'reminderOffsetMin'>
->;
+export type TaskContent = Pick<Task, 'title' | 'notes' | 'tags' | 'steps'>;
+
+export type TaskSchedulePatch = SchedulePatch & Partial<Pick<Task, 'nudgeIntervalMin'>>;
+
+/** `result` holds the changed tasks, as stored. */
+export type TaskBatchResult = Undoable & { result: Task[] };
 
 export interface TaskService {
   listSection(
@@ -28,23 +38,61 @@ export interface TaskService {
   /** Capped; display each with `formatCount`. */
   countSections(): Promise<Record<TaskSection, number>>;
   getTask(id: string): Promise<Task | null>;
-  updateTask(id: string, patch: TaskPatch): Promise<Task>;
-  completeTasks(ids: string[]): Promise<Undoable>;
-  reopenTasks(ids: string[]): Promise<Undoable>;
+  /** The task for "Just one thing"; null when no eligible task is left. */
+  getFocusTask(excludedIds: readonly string[]): Promise<Task | null>;
+  updateTask(id: string, content: Partial<TaskContent>): Promise<Task>;
+  /** Also adjusts the reminder and the repeat, as `changeDueAt` describes. */
+  updateDueAt(id: string, dueAt: DueAt | null): Promise<Task>;
+  /** Stores `patch` as given. Build a change of repeat with `changeRepeat`. */
+  updateSchedule(id: string, patch: TaskSchedulePatch): Promise<Task>;
+  /** A repeating task moves to its next occurrence instead of becoming done. */
+  completeTasks(ids: string[]): Promise<TaskBatchResult>;
+  reopenTasks(ids: string[]): Promise<TaskBatchResult>;
+  rescheduleTasks(ids: string[], target: RescheduleTarget): Promise<TaskBatchResult>;
+  rescheduleOverdueTasks(target: RescheduleTarget): Promise<TaskBatchResult>;
+}
+
+type TaskLoader = (reader: SqlExecutor, now: Date) => Promise<Task[]>;
+
+function createTaskLoader(ids: string[], state: 'open' | 'done'): TaskLoader {
+  return async (reader) => {
+    const tasks = await findItemsOfType(reader, 'task', ids);
+    return tasks.filter((task) => !task.deletedAt && (task.doneAt ? 'done' : 'open') === state);
+  };
 }
 
 export function createTaskService({ database, platform }: CoreServices): TaskService {
   const { clock } = platform;
 
-  function setTasksDone(ids: string[], isDone: boolean): Promise<Undoable> {
+  function patchTasks(
+    loadTasks: TaskLoader,
+    buildPatch: (task: Task, now: Date) => Partial<Task>,
+  ): Promise<TaskBatchResult> {
     return runUndoable(database, async (transaction) => {
-      const now = clock.getNow().toISOString();
-      const tasks = await findItemsOfType(transaction, 'task', ids);
-      await updateItems(
-        transaction,
-        tasks.filter((task) => Boolean(task.doneAt) !== isDone),
-        { doneAt: isDone ? now : null, updatedAt: now },
-      );
+      const now = clock.getNow();
+      const changes = (await loadTasks(transaction, now)).map((task) => ({
+        previous: task,
+        current: {
+          ...task,
+          ...buildPatch(task, now),
+          parkedAt: null,
+          updatedAt: now.toISOString(),
+        },
+      }));
+      await applyItemChanges(transaction, changes);
+      return changes.map((change) => change.current);
+    });
+  }
+
+  function patchSchedule(id: string, buildPatch: (task: Task) => TaskSchedulePatch): Promise<Task> {
+    return database.runTransaction(async (transaction) => {
+      const task = await requireItem(transaction, 'task', id);
+      return updateItem(transaction, task, {
+        ...buildPatch(task),
+        // A parked task never rings, so a new schedule has to unpark it.
+        parkedAt: null,
+        updatedAt: clock.getNow().toISOString(),
+      });
     });
   }
 
@@ -68,21 +116,41 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
 
     getTask: (id) => database.runRead((reader) => findItem(reader, 'task', id)),
 
-    updateTask: (id, patch) =>
+    getFocusTask: (excludedIds) =>
+      database.runRead(async (reader) => {
+        const now = clock.getNow();
+        return chooseFocusTask(await selectFocusCandidates(reader, excludedIds, now), now);
+      }),
+
+    updateTask: (id, content) =>
       database.runTransaction(async (transaction) => {
         const task = await requireItem(transaction, 'task', id);
-        const isFirstDueDate = task.dueAt === null && Boolean(patch.dueAt);
         return updateItem(transaction, task, {
-          ...(isFirstDueDate && { reminderOffsetMin: 0 }),
-          ...patch,
-          title: validateTitle(patch.title ?? task.title),
-          notes: validateText(patch.notes ?? task.notes),
-          tags: await resolveTagSpellings(transaction, normalizeTags(patch.tags ?? task.tags)),
+          title: validateTitle(content.title ?? task.title),
+          notes: validateText(content.notes ?? task.notes),
+          tags: await resolveTagSpellings(transaction, normalizeTags(content.tags ?? task.tags)),
+          steps: content.steps ? validateSteps(content.steps) : task.steps,
           updatedAt: clock.getNow().toISOString(),
         });
       }),
 
-    completeTasks: (ids) => setTasksDone(ids, true),
-    reopenTasks: (ids) => setTasksDone(ids, false),
+    updateDueAt: (id, dueAt) => patchSchedule(id, (task) => changeDueAt(task, dueAt)),
+
+    updateSchedule: (id, patch) => patchSchedule(id, () => patch),
+
+    completeTasks: (ids) => patchTasks(createTaskLoader(ids, 'open'), completeRound),
+
+    reopenTasks: (ids) => patchTasks(createTaskLoader(ids, 'done'), () => ({ doneAt: null })),
+
+    rescheduleTasks: (ids, target) =>
+      patchTasks(createTaskLoader(ids, 'open'), (task, now) =>
+        buildReschedulePatch(task, target, now),
+      ),
+
+    rescheduleOverdueTasks: (target) =>
+      patchTasks(
+        (reader, now) => selectOverdueTasks(reader, now, Number.MAX_SAFE_INTEGER),
+        (task, now) => buildReschedulePatch(task, target, now),
+      ),
   };
 }

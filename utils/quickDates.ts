@@ -1,0 +1,54 @@
+import dayjs, { type Dayjs } from 'dayjs';
+
+import type { DueAt } from '@/types/items';
+
+import { getDueKind, isAllDay, parseDueAt, serializeDueAt } from './dueAt';
+
+export const QUICK_DATES = ['today', 'tomorrow', 'weekend', 'nextWeek'] as const;
+export type QuickDate = (typeof QUICK_DATES)[number];
+
+export const QUICK_DATE_LABELS: Record<QuickDate, string> = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  weekend: 'Weekend',
+  nextWeek: 'Next week',
+};
+
+const MONDAY = 1;
+const SATURDAY = 6;
+
+/** The first `weekday` strictly after `day`. */
+function getNextWeekday(day: Dayjs, weekday: number): Dayjs {
+  return day.add((weekday - day.day() + 7) % 7 || 7, 'day');
+}
+
+export function resolveQuickDate(quickDate: QuickDate, now: Date): Dayjs {
+  const today = dayjs(now).startOf('day');
+  switch (quickDate) {
+    case 'today':
+      return today;
+    case 'tomorrow':
+      return today.add(1, 'day');
+    case 'weekend':
+      return getNextWeekday(today, SATURDAY);
+    case 'nextWeek':
+      return getNextWeekday(today, MONDAY);
+  }
+}
+
+/** Moves `dueAt` to `quickDate`. Its clock time is kept unless the result would be in the past. */
+export function applyQuickDate(dueAt: DueAt | null, quickDate: QuickDate, now: Date): DueAt {
+  const day = resolveQuickDate(quickDate, now);
+  if (dueAt && !isAllDay(dueAt)) {
+    const previousTime = parseDueAt(dueAt);
+    const time = day.hour(previousTime.hour()).minute(previousTime.minute());
+    if (time.isAfter(now)) return serializeDueAt(time, getDueKind(dueAt));
+  }
+  return serializeDueAt(day, 'date');
+}
+
+/** The next full hour, or 23:59 during the last hour of the day. */
+export function getNextHourToday(now: Date): Dayjs {
+  const nextHour = dayjs(now).add(1, 'hour').startOf('hour');
+  return nextHour.isSame(now, 'day') ? nextHour : nextHour.subtract(1, 'minute');
+}
