@@ -1,10 +1,21 @@
 import { PAGE_SIZE } from '@/constants/limits';
+import { isSortable, markCaptureSorted } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
-import { findItem, requireItem } from '@/services/items/itemRead.repository';
-import { insertItems, updateItem } from '@/services/items/itemWrite.repository';
+import type { Transaction } from '@/services/database/database.service';
+import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
+import {
+  deleteItems,
+  insertItems,
+  updateItem,
+  updateItems,
+} from '@/services/items/itemWrite.repository';
+import { runUndoable } from '@/services/items/undo';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { getTagKey } from '@/services/tags/tagNames';
-import type { Memory, Page, PageCursor } from '@/types/items';
+import type { Memory, Page, PageCursor, Undoable } from '@/types/items';
+import { UserFacingError } from '@/utils/errors';
+import { getItemTitle } from '@/utils/items';
+import { joinParagraphs } from '@/utils/text';
 
 import { countMemoryRows, selectMemoryPage } from './memory.repository';
 
@@ -20,8 +31,18 @@ export interface MemoryService {
   /** Capped; display it with `formatCount`. */
   countMemories(): Promise<number>;
   getMemory(id: string): Promise<Memory | null>;
-  /** Resolves to the memory, followed by new memories when the body exceeds `maxBodyLength`. */
-  updateMemory(id: string, patch: MemoryPatch): Promise<[Memory, ...Memory[]]>;
+  /**
+   * Resolves to the memory, followed by new memories when the body exceeds `maxBodyLength`. An
+   * editor that saves the same long body again passes their ids as `replacedContinuationIds`.
+   */
+  updateMemory(
+    id: string,
+    patch: MemoryPatch,
+    replacedContinuationIds?: readonly string[],
+  ): Promise<[Memory, ...Memory[]]>;
+  setMemoriesPinned(ids: string[], isPinned: boolean): Promise<Undoable>;
+  /** Appends the capture's text to the body. The sorted capture keeps its words and audio. */
+  appendCapture(memoryId: string, captureId: string): Promise<Undoable>;
 }
 
 export function createMemoryService({
@@ -29,6 +50,24 @@ export function createMemoryService({
   itemFactory,
   platform,
 }: CoreServices): MemoryService {
+  const { clock } = platform;
+
+  async function applyPatch(
+    transaction: Transaction,
+    previous: Memory,
+    patch: MemoryPatch,
+  ): Promise<[Memory, ...Memory[]]> {
+    const [memory, ...continuations] = itemFactory.buildMemories({
+      ...previous,
+      ...patch,
+      tags: await resolveTagSpellings(transaction, patch.tags ?? previous.tags),
+      updatedAt: clock.getNow().toISOString(),
+    });
+    await updateItem(transaction, previous, memory);
+    await insertItems(transaction, continuations);
+    return [memory, ...continuations];
+  }
+
   return {
     listMemories: (tag, cursor = null, pageSize = PAGE_SIZE) =>
       database.runRead((reader) =>
@@ -39,18 +78,36 @@ export function createMemoryService({
 
     getMemory: (id) => database.runRead((reader) => findItem(reader, 'memory', id)),
 
-    updateMemory: (id, patch) =>
+    updateMemory: (id, patch, replacedContinuationIds = []) =>
       database.runTransaction(async (transaction) => {
-        const previous = await requireItem(transaction, 'memory', id);
-        const [memory, ...continuations] = itemFactory.buildMemories({
-          ...previous,
-          ...patch,
-          tags: await resolveTagSpellings(transaction, patch.tags ?? previous.tags),
-          updatedAt: platform.clock.getNow().toISOString(),
+        const memory = await requireItem(transaction, 'memory', id);
+        const replaced = await findItemsOfType(transaction, 'memory', replacedContinuationIds);
+        await deleteItems(transaction, replaced);
+        return applyPatch(transaction, memory, patch);
+      }),
+
+    setMemoriesPinned: (ids, isPinned) =>
+      runUndoable(database, async (transaction) => {
+        const memories = await findItemsOfType(transaction, 'memory', ids);
+        await updateItems(
+          transaction,
+          memories.filter((memory) => Boolean(memory.pinnedAt) !== isPinned),
+          { pinnedAt: isPinned ? clock.getNow().toISOString() : null },
+        );
+      }),
+
+    appendCapture: (memoryId, captureId) =>
+      runUndoable(database, async (transaction) => {
+        const memory = await requireItem(transaction, 'memory', memoryId);
+        const capture = await requireItem(transaction, 'capture', captureId);
+        if (!isSortable(capture)) return;
+        if (memory.deletedAt) {
+          throw new UserFacingError(`Memory ${memoryId} is in Trash`, 'That memory is in Trash.');
+        }
+        await applyPatch(transaction, memory, {
+          body: joinParagraphs([memory.body, getItemTitle(capture)]),
         });
-        await updateItem(transaction, previous, memory);
-        await insertItems(transaction, continuations);
-        return [memory, ...continuations];
+        await markCaptureSorted(transaction, capture, memoryId, clock.getNow());
       }),
   };
 }
