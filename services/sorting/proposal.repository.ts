@@ -1,0 +1,40 @@
+import type { SqlExecutor } from '@/types/database';
+import type { Proposal } from '@/types/sorting';
+
+export async function findProposal(
+  reader: SqlExecutor,
+  captureId: string,
+): Promise<Proposal | null> {
+  const [row] = await reader.queryRows<{ proposal: string }>(
+    'SELECT proposal FROM sort_proposals WHERE capture_id = ?',
+    [captureId],
+  );
+  return row ? (JSON.parse(row.proposal) as Proposal) : null;
+}
+
+/** The subset of `captureIds` that has a stored proposal. */
+export async function findProposedCaptureIds(
+  reader: SqlExecutor,
+  captureIds: string[],
+): Promise<Set<string>> {
+  const rows = await reader.queryRows<{ capture_id: string }>(
+    'SELECT capture_id FROM sort_proposals WHERE capture_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(captureIds)],
+  );
+  return new Set(rows.map((row) => row.capture_id));
+}
+
+export async function upsertProposal(
+  writer: SqlExecutor,
+  captureId: string,
+  proposal: Proposal,
+): Promise<void> {
+  await writer.runStatement('INSERT OR REPLACE INTO sort_proposals VALUES (?, ?)', [
+    captureId,
+    JSON.stringify(proposal),
+  ]);
+}
+
+export async function deleteProposal(writer: SqlExecutor, captureId: string): Promise<void> {
+  await writer.runStatement('DELETE FROM sort_proposals WHERE capture_id = ?', [captureId]);
+}

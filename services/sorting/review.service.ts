@@ -1,0 +1,116 @@
+import { convertCapture, isSortable } from '@/services/captures/captureConversion';
+import type { CoreServices } from '@/services/coreServices';
+import { findItem, requireItem } from '@/services/items/itemRead.repository';
+import { runUndoable } from '@/services/items/undo';
+import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import type { Capture, Memory, Task, Undoable } from '@/types/items';
+import type { Proposal, ProposedItem } from '@/types/sorting';
+
+import { deleteProposal, findProposal, upsertProposal } from './proposal.repository';
+import { mergeItems, splitItem, type SuggestItem } from './proposalEditing';
+import {
+  buildSuggestedItem,
+  buildVerbatimItem,
+  convertToItemInput,
+  type UnkeyedItem,
+} from './proposedItems';
+import { finishSortJob } from './sortTransitions';
+
+export interface Review {
+  capture: Capture;
+  proposal: Proposal;
+}
+
+/** Sort Review, for AI proposals and offline suggestions alike. */
+export interface ReviewService {
+  /** The stored proposal, or else the suggestions. Null when the capture has left the Inbox. */
+  loadReview(captureId: string): Promise<Review | null>;
+  /** Stores the user's edits, and cancels a pending sort whose answer would overwrite them. */
+  saveProposal(captureId: string, proposal: Proposal): Promise<void>;
+  /** Creates the items and marks the capture `sorted`. A repeated call creates nothing. */
+  confirmProposal(
+    captureId: string,
+    proposal: Proposal,
+  ): Promise<Undoable & { result: (Task | Memory)[] }>;
+  /** Deletes the proposal. The capture stays in the Inbox. */
+  discardProposal(captureId: string): Promise<Undoable>;
+  mergeItems(capture: Capture, first: ProposedItem, second: ProposedItem): Promise<ProposedItem>;
+  /** `splitIndex` is the `startIndex` of any word of `listSplitWords(item)` but the first. */
+  splitItem(capture: Capture, item: ProposedItem, splitIndex: number): Promise<ProposedItem[]>;
+}
+
+export function createReviewService(
+  core: CoreServices,
+  suggestions: SuggestionService,
+): ReviewService {
+  const { database, platform } = core;
+
+  function assignKey(item: UnkeyedItem): ProposedItem {
+    return { ...item, key: platform.generateId() };
+  }
+
+  function createItemSuggester(capture: Capture): SuggestItem {
+    return (text, type) => suggestions.suggestForPiece(capture, text, type);
+  }
+
+  async function suggestProposal(capture: Capture): Promise<Proposal> {
+    const suggestedItems = (await suggestions.suggestForCapture(capture)).map(buildSuggestedItem);
+    const items = suggestedItems.length > 0 ? suggestedItems : [buildVerbatimItem(capture)];
+    return { origin: 'suggestion', items: items.map(assignKey) };
+  }
+
+  function saveProposal(captureId: string, proposal: Proposal): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      const capture = await findItem(transaction, 'capture', captureId);
+      if (!capture || !isSortable(capture)) return;
+      await finishSortJob(transaction, captureId);
+      await upsertProposal(transaction, captureId, proposal);
+    });
+  }
+
+  return {
+    async loadReview(captureId) {
+      const { capture, storedProposal } = await database.runRead(async (reader) => ({
+        capture: await findItem(reader, 'capture', captureId),
+        storedProposal: await findProposal(reader, captureId),
+      }));
+      if (!capture || !isSortable(capture)) return null;
+      return { capture, proposal: storedProposal ?? (await suggestProposal(capture)) };
+    },
+
+    saveProposal,
+
+    async confirmProposal(captureId, proposal) {
+      const conversion = await runUndoable(database, async (transaction) => {
+        const capture = await requireItem(transaction, 'capture', captureId);
+        return convertCapture(core, transaction, capture, proposal.items.map(convertToItemInput));
+      });
+      return {
+        result: conversion.result,
+        async undo() {
+          await conversion.undo();
+          await saveProposal(captureId, proposal);
+        },
+      };
+    },
+
+    async discardProposal(captureId) {
+      const discardedProposal = await database.runTransaction(async (transaction) => {
+        const proposal = await findProposal(transaction, captureId);
+        await deleteProposal(transaction, captureId);
+        return proposal;
+      });
+      return {
+        async undo() {
+          if (discardedProposal) await saveProposal(captureId, discardedProposal);
+        },
+      };
+    },
+
+    mergeItems: async (capture, first, second) =>
+      assignKey(await mergeItems(first, second, createItemSuggester(capture))),
+
+    splitItem: async (capture, item, splitIndex) =>
+      (await splitItem(item, splitIndex, createItemSuggester(capture))).map(assignKey),
+  };
+}

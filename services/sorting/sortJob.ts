@@ -1,0 +1,67 @@
+import type { CoreServices } from '@/services/coreServices';
+import type { Capture } from '@/types/items';
+import type { Proposal } from '@/types/sorting';
+import { getUserMessage, UserFacingError } from '@/utils/errors';
+
+import { AiRequestError } from './aiErrors';
+import type { RequestProposal } from './aiProposal';
+import { AI_TIMEOUT_MS } from './aiTimeout';
+import { upsertProposal } from './proposal.repository';
+import { findAttemptCount, isSortJobCurrent, pauseQueue } from './sortQueue.repository';
+import { finishSortJob, releaseCapture } from './sortTransitions';
+
+export const MAX_SORT_ATTEMPT_COUNT = 3;
+
+/** Resolves to false when the answer is stale and was dropped. */
+function storeProposal(
+  { database }: CoreServices,
+  capture: Capture,
+  proposal: Proposal | null,
+): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    const isCurrent = proposal !== null && (await isSortJobCurrent(transaction, capture));
+    if (isCurrent) await upsertProposal(transaction, capture.id, proposal);
+    await finishSortJob(transaction, capture.id);
+    return isCurrent;
+  });
+}
+
+async function storeFailure(
+  { database, platform }: CoreServices,
+  capture: Capture,
+  error: unknown,
+): Promise<void> {
+  const retryAfterMs = error instanceof AiRequestError ? error.retryAfterMs : null;
+  const { isOnline } = await platform.network.getState();
+
+  await database.runTransaction(async (transaction) => {
+    if (retryAfterMs !== null) {
+      await pauseQueue(transaction, platform.clock.getNow().getTime() + retryAfterMs);
+    }
+    if (!(await isSortJobCurrent(transaction, capture))) {
+      return finishSortJob(transaction, capture.id);
+    }
+    const attemptCount = (await findAttemptCount(transaction, capture.id)) ?? 0;
+    const isRetryable =
+      retryAfterMs !== null &&
+      retryAfterMs <= AI_TIMEOUT_MS &&
+      attemptCount < MAX_SORT_ATTEMPT_COUNT;
+    if (isRetryable || !isOnline) return releaseCapture(transaction, capture.id);
+    return finishSortJob(transaction, capture.id, getUserMessage(error, 'Something went wrong.'));
+  });
+}
+
+/** Sorts a `processing` capture and stores the outcome. Resolves to true for a stored proposal. */
+export async function runSortJob(
+  core: CoreServices,
+  requestProposal: RequestProposal,
+  capture: Capture,
+): Promise<boolean> {
+  try {
+    return await storeProposal(core, capture, await requestProposal(capture));
+  } catch (error) {
+    if (!(error instanceof UserFacingError)) await core.crashLog.reportError('sort.job', error);
+    await storeFailure(core, capture, error);
+    return false;
+  }
+}
