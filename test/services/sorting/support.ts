@@ -1,0 +1,36 @@
+import { vi } from 'vitest';
+
+import { createTestApp, type TestApp } from '@/test/support/testApp';
+
+export const OFFLINE = { isOnline: false, isWifi: false };
+export const ONLINE = { isOnline: true, isWifi: true };
+
+export const RAMBLE = 'call the vet tomorrow at nine, oh also bin bags, and the gate code is 4417';
+
+export async function createAutoSortApp(options?: Parameters<typeof createTestApp>[0]) {
+  const app = await createTestApp(options);
+  await app.services.settings.updateSettings({ aiEnabled: true, autoSort: true });
+  return app;
+}
+
+export async function loadReview(app: TestApp, captureId: string) {
+  return (await app.services.review.loadReview(captureId))!;
+}
+
+/** Captures `text`, drains the queue, and returns what Sort Review would show. */
+export async function captureAndSort(app: TestApp, text: string) {
+  const capture = await app.addTextCapture(text);
+  await app.services.processPendingWork();
+  return loadReview(app, capture.id);
+}
+
+/** Makes each sort request wait until the test settles it. */
+export function deferAnswers(app: TestApp) {
+  const pendingAnswers: { resolve(answer: string): void; reject(error: Error): void }[] = [];
+  app.platform.aiClient.getAnswer = () =>
+    new Promise((resolve, reject) => pendingAnswers.push({ resolve, reject }));
+  return {
+    waitForRequest: (index = 0) =>
+      vi.waitUntil(() => pendingAnswers[index], { timeout: 20_000, interval: 5 }),
+  };
+}
