@@ -273,7 +273,10 @@ describe('proposeSteps', () => {
   test('drops blank and repeated steps', async () => {
     const answer = JSON.stringify({ steps: ['Find\nthe form', ' ', 'Sign it', 'Sign it'] });
     const { app } = await createConnectedApp(respondWithAnswer(answer));
-    expect(await app.services.ai.proposeSteps('Do taxes', '')).toEqual(['Find the form', 'Sign it']);
+    expect(await app.services.ai.proposeSteps('Do taxes', '')).toEqual([
+      'Find the form',
+      'Sign it',
+    ]);
   });
 
   test('rejects an answer without steps', async () => {
