@@ -9,7 +9,12 @@ import { type CoreServices, createCoreServices } from './coreServices';
 import { createDuplicateService, type DuplicateService } from './duplicates/duplicate.service';
 import { type ConversionService, createConversionService } from './items/conversion.service';
 import { createMemoryService, type MemoryService } from './memories/memory.service';
+import {
+  createMemoryReturnService,
+  type MemoryReturnService,
+} from './memories/memoryReturn.service';
 import { createRecordingService, type RecordingService } from './recording/recording.service';
+import { createRelatedService, type RelatedService } from './related/related.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
 import { createSuggestionService, type SuggestionService } from './suggestions/suggestion.service';
@@ -33,6 +38,8 @@ export interface Services extends CoreServices {
   recording: RecordingService;
   duplicates: DuplicateService;
   triage: TriageService;
+  memoryReturns: MemoryReturnService;
+  related: RelatedService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -58,6 +65,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   const recording = createRecordingService(core, intake, platform.recorder);
   const duplicates = createDuplicateService(core, suggestions);
   const triage = createTriageService(core);
+  const memoryReturns = createMemoryReturnService(core);
+  const related = createRelatedService(core);
 
   const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
   const unsubscribeWorkers = combineSubscriptions(
@@ -82,6 +91,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     recording,
     duplicates,
     triage,
+    memoryReturns,
+    related,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

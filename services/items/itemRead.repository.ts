@@ -1,6 +1,7 @@
 import type { SqlExecutor, SqlValue } from '@/types/database';
-import type { Item, ItemOfType, ItemType, Memory, Task } from '@/types/items';
+import type { Capture, Item, ItemOfType, ItemType, Memory, Task } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
+import { getSourceCaptureId } from '@/utils/items';
 
 import { decodeItem, ITEM_TABLES, ITEM_TYPES, type ItemRow } from './itemTables';
 
@@ -72,4 +73,21 @@ export async function findItemsByCaptureIds(
     ...(await selectItems(reader, 'task', clauses, parameters)),
     ...(await selectItems(reader, 'memory', clauses, parameters)),
   ];
+}
+
+/** Captures that the items were created from, and captures that were added to them later. */
+export async function findOriginalCaptures(
+  reader: SqlExecutor,
+  items: readonly Item[],
+): Promise<Capture[]> {
+  const itemIds = items.flatMap((item) => (item.type === 'capture' ? [] : item.id));
+  if (itemIds.length === 0) return [];
+  const captureIds = items.flatMap((item) => getSourceCaptureId(item) ?? []);
+  return selectItems(
+    reader,
+    'capture',
+    `WHERE id IN (SELECT value FROM json_each(?)) OR result_id IN (SELECT value FROM json_each(?))
+     ORDER BY created_at`,
+    [JSON.stringify(captureIds), JSON.stringify(itemIds)],
+  );
 }

@@ -3,7 +3,6 @@ import type { CoreServices } from '@/services/coreServices';
 import { findItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
-import { getSourceCaptureId } from '@/utils/items';
 
 import { loadClauseVariants, parseQuery } from './queryClauses';
 import {
@@ -96,7 +95,7 @@ async function runSearch(
   }));
   const results = items.map((item) => ({
     item,
-    originalText: originalTexts.get(getSourceCaptureId(item)) ?? '',
+    originalText: originalTexts.get(item.id) ?? '',
     matchers,
   }));
   return {

@@ -1,8 +1,13 @@
 import { SECOND_MS } from '@/constants/time';
-import { findItemsByCaptureIds, findItemsOfType } from '@/services/items/itemRead.repository';
+import {
+  findItems,
+  findItemsByCaptureIds,
+  findOriginalCaptures,
+} from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemChange } from '@/types/items';
 import { getCaptureText, getSourceCaptureId } from '@/utils/items';
+import { joinParagraphs } from '@/utils/text';
 
 import { getSearchableText, getTypeScopeTerm, TRASH_SCOPE_TERM } from './searchableText';
 import { extractTerms } from './tokenizer';
@@ -39,14 +44,40 @@ function needsReindexing(change: ItemChange): boolean {
   );
 }
 
-/** The text of each item's source capture, keyed by capture id. */
+/** The text of each item's original captures, keyed by item id. */
 export async function loadOriginalTexts(
   reader: SqlExecutor,
   items: Item[],
-): Promise<Map<string | null, string>> {
-  const captureIds = items.flatMap((item) => getSourceCaptureId(item) ?? []);
-  const captures = await findItemsOfType(reader, 'capture', captureIds);
-  return new Map(captures.map((capture) => [capture.id, getCaptureText(capture)]));
+): Promise<Map<string, string>> {
+  const itemIdsByCaptureId = new Map<string, string[]>();
+  for (const item of items) {
+    const captureId = getSourceCaptureId(item);
+    if (!captureId) continue;
+    itemIdsByCaptureId.set(captureId, [...(itemIdsByCaptureId.get(captureId) ?? []), item.id]);
+  }
+
+  const texts = new Map<string, string>();
+  for (const capture of await findOriginalCaptures(reader, items)) {
+    const itemIds = new Set(itemIdsByCaptureId.get(capture.id));
+    if (capture.resultId) itemIds.add(capture.resultId);
+    for (const itemId of itemIds) {
+      texts.set(itemId, joinParagraphs([texts.get(itemId) ?? null, getCaptureText(capture)]));
+    }
+  }
+  return texts;
+}
+
+/** Items whose `original` column holds the text of a sorted capture in `changedItems`. */
+async function findDependentItems(reader: SqlExecutor, changedItems: Item[]): Promise<Item[]> {
+  const captures = changedItems
+    .filter((item) => item.type === 'capture')
+    .filter((capture) => !isIndexed(capture));
+  const createdItems = await findItemsByCaptureIds(
+    reader,
+    captures.map((capture) => capture.id),
+  );
+  const resultIds = captures.flatMap((capture) => capture.resultId ?? []);
+  return findItems(reader, [...createdItems.map((item) => item.id), ...resultIds]);
 }
 
 async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
@@ -61,7 +92,7 @@ async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void
 
   const documents = items.map((item) => {
     const { title, tags, body } = getSearchableText(item);
-    const original = originalTexts.get(getSourceCaptureId(item)) ?? '';
+    const original = originalTexts.get(item.id) ?? '';
     return {
       id: item.id,
       firstId: Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND,
@@ -130,13 +161,10 @@ export async function updateSearchIndex(
   const previousItems = changes.flatMap((change) => change.previous ?? []);
   const currentItems = changes.flatMap((change) => change.current ?? []);
 
-  const editedCaptureIds = textChanges.flatMap(({ previous, current }) =>
-    [previous, current].flatMap((item) => (item && !isIndexed(item) ? item.id : [])),
-  );
   const currentIds = new Set(currentItems.map((item) => item.id));
-  const dependentItems = (await findItemsByCaptureIds(writer, editedCaptureIds)).filter(
-    (item) => !currentIds.has(item.id),
-  );
+  const dependentItems = (
+    await findDependentItems(writer, [...previousItems, ...currentItems])
+  ).filter((item) => !currentIds.has(item.id));
 
   await deleteDocuments(writer, [...previousItems, ...dependentItems]);
   await insertDocuments(writer, [...currentItems.filter(isIndexed), ...dependentItems]);

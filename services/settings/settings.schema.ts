@@ -24,6 +24,7 @@ export const settingsSchema = z.object({
   remindUnsorted: z.catch(z.boolean(), true),
   dailyNoteTime: z.catch(z.nullable(clockTime), null),
   dailyNoteOffered: z.catch(z.boolean(), false),
+  freshStartDismissedAt: z.catch(z.nullable(z.string()), null),
 
   // Missing means a new install (30 days). Invalid means unknown, and then nothing is purged.
   trashRetentionDays: z.catch(z._default(z.nullable(z.literal(30)), 30), null),

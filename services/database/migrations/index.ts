@@ -1,13 +1,19 @@
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
+import { RETURNS_MIGRATION } from './returns.migration';
 import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
 import { SEARCH_MIGRATION } from './search.migration';
 
 /** Migration N is at index N - 1. Append only: a released migration is never edited. */
-export const MIGRATIONS: readonly string[] = [ITEMS_MIGRATION, SEARCH_MIGRATION, TRIAGE_MIGRATION];
+export const MIGRATIONS: readonly string[] = [
+  ITEMS_MIGRATION,
+  SEARCH_MIGRATION,
+  TRIAGE_MIGRATION,
+  RETURNS_MIGRATION,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
