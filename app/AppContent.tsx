@@ -1,0 +1,73 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { FocusScope, SheetHost, ToastHost } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useUiState } from '@/contexts/UiContext';
+import { selectHasOpenSheet } from '@/contexts/uiStore';
+import { useTheme } from '@/design';
+import { useStyles } from '@/styles/app.styles';
+
+import { RootNavigator } from './RootNavigator';
+
+/** Mounted once the navigator is ready, so that everything in it can call `useNavigation`. */
+function AppOverlays(): ReactNode {
+  const services = useServices();
+
+  useEffect(() => {
+    // Waiting a frame lets the first screen's reads enter the database queue first.
+    const frame = requestAnimationFrame(() => void services.processPendingWork());
+    return () => cancelAnimationFrame(frame);
+  }, [services]);
+
+  return (
+    <>
+      <SheetHost />
+      <ToastHost />
+    </>
+  );
+}
+
+export function AppContent(): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { backButton } = useServices().platform;
+  const navigationRef = useNavigationContainerRef();
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+  const hasOpenSheet = useUiState(selectHasOpenSheet);
+
+  // The oldest listener, so it runs only when no sheet or selection has taken the press.
+  useEffect(
+    () =>
+      backButton.addListener(() => {
+        if (!navigationRef.canGoBack()) return false;
+        navigationRef.goBack();
+        return true;
+      }),
+    [backButton, navigationRef],
+  );
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsNavigatorReady(true)}
+    >
+      <FocusScope isActive={!hasOpenSheet} style={styles.fill}>
+        <RootNavigator />
+      </FocusScope>
+      {isNavigatorReady && <AppOverlays />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,62 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomeTabBar } from '@/components/home/HomeTabBar';
+import { EmptyState, getInertProps } from '@/components/ui';
+import { useUiState } from '@/contexts/UiContext';
+import { useStyles } from '@/styles/home.styles';
+import type { HomeTabParamList } from '@/types/navigation';
+
+const Tabs = createMaterialTopTabNavigator<HomeTabParamList>();
+
+const InboxScreen = (): ReactNode => (
+  <EmptyState icon="file-tray-outline" title="Nothing waiting. Capture something." />
+);
+const TasksScreen = (): ReactNode => (
+  <EmptyState icon="checkmark-circle-outline" title="No tasks yet." />
+);
+const MemoriesScreen = (): ReactNode => (
+  <EmptyState icon="bookmark-outline" title="No memories yet." />
+);
+
+/** The pager keeps every tab mounted, so the ones off screen must not take focus. */
+function TabPanel({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  return (
+    <View role="tabpanel" aria-label={name} style={styles.fill} {...getInertProps(!isFocused)}>
+      {children}
+    </View>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const setHomeFocused = useUiState((state) => state.setHomeFocused);
+
+  useEffect(() => {
+    setHomeFocused(isFocused);
+    return () => setHomeFocused(false);
+  }, [isFocused, setHomeFocused]);
+
+  return (
+    <View style={styles.fill}>
+      <HomeHeader />
+      <Tabs.Navigator
+        tabBar={(tabBarProps) => <HomeTabBar {...tabBarProps} />}
+        screenLayout={({ route, children }) => <TabPanel name={route.name}>{children}</TabPanel>}
+        screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
+      >
+        <Tabs.Screen name="Inbox" component={InboxScreen} />
+        <Tabs.Screen name="Tasks" component={TasksScreen} />
+        <Tabs.Screen name="Memories" component={MemoriesScreen} />
+      </Tabs.Navigator>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, RADIUS, SIZE, SPACING } from '@/design';
+
+export const INDICATOR_WIDTH = 76;
+
+export const useStyles = defineStyles((colors) => ({
+  bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  tabList: { flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    paddingVertical: SPACING.xs,
+    outlineOffset: -2,
+  },
+  indicator: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    width: INDICATOR_WIDTH,
+    height: 3,
+    borderTopLeftRadius: RADIUS.xs,
+    borderTopRightRadius: RADIUS.xs,
+    backgroundColor: colors.brand,
+  },
+}));
