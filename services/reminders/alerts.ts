@@ -1,0 +1,87 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { getWallTime } from '@/services/repeats/calendar';
+import { generateRounds, isRoundOpen, type ScheduleFields } from '@/services/repeats/taskSchedule';
+import type { Settings } from '@/services/settings/settings.schema';
+import type { DueAt, Task } from '@/types/items';
+import type { ReminderTarget } from '@/types/notifier';
+import { isAllDay, parseDueAt } from '@/utils/dueAt';
+
+import { getClockTimeOnDay } from './clockTime';
+
+export type AlertFields = ScheduleFields & Partial<Pick<Task, 'snoozedUntil'>>;
+export type AlertSettings = Pick<Settings, 'allDayReminderTime'>;
+
+/** An open task, or one dated task inside an unsorted capture. */
+export interface ReminderSource extends AlertFields, Pick<Task, 'title' | 'nudgeIntervalMin'> {
+  type: ReminderTarget['type'];
+  itemId: string;
+}
+
+/** A time that the user chose: a round's reminder or the end of a snooze. Nudges are not alerts. */
+export interface Alert {
+  atMs: number;
+  round: DueAt;
+  /** The offset at which `round` alerts or, for a snooze, last alerted. */
+  offsetMin: number | null;
+  isSnooze: boolean;
+}
+
+/** Covers the difference between wall time and elapsed time at a daylight-saving change. */
+const DAYLIGHT_SAVING_MARGIN_MS = 2 * HOUR_MS;
+
+export function getAlertTime(round: DueAt, offsetMin: number, settings: AlertSettings): number {
+  const dueMs = parseDueAt(round).valueOf();
+  const time = new Date(
+    isAllDay(round) ? getClockTimeOnDay(settings.allDayReminderTime, dueMs) : dueMs,
+  );
+  const offsetMs = offsetMin * MINUTE_MS;
+  // Whole days are calendar days, so "1 day before" keeps its clock time across daylight saving.
+  if (offsetMs >= DAY_MS) time.setDate(time.getDate() - Math.floor(offsetMs / DAY_MS));
+  return time.getTime() - (offsetMs % DAY_MS);
+}
+
+function findSnoozeAlert(source: AlertFields, lastAlert: Alert | null): Alert | null {
+  if (!source.snoozedUntil || !source.dueAt) return null;
+  const atMs = Date.parse(source.snoozedUntil);
+  return lastAlert && isRoundOpen(source, lastAlert.round)
+    ? { ...lastAlert, atMs, isSnooze: true }
+    : { atMs, round: source.dueAt, offsetMin: null, isSnooze: true };
+}
+
+/** Yields the alerts later than `afterMs`, in order. `lastAlert` is the last one that elapsed. */
+export function* generateAlerts(
+  source: AlertFields,
+  afterMs: number,
+  settings: AlertSettings,
+  lastAlert: Alert | null = null,
+): Generator<Alert, undefined> {
+  const { dueAt, reminderOffsetMin: offsetMin } = source;
+  if (!dueAt || offsetMin === null) return;
+  let snooze = findSnoozeAlert(source, lastAlert);
+  if (snooze && snooze.atMs <= afterMs) snooze = null;
+
+  const marginMs = DAYLIGHT_SAVING_MARGIN_MS + (isAllDay(dueAt) ? DAY_MS : 0);
+  const earliestRoundMs = getWallTime(new Date(afterMs)) + offsetMin * MINUTE_MS - marginMs;
+  for (const round of generateRounds(source, earliestRoundMs)) {
+    const atMs = getAlertTime(round, offsetMin, settings);
+    // After travel to the west, the clock time of a round that has alerted comes a second time.
+    const hasAlerted = round === lastAlert?.round && offsetMin === lastAlert.offsetMin;
+    const isSnoozed = round === snooze?.round && atMs <= snooze.atMs;
+    if (atMs <= afterMs || hasAlerted || isSnoozed) continue;
+    if (snooze && snooze.atMs <= atMs) {
+      if (snooze.atMs < atMs) yield snooze;
+      snooze = null;
+    }
+    yield { atMs, round, offsetMin, isSnooze: false };
+  }
+  if (snooze) yield snooze;
+}
+
+export function findNextAlert(
+  source: AlertFields,
+  afterMs: number,
+  settings: AlertSettings,
+  lastAlert: Alert | null = null,
+): Alert | null {
+  return generateAlerts(source, afterMs, settings, lastAlert).next().value ?? null;
+}

@@ -1,0 +1,67 @@
+import { findItemsByCaptureIds, selectItems } from '@/services/items/itemRead.repository';
+import type { Suggestion } from '@/services/suggestions/suggestion';
+import type { SqlExecutor } from '@/types/database';
+import type { Capture } from '@/types/items';
+
+export function selectQueuedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
+  return selectItems(
+    reader,
+    'capture',
+    'WHERE id IN (SELECT capture_id FROM capture_reminder_queue LIMIT ?)',
+    [limit],
+  );
+}
+
+/** Stores `datedTasks` as the capture's reminders and removes the capture from the queue. */
+export async function replaceCaptureReminders(
+  writer: SqlExecutor,
+  captureId: string,
+  datedTasks: Suggestion[],
+): Promise<void> {
+  const reminders = datedTasks.map((task, index) => ({ ...task, id: `${captureId}:${index}` }));
+  await writer.runStatement(
+    'DELETE FROM capture_reminders WHERE capture_id = ? AND id NOT IN (SELECT value FROM json_each(?))',
+    [captureId, JSON.stringify(reminders.map((reminder) => reminder.id))],
+  );
+  for (const { id, title, dueAt, repeatRule } of reminders) {
+    await writer.runStatement(
+      `INSERT INTO capture_reminders VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
+       SET title = excluded.title, due_at = excluded.due_at, repeat_rule = excluded.repeat_rule`,
+      [id, captureId, title, dueAt, repeatRule],
+    );
+    await writer.runStatement(
+      `INSERT INTO reminder_index (source_id, next_alert_ms) VALUES (?, 0)
+       ON CONFLICT (source_id) DO UPDATE SET next_alert_ms = 0`,
+      [id],
+    );
+  }
+  await writer.runStatement('DELETE FROM capture_reminder_queue WHERE capture_id = ?', [captureId]);
+}
+
+/**
+ * Moves the index entries of a sorted capture to its tasks with the same due date, so that their
+ * nudges continue and a notification that is already showing acts on the task.
+ */
+export async function transferCaptureReminders(
+  writer: SqlExecutor,
+  captureId: string,
+): Promise<void> {
+  const reminders = await writer.queryRows<{ id: string; title: string; dueAt: string }>(
+    'SELECT id, title, due_at AS dueAt FROM capture_reminders WHERE capture_id = ?',
+    [captureId],
+  );
+  if (reminders.length === 0) return;
+  const unclaimed = new Set(reminders);
+  for (const item of await findItemsByCaptureIds(writer, [captureId])) {
+    if (item.type !== 'task') continue;
+    const candidates = [...unclaimed].filter((reminder) => reminder.dueAt === item.dueAt);
+    const reminder = candidates.find(({ title }) => title === item.title) ?? candidates[0];
+    if (!reminder) continue;
+    unclaimed.delete(reminder);
+    await writer.runStatement(
+      `UPDATE OR REPLACE reminder_index
+       SET source_id = ?, inherited_tag = source_id, next_alert_ms = 0 WHERE source_id = ?`,
+      [item.id, reminder.id],
+    );
+  }
+}

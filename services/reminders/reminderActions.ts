@@ -1,0 +1,102 @@
+import dayjs from 'dayjs';
+
+import { MINUTE_MS } from '@/constants/time';
+import { convertCapture, isSortable } from '@/services/captures/captureConversion';
+import type { CoreServices } from '@/services/coreServices';
+import { findItem } from '@/services/items/itemRead.repository';
+import { updateItem } from '@/services/items/itemWrite.repository';
+import { completeRound, isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
+import type { Settings } from '@/services/settings/settings.schema';
+import { buildItemInput } from '@/services/suggestions/suggestion';
+import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import type { SqlExecutor } from '@/types/database';
+import type { DueAt, Task } from '@/types/items';
+import type { NotificationActionEvent, ReminderAction } from '@/types/notifier';
+import { parseDueAt } from '@/utils/dueAt';
+import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
+
+import { getAlertTime } from './alerts';
+import { transferCaptureReminders } from './captureReminder.repository';
+import { type ActiveEntry, isActive } from './reminderEntry';
+import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
+
+/** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. */
+function postponeToTomorrow(
+  task: Task,
+  round: DueAt,
+  now: Date,
+  settings: Settings,
+): Partial<Task> {
+  const tomorrow = dayjs(now).add(1, 'day').startOf('day');
+  const patch = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
+  const dueAt = patch.dueAt ?? round;
+  const alertMs = getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings);
+  if (alertMs >= tomorrow.valueOf()) return patch;
+  return { ...patch, snoozedUntil: new Date(getAlertTime(dueAt, 0, settings)).toISOString() };
+}
+
+function buildActionPatch(
+  action: ReminderAction,
+  task: Task,
+  round: DueAt,
+  now: Date,
+  settings: Settings,
+): Partial<Task> {
+  if (action === 'done') return completeRound(task, now, round);
+  if (action === 'tomorrow') return postponeToTomorrow(task, round, now, settings);
+  return { snoozedUntil: new Date(now.getTime() + settings.snoozeMin * MINUTE_MS).toISOString() };
+}
+
+/** Creates every item suggested for the capture, so that no part of a ramble is lost. */
+async function sortCapture(
+  core: CoreServices,
+  suggestions: SuggestionService,
+  captureId: string,
+): Promise<void> {
+  const capture = await core.database.runRead((reader) => findItem(reader, 'capture', captureId));
+  if (!capture || !isSortable(capture)) return;
+  const datedTasks = await suggestions.findDatedTasks(capture);
+  // A learned correction can suggest a memory for a part that has just reminded as a task.
+  const inputs = (await suggestions.suggestForCapture(capture)).map((suggestion) => {
+    const datedTask = datedTasks.find(({ sourceText }) => sourceText === suggestion.sourceText);
+    return buildItemInput(datedTask ? { ...datedTask, tags: suggestion.tags } : suggestion);
+  });
+  await core.database.runTransaction(async (transaction) => {
+    const stored = await findItem(transaction, 'capture', captureId);
+    const hasSameText = stored?.text === capture.text && stored.transcript === capture.transcript;
+    if (!hasSameText || inputs.length === 0) return;
+    await convertCapture(core, transaction, stored, inputs);
+    await transferCaptureReminders(transaction, captureId);
+  });
+}
+
+/** Does nothing when the notification was already handled or its round is no longer open. */
+export async function applyReminderAction(
+  core: CoreServices,
+  suggestions: SuggestionService,
+  { id, action, payload: { target } }: NotificationActionEvent,
+): Promise<void> {
+  if (!isReminderTarget(target)) return;
+  const { round } = target;
+  const settings = core.settings.getSettings();
+
+  async function findActionableEntry(reader: SqlExecutor): Promise<ActiveEntry | undefined> {
+    const tags = JSON.stringify([parseNotificationId(id).tag]);
+    return (await selectEntries(reader, settings, 'byTags', tags))
+      .filter(isActive)
+      .find((entry) => entry.handledNotificationId !== id && isRoundOpen(entry.source, round));
+  }
+
+  const source = (await core.database.runRead(findActionableEntry))?.source;
+  if (source?.type === 'capture') await sortCapture(core, suggestions, source.itemId);
+
+  await core.database.runTransaction(async (transaction) => {
+    const entry = await findActionableEntry(transaction);
+    const task = entry && (await findItem(transaction, 'task', entry.sourceId));
+    if (!task) return;
+    const now = core.platform.clock.getNow();
+    const patch = buildActionPatch(action, task, round, now, settings);
+    await updateItem(transaction, task, { ...patch, updatedAt: now.toISOString() });
+    await markNotificationHandled(transaction, task.id, id);
+  });
+}

@@ -1,0 +1,116 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+import type { DueAt } from '@/types/items';
+import type { ScheduledNotification } from '@/types/notifier';
+import type { DateFormatter } from '@/utils/dateFormatter';
+import { isAllDay } from '@/utils/dueAt';
+import { formatCount } from '@/utils/items';
+import { buildNotification } from '@/utils/notifications';
+import { abbreviateText, collapseWhitespace } from '@/utils/text';
+
+import type { Alert } from './alerts';
+import type { ActiveEntry, UnhandledEntry } from './reminderEntry';
+
+const MAX_QUOTED_LENGTH = 48;
+const MAX_MISSED_TITLE_COUNT = 5;
+
+/** "10 min", "1 hour" or "2 days". */
+export function formatMinutes(minutes: number): string {
+  const durationMs = minutes * MINUTE_MS;
+  if (durationMs % HOUR_MS !== 0) return `${minutes} min`;
+  const [unit, unitMs] = durationMs % DAY_MS === 0 ? ['day', DAY_MS] : ['hour', HOUR_MS];
+  return durationMs === unitMs ? `1 ${unit}` : `${durationMs / unitMs} ${unit}s`;
+}
+
+export function describeReminderOffset(offsetMin: number | null): string {
+  if (offsetMin === null) return 'None';
+  return offsetMin === 0 ? 'At time' : `${formatMinutes(offsetMin)} before`;
+}
+
+export function describeNudgeInterval(intervalMin: number | null): string {
+  return intervalMin ? `Every ${formatMinutes(intervalMin).replace(/^1 /, '')}` : 'Off';
+}
+
+/** The first titles of `totalCount` items, such as "Call the vet, Bin bags and 3 more". */
+export function listTitles(titles: string[], totalCount: number): string {
+  const list = titles
+    .map((title) => abbreviateText(collapseWhitespace(title), MAX_QUOTED_LENGTH))
+    .join(', ');
+  const otherCount = totalCount - titles.length;
+  const isCountExact = formatCount(totalCount) === String(totalCount);
+  return otherCount > 0 ? `${list} and ${isCountExact ? `${otherCount} more` : 'more'}` : list;
+}
+
+function buildReminder(
+  { tag, source }: ActiveEntry,
+  atMs: number,
+  round: DueAt,
+  status: string,
+): ScheduledNotification {
+  return buildNotification(tag, atMs, {
+    channel: 'reminders',
+    title: source.title,
+    body: source.type === 'capture' ? `${status} · From your Inbox` : status,
+    target: { type: source.type, itemId: source.itemId, round },
+  });
+}
+
+function describeAlert({ round, offsetMin, isSnooze }: Alert): string {
+  if (isSnooze) return 'Back from snooze';
+  const offsetMs = (offsetMin ?? 0) * MINUTE_MS;
+  if (offsetMs === DAY_MS) return 'Due tomorrow';
+  if (isAllDay(round) && offsetMs < DAY_MS) return 'Due today';
+  return offsetMin ? `Due in ${formatMinutes(offsetMin)}` : 'Due now';
+}
+
+export function buildAlertNotification(entry: ActiveEntry, alert: Alert): ScheduledNotification {
+  return buildReminder(entry, alert.atMs, alert.round, describeAlert(alert));
+}
+
+export function buildNudgeNotification(
+  entry: ActiveEntry,
+  atMs: number,
+  round: DueAt,
+): ScheduledNotification {
+  return buildReminder(entry, atMs, round, 'Still to do');
+}
+
+/** One missed reminder keeps its action buttons; several share one notification. */
+export function buildMissedNotification(
+  entries: UnhandledEntry[],
+  nowMs: number,
+  dateFormatter: DateFormatter,
+): ScheduledNotification {
+  const [onlyEntry] = entries;
+  if (onlyEntry && entries.length === 1) {
+    const { atMs, round } = onlyEntry.lastAlert;
+    const status = `Couldn't ring earlier · ${dateFormatter.formatDueAt(round)}`;
+    return buildReminder(onlyEntry, atMs, round, status);
+  }
+  const titles = entries.slice(0, MAX_MISSED_TITLE_COUNT).map(({ source }) => source.title);
+  const hasTask = entries.some(({ source }) => source.type === 'task');
+  // The tag is unique, so that a later summary does not replace one that is still unread.
+  return buildNotification(`missed-${nowMs}`, nowMs, {
+    channel: 'reminders',
+    title: `${formatCount(entries.length)} reminders couldn't ring earlier`,
+    body: listTitles(titles, entries.length),
+    target: { type: 'tab', tab: hasTask ? 'Tasks' : 'Inbox' },
+  });
+}
+
+export function buildTestNotification(atMs: number): ScheduledNotification {
+  return buildNotification('test-reminder', atMs, {
+    channel: 'reminders',
+    title: 'Test reminder',
+    body: 'Reminders can ring on this phone.',
+    target: { type: 'reminderSettings' },
+  });
+}
+
+export function buildTranscriptionNotice(atMs: number): ScheduledNotification {
+  return buildNotification('transcription-waiting', atMs, {
+    channel: 'notices',
+    title: 'Voice note saved, no reminder yet',
+    body: 'Open OhAlso to transcribe it. Any reminder in it is set then.',
+    target: { type: 'tab', tab: 'Inbox' },
+  });
+}

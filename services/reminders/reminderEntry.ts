@@ -1,0 +1,91 @@
+import { isRoundOpen } from '@/services/repeats/taskSchedule';
+
+import {
+  type Alert,
+  type AlertSettings,
+  findNextAlert,
+  generateAlerts,
+  getAlertTime,
+  type ReminderSource,
+} from './alerts';
+
+/** A row of `reminder_index` with its source. */
+export interface ReminderEntry {
+  sourceId: string;
+  /** Shared by every notification of the source, so that each replaces the one before. */
+  tag: string;
+  /** Null while the item is done, parked or in Trash, or has its reminder off. */
+  source: ReminderSource | null;
+  nextAlert: Alert | null;
+  /** Only an alert that was once in the future, so a date set in the past never has one. */
+  lastAlert: Alert | null;
+  /** True from when `lastAlert` elapses undelivered until it has been shown. */
+  isMissed: boolean;
+  handledNotificationId: string | null;
+}
+
+export type ActiveEntry = ReminderEntry & { source: ReminderSource };
+export type UnhandledEntry = ActiveEntry & { lastAlert: Alert };
+
+export function isActive(entry: ReminderEntry): entry is ActiveEntry {
+  return entry.source !== null;
+}
+
+/** True when an alert has elapsed and its round has not been completed, moved or snoozed. */
+export function isUnhandled(entry: ReminderEntry): entry is UnhandledEntry {
+  const { source, lastAlert, nextAlert } = entry;
+  if (!source || !lastAlert) return false;
+  return nextAlert?.round !== lastAlert.round && isRoundOpen(source, lastAlert.round);
+}
+
+export function getNudgeStartTime(entry: ReminderEntry): number | null {
+  return entry.source?.nudgeIntervalMin && isUnhandled(entry) ? entry.lastAlert.atMs : null;
+}
+
+/** The last alert from `entry.nextAlert` up to `nowMs`. */
+function findLastElapsedAlert(
+  { source, nextAlert, lastAlert }: ReminderEntry,
+  nowMs: number,
+  settings: AlertSettings,
+): Alert | null {
+  if (!source || !nextAlert) return null;
+  // A zone or settings change can move the stored alert into the past.
+  const movedAtMs = nextAlert.isSnooze
+    ? nextAlert.atMs
+    : getAlertTime(nextAlert.round, nextAlert.offsetMin ?? 0, settings);
+  const startMs = Math.min(nextAlert.atMs, movedAtMs);
+  if (startMs > nowMs || !isRoundOpen(source, nextAlert.round)) return null;
+
+  let elapsedAlert: Alert | null = null;
+  for (const alert of generateAlerts(source, startMs - 1, settings, lastAlert)) {
+    if (alert.atMs > nowMs) break;
+    elapsedAlert = alert;
+  }
+  return elapsedAlert;
+}
+
+/** Brings `entry` up to `nowMs`. `deliveredAtMs` is the time of its last delivered notification. */
+export function refreshEntry(
+  entry: ReminderEntry,
+  nowMs: number,
+  settings: AlertSettings,
+  deliveredAtMs: number,
+): ReminderEntry {
+  let { lastAlert, isMissed } = entry;
+  if (entry.nextAlert && entry.nextAlert.atMs <= deliveredAtMs) {
+    lastAlert = entry.nextAlert;
+    isMissed = false;
+  }
+  // The clock was set back, so the alert has not happened yet.
+  if (lastAlert && lastAlert.atMs > nowMs) lastAlert = null;
+
+  const elapsedAlert = findLastElapsedAlert({ ...entry, lastAlert }, nowMs, settings);
+  if (elapsedAlert) {
+    lastAlert = elapsedAlert;
+    isMissed = elapsedAlert.atMs > deliveredAtMs;
+  }
+
+  const nextAlert = entry.source && findNextAlert(entry.source, nowMs, settings, lastAlert);
+  const refreshed = { ...entry, lastAlert, nextAlert };
+  return { ...refreshed, isMissed: isMissed && isUnhandled(refreshed) };
+}
