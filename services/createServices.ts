@@ -17,6 +17,10 @@ import { createRecordingService, type RecordingService } from './recording/recor
 import { createRelatedService, type RelatedService } from './related/related.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
+import { createAiService, type AiService } from './sorting/ai.service';
+import { createReviewService, type ReviewService } from './sorting/review.service';
+import { createSortWorker } from './sorting/sort.worker';
+import { createSortingService, type SortingService } from './sorting/sorting.service';
 import { createSuggestionService, type SuggestionService } from './suggestions/suggestion.service';
 import { createTagService, type TagService } from './tags/tag.service';
 import { createTaskService, type TaskService } from './tasks/task.service';
@@ -40,6 +44,9 @@ export interface Services extends CoreServices {
   triage: TriageService;
   memoryReturns: MemoryReturnService;
   related: RelatedService;
+  ai: AiService;
+  sorting: SortingService;
+  review: ReviewService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -67,8 +74,16 @@ export async function createServices(platform: Platform): Promise<Services> {
   const triage = createTriageService(core);
   const memoryReturns = createMemoryReturnService(core);
   const related = createRelatedService(core);
+  const ai = createAiService(core, platform.createAiClient);
+  const sortWorker = createSortWorker(core, ai, suggestions);
+  const sorting = createSortingService(core, sortWorker);
+  const review = createReviewService(core, suggestions);
 
-  const workers: Worker[] = [createTrashWorker(core, trash), createSearchCompactionWorker(core)];
+  const workers: Worker[] = [
+    createTrashWorker(core, trash),
+    createSearchCompactionWorker(core),
+    sortWorker,
+  ];
   const unsubscribeWorkers = combineSubscriptions(
     workers.map((worker) => worker.subscribeToEvents()),
   );
@@ -93,6 +108,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     triage,
     memoryReturns,
     related,
+    ai,
+    sorting,
+    review,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

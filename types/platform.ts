@@ -1,6 +1,7 @@
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
 import type { Recorder } from './recorder';
+import type { AiClientFactory } from './sorting';
 import type {
   AppLifecycle,
   BackButton,
@@ -25,5 +26,6 @@ export interface Platform {
   backButton: BackButton;
   device: DeviceInfo;
   recorder: Recorder;
+  createAiClient: AiClientFactory;
   generateId(): string;
 }

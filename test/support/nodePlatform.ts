@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Platform } from '@/types/platform';
+import type { AiClientFactory } from '@/types/sorting';
 
+import { createFakeAiClient } from './fakeAiClient';
 import { createFakeRecorder } from './fakeRecorder';
 import {
   createFakeClock,
@@ -18,6 +20,8 @@ import { createNodeFileStore } from './nodeFileStore';
 export function createNodePlatform(rootDirectory: string, startTime?: string) {
   const files = createNodeFileStore(rootDirectory);
   const clock = createFakeClock(startTime);
+  const aiClient = createFakeAiClient();
+  const createAiClient: AiClientFactory = () => aiClient;
   return {
     databaseDriver: createNodeDatabaseDriver(rootDirectory),
     files,
@@ -35,6 +39,8 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
       getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
     },
     recorder: createFakeRecorder(files, clock),
+    aiClient,
+    createAiClient,
     generateId: (): string => randomUUID(),
   } satisfies Platform;
 }

@@ -6,6 +6,7 @@ import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
 import { SEARCH_MIGRATION } from './search.migration';
+import { SORTING_MIGRATION } from './sorting.migration';
 
 /** Migration N is at index N - 1. Append only: a released migration is never edited. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,6 +14,7 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_MIGRATION,
   TRIAGE_MIGRATION,
   RETURNS_MIGRATION,
+  SORTING_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
