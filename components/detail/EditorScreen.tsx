@@ -1,0 +1,63 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { Banner, ConfirmSheet, Screen, Typography } from '@/components/ui';
+import type { AutosaveStatus } from '@/hooks/useAutosave';
+
+interface EditorScreenProps {
+  title: string;
+  autosave: AutosaveStatus;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A `Screen` that shows the state of `autosave`, saves before closing, and asks if that fails. */
+export function EditorScreen({ title, autosave, actions, children }: EditorScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { errorMessage, flushChanges, hasUnsavedChanges, isSaved } = autosave;
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (await flushChanges()) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        <>
+          {isSaved && (
+            <Typography variant="caption" color="textSecondary">
+              Saved
+            </Typography>
+          )}
+          {actions}
+        </>
+      }
+      footer={
+        errorMessage !== null && (
+          <Banner
+            tone="danger"
+            icon="alert-circle-outline"
+            title="Not saved yet"
+            message={errorMessage}
+            action={{ label: 'Try again', onPress: () => void flushChanges() }}
+          />
+        )
+      }
+    >
+      {children}
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        title="Leave without saving?"
+        message={`${errorMessage ?? ''} Your latest changes are only on this screen.`}
+        confirmLabel="Leave"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </Screen>
+  );
+}
