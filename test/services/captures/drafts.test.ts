@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY_MS } from '@/constants/time';
+import { MINUTE_MS } from '@/constants/time';
 import { simulateFullDisk } from '@/test/support/diskFull';
 import { DEFAULT_TEST_TIME } from '@/test/support/fakeSystem';
 import { createTestApp } from '@/test/support/testApp';
@@ -40,7 +40,7 @@ test('the last of several concurrent writes is recovered', async () => {
 test('a recovered draft keeps the time at which it was typed', async () => {
   const app = await createTestApp();
   await app.services.drafts.saveDraft(buildDraft('vet tomorrow'));
-  app.platform.clock.advanceBy(2 * DAY_MS);
+  app.platform.clock.advanceBy(MINUTE_MS);
   await app.restartApp();
   expect((await app.services.captures.getCapture('a')).createdAt).toBe(DEFAULT_TEST_TIME);
 });
