@@ -1,0 +1,5 @@
+import { defineStyles } from '@/design';
+
+export const useStyles = defineStyles(() => ({
+  hidden: { position: 'absolute', width: 0, height: 0 },
+}));

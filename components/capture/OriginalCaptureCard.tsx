@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { AudioPlayer } from '@/components/audio/AudioPlayer';
+import { Button, Card, Icon, Typography } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/useClock';
+import type { Capture } from '@/types/items';
+import { getCaptureText } from '@/utils/items';
+import { abbreviateText } from '@/utils/text';
+
+import { describeSource } from './captureSources';
+import { useStyles } from './OriginalCaptureCard.styles';
+
+const COLLAPSED_TEXT_LENGTH = 280;
+
+export function CaptureSourceLine({ capture }: { capture: Capture }): ReactNode {
+  const styles = useStyles();
+  const formatter = useDateFormatter();
+  const { icon, label } = describeSource(capture);
+  return (
+    <View style={styles.sourceLine}>
+      <Icon name={icon} size="sm" color="textSecondary" />
+      <Typography variant="caption" color="textSecondary" style={styles.sourceText}>
+        {`${label} · ${formatter.formatDateTime(capture.createdAt)}`}
+      </Typography>
+    </View>
+  );
+}
+
+/** The capture's recording; nothing for a text capture. */
+export function CaptureAudio({ capture }: { capture: Capture }): ReactNode {
+  const { audioPath, durationSec, audioLevels } = capture;
+  if (!audioPath) return null;
+  // The key resets playback when a list recycles the row for another capture.
+  return (
+    <AudioPlayer
+      key={audioPath}
+      audioPath={audioPath}
+      durationSec={durationSec}
+      levels={audioLevels}
+    />
+  );
+}
+
+/** A capture's original words and audio, read-only, on a sand card. */
+export function OriginalCaptureCard({ capture }: { capture: Capture }): ReactNode {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const text = getCaptureText(capture);
+
+  return (
+    <View role="group" aria-label="Original capture">
+      <Card variant="sand">
+        <CaptureSourceLine capture={capture} />
+        {text !== '' && (
+          <Typography selectable>
+            {isExpanded ? text : abbreviateText(text, COLLAPSED_TEXT_LENGTH)}
+          </Typography>
+        )}
+        {text.length > COLLAPSED_TEXT_LENGTH && (
+          <Button
+            label={isExpanded ? 'Show less' : 'Show all'}
+            variant="text"
+            size="small"
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.expandButton}
+          />
+        )}
+        <CaptureAudio capture={capture} />
+      </Card>
+    </View>
+  );
+}
+
+/** For an item that has audio but no capture, such as an imported one. */
+export function RecordingCard({ audioPath }: { audioPath: string }): ReactNode {
+  return (
+    <Card variant="sand">
+      <AudioPlayer key={audioPath} audioPath={audioPath} durationSec={null} levels={[]} />
+    </Card>
+  );
+}

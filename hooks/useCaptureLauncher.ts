@@ -1,0 +1,32 @@
+import { useCaptureState } from '@/contexts/CaptureContext';
+import { useServices } from '@/contexts/ServicesContext';
+
+import { useRunAction } from './useRunAction';
+
+interface CaptureLauncher {
+  openCaptureSheet(): void;
+  /**
+   * Opens the recorder, or the explainer when the microphone is denied. Shows an error toast and
+   * resolves to false when the recorder fails to start.
+   */
+  startRecording(): Promise<boolean>;
+  openMicrophoneExplainer(): void;
+}
+
+export function useCaptureLauncher(): CaptureLauncher {
+  const { recording } = useServices();
+  const runAction = useRunAction();
+  const setCaptureSheetOpen = useCaptureState((state) => state.setCaptureSheetOpen);
+  const setExplainerOpen = useCaptureState((state) => state.setExplainerOpen);
+  const setActivePlayerId = useCaptureState((state) => state.setActivePlayerId);
+
+  return {
+    openCaptureSheet: () => setCaptureSheetOpen(true),
+    openMicrophoneExplainer: () => setExplainerOpen(true),
+    startRecording: () =>
+      runAction(async () => {
+        setActivePlayerId(null);
+        if ((await recording.startRecording()) === 'permissionDenied') setExplainerOpen(true);
+      }),
+  };
+}
