@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { PhoneProps } from '../phone/phone';
+import { AppSection } from './AppSection';
+import { ClockSection } from './ClockSection';
+import { PermissionsSection } from './PermissionsSection';
+import { SystemSection } from './SystemSection';
+
+export function PhonePanel({ phone }: PhoneProps): ReactElement {
+  return (
+    <>
+      <AppSection phone={phone} />
+      <ClockSection phone={phone} />
+      <PermissionsSection phone={phone} />
+      <SystemSection phone={phone} />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, Suspense, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { App } from '@/app/App';
+
+import { PhonePanel } from '../panel/PhonePanel';
+import { Launcher } from './Launcher';
+import type { Phone } from './phone';
+import './phone.css';
+import { StatusBar } from './StatusBar';
+
+interface PhonePageProps {
+  phonePromise: Promise<Phone>;
+}
+
+function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
+  const phone = use(phonePromise);
+  const { lifecycle, permissions } = phone.platform;
+  const { isAppOpen } = useStore(lifecycle.store);
+  // Has an effect only in a narrow window, where the panel is otherwise hidden.
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+
+  useEffect(() => permissions.addOpenSettingsListener(() => setIsPanelOpen(true)), [permissions]);
+
+  return (
+    <div className="phone-page" data-panel-open={isPanelOpen}>
+      <div className="phone-frame">
+        <StatusBar
+          phone={phone}
+          isPanelOpen={isPanelOpen}
+          onTogglePanel={() => setIsPanelOpen(!isPanelOpen)}
+        />
+        <main className="phone-screen" data-testid="phone-screen">
+          {isAppOpen ? <App loadServices={phone.loadServices} /> : <Launcher phone={phone} />}
+        </main>
+      </div>
+      <aside className="panel" aria-label="Phone panel" data-testid="phone-panel">
+        <div className="panel-heading">
+          <h2>Phone panel</h2>
+          <p>Stands in for the rest of the phone. It is not part of the app.</p>
+        </div>
+        <div className="panel-sections">
+          <PhonePanel phone={phone} />
+        </div>
+      </aside>
+    </div>
+  );
+}
+
+export function PhonePage({ phonePromise }: PhonePageProps): ReactElement {
+  const otherTabNotice = (
+    <main className="other-tab-notice">
+      <h1>OhAlso is open in another tab</h1>
+      <p>Only one tab can use the database. Close the other tab and this one will start.</p>
+    </main>
+  );
+  return (
+    <Suspense fallback={otherTabNotice}>
+      <RunningPhone phonePromise={phonePromise} />
+    </Suspense>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Platform } from '@/types/platform';
+
+import { createSimulatedOutbox } from '../quickAccess/simulatedOutbox';
+import { createBrowserRecorder } from '../recorder/browserRecorder';
+import { createBrowserDatabaseDriver } from './browserDatabaseDriver';
+import { createBrowserDeviceInfo } from './browserDeviceInfo';
+import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserKeyValueStore } from './browserKeyValueStore';
+import { createBrowserPermissions } from './browserPermissions';
+import { createBrowserSharing } from './browserSharing';
+import { APP_FILES_DIRECTORY } from './browserStorage';
+import { createSimulatedClock } from './simulatedClock';
+import { createSimulatedDisk } from './simulatedDisk';
+import { createSimulatedLifecycle } from './simulatedLifecycle';
+import { createSimulatedNetwork } from './simulatedNetwork';
+
+/** A `Platform` whose members also expose the controls that the phone panel uses. */
+export type BrowserPlatform = ReturnType<typeof createBrowserPlatform>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- defines BrowserPlatform
+export function createBrowserPlatform() {
+  const disk = createSimulatedDisk();
+  const files = createBrowserFileStore(APP_FILES_DIRECTORY, disk);
+  const clock = createSimulatedClock();
+  const lifecycle = createSimulatedLifecycle();
+  const permissions = createBrowserPermissions(lifecycle);
+  const outbox = createSimulatedOutbox(files, clock);
+  const recorder = createBrowserRecorder(files, outbox.publishRecording);
+
+  const platform = {
+    databaseDriver: createBrowserDatabaseDriver(files, disk),
+    settingsStore: createBrowserKeyValueStore('settings', disk),
+    secretStore: createBrowserKeyValueStore('secrets', disk),
+    files,
+    sharing: createBrowserSharing(files),
+    clock,
+    network: createSimulatedNetwork(),
+    permissions,
+    lifecycle,
+    device: createBrowserDeviceInfo(),
+    recorder,
+    generateId: (): string => crypto.randomUUID(),
+  } satisfies Platform;
+
+  return { ...platform, disk };
+}

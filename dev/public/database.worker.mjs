@@ -1,0 +1,122 @@
+// SQLite with FTS5 for the browser. dev/platform/browserDatabaseDriver.ts sends the requests.
+// eslint-disable-next-line import/no-unresolved -- dev/cli.ts copies this file from node_modules.
+import initializeSqlite from './vendor/sqlite/index.mjs';
+
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'synchronous'];
+const HANDLE_RETRY_DELAY_MS = 50;
+const MAX_HANDLE_RETRY_COUNT = 200;
+
+const sqliteReady = initializeSqlite();
+const connections = new Map();
+let nextConnectionId = 1;
+let sqlite;
+let pool;
+
+/**
+ * After a reload the previous worker can still hold its file handles. The pool deletes its own
+ * directory when it cannot acquire one, so it is installed only once all of them are free.
+ */
+async function waitForFileHandles(directory) {
+  for await (const entry of directory.values()) {
+    if (entry.kind === 'directory') {
+      await waitForFileHandles(entry);
+      continue;
+    }
+    for (let retryCount = 0; ; retryCount++) {
+      try {
+        (await entry.createSyncAccessHandle()).close();
+        break;
+      } catch (error) {
+        if (retryCount === MAX_HANDLE_RETRY_COUNT) throw error;
+        await new Promise((resolve) => setTimeout(resolve, HANDLE_RETRY_DELAY_MS));
+      }
+    }
+  }
+}
+
+async function installPool(directoryName) {
+  const root = await navigator.storage.getDirectory();
+  await waitForFileHandles(await root.getDirectoryHandle(directoryName, { create: true }));
+  return sqlite.installOpfsSAHPoolVfs({ directory: directoryName });
+}
+
+// Each replacement is imported as the next generation, which makes it atomic.
+const getFileName = (generation) => `/main-${generation}.db`;
+
+function getLatestGeneration() {
+  const generations = pool.getFileNames().map((name) => Number(/\d+/.exec(name)?.[0] ?? 0));
+  return Math.max(1, ...generations);
+}
+
+function openLatestGeneration() {
+  const fileName = getFileName(getLatestGeneration());
+  for (const name of pool.getFileNames()) {
+    if (!name.startsWith(fileName)) pool.unlink(name);
+  }
+  return new pool.OpfsSAHPoolDb(fileName);
+}
+
+function addConnection(database) {
+  connections.set(nextConnectionId, database);
+  return nextConnectionId++;
+}
+
+const handlers = {
+  async openMain({ directoryName }) {
+    pool ??= await installPool(directoryName);
+    return addConnection(openLatestGeneration());
+  },
+
+  openBytes({ bytes }) {
+    const { capi, oo1, wasm } = sqlite;
+    const database = new oo1.DB(':memory:');
+    if (bytes.length > 0) {
+      // Header bytes 18 and 19 select the journal mode. An in-memory database cannot use WAL.
+      bytes.fill(1, 18, 20);
+      const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+      const pointer = wasm.allocFromTypedArray(bytes);
+      database.checkRc(
+        capi.sqlite3_deserialize(database, 'main', pointer, bytes.length, bytes.length, flags),
+      );
+    }
+    return addConnection(database);
+  },
+
+  executeScript({ connectionId, sql }) {
+    connections.get(connectionId).exec(sql);
+  },
+
+  runStatement: ({ connectionId, sql, parameters }) =>
+    connections.get(connectionId).exec({ sql, bind: parameters }).changes(),
+
+  queryRows: ({ connectionId, sql, parameters }) =>
+    connections
+      .get(connectionId)
+      .exec({ sql, bind: parameters, rowMode: 'object', returnValue: 'resultRows' }),
+
+  exportBytes: ({ connectionId }) => sqlite.capi.sqlite3_js_db_export(connections.get(connectionId)),
+
+  replaceMain({ connectionId, bytes }) {
+    const previous = connections.get(connectionId);
+    const pragmas = CONNECTION_PRAGMAS.map(
+      (name) => `PRAGMA ${name} = ${previous.selectValue(`PRAGMA ${name}`)};`,
+    );
+    pool.importDb(getFileName(getLatestGeneration() + 1), bytes);
+    previous.close();
+    connections.set(connectionId, openLatestGeneration().exec(pragmas.join('')));
+  },
+
+  close({ connectionId }) {
+    connections.get(connectionId).close();
+    connections.delete(connectionId);
+  },
+};
+
+self.onmessage = async ({ data: { requestId, method, payload } }) => {
+  try {
+    sqlite = await sqliteReady;
+    self.postMessage({ requestId, result: await handlers[method](payload) });
+  } catch (error) {
+    self.postMessage({ requestId, errorMessage: error.message });
+  }
+};
