@@ -3,7 +3,9 @@ const path = require('node:path');
 // Metro calls Promise.withResolvers, which Node 20 lacks.
 Promise.withResolvers ??= () => {
   const resolvers = {};
-  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
   return resolvers;
 };
 

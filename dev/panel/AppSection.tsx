@@ -1,11 +1,10 @@
+import { getUserMessage } from '@/utils/errors';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { getUserMessage } from '@/utils/errors';
-
+import { PanelButton, PanelNote, PanelRow, PanelSection } from './controls';
 import type { PhoneProps } from '../phone/phone';
 import { reinstallApp } from '../platform/browserStorage';
-import { PanelButton, PanelNote, PanelRow, PanelSection } from './controls';
 
 export function AppSection({ phone }: PhoneProps): ReactElement {
   const { lifecycle } = phone.platform;

@@ -1,12 +1,11 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-
+import { PanelButton, PanelField, PanelRow, PanelSection } from './controls';
 import type { PhoneProps } from '../phone/phone';
 import { useClockTime } from '../phone/useClockTime';
-import { PanelButton, PanelField, PanelRow, PanelSection } from './controls';
 
 const CLOCK_STEPS = [
   { label: '+1 min', durationMs: MINUTE_MS },

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import type { PhoneProps } from '../phone/phone';
 import { PanelSection, PanelSelect } from './controls';
+import type { PhoneProps } from '../phone/phone';
 
 const STATUS_LABELS = {
   granted: 'Allowed',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { PhoneProps } from '../phone/phone';
 import { AppSection } from './AppSection';
 import { ClockSection } from './ClockSection';
 import { PermissionsSection } from './PermissionsSection';
 import { SystemSection } from './SystemSection';
+import type { PhoneProps } from '../phone/phone';
 
 export function PhonePanel({ phone }: PhoneProps): ReactElement {
   return (

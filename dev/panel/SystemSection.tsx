@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { PhoneProps } from '../phone/phone';
 import { PanelSection, PanelSwitch } from './controls';
+import type { PhoneProps } from '../phone/phone';
 
 export function SystemSection({ phone }: PhoneProps): ReactElement {
   const { disk, network } = phone.platform;

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 
-import { PanelIcon } from '../panel/controls';
 import type { PhoneProps } from './phone';
 import { useClockTime } from './useClockTime';
+import { PanelIcon } from '../panel/controls';
 
 /** The phone's home screen, shown while the app is closed. */
 export function Launcher({ phone }: PhoneProps): ReactElement {
@@ -11,7 +11,7 @@ export function Launcher({ phone }: PhoneProps): ReactElement {
   const time = useClockTime(clock);
 
   return (
-    <div className="launcher">
+    <main className="launcher">
       <h1>{dayjs(time).format('dddd, D MMMM')}</h1>
       <button type="button" aria-label="Open OhAlso" onClick={lifecycle.openApp}>
         <span className="launcher-icon">
@@ -19,6 +19,6 @@ export function Launcher({ phone }: PhoneProps): ReactElement {
         </span>
         OhAlso
       </button>
-    </div>
+    </main>
   );
 }

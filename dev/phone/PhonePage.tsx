@@ -1,13 +1,14 @@
+import './phone.css';
+
+import { App } from '@/app/App';
 import { type ReactElement, Suspense, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { App } from '@/app/App';
-
-import { PhonePanel } from '../panel/PhonePanel';
 import { Launcher } from './Launcher';
 import type { Phone } from './phone';
-import './phone.css';
 import { StatusBar } from './StatusBar';
+import { PanelIcon } from '../panel/controls';
+import { PhonePanel } from '../panel/PhonePanel';
 
 interface PhonePageProps {
   phonePromise: Promise<Phone>;
@@ -15,7 +16,7 @@ interface PhonePageProps {
 
 function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
   const phone = use(phonePromise);
-  const { lifecycle, permissions } = phone.platform;
+  const { backButton, lifecycle, permissions } = phone.platform;
   const { isAppOpen } = useStore(lifecycle.store);
   // Has an effect only in a narrow window, where the panel is otherwise hidden.
   const [isPanelOpen, setIsPanelOpen] = useState(false);
@@ -30,9 +31,17 @@ function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
           isPanelOpen={isPanelOpen}
           onTogglePanel={() => setIsPanelOpen(!isPanelOpen)}
         />
-        <main className="phone-screen" data-testid="phone-screen">
+        <div className="phone-screen" data-testid="phone-screen">
           {isAppOpen ? <App loadServices={phone.loadServices} /> : <Launcher phone={phone} />}
-        </main>
+        </div>
+        <nav className="navigation-bar" aria-label="System navigation">
+          <button type="button" aria-label="System back" onClick={backButton.pressBack}>
+            <PanelIcon name="caret-back" />
+          </button>
+          <button type="button" aria-label="System home" onClick={lifecycle.closeApp}>
+            <PanelIcon name="ellipse" size={14} />
+          </button>
+        </nav>
       </div>
       <aside className="panel" aria-label="Phone panel" data-testid="phone-panel">
         <div className="panel-heading">

@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { PanelIcon } from '../panel/controls';
 import type { PhoneProps } from './phone';
 import { useClockTime } from './useClockTime';
+import { PanelIcon } from '../panel/controls';
 
 interface StatusBarProps extends PhoneProps {
   isPanelOpen: boolean;

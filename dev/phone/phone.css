@@ -77,6 +77,11 @@ body,
   contain: strict;
 }
 
+/* A multiline TextInput grows with its text on Android. */
+.phone-screen textarea {
+  field-sizing: content;
+}
+
 .status-bar {
   display: flex;
   flex: none;
@@ -106,6 +111,23 @@ body,
   background: none;
   color: var(--text-secondary);
   font: inherit;
+  cursor: pointer;
+}
+
+.navigation-bar {
+  display: grid;
+  flex: none;
+  grid-template-columns: repeat(3, 1fr);
+  height: 32px;
+  padding: 0 40px;
+}
+
+.navigation-bar button {
+  display: grid;
+  place-items: center;
+  border: 0;
+  background: none;
+  color: var(--text-secondary);
   cursor: pointer;
 }
 
@@ -180,5 +202,9 @@ body,
 
   .status-bar button {
     display: flex;
+  }
+
+  .navigation-bar {
+    display: none;
   }
 }

@@ -38,6 +38,7 @@ export async function bootPhone(): Promise<Phone> {
   await acquireTabLock();
   await completePendingReinstall();
   const platform = createBrowserPlatform();
+  await platform.recorder.recoverRecordings();
   const loadServices = createServicesLoader(platform);
   window.ohalso = { platform, loadServices, seeder: createSeeder(platform, loadServices) };
   return window.ohalso;

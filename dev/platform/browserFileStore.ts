@@ -1,7 +1,6 @@
+import type { FileStore } from '@/types/files';
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-
-import type { FileStore } from '@/types/files';
 
 import type { SimulatedDisk } from './simulatedDisk';
 

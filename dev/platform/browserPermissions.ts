@@ -1,7 +1,6 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { PermissionName, Permissions, PermissionStatus, Unsubscribe } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from './browserStorage';
 import type { SimulatedLifecycle } from './simulatedLifecycle';

@@ -1,7 +1,5 @@
 import type { Platform } from '@/types/platform';
 
-import { createSimulatedOutbox } from '../quickAccess/simulatedOutbox';
-import { createBrowserRecorder } from '../recorder/browserRecorder';
 import { createBrowserDatabaseDriver } from './browserDatabaseDriver';
 import { createBrowserDeviceInfo } from './browserDeviceInfo';
 import { createBrowserFileStore } from './browserFileStore';
@@ -9,10 +7,13 @@ import { createBrowserKeyValueStore } from './browserKeyValueStore';
 import { createBrowserPermissions } from './browserPermissions';
 import { createBrowserSharing } from './browserSharing';
 import { APP_FILES_DIRECTORY } from './browserStorage';
+import { createSimulatedBackButton } from './simulatedBackButton';
 import { createSimulatedClock } from './simulatedClock';
 import { createSimulatedDisk } from './simulatedDisk';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
 import { createSimulatedNetwork } from './simulatedNetwork';
+import { createSimulatedOutbox } from '../quickAccess/simulatedOutbox';
+import { createBrowserRecorder } from '../recorder/browserRecorder';
 
 /** A `Platform` whose members also expose the controls that the phone panel uses. */
 export type BrowserPlatform = ReturnType<typeof createBrowserPlatform>;
@@ -37,6 +38,7 @@ export function createBrowserPlatform() {
     network: createSimulatedNetwork(),
     permissions,
     lifecycle,
+    backButton: createSimulatedBackButton(lifecycle),
     device: createBrowserDeviceInfo(),
     recorder,
     generateId: (): string => crypto.randomUUID(),

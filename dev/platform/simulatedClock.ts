@@ -1,8 +1,7 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { DAY_MS } from '@/constants/time';
 import type { Clock } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from './browserStorage';
 

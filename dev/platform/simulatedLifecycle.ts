@@ -1,7 +1,6 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import type { AppLifecycle } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface SimulatedLifecycle extends AppLifecycle {
   /** While `isAppOpen` is false the screens are unmounted and only headless work runs. */

@@ -1,6 +1,5 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { Network, NetworkState } from '@/types/system';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { createPersistedStore } from './browserStorage';
 

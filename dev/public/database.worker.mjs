@@ -1,5 +1,5 @@
 // SQLite with FTS5 for the browser. dev/platform/browserDatabaseDriver.ts sends the requests.
-// eslint-disable-next-line import/no-unresolved -- dev/cli.ts copies this file from node_modules.
+
 import initializeSqlite from './vendor/sqlite/index.mjs';
 
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'synchronous'];
@@ -94,7 +94,8 @@ const handlers = {
       .get(connectionId)
       .exec({ sql, bind: parameters, rowMode: 'object', returnValue: 'resultRows' }),
 
-  exportBytes: ({ connectionId }) => sqlite.capi.sqlite3_js_db_export(connections.get(connectionId)),
+  exportBytes: ({ connectionId }) =>
+    sqlite.capi.sqlite3_js_db_export(connections.get(connectionId)),
 
   replaceMain({ connectionId, bytes }) {
     const previous = connections.get(connectionId);

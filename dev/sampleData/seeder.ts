@@ -4,9 +4,9 @@ import { insertItems } from '@/services/items/itemWrite.repository';
 import type { LoadServices } from '@/services/servicesLoader';
 import type { Capture, Item, Memory, Task } from '@/types/items';
 
-import type { BrowserPlatform } from '../platform/createBrowserPlatform';
 import { generateAudioLevels, generateWavBytes } from './generatedAudio';
 import { buildSampleData, type CaptureFields } from './sampleData';
+import type { BrowserPlatform } from '../platform/createBrowserPlatform';
 
 /** Stores items through the real services, for the panel's sample data and for browser tests. */
 export interface Seeder {

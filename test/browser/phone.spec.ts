@@ -20,7 +20,9 @@ test('a reinstall erases the app and keeps the state of the phone', async ({ app
   await app.reinstallApp();
 
   expect(await app.runWithServices(({ captures }) => captures.countInbox())).toBe(0);
-  expect(await app.runWithPhone(({ platform }) => platform.files.listFileNames('audio'))).toEqual([]);
+  expect(await app.runWithPhone(({ platform }) => platform.files.listFileNames('audio'))).toEqual(
+    [],
+  );
   await expect(panel.getByRole('switch', { name: 'Airplane mode' })).toBeChecked();
 });
 

@@ -33,7 +33,10 @@ export function createAppDriver(page: Page) {
     /** Opens a new install. Call it once, at the start of a test. */
     async launchApp({ settings, permissions = {}, now = DEFAULT_TEST_TIME }: LaunchOptions = {}) {
       const initialValues = {
-        [getStorageKey('app', `settings.${SETTINGS_KEY}`)]: { onboardingCompleted: true, ...settings },
+        [getStorageKey('app', `settings.${SETTINGS_KEY}`)]: {
+          onboardingCompleted: true,
+          ...settings,
+        },
         [getStorageKey('app', 'permissions')]: permissions,
       };
       await page.addInitScript(
@@ -45,7 +48,11 @@ export function createAppDriver(page: Page) {
             localStorage.setItem(key, JSON.stringify(value));
           }
         },
-        { values: initialValues, clockKey: getStorageKey('phone', 'clock'), nowMs: Date.parse(now) },
+        {
+          values: initialValues,
+          clockKey: getStorageKey('phone', 'clock'),
+          nowMs: Date.parse(now),
+        },
       );
       await page.goto('/');
       await waitForBoot();

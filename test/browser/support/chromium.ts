@@ -7,13 +7,15 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MICROPHONE_INPUT_MS = 20_000;
 
 export function findChromium() {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
-    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`);
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`,
+    );
   }
   return executablePath;
 }

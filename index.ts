@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { registerBackgroundTasks } from '@/services/device/backgroundTasks';
+import { createDevicePlatform } from '@/services/device/createDevicePlatform';
+import { registerUncaughtErrorHandler } from '@/services/device/uncaughtErrors';
+import { createServicesLoader } from '@/services/servicesLoader';
+
+const loadServices = createServicesLoader(createDevicePlatform());
+
+registerUncaughtErrorHandler(loadServices);
+registerBackgroundTasks(loadServices);
+registerRootComponent(() => createElement(App, { loadServices }));
