@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { AppSection } from './AppSection';
 import { ClockSection } from './ClockSection';
 import { PermissionsSection } from './PermissionsSection';
+import { ShadeSection } from './ShadeSection';
 import { SystemSection } from './SystemSection';
 import type { PhoneProps } from '../phone/phone';
 
 export function PhonePanel({ phone }: PhoneProps): ReactElement {
   return (
     <>
+      <ShadeSection />
       <AppSection phone={phone} />
       <ClockSection phone={phone} />
       <PermissionsSection phone={phone} />

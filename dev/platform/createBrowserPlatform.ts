@@ -1,3 +1,4 @@
+import { createHttpAiClient } from '@/services/sorting/httpAiClient';
 import type { Platform } from '@/types/platform';
 
 import { createBrowserDatabaseDriver } from './browserDatabaseDriver';
@@ -41,6 +42,7 @@ export function createBrowserPlatform() {
     backButton: createSimulatedBackButton(lifecycle),
     device: createBrowserDeviceInfo(),
     recorder,
+    createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 

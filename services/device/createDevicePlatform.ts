@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createHttpAiClient } from '@/services/sorting/httpAiClient';
 import type { Platform } from '@/types/platform';
 
 import { createDeviceClock } from './deviceClock';
@@ -13,19 +14,23 @@ import { createDeviceSharing } from './deviceSharing';
 import { createDeviceBackButton, createDeviceInfo, createDeviceLifecycle } from './deviceSystem';
 
 export function createDevicePlatform(): Platform {
+  const clock = createDeviceClock();
+  const lifecycle = createDeviceLifecycle();
+
   return {
     databaseDriver: createDeviceDatabaseDriver(),
     settingsStore: createDeviceSettingsStore(),
     secretStore: createDeviceSecretStore(),
     files: createDeviceFileStore(),
     sharing: createDeviceSharing(),
-    clock: createDeviceClock(),
+    clock,
     network: createDeviceNetwork(),
     permissions: createDevicePermissions(),
-    lifecycle: createDeviceLifecycle(),
+    lifecycle,
     backButton: createDeviceBackButton(),
     device: createDeviceInfo(),
     recorder: createDeviceRecorder(),
+    createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
     generateId: randomUUID,
   };
 }
