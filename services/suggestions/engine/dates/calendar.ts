@@ -1,0 +1,80 @@
+// Zoneless calendar arithmetic, so that results do not depend on the device's current zone.
+import { DAY_MS } from '@/constants/time';
+
+/** Days since 1970-01-01. */
+export type EpochDay = number;
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** Index 0 is Sunday, as in `Date`. */
+export const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
+export const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
+export const WEEKDAYS = { sunday: 0, monday: 1, wednesday: 3, thursday: 4, friday: 5, saturday: 6 };
+
+/** Stands for the last day, or the last given weekday, of a month, as in an RRULE. */
+export const LAST = -1;
+
+/** `month` starts at 1. A `month` or `dayOfMonth` out of range carries over. */
+export function toEpochDay(year: number, month: number, dayOfMonth: number): EpochDay {
+  return Date.UTC(year, month - 1, dayOfMonth) / DAY_MS;
+}
+
+export function getCalendarDate(day: EpochDay): {
+  year: number;
+  month: number;
+  dayOfMonth: number;
+} {
+  const date = new Date(day * DAY_MS);
+  return {
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    dayOfMonth: date.getUTCDate(),
+  };
+}
+
+export function getWeekday(day: EpochDay): number {
+  return new Date(day * DAY_MS).getUTCDay();
+}
+
+export function findWeekdayOnOrAfter(day: EpochDay, weekday: number): EpochDay {
+  return day + ((weekday - getWeekday(day) + 7) % 7);
+}
+
+/** Weeks run from Monday to Sunday. */
+export function findWeekdayInWeek(day: EpochDay, weekday: number): EpochDay {
+  return findWeekdayOnOrAfter(findWeekdayOnOrAfter(day - 6, WEEKDAYS.monday), weekday);
+}
+
+/** `ordinal` starts at 1, or is `LAST`. */
+export function findNthWeekday(
+  year: number,
+  month: number,
+  weekday: number,
+  ordinal: number,
+): EpochDay {
+  const earliestDay =
+    ordinal === LAST ? toEpochDay(year, month + 1, -6) : toEpochDay(year, month, ordinal * 7 - 6);
+  return findWeekdayOnOrAfter(earliestDay, weekday);
+}
+
+/** Stops at the end of a shorter month. */
+export function addMonths(day: EpochDay, monthCount: number): EpochDay {
+  const { year, month, dayOfMonth } = getCalendarDate(day);
+  return Math.min(
+    toEpochDay(year, month + monthCount, dayOfMonth),
+    toEpochDay(year, month + monthCount + 1, 0),
+  );
+}
+
+export function addBusinessDays(day: EpochDay, dayCount: number): EpochDay {
+  let result = day;
+  for (let remaining = dayCount; remaining > 0;) {
+    result += 1;
+    if (![WEEKDAYS.saturday, WEEKDAYS.sunday].includes(getWeekday(result))) remaining -= 1;
+  }
+  return result;
+}

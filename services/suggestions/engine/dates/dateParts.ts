@@ -1,0 +1,70 @@
+import type { EpochDay } from './calendar';
+
+export interface ClockTime {
+  hour: number;
+  /** Negative in "quarter to nine". */
+  minute: number;
+  /** True when `hour` is from 1 to 12 and could be am or pm. */
+  isAmbiguous: boolean;
+}
+
+/** A vague time such as "morning". */
+export interface DayPeriod {
+  defaultHour: number;
+  /** The last hour that still belongs to the period. */
+  latestHour: number;
+}
+
+export interface Repeat {
+  frequency: 'HOURLY' | 'DAILY' | 'WEEKLY' | 'MONTHLY' | 'YEARLY';
+  interval: number;
+  weekdays?: number[];
+}
+
+/** What a phrase says about a date. `resolveSchedule` turns it into a due date. */
+export interface DateParts {
+  day?: EpochDay;
+  weekday?: number;
+  /** With `weekday`: 1 in "first Monday", or `LAST`. */
+  weekdayOrdinal?: number;
+  /** 0 is this week and 1 is next week. */
+  weekOffset?: number;
+  /** From 1 to 31, or `LAST`. */
+  dayOfMonth?: number;
+  month?: number;
+  /** 0 is this month and 1 is next month. */
+  monthOffset?: number;
+  year?: number;
+  /** Distance from the date that the other parts give: "three days before". */
+  shift?: { days: number; months: number };
+  /** Minutes from now: "in an hour". */
+  delayMin?: number;
+  time?: ClockTime;
+  period?: DayPeriod;
+  repeat?: Repeat;
+  /** True for "yesterday" and "last Friday". */
+  isPast?: boolean;
+}
+
+/** A date phrase in a text. */
+export interface DateMention {
+  parts: DateParts;
+  /**
+   * - `due`: says when to act.
+   * - `topic`: dates something else ("for Friday", "Monday's meeting"); used when nothing is `due`.
+   * - `correction`: replaces the mention before it.
+   * - `negated`: "not today".
+   * - `past`: already happened.
+   */
+  role: 'due' | 'topic' | 'correction' | 'negated' | 'past';
+}
+
+export function hasDayParts(parts: DateParts): boolean {
+  const { day, weekday, weekOffset, dayOfMonth, month, monthOffset } = parts;
+  return (day ?? weekday ?? weekOffset ?? dayOfMonth ?? month ?? monthOffset) !== undefined;
+}
+
+/** True when `a` and `b` state the same part, so that they cannot describe one date. */
+export function hasConflict(a: DateParts, b: DateParts): boolean {
+  return Object.keys(b).some((key) => key in a);
+}

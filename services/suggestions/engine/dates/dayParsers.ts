@@ -1,0 +1,137 @@
+import type { Parser } from 'chrono-node/en';
+
+import {
+  findWeekdayOnOrAfter,
+  getCalendarDate,
+  getWeekday,
+  LAST,
+  MONTH_NAMES,
+  WEEKDAY_NAMES,
+  WEEKDAYS,
+} from './calendar';
+import type { DateParts } from './dateParts';
+import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
+
+const NEXT = '(?:next|following|coming|upcoming)';
+const POSITION =
+  '(?:the )?(end|late|last day|start|beginning|early|1th week|1th day|middle|mid)(?: of)?';
+
+function getMonthNumber(name = ''): number {
+  return MONTH_NAMES.indexOf(name) + 1;
+}
+
+/** Chooses the value for the start, middle or end of a period. */
+function selectByPosition<Value>(
+  position: string,
+  [start, middle, end]: [Value, Value, Value],
+): Value {
+  if (position.startsWith('mid')) return middle;
+  return ['end', 'late', 'last day'].includes(position) ? end : start;
+}
+
+function parseMonthReference(reference = ''): DateParts {
+  if (MONTH_NAMES.includes(reference)) return { month: getMonthNumber(reference) };
+  return reference.startsWith('next') ? { monthOffset: 1 } : {};
+}
+
+const relativeDayParsers = [
+  createPartParser('(?:later )?(?:today|this day)', (_, today) => ({ day: today })),
+  createPartParser('tomorrow|the (?:next|following) day', (_, today) => ({ day: today + 1 })),
+  createPartParser('(?:the )?day after tomorrow', (_, today) => ({ day: today + 2 })),
+  createPartParser(
+    `yesterday|(?:last|this past) (?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}|night|weekend|week|month|year)`,
+    () => ({ isPast: true }),
+  ),
+];
+
+const weekParsers = [
+  createPartParser(
+    `(?:(this|next|following|(?:this |the )?(?:coming|upcoming)) )?(${WEEKDAY_PATTERN})( week| after next)?`,
+    ([modifier, name = '', suffix], today) => {
+      const weekday = WEEKDAY_NAMES.indexOf(name);
+      if (suffix) return { day: findWeekdayOnOrAfter(today + 1, weekday) + 7 };
+      if (modifier === 'this') return { weekday, weekOffset: 0 };
+      return modifier === 'next' || modifier === 'following'
+        ? { weekday, weekOffset: 1 }
+        : { weekday };
+    },
+  ),
+  createPartParser(`(?:later )?this week|(?:the |this )?(${NEXT}) week`, ([next]) => ({
+    weekOffset: next ? 1 : 0,
+  })),
+  createPartParser('(?:the )?week after next', () => ({ weekOffset: 2 })),
+  createPartParser(`${POSITION} (?:the |this |(next) )?week`, ([position = '', next]) => ({
+    weekday: selectByPosition(position, [WEEKDAYS.monday, WEEKDAYS.wednesday, WEEKDAYS.friday]),
+    weekOffset: next ? 1 : 0,
+  })),
+  createPartParser('(?:this |the |this coming |(next) )?weekend', ([next], today) => {
+    if (!next && getWeekday(today) === WEEKDAYS.sunday) return { day: today };
+    return { weekday: WEEKDAYS.saturday, weekOffset: next ? 1 : 0 };
+  }),
+];
+
+const monthParsers = [
+  createPartParser(`(?:of )?(?:this|(?:the )?(${NEXT})) month`, ([next]) => ({
+    monthOffset: next ? 1 : 0,
+  })),
+  createPartParser(
+    `${POSITION} ((?:the |this |next )?month|${MONTH_PATTERN})`,
+    ([position = '', reference]) => ({
+      dayOfMonth: selectByPosition(position, [1, 15, LAST]),
+      ...parseMonthReference(reference),
+    }),
+  ),
+  createPartParser(`${POSITION}(?= every month)`, ([position = '']) => ({
+    dayOfMonth: selectByPosition(position, [1, 15, LAST]),
+  })),
+  createPartParser(
+    `(?:the )?([1-4]th|last) (${WEEKDAY_PATTERN}) (?:of|in)(?: ((?:the|this|next) month|${MONTH_PATTERN})|(?= every))`,
+    ([ordinal = '', name = '', reference]) => ({
+      weekday: WEEKDAY_NAMES.indexOf(name),
+      weekdayOrdinal: ordinal === 'last' ? LAST : parseInt(ordinal),
+      ...parseMonthReference(reference),
+    }),
+  ),
+  // Without a preposition, a month on its own is too often a name.
+  createPartParser(
+    `(?:in|by|before|next) (${MONTH_PATTERN})(?: (20\\d\\d)|(?! (?:the )?\\d))`,
+    ([name, year]) => ({ month: getMonthNumber(name), ...(year && { year: Number(year) }) }),
+  ),
+  // chrono-node reads "January 31" as a year where the day comes first, and misses "May the 4th".
+  createPartParser(
+    `(${MONTH_PATTERN}) (?:the (?=\\d+th))?(\\d{1,2})(?:th)?(?! [ap]m| oclock)(?:(?: ,| of)? (20\\d\\d))?`,
+    ([name, dayOfMonth, year]) => ({
+      month: getMonthNumber(name),
+      dayOfMonth: Number(dayOfMonth),
+      ...(year && { year: Number(year) }),
+    }),
+  ),
+  createPartParser(`(?:the )?(\\d{1,2})th day of (${MONTH_PATTERN})`, ([dayOfMonth, name]) => ({
+    month: getMonthNumber(name),
+    dayOfMonth: Number(dayOfMonth),
+  })),
+  createPartParser('(\\d{1,2})th(?: day)? of the month', ([day]) => ({ dayOfMonth: Number(day) })),
+  createPartParser(
+    '(\\d{1,2})th(?: day(?= of))?|(1[3-9]|2\\d|3[01])|(\\d{1,2})(?= of (?:this|next|every) month)',
+    ([ordinal, aboveTwelve, cardinal]) => ({
+      dayOfMonth: Number(ordinal ?? aboveTwelve ?? cardinal),
+    }),
+    { isWeak: true },
+  ),
+];
+
+const yearParsers = [
+  createPartParser('(?:the )?end of (?:the |this )?year', () => ({ month: 12, dayOfMonth: 31 })),
+  createPartParser(
+    '(this|next) year',
+    ([modifier], today) => ({ year: getCalendarDate(today).year + (modifier === 'next' ? 1 : 0) }),
+    { isWeak: true },
+  ),
+];
+
+export const DAY_PARSERS: Parser[] = [
+  ...relativeDayParsers,
+  ...weekParsers,
+  ...monthParsers,
+  ...yearParsers,
+];

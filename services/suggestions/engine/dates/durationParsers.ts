@@ -1,0 +1,82 @@
+import type { Parser } from 'chrono-node/en';
+
+import { addBusinessDays, addMonths, type EpochDay, MINUTES_PER_DAY } from './calendar';
+import type { DateParts } from './dateParts';
+import { createPartParser, WEEKDAY_PATTERN } from './partParser';
+
+interface Duration {
+  minutes: number;
+  days: number;
+  months: number;
+}
+
+const UNIT_SIZES: Record<string, [field: keyof Duration, size: number]> = {
+  minute: ['minutes', 1],
+  hour: ['minutes', 60],
+  day: ['days', 1],
+  week: ['days', 7],
+  fortnight: ['days', 14],
+  month: ['months', 1],
+  year: ['months', 12],
+};
+const DAYS_PER_MONTH = 30;
+
+const AMOUNT =
+  '(?:\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|an?)';
+const UNIT = `(?:${Object.keys(UNIT_SIZES).join('|')})`;
+const HALF = '(?: and a half)?';
+const QUANTITY = `${AMOUNT}${HALF} ${UNIT}${HALF}`;
+const DURATION = `${QUANTITY}(?: (?:and |, )?${QUANTITY}){0,2}`;
+const QUANTITY_PATTERN = new RegExp(`(${AMOUNT})${HALF} (${UNIT})${HALF}`, 'g');
+
+function parseAmount(amount: string): number {
+  if (amount.includes('half')) return 0.5;
+  if (amount.includes('quarter')) return 0.25;
+  if (amount.includes('couple')) return 2;
+  if (amount.includes('few')) return 3;
+  return amount.startsWith('a') ? 1 : Number(amount);
+}
+
+function parseDuration(text: string): Duration {
+  const total: Duration = { minutes: 0, days: 0, months: 0 };
+  for (const [quantity, amount = '', unit = ''] of text.matchAll(QUANTITY_PATTERN)) {
+    const [field, size] = UNIT_SIZES[unit] ?? ['minutes', 0];
+    total[field] += (parseAmount(amount) + (quantity.includes('and a half') ? 0.5 : 0)) * size;
+  }
+  return {
+    minutes: Math.round(total.minutes),
+    days: Math.floor(total.days + (total.months % 1) * DAYS_PER_MONTH),
+    months: Math.floor(total.months),
+  };
+}
+
+function parseDelay([text = '']: (string | undefined)[], today: EpochDay): DateParts {
+  const { minutes, days, months } = parseDuration(text);
+  const day = addMonths(today, months) + days;
+  return minutes > 0 ? { delayMin: (day - today) * MINUTES_PER_DAY + minutes } : { day };
+}
+
+export const DURATION_PARSERS: Parser[] = [
+  createPartParser(
+    `(?:in|within|after) (?:about |around |the next )?(${DURATION})(?: time| from now)?`,
+    parseDelay,
+  ),
+  createPartParser(
+    `(?:in )?(${DURATION}|the (?:day|week))(?: (later|from now|ago|after|before|from)|(?= today| tomorrow| on ${WEEKDAY_PATTERN}))`,
+    ([text = '', relation], today) => {
+      if (relation === 'ago') return { isPast: true };
+      if (relation === 'later' || relation === 'from now') return parseDelay([text], today);
+      // Only weeks count from a day without a preposition: "a week tomorrow".
+      if (!relation && !/^(?!the).*(?:week|fortnight)$/.test(text)) return null;
+      const { minutes, days, months } = parseDuration(text.replace('the', 'a'));
+      const sign = relation === 'before' ? -1 : 1;
+      return minutes > 0 ? null : { shift: { days: sign * days, months: sign * months } };
+    },
+  ),
+  createPartParser('(?:in|within) (\\d{1,2}) (?:business|working) day', ([dayCount], today) => ({
+    day: addBusinessDays(today, Number(dayCount)),
+  })),
+  createPartParser('(?:the )?next (?:business|working) day', (_, today) => ({
+    day: addBusinessDays(today, 1),
+  })),
+];

@@ -1,0 +1,29 @@
+import type { Token } from '../tokens';
+import { FOREIGN_WORDS } from './functionWords';
+import { TASK_VERBS } from './vocabulary';
+
+/** English captures hold many names and brands, so most of the words may be unknown. */
+const MIN_KNOWN_WORD_SHARE = 0.4;
+
+/** Shorter words occur in too many languages to count as evidence. */
+const MIN_WORD_LENGTH = 3;
+const SHORT_ENGLISH_WORDS = ['is', 'to', 'my', 'of', 'at', 'it', 'up'];
+
+export function isReadableEnglish(tokens: Token[]): boolean {
+  const words = tokens.filter((token) => token.kind === 'word');
+  const foreignCount = words.filter((token) => FOREIGN_WORDS.has(token.word)).length;
+  const evidence = words.filter(
+    ({ word, wordClass }) =>
+      word.length >= MIN_WORD_LENGTH || SHORT_ENGLISH_WORDS.includes(word) || wordClass === 'noun',
+  );
+  const knownCount = evidence.filter(
+    (token) => token.wordClass !== 'unknown' || token.mention || token.isPossessive,
+  ).length;
+  if (knownCount - foreignCount >= Math.max(1, evidence.length * MIN_KNOWN_WORD_SHARE)) return true;
+  if (foreignCount > 0) return false;
+
+  // "email Siobhan Ng", "Priya 3pm", "Raj 07700 900123" and a bare link need no further English.
+  const isNameOnly = words.length <= 2 && words.every(({ word }) => /^[a-z]+$/.test(word));
+  const hasValue = tokens.some(({ kind, word }) => kind === 'link' || /\d{4}|\d[ap]m/.test(word));
+  return TASK_VERBS.has(words[0]?.word ?? '') || (isNameOnly && hasValue);
+}

@@ -1,0 +1,80 @@
+import { FUNCTION_WORDS, IRREGULAR_PAST_FORMS } from './functionWords';
+import wordsByTraits from './lexicon.json';
+import { CHORE_NOUNS, EVENT_NOUNS, FACT_NOUNS, TASK_VERBS } from './vocabulary';
+
+export type WordClass = 'noun' | 'verb' | 'adjective' | 'adverb' | 'function' | 'unknown';
+type Inflection = 'base' | 's' | 'past' | 'ing' | 'comparative';
+
+export interface LexiconEntry {
+  lemma: string;
+  inflection: Inflection;
+  /** The most frequent class of the lemma. */
+  wordClass: WordClass;
+  canBeVerb: boolean;
+  canBeNoun: boolean;
+  /** True for things that can be bought. */
+  isGoods: boolean;
+}
+
+const TRAITS_BY_LEMMA = new Map<string, string[]>();
+for (const [traitList, lemmas] of Object.entries(wordsByTraits)) {
+  const traits = traitList.split(' ');
+  for (const lemma of lemmas.split(' ')) TRAITS_BY_LEMMA.set(lemma, traits);
+}
+for (const verb of TASK_VERBS) {
+  if (!TRAITS_BY_LEMMA.has(verb)) TRAITS_BY_LEMMA.set(verb, ['verb']);
+}
+for (const noun of [...EVENT_NOUNS, ...CHORE_NOUNS, ...FACT_NOUNS]) {
+  if (!TRAITS_BY_LEMMA.has(noun)) TRAITS_BY_LEMMA.set(noun, ['noun']);
+}
+
+const SUFFIX_RULES: { suffix: string; endings: string[]; inflection: Inflection }[] = [
+  { suffix: 'ies', endings: ['y'], inflection: 's' },
+  { suffix: 's', endings: [''], inflection: 's' },
+  { suffix: 'es', endings: [''], inflection: 's' },
+  { suffix: 'ied', endings: ['y'], inflection: 'past' },
+  { suffix: 'ed', endings: ['e', ''], inflection: 'past' },
+  { suffix: 'ing', endings: ['e', ''], inflection: 'ing' },
+  { suffix: 'ier', endings: ['y'], inflection: 'comparative' },
+  { suffix: 'er', endings: ['e', ''], inflection: 'comparative' },
+  { suffix: 'est', endings: ['e', ''], inflection: 'comparative' },
+];
+
+function buildEntry(lemma: string, inflection: Inflection, traits: string[]): LexiconEntry {
+  return {
+    lemma,
+    inflection,
+    wordClass: traits[0] as WordClass,
+    canBeVerb: traits.includes('verb') || TASK_VERBS.has(lemma),
+    canBeNoun: traits.includes('noun'),
+    isGoods: traits.includes('goods'),
+  };
+}
+
+function findInflectedEntry(word: string): LexiconEntry | null {
+  for (const { suffix, endings, inflection } of SUFFIX_RULES) {
+    if (!word.endsWith(suffix)) continue;
+    const stem = word.slice(0, -suffix.length);
+    const lemmas = endings.map((ending) => stem + ending);
+    if (stem.at(-1) === stem.at(-2)) lemmas.push(stem.slice(0, -1));
+    for (const lemma of lemmas) {
+      const traits = TRAITS_BY_LEMMA.get(lemma);
+      if (traits) return buildEntry(lemma, inflection, traits);
+    }
+  }
+  return null;
+}
+
+/** Plurals and participles that WordNet also lists as lemmas: "eggs", "parked". */
+const INFLECTED_LEMMA_PATTERN = /(?:[^e]ed|[^siua]s)$/;
+
+/** `word` is in lowercase. Names, typos and other languages get the class `unknown`. */
+export function lookUpWord(word: string): LexiconEntry {
+  if (FUNCTION_WORDS.has(word)) return buildEntry(word, 'base', ['function']);
+  if (IRREGULAR_PAST_FORMS.has(word)) return buildEntry(word, 'past', ['verb']);
+  const traits = TRAITS_BY_LEMMA.get(word);
+  if (!traits) return findInflectedEntry(word) ?? buildEntry(word, 'base', ['unknown']);
+  const isInflected =
+    word.length > 3 && !traits.includes('verb') && INFLECTED_LEMMA_PATTERN.test(word);
+  return (isInflected ? findInflectedEntry(word) : null) ?? buildEntry(word, 'base', traits);
+}

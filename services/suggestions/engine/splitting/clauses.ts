@@ -1,0 +1,60 @@
+import { hasDayParts } from '../dates/dateParts';
+import { matchFiller } from '../language/fillers';
+import { DEGREE_ADVERBS, HESITATIONS } from '../language/functionWords';
+import { findFiniteVerb } from '../language/grammar';
+import { readOpening } from '../opening';
+import { getWord, type Token } from '../tokens';
+
+/** One side of a possible split. */
+export interface Clause {
+  kind: 'request' | 'imperative' | 'note' | 'statement' | 'fragment';
+  /** The tokens after filler, lead-ins and a leading date. */
+  content: Token[];
+  /** For a statement, the index in `content` of its verb. */
+  verbIndex: number;
+  hasDate: boolean;
+}
+
+/** Bounds the work per joint, which keeps splitting linear in the length of the text. */
+export const MAX_CLAUSE_LENGTH = 24;
+
+export function isInstruction({ kind }: Clause): boolean {
+  return kind === 'request' || kind === 'imperative';
+}
+
+function hasDueMention(tokens: Token[]): boolean {
+  return tokens.some(
+    ({ mention }) =>
+      mention?.role === 'due' &&
+      (hasDayParts(mention.parts) || !!mention.parts.time || !!mention.parts.repeat),
+  );
+}
+
+function buildClause(tokens: Token[], opening: ReturnType<typeof readOpening>): Clause {
+  const content = tokens.slice(opening.contentStart);
+  const hasDate = hasDueMention(tokens);
+  if (opening.kind !== 'other') return { kind: opening.kind, content, verbIndex: -1, hasDate };
+  const verbIndex = findFiniteVerb(content, 0);
+  return { kind: verbIndex < 0 ? 'fragment' : 'statement', content, verbIndex, hasDate };
+}
+
+/** The clause that fills the token range from `start` to `end`. */
+export function readClause(tokens: Token[], start: number, end: number): Clause {
+  const clauseTokens = tokens.slice(start, Math.min(end, start + 2 * MAX_CLAUSE_LENGTH));
+  return buildClause(clauseTokens, readOpening(clauseTokens, 0));
+}
+
+/** The clause from `start` to the next connective or punctuation mark. */
+export function readNextClause(tokens: Token[], start: number): Clause {
+  const window = tokens.slice(start, start + MAX_CLAUSE_LENGTH);
+  const opening = readOpening(window, 0);
+  let end = opening.contentStart + 1;
+  for (; end < window.length; end += 1) {
+    const word = getWord(window, end);
+    const isInsideClause =
+      (DEGREE_ADVERBS.has(word) && word !== 'also') ||
+      (HESITATIONS.has(word) && end - opening.contentStart < 3);
+    if (!isInsideClause && matchFiller(window, end) > 0) break;
+  }
+  return buildClause(window.slice(0, end), opening);
+}

@@ -1,0 +1,95 @@
+// Signs that a clause continues the thought before it.
+import {
+  COPULAS,
+  DETERMINERS,
+  PARTICLES,
+  PREPOSITIONS,
+  SUBORDINATORS,
+} from '../language/functionWords';
+import { CONTACT_VERBS, FACT_NOUNS } from '../language/vocabulary';
+import { createWordSet } from '../language/wordSet';
+import { getToken, getWord, isContentToken } from '../tokens';
+import { type Clause, isInstruction } from './clauses';
+
+const BACK_REFERENCES = createWordSet(`
+  it its itll them em they theyre theyve theyll their he hes he'll him his she shes she'll her`);
+const STANDALONE_REFERENCES = createWordSet(
+  'that this those these one ones some more another there thats',
+);
+
+const SPEECH_VERBS = createWordSet(
+  'ask tell say see let explain mention thank apologise apologize',
+);
+const CALL_PURPOSE_VERBS = createWordSet(
+  'check find confirm cancel reschedule rebook book make arrange get chase complain request move change',
+);
+const CALL_PURPOSE_NOUNS = createWordSet(
+  'appointment appt quote refund booking slot results time out',
+);
+const MOTION_VERBS = createWordSet('go pop nip run drive head stop swing come sit log login walk');
+
+const PROBLEM_WORDS = createWordSet(`
+  broken broke leaking leaks dripping flat dead dying empty low expired expires expiring due overdue
+  blocked clogged cracked noise hurts stuck loose flickering playing filthy dirty full late gone
+  renews closes ends coming wont isnt not out`);
+
+/** True when an early pronoun points to the clause before: "and post it", "she's limping". */
+export function refersBack({ content, kind }: Clause): boolean {
+  const start = kind === 'request' || kind === 'imperative' ? 1 : 0;
+  for (let index = start; index < content.length; index += 1) {
+    const token = getToken(content, index);
+    if (token.mention) continue;
+    const isStandalone = !isContentToken(getToken(content, index + 1));
+    if (BACK_REFERENCES.has(token.word)) return true;
+    if (STANDALONE_REFERENCES.has(token.word) && (isStandalone || token.word === 'thats'))
+      return true;
+    if (isContentToken(token) && token.wordClass !== 'adjective') return false;
+  }
+  return false;
+}
+
+/** True for a verb without an object, which shares that of its neighbour: "print and sign it". */
+export function lacksObject(clause: Clause): boolean {
+  if (!isInstruction(clause) || !getToken(clause.content, 0).canBeVerb) return false;
+  return clause.content.slice(1).every((token) => token.mention || PARTICLES.has(token.word));
+}
+
+/** True for "call the bank and ask about the fee" and "go to the shop and get milk". */
+export function statesPurpose(left: Clause, right: Clause): boolean {
+  if (!isInstruction(left) || right.kind !== 'imperative') return false;
+  const leftVerb = getWord(left.content, 0);
+  const rightVerb = getWord(right.content, 0);
+  const afterRightVerb = getWord(right.content, 1);
+  if (afterRightVerb === 'sure' || (SUBORDINATORS.has(afterRightVerb) && afterRightVerb !== 'that'))
+    return true;
+  if (MOTION_VERBS.has(leftVerb)) {
+    const afterLeftVerb = getWord(left.content, 1);
+    return (
+      afterLeftVerb !== 'for' && (PREPOSITIONS.has(afterLeftVerb) || PARTICLES.has(afterLeftVerb))
+    );
+  }
+  if (SPEECH_VERBS.has(rightVerb) && (PREPOSITIONS.has(afterRightVerb) || rightVerb === 'say'))
+    return true;
+  return (
+    CONTACT_VERBS.has(leftVerb) &&
+    CALL_PURPOSE_VERBS.has(rightVerb) &&
+    CALL_PURPOSE_NOUNS.has(getWord(right.content, DETERMINERS.has(afterRightVerb) ? 2 : 1))
+  );
+}
+
+/** True for a statement that gives the reason for a neighbouring task: "the tap is leaking". */
+export function describesProblem({ content }: Clause): boolean {
+  return content.some((token) => PROBLEM_WORDS.has(token.word));
+}
+
+/** True for a self-contained value such as "the gate code is 4417". */
+export function statesFact({ content, kind, verbIndex }: Clause): boolean {
+  if (kind !== 'statement' || !COPULAS.has(getWord(content, verbIndex))) return false;
+  const subject = content.slice(0, verbIndex).filter(isContentToken);
+  const isNamed = ['called', 'allergic'].includes(getWord(content, verbIndex + 1));
+  // A bare "the number is …" belongs to the thought before it.
+  return (
+    (isNamed && subject.length > 0) ||
+    (subject.length > 1 && subject.some((token) => FACT_NOUNS.has(token.lemma)))
+  );
+}

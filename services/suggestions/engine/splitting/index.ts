@@ -1,0 +1,30 @@
+import { readOpening } from '../opening';
+import { getWord, type Token } from '../tokens';
+import { isBoundary } from './boundaries';
+import { findCutIndex, readJoint } from './joints';
+
+/** True for a list or recipe under a heading such as "Packing:", but not under "To do:". */
+function hasHeading(tokens: Token[]): boolean {
+  const lineEnd = tokens.findIndex((token) => token.word === '\n');
+  if (getWord(tokens, lineEnd - 1) !== ':') return false;
+  const heading = tokens.slice(0, lineEnd);
+  const isTaskList = heading.some(({ lemma }) => ['do', 'task', 'job', 'errand'].includes(lemma));
+  return !isTaskList && readOpening(heading, 0).contentStart < heading.length;
+}
+
+/** Partitions `tokens` into thoughts. Every token is in exactly one of them, in order. */
+export function splitIntoThoughts(tokens: Token[]): Token[][] {
+  if (hasHeading(tokens)) return [tokens];
+  const thoughts: Token[][] = [];
+  let thoughtStart = 0;
+  for (let index = 1; index < tokens.length;) {
+    const joint = readJoint(tokens, index);
+    if (isBoundary(tokens, thoughtStart, joint)) {
+      const cutIndex = findCutIndex(tokens, joint);
+      thoughts.push(tokens.slice(thoughtStart, cutIndex));
+      thoughtStart = cutIndex;
+    }
+    index = joint.end + 1;
+  }
+  return [...thoughts, tokens.slice(thoughtStart)];
+}

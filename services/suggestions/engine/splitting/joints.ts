@@ -1,0 +1,89 @@
+import { ASIDE_MARKERS, matchFiller, TOPIC_MARKERS } from '../language/fillers';
+import {
+  AUXILIARIES,
+  COPULAS,
+  HESITATIONS,
+  SUBJECT_CONTRACTIONS,
+  SUBJECT_PRONOUNS,
+} from '../language/functionWords';
+import { matchPhrase } from '../language/phrases';
+import { createWordSet } from '../language/wordSet';
+import { getToken, getWord, type Token } from '../tokens';
+
+/**
+ * From weakest to strongest sign of a new thought.
+ * - `none`: nothing between the words, or an adverb.
+ * - `pause`: a hesitation.
+ * - `dependent`: "so", "but", a colon or a dash, which tie two clauses together.
+ * - `marker`: "oh also", "another thing".
+ */
+const JOINT_KINDS = [
+  'none',
+  'pause',
+  'comma',
+  'and',
+  'sentence',
+  'dependent',
+  'line',
+  'marker',
+] as const;
+export type JointKind = (typeof JOINT_KINDS)[number];
+
+/** The run of connectives, filler and punctuation between two words. It may be empty. */
+export interface Joint {
+  kind: JointKind;
+  /** Token range; `end` is exclusive. */
+  start: number;
+  end: number;
+}
+
+const ABBREVIATIONS = createWordSet('dr mr mrs ms st prof vs etc e.g i.e approx no appt');
+const INTERJECTIONS = createWordSet('oh ooh ok okay yeah right ugh');
+
+/** "She also likes tea" and "it is also red" stay within their clause. */
+function isAdverbialAlso(tokens: Token[], index: number): boolean {
+  if (getWord(tokens, index) !== 'also') return false;
+  const previousWord = getWord(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  return (
+    [SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, COPULAS, AUXILIARIES].some((words) =>
+      words.has(previousWord),
+    ) ||
+    ['but', 'to', 'which', 'who'].includes(previousWord) ||
+    (next.wordClass === 'verb' && next.inflection === 's' && !next.isGoods) ||
+    ['likes', 'has', 'is', 'was', 'said', 'needs'].includes(next.word)
+  );
+}
+
+function getFillerKind(tokens: Token[], index: number): JointKind {
+  const word = getWord(tokens, index);
+  if (word === '\n') return 'line';
+  if (matchPhrase(TOPIC_MARKERS, tokens, index) || matchPhrase(ASIDE_MARKERS, tokens, index)) {
+    return isAdverbialAlso(tokens, index) ? 'none' : 'marker';
+  }
+  if (word === '.' && ABBREVIATIONS.has(getWord(tokens, index - 1))) return 'none';
+  if (['.', '!', '?', ';', '•', '|'].includes(word)) return 'sentence';
+  if (['so', 'but', ':', '(', '-', '–', '—'].includes(word)) return 'dependent';
+  if (['and', 'then', 'plus', 'after', '&', '+'].includes(word)) return 'and';
+  if (word === ',') return 'comma';
+  return HESITATIONS.has(word) || INTERJECTIONS.has(word) ? 'pause' : 'none';
+}
+
+export function readJoint(tokens: Token[], start: number): Joint {
+  let kind: JointKind = 'none';
+  let end = start;
+  for (let length = matchFiller(tokens, end); length > 0; length = matchFiller(tokens, end)) {
+    const fillerKind = getFillerKind(tokens, end);
+    if (JOINT_KINDS.indexOf(fillerKind) > JOINT_KINDS.indexOf(kind)) kind = fillerKind;
+    end += length;
+  }
+  return { kind, start, end };
+}
+
+/** Closing punctuation and a trailing "by the way" stay with the thought before the joint. */
+export function findCutIndex(tokens: Token[], { start, end }: Joint): number {
+  const asideLength = matchPhrase(ASIDE_MARKERS, tokens, start);
+  let index = start + asideLength < end ? start + asideLength : start;
+  while (index < end && /^[,.;:!?…)\]]$/.test(getWord(tokens, index))) index += 1;
+  return index;
+}
