@@ -14,14 +14,14 @@ const MAX_ITEMS_PER_KEYWORD = 12;
 
 const EXCLUDED_SCOPES = `scope : ("${getTypeScopeTerm('capture')}" OR "${TRASH_SCOPE_TERM}")`;
 
-/** The newest tasks and memories outside Trash whose title or tags hold one of `keywords`. */
+/** The newest tasks and memories outside Trash with one of `keywords`, or its plural, in the title or tags. */
 export async function selectExamples(
   reader: SqlExecutor,
   keywords: string[],
 ): Promise<StoredExample[]> {
   const ids: string[] = [];
   for (const keyword of keywords) {
-    const expression = `title : "${keyword}" NOT ${EXCLUDED_SCOPES}`;
+    const expression = `title : ("${keyword}" OR "${keyword}s") NOT ${EXCLUDED_SCOPES}`;
     ids.push(...(await selectMatchingItemIds(reader, expression, MAX_ITEMS_PER_KEYWORD)));
   }
   if (ids.length === 0) return [];

@@ -1,10 +1,16 @@
+import { normalizeTags } from '@/services/tags/tagNames';
 import type { SqlExecutor } from '@/types/database';
 import type { Platform } from '@/types/platform';
 
 import { analyzeText, analyzeThought } from './engine';
 import type { AnalysisContext, Thought, ThoughtType } from './engine/types';
+import { extractKeywords, inferTags, isTypeOverruled, measureSimilarity } from './personalization';
+import { selectExamples } from './similarItems.repository';
 import type { Suggestion } from './suggestion';
 import { getLocalCaptureTime, isDayFirstLocale, resolveDueAt, type TextOrigin } from './textOrigin';
+
+/** Bounds the queries for one text, during which a save would have to wait. */
+const MAX_PERSONALIZED_COUNT = 20;
 
 /** The engine combined with the device's locale and zone and with the user's stored items. */
 export interface Suggester {
@@ -33,12 +39,44 @@ export function createSuggester({ clock, device }: Platform): Suggester {
     return { type, title, details, dueAt, repeatRule, tags, sourceText, isClearTask };
   }
 
-  return {
-    suggestItems: async (_reader, text, origin) =>
-      analyzeText(text, buildContext(origin)).map((thought) => buildSuggestion(thought, origin)),
+  /** Applies the user's corrections of type, unless `isTypeFixed`, and adds the user's tags. */
+  async function personalizeThought(
+    reader: SqlExecutor,
+    thought: Thought,
+    context: AnalysisContext,
+    isTypeFixed: boolean,
+  ): Promise<Thought> {
+    const keywords = extractKeywords(thought.title);
+    const examples = await selectExamples(reader, keywords);
+    const similarItems = examples.map((example) => measureSimilarity(keywords, example));
+    const tags = normalizeTags([...thought.tags, ...inferTags(keywords, similarItems)]);
 
-    suggestSingleItem: async (_reader, text, origin, type) =>
-      buildSuggestion(analyzeThought(text, buildContext(origin), type), origin),
+    // A dated task keeps its type, so that a correction can never cost a reminder.
+    const keepsType = isTypeFixed || context.hasTaskHint || thought.due !== null;
+    if (keepsType || !isTypeOverruled(thought.type, similarItems)) return { ...thought, tags };
+    const otherType = thought.type === 'task' ? 'memory' : 'task';
+    return { ...analyzeThought(thought.sourceText, context, otherType), tags, isClearTask: false };
+  }
+
+  return {
+    async suggestItems(reader, text, origin) {
+      const context = buildContext(origin);
+      const thoughts = analyzeText(text, context);
+      for (const [index, thought] of thoughts.slice(0, MAX_PERSONALIZED_COUNT).entries()) {
+        thoughts[index] = await personalizeThought(reader, thought, context, false);
+      }
+      return thoughts.map((thought) => buildSuggestion(thought, origin));
+    },
+
+    async suggestSingleItem(reader, text, origin, type) {
+      const context = buildContext(origin);
+      const thought = analyzeThought(text, context, type);
+      const isTypeFixed = type !== undefined;
+      return buildSuggestion(
+        await personalizeThought(reader, thought, context, isTypeFixed),
+        origin,
+      );
+    },
 
     findDatedTasks: (text, origin) =>
       analyzeText(text, buildContext(origin))

@@ -1,4 +1,5 @@
 import { buildVerbatimInput, convertCapture } from '@/services/captures/captureConversion';
+import { getCaptureTime } from '@/services/captures/captureInput';
 import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
@@ -76,15 +77,8 @@ export function createSuggestionService(core: CoreServices): SuggestionService {
   }
 
   return {
-    suggestForText(text, hint = 'none') {
-      const now = platform.clock.getNow();
-      return suggestItems(text.trim(), {
-        createdAt: now.toISOString(),
-        timeZone: platform.clock.getTimeZone(),
-        utcOffsetMin: -now.getTimezoneOffset(),
-        hint,
-      });
-    },
+    suggestForText: (text, hint = 'none') =>
+      suggestItems(text.trim(), { ...getCaptureTime(platform.clock), hint }),
 
     suggestForCapture: (capture) => suggestItems(getSuggestibleText(capture), capture),
 

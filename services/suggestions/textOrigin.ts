@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@/constants/time';
+import type { CaptureTime } from '@/services/captures/captureInput';
+import { getWallTime, serializeWallTime } from '@/services/repeats/calendar';
 import type { Capture, DueAt } from '@/types/items';
 import { isAllDay } from '@/utils/dueAt';
 
 import type { Thought } from './engine/types';
 
 /** When, where and how a text was captured. */
-export type TextOrigin = Pick<Capture, 'createdAt' | 'timeZone' | 'utcOffsetMin' | 'hint'>;
-
-const LOCAL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+export type TextOrigin = CaptureTime & Pick<Capture, 'hint'>;
 
 /** Regions that write the month before the day in numeric dates (M/D/Y or Y/M/D). */
 const MONTH_FIRST_REGION_PATTERN = /-(?:US|CA|PH|PR|GU|AS|VI|MP|UM|FM|MH|CN|TW|JP|KR|MN|HU|LT)\b/i;
@@ -18,9 +18,8 @@ export function isDayFirstLocale(languageTag: string): boolean {
   return !MONTH_FIRST_REGION_PATTERN.test(baseTag) && !MONTH_FIRST_LANGUAGE_PATTERN.test(baseTag);
 }
 
-export function getLocalCaptureTime({ createdAt, utcOffsetMin }: TextOrigin): string {
-  const localTime = new Date(Date.parse(createdAt) + utcOffsetMin * MINUTE_MS);
-  return localTime.toISOString().slice(0, LOCAL_TIME_LENGTH);
+export function getLocalCaptureTime({ createdAt, utcOffsetMin }: CaptureTime): string {
+  return serializeWallTime(Date.parse(createdAt) + utcOffsetMin * MINUTE_MS, 'local');
 }
 
 function getUtcOffsetMs(formatter: Intl.DateTimeFormat, instantMs: number): number {
@@ -38,9 +37,13 @@ function getUtcOffsetMs(formatter: Intl.DateTimeFormat, instantMs: number): numb
 }
 
 /** The instant at which clocks in the capture's zone show `localTime`. */
-function resolveInstant(localTime: string, origin: TextOrigin, deviceTimeZone: string): Date {
+export function resolveInstant(
+  localTime: string,
+  origin: CaptureTime,
+  deviceTimeZone: string,
+): Date {
   if (origin.timeZone === deviceTimeZone) return new Date(localTime);
-  const localMs = Date.parse(`${localTime}:00Z`);
+  const localMs = getWallTime(localTime);
   const estimateMs = localMs - origin.utcOffsetMin * MINUTE_MS;
   try {
     const formatter = new Intl.DateTimeFormat('en-US', {

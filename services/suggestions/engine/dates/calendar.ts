@@ -1,8 +1,6 @@
 // Zoneless calendar arithmetic, so that results do not depend on the device's current zone.
 import { DAY_MS } from '@/constants/time';
-
-/** Days since 1970-01-01. */
-export type EpochDay = number;
+import { type DayNumber, getWeekday } from '@/services/repeats/calendar';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -19,11 +17,11 @@ export const WEEKDAYS = { sunday: 0, monday: 1, wednesday: 3, thursday: 4, frida
 export const LAST = -1;
 
 /** `month` starts at 1. A `month` or `dayOfMonth` out of range carries over. */
-export function toEpochDay(year: number, month: number, dayOfMonth: number): EpochDay {
+export function toDayNumber(year: number, month: number, dayOfMonth: number): DayNumber {
   return Date.UTC(year, month - 1, dayOfMonth) / DAY_MS;
 }
 
-export function getCalendarDate(day: EpochDay): {
+export function getCalendarDate(day: DayNumber): {
   year: number;
   month: number;
   dayOfMonth: number;
@@ -36,16 +34,12 @@ export function getCalendarDate(day: EpochDay): {
   };
 }
 
-export function getWeekday(day: EpochDay): number {
-  return new Date(day * DAY_MS).getUTCDay();
-}
-
-export function findWeekdayOnOrAfter(day: EpochDay, weekday: number): EpochDay {
+export function findWeekdayOnOrAfter(day: DayNumber, weekday: number): DayNumber {
   return day + ((weekday - getWeekday(day) + 7) % 7);
 }
 
 /** Weeks run from Monday to Sunday. */
-export function findWeekdayInWeek(day: EpochDay, weekday: number): EpochDay {
+export function findWeekdayInWeek(day: DayNumber, weekday: number): DayNumber {
   return findWeekdayOnOrAfter(findWeekdayOnOrAfter(day - 6, WEEKDAYS.monday), weekday);
 }
 
@@ -55,22 +49,22 @@ export function findNthWeekday(
   month: number,
   weekday: number,
   ordinal: number,
-): EpochDay {
+): DayNumber {
   const earliestDay =
-    ordinal === LAST ? toEpochDay(year, month + 1, -6) : toEpochDay(year, month, ordinal * 7 - 6);
+    ordinal === LAST ? toDayNumber(year, month + 1, -6) : toDayNumber(year, month, ordinal * 7 - 6);
   return findWeekdayOnOrAfter(earliestDay, weekday);
 }
 
 /** Stops at the end of a shorter month. */
-export function addMonths(day: EpochDay, monthCount: number): EpochDay {
+export function addMonths(day: DayNumber, monthCount: number): DayNumber {
   const { year, month, dayOfMonth } = getCalendarDate(day);
   return Math.min(
-    toEpochDay(year, month + monthCount, dayOfMonth),
-    toEpochDay(year, month + monthCount + 1, 0),
+    toDayNumber(year, month + monthCount, dayOfMonth),
+    toDayNumber(year, month + monthCount + 1, 0),
   );
 }
 
-export function addBusinessDays(day: EpochDay, dayCount: number): EpochDay {
+export function addBusinessDays(day: DayNumber, dayCount: number): DayNumber {
   let result = day;
   for (let remaining = dayCount; remaining > 0;) {
     result += 1;

@@ -1,4 +1,4 @@
-import type { EpochDay } from './calendar';
+import type { DayNumber } from '@/services/repeats/calendar';
 
 export interface ClockTime {
   hour: number;
@@ -23,7 +23,7 @@ export interface Repeat {
 
 /** What a phrase says about a date. `resolveSchedule` turns it into a due date. */
 export interface DateParts {
-  day?: EpochDay;
+  day?: DayNumber;
   weekday?: number;
   /** With `weekday`: 1 in "first Monday", or `LAST`. */
   weekdayOrdinal?: number;

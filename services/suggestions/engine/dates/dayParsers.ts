@@ -1,9 +1,10 @@
 import type { Parser } from 'chrono-node/en';
 
+import { getWeekday } from '@/services/repeats/calendar';
+
 import {
   findWeekdayOnOrAfter,
   getCalendarDate,
-  getWeekday,
   LAST,
   MONTH_NAMES,
   WEEKDAY_NAMES,

@@ -1,13 +1,13 @@
+import { type DayNumber, getWeekday } from '@/services/repeats/calendar';
+
 import {
   addMonths,
-  type EpochDay,
   findNthWeekday,
   findWeekdayInWeek,
   findWeekdayOnOrAfter,
   getCalendarDate,
-  getWeekday,
   LAST,
-  toEpochDay,
+  toDayNumber,
   WEEKDAYS,
 } from './calendar';
 import type { DateParts } from './dateParts';
@@ -18,18 +18,18 @@ const YEAR_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 const MONTH_OFFSETS = [0, 1, 2, 3];
 
 /** Null when the month has no such day. */
-function findDayInMonth(parts: DateParts, year: number, month: number): EpochDay | null {
+function findDayInMonth(parts: DateParts, year: number, month: number): DayNumber | null {
   const { weekday, weekdayOrdinal, dayOfMonth = 1 } = parts;
   if (weekday !== undefined && weekdayOrdinal !== undefined) {
     return findNthWeekday(year, month, weekday, weekdayOrdinal);
   }
-  const lastDay = toEpochDay(year, month + 1, 0);
+  const lastDay = toDayNumber(year, month + 1, 0);
   if (dayOfMonth === LAST) return lastDay;
-  const day = toEpochDay(year, month, dayOfMonth);
+  const day = toDayNumber(year, month, dayOfMonth);
   return dayOfMonth >= 1 && day <= lastDay ? day : null;
 }
 
-function listCandidateMonths(parts: DateParts, today: EpochDay): [year: number, month: number][] {
+function listCandidateMonths(parts: DateParts, today: DayNumber): [year: number, month: number][] {
   const current = getCalendarDate(today);
   const { year, month, monthOffset } = parts;
   if (monthOffset !== undefined) return [[current.year, current.month + monthOffset]];
@@ -38,12 +38,12 @@ function listCandidateMonths(parts: DateParts, today: EpochDay): [year: number, 
   return year ? [[year, month]] : YEAR_OFFSETS.map((offset) => [current.year + offset, month]);
 }
 
-function resolveCalendarDay(parts: DateParts, today: EpochDay): EpochDay | null {
+function resolveCalendarDay(parts: DateParts, today: DayNumber): DayNumber | null {
   const { year, month } = getCalendarDate(today);
   const isWholeMonth = parts.dayOfMonth === undefined && parts.weekdayOrdinal === undefined;
   const isCurrentMonth =
     parts.monthOffset === 0 || (parts.month === month && (parts.year ?? year) === year);
-  if (isWholeMonth && isCurrentMonth) return toEpochDay(year, month + 1, 0);
+  if (isWholeMonth && isCurrentMonth) return toDayNumber(year, month + 1, 0);
 
   const days = listCandidateMonths(parts, today)
     .flatMap((candidate) => findDayInMonth(parts, ...candidate) ?? [])
@@ -53,7 +53,7 @@ function resolveCalendarDay(parts: DateParts, today: EpochDay): EpochDay | null 
   return dayWithWeekday ?? days[0] ?? null;
 }
 
-function resolveWeekDay({ weekday, weekOffset }: DateParts, today: EpochDay): EpochDay {
+function resolveWeekDay({ weekday, weekOffset }: DateParts, today: DayNumber): DayNumber {
   if (weekOffset) return findWeekdayInWeek(today + 7 * weekOffset, weekday ?? WEEKDAYS.monday);
   if (weekday !== undefined)
     return findWeekdayOnOrAfter(weekOffset === 0 ? today : today + 1, weekday);
@@ -61,7 +61,7 @@ function resolveWeekDay({ weekday, weekOffset }: DateParts, today: EpochDay): Ep
   return friday >= today ? friday : findWeekdayInWeek(today, WEEKDAYS.sunday);
 }
 
-function resolveUnshiftedDay(parts: DateParts, today: EpochDay): EpochDay | null {
+function resolveUnshiftedDay(parts: DateParts, today: DayNumber): DayNumber | null {
   const { day, weekday, dayOfMonth, month, monthOffset, weekdayOrdinal } = parts;
   if (day !== undefined) {
     // "Friday in two weeks" is the Friday of that week.
@@ -72,7 +72,7 @@ function resolveUnshiftedDay(parts: DateParts, today: EpochDay): EpochDay | null
 }
 
 /** The day that `parts` names, for which `hasDayParts` holds. Null when past or impossible. */
-export function resolveDay(parts: DateParts, today: EpochDay): EpochDay | null {
+export function resolveDay(parts: DateParts, today: DayNumber): DayNumber | null {
   const day = resolveUnshiftedDay(parts, today);
   if (day === null || day < today) return null;
   return parts.shift ? Math.max(today, addMonths(day, parts.shift.months) + parts.shift.days) : day;

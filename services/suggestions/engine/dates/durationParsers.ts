@@ -1,6 +1,8 @@
 import type { Parser } from 'chrono-node/en';
 
-import { addBusinessDays, addMonths, type EpochDay, MINUTES_PER_DAY } from './calendar';
+import type { DayNumber } from '@/services/repeats/calendar';
+
+import { addBusinessDays, addMonths, MINUTES_PER_DAY } from './calendar';
 import type { DateParts } from './dateParts';
 import { createPartParser, WEEKDAY_PATTERN } from './partParser';
 
@@ -50,7 +52,7 @@ function parseDuration(text: string): Duration {
   };
 }
 
-function parseDelay([text = '']: (string | undefined)[], today: EpochDay): DateParts {
+function parseDelay([text = '']: (string | undefined)[], today: DayNumber): DateParts {
   const { minutes, days, months } = parseDuration(text);
   const day = addMonths(today, months) + days;
   return minutes > 0 ? { delayMin: (day - today) * MINUTES_PER_DAY + minutes } : { day };

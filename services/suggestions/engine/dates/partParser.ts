@@ -1,6 +1,8 @@
 import { type Parser, ParsingResult, type ReferenceWithTimezone } from 'chrono-node/en';
 
-import { type EpochDay, MONTH_NAMES, toEpochDay, WEEKDAY_NAMES } from './calendar';
+import type { DayNumber } from '@/services/repeats/calendar';
+
+import { MONTH_NAMES, toDayNumber, WEEKDAY_NAMES } from './calendar';
 import type { DateParts } from './dateParts';
 
 export const WEEKDAY_PATTERN = `(?:${WEEKDAY_NAMES.join('|')})`;
@@ -25,7 +27,7 @@ export class PartsResult extends ParsingResult {
 }
 
 /** `groups` are the pattern's capture groups. Returning null rejects the match. */
-type ExtractParts = (groups: (string | undefined)[], today: EpochDay) => DateParts | null;
+type ExtractParts = (groups: (string | undefined)[], today: DayNumber) => DateParts | null;
 
 /** A chrono parser for `source`, a pattern over whole space-separated date terms. */
 export function createPartParser(
@@ -41,7 +43,7 @@ export function createPartParser(
       const index = (match.index ?? 0) + matchedText.length - text.length;
       // After a rejected match chrono resumes inside the term, where `^` matches too.
       if (index > 0 && fullText[index - 1] !== ' ') return null;
-      const today = toEpochDay(refDate.getFullYear(), refDate.getMonth() + 1, refDate.getDate());
+      const today = toDayNumber(refDate.getFullYear(), refDate.getMonth() + 1, refDate.getDate());
       const parts = extractParts(groups, today);
       return parts && new PartsResult(reference, { index, text }, parts, isWeak);
     },

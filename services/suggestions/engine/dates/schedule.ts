@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@/constants/time';
+import { type DayNumber, getWallTime, serializeWallTime } from '@/services/repeats/calendar';
 
 import type { Thought } from '../types';
-import { type EpochDay, findWeekdayOnOrAfter, MINUTES_PER_DAY } from './calendar';
+import { findWeekdayOnOrAfter, MINUTES_PER_DAY } from './calendar';
 import { type DateParts, hasDayParts, type Repeat } from './dateParts';
 import { resolveDay } from './dayResolution';
 import {
@@ -14,7 +15,7 @@ import {
 export type Schedule = Pick<Thought, 'due' | 'dueInMin' | 'repeat'>;
 
 interface LocalNow {
-  today: EpochDay;
+  today: DayNumber;
   /** Minutes since midnight. */
   nowMin: number;
 }
@@ -22,14 +23,14 @@ interface LocalNow {
 const RRULE_WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
 function parseLocalNow(now: string): LocalNow {
-  const epochMinutes = Date.parse(`${now}:00Z`) / MINUTE_MS;
+  const epochMinutes = getWallTime(now) / MINUTE_MS;
   const today = Math.floor(epochMinutes / MINUTES_PER_DAY);
   return { today, nowMin: epochMinutes - today * MINUTES_PER_DAY };
 }
 
-function formatDue(day: EpochDay, minutes: number | null): string {
-  const isoText = new Date((day * MINUTES_PER_DAY + (minutes ?? 0)) * MINUTE_MS).toISOString();
-  return isoText.slice(0, (minutes === null ? 'YYYY-MM-DD' : 'YYYY-MM-DDTHH:mm').length);
+function formatDue(day: DayNumber, minutes: number | null): string {
+  const wallTimeMs = (day * MINUTES_PER_DAY + (minutes ?? 0)) * MINUTE_MS;
+  return serializeWallTime(wallTimeMs, minutes === null ? 'date' : 'local');
 }
 
 /** In order from Monday. Empty unless the repeat is weekly on stated days. */

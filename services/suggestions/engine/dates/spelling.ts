@@ -1,5 +1,5 @@
-import { createVariantMap, createWordSet } from '../language/wordSet';
 import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar';
+import { createVariantMap, createWordSet } from '../language/wordSet';
 
 const CANONICAL_FORMS = createVariantMap({
   today: '2day tdy tday todya toady',

@@ -1,0 +1,91 @@
+// Learns from the stored items themselves. There is no model to update, so Undo, Trash and a
+// purge take effect at once and leave nothing behind.
+import { extractTerms } from '@/services/search/tokenizer';
+import { getTagKey } from '@/services/tags/tagNames';
+
+import { classifyTitle } from './engine';
+import { lookUpWord } from './engine/language/lexicon';
+import { TASK_VERBS } from './engine/language/vocabulary';
+import type { ThoughtType } from './engine/types';
+import type { StoredExample } from './similarItems.repository';
+
+const MAX_KEYWORD_COUNT = 6;
+const MAX_LEARNED_TAG_COUNT = 2;
+
+/** A keyword implies a tag when at least this share of the items with the keyword have the tag. */
+const MIN_TAG_SHARE = 0.6;
+/** A single tagged item is enough when it is this similar. */
+const MIN_SINGLE_EXAMPLE_SIMILARITY = 0.5;
+const MIN_EXAMPLES_PER_NOUN = 2;
+/** A shared verb says less than a shared noun. */
+const MIN_EXAMPLES_PER_VERB = 3;
+
+const MIN_TYPE_SIMILARITY = 0.3;
+/** Reached by one correction of almost the same text, or by two of similar texts. */
+const MIN_CORRECTION_WEIGHT = 0.6;
+
+export interface SimilarItem extends StoredExample {
+  keywords: string[];
+  /** The Dice coefficient of the keywords, from 0 to 1. */
+  similarity: number;
+}
+
+/** The first content words of `text`, folded as in the search index, with plurals made singular. */
+export function extractKeywords(text: string): string[] {
+  const keywords = extractTerms(text).flatMap((term) => {
+    const { wordClass, inflection, lemma } = lookUpWord(term);
+    if (wordClass === 'function' || term.length < 2 || /^\d/.test(term)) return [];
+    return inflection === 's' && term === `${lemma}s` ? lemma : term;
+  });
+  return [...new Set(keywords)].slice(0, MAX_KEYWORD_COUNT);
+}
+
+export function measureSimilarity(keywords: string[], example: StoredExample): SimilarItem {
+  const exampleKeywords = extractKeywords(example.title);
+  const sharedCount = exampleKeywords.filter((keyword) => keywords.includes(keyword)).length;
+  const similarity = (2 * sharedCount) / (keywords.length + exampleKeywords.length);
+  return { ...example, keywords: exampleKeywords, similarity };
+}
+
+function findTagsOfKeyword(keyword: string, items: SimilarItem[]): string[] {
+  const isVerb = TASK_VERBS.has(keyword);
+  const matchingItems = items.filter((item) => item.keywords.includes(keyword));
+  return [...new Set(matchingItems.flatMap((item) => item.tags))].filter((tag) => {
+    const taggedItems = matchingItems.filter((item) => item.tags.includes(tag));
+    if (taggedItems.length < matchingItems.length * MIN_TAG_SHARE) return false;
+    if (isVerb) return taggedItems.length >= MIN_EXAMPLES_PER_VERB;
+    return (
+      taggedItems.length >= MIN_EXAMPLES_PER_NOUN ||
+      taggedItems.some((item) => item.similarity >= MIN_SINGLE_EXAMPLE_SIMILARITY)
+    );
+  });
+}
+
+/** The user's tags that a keyword names, then those that the user gives to similar items. */
+export function inferTags(keywords: string[], items: SimilarItem[]): string[] {
+  const namedTags = items
+    .flatMap((item) => item.tags)
+    .filter((tag) => keywords.includes(getTagKey(tag)) && !TASK_VERBS.has(getTagKey(tag)));
+  const impliedTags = keywords.flatMap((keyword) => findTagsOfKeyword(keyword, items));
+  return [...new Set([...namedTags, ...impliedTags])].slice(0, MAX_LEARNED_TAG_COUNT);
+}
+
+/** True when the user has stored similar texts as the other type than the engine's `guessedType`. */
+export function isTypeOverruled(guessedType: ThoughtType, items: SimilarItem[]): boolean {
+  // A dated task's title has lost the date that made it a task, so it is no evidence.
+  const comparableItems = items.filter(
+    (item) => item.similarity >= MIN_TYPE_SIMILARITY && !item.hasDueAt,
+  );
+  let correctionWeight = 0;
+  for (const { type, title, similarity } of comparableItems) {
+    if (type === guessedType) correctionWeight -= similarity;
+    else if (classifyTitle(title) === guessedType) correctionWeight += similarity;
+  }
+  const sameTextItems = comparableItems.filter((item) => item.similarity === 1);
+  const isSameTextCorrected =
+    sameTextItems.length > 0 &&
+    sameTextItems.every(
+      ({ type, title }) => type !== guessedType && classifyTitle(title) === guessedType,
+    );
+  return isSameTextCorrected || correctionWeight >= MIN_CORRECTION_WEIGHT;
+}
