@@ -1,0 +1,95 @@
+import { describe, expect, it } from 'vitest';
+
+import { AUDIO_DIRECTORY } from '@/constants/storage';
+import * as constants from '@/modules/ohalso/constants';
+
+import {
+  extractMatches,
+  kotlinDeclarations,
+  kotlinSources,
+  MODULE_DIRECTORY,
+  readText,
+} from './nativeSources';
+
+const typescript = readText(MODULE_DIRECTORY, 'index.ts').replace(/\/\*\*.*?\*\//gs, '');
+const kotlin = kotlinSources.join('\n');
+
+const KOTLIN_TYPES: Record<string, string> = {
+  boolean: 'Boolean',
+  string: 'String',
+  'string | null': 'String?',
+  'string[]': 'List<String>',
+  'number[]': 'List<Double>',
+  WidgetKind: 'String',
+};
+
+/** The sorted matches of `namePattern` inside the first match of `blockPattern`. */
+function extractNames(source: string, blockPattern: RegExp, namePattern: RegExp) {
+  const [block] = extractMatches(source, blockPattern);
+  return extractMatches(block!, namePattern).sort();
+}
+
+describe('the TypeScript interface and the Kotlin module', () => {
+  it('have the same name', () => {
+    expect(extractMatches(kotlin, / Name\("(\w+)"\)/g)).toEqual(
+      extractMatches(typescript, /requireNativeModule<\w+>\('(\w+)'\)/g),
+    );
+  });
+
+  it('have the same functions, parameter names and parameter types', () => {
+    const expected = extractMatches(typescript, /^ {2}(\w+)\((.*)\): Promise</gm).map((signature) =>
+      signature.replace(/: ([^,]+)/g, (_match, type: string) => `: ${KOTLIN_TYPES[type]}`),
+    );
+    const actual = extractMatches(kotlin, /AsyncFunction[^(]*\("(\w+)"\)[^{]*\{(?: (.+?) ->)?/g);
+    expect(actual.sort()).toEqual(expected.sort());
+  });
+
+  it.each([
+    ['declare', extractNames(kotlin, / Events\((.+?)\)/gs, /"(\w+)"/g)],
+    ['send', extractMatches(kotlin, /sendEvent\("(\w+)"/g).sort()],
+  ])('%s the same events', (_verb, kotlinEvents) => {
+    expect(kotlinEvents).toEqual(
+      extractNames(typescript, /type OhAlsoEvents = \{(.+?)\n\};/gs, /(\w+)\(/g),
+    );
+  });
+
+  it('have the same event payload keys', () => {
+    expect(extractMatches(kotlin, /sendEvent\("(\w+)", mapOf\("(\w+)"/g).sort()).toEqual(
+      extractMatches(typescript, /(\w+)\(event: \{ (\w+):/g).sort(),
+    );
+  });
+
+  it.each([
+    ['RecordedAudio', /fun toMap\(\)(.+?)\n\}/gs],
+    ['QuickAccessState', /fun getQuickAccessState\((.+?)\n\)/gs],
+  ])('have the same %s fields', (interfaceName, kotlinPattern) => {
+    const interfacePattern = new RegExp(`interface ${interfaceName} \\{(.+?)\\}`, 'gs');
+    expect(extractNames(kotlin, kotlinPattern, /"(\w+)" to /g)).toEqual(
+      extractNames(typescript, interfacePattern, /(\w+):/g),
+    );
+  });
+
+  it.each([
+    ['source', 'CaptureSource'],
+    ['hint', 'CaptureHint'],
+    ['reason', 'WakeReason'],
+  ])('have the same %s values', (field, enumName) => {
+    const enumPattern = new RegExp(`enum class ${enumName}(.+?)\\}`, 'gs');
+    expect(extractNames(kotlin, enumPattern, /"(\w+)"/g)).toEqual(
+      extractNames(typescript, new RegExp(`${field}:(.+?);`, 'gs'), /'(\w+)'/g),
+    );
+  });
+
+  it.each(Object.entries({ ...constants, AUDIO_DIRECTORY }))('have the same %s', (name, value) => {
+    const pattern = new RegExp(`^const val ${name} = (.+)$`, 'gm');
+    expect(extractMatches(kotlin, pattern)).toEqual([JSON.stringify(value)]);
+  });
+});
+
+describe('the Kotlin sources', () => {
+  it('import only declarations that exist in the module', () => {
+    const imports = extractMatches(kotlin, /^import (com\.ohalso\.\S+)$/gm);
+    const availableNames = new Set([...kotlinDeclarations, 'com.ohalso.capture.R']);
+    expect(imports.filter((name) => !availableNames.has(name))).toEqual([]);
+  });
+});
