@@ -1,5 +1,6 @@
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
+import type { Notifier } from './notifier';
 import type { Recorder } from './recorder';
 import type { AiClientFactory } from './sorting';
 import type {
@@ -27,5 +28,6 @@ export interface Platform {
   device: DeviceInfo;
   recorder: Recorder;
   createAiClient: AiClientFactory;
+  notifier: Notifier;
   generateId(): string;
 }

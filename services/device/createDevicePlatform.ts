@@ -8,6 +8,7 @@ import { createDeviceDatabaseDriver } from './deviceDatabaseDriver';
 import { createDeviceFileStore } from './deviceFileStore';
 import { createDeviceSecretStore, createDeviceSettingsStore } from './deviceKeyValueStores';
 import { createDeviceNetwork } from './deviceNetwork';
+import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePermissions } from './devicePermissions';
 import { createDeviceRecorder } from './deviceRecorder';
 import { createDeviceSharing } from './deviceSharing';
@@ -31,6 +32,7 @@ export function createDevicePlatform(): Platform {
     device: createDeviceInfo(),
     recorder: createDeviceRecorder(),
     createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
+    notifier: createDeviceNotifier(),
     generateId: randomUUID,
   };
 }

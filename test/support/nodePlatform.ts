@@ -4,6 +4,7 @@ import type { Platform } from '@/types/platform';
 import type { AiClientFactory } from '@/types/sorting';
 
 import { createFakeAiClient } from './fakeAiClient';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeRecorder } from './fakeRecorder';
 import {
   createFakeClock,
@@ -20,6 +21,7 @@ import { createNodeFileStore } from './nodeFileStore';
 export function createNodePlatform(rootDirectory: string, startTime?: string) {
   const files = createNodeFileStore(rootDirectory);
   const clock = createFakeClock(startTime);
+  const permissions = createFakePermissions();
   const aiClient = createFakeAiClient();
   const createAiClient: AiClientFactory = () => aiClient;
   return {
@@ -30,7 +32,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     sharing: createFakeSharing(),
     clock,
     network: createFakeNetwork(),
-    permissions: createFakePermissions(),
+    permissions,
     lifecycle: createFakeLifecycle(),
     backButton: { addListener: () => () => {} },
     device: {
@@ -41,6 +43,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     recorder: createFakeRecorder(files, clock),
     aiClient,
     createAiClient,
+    notifier: createFakeNotifier(clock, permissions),
     generateId: (): string => randomUUID(),
   } satisfies Platform;
 }

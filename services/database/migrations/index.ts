@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
+import { REMINDERS_MIGRATION } from './reminders.migration';
 import { RETURNS_MIGRATION } from './returns.migration';
 import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
@@ -15,6 +16,7 @@ export const MIGRATIONS: readonly string[] = [
   TRIAGE_MIGRATION,
   RETURNS_MIGRATION,
   SORTING_MIGRATION,
+  REMINDERS_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
