@@ -40,6 +40,8 @@ export interface SimulatedNotifier extends Notifier {
   emitAction(event: NotificationActionEvent): void;
   /** Does nothing for a cancelled `id`, like expo-notifications. */
   fireAlarm(id: string): void;
+  /** Empties the shade and drops the alarms of the next `durationMs`. Does not move the clock. */
+  simulatePowerOff(durationMs: number): void;
 }
 
 const ANDROID_ALARM_LIMIT = 500;
@@ -135,5 +137,9 @@ export function createSimulatedNotifier(
     },
     emitAction: actions.emitEvent,
     fireAlarm,
+    simulatePowerOff(durationMs) {
+      setState({ presented: [] });
+      setAlarms(getState().alarms.filter(({ atISO }) => getDelayMs(atISO) > durationMs));
+    },
   };
 }
