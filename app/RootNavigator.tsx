@@ -1,16 +1,39 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { useSettings } from '@/hooks/useSettings';
 import type { RootStackParamList } from '@/types/navigation';
 
+import { AboutScreen } from './AboutScreen';
+import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
+import { LicensesScreen } from './LicensesScreen';
+import { OnboardingScreen } from './OnboardingScreen';
+import { SearchScreen } from './SearchScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { TrashScreen } from './TrashScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
+  const { onboardingCompleted } = useSettings();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home" component={HomeScreen} />
+      {onboardingCompleted ? (
+        <Stack.Screen name="Home" component={HomeScreen} />
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {/* The key closes a screen opened from onboarding, so that Home is always the first route. */}
+      <Stack.Group navigationKey={onboardingCompleted ? 'home' : 'onboarding'}>
+        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Trash" component={TrashScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="CrashLog" component={CrashLogScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { useStyles } from './EmptyState.styles';
 import { Icon, type IconName } from './Icon';
+import { ScrollArea } from './ScrollArea';
 import { Typography } from './Typography';
 
 interface EmptyStateProps {
@@ -25,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+    <ScrollArea contentContainerStyle={styles.container}>
       <View style={styles.illustration}>
         <View style={styles.bubble}>
           <Icon name={icon} size="xl" color="brandText" />
@@ -42,7 +43,7 @@ export function EmptyState({
         </Typography>
       ) : null}
       {action && <Button variant="tonal" style={styles.action} {...action} />}
-    </ScrollView>
+    </ScrollArea>
   );
 }
 

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data'> {
   keyExtractor(row: Row): string;
   /** Replaces the list, including its header, when there are no rows. */
   emptyState: ReactNode;
+  ref?: Ref<FlashListRef<Row>>;
 }
 
 /** A FlashList with loading, error and empty states. Its end scrolls clear of the floating button. */

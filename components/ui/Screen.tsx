@@ -7,6 +7,7 @@ import { SPACING } from '@/design';
 
 import { HeaderBackButton, HeaderBar } from './HeaderBar';
 import { useStyles } from './Screen.styles';
+import { useOverflowFocusProps } from './ScrollArea';
 import { Typography } from './Typography';
 
 interface ScreenProps {
@@ -32,6 +33,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const overflowFocusProps = useOverflowFocusProps();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -47,6 +49,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={SPACING.xxxl + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
+          {...overflowFocusProps}
           style={styles.body}
           contentContainerStyle={[
             styles.scrollContent,

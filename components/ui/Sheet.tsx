@@ -1,10 +1,11 @@
 import { type ReactNode, useId, useLayoutEffect } from 'react';
-import { Keyboard, ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Keyboard, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useUiState } from '@/contexts/UiContext';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
 
 import { IconButton } from './IconButton';
+import { ScrollArea } from './ScrollArea';
 import { useStyles } from './Sheet.styles';
 import { Typography } from './Typography';
 
@@ -43,13 +44,13 @@ function SheetLayout({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
       )}
-      <ScrollView
+      <ScrollArea
         keyboardShouldPersistTaps="always"
         style={styles.scrollView}
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </>
   );

@@ -16,6 +16,7 @@ export { PagedListView } from './PagedListView';
 export { ProgressBar } from './ProgressBar';
 export { RoundIcon } from './RoundIcon';
 export { Screen } from './Screen';
+export { ScrollArea } from './ScrollArea';
 export { SectionHeader } from './SectionHeader';
 export { type SelectionAction, SelectionBar } from './SelectionBar';
 export { SettingsGroup } from './SettingsGroup';

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type ScrollEvent, ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
+import { ONBOARDING_PAGES } from '@/components/onboarding/onboardingPages';
+import { Button, Typography } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
+import { usePermission } from '@/hooks/usePermission';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useUpdateSettings } from '@/hooks/useSettings';
+import { useStyles } from '@/styles/onboarding.styles';
+
+export function OnboardingScreen(): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const runAction = useRunAction();
+  const updateSettings = useUpdateSettings();
+  const { requestPermission } = usePermission('notifications');
+  const pagerRef = useRef<ScrollViewInstance>(null);
+  const [pageWidth, setPageWidth] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isFinishing, setIsFinishing] = useState(false);
+  const isLastPage = pageIndex === ONBOARDING_PAGES.length - 1;
+
+  function scrollToPage(index: number): void {
+    pagerRef.current?.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
+  }
+
+  function handleScroll({ nativeEvent }: ScrollEvent): void {
+    if (pageWidth > 0) setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth));
+  }
+
+  async function finishOnboarding(): Promise<void> {
+    if (isFinishing) return;
+    setIsFinishing(true);
+    await runAction(requestPermission);
+    await updateSettings({ onboardingCompleted: true });
+    setIsFinishing(false);
+  }
+
+  useBackButton(isFocused && pageIndex > 0, () => scrollToPage(pageIndex - 1));
+
+  return (
+    <SafeAreaView edges={['top', 'bottom']} style={styles.fill}>
+      <View style={styles.header}>
+        <Typography variant="headline" headingLevel={1}>
+          OhAlso
+        </Typography>
+        <Button variant="plain" label="Skip" onPress={() => void finishOnboarding()} />
+      </View>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width || pageWidth)}
+        style={styles.fill}
+      >
+        {pageWidth > 0 &&
+          ONBOARDING_PAGES.map((page, index) => (
+            <OnboardingCard
+              key={page.title}
+              page={page}
+              width={pageWidth}
+              isCurrent={index === pageIndex}
+            />
+          ))}
+      </ScrollView>
+      <View style={styles.footer}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Step ${pageIndex + 1} of ${ONBOARDING_PAGES.length}`}
+          aria-live="polite"
+          style={styles.dots}
+        >
+          {ONBOARDING_PAGES.map((page, index) => (
+            <View key={page.title} style={[styles.dot, index === pageIndex && styles.currentDot]} />
+          ))}
+        </View>
+        <Button
+          label={isLastPage ? 'Get started' : 'Next'}
+          onPress={() => (isLastPage ? void finishOnboarding() : scrollToPage(pageIndex + 1))}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { SearchPill } from '@/components/search/SearchPill';
+import { SearchResults } from '@/components/search/SearchResults';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  HeaderBackButton,
+  HeaderBar,
+  IconButton,
+  TextField,
+  type TextFieldHandle,
+  Typography,
+} from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { useStyles } from '@/styles/search.styles';
+import type { ItemType } from '@/types/items';
+import type { RootScreenProps } from '@/types/navigation';
+
+const TYPE_FILTERS = [null, 'capture', 'task', 'memory'] as const;
+
+export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactNode {
+  const styles = useStyles();
+  const fieldRef = useRef<TextFieldHandle>(null);
+  const [text, setText] = useState(route.params?.query ?? '');
+  const [type, setType] = useState<ItemType | null>(null);
+  const query = useDeferredValue(text.trim());
+
+  function clearText(): void {
+    setText('');
+    fieldRef.current?.focus();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <HeaderBar>
+        <HeaderBackButton />
+        <Typography headingLevel={1} style={styles.screenReaderOnly}>
+          Search
+        </Typography>
+        <SearchPill style={styles.pill}>
+          <TextField
+            ref={fieldRef}
+            variant="plain"
+            role="searchbox"
+            label="Search"
+            placeholder="Search"
+            value={text}
+            onChangeText={setText}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            containerStyle={styles.fill}
+            style={styles.input}
+          />
+          {text !== '' && (
+            <IconButton
+              icon="close-circle"
+              iconSize="md"
+              label="Clear search"
+              onPress={clearText}
+            />
+          )}
+        </SearchPill>
+      </HeaderBar>
+      <ChipRow label="Type" isScrollable style={styles.filters}>
+        {TYPE_FILTERS.map((filter) => (
+          <Chip
+            key={filter ?? 'all'}
+            label={filter ? ITEM_TYPE_DISPLAY[filter].listName : 'All'}
+            isSelected={filter === type}
+            onPress={() => setType(filter)}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.fill}>
+        {query ? (
+          <SearchResults query={query} type={type} />
+        ) : (
+          <EmptyState
+            icon="search"
+            title="Half a word is enough"
+            message="Search titles, notes, transcripts and #tags. Typos are fine."
+          />
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getInertProps, ScrollArea, Typography } from '@/components/ui';
+
+import { useStyles } from './OnboardingCard.styles';
+import type { OnboardingPage } from './onboardingPages';
+
+interface OnboardingCardProps {
+  page: OnboardingPage;
+  width: number;
+  isCurrent: boolean;
+}
+
+export function OnboardingCard({ page, width, isCurrent }: OnboardingCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.page, { width }]} {...getInertProps(!isCurrent)}>
+      <ScrollArea contentContainerStyle={styles.content}>
+        <View style={styles.illustrationCard} aria-hidden>
+          <View style={styles.illustration}>{page.illustration}</View>
+        </View>
+        <Typography variant="display" headingLevel={2}>
+          {page.title}
+        </Typography>
+        <Typography color="textSecondary">{page.message}</Typography>
+        {page.offer}
+      </ScrollArea>
+    </View>
+  );
+}

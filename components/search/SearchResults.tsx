@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Button, EmptyState, PagedListView, Typography } from '@/components/ui';
+import { DETAIL_ROUTES } from '@/constants/routes';
+import { type SearchRequest, useSearch } from '@/hooks/useSearch';
+import type { SearchResult } from '@/services/search/searchPreview';
+import type { Item } from '@/types/items';
+import { formatCount } from '@/utils/items';
+import { formatQuantity } from '@/utils/quantity';
+
+import { SearchResultRow } from './SearchResultRow';
+import { useStyles } from './SearchResults.styles';
+
+export function SearchResults({ query, type }: SearchRequest): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const search = useSearch({ query, type });
+  const { items, hasMore, isPartialMatch, trashCount } = search;
+  const countText = hasMore ? `${items.length}+ results` : formatQuantity(items.length, 'result');
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, type]);
+
+  function openItem(item: Item): void {
+    Keyboard.dismiss();
+    navigation.navigate(DETAIL_ROUTES[item.type], { id: item.id });
+  }
+
+  function openTrashMatches(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Trash', { query, type });
+  }
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          aria-live="polite"
+          style={styles.summaryText}
+        >
+          {search.status === 'success' &&
+            (isPartialMatch ? 'Nothing has all those words. These come close.' : countText)}
+        </Typography>
+        {trashCount > 0 && (
+          <Button
+            variant="text"
+            size="small"
+            icon="trash-outline"
+            label={`${formatCount(trashCount)} more in Trash`}
+            onPress={openTrashMatches}
+          />
+        )}
+      </View>
+      <PagedListView
+        ref={listRef}
+        list={search}
+        keyExtractor={(result) => result.item.id}
+        renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}
+        onScrollBeginDrag={Keyboard.dismiss}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title="No matches"
+            message={
+              type ? 'Try another word, or search All.' : 'Try another word, or part of one.'
+            }
+          />
+        }
+      />
+    </>
+  );
+}

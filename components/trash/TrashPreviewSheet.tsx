@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Button, Card, Sheet, Typography } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { getSearchableText } from '@/services/search/searchableText';
+import type { Item } from '@/types/items';
+import { getItemTitle } from '@/utils/items';
+
+interface TrashPreviewSheetProps {
+  item: Item;
+  onRestore(): void;
+  onDelete(): void;
+  onClose(): void;
+}
+
+/** The whole content of a trashed item, read-only. */
+export function TrashPreviewSheet({
+  item,
+  onRestore,
+  onDelete,
+  onClose,
+}: TrashPreviewSheetProps): ReactNode {
+  const { body, tags } = getSearchableText(item);
+
+  return (
+    <Sheet
+      isOpen
+      title={`Deleted ${ITEM_TYPE_DISPLAY[item.type].name}`}
+      onClose={onClose}
+      footer={
+        <>
+          <Button icon="arrow-undo-outline" label="Restore" onPress={onRestore} />
+          <Button variant="dangerText" label="Delete forever" onPress={onDelete} />
+        </>
+      }
+    >
+      <Card variant="sand">
+        <Typography variant={item.type === 'capture' ? 'body' : 'bodyStrong'} selectable>
+          {getItemTitle(item)}
+        </Typography>
+        {body.trim() !== '' && <Typography selectable>{body.trim()}</Typography>}
+        {tags !== '' && (
+          <Typography variant="caption" color="textSecondary">
+            {tags}
+          </Typography>
+        )}
+      </Card>
+    </Sheet>
+  );
+}
