@@ -13,6 +13,7 @@ import {
 
 import { AppErrorBoundary } from '@/components/errors/AppErrorBoundary';
 import { StartupError } from '@/components/errors/StartupError';
+import { CaptureProvider } from '@/contexts/CaptureContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { UiProvider } from '@/contexts/UiContext';
@@ -55,7 +56,9 @@ export function App({ loadServices }: AppProps): ReactNode {
                   <AppErrorBoundary>
                     <ClockProvider>
                       <UiProvider>
-                        <AppContent />
+                        <CaptureProvider>
+                          <AppContent />
+                        </CaptureProvider>
                       </UiProvider>
                     </ClockProvider>
                   </AppErrorBoundary>

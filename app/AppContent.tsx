@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { CaptureOverlays } from '@/components/capture/CaptureOverlays';
 import { FocusScope, SheetHost, ToastHost } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
@@ -26,6 +27,7 @@ function AppOverlays(): ReactNode {
 
   return (
     <>
+      <CaptureOverlays />
       <SheetHost />
       <ToastHost />
     </>

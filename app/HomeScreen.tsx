@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
 import { EmptyState, getInertProps } from '@/components/ui';
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactNode {
         <Tabs.Screen name="Tasks" component={TasksScreen} />
         <Tabs.Screen name="Memories" component={MemoriesScreen} />
       </Tabs.Navigator>
+      <CaptureButton />
     </View>
   );
 }

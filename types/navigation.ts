@@ -15,10 +15,13 @@ export type RootStackParamList = {
   CaptureDetail: { id: string };
   TaskDetail: { id: string };
   MemoryDetail: { id: string };
+  SortReview: { captureId: string };
+  Triage: undefined;
   Search: { query: string } | undefined;
   /** With parameters, lists only the trashed items that match the search. */
   Trash: { query: string; type: ItemType | null } | undefined;
   Settings: undefined;
+  AiSettings: undefined;
   CrashLog: undefined;
   About: undefined;
   Licenses: undefined;

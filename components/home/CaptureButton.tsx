@@ -3,17 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
 import { SIZE } from '@/design';
+import { useCaptureLauncher } from '@/hooks/useCaptureLauncher';
 
 import { useStyles } from './CaptureButton.styles';
 
-interface CaptureButtonProps {
-  onPress(): void;
-  onLongPress(): void;
-}
-
-export function CaptureButton({ onPress, onLongPress }: CaptureButtonProps): ReactNode {
+export function CaptureButton(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { openCaptureSheet, startRecording } = useCaptureLauncher();
   return (
     <IconButton
       icon="add"
@@ -22,8 +19,8 @@ export function CaptureButton({ onPress, onLongPress }: CaptureButtonProps): Rea
       accessibilityHint="Touch and hold to record"
       variant="primary"
       diameter={SIZE.floatingButton}
-      onPress={onPress}
-      onLongPress={onLongPress}
+      onPress={() => openCaptureSheet()}
+      onLongPress={() => void startRecording()}
       style={[styles.button, { marginBottom: insets.bottom }]}
     />
   );

@@ -4,7 +4,6 @@ export const HANDLE_AREA_HEIGHT = 24;
 
 export const useStyles = defineStyles((colors) => ({
   fill: { position: 'absolute', inset: 0 },
-  closing: { pointerEvents: 'none' },
   dialog: { outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { backgroundColor: BACKDROP_COLOR },
   // Fills the gap under the sheet while the keyboard slides in or out.

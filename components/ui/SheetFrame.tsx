@@ -89,7 +89,7 @@ export function SheetFrame({
   };
 
   return (
-    <FocusScope isActive={isTopmost} style={[styles.fill, isClosing && styles.closing]}>
+    <FocusScope isActive={isTopmost} style={styles.fill}>
       <View
         ref={dialogRef}
         role="dialog"

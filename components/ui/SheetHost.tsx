@@ -17,7 +17,10 @@ export function SheetHost(): ReactNode {
   const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
 
   return (
-    <View style={styles.host} onLayout={(event) => setHostHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={[styles.host, sheets.some((sheet) => sheet.isClosing) && styles.blockingTouches]}
+      onLayout={(event) => setHostHeight(event.nativeEvent.layout.height)}
+    >
       {hostHeight > 0 &&
         sheets.map((sheet) => (
           <SheetFrame
