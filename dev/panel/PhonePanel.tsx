@@ -1,3 +1,5 @@
+import { AlarmsSection } from '../notifier/AlarmsSection';
+import { ReminderNotifications } from '../notifier/ReminderNotifications';
 import type { ReactElement } from 'react';
 
 import { AppSection } from './AppSection';
@@ -10,9 +12,12 @@ import type { PhoneProps } from '../phone/phone';
 export function PhonePanel({ phone }: PhoneProps): ReactElement {
   return (
     <>
-      <ShadeSection />
+      <ShadeSection>
+        <ReminderNotifications phone={phone} />
+      </ShadeSection>
       <AppSection phone={phone} />
       <ClockSection phone={phone} />
+      <AlarmsSection phone={phone} />
       <PermissionsSection phone={phone} />
       <SystemSection phone={phone} />
     </>

@@ -7,13 +7,13 @@ import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserKeyValueStore } from './browserKeyValueStore';
 import { createBrowserPermissions } from './browserPermissions';
 import { createBrowserSharing } from './browserSharing';
-import { APP_FILES_DIRECTORY, createPersistedStore } from './browserStorage';
+import { APP_FILES_DIRECTORY } from './browserStorage';
 import { createSimulatedBackButton } from './simulatedBackButton';
 import { createSimulatedClock } from './simulatedClock';
 import { createSimulatedDisk } from './simulatedDisk';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
 import { createSimulatedNetwork } from './simulatedNetwork';
-import { createSimulatedNotifier, INITIAL_NOTIFIER_STATE } from '../notifier/simulatedNotifier';
+import { createBrowserNotifier } from '../notifier/browserNotifier';
 import { createSimulatedOutbox } from '../quickAccess/simulatedOutbox';
 import { createBrowserRecorder } from '../recorder/browserRecorder';
 
@@ -44,11 +44,7 @@ export function createBrowserPlatform() {
     device: createBrowserDeviceInfo(),
     recorder,
     createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
-    notifier: createSimulatedNotifier(
-      createPersistedStore('app', 'notifier', INITIAL_NOTIFIER_STATE),
-      clock,
-      () => permissions.store.getState().notifications === 'granted',
-    ),
+    notifier: createBrowserNotifier(clock, permissions),
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 
