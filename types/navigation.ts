@@ -22,6 +22,7 @@ export type RootStackParamList = {
   Trash: { query: string; type: ItemType | null } | undefined;
   Settings: undefined;
   AiSettings: undefined;
+  ReminderSettings: undefined;
   CrashLog: undefined;
   About: undefined;
   Licenses: undefined;
