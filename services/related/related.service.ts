@@ -1,5 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
-import { findItems, selectItems } from '@/services/items/itemRead.repository';
+import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { selectMatchingItemIds } from '@/services/search/search.repository';
 import { TRASH_SCOPE_TERM } from '@/services/search/searchableText';
 import type { Capture, Item, Memory, Task } from '@/types/items';
@@ -35,11 +35,6 @@ export function createRelatedService({ database }: CoreServices): RelatedService
       }),
 
     listOriginalCaptures: (item) =>
-      database.runRead((reader) =>
-        selectItems(reader, 'capture', 'WHERE id = ? OR result_id = ? ORDER BY created_at', [
-          item.captureId,
-          item.id,
-        ]),
-      ),
+      database.runRead((reader) => findOriginalCaptures(reader, [item])),
   };
 }

@@ -41,15 +41,20 @@ async function selectDatedPage(
   cursor: TaskCursor,
   pageSize: number,
 ): Promise<Page<Task, TaskCursor>> {
+  // Most recent first, so a task that has just become overdue is not hidden behind older ones.
+  const isDescending = section === 'overdue';
+  const rangeClauses = isDescending
+    ? '(due_at, id) < (?, ?) AND due_at >= ? ORDER BY due_at DESC, id DESC'
+    : '(due_at, id) > (?, ?) AND due_at < ? ORDER BY due_at, id';
   const entries: { task: Task; kind: DueKind; dueAt: string; dueMs: number }[] = [];
   for (const kind of DUE_KINDS) {
-    const [rangeStart, rangeEnd] = getDueRange(section, kind, now);
+    const range = getDueRange(section, kind, now);
+    const [rangeStart, rangeEnd] = isDescending ? [range[1], range[0]] : range;
     const start = cursor[kind] ?? { sortKey: rangeStart, id: '' };
     const tasks = await selectItems(
       reader,
       'task',
-      `WHERE due_kind = ? AND (due_at, id) > (?, ?) AND due_at < ? AND ${OPEN_TASK_CONDITION}
-       ORDER BY due_at, id LIMIT ?`,
+      `WHERE due_kind = ? AND ${OPEN_TASK_CONDITION} AND ${rangeClauses} LIMIT ?`,
       [kind, start.sortKey, start.id, rangeEnd, pageSize + 1],
     );
     for (const task of tasks) {
@@ -58,7 +63,8 @@ async function selectDatedPage(
     }
   }
 
-  const pageEntries = entries.sort((a, b) => a.dueMs - b.dueMs).slice(0, pageSize);
+  entries.sort((a, b) => (isDescending ? b.dueMs - a.dueMs : a.dueMs - b.dueMs));
+  const pageEntries = entries.slice(0, pageSize);
   const nextCursor = { ...cursor };
   for (const { task, kind, dueAt } of pageEntries) {
     nextCursor[kind] = { sortKey: dueAt, id: task.id };

@@ -87,6 +87,20 @@ test('pages merge all-day, local and instant due dates in time order', async () 
   expect(await listTitles(app, 'upcoming', 2)).toEqual(dueDates);
 });
 
+test('overdue pages list the most recently due first', async () => {
+  const app = await createTestApp();
+  const dueDates = [
+    '2027-01-08T09:00:00.000Z',
+    '2027-01-07T08:00',
+    '2027-01-07',
+    '2027-01-05',
+    '2027-01-02T09:00:00.000Z',
+  ];
+  for (const dueAt of dueDates.toReversed()) await app.addTask(dueAt, { dueAt });
+
+  expect(await listTitles(app, 'overdue', 2)).toEqual(dueDates);
+});
+
 test.each([
   ['today', { dueAt: '2027-01-08' }],
   ['noDate', {}],
