@@ -8,11 +8,20 @@ interface EditorScreenProps {
   title: string;
   autosave: AutosaveStatus;
   actions?: ReactNode;
+  footer?: ReactNode;
+  savedLabel?: string;
   children: ReactNode;
 }
 
 /** A `Screen` that shows the state of `autosave`, saves before closing, and asks if that fails. */
-export function EditorScreen({ title, autosave, actions, children }: EditorScreenProps): ReactNode {
+export function EditorScreen({
+  title,
+  autosave,
+  actions,
+  footer,
+  savedLabel = 'Saved',
+  children,
+}: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { errorMessage, flushChanges, hasUnsavedChanges, isSaved } = autosave;
@@ -22,6 +31,16 @@ export function EditorScreen({ title, autosave, actions, children }: EditorScree
     else setBlockedAction(data.action);
   });
 
+  const errorBanner = errorMessage !== null && (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title="Not saved yet"
+      message={errorMessage}
+      action={{ label: 'Try again', onPress: () => void flushChanges() }}
+    />
+  );
+
   return (
     <Screen
       title={title}
@@ -29,21 +48,18 @@ export function EditorScreen({ title, autosave, actions, children }: EditorScree
         <>
           {isSaved && (
             <Typography variant="caption" color="textSecondary">
-              Saved
+              {savedLabel}
             </Typography>
           )}
           {actions}
         </>
       }
       footer={
-        errorMessage !== null && (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            title="Not saved yet"
-            message={errorMessage}
-            action={{ label: 'Try again', onPress: () => void flushChanges() }}
-          />
+        (errorBanner || footer) && (
+          <>
+            {errorBanner}
+            {footer}
+          </>
         )
       }
     >

@@ -4,6 +4,7 @@ import { UserFacingError } from '@/utils/errors';
 import { collapseWhitespace } from '@/utils/text';
 
 export const MAX_STEP_COUNT = 200;
+export const STEP_LIMIT_MESSAGE = `A task can have up to ${MAX_STEP_COUNT} steps.`;
 
 // A bullet or number needs a following space, so "-5 degrees" and "1.5 litres" stay intact.
 const LIST_MARKER_PATTERN = /^(?:[-*+•◦–—]|\d{1,3}[.)])(?: |$)/;
@@ -26,7 +27,7 @@ export function validateSteps(steps: readonly TaskStep[]): TaskStep[] {
   if (steps.length > MAX_STEP_COUNT) {
     throw new UserFacingError(
       `steps.length ${steps.length} exceeds MAX_STEP_COUNT ${MAX_STEP_COUNT}`,
-      `A task can have up to ${MAX_STEP_COUNT} steps.`,
+      STEP_LIMIT_MESSAGE,
     );
   }
   return steps

@@ -1,0 +1,99 @@
+import { type ReactNode, useRef } from 'react';
+
+import { DetailLoader } from '@/components/detail/DetailLoader';
+import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
+import { NotesField } from '@/components/fields/NotesField';
+import { TagField } from '@/components/fields/TagField';
+import { TitleField } from '@/components/fields/TitleField';
+import { Card, IconButton, Typography } from '@/components/ui';
+import { LIMITS } from '@/constants/limits';
+import { useServices } from '@/contexts/ServicesContext';
+import { type Autosave, useAutosave } from '@/hooks/useAutosave';
+import { useDateFormatter } from '@/hooks/useClock';
+import { useRunAction } from '@/hooks/useRunAction';
+import type { MemoryPatch } from '@/services/memories/memory.service';
+import { useStyles } from '@/styles/memoryDetail.styles';
+import type { Memory } from '@/types/items';
+import type { RootScreenProps } from '@/types/navigation';
+import { fitTitle } from '@/utils/titles';
+
+const SCREEN_TITLE = 'Memory';
+const OVERFLOW_NOTICE = `A memory holds ${LIMITS.maxBodyLength.toLocaleString('en')} characters. The rest continues in a further memory.`;
+
+function useMemoryAutosave(memory: Memory): Autosave<Required<MemoryPatch>> {
+  const { memories } = useServices();
+  // The draft holds the whole body, so each save replaces the continuations of the previous one.
+  const continuationIdsRef = useRef<string[]>([]);
+
+  async function saveContent(content: Required<MemoryPatch>): Promise<void> {
+    const { title, details } = fitTitle(content.title, content.body);
+    const patch = { title, body: details, tags: content.tags };
+    const parts = await memories.updateMemory(memory.id, patch, continuationIdsRef.current);
+    continuationIdsRef.current = parts.slice(1).map((part) => part.id);
+  }
+
+  return useAutosave(memory, saveContent, () => {
+    continuationIdsRef.current = [];
+  });
+}
+
+function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
+  const styles = useStyles();
+  const { memories } = useServices();
+  const runAction = useRunAction();
+  const { formatDateTime } = useDateFormatter();
+  const autosave = useMemoryAutosave(memory);
+  const { value, updateValue } = autosave;
+  const isPinned = memory.pinnedAt !== null;
+
+  function togglePin(): void {
+    void runAction(
+      () => memories.setMemoriesPinned([memory.id], !isPinned),
+      isPinned ? 'Unpinned' : 'Pinned',
+    );
+  }
+
+  return (
+    <ItemEditorScreen
+      item={memory}
+      title={SCREEN_TITLE}
+      autosave={autosave}
+      actions={
+        <IconButton
+          icon={isPinned ? 'pin' : 'pin-outline'}
+          label={isPinned ? 'Unpin' : 'Pin'}
+          variant={isPinned ? 'tonal' : 'plain'}
+          onPress={togglePin}
+        />
+      }
+    >
+      <Card variant="sand" style={styles.textCard}>
+        <TitleField value={value.title} onChange={(title) => updateValue({ title })} />
+        <NotesField
+          label="Body"
+          placeholder="Add more"
+          size="tall"
+          title={value.title}
+          value={value.body}
+          onChange={(body) => updateValue({ body })}
+          helperText={value.body.length > LIMITS.maxBodyLength ? OVERFLOW_NOTICE : undefined}
+        />
+        <Typography variant="caption" color="textSecondary">
+          {formatDateTime(memory.createdAt)}
+        </Typography>
+      </Card>
+      <TagField value={value.tags} onChange={(tags) => updateValue({ tags })} />
+    </ItemEditorScreen>
+  );
+}
+
+export function MemoryDetailScreen({ route }: RootScreenProps<'MemoryDetail'>): ReactNode {
+  return (
+    <DetailLoader
+      type="memory"
+      id={route.params.id}
+      title={SCREEN_TITLE}
+      renderItem={(memory) => <MemoryEditor key={memory.id} memory={memory} />}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DetailLoader } from '@/components/detail/DetailLoader';
+import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
+import { NotesField } from '@/components/fields/NotesField';
+import { TagField } from '@/components/fields/TagField';
+import { TitleField } from '@/components/fields/TitleField';
+import { StepsField } from '@/components/tasks/StepsField';
+import { TaskCheckbox } from '@/components/tasks/TaskCheckbox';
+import { TaskScheduleFields } from '@/components/tasks/TaskScheduleFields';
+import { Card } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAutosave } from '@/hooks/useAutosave';
+import type { TaskContent } from '@/services/tasks/task.service';
+import { useStyles } from '@/styles/taskDetail.styles';
+import type { Task } from '@/types/items';
+import type { RootScreenProps } from '@/types/navigation';
+import { fitTitle } from '@/utils/titles';
+
+const SCREEN_TITLE = 'Task';
+
+function TaskEditor({ task }: { task: Task }): ReactNode {
+  const styles = useStyles();
+  const { tasks } = useServices();
+  const autosave = useAutosave<TaskContent>(task, (content) => {
+    const { title, details } = fitTitle(content.title, content.notes);
+    return tasks.updateTask(task.id, { ...content, title, notes: details });
+  });
+  const { value, updateValue } = autosave;
+
+  return (
+    <ItemEditorScreen item={task} title={SCREEN_TITLE} autosave={autosave}>
+      <Card style={styles.textCard}>
+        <TaskCheckbox task={task} />
+        <View style={styles.textColumn}>
+          <TitleField value={value.title} onChange={(title) => updateValue({ title })} />
+          <NotesField
+            label="Notes"
+            placeholder="Notes"
+            title={value.title}
+            value={value.notes}
+            onChange={(notes) => updateValue({ notes })}
+          />
+        </View>
+      </Card>
+      <StepsField value={value.steps} onChange={(steps) => updateValue({ steps })} />
+      <TaskScheduleFields task={task} />
+      <TagField value={value.tags} onChange={(tags) => updateValue({ tags })} />
+    </ItemEditorScreen>
+  );
+}
+
+export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>): ReactNode {
+  return (
+    <DetailLoader
+      type="task"
+      id={route.params.id}
+      title={SCREEN_TITLE}
+      renderItem={(task) => <TaskEditor key={task.id} task={task} />}
+    />
+  );
+}

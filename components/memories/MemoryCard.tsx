@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Card, Icon, Typography } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/useClock';
+import type { SelectableRowProps } from '@/hooks/useSelection';
+import type { Memory } from '@/types/items';
+import { formatTagList } from '@/utils/tagList';
+import { abbreviateText } from '@/utils/text';
+
+import { useStyles } from './MemoryCard.styles';
+
+// Bounds the cost of text layout; `numberOfLines` does the visible truncation.
+const MAX_PREVIEW_LENGTH = 400;
+
+export function MemoryPreview({ memory }: { memory: Memory }): ReactNode {
+  const styles = useStyles();
+  const bodyPreview = abbreviateText(memory.body.trim(), MAX_PREVIEW_LENGTH).replace(/\n+/g, '\n');
+  return (
+    <View style={styles.preview}>
+      <Typography variant="bodyStrong" numberOfLines={3}>
+        {memory.title}
+      </Typography>
+      {bodyPreview !== '' && (
+        <Typography color="textSecondary" numberOfLines={3}>
+          {bodyPreview}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+interface MemoryCardProps extends SelectableRowProps {
+  memory: Memory;
+}
+
+export function MemoryCard({ memory, ...selectableProps }: MemoryCardProps): ReactNode {
+  const styles = useStyles();
+  const { formatTimestamp } = useDateFormatter();
+  return (
+    <View style={styles.cell}>
+      <Card variant="sand" {...selectableProps}>
+        <MemoryPreview memory={memory} />
+        <View style={styles.footer}>
+          {memory.pinnedAt !== null && <Badge label="Pinned" icon="pin" tone="brand" />}
+          <Typography variant="caption" color="textSecondary">
+            {formatTimestamp(memory.createdAt)}
+          </Typography>
+          {memory.audioPath !== null && <Icon name="mic-outline" size="sm" color="textSecondary" />}
+          {memory.tags.length > 0 && (
+            <Typography variant="caption" color="brandText" numberOfLines={2} style={styles.tags}>
+              {formatTagList(memory.tags)}
+            </Typography>
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, SPACING } from '@/design';
+
+export const useStyles = defineStyles((colors) => ({
+  row: {
+    paddingHorizontal: SPACING.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  label: { flexGrow: 1 },
+}));

@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon, SettingsGroup, TextField } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useToast } from '@/hooks/useToast';
+import {
+  countDoneSteps,
+  MAX_STEP_COUNT,
+  parseStepLines,
+  STEP_LIMIT_MESSAGE,
+  updateStep,
+} from '@/services/tasks/taskSteps';
+import type { TaskStep } from '@/types/items';
+
+import { StepRow } from './StepRow';
+import { useStyles } from './StepsField.styles';
+
+interface StepsFieldProps {
+  value: TaskStep[];
+  /** Includes the step that is still being typed, so that leaving the form cannot lose it. */
+  onChange(steps: TaskStep[]): void;
+}
+
+/** A one-level checklist. A typed or pasted line break starts a new step. */
+export function StepsField({ value, onChange }: StepsFieldProps): ReactNode {
+  const styles = useStyles();
+  const showToast = useToast();
+  const { generateId } = useServices().platform;
+  const [pendingStepId, setPendingStepId] = useState(generateId);
+  const pendingText = value.find((step) => step.id === pendingStepId)?.text ?? '';
+  const committedSteps = value.filter((step) => step.id !== pendingStepId);
+
+  function changeSteps(steps: TaskStep[]): void {
+    if (steps.length > Math.max(MAX_STEP_COUNT, value.length)) {
+      showToast({ message: STEP_LIMIT_MESSAGE, isError: true });
+    } else {
+      onChange(steps);
+    }
+  }
+
+  function changePendingText(text: string): void {
+    const newSteps =
+      text === '' || text.includes('\n')
+        ? parseStepLines(text, generateId)
+        : [{ id: pendingStepId, text, done: false }];
+    changeSteps([...committedSteps, ...newSteps]);
+  }
+
+  function changeStepText(id: string, text: string): void {
+    const [firstLine = '', ...laterLines] = text.split('\n');
+    const insertedSteps = parseStepLines(laterLines.join('\n'), generateId);
+    changeSteps(
+      value.flatMap((step) =>
+        step.id === id ? [{ ...step, text: firstLine }, ...insertedSteps] : step,
+      ),
+    );
+  }
+
+  const progress = `${countDoneSteps(committedSteps)}/${committedSteps.length}`;
+  return (
+    <SettingsGroup title={committedSteps.length > 0 ? `Steps · ${progress}` : 'Steps'}>
+      {committedSteps.map((step, index) => (
+        <StepRow
+          key={step.id}
+          step={step}
+          stepNumber={index + 1}
+          onChangeText={(text) => changeStepText(step.id, text)}
+          onToggle={() => onChange(updateStep(value, step.id, { done: !step.done }))}
+          onRemove={() => onChange(value.filter(({ id }) => id !== step.id))}
+        />
+      ))}
+      <View style={[styles.row, styles.pendingRow]}>
+        <View style={styles.addIcon}>
+          <Icon name="add" size="lg" color="brandText" />
+        </View>
+        <TextField
+          label="Add a step"
+          placeholder="Add a step"
+          variant="plain"
+          multiline
+          value={pendingText}
+          onChangeText={changePendingText}
+          onEndEditing={() => setPendingStepId(generateId())}
+          containerStyle={styles.inputContainer}
+          style={styles.input}
+        />
+      </View>
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListRow, Typography } from '@/components/ui';
+import type { SelectableRowProps } from '@/hooks/useSelection';
+import { useTaskActions } from '@/hooks/useTaskActions';
+import { findNextStep } from '@/services/tasks/taskSteps';
+import type { Task } from '@/types/items';
+
+import { RescheduleChips } from './RescheduleChips';
+import { TaskCheckbox } from './TaskCheckbox';
+import { useStyles } from './TaskRow.styles';
+import { TaskSummary } from './TaskSummary';
+
+interface TaskRowProps extends SelectableRowProps {
+  task: Task;
+  isOverdue: boolean;
+}
+
+export function TaskRow({ task, isOverdue, ...selectableProps }: TaskRowProps): ReactNode {
+  const styles = useStyles();
+  const { rescheduleTasks } = useTaskActions();
+  const isSelecting = selectableProps.isSelected !== undefined;
+  const isDone = task.doneAt !== null;
+  const nextStep = isDone ? undefined : findNextStep(task.steps);
+
+  return (
+    <ListRow
+      title={
+        <Typography
+          variant={isDone ? 'body' : 'bodyStrong'}
+          color={isDone ? 'textSecondary' : 'text'}
+          numberOfLines={2}
+          style={isDone && styles.doneTitle}
+        >
+          {task.title}
+        </Typography>
+      }
+      subtitle={nextStep && `Next: ${nextStep.text}`}
+      icon={isSelecting ? 'ellipse-outline' : undefined}
+      iconTone="neutral"
+      leading={!isSelecting && <TaskCheckbox task={task} />}
+      footer={
+        isOverdue &&
+        !isSelecting && (
+          <View style={styles.rescheduleChips}>
+            <RescheduleChips
+              subject={task.title}
+              onSelect={(target) => void rescheduleTasks([task.id], target)}
+            />
+          </View>
+        )
+      }
+      {...selectableProps}
+    >
+      <TaskSummary task={task} />
+    </ListRow>
+  );
+}

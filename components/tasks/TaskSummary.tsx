@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName, Typography } from '@/components/ui';
+import { useDateFormatter, useToday } from '@/hooks/useClock';
+import { describeRepeat } from '@/services/repeats/describeRepeat';
+import { countDoneSteps } from '@/services/tasks/taskSteps';
+import type { Task } from '@/types/items';
+import { parseDueAt } from '@/utils/dueAt';
+import { formatTagList } from '@/utils/tagList';
+
+import { useStyles } from './TaskSummary.styles';
+
+interface SummaryLabelProps {
+  icon?: IconName;
+  text: string;
+  isHighlighted?: boolean;
+}
+
+function SummaryLabel({ icon, text, isHighlighted }: SummaryLabelProps): ReactNode {
+  const styles = useStyles();
+  const color = isHighlighted ? 'brandText' : 'textSecondary';
+  return (
+    <View style={styles.label}>
+      {icon && <Icon name={icon} size="sm" color={color} />}
+      <Typography variant="caption" color={color} numberOfLines={2} style={styles.text}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+/** The due time, repeat, last completion, step progress and tags of a task. */
+export function TaskSummary({ task }: { task: Task }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const { formatRelative, formatTimestamp } = useDateFormatter();
+  const { dueAt, doneAt, lastDoneAt, repeatRule, steps, tags } = task;
+
+  const labels: SummaryLabelProps[] = [];
+  if (doneAt) {
+    labels.push({ icon: 'checkmark-done', text: `Done: ${formatTimestamp(doneAt)}` });
+  } else if (dueAt) {
+    labels.push({
+      icon: task.reminderOffsetMin === null ? 'calendar-clear-outline' : 'notifications-outline',
+      text: formatRelative(dueAt),
+      isHighlighted: parseDueAt(dueAt).isSame(today, 'day'),
+    });
+  }
+  if (repeatRule) labels.push({ icon: 'repeat', text: describeRepeat(task) });
+  if (repeatRule && lastDoneAt && !doneAt) {
+    labels.push({ icon: 'checkmark-done', text: `Last done: ${formatTimestamp(lastDoneAt)}` });
+  }
+  if (steps.length > 0) {
+    labels.push({ icon: 'checkbox-outline', text: `${countDoneSteps(steps)}/${steps.length}` });
+  }
+  if (tags.length > 0) labels.push({ text: formatTagList(tags) });
+  if (labels.length === 0) return null;
+
+  return (
+    <View style={styles.summary}>
+      {labels.map((label) => (
+        <SummaryLabel key={label.icon ?? 'tags'} {...label} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function formatTagList(tags: readonly string[]): string {
+  return tags.map((tag) => `#${tag}`).join('  ');
+}
