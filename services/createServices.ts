@@ -1,3 +1,4 @@
+import { createParkingService, type ParkingService } from './parking/parking.service';
 import type { Platform } from '@/types/platform';
 import type { Worker } from '@/types/worker';
 import { combineSubscriptions } from '@/utils/emitter';
@@ -47,6 +48,7 @@ export interface Services extends CoreServices {
   ai: AiService;
   sorting: SortingService;
   review: ReviewService;
+  parking: ParkingService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -78,6 +80,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const sortWorker = createSortWorker(core, ai, suggestions);
   const sorting = createSortingService(core, sortWorker);
   const review = createReviewService(core, suggestions);
+  const parking = createParkingService(core);
 
   const workers: Worker[] = [
     createTrashWorker(core, trash),
@@ -111,6 +114,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     ai,
     sorting,
     review,
+    parking,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
