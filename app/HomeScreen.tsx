@@ -12,16 +12,13 @@ import { useUiState } from '@/contexts/UiContext';
 import { useStyles } from '@/styles/home.styles';
 import type { HomeTabParamList } from '@/types/navigation';
 
+import { MemoriesScreen } from './MemoriesScreen';
+import { TasksScreen } from './TasksScreen';
+
 const Tabs = createMaterialTopTabNavigator<HomeTabParamList>();
 
 const InboxScreen = (): ReactNode => (
   <EmptyState icon="file-tray-outline" title="Nothing waiting. Capture something." />
-);
-const TasksScreen = (): ReactNode => (
-  <EmptyState icon="checkmark-circle-outline" title="No tasks yet." />
-);
-const MemoriesScreen = (): ReactNode => (
-  <EmptyState icon="bookmark-outline" title="No memories yet." />
 );
 
 /** The pager keeps every tab mounted, so the ones off screen must not take focus. */

@@ -8,9 +8,11 @@ import { AboutScreen } from './AboutScreen';
 import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
 import { LicensesScreen } from './LicensesScreen';
+import { MemoryDetailScreen } from './MemoryDetailScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { TaskDetailScreen } from './TaskDetailScreen';
 import { TrashScreen } from './TrashScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -27,6 +29,8 @@ export function RootNavigator(): ReactNode {
       )}
       {/* The key closes a screen opened from onboarding, so that Home is always the first route. */}
       <Stack.Group navigationKey={onboardingCompleted ? 'home' : 'onboarding'}>
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -17,6 +17,8 @@ export type RootStackParamList = {
   MemoryDetail: { id: string };
   SortReview: { captureId: string };
   Triage: undefined;
+  JustOneThing: undefined;
+  Parked: undefined;
   Search: { query: string } | undefined;
   /** With parameters, lists only the trashed items that match the search. */
   Trash: { query: string; type: ItemType | null } | undefined;
