@@ -8,21 +8,13 @@ import { UserFacingError } from '@/utils/errors';
 import { runWithTimeout } from './aiTimeout';
 import { tryParseJson } from './answerJson';
 import { normalizeBaseUrl } from './baseUrl';
+import { type AiConnectionInput, parseApiKey, parseBaseUrl } from './connectionInput';
 import { formatCaptureTime } from './sortDates';
 
 const CREDENTIAL_STORE_KEY = 'aiCredential';
-// Visible ASCII only, which is what an HTTP header value can carry unchanged.
-const API_KEY_PATTERN = /^[!-~]{1,4096}$/;
 const CONNECTION_TEST_TEXT = 'Buy milk tomorrow';
 
 const credentialSchema = z.object({ baseUrl: z.string(), apiKey: z.string() });
-
-export interface AiConnectionInput {
-  address: string;
-  model: string;
-  /** Empty keeps the stored key, provided that it was entered for the same address. */
-  apiKey: string;
-}
 
 /** The only caller of the platform's `AiClient`. Requests need AI to be on, and time out. */
 export interface AiService extends AiClient {
@@ -32,18 +24,6 @@ export interface AiService extends AiClient {
   /** True when a key is stored for the current address. */
   hasApiKey(): Promise<boolean>;
   deleteApiKey(): Promise<void>;
-}
-
-/** Removes surrounding whitespace and a pasted `Bearer` prefix. Throws `UserFacingError`. */
-export function normalizeApiKey(rawApiKey: string): string {
-  const apiKey = rawApiKey.trim().replace(/^Bearer\s+/i, '');
-  if (apiKey && !API_KEY_PATTERN.test(apiKey)) {
-    throw new UserFacingError(
-      'apiKey does not match API_KEY_PATTERN',
-      "That doesn't look like a key. Paste it again, with nothing else.",
-    );
-  }
-  return apiKey;
 }
 
 export function createAiService(
@@ -88,14 +68,15 @@ export function createAiService(
     },
 
     async saveConnection(input) {
-      const address = input.address.trim();
-      const apiKey = normalizeApiKey(input.apiKey);
-      // An empty address clears the setting, but a key cannot be stored without one.
-      const baseUrl = address || apiKey ? normalizeBaseUrl(address) : '';
+      const baseUrl = parseBaseUrl(input);
+      const apiKey = parseApiKey(input);
       if (apiKey) {
         await secretStore.setValue(CREDENTIAL_STORE_KEY, JSON.stringify({ baseUrl, apiKey }));
       }
-      await settings.updateSettings({ aiBaseUrl: address, aiModel: input.model.trim() });
+      await settings.updateSettings({
+        aiBaseUrl: input.address.trim(),
+        aiModel: input.model.trim(),
+      });
     },
 
     async hasApiKey() {

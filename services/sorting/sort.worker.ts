@@ -13,7 +13,12 @@ import { getCaptureText } from '@/utils/items';
 
 import { createProposalRequester } from './aiProposal';
 import { runSortJob } from './sortJob';
-import { clearQueuePause, getQueueResumeAtMs, hasSortWork } from './sortQueue.repository';
+import {
+  clearQueuePause,
+  getQueueResumeAtMs,
+  hasJobWithText,
+  hasSortWork,
+} from './sortQueue.repository';
 import {
   cancelAllSortJobs,
   claimQueuedCaptures,
@@ -24,7 +29,7 @@ import {
 export const MAX_CONCURRENT_SORT_COUNT = 3;
 
 export interface SortWorker extends Worker {
-  /** Fires with the capture's id after its proposal is stored. */
+  /** Fires with the capture's id after its proposal is stored. A backlog fires only at its end. */
   addProposalListener(listener: (captureId: string) => void): Unsubscribe;
 }
 
@@ -56,7 +61,10 @@ export function createSortWorker(
 
   async function runJob(capture: Capture): Promise<void> {
     try {
-      if (await runSortJob(core, requestProposal, capture)) proposalEmitter.emitEvent(capture.id);
+      const isProposed = await runSortJob(core, requestProposal, capture);
+      if (isProposed && !(await database.runRead(hasJobWithText))) {
+        proposalEmitter.emitEvent(capture.id);
+      }
     } finally {
       runningJobs.delete(capture.id);
     }

@@ -3,10 +3,20 @@ import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
 const PROCESSING_CONDITION = "state = 'processing' AND deleted_at IS NULL";
+const HAS_TEXT_CONDITION = "coalesce(text, transcript, '') <> ''";
 
 export async function hasSortWork(reader: SqlExecutor): Promise<boolean> {
   const rows = await reader.queryRows(
     `SELECT 1 FROM sort_jobs UNION ALL SELECT 1 FROM captures WHERE ${PROCESSING_CONDITION} LIMIT 1`,
+  );
+  return rows.length > 0;
+}
+
+/** Ignores jobs that wait for a transcript. */
+export async function hasJobWithText(reader: SqlExecutor): Promise<boolean> {
+  const rows = await reader.queryRows(
+    `SELECT 1 FROM sort_jobs CROSS JOIN captures ON captures.id = capture_id
+     WHERE ${HAS_TEXT_CONDITION} LIMIT 1`,
   );
   return rows.length > 0;
 }
@@ -22,7 +32,7 @@ export function selectQueuedCaptures(reader: SqlExecutor, maxCount: number): Pro
     'capture',
     `WHERE id IN (
        SELECT capture_id FROM sort_jobs CROSS JOIN captures ON captures.id = capture_id
-       WHERE state <> 'processing' AND coalesce(text, transcript, '') <> ''
+       WHERE state <> 'processing' AND ${HAS_TEXT_CONDITION}
        ORDER BY sort_jobs.rowid LIMIT ?
      )`,
     [maxCount],

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { SettingsGroup, SwitchRow } from '@/components/ui';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+
+// Must name every field of `data` in `buildSortPrompt` and `buildStepsPrompt`.
+const DATA_DISCLOSURE =
+  "Only this is sent, and only to the address you enter: a capture's words, time and time zone when it is sorted, or a task's title and notes when you tap Break it down, with your key and model name.";
+
+interface AiSwitchGroupProps {
+  title?: string;
+  /** Further rows of the group. */
+  children?: ReactNode;
+}
+
+export function AiSwitchGroup({ title, children }: AiSwitchGroupProps): ReactNode {
+  const { aiEnabled, autoSort } = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <SettingsGroup title={title} footnote={DATA_DISCLOSURE}>
+      <SwitchRow
+        icon="sparkles-outline"
+        title="AI sorting"
+        description="Optional. Suggestions work without it."
+        isOn={aiEnabled}
+        onChange={(isOn) => void updateSettings({ aiEnabled: isOn })}
+      />
+      <SwitchRow
+        icon="flash-outline"
+        title="Auto-sort on capture"
+        description="Sends each new capture as you save it."
+        isOn={aiEnabled && autoSort}
+        isDisabled={!aiEnabled}
+        onChange={(isOn) => void updateSettings({ autoSort: isOn })}
+      />
+      {children}
+    </SettingsGroup>
+  );
+}

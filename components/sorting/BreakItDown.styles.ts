@@ -1,0 +1,5 @@
+import { defineStyles } from '@/design';
+
+export const useStyles = defineStyles(() => ({
+  button: { alignSelf: 'flex-start' },
+}));

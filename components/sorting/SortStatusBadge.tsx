@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Button, Chip, Typography } from '@/components/ui';
+import { useSortStatus } from '@/hooks/sorting/useSortStatus';
+import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
+import type { Capture } from '@/types/items';
+
+import { useStyles } from './SortStatusBadge.styles';
+
+const PENDING_BADGES = {
+  processing: { label: 'Sorting…', icon: 'sparkles', tone: 'brand' },
+  queued: { label: 'Waiting to sort', icon: 'time-outline' },
+  offline: { label: 'Will sort when online', icon: 'cloud-offline-outline' },
+  awaitingTranscript: { label: 'Will sort once it has a transcript', icon: 'time-outline' },
+} satisfies Record<string, ComponentProps<typeof Badge>>;
+
+/** Can contain a button, so it must not be placed inside a pressable row. */
+export function SortStatusBadge({ capture }: { capture: Capture }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const status = useSortStatus(capture);
+  const sortWithAi = useSortWithAi();
+
+  if (status === 'idle') return null;
+
+  if (status === 'ready') {
+    return (
+      <Chip
+        label="Ready to review"
+        icon="sparkles"
+        trailingIcon="chevron-forward"
+        style={styles.reviewChip}
+        onPress={() => navigation.navigate('SortReview', { captureId: capture.id })}
+      />
+    );
+  }
+
+  if (status === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <View style={styles.failureText} aria-live="polite">
+          <Badge label="Couldn't sort — try again" icon="alert-circle-outline" tone="danger" />
+          <Typography variant="caption" color="textSecondary">
+            {capture.error}
+          </Typography>
+        </View>
+        <Button
+          label="Retry"
+          variant="tonal"
+          size="small"
+          onPress={() => sortWithAi([capture.id])}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.pending} aria-live="polite">
+      <Badge {...PENDING_BADGES[status]} />
+    </View>
+  );
+}
