@@ -1,8 +1,8 @@
-import { splitTitleFromText } from '@/services/items/itemFactory';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { ProposedItem } from '@/types/sorting';
 import { joinParagraphs } from '@/utils/text';
+import { fitTitle } from '@/utils/titles';
 
 import { buildSchedule, buildSuggestedItem, type UnkeyedItem } from './proposedItems';
 
@@ -24,7 +24,10 @@ export function editItem(item: ProposedItem, patch: Partial<ProposedItem>): Prop
   return { ...item, ...patch, sourceText: keepsSourceText ? item.sourceText : null };
 }
 
-/** Removes `removedItems` by key and inserts `addedItems` at `index`. */
+/**
+ * Removes `removedItems` by key and inserts `addedItems` at `index`. Changes nothing when one of
+ * `removedItems` is already gone, as after a double tap.
+ */
 export function replaceItems(
   items: ProposedItem[],
   index: number,
@@ -33,6 +36,7 @@ export function replaceItems(
 ): ProposedItem[] {
   const removedKeys = new Set(removedItems.map((item) => item.key));
   const keptItems = items.filter((item) => !removedKeys.has(item.key));
+  if (keptItems.length + removedItems.length !== items.length) return items;
   return [...keptItems.slice(0, index), ...addedItems, ...keptItems.slice(index)];
 }
 
@@ -69,9 +73,11 @@ async function mergeTexts(
     const { title, details } = await suggestItem(sourceText, first.type);
     return { title, body: details, sourceText };
   }
-  const titles = [first.title.trim(), second.title.trim()].filter(Boolean);
-  const { title, details } = splitTitleFromText(titles.join('; '));
-  return { title, body: joinParagraphs([details, first.body, second.body]), sourceText: null };
+  const { title, details } = fitTitle(
+    `${first.title.trim()}; ${second.title.trim()}`,
+    joinParagraphs([first.body, second.body]),
+  );
+  return { title, body: details, sourceText: null };
 }
 
 /** The result has the type of `first`, the tags of both, and the first schedule that has a date. */

@@ -1,12 +1,13 @@
 import { LIMITS } from '@/constants/limits';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
-import { type ItemInput, splitTitleFromText } from '@/services/items/itemFactory';
+import type { ItemInput } from '@/services/items/itemFactory';
 import { buildItemInput, type Suggestion } from '@/services/suggestions/suggestion';
 import { cleanTagName, normalizeTags } from '@/services/tags/tagNames';
 import type { Capture, DueAt } from '@/types/items';
 import type { ProposedItem, ProposedSchedule, SortResult } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
-import { collapseWhitespace, joinParagraphs, truncateAtGrapheme } from '@/utils/text';
+import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
+import { fitTitle } from '@/utils/titles';
 
 const FALLBACK_TITLE_LENGTH = 60;
 const MAX_AI_TAG_COUNT = 5;
@@ -71,14 +72,14 @@ export function buildAiItem(
   result: SortResult,
   dueAt: DueAt | null,
 ): UnkeyedItem {
-  const { title, details: titleOverflow } = splitTitleFromText(result.title);
+  const { title, details } = fitTitle(collapseWhitespace(result.title), result.body);
   const tags = result.tags.filter((tag) => cleanTagName(tag).length <= LIMITS.maxTagLength);
   // `SortResult` cannot express a repeat, so the rule and its first occurrence come from the engine.
   const schedule = suggestion?.repeatRule ? buildSuggestedItem(suggestion) : { dueAt };
   return {
     type: capture.hint === 'task' ? 'task' : result.type,
     title,
-    body: joinParagraphs([titleOverflow, result.body]),
+    body: details,
     tags: normalizeTags(tags).slice(0, MAX_AI_TAG_COUNT),
     sourceText: text,
     ...buildSchedule(schedule),
@@ -86,7 +87,8 @@ export function buildAiItem(
 }
 
 export function convertToItemInput(item: ProposedItem): ItemInput {
-  const { type, title, body, tags } = item;
-  if (type === 'memory') return { type, title, body, tags };
-  return { type, title, notes: body, tags, ...buildSchedule(item) };
+  const { type, tags } = item;
+  const { title, details } = fitTitle(item.title, item.body);
+  if (type === 'memory') return { type, title, body: details, tags };
+  return { type, title, notes: details, tags, ...buildSchedule(item) };
 }

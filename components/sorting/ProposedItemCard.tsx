@@ -1,0 +1,142 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { TYPE_ICONS } from '@/components/capture/suggestionSummary';
+import { DueDateField } from '@/components/fields/DueDateField';
+import { NotesField } from '@/components/fields/NotesField';
+import { TagField } from '@/components/fields/TagField';
+import { TitleField } from '@/components/fields/TitleField';
+import { Badge, Chip, ChipRow, Icon, IconButton, SettingsGroup, Touchable, Typography } from '@/components/ui';
+import { useDateFormatter, useNow } from '@/hooks/useClock';
+import { describeRepeat } from '@/services/repeats/describeRepeat';
+import { changeDueAt } from '@/services/repeats/taskSchedule';
+import { listSplitWords } from '@/services/sorting/proposalEditing';
+import { isOverdue } from '@/services/tasks/rescheduleRules';
+import type { ProposedItem } from '@/types/sorting';
+import type { DateFormatter } from '@/utils/dateFormatter';
+import { TYPE_NAMES } from '@/utils/itemSummary';
+
+import { useStyles } from './ProposedItemCard.styles';
+import { SplitSheet } from './SplitSheet';
+
+const PROPOSED_TYPES = ['task', 'memory'] as const;
+
+interface ProposedItemCardProps {
+  item: ProposedItem;
+  /** The accessible name of the card. */
+  label: string;
+  /** The only item is always expanded and cannot be dropped. */
+  isOnlyItem: boolean;
+  onChange(patch: Partial<ProposedItem>): void;
+  onSplit(splitIndex: number): void;
+  onDrop(): void;
+}
+
+function summarizeDetails(item: ProposedItem, formatter: DateFormatter): string {
+  const isTask = item.type === 'task';
+  const parts = [
+    isTask && (item.dueAt ? formatter.formatDueAtWithWeekday(item.dueAt) : 'No date'),
+    isTask && item.repeatRule && describeRepeat(item),
+    item.tags.map((tag) => `#${tag}`).join(' '),
+    item.body,
+  ];
+  return parts.filter(Boolean).join(' · ') || 'Add details or tags';
+}
+
+export function ProposedItemCard({
+  item,
+  label,
+  isOnlyItem,
+  onChange,
+  onSplit,
+  onDrop,
+}: ProposedItemCardProps): ReactNode {
+  const styles = useStyles();
+  const now = useNow();
+  const formatter = useDateFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
+  const isTask = item.type === 'task';
+  const showsDetails = isOnlyItem || isExpanded;
+  const words = listSplitWords(item);
+
+  return (
+    <View role="group" aria-label={label}>
+      <SettingsGroup>
+        <View style={styles.header}>
+          <ChipRow label="Type" style={styles.typeChips}>
+            {PROPOSED_TYPES.map((type) => (
+              <Chip
+                key={type}
+                label={TYPE_NAMES[type]}
+                icon={TYPE_ICONS[type]}
+                isSelected={item.type === type}
+                onPress={() => onChange({ type })}
+              />
+            ))}
+          </ChipRow>
+          {words.length > 1 && (
+            <IconButton
+              icon="cut-outline"
+              iconSize="md"
+              label="Split"
+              color="textSecondary"
+              onPress={() => setIsSplitSheetOpen(true)}
+            />
+          )}
+          {!isOnlyItem && (
+            <IconButton icon="close" label="Drop" color="textSecondary" onPress={onDrop} />
+          )}
+        </View>
+
+        <View style={styles.textFields}>
+          <TitleField value={item.title} onChange={(title) => onChange({ title })} />
+          {showsDetails && (
+            <NotesField
+              label={isTask ? 'Notes' : 'Body'}
+              placeholder={isTask ? 'Add notes' : 'Add details'}
+              title={item.title}
+              value={item.body}
+              onChange={(body) => onChange({ body })}
+            />
+          )}
+          {isTask && item.dueAt !== null && isOverdue(item.dueAt, now) && (
+            <Badge label="This date is in the past" icon="alert-circle-outline" tone="danger" />
+          )}
+        </View>
+
+        {showsDetails && isTask && (
+          <>
+            <DueDateField value={item.dueAt} onChange={(dueAt) => onChange(changeDueAt(item, dueAt))} />
+          </>
+        )}
+        {showsDetails && (
+          <View style={styles.tagField}>
+            <TagField value={item.tags} onChange={(tags) => onChange({ tags })} />
+          </View>
+        )}
+
+        {!isOnlyItem && (
+          <Touchable
+            aria-expanded={isExpanded}
+            feedback="highlight"
+            style={styles.detailsToggle}
+            onPress={() => setIsExpanded(!isExpanded)}
+          >
+            <Typography variant="caption" color="textSecondary" numberOfLines={2} style={styles.summary}>
+              {isExpanded ? 'Hide details' : summarizeDetails(item, formatter)}
+            </Typography>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="outline" />
+          </Touchable>
+        )}
+      </SettingsGroup>
+
+      <SplitSheet
+        isOpen={isSplitSheetOpen}
+        onClose={() => setIsSplitSheetOpen(false)}
+        words={words}
+        onSplit={onSplit}
+      />
+    </View>
+  );
+}
