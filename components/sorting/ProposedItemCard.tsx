@@ -6,7 +6,16 @@ import { DueDateField } from '@/components/fields/DueDateField';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
 import { TitleField } from '@/components/fields/TitleField';
-import { Badge, Chip, ChipRow, Icon, IconButton, SettingsGroup, Touchable, Typography } from '@/components/ui';
+import {
+  Badge,
+  Chip,
+  ChipRow,
+  Icon,
+  IconButton,
+  SettingsGroup,
+  Touchable,
+  Typography,
+} from '@/components/ui';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { changeDueAt } from '@/services/repeats/taskSchedule';
@@ -107,7 +116,10 @@ export function ProposedItemCard({
 
         {showsDetails && isTask && (
           <>
-            <DueDateField value={item.dueAt} onChange={(dueAt) => onChange(changeDueAt(item, dueAt))} />
+            <DueDateField
+              value={item.dueAt}
+              onChange={(dueAt) => onChange(changeDueAt(item, dueAt))}
+            />
           </>
         )}
         {showsDetails && (
@@ -123,7 +135,12 @@ export function ProposedItemCard({
             style={styles.detailsToggle}
             onPress={() => setIsExpanded(!isExpanded)}
           >
-            <Typography variant="caption" color="textSecondary" numberOfLines={2} style={styles.summary}>
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.summary}
+            >
               {isExpanded ? 'Hide details' : summarizeDetails(item, formatter)}
             </Typography>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="outline" />

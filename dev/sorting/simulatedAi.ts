@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 
 import { SECOND_MS } from '@/constants/time';
 import { AiRequestError } from '@/services/sorting/aiErrors';
@@ -8,6 +7,7 @@ import { parseSortAnswer } from '@/services/sorting/sortPrompt';
 import { parseStepsAnswer } from '@/services/sorting/stepsPrompt';
 import type { Platform } from '@/types/platform';
 import type { AiClient, AiClientFactory } from '@/types/sorting';
+import type { StoreApi } from 'zustand';
 
 import { buildLocalSortResult, buildLocalSteps } from './localAnswers';
 import { createPersistedStore } from '../platform/browserStorage';

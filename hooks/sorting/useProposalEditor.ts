@@ -36,7 +36,8 @@ export function useProposalEditor({ capture, proposal: initialProposal }: Review
     const index = latestItems.current.findIndex((item) => item.key === removedItems[0]?.key);
     setItems(replaceItems(latestItems.current, index, removedItems, addedItems));
     return {
-      undo: async () => setItems(replaceItems(latestItems.current, index, addedItems, removedItems)),
+      undo: async () =>
+        setItems(replaceItems(latestItems.current, index, addedItems, removedItems)),
     };
   }
 
@@ -45,7 +46,9 @@ export function useProposalEditor({ capture, proposal: initialProposal }: Review
     autosave,
 
     updateItem: (key, patch) =>
-      setItems(latestItems.current.map((item) => (item.key === key ? editItem(item, patch) : item))),
+      setItems(
+        latestItems.current.map((item) => (item.key === key ? editItem(item, patch) : item)),
+      ),
 
     dropItem: (item) => void runAction(async () => applyReplacement([item], []), 'Dropped'),
 

@@ -16,7 +16,7 @@ import { runSortJob } from './sortJob';
 import {
   clearQueuePause,
   getQueueResumeAtMs,
-  hasJobWithText,
+  
   hasSortWork,
 } from './sortQueue.repository';
 import {
@@ -61,10 +61,8 @@ export function createSortWorker(
 
   async function runJob(capture: Capture): Promise<void> {
     try {
-      const isProposed = await runSortJob(core, requestProposal, capture);
-      if (isProposed && !(await database.runRead(hasJobWithText))) {
-        proposalEmitter.emitEvent(capture.id);
-      }
+      const isLastProposal = await runSortJob(core, requestProposal, capture);
+      if (isLastProposal) proposalEmitter.emitEvent(capture.id);
     } finally {
       runningJobs.delete(capture.id);
     }

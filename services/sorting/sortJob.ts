@@ -7,12 +7,12 @@ import { AiRequestError } from './aiErrors';
 import type { RequestProposal } from './aiProposal';
 import { AI_TIMEOUT_MS } from './aiTimeout';
 import { upsertProposal } from './proposal.repository';
-import { findAttemptCount, isSortJobCurrent, pauseQueue } from './sortQueue.repository';
+import { findAttemptCount, hasJobWithText, isSortJobCurrent, pauseQueue } from './sortQueue.repository';
 import { finishSortJob, releaseCapture } from './sortTransitions';
 
 export const MAX_SORT_ATTEMPT_COUNT = 3;
 
-/** Resolves to false when the answer is stale and was dropped. */
+/** Drops a stale answer. Resolves to true when the proposal was stored and ends the backlog. */
 function storeProposal(
   { database }: CoreServices,
   capture: Capture,
@@ -22,7 +22,7 @@ function storeProposal(
     const isCurrent = proposal !== null && (await isSortJobCurrent(transaction, capture));
     if (isCurrent) await upsertProposal(transaction, capture.id, proposal);
     await finishSortJob(transaction, capture.id);
-    return isCurrent;
+    return isCurrent && !(await hasJobWithText(transaction));
   });
 }
 
@@ -51,7 +51,10 @@ async function storeFailure(
   });
 }
 
-/** Sorts a `processing` capture and stores the outcome. Resolves to true for a stored proposal. */
+/**
+ * Sorts a `processing` capture and stores the outcome. Resolves to true when it stored a proposal
+ * and no other capture is left to sort.
+ */
 export async function runSortJob(
   core: CoreServices,
   requestProposal: RequestProposal,

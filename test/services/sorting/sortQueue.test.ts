@@ -186,6 +186,16 @@ describe('a backlog', () => {
     expect(app.platform.aiClient.sortCalls).toHaveLength(8);
   });
 
+  test('announces only its last proposal', async () => {
+    const app = await createAutoSortApp();
+    const listener = vi.fn();
+    app.services.sorting.addProposalListener(listener);
+    await queueOfflineBacklog(app, 8);
+    app.platform.network.setState(ONLINE);
+    await app.services.processPendingWork();
+    expect(listener).toHaveBeenCalledOnce();
+  });
+
   test('waits out a Retry-After, also across a restart', async () => {
     const app = await createAutoSortApp();
     await queueOfflineBacklog(app, 8);
