@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { CaptureTime } from '@/services/captures/captureInput';
-import { getLocalCaptureTime } from '@/services/suggestions/textOrigin';
+import { getLocalCaptureTime, resolveInstant } from '@/services/suggestions/textOrigin';
 import type { DueAt } from '@/types/items';
 
 import { InvalidAnswerError } from './aiErrors';
@@ -20,7 +20,7 @@ function formatUtcOffset(offsetMin: number): string {
 
 /** The `nowISO` argument of `Sorter.sort`, such as `2027-01-08T23:50:00-05:00`. */
 export function formatCaptureTime(time: CaptureTime): string {
-  return `${getLocalCaptureTime({ ...time, hint: 'none' })}:00${formatUtcOffset(time.utcOffsetMin)}`;
+  return `${getLocalCaptureTime(time)}:00${formatUtcOffset(time.utcOffsetMin)}`;
 }
 
 /** Converts `SortResult.dueAt` to its stored form. Throws `InvalidAnswerError` for a bad date. */
@@ -31,6 +31,8 @@ export function resolveAnswerDate(dueAt: string, time: CaptureTime, deviceTimeZo
   }
   if (!clockTime) return date;
   const localTime = `${date}T${clockTime}`;
-  const captureOffset = time.timeZone === deviceTimeZone ? '' : formatUtcOffset(time.utcOffsetMin);
-  return new Date(`${localTime}:00${utcOffset ?? captureOffset}`).toISOString();
+  const instant = utcOffset
+    ? new Date(`${localTime}:00${utcOffset}`)
+    : resolveInstant(localTime, time, deviceTimeZone);
+  return instant.toISOString();
 }
