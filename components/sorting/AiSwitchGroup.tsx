@@ -7,18 +7,12 @@ import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 const DATA_DISCLOSURE =
   "Only this is sent, and only to the address you enter: a capture's words, time and time zone when it is sorted, or a task's title and notes when you tap Break it down, with your key and model name.";
 
-interface AiSwitchGroupProps {
-  title?: string;
-  /** Further rows of the group. */
-  children?: ReactNode;
-}
-
-export function AiSwitchGroup({ title, children }: AiSwitchGroupProps): ReactNode {
+export function AiSwitchGroup(): ReactNode {
   const { aiEnabled, autoSort } = useSettings();
   const updateSettings = useUpdateSettings();
 
   return (
-    <SettingsGroup title={title} footnote={DATA_DISCLOSURE}>
+    <SettingsGroup footnote={DATA_DISCLOSURE}>
       <SwitchRow
         icon="sparkles-outline"
         title="AI sorting"
@@ -34,7 +28,6 @@ export function AiSwitchGroup({ title, children }: AiSwitchGroupProps): ReactNod
         isDisabled={!aiEnabled}
         onChange={(isOn) => void updateSettings({ autoSort: isOn })}
       />
-      {children}
     </SettingsGroup>
   );
 }

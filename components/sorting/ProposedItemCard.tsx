@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { TYPE_ICONS } from '@/components/capture/suggestionSummary';
 import { DueDateField } from '@/components/fields/DueDateField';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
@@ -16,6 +15,7 @@ import {
   Touchable,
   Typography,
 } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { changeDueAt } from '@/services/repeats/taskSchedule';
@@ -23,7 +23,6 @@ import { listSplitWords } from '@/services/sorting/proposalEditing';
 import { isOverdue } from '@/services/tasks/rescheduleRules';
 import type { ProposedItem } from '@/types/sorting';
 import type { DateFormatter } from '@/utils/dateFormatter';
-import { TYPE_NAMES } from '@/utils/itemSummary';
 
 import { useStyles } from './ProposedItemCard.styles';
 import { SplitSheet } from './SplitSheet';
@@ -77,8 +76,8 @@ export function ProposedItemCard({
             {PROPOSED_TYPES.map((type) => (
               <Chip
                 key={type}
-                label={TYPE_NAMES[type]}
-                icon={TYPE_ICONS[type]}
+                label={ITEM_TYPE_DISPLAY[type].name}
+                icon={ITEM_TYPE_DISPLAY[type].icon}
                 isSelected={item.type === type}
                 onPress={() => onChange({ type })}
               />

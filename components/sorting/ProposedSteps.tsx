@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Icon, Touchable, Typography } from '@/components/ui';
+import { formatQuantity } from '@/utils/quantity';
 
 import { useStyles } from './ProposedSteps.styles';
 
@@ -53,7 +54,7 @@ export function ProposedSteps({ steps, onAccept, onDismiss }: ProposedStepsProps
       <View style={styles.actions}>
         <Button label="No thanks" variant="plain" size="small" onPress={onDismiss} />
         <Button
-          label={selectedSteps.length === 1 ? 'Add 1 step' : `Add ${selectedSteps.length} steps`}
+          label={`Add ${formatQuantity(selectedSteps.length, 'step')}`}
           size="small"
           isDisabled={selectedSteps.length === 0}
           onPress={() => onAccept(selectedSteps)}

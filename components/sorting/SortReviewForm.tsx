@@ -7,9 +7,10 @@ import { EditorScreen } from '@/components/detail/EditorScreen';
 import { Button, Icon, Typography } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useProposalEditor } from '@/hooks/sorting/useProposalEditor';
+import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { Review } from '@/services/sorting/review.service';
-import { formatItemCounts } from '@/utils/itemSummary';
+import { formatConversionMessage } from '@/utils/itemSummary';
 
 import { ProposedItemCard } from './ProposedItemCard';
 import { useStyles } from './SortReviewForm.styles';
@@ -27,6 +28,7 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
   const styles = useStyles();
   const services = useServices();
   const navigation = useNavigation();
+  const formatter = useDateFormatter();
   const runAction = useRunAction();
   const editor = useProposalEditor(review);
   const isClosing = useRef(false);
@@ -45,8 +47,7 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
   function confirmProposal(): Promise<boolean> {
     return runAction(
       () => services.review.confirmProposal(capture.id, proposal),
-      ({ result }) =>
-        result.length > 0 ? `Made ${formatItemCounts(result)}` : 'That already left the Inbox',
+      ({ result }) => formatConversionMessage(result, formatter),
     );
   }
 
