@@ -1,45 +1,70 @@
-import type { OutboxEntry } from '@/modules/ohalso';
 import {
   OUTBOX_DIRECTORY,
   OUTBOX_ENTRY_EXTENSION,
   OUTBOX_FORMAT_VERSION,
 } from '@/modules/ohalso/constants';
-import { type CaptureInput, getCaptureTime } from '@/services/captures/captureInput';
+import {
+  type CaptureInput,
+  getCaptureTime,
+  type TextCaptureInput,
+} from '@/services/captures/captureInput';
 import type { FileStore } from '@/types/files';
-import type { Clock, Unsubscribe } from '@/types/system';
+import type { CaptureSource } from '@/types/items';
+import type { Outbox } from '@/types/quickAccess';
+import type { Clock } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
 
+import { createPersistedStore } from '../platform/browserStorage';
 import type { FinishedRecording } from '../recorder/recordingChunks';
 
-/** Writes the same files as the Kotlin outbox. */
-export interface SimulatedOutbox {
-  publishText(text: string, source: OutboxEntry['source']): Promise<void>;
+export type TextDraft = TextCaptureInput & { id: string };
+
+/** Writes the same entries as the Kotlin outbox. */
+export interface SimulatedOutbox extends Outbox {
+  buildDraft(source: CaptureSource): TextDraft;
+  /** After a reload, `recoverCaptures` publishes a draft that was saved but not published. */
+  saveDraft(draft: TextDraft): void;
+  /** A blank draft is discarded. */
+  publishDraft(draft: TextDraft): Promise<void>;
   publishRecording(recording: FinishedRecording): Promise<void>;
-  addChangeListener(listener: () => void): Unsubscribe;
 }
 
 export function createSimulatedOutbox(files: FileStore, clock: Clock): SimulatedOutbox {
   const emitter = createEmitter();
+  const store = createPersistedStore<{ drafts: TextDraft[] }>('app', 'outbox', { drafts: [] });
+  let abandonedDrafts = store.getState().drafts;
+
+  const listOtherDrafts = ({ id }: TextDraft): TextDraft[] =>
+    store.getState().drafts.filter((draft) => draft.id !== id);
 
   async function publishEntry(input: CaptureInput & { id: string }): Promise<void> {
     await files.writeText(
       `${OUTBOX_DIRECTORY}/${input.id}${OUTBOX_ENTRY_EXTENSION}`,
-      JSON.stringify({ version: OUTBOX_FORMAT_VERSION, ...input }),
+      JSON.stringify({ version: OUTBOX_FORMAT_VERSION, hint: 'none', ...input }),
     );
     emitter.emitEvent();
   }
 
+  async function publishDraft(draft: TextDraft): Promise<void> {
+    if (draft.text.trim()) await publishEntry(draft);
+    store.setState({ drafts: listOtherDrafts(draft) });
+  }
+
   return {
-    publishText: (text, source) =>
-      publishEntry({
-        id: crypto.randomUUID(),
-        time: getCaptureTime(clock),
-        source,
-        hint: source === 'notification' ? 'task' : 'none',
-        kind: 'text',
-        text,
-      }),
-    publishRecording: (recording) => publishEntry({ ...recording, hint: 'none', kind: 'voice' }),
+    buildDraft: (source) => ({
+      id: crypto.randomUUID(),
+      time: getCaptureTime(clock),
+      source,
+      kind: 'text',
+      text: '',
+    }),
+    saveDraft: (draft) => store.setState({ drafts: [...listOtherDrafts(draft), draft] }),
+    publishDraft,
+    publishRecording: (recording) => publishEntry({ ...recording, kind: 'voice' }),
+    async recoverCaptures() {
+      for (const draft of abandonedDrafts) await publishDraft(draft);
+      abandonedDrafts = [];
+    },
     addChangeListener: emitter.addListener,
   };
 }
