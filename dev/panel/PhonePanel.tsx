@@ -1,3 +1,4 @@
+import { AiSection } from '../sorting/AiSection';
 import { AlarmsSection } from '../notifier/AlarmsSection';
 import { ReminderNotifications } from '../notifier/ReminderNotifications';
 import type { ReactElement } from 'react';
@@ -20,6 +21,7 @@ export function PhonePanel({ phone }: PhoneProps): ReactElement {
       <AlarmsSection phone={phone} />
       <PermissionsSection phone={phone} />
       <SystemSection phone={phone} />
+      <AiSection ai={phone.platform.ai} />
     </>
   );
 }

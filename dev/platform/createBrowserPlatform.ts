@@ -1,4 +1,4 @@
-import { createHttpAiClient } from '@/services/sorting/httpAiClient';
+import { createSimulatedAi } from '../sorting/simulatedAi';
 import type { Platform } from '@/types/platform';
 
 import { createBrowserDatabaseDriver } from './browserDatabaseDriver';
@@ -29,6 +29,7 @@ export function createBrowserPlatform() {
   const permissions = createBrowserPermissions(lifecycle);
   const outbox = createSimulatedOutbox(files, clock);
   const recorder = createBrowserRecorder(files, outbox.publishRecording);
+  const ai = createSimulatedAi({ clock, lifecycle });
 
   const platform = {
     databaseDriver: createBrowserDatabaseDriver(files, disk),
@@ -43,10 +44,10 @@ export function createBrowserPlatform() {
     backButton: createSimulatedBackButton(lifecycle),
     device: createBrowserDeviceInfo(),
     recorder,
-    createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
+    createAiClient: ai.createAiClient,
     notifier: createBrowserNotifier(clock, permissions),
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 
-  return { ...platform, disk };
+  return { ...platform, ai, disk };
 }
