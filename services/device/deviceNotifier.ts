@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 
 import { REMINDER_ACTIONS } from '@/constants/reminders';
 import { OhAlso } from '@/modules/ohalso';
+import { REMINDER_WAITING_TAG } from '@/modules/ohalso/constants';
 import type {
   NotificationChannel,
   NotificationRequest,
@@ -15,7 +16,6 @@ import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 import { decodeActionEvent, decodeRequest, REMINDER_ACTION_TASK } from './notificationResponses';
 
 const REMINDER_CATEGORY = 'reminder';
-const LOCK_SCREEN_NOTIFICATION_TAG = 'reminder-waiting';
 
 const CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
   reminders: {
@@ -125,7 +125,7 @@ export function createDeviceNotifier(): Notifier {
         (request) => parseNotificationId(request.id).tag !== tag,
       );
       if (others.length === 0) {
-        await Notifications.dismissNotificationAsync(LOCK_SCREEN_NOTIFICATION_TAG);
+        await Notifications.dismissNotificationAsync(REMINDER_WAITING_TAG);
       }
     },
     listDeliveredIds: () => OhAlso.listDeliveredReminderIds(),

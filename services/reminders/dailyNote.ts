@@ -1,5 +1,7 @@
+import { DAY_MS } from '@/constants/time';
 import { countInboxRows, selectInboxPage } from '@/services/captures/capture.repository';
 import type { CoreServices } from '@/services/coreServices';
+import { selectItems } from '@/services/items/itemRead.repository';
 import { findReturningMemory } from '@/services/memories/memoryReturn.repository';
 import type { Settings } from '@/services/settings/settings.schema';
 import { countSectionRows, selectSectionPage } from '@/services/tasks/task.repository';
@@ -25,6 +27,13 @@ interface NoteSection {
 const BACKOFF_GAPS_DAYS = [1, 1, 2, 3, 7];
 const FINAL_GAP_DAYS = 14;
 const PLANNED_NOTE_COUNT = 6;
+const OFFER_DELAY_MS = 2 * DAY_MS;
+
+export async function isDailyNoteUseful(reader: SqlExecutor, now: Date): Promise<boolean> {
+  const [firstCapture] = await selectItems(reader, 'capture', 'ORDER BY rowid LIMIT 1');
+  if (!firstCapture) return false;
+  return now.getTime() - Date.parse(firstCapture.createdAt) >= OFFER_DELAY_MS;
+}
 
 /** The next note times. `startDate` is the date of the first note since the app was last open. */
 export function listDailyNoteTimes(clockTime: string, startDate: string, nowMs: number): number[] {

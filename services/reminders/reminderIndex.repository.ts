@@ -72,6 +72,8 @@ const ENTRY_QUERIES = {
   nudging: 'WHERE nudge_start_ms IS NOT NULL ORDER BY nudge_start_ms DESC LIMIT ?',
   /** The row limit. */
   missed: `WHERE is_missed = 1 ORDER BY last_alert ->> 'atMs' DESC LIMIT ?`,
+  /** A task id. */
+  bySourceId: 'WHERE source_id = ?',
   /** A JSON array of notification tags. */
   byTags: `WHERE source_id IN (
     SELECT coalesce((SELECT source_id FROM reminder_index WHERE inherited_tag = value), value)

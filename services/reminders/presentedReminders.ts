@@ -1,0 +1,81 @@
+import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
+import { MINUTE_MS } from '@/constants/time';
+import type { CoreServices } from '@/services/coreServices';
+import type { Settings } from '@/services/settings/settings.schema';
+import type { NotificationRequest } from '@/types/notifier';
+import { createDateFormatter, type DateFormatter } from '@/utils/dateFormatter';
+import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
+
+import { buildAlertNotification, buildMissedNotification } from './reminderContent';
+import { isUnhandled, type UnhandledEntry } from './reminderEntry';
+import { clearMissedFlags, selectEntries } from './reminderIndex.repository';
+
+/** An undelivered alert this recent is shown as an ordinary reminder, not as a missed one. */
+const LATE_ALERT_MS = 5 * MINUTE_MS;
+const MAX_LATE_ALERT_COUNT = 10;
+
+function buildCatchUpNotifications(
+  entries: UnhandledEntry[],
+  nowMs: number,
+  dateFormatter: DateFormatter,
+): NotificationRequest[] {
+  const lateEntries = entries
+    .filter((entry) => nowMs - entry.lastAlert.atMs < LATE_ALERT_MS)
+    .slice(0, MAX_LATE_ALERT_COUNT);
+  const missedEntries = entries.filter((entry) => !lateEntries.includes(entry));
+  return [
+    ...lateEntries.map((entry) => buildAlertNotification(entry, entry.lastAlert)),
+    ...(missedEntries.length > 0
+      ? [buildMissedNotification(missedEntries, nowMs, dateFormatter)]
+      : []),
+  ];
+}
+
+/** Shows, once, the alerts that elapsed without a delivery. */
+export async function presentMissedReminders(
+  { database, platform }: CoreServices,
+  nowMs: number,
+  settings: Settings,
+): Promise<void> {
+  const entries = await database.runRead((reader) =>
+    selectEntries(reader, settings, 'missed', MAX_DISPLAYED_COUNT + MAX_LATE_ALERT_COUNT + 1),
+  );
+  if (entries.length === 0) return;
+  const dateFormatter = createDateFormatter({
+    now: new Date(nowMs),
+    timeZone: platform.clock.getTimeZone(),
+    locale: platform.device.getLocale(),
+  });
+  for (const request of buildCatchUpNotifications(
+    entries.filter(isUnhandled),
+    nowMs,
+    dateFormatter,
+  )) {
+    await platform.notifier.presentNow(request);
+  }
+  await database.runTransaction(clearMissedFlags, { isSilent: true });
+}
+
+/**
+ * Removes from the shade each reminder that has been completed, moved, snoozed or deleted.
+ * `presented` must be listed before the index is refreshed, so that the index covers each one.
+ */
+export async function dismissHandledReminders(
+  { database, platform: { notifier } }: CoreServices,
+  presented: NotificationRequest[],
+  settings: Settings,
+): Promise<void> {
+  const reminders = presented
+    .filter(({ payload }) => isReminderTarget(payload.target))
+    .map(({ id }) => ({ id, ...parseNotificationId(id) }));
+  if (reminders.length === 0) return;
+
+  const tags = JSON.stringify(reminders.map(({ tag }) => tag));
+  const entries = await database.runRead((reader) =>
+    selectEntries(reader, settings, 'byTags', tags),
+  );
+  const unhandledTags = new Set(entries.filter(isUnhandled).map(({ tag }) => tag));
+  for (const { id, tag } of reminders) {
+    if (!unhandledTags.has(tag)) await notifier.dismissPresented(id);
+  }
+}

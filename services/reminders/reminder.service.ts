@@ -1,0 +1,116 @@
+import { SECOND_MS } from '@/constants/time';
+import type { CoreServices } from '@/services/coreServices';
+import { findItems, findItemsByCaptureIds } from '@/services/items/itemRead.repository';
+import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import type { SqlExecutor } from '@/types/database';
+import type { Item } from '@/types/items';
+import type { NotificationActionEvent, NotificationTarget } from '@/types/notifier';
+import type { Worker } from '@/types/worker';
+import { combineSubscriptions } from '@/utils/emitter';
+import { isReminderTarget } from '@/utils/notifications';
+
+import type { Alert } from './alerts';
+import { isDailyNoteUseful } from './dailyNote';
+import { createReminderWorker } from './reminder.worker';
+import { applyReminderAction } from './reminderActions';
+import { buildTestNotification } from './reminderContent';
+import { isUnhandled, refreshEntry } from './reminderEntry';
+import { selectEntries } from './reminderIndex.repository';
+
+export const TEST_REMINDER_DELAY_SEC = 5;
+
+/** As a `Worker`, it reconciles the `Notifier` with the database and handles notification actions. */
+export interface ReminderService extends Worker {
+  /**
+   * The ISO time of the next notification that the `Notifier` holds for a task or capture, after
+   * a reconcile. Null when it holds none. Never rejects.
+   */
+  getScheduledReminder(itemId: string): Promise<string | null>;
+  /** The alert that the task has raised for its current round; null when there is none. */
+  findUnhandledAlert(taskId: string): Promise<Alert | null>;
+  /** Idempotent. Resolves after the change is stored and the alarms match it. */
+  handleAction(event: NotificationActionEvent): Promise<void>;
+  /** The item to open for a tap: a sorted capture gives its task. Null when it was deleted. */
+  findTargetItem(target: NotificationTarget): Promise<Item | null>;
+  /** Uses a real alarm, `TEST_REMINDER_DELAY_SEC` ahead. */
+  sendTestReminder(): Promise<void>;
+  /** True once the app has been in use long enough for the daily note to have something to say. */
+  isDailyNoteUseful(): Promise<boolean>;
+}
+
+async function findTargetItem(
+  reader: SqlExecutor,
+  target: NotificationTarget,
+): Promise<Item | null> {
+  if (!('itemId' in target)) return null;
+  const [item] = await findItems(reader, [target.itemId]);
+  if (!item || item.deletedAt) return null;
+  if (item.type !== 'capture' || item.state !== 'sorted') return item;
+
+  const round = isReminderTarget(target) ? target.round : null;
+  const results = (await findItemsByCaptureIds(reader, [item.id])).filter(
+    (result) => !result.deletedAt,
+  );
+  const task = results.find((result) => result.type === 'task' && result.dueAt === round);
+  return task ?? results[0] ?? null;
+}
+
+export function createReminderService(
+  core: CoreServices,
+  suggestions: SuggestionService,
+): ReminderService {
+  const { crashLog, database } = core;
+  const { clock, notifier } = core.platform;
+  const worker = createReminderWorker(core, suggestions);
+
+  async function handleAction(event: NotificationActionEvent): Promise<void> {
+    await applyReminderAction(core, suggestions, event);
+    // The reconcile also dismisses the notification, so a failed write leaves it in the shade.
+    await worker.processPendingWork();
+  }
+
+  return {
+    processPendingWork: worker.processPendingWork,
+    subscribeToEvents: () =>
+      combineSubscriptions([
+        worker.subscribeToEvents(),
+        notifier.addActionListener((event) =>
+          crashLog.runInBackground('reminders.action', () => handleAction(event)),
+        ),
+      ]),
+    handleAction,
+
+    async getScheduledReminder(itemId) {
+      try {
+        await worker.processPendingWork();
+      } catch (error) {
+        await crashLog.reportError('reminders.reconcile', error);
+        return null;
+      }
+      const notification = worker
+        .getScheduledNotifications()
+        .find(({ payload: { target } }) => isReminderTarget(target) && target.itemId === itemId);
+      return notification?.atISO ?? null;
+    },
+
+    async findUnhandledAlert(taskId) {
+      const settings = core.settings.getSettings();
+      const [stored] = await database.runRead((reader) =>
+        selectEntries(reader, settings, 'bySourceId', taskId),
+      );
+      const entry = stored && refreshEntry(stored, clock.getNow().getTime(), settings, 0);
+      return entry && isUnhandled(entry) ? entry.lastAlert : null;
+    },
+
+    isDailyNoteUseful: () =>
+      database.runRead((reader) => isDailyNoteUseful(reader, clock.getNow())),
+
+    findTargetItem: (target) => database.runRead((reader) => findTargetItem(reader, target)),
+
+    sendTestReminder() {
+      const atMs = clock.getNow().getTime() + TEST_REMINDER_DELAY_SEC * SECOND_MS;
+      const { id, atISO, payload } = buildTestNotification(atMs);
+      return notifier.schedule(id, atISO, payload);
+    },
+  };
+}
