@@ -42,18 +42,27 @@ export function CaptureAudio({ capture }: { capture: Capture }): ReactNode {
   );
 }
 
+interface OriginalCaptureCardProps {
+  capture: Capture;
+  /** Larger text that cannot be selected, for a card that is swiped. */
+  isProminent?: boolean;
+}
+
 /** A capture's original words and audio, read-only, on a sand card. */
-export function OriginalCaptureCard({ capture }: { capture: Capture }): ReactNode {
+export function OriginalCaptureCard({
+  capture,
+  isProminent = false,
+}: OriginalCaptureCardProps): ReactNode {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const text = getCaptureText(capture);
 
   return (
     <View role="group" aria-label="Original capture">
-      <Card variant="sand">
+      <Card variant="sand" style={isProminent && styles.prominentCard}>
         <CaptureSourceLine capture={capture} />
         {text !== '' && (
-          <Typography selectable>
+          <Typography variant={isProminent ? 'title' : 'body'} selectable={!isProminent}>
             {isExpanded ? text : abbreviateText(text, COLLAPSED_TEXT_LENGTH)}
           </Typography>
         )}

@@ -1,22 +1,20 @@
 import type { IconName } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
+import { describeRepeat } from '@/services/repeats/describeRepeat';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { DateFormatter } from '@/utils/dateFormatter';
-import { formatItemCounts, TYPE_NAMES } from '@/utils/itemSummary';
+import { formatItemCounts } from '@/utils/itemSummary';
 
-export const TYPE_ICONS = {
-  task: 'checkmark-circle-outline',
-  memory: 'bookmark-outline',
-} as const satisfies Record<Suggestion['type'], IconName>;
-
-/** "Task · Sat 9 Jan, 09:00 · repeats · #home" */
+/** "Task · Sat 9 Jan, 09:00 · Every day · #home" */
 export function formatSuggestion(
-  { type, dueAt, repeatRule, tags }: Suggestion,
+  { type, dueAt, repeatRule, tags }: Pick<Suggestion, 'type' | 'dueAt' | 'repeatRule' | 'tags'>,
   formatter: DateFormatter,
 ): string {
   return [
-    TYPE_NAMES[type],
+    ITEM_TYPE_DISPLAY[type].name,
     dueAt && formatter.formatDueAtWithWeekday(dueAt),
-    repeatRule && 'repeats',
+    repeatRule && describeRepeat({ dueAt, repeatRule }),
     tags.map((tag) => `#${tag}`).join(' '),
   ]
     .filter(Boolean)
@@ -30,8 +28,17 @@ export function summarizeSuggestions(
 ): { label: string; icon: IconName } {
   const [suggestion] = suggestions;
   if (suggestion && suggestions.length === 1) {
-    const icon = suggestion.dueAt ? 'calendar-outline' : TYPE_ICONS[suggestion.type];
+    const icon = suggestion.dueAt ? 'calendar-outline' : ITEM_TYPE_DISPLAY[suggestion.type].icon;
     return { label: formatSuggestion(suggestion, formatter), icon };
   }
   return { label: formatItemCounts(suggestions).replace(/^a /, 'A '), icon: 'layers-outline' };
+}
+
+export function formatDuplicateNote(
+  { newDueAt }: DuplicateMatch,
+  formatter: DateFormatter,
+): string {
+  return newDueAt
+    ? `Already said it? Merging moves it to ${formatter.formatDueAtWithWeekday(newDueAt)}.`
+    : 'Already said it?';
 }

@@ -3,13 +3,13 @@ import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { validateText } from '@/services/items/itemValidation';
-import { insertItems, updateItem } from '@/services/items/itemWrite.repository';
+import { deleteItems, insertItems, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import type { Capture, Memory, Page, PageCursor, Task, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
 
 import { countInboxRows, selectInboxPage } from './capture.repository';
-import { convertCapture } from './captureConversion';
+import { convertCapture, isSortable } from './captureConversion';
 import { splitTextCapture } from './captureParts';
 
 export interface CaptureService {
@@ -19,9 +19,14 @@ export interface CaptureService {
   getCapture(id: string): Promise<Capture | null>;
   /**
    * Sets the text of a text capture or the transcript of a voice capture. Resolves to the updated
-   * capture, followed by further captures when the text exceeds `maxCaptureLength`.
+   * capture, followed by further captures when the text exceeds `maxCaptureLength`. An editor
+   * that saves the same long text again passes their ids as `replacedPartIds`.
    */
-  editCaptureText(id: string, text: string): Promise<Capture[]>;
+  editCaptureText(
+    id: string,
+    text: string,
+    replacedPartIds?: readonly string[],
+  ): Promise<Capture[]>;
   /** Turns each capture into the items that `buildInputs` returns for it, in one transaction. */
   convertCaptures(
     ids: string[],
@@ -40,7 +45,7 @@ export function createCaptureService(core: CoreServices): CaptureService {
 
     getCapture: (id) => database.runRead((reader) => findItem(reader, 'capture', id)),
 
-    editCaptureText: (id, rawText) =>
+    editCaptureText: (id, rawText, replacedPartIds = []) =>
       database.runTransaction(async (transaction) => {
         const capture = await requireItem(transaction, 'capture', id);
         const text = validateText(rawText).trim();
@@ -53,6 +58,8 @@ export function createCaptureService(core: CoreServices): CaptureService {
         }
         const [firstPart, ...laterParts] = splitTextCapture(capture, text, platform.generateId);
         const updated = await updateItem(transaction, capture, { ...firstPart, updatedAt });
+        const replacedParts = await findItemsOfType(transaction, 'capture', replacedPartIds);
+        await deleteItems(transaction, replacedParts.filter(isSortable));
         await insertItems(transaction, laterParts);
         return [updated, ...laterParts];
       }),

@@ -54,6 +54,15 @@ describe('editing', () => {
     expect(await listInboxTexts(app)).toEqual(paragraphs);
   });
 
+  test('replaces the continuation when long text is saved again', async () => {
+    const app = await createTestApp();
+    const { id } = await app.addTextCapture('short');
+    const [first, second] = ['a'.repeat(3000), 'b'.repeat(3000)];
+    const [, part] = await app.services.captures.editCaptureText(id, `${first} ${second}`);
+    await app.services.captures.editCaptureText(id, `${first} ${second}!`, [part.id]);
+    expect(await listInboxTexts(app)).toEqual([first, `${second}!`]);
+  });
+
   test('does not split a transcript', async () => {
     const app = await createTestApp();
     const { id } = await app.addVoiceCapture();

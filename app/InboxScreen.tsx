@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { CaptureMenu } from '@/components/inbox/CaptureMenu';
+import { InboxRow } from '@/components/inbox/InboxRow';
+import {
+  Button,
+  EmptyState,
+  PagedListView,
+  type SelectionAction,
+  SelectionBar,
+} from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { useServices } from '@/contexts/ServicesContext';
+import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
+import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSelection } from '@/hooks/useSelection';
+import { useStyles } from '@/styles/inbox.styles';
+import type { Capture } from '@/types/items';
+
+export function InboxScreen(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { captures } = useServices();
+  const actions = useCaptureActions();
+  const sortWithAi = useSortWithAi();
+  const list = usePagedList(['inbox'], (cursor) => captures.listInbox(cursor));
+  const selection = useSelection(list.items);
+  const [menuCapture, setMenuCapture] = useState<Capture | null>(null);
+
+  const selectionActions: SelectionAction[] = [
+    { label: 'Accept suggestions', icon: 'checkmark-done', onPress: actions.acceptSelection },
+    {
+      label: 'Make Task',
+      icon: ITEM_TYPE_DISPLAY.task.icon,
+      onPress: (ids) => actions.convertCaptures(ids, 'task'),
+    },
+    {
+      label: 'Make Memory',
+      icon: ITEM_TYPE_DISPLAY.memory.icon,
+      onPress: (ids) => actions.convertCaptures(ids, 'memory'),
+    },
+    { label: 'Sort with AI', icon: 'sparkles-outline', onPress: sortWithAi },
+    { label: 'Delete', icon: 'trash-outline', onPress: actions.deleteCaptures },
+  ];
+
+  const header =
+    list.items.length > 1 ? (
+      <View style={styles.header}>
+        <Button
+          label="Sort one at a time"
+          icon="albums-outline"
+          size="small"
+          variant="text"
+          onPress={() => navigation.navigate('Triage')}
+        />
+      </View>
+    ) : null;
+
+  return (
+    <>
+      <PagedListView
+        list={list}
+        keyExtractor={(capture) => capture.id}
+        getItemType={(capture) => capture.kind}
+        ListHeaderComponent={header}
+        emptyState={
+          <EmptyState
+            icon={ITEM_TYPE_DISPLAY.capture.icon}
+            title="Nothing waiting. Capture something."
+          />
+        }
+        renderItem={({ item }) => (
+          <InboxRow
+            capture={item}
+            onOpenMenu={setMenuCapture}
+            {...selection.getRowProps(item.id, () =>
+              navigation.navigate('CaptureDetail', { id: item.id }),
+            )}
+          />
+        )}
+      />
+      <SelectionBar selection={selection} actions={selectionActions} />
+      {menuCapture && <CaptureMenu capture={menuCapture} onClose={() => setMenuCapture(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { EditorScreen } from '@/components/detail/EditorScreen';
+import { NotesField } from '@/components/fields/NotesField';
+import { CaptureMenu } from '@/components/inbox/CaptureMenu';
+import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
+import { Button, Card, IconButton } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { LIMITS } from '@/constants/limits';
+import { useServices } from '@/contexts/ServicesContext';
+import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
+import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
+import { useSortStatus } from '@/hooks/sorting/useSortStatus';
+import { useAutosave } from '@/hooks/useAutosave';
+import type { Capture } from '@/types/items';
+import { getCaptureText } from '@/utils/items';
+
+import { useStyles } from './CaptureEditor.styles';
+import { CaptureAudio, CaptureSourceLine } from './OriginalCaptureCard';
+import { ProposalCard } from './ProposalCard';
+
+function getHelperText(text: string): string | undefined {
+  const { length } = text.trim();
+  if (length === 0) return 'A capture needs some words, so the last ones are kept.';
+  if (length > LIMITS.maxCaptureLength) return 'This is long, so it continues in another capture.';
+  return undefined;
+}
+
+export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { captures } = useServices();
+  const actions = useCaptureActions();
+  const analysis = useCaptureAnalysis(capture);
+  const hasStoredProposal = useSortStatus(capture) === 'ready';
+  const continuationIdsRef = useRef<string[]>([]);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { id } = capture;
+  const isVoice = capture.kind === 'voice';
+
+  async function saveText({ text }: { text: string }): Promise<void> {
+    if (!isVoice && text.trim() === '') return;
+    const parts = await captures.editCaptureText(id, text, continuationIdsRef.current);
+    continuationIdsRef.current = parts.slice(1).map((part) => part.id);
+  }
+
+  const autosave = useAutosave({ text: getCaptureText(capture) }, saveText, () => {
+    continuationIdsRef.current = [];
+  });
+
+  /** Every action reads the stored capture, so it must wait for the text on screen. */
+  async function runAfterSave(action: () => void): Promise<void> {
+    if (await autosave.flushChanges()) action();
+  }
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="trash-outline"
+        label="Delete"
+        onPress={() => runAfterSave(() => actions.deleteCaptures([id]))}
+      />
+      <IconButton
+        icon="ellipsis-vertical"
+        label="More actions"
+        onPress={() => runAfterSave(() => setIsMenuOpen(true))}
+      />
+    </>
+  );
+
+  return (
+    <EditorScreen title="Capture" autosave={autosave} actions={headerActions}>
+      <Card variant="sand">
+        <CaptureSourceLine capture={capture} />
+        <CaptureAudio capture={capture} />
+        <NotesField
+          label={isVoice ? 'Transcript' : 'Text'}
+          placeholder={isVoice ? 'Add the words, so you can search for them' : 'Your thought'}
+          title=""
+          value={autosave.value.text}
+          helperText={isVoice ? undefined : getHelperText(autosave.value.text)}
+          onChange={(text) => autosave.updateValue({ text })}
+        />
+      </Card>
+      <SortStatusBadge capture={capture} />
+      {!hasStoredProposal && (
+        <ProposalCard
+          analysis={analysis}
+          onAccept={() => runAfterSave(() => actions.acceptSuggestion(id))}
+          onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
+          onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}
+        />
+      )}
+      <View style={styles.buttons}>
+        {(['task', 'memory'] as const).map((type) => (
+          <Button
+            key={type}
+            variant="neutral"
+            icon={ITEM_TYPE_DISPLAY[type].icon}
+            label={`Make ${ITEM_TYPE_DISPLAY[type].name}`}
+            onPress={() => runAfterSave(() => actions.convertCaptures([id], type))}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      {isMenuOpen && <CaptureMenu capture={capture} onClose={() => setIsMenuOpen(false)} />}
+    </EditorScreen>
+  );
+}

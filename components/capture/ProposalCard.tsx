@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, Icon, Typography } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import type { CaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
+import { useDateFormatter } from '@/hooks/useClock';
+
+import { useStyles } from './ProposalCard.styles';
+import { formatDuplicateNote, formatSuggestion } from './suggestionSummary';
+
+interface ProposalCardProps {
+  analysis: CaptureAnalysis;
+  onAccept(): void;
+  onMerge(taskId: string): void;
+  onReview?(): void;
+}
+
+/** The task that a capture repeats, or else each item that is suggested for it. */
+export function ProposalCard({
+  analysis,
+  onAccept,
+  onMerge,
+  onReview,
+}: ProposalCardProps): ReactNode {
+  const styles = useStyles();
+  const formatter = useDateFormatter();
+  const { duplicate, suggestions } = analysis;
+  const items = duplicate ? [duplicate.task] : suggestions;
+  if (items.length === 0) return null;
+
+  return (
+    <Card style={styles.card}>
+      <Typography variant="captionStrong" color="textSecondary" headingLevel={2}>
+        {duplicate ? formatDuplicateNote(duplicate, formatter) : 'Suggestion'}
+      </Typography>
+      {items.map((item, index) => (
+        <View key={index} style={styles.item}>
+          <Icon name={ITEM_TYPE_DISPLAY[item.type].icon} color="brandText" />
+          <View style={styles.itemText}>
+            <Typography variant="bodyStrong" numberOfLines={3}>
+              {item.title}
+            </Typography>
+            <Typography variant="caption" color="textSecondary">
+              {formatSuggestion(item, formatter)}
+            </Typography>
+          </View>
+        </View>
+      ))}
+      <View style={styles.buttons}>
+        {onReview && !duplicate && (
+          <Button label="Review" size="small" variant="plain" onPress={onReview} />
+        )}
+        <Button
+          label={duplicate ? 'Merge' : 'Accept'}
+          size="small"
+          variant="tonal"
+          onPress={duplicate ? () => onMerge(duplicate.task.id) : onAccept}
+        />
+      </View>
+    </Card>
+  );
+}

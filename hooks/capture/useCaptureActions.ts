@@ -1,0 +1,52 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { useDateFormatter } from '@/hooks/useClock';
+import { useRunAction } from '@/hooks/useRunAction';
+import { formatConversionMessage } from '@/utils/itemSummary';
+
+/** Each action confirms with a toast that offers Undo, or shows its error. */
+interface CaptureActions {
+  convertCaptures(captureIds: string[], type: 'task' | 'memory'): void;
+  acceptSuggestion(captureId: string): void;
+  /** Captures without a suggestion stay in the Inbox. */
+  acceptSelection(captureIds: string[]): void;
+  rejectSuggestion(captureId: string): void;
+  mergeIntoTask(captureId: string, taskId: string): void;
+  deleteCaptures(captureIds: string[]): void;
+}
+
+export function useCaptureActions(): CaptureActions {
+  const { duplicates, suggestions, trash } = useServices();
+  const formatter = useDateFormatter();
+  const runAction = useRunAction();
+
+  return {
+    // A repeated tap converts nothing, and its empty message leaves the first tap's Undo on screen.
+    convertCaptures: (captureIds, type) =>
+      void runAction(
+        () => suggestions.convertCapturesToType(captureIds, type),
+        ({ result }) => formatConversionMessage(result, captureIds.length, formatter),
+      ),
+    acceptSuggestion: (captureId) =>
+      void runAction(
+        () => suggestions.acceptSuggestions([captureId]),
+        ({ result }) => formatConversionMessage(result, 1, formatter),
+      ),
+    acceptSelection: (captureIds) =>
+      void runAction(
+        async () => {
+          const conversion = await suggestions.acceptSuggestions(captureIds);
+          return conversion.result.length > 0 ? conversion : null;
+        },
+        (conversion) =>
+          conversion
+            ? formatConversionMessage(conversion.result, captureIds.length, formatter)
+            : 'No suggestions to accept',
+      ),
+    rejectSuggestion: (captureId) =>
+      void runAction(() => suggestions.rejectSuggestion(captureId), 'Suggestion removed'),
+    mergeIntoTask: (captureId, taskId) =>
+      void runAction(() => duplicates.mergeIntoTask(captureId, taskId), 'Merged into your Task'),
+    deleteCaptures: (captureIds) =>
+      void runAction(() => trash.moveToTrash(captureIds), 'Moved to Trash'),
+  };
+}

@@ -1,0 +1,9 @@
+import { defineStyles, SIZE, SPACING } from '@/design';
+
+export const useStyles = defineStyles(() => ({
+  progress: { paddingHorizontal: SPACING.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  statusLine: { minHeight: SIZE.touchTarget },
+  fill: { flex: 1 },
+  undoButton: { marginEnd: -SPACING.md },
+}));
