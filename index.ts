@@ -1,3 +1,4 @@
+import { defineReminderActionTask } from '@/services/device/notificationResponses';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -11,4 +12,5 @@ const loadServices = createServicesLoader(createDevicePlatform());
 
 registerUncaughtErrorHandler(loadServices);
 registerBackgroundTasks(loadServices);
+defineReminderActionTask(async (event) => (await loadServices()).reminders.handleAction(event));
 registerRootComponent(() => createElement(App, { loadServices }));

@@ -1,3 +1,4 @@
+import { createReminderService, type ReminderService } from './reminders/reminder.service';
 import { createParkingService, type ParkingService } from './parking/parking.service';
 import type { Platform } from '@/types/platform';
 import type { Worker } from '@/types/worker';
@@ -49,6 +50,7 @@ export interface Services extends CoreServices {
   sorting: SortingService;
   review: ReviewService;
   parking: ParkingService;
+  reminders: ReminderService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -81,8 +83,10 @@ export async function createServices(platform: Platform): Promise<Services> {
   const sorting = createSortingService(core, sortWorker);
   const review = createReviewService(core, suggestions);
   const parking = createParkingService(core);
+  const reminders = createReminderService(core, suggestions);
 
   const workers: Worker[] = [
+    reminders,
     createTrashWorker(core, trash),
     createSearchCompactionWorker(core),
     sortWorker,
@@ -115,6 +119,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     sorting,
     review,
     parking,
+    reminders,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

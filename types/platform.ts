@@ -1,3 +1,7 @@
+import type { Transcriber } from './transcriber';
+import type { Links } from './quickAccess';
+import type { QuickAccess } from './quickAccess';
+import type { Outbox } from './quickAccess';
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
 import type { Notifier } from './notifier';
@@ -29,5 +33,9 @@ export interface Platform {
   recorder: Recorder;
   createAiClient: AiClientFactory;
   notifier: Notifier;
+  outbox: Outbox;
+  quickAccess: QuickAccess;
+  links: Links;
+  transcriber: Transcriber;
   generateId(): string;
 }

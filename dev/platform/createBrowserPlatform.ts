@@ -1,3 +1,6 @@
+import { createSimulatedTranscriber } from '../transcription/simulatedTranscriber';
+import { createSimulatedLinks } from '../quickAccess/simulatedLinks';
+import { createSimulatedQuickAccess } from '../quickAccess/simulatedQuickAccess';
 import { createSimulatedAi } from '../sorting/simulatedAi';
 import type { Platform } from '@/types/platform';
 
@@ -46,6 +49,10 @@ export function createBrowserPlatform() {
     recorder,
     createAiClient: ai.createAiClient,
     notifier: createBrowserNotifier(clock, permissions),
+    outbox,
+    quickAccess: createSimulatedQuickAccess(clock),
+    links: createSimulatedLinks(lifecycle),
+    transcriber: createSimulatedTranscriber(lifecycle),
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 

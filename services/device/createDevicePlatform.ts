@@ -1,3 +1,7 @@
+import { createDeviceTranscriber } from './deviceTranscriber';
+import { createDeviceLinks } from './deviceQuickAccess';
+import { createDeviceQuickAccess } from './deviceQuickAccess';
+import { createDeviceOutbox } from './deviceQuickAccess';
 import { randomUUID } from 'expo-crypto';
 
 import { createHttpAiClient } from '@/services/sorting/httpAiClient';
@@ -33,6 +37,10 @@ export function createDevicePlatform(): Platform {
     recorder: createDeviceRecorder(),
     createAiClient: (getConnection) => createHttpAiClient({ clock, lifecycle }, getConnection),
     notifier: createDeviceNotifier(),
+    outbox: createDeviceOutbox(),
+    quickAccess: createDeviceQuickAccess(),
+    links: createDeviceLinks(),
+    transcriber: createDeviceTranscriber(),
     generateId: randomUUID,
   };
 }

@@ -1,3 +1,7 @@
+import { createFakeTranscriber } from './fakeTranscriber';
+import { createFakeLinks } from './fakeQuickAccess';
+import { createFakeQuickAccess } from './fakeQuickAccess';
+import { createFakeOutbox } from './fakeQuickAccess';
 import { randomUUID } from 'node:crypto';
 
 import type { Platform } from '@/types/platform';
@@ -44,6 +48,10 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     aiClient,
     createAiClient,
     notifier: createFakeNotifier(clock, permissions),
+    outbox: createFakeOutbox(),
+    quickAccess: createFakeQuickAccess(),
+    links: createFakeLinks(),
+    transcriber: createFakeTranscriber(),
     generateId: (): string => randomUUID(),
   } satisfies Platform;
 }

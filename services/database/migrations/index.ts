@@ -1,3 +1,4 @@
+import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
@@ -17,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
   RETURNS_MIGRATION,
   SORTING_MIGRATION,
   REMINDERS_MIGRATION,
+  TRANSCRIPTION_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
