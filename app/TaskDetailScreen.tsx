@@ -6,6 +6,8 @@ import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
 import { TitleField } from '@/components/fields/TitleField';
+import { ParkedNotice } from '@/components/parking/ParkedNotice';
+import { BreakItDown } from '@/components/sorting/BreakItDown';
 import { StepsField } from '@/components/tasks/StepsField';
 import { TaskCheckbox } from '@/components/tasks/TaskCheckbox';
 import { TaskScheduleFields } from '@/components/tasks/TaskScheduleFields';
@@ -13,6 +15,7 @@ import { Card } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { TaskContent } from '@/services/tasks/task.service';
+import { parseStepLines } from '@/services/tasks/taskSteps';
 import { useStyles } from '@/styles/taskDetail.styles';
 import type { Task } from '@/types/items';
 import type { RootScreenProps } from '@/types/navigation';
@@ -22,15 +25,21 @@ const SCREEN_TITLE = 'Task';
 
 function TaskEditor({ task }: { task: Task }): ReactNode {
   const styles = useStyles();
-  const { tasks } = useServices();
+  const { platform, tasks } = useServices();
   const autosave = useAutosave<TaskContent>(task, (content) => {
     const { title, details } = fitTitle(content.title, content.notes);
     return tasks.updateTask(task.id, { ...content, title, notes: details });
   });
   const { value, updateValue } = autosave;
 
+  function appendSteps(stepTexts: string[]): void {
+    const newSteps = parseStepLines(stepTexts.join('\n'), platform.generateId);
+    updateValue({ steps: [...value.steps, ...newSteps] });
+  }
+
   return (
     <ItemEditorScreen item={task} title={SCREEN_TITLE} autosave={autosave}>
+      <ParkedNotice item={task} />
       <Card style={styles.textCard}>
         <TaskCheckbox task={task} />
         <View style={styles.textColumn}>
@@ -44,7 +53,10 @@ function TaskEditor({ task }: { task: Task }): ReactNode {
           />
         </View>
       </Card>
-      <StepsField value={value.steps} onChange={(steps) => updateValue({ steps })} />
+      <View style={styles.steps}>
+        <StepsField value={value.steps} onChange={(steps) => updateValue({ steps })} />
+        <BreakItDown title={value.title} notes={value.notes} onAccept={appendSteps} />
+      </View>
       <TaskScheduleFields task={task} />
       <TagField value={value.tags} onChange={(tags) => updateValue({ tags })} />
     </ItemEditorScreen>

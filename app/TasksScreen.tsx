@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { ParkedRow } from '@/components/parking/ParkedRow';
 import { OverdueFooter } from '@/components/tasks/OverdueFooter';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSectionHeader } from '@/components/tasks/TaskSectionHeader';
 import { TaskSelectionBar } from '@/components/tasks/TaskSelectionBar';
-import { Button, EmptyState, PagedListView } from '@/components/ui';
+import { Banner, Button, EmptyState, PagedListView } from '@/components/ui';
 import { useSelection } from '@/hooks/useSelection';
 import { type TaskListEntry, useTaskSections } from '@/hooks/useTaskSections';
+import { useStyles } from '@/styles/tasks.styles';
 
 export function TasksScreen(): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const list = useTaskSections();
   const visibleTasks = list.items.flatMap((entry) => (entry.type === 'task' ? entry.task : []));
   const selection = useSelection(visibleTasks);
+  const hasOpenTasks = list.items.some((entry) => entry.section !== 'done');
 
   function renderEntry(entry: TaskListEntry): ReactElement {
     switch (entry.type) {
@@ -38,11 +42,34 @@ export function TasksScreen(): ReactNode {
 
   return (
     <>
+      {list.items.length === 0 && <ParkedRow />}
       <PagedListView
         list={list}
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => entry.type}
         renderItem={({ item }) => renderEntry(item)}
+        ListHeaderComponent={
+          <>
+            <ParkedRow />
+            {hasOpenTasks ? (
+              <Button
+                label="Just one thing"
+                icon="locate-outline"
+                variant="tonal"
+                style={styles.header}
+                onPress={() => navigation.navigate('JustOneThing')}
+              />
+            ) : (
+              <Banner
+                tone="success"
+                icon="sunny-outline"
+                title="All done."
+                message="Nothing needs you right now."
+                style={styles.header}
+              />
+            )}
+          </>
+        }
         emptyState={
           <EmptyState
             icon="checkmark-circle-outline"

@@ -1,21 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { type IconName, SettingsGroup, SettingsRow } from '@/components/ui';
+import { SettingsGroup, SettingsRow } from '@/components/ui';
+import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { ItemType, Memory, Task } from '@/types/items';
+import type { Memory, Task } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
 const MAX_ROW_TITLE_LENGTH = 80;
-
-const ITEM_TYPE_ICONS: Record<ItemType, IconName> = {
-  capture: 'file-tray-outline',
-  task: 'checkmark-circle-outline',
-  memory: 'bookmark-outline',
-};
 
 export function RelatedItems({ item }: { item: Task | Memory }): ReactNode {
   const { related } = useServices();
@@ -35,7 +30,7 @@ export function RelatedItems({ item }: { item: Task | Memory }): ReactNode {
         return (
           <SettingsRow
             key={id}
-            icon={ITEM_TYPE_ICONS[type]}
+            icon={ITEM_TYPE_DISPLAY[type].icon}
             title={abbreviateText(title, MAX_ROW_TITLE_LENGTH)}
             description={relatedItem.type === 'task' && relatedItem.doneAt ? 'Done' : undefined}
             onPress={() => navigation.dispatch(StackActions.push(DETAIL_ROUTES[type], { id }))}

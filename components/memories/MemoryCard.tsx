@@ -13,16 +13,22 @@ import { useStyles } from './MemoryCard.styles';
 // Bounds the cost of text layout; `numberOfLines` does the visible truncation.
 const MAX_PREVIEW_LENGTH = 400;
 
-export function MemoryPreview({ memory }: { memory: Memory }): ReactNode {
+interface MemoryPreviewProps {
+  memory: Memory;
+  /** The maximum for the title, and again for the body. */
+  lineCount?: number;
+}
+
+export function MemoryPreview({ memory, lineCount = 3 }: MemoryPreviewProps): ReactNode {
   const styles = useStyles();
   const bodyPreview = abbreviateText(memory.body.trim(), MAX_PREVIEW_LENGTH).replace(/\n+/g, '\n');
   return (
     <View style={styles.preview}>
-      <Typography variant="bodyStrong" numberOfLines={3}>
+      <Typography variant="bodyStrong" numberOfLines={lineCount}>
         {memory.title}
       </Typography>
       {bodyPreview !== '' && (
-        <Typography color="textSecondary" numberOfLines={3}>
+        <Typography color="textSecondary" numberOfLines={lineCount}>
           {bodyPreview}
         </Typography>
       )}

@@ -1,5 +1,6 @@
 import { extractTerms } from '@/services/search/tokenizer';
-import type { Memory, Task } from '@/types/items';
+import type { Item } from '@/types/items';
+import { getCaptureText } from '@/utils/items';
 
 const MAX_KEYWORD_COUNT = 8;
 const MAX_TAG_COUNT = 4;
@@ -32,13 +33,15 @@ export interface RelationMatch extends RelationKey {
 }
 
 /** The tags of `item` and the longest words of its title. */
-export function extractRelationKeys(item: Task | Memory): RelationKey[] {
-  const tagPhrases = item.tags
+export function extractRelationKeys(item: Item): RelationKey[] {
+  const { title, tags } =
+    item.type === 'capture' ? { title: getCaptureText(item), tags: [] } : item;
+  const tagPhrases = tags
     .slice(0, MAX_TAG_COUNT)
     .map(extractTerms)
     .filter((terms) => terms.length > 0)
     .map((terms) => ['#', ...terms].join(' '));
-  const keywords = [...new Set(extractTerms(item.title))]
+  const keywords = [...new Set(extractTerms(title))]
     .filter((term) => term.length >= MIN_KEYWORD_LENGTH && !STOP_WORDS.has(term))
     .sort((a, b) => b.length - a.length)
     .slice(0, MAX_KEYWORD_COUNT);

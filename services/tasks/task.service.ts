@@ -4,7 +4,7 @@ import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRea
 import { validateText, validateTitle } from '@/services/items/itemValidation';
 import { applyItemChanges, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
-import { changeDueAt, completeRound, type SchedulePatch } from '@/services/repeats/taskSchedule';
+import { changeDueAt, type SchedulePatch } from '@/services/repeats/taskSchedule';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { SqlExecutor } from '@/types/database';
@@ -20,7 +20,8 @@ import {
   type TaskCursor,
   type TaskSection,
 } from './task.repository';
-import { validateSteps } from './taskSteps';
+import { buildCompletionPatch } from './taskCompletion';
+import { updateStep, validateSteps } from './taskSteps';
 
 export type TaskContent = Pick<Task, 'title' | 'notes' | 'tags' | 'steps'>;
 
@@ -38,8 +39,8 @@ export interface TaskService {
   /** Capped; display each with `formatCount`. */
   countSections(): Promise<Record<TaskSection, number>>;
   getTask(id: string): Promise<Task | null>;
-  /** The task for "Just one thing"; null when no eligible task is left. */
-  getFocusTask(excludedIds: readonly string[]): Promise<Task | null>;
+  /** The task for "Just one thing" at `time` (default: now); null when none is eligible. */
+  getFocusTask(excludedIds: readonly string[], time?: Date): Promise<Task | null>;
   updateTask(id: string, content: Partial<TaskContent>): Promise<Task>;
   /** Also adjusts the reminder and the repeat, as `changeDueAt` describes. */
   updateDueAt(id: string, dueAt: DueAt | null): Promise<Task>;
@@ -48,6 +49,7 @@ export interface TaskService {
   /** A repeating task moves to its next occurrence instead of becoming done. */
   completeTasks(ids: string[]): Promise<TaskBatchResult>;
   reopenTasks(ids: string[]): Promise<TaskBatchResult>;
+  completeStep(taskId: string, stepId: string): Promise<TaskBatchResult>;
   rescheduleTasks(ids: string[], target: RescheduleTarget): Promise<TaskBatchResult>;
   rescheduleOverdueTasks(target: RescheduleTarget): Promise<TaskBatchResult>;
 }
@@ -116,11 +118,10 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
 
     getTask: (id) => database.runRead((reader) => findItem(reader, 'task', id)),
 
-    getFocusTask: (excludedIds) =>
-      database.runRead(async (reader) => {
-        const now = clock.getNow();
-        return chooseFocusTask(await selectFocusCandidates(reader, excludedIds, now), now);
-      }),
+    getFocusTask: (excludedIds, time = clock.getNow()) =>
+      database.runRead(async (reader) =>
+        chooseFocusTask(await selectFocusCandidates(reader, excludedIds, time), time),
+      ),
 
     updateTask: (id, content) =>
       database.runTransaction(async (transaction) => {
@@ -138,9 +139,14 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
 
     updateSchedule: (id, patch) => patchSchedule(id, () => patch),
 
-    completeTasks: (ids) => patchTasks(createTaskLoader(ids, 'open'), completeRound),
+    completeTasks: (ids) => patchTasks(createTaskLoader(ids, 'open'), buildCompletionPatch),
 
     reopenTasks: (ids) => patchTasks(createTaskLoader(ids, 'done'), () => ({ doneAt: null })),
+
+    completeStep: (taskId, stepId) =>
+      patchTasks(createTaskLoader([taskId], 'open'), (task) => ({
+        steps: updateStep(task.steps, stepId, { done: true }),
+      })),
 
     rescheduleTasks: (ids, target) =>
       patchTasks(createTaskLoader(ids, 'open'), (task, now) =>

@@ -57,3 +57,14 @@ test('treats FTS5 syntax in a title or tag as text', async () => {
 
   expect(await listRelatedTitles(app, task)).toEqual(['boiler']);
 });
+
+test('suggestMemories lists related memories before recent ones', async () => {
+  const app = await createTestApp();
+  await app.addMemory('Gift ideas', { createdAt: '2026-01-01T10:00:00.000Z' });
+  await app.addMemory('Wi-Fi password');
+  await app.addTask('Wrap the gift');
+  const capture = await app.addTextCapture('gift for Mum: a teapot');
+
+  const memories = await app.services.related.suggestMemories(capture, 6);
+  expect(memories.map(getItemTitle)).toEqual(['Gift ideas', 'Wi-Fi password']);
+});

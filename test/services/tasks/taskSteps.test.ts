@@ -52,3 +52,14 @@ test('more than MAX_STEP_COUNT steps are refused with a message', async () => {
     userMessage: 'A task can have up to 200 steps.',
   });
 });
+
+test.each([
+  ['a repeating task unchecks its steps', { dueAt: '2027-01-08', repeatRule: 'FREQ=DAILY' }, false],
+  ['a one-off task leaves its steps checked', {}, true],
+])('completing %s', async (_name, fields, expectedDone) => {
+  const app = await createTestApp();
+  const task = await app.addTask('Pack the bag', { ...fields, steps: parseSteps('[x] Keys') });
+
+  const { result } = await app.services.tasks.completeTasks([task.id]);
+  expect(result).toMatchObject([{ steps: [{ text: 'Keys', done: expectedDone }] }]);
+});

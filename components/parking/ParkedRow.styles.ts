@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { defineStyles, SIZE, SPACING } from '@/design';
+
+export const useStyles = defineStyles((colors) => ({
+  row: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingStart: SPACING.lg + SPACING.xxs,
+    paddingEnd: SPACING.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+    outlineOffset: -2,
+  },
+  title: { flex: 1, marginStart: SPACING.sm + SPACING.xxs },
+}));
