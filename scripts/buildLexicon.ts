@@ -16,8 +16,8 @@ const DIALECTS = ['english', 'english/american', 'english/british'];
 const WORD_CLASSES = ['', 'noun', 'verb', 'adjective', 'adverb', 'adjective'];
 
 /** WordNet lexicographer files. */
-const FOOD_FILE = 13;
-const GOODS_FILES = [6 /* artifact */, FOOD_FILE, 20 /* plant */, 27 /* substance */];
+
+const GOODS_FILES = [6 /* artifact */, 13 /* food */, 20 /* plant */, 27 /* substance */];
 
 interface Sense {
   wordClass: string;
@@ -63,8 +63,7 @@ function rankWordClasses(senses: Sense[]): string[] {
 }
 
 function isGoodsSense({ lexicographerFile, senseNumber }: Sense): boolean {
-  if (lexicographerFile === FOOD_FILE) return senseNumber <= 2;
-  return senseNumber === 1 && GOODS_FILES.includes(lexicographerFile);
+  return senseNumber <= 2 && GOODS_FILES.includes(lexicographerFile);
 }
 
 /** Maps a list of traits, such as "noun verb goods", to the space-separated words that have it. */

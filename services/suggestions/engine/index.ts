@@ -9,7 +9,7 @@ import { isReadableEnglish } from './language/englishDetection';
 import { EVENING_WORDS, MORNING_WORDS } from './language/vocabulary';
 import { splitIntoThoughts } from './splitting';
 import { buildTitle } from './title';
-import { splitIntoTokens, type Token } from './tokens';
+import { getSourceText, splitIntoTokens, type Token } from './tokens';
 import type { AnalysisContext, Thought, ThoughtType } from './types';
 
 interface DueDate {
@@ -58,7 +58,7 @@ function buildThought(
     ...buildTitle(text, tokens, type, mentions),
     ...schedule,
     tags: extractTags(text, tokens),
-    sourceText: text.slice(tokens[0]?.start, tokens.at(-1)?.end).trim(),
+    sourceText: getSourceText(text, tokens),
     isClearTask,
   };
 }

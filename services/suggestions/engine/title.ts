@@ -13,7 +13,7 @@ import {
 import { matchNoteLeadIn, matchTaskLeadIn } from './language/leadIns';
 import { createPhraseSet, matchPhrase } from './language/phrases';
 import { TASK_VERBS } from './language/vocabulary';
-import { getToken, getWord, type Token } from './tokens';
+import { getSourceText, getToken, getWord, type Token } from './tokens';
 import type { Thought, ThoughtType } from './types';
 
 /** A longer thought gets a shortened title, and its full text as details. */
@@ -62,17 +62,14 @@ function findTitleStart(tokens: Token[], type: ThoughtType): number {
   }
 }
 
-function trimTrailingFiller(tokens: Token[], hasRemovedDate: boolean): Token[] {
+function trimTrailingFiller(tokens: Token[]): Token[] {
   let end = tokens.length;
   while (end > 0) {
-    const word = getWord(tokens, end - 1);
-    // "The party is on Friday" leaves "The party is".
-    const isDangling = SEPARATORS.has(word) || (hasRemovedDate && COPULAS.has(word));
     const fillerLength = [4, 3, 2, 1].find(
       (length) =>
         end - length > 1 && matchPhrase(TRAILING_FILLERS, tokens, end - length) === length,
     );
-    if (!isDangling && !fillerLength) break;
+    if (!SEPARATORS.has(getWord(tokens, end - 1)) && !fillerLength) break;
     end -= fillerLength ?? 1;
   }
   return tokens.slice(0, end);
@@ -100,6 +97,13 @@ function capitalizeTitle(title: string): string {
     : title;
 }
 
+/** True for the words that only attached a removed date: "is" in "the party is on Friday". */
+function linksDate(tokens: Token[], index: number, isDate: (index: number) => boolean): boolean {
+  const word = getWord(tokens, index);
+  if (isDate(index + 1) && (COPULAS.has(word) || word === 'to' || word === 'its')) return true;
+  return isDate(index - 1) && (word === 'latest' || (word === 'is' && isDate(0)));
+}
+
 /** `dateMentions` are the phrases that became the due date, which the title leaves out. */
 export function buildTitle(
   text: string,
@@ -107,19 +111,19 @@ export function buildTitle(
   type: ThoughtType,
   dateMentions: DateMention[],
 ): Pick<Thought, 'title' | 'details'> {
-  const sourceText = text.slice(tokens[0]?.start, tokens.at(-1)?.end).trim();
+  const sourceText = getSourceText(text, tokens);
+  const removedMentions = new Set<DateMention | null>(dateMentions);
+  const isDate = (index: number): boolean => removedMentions.has(getToken(tokens, index).mention);
   const keptTokens = tokens
     .slice(0, MAX_TOKEN_COUNT)
     .filter(
-      ({ mention }, index) =>
-        !(mention && dateMentions.includes(mention)) &&
+      (_, index) =>
+        !isDate(index) &&
+        !linksDate(tokens, index, isDate) &&
         !isHesitation(text, tokens, index) &&
         !isDetachedTag(tokens, index),
     );
-  const titleTokens = trimTrailingFiller(
-    keptTokens.slice(findTitleStart(keptTokens, type)),
-    dateMentions.length > 0,
-  );
+  const titleTokens = trimTrailingFiller(keptTokens.slice(findTitleStart(keptTokens, type)));
   const fallbackTitle = dateMentions.length > 0 ? 'Reminder' : sourceText;
   const cleanText = joinTokens(text, titleTokens).trim() || fallbackTitle;
 

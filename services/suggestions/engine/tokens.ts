@@ -75,6 +75,10 @@ export function getWord(tokens: Token[], index: number): string {
   return tokens[index]?.word ?? '';
 }
 
+export function getSourceText(text: string, tokens: Token[]): string {
+  return text.slice(tokens[0]?.start, tokens.at(-1)?.end).trim();
+}
+
 /** True for anything that carries meaning of its own: not a function word, date or punctuation. */
 export function isContentToken(token: Token): boolean {
   if (token.mention || token.wordClass === 'function') return false;

@@ -42,6 +42,8 @@ export interface DateParts {
   time?: ClockTime;
   period?: DayPeriod;
   repeat?: Repeat;
+  /** True for "today", "tonight" and "this morning", which diary entries use as often as tasks. */
+  isToday?: boolean;
   /** True for "yesterday" and "last Friday". */
   isPast?: boolean;
 }

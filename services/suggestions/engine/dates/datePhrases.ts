@@ -11,7 +11,8 @@ import { HOLIDAY_PARSER } from './holidayParser';
 import { MONTH_PATTERN, type PartsResult } from './partParser';
 import { calendarDateRefiner, mergeRefiner, overlapRefiner } from './refiners';
 import { REPEAT_PARSERS } from './repeatParsers';
-import { type DateTerm, findDateTermRuns } from './terms';
+import { findDateTermRuns } from './termRuns';
+import type { DateTerm } from './terms';
 import { TIME_PARSERS } from './timeParsers';
 
 /** Tokens that look like a date. Their context decides whether they are one. */

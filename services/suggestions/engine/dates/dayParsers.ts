@@ -36,7 +36,7 @@ function parseMonthReference(reference = ''): DateParts {
 }
 
 const relativeDayParsers = [
-  createPartParser('(?:later )?(?:today|this day)', (_, today) => ({ day: today })),
+  createPartParser('(?:later )?(?:today|this day)', (_, today) => ({ day: today, isToday: true })),
   createPartParser('tomorrow|the (?:next|following) day', (_, today) => ({ day: today + 1 })),
   createPartParser('(?:the )?day after tomorrow', (_, today) => ({ day: today + 2 })),
   createPartParser(
@@ -111,6 +111,7 @@ const monthParsers = [
     month: getMonthNumber(name),
     dayOfMonth: Number(dayOfMonth),
   })),
+  createPartParser('on (?:the )?(\\d{1,2})(?= at \\d)', ([day]) => ({ dayOfMonth: Number(day) })),
   createPartParser('(\\d{1,2})th(?: day)? of the month', ([day]) => ({ dayOfMonth: Number(day) })),
   createPartParser(
     '(\\d{1,2})th(?: day(?= of))?|(1[3-9]|2\\d|3[01])|(\\d{1,2})(?= of (?:this|next|every) month)',

@@ -78,6 +78,12 @@ export const DURATION_PARSERS: Parser[] = [
   createPartParser('(?:in|within) (\\d{1,2}) (?:business|working) day', ([dayCount], today) => ({
     day: addBusinessDays(today, Number(dayCount)),
   })),
+  // "Leave in twenty", "timer 10 minutes".
+  createPartParser(
+    'in ([1-5]?5|[1-69]0)|(\\d{1,3}) minute',
+    ([bareAmount, amount]) => ({ delayMin: Number(bareAmount ?? amount) }),
+    { isWeak: true },
+  ),
   createPartParser('(?:the )?next (?:business|working) day', (_, today) => ({
     day: addBusinessDays(today, 1),
   })),

@@ -33,8 +33,17 @@ function isComplement(parts: DateParts, addition: DateParts): boolean {
 export function selectDueDate(mentions: DateMention[]): DateSelection | null {
   const candidates: DateSelection[] = [];
   for (const mention of mentions) {
-    if (mention.role === 'past' || mention.role === 'negated') continue;
     const previous = candidates.at(-1);
+    // "Thursday not Wednesday 11am" rules out only the day.
+    if (
+      mention.role === 'negated' &&
+      previous &&
+      mention.parts.time &&
+      hasDayParts(mention.parts)
+    ) {
+      previous.parts = { time: mention.parts.time, ...previous.parts };
+    }
+    if (mention.role === 'past' || mention.role === 'negated') continue;
     if (mention.role === 'correction' && previous) {
       previous.parts = applyCorrection(previous.parts, mention.parts);
       previous.mentions.push(mention);

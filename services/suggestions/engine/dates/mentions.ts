@@ -10,8 +10,14 @@ import { DATE_PREPOSITIONS, isPlausibleDate, modifiesNextWord } from './plausibi
 /** Words before a date that belong to it, and so leave the title with it. */
 const INTRODUCING_WORDS = new Set([
   ...DATE_PREPOSITIONS,
+  ...HESITATIONS,
   ...createWordSet('the for from over sometime starting not'),
 ]);
+
+const VERB_PARTICLES = createWordSet('on over around');
+const SELF_INTRODUCING_WORDS = createWordSet(
+  'at on in by before after every today tonight tomorrow tmrw',
+);
 
 const CORRECTION_CUES = createWordSet(
   'no nope wait sorry mean meant actually rather scratch make oops',
@@ -60,18 +66,28 @@ function followsPastVerb(tokens: Token[], phrase: DatePhrase): boolean {
   return false;
 }
 
+/** True for "the email from Monday". */
+function datesOrigin(tokens: Token[], { parts, text }: DatePhrase, fromIndex: number): boolean {
+  const previous = getToken(tokens, fromIndex - 1);
+  const isAbsence = ['holiday', 'leave', 'vacation', 'work'].includes(previous.word);
+  const followsNoun = previous.canBeNoun && !previous.mention && !isAbsence;
+  return followsNoun && !parts.time && !EXPLICIT_FUTURE_PATTERN.test(text);
+}
+
 function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMention['role'] {
   const firstWord = getWord(tokens, start);
   if (firstWord === 'not' && !['until', 'till', 'before'].includes(getWord(tokens, start + 1))) {
     return 'negated';
   }
   if (phrase.parts.isPast || followsPastVerb(tokens, phrase)) return 'past';
+  if (firstWord === 'from' && datesOrigin(tokens, phrase, start)) return 'past';
   const isTopic =
     TOPIC_WORDS.has(firstWord) ||
     TOPIC_WORDS.has(getWord(tokens, start - 1)) ||
     getToken(tokens, phrase.end - 1).isPossessive ||
     (firstWord === 'the' && start < phrase.start && modifiesNextWord(tokens, phrase));
-  return isTopic && !phrase.parts.repeat ? 'topic' : 'due';
+  const isAdjective = phrase.text.endsWith('ly') && getToken(tokens, phrase.end).canBeNoun;
+  return (phrase.parts.repeat ? isAdjective : isTopic) ? 'topic' : 'due';
 }
 
 function findIntroductionStart(tokens: Token[], phrase: DatePhrase): number {
@@ -80,9 +96,7 @@ function findIntroductionStart(tokens: Token[], phrase: DatePhrase): number {
     const { word, mention } = getToken(tokens, start - 1);
     if (mention || !INTRODUCING_WORDS.has(word)) break;
     // In "put the oven on at 5" and "heating on tomorrow", "on" belongs to the verb.
-    const takesNoPreposition = /^(?:at|on|in|by|before|after|every|to[dmn]\w+|tmrw)$/;
-    if (['on', 'over', 'around'].includes(word) && takesNoPreposition.test(getWord(tokens, start)))
-      break;
+    if (VERB_PARTICLES.has(word) && SELF_INTRODUCING_WORDS.has(getWord(tokens, start))) break;
     start -= 1;
   }
   return start;

@@ -1,6 +1,6 @@
 // Decides from the surrounding words whether a date-like phrase is a date.
 import { DETERMINERS } from '../language/functionWords';
-import { isEventNoun, isImperative } from '../language/grammar';
+import { findFiniteVerb, isErrandNoun, isEventNoun, isImperative } from '../language/grammar';
 import { FACT_NOUNS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
@@ -19,17 +19,22 @@ const NUMBER_LABELS = createWordSet(`
 
 /** "look at 3", "increase by 5". */
 const QUANTITY_VERBS = createWordSet(`
-  look looking aim point increase reduce raise lower multiply divide up down priced valued sell
+  look looking aim point increase reduce raise lower multiply divide priced valued sell
   thermostat heating oven volume`);
 
 const SCHEDULING_WORDS = createWordSet('alarm reminder timer set moved rescheduled pushed');
 
+const NUMBER_PAIR_PATTERN = /^\d+[/:]\d+$/;
+const BARE_HOUR_PATTERN = /^[a-z]+ [\d.]+$/;
+const NAMED_DAY_PATTERN = /^(?:the )?(?!today)[a-z]+(?:day|end)(?: night| morning)?$/;
+
 /** True when the phrase describes the noun after it: "Sunday roast", "the 3rd floor". */
-export function modifiesNextWord(tokens: Token[], { end }: DatePhrase): boolean {
+export function modifiesNextWord(tokens: Token[], { start, end, parts }: DatePhrase): boolean {
   const next = getToken(tokens, end);
   if (getToken(tokens, end - 1).isPossessive && next.word !== 'time') return true;
   if (next.kind !== 'word' || ['function', 'adverb'].includes(next.wordClass)) return false;
   if (['sharp', 'latest', 'sorry', 'wait', 'scratch', 'starting'].includes(next.word)) return false;
+  if (DETERMINERS.has(getWord(tokens, start - 1)) && parts.dayOfMonth === undefined) return true;
   const isBareVerb = getToken(tokens, end + 1).kind === 'punctuation' && next.canBeNoun;
   return isBareVerb || !isImperative(tokens, end);
 }
@@ -47,6 +52,10 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
     if (isInDigits) return !DETERMINERS.has(previous.word) && !previous.isPossessive;
     return hasArticle && (hasPreposition || ['for', 'is', 'to'].includes(previous.word));
   }
+  if (parts.delayMin !== undefined) {
+    const isTimer = [1, 2].some((offset) => SCHEDULING_WORDS.has(getWord(tokens, start - offset)));
+    return text.startsWith('in') || isTimer || start === 0;
+  }
   if (parts.day !== undefined) return hasPreposition || /\d/.test(text);
   if (parts.time) {
     const isScheduled =
@@ -62,12 +71,29 @@ function isPlausibleNumber(tokens: Token[], phrase: DatePhrase): boolean {
   if (DATE_PREPOSITIONS.has(previousWord)) return true;
   if (NUMBER_LABELS.has(previousWord) || previousWord === 'a') return false;
   if (FACT_NOUNS.has(previousWord) && !['birthday', 'bday'].includes(previousWord)) return false;
+  const isRating = /^(?:\d|10)\/10$/.test(phrase.text);
+  if (isRating) return isImperative(tokens, 0) || isEventNoun(getToken(tokens, phrase.start - 1));
   const isFraction = /^(?:[1-3]\/[2-4]|[1357]\/8|24\/7)$/.test(phrase.text);
   if (!isFraction) return true;
   const isAmount =
     modifiesNextWord(tokens, phrase) ||
     ['of', 'a', 'an', 'the'].includes(getWord(tokens, phrase.end));
   return !isAmount && phrase.text !== '24/7';
+}
+
+/** For a phrase that describes a noun: true for "Monday meeting", false for "Sunday papers". */
+function isPlausibleModifier(tokens: Token[], { parts, start, end, text }: DatePhrase): boolean {
+  const previous = getToken(tokens, start - 1);
+  const opensFragment = previous.kind === 'punctuation' && findFiniteVerb(tokens, end) < 0;
+  if (parts.repeat) {
+    return opensFragment || (text.includes(' ') && getWord(tokens, start) !== 'everyday');
+  }
+  if (!NAMED_DAY_PATTERN.test(text) || getToken(tokens, end - 1).isPossessive) return true;
+  if (text.includes('weekend')) return false;
+  const noun = getToken(tokens, end);
+  const isObject = DETERMINERS.has(previous.word) || isImperative(tokens, start - 1);
+  const isSubject = previous.kind === 'punctuation' && !opensFragment && !isErrandNoun(noun);
+  return isEventNoun(noun) || !(isObject || isSubject);
 }
 
 export function isPlausibleDate(tokens: Token[], phrase: DatePhrase): boolean {
@@ -78,22 +104,10 @@ export function isPlausibleDate(tokens: Token[], phrase: DatePhrase): boolean {
   if (NAMING_WORDS.has(previousWord) && !/^(?:today|tomorrow|tonight|this|next)/.test(text)) {
     return getWord(tokens, start - 2) === 'later';
   }
-  if (/^\d+[/:]\d+$/.test(text)) return isPlausibleNumber(tokens, phrase);
-  if (/^[a-z]+ [\d.]+$/.test(text) && parts.time) {
-    return !QUANTITY_VERBS.has(previousWord) ||
-      (text.startsWith('at') && /up|down/.test(previousWord))
-      ? getWord(tokens, end) !== 'of'
-      : false;
+  if (NUMBER_PAIR_PATTERN.test(text)) return isPlausibleNumber(tokens, phrase);
+  if (parts.time && BARE_HOUR_PATTERN.test(text)) {
+    return !QUANTITY_VERBS.has(previousWord) && getWord(tokens, end) !== 'of';
   }
-  if (DATE_PREPOSITIONS.has(previousWord) || parts.time || !modifiesNextWord(tokens, phrase)) {
-    return true;
-  }
-
-  // What is left describes a noun: "weekly shop" and "Sunday papers", but also "Monday meeting".
-  if (parts.repeat) return /^every /.test(text) && getWord(tokens, start) !== 'everyday';
-  const isNamedDay =
-    /^(?:the )?[a-z]+(?:day|end)(?: night| morning)?$/.test(text) && text !== 'today';
-  if (!isNamedDay || getToken(tokens, end - 1).isPossessive) return true;
-  const isClauseStart = !getToken(tokens, start - 1).canBeVerb && !DETERMINERS.has(previousWord);
-  return text.includes('weekend') ? false : isClauseStart || isEventNoun(getToken(tokens, end));
+  if (DATE_PREPOSITIONS.has(previousWord) || parts.time) return true;
+  return !modifiesNextWord(tokens, phrase) || isPlausibleModifier(tokens, phrase);
 }

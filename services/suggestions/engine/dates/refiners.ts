@@ -82,6 +82,8 @@ function mergeParts(
   joiningText: string,
 ): DateParts | null {
   if (!JOINING_TEXT_PATTERN.test(joiningText)) return null;
+  if (first.parts.isPast && hasDayParts(second.parts)) return null;
+  if ((first.parts.delayMin ?? second.parts.delayMin) !== undefined) return null;
   // In "room 4 tomorrow" and "pay 20 Friday" the number belongs to the words before it.
   if (first.isWeak && /^\d+$/.test(first.text) && !/^(?:in|of|at night)/.test(second.text))
     return null;

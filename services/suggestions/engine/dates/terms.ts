@@ -1,5 +1,5 @@
-// Rewrites tokens as canonical date terms, and finds the short runs that are worth parsing.
-import { DETERMINERS, SUBJECT_PRONOUNS } from '../language/functionWords';
+// Rewrites tokens as canonical date terms, so that the parsers see one spelling of each.
+import { DETERMINERS, HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
 import { TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
@@ -39,11 +39,11 @@ const NUMERIC_TERM_PATTERN = /^\d[\d:./-]{0,9}(?:th)?$/;
 const COMPOUND_PART_PATTERN = /\d+(?:st|nd|rd|th)(?![a-z])|\d+(?:[:./-]\d+)*|[ap]\.m|[a-z]+|[/-]/g;
 const MAX_COMPOUND_LENGTH = 24;
 
-function isAnchor(text: string): boolean {
+export function isAnchor(text: string): boolean {
   return ANCHOR_WORDS.has(text) || NUMERIC_TERM_PATTERN.test(text);
 }
 
-function isDateWord(text: string): boolean {
+export function isDateWord(text: string): boolean {
   return CONNECTING_WORDS.has(text) || isAnchor(text);
 }
 
@@ -65,6 +65,13 @@ function isUsedAsWeekday(tokens: Token[], index: number): boolean {
   );
 }
 
+function isUsedAsPossessive(tokens: Token[], index: number): boolean {
+  const followsPreposition = ['for', 'about', 'from', 'last', 'next', 'this'].includes(
+    getWord(tokens, index - 1),
+  );
+  return followsPreposition && getToken(tokens, index + 1).canBeNoun;
+}
+
 /** Splits "8am", "45mins", "14feb", "twenty-first" and "mon-fri" into their parts. */
 function splitCompound(word: string, previousWord: string): string[] {
   const parts = (word.replaceAll('–', '-').match(COMPOUND_PART_PATTERN) ?? []).map((part) => {
@@ -81,8 +88,15 @@ function splitCompound(word: string, previousWord: string): string[] {
 
 function normalizeToken(tokens: Token[], index: number): string[] {
   const { word, kind, wordClass, isPossessive } = getToken(tokens, index);
+  // Speech puts filler inside dates: "at, like, um, four".
+  if (HESITATIONS.has(word) || (word === 'like' && isDateWord(getWord(tokens, index - 1))))
+    return [];
+  if (word === 'may' && getWord(tokens, index - 1) === 'one') return ['might'];
   if (AMBIGUOUS_WEEKDAYS.has(word) && !isUsedAsWeekday(tokens, index)) return [word];
   if (isPossessive && HOLIDAY_WORDS.includes(`${word}s`)) return [`${word}s`];
+  // "For Sundays lunch" lacks its apostrophe and is no repeat.
+  const isPluralWeekday = word.endsWith('days') && WEEKDAY_NAMES.includes(word.slice(0, -1));
+  if (isPluralWeekday && isUsedAsPossessive(tokens, index)) return [word.slice(0, -1)];
   if (word === 'years' && getWord(tokens, index - 1) === 'new') return [word];
   const expanded = expandShorthand(word);
   if (expanded !== word) return expanded.split(' ');
@@ -93,7 +107,7 @@ function normalizeToken(tokens: Token[], index: number): string[] {
   return isCompound ? splitCompound(word, getWord(tokens, index - 1)) : [word];
 }
 
-function buildTerms(tokens: Token[]): DateTerm[] {
+export function buildDateTerms(tokens: Token[]): DateTerm[] {
   const words: string[] = [];
   const tokenIndexes: number[] = [];
   for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
@@ -115,19 +129,4 @@ function buildTerms(tokens: Token[]): DateTerm[] {
     index += wordCount;
   }
   return terms;
-}
-
-/** The maximal runs of date words that hold an anchor. */
-export function findDateTermRuns(tokens: Token[]): DateTerm[][] {
-  const runs: DateTerm[][] = [];
-  let run: DateTerm[] = [];
-  for (const term of buildTerms(tokens)) {
-    if (isDateWord(term.text)) {
-      if (run.length === 0) runs.push(run);
-      run.push(term);
-    } else if (run.length > 0) {
-      run = [];
-    }
-  }
-  return runs.filter((terms) => terms.some((term) => isAnchor(term.text)));
 }

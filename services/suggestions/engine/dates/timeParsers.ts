@@ -116,6 +116,7 @@ const clockParsers = [
 const periodParsers = [
   createPartParser(`${DEGREE}(?:tonight|this (?:(${PERIOD_PATTERN})|eve))`, ([name], today) => ({
     day: today,
+    isToday: true,
     period: getPeriod(name ?? 'night'),
   })),
   createPartParser('this pm', (_, today) => ({ day: today, period: PERIODS.afternoon })),

@@ -70,7 +70,10 @@ export function resolveTimeToday(
 ): number | null {
   const { time, period } = parts;
   const minutes = resolveTimeOnLaterDay(parts, meridiem);
-  if (minutes === null || minutes > nowMin) return minutes;
+  if (minutes === null) return null;
+  // "Tonight at 2", said just after midnight, is in the night that has begun.
+  if (minutes - MINUTES_PER_DAY > nowMin) return minutes - MINUTES_PER_DAY;
+  if (minutes > nowMin) return minutes;
   if (time) {
     const canBeLater = time.isAmbiguous && !period && minutes < HALF_DAY_MIN;
     return canBeLater ? minutes + HALF_DAY_MIN : minutes;

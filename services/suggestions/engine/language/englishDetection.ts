@@ -7,7 +7,7 @@ const MIN_KNOWN_WORD_SHARE = 0.4;
 
 /** Shorter words occur in too many languages to count as evidence. */
 const MIN_WORD_LENGTH = 3;
-const SHORT_ENGLISH_WORDS = ['is', 'to', 'my', 'of', 'at', 'it', 'up'];
+const SHORT_ENGLISH_WORDS = ['i', 'is', 'to', 'my', 'of', 'at', 'it', 'up'];
 
 export function isReadableEnglish(tokens: Token[]): boolean {
   const words = tokens.filter((token) => token.kind === 'word');
@@ -24,6 +24,8 @@ export function isReadableEnglish(tokens: Token[]): boolean {
 
   // "email Siobhan Ng", "Priya 3pm", "Raj 07700 900123" and a bare link need no further English.
   const isNameOnly = words.length <= 2 && words.every(({ word }) => /^[a-z]+$/.test(word));
-  const hasValue = tokens.some(({ kind, word }) => kind === 'link' || /\d{4}|\d[ap]m/.test(word));
+  const hasValue = tokens.some(
+    ({ kind, word, mention }) => kind === 'link' || mention || /\d{4}/.test(word),
+  );
   return TASK_VERBS.has(words[0]?.word ?? '') || (isNameOnly && hasValue);
 }

@@ -65,13 +65,3 @@ export function matchFiller(tokens: Token[], index: number): number {
     matchPhrase(FILLER_PHRASES, tokens, index + 1) > 0;
   return opensClause ? 1 : 0;
 }
-
-/** The first index from `index` that is not filler. */
-export function skipFillers(tokens: Token[], index: number): number {
-  let position = index;
-  for (let length = matchFiller(tokens, position); length > 0;) {
-    position += length;
-    length = matchFiller(tokens, position);
-  }
-  return position;
-}

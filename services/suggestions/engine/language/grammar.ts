@@ -23,10 +23,14 @@ import {
 import { createWordSet } from './wordSet';
 
 const MAX_SUBJECT_LENGTH = 9;
+const MAX_NOUN_PHRASE_LENGTH = 6;
+const CLAUSE_OPENERS = createWordSet('and it about also oh um uh');
 const PRONOUN_SUBJECTS = createWordSet(
   'it this that there everyone everything nobody nothing someone something',
 );
-const SIMPLE_PAST_FORMS = createWordSet('went took came gave felt said told got broke fell ran');
+const SIMPLE_PAST_FORMS = createWordSet(
+  'went took came gave felt said told got broke fell ran made',
+);
 
 export function isEventNoun(token: Token): boolean {
   return EVENT_NOUNS.has(token.word) || (token.inflection === 's' && EVENT_NOUNS.has(token.lemma));
@@ -36,10 +40,19 @@ export function isChoreNoun(token: Token): boolean {
   return CHORE_NOUNS.has(token.word) || (token.inflection === 's' && CHORE_NOUNS.has(token.lemma));
 }
 
+/** True for something to buy, do or attend. */
+export function isErrandNoun(token: Token): boolean {
+  return token.isGoods || isChoreNoun(token) || isEventNoun(token);
+}
+
 /** True for a noun, a name or a number. */
 export function canEndNounPhrase(token: Token): boolean {
   if (token.kind !== 'word') return token.kind === 'number';
   return token.canBeNoun || token.wordClass === 'unknown' || token.inflection === 'ing';
+}
+
+function startsObject({ word, mention }: Token): boolean {
+  return !mention && (DETERMINERS.has(word) || OBJECT_PRONOUNS.has(word));
 }
 
 function isAuxiliary({ word }: Token): boolean {
@@ -72,6 +85,7 @@ function isFiniteVerb(tokens: Token[], start: number, index: number): boolean {
   // "watering can" has no verb.
   if (isAuxiliary(token)) return next.kind !== 'punctuation' && next.word !== 'of';
   if (isPastVerb || isThirdPersonVerb(token)) return true;
+  if (token.inflection === 's' && token.canBeVerb && startsObject(next)) return true;
   if (next.kind === 'punctuation' || token.wordClass !== 'verb') return false;
   const isPluralSubject = subject.inflection === 's' || subject.word === 'people';
   return token.inflection === (isPluralSubject ? 'base' : 's');
@@ -90,38 +104,43 @@ export function findFiniteVerb(tokens: Token[], start: number): number {
   return -1;
 }
 
+/** True when the token at `index` cannot continue the subject of a statement. */
+function endsSubject(tokens: Token[], index: number): boolean {
+  const { word, kind, mention } = getToken(tokens, index);
+  if (kind === 'punctuation' || mention) return true;
+  if (DETERMINERS.has(word)) return getToken(tokens, index - 1).wordClass !== 'function';
+  return SUBORDINATORS.has(word) || SUBJECT_PRONOUNS.has(word) || CLAUSE_OPENERS.has(word);
+}
+
+/** True when the words from `index` are the subject of a later verb: "call with Ana went well". */
+function isSubject(tokens: Token[], index: number): boolean {
+  const isUsuallyNoun = getToken(tokens, index).wordClass !== 'verb';
+  for (let position = index + 1; position <= index + MAX_NOUN_PHRASE_LENGTH; position += 1) {
+    const token = getToken(tokens, position);
+    const next = getToken(tokens, position + 1);
+    if (endsSubject(tokens, position) || next.kind === 'punctuation') return false;
+    // "Call Will back" names a person.
+    if ((isAuxiliary(token) && token.word !== 'will') || SIMPLE_PAST_FORMS.has(token.word))
+      return true;
+    if (isUsuallyNoun && isThirdPersonVerb(token)) return true;
+    if (isUsuallyNoun && token.inflection === 'past' && startsObject(next)) return true;
+  }
+  return false;
+}
+
 /** True when the verb-like word at `index` opens a noun phrase: "ring size is N". */
 function isUsedAsNoun(tokens: Token[], index: number): boolean {
   const verb = getToken(tokens, index);
   const next = getToken(tokens, index + 1);
   if (COPULAS.has(next.word) || next.word === 'of' || next.word === '=') return true;
-  if (!verb.canBeNoun || DETERMINERS.has(next.word) || OBJECT_PRONOUNS.has(next.word)) return false;
+  if (!verb.canBeNoun || startsObject(next)) return false;
 
   const labelsValue = FACT_NOUNS.has(next.word) && verb.wordClass !== 'verb';
   const afterNext = getToken(tokens, index + 2);
-  const isValue = afterNext.kind === 'number' && !afterNext.mention && afterNext.word.length > 2;
-  if (labelsValue && (isValue || afterNext.word === ':')) return true;
-  if (CLAUSE_TAKING_VERBS.has(verb.word) && !labelsValue && next.word !== 'in') return false;
-
-  for (let position = index + 1; position < index + MAX_SUBJECT_LENGTH - 2; position += 1) {
-    const token = getToken(tokens, position);
-    const opensOtherClause =
-      token.kind === 'punctuation' ||
-      token.mention !== null ||
-      SUBORDINATORS.has(token.word) ||
-      SUBJECT_PRONOUNS.has(token.word) ||
-      ['and', 'it', 'about', 'also', 'oh', 'um', 'uh'].includes(token.word) ||
-      (DETERMINERS.has(token.word) && getToken(tokens, position - 1).wordClass !== 'function');
-    if (opensOtherClause) return false;
-    const isLast = getToken(tokens, position + 1).kind === 'punctuation';
-    const isVerb =
-      isAuxiliary(token) ||
-      SIMPLE_PAST_FORMS.has(token.word) ||
-      (isThirdPersonVerb(token) && verb.wordClass !== 'verb');
-    // "call Will back" names a person.
-    if (isVerb && !isLast && token.word !== 'will') return true;
-  }
-  return false;
+  const isCode = afterNext.kind === 'number' && !afterNext.mention && afterNext.word.length > 3;
+  if (labelsValue && (isCode || afterNext.word === ':')) return true;
+  const takesClause = CLAUSE_TAKING_VERBS.has(verb.word) && !['in', 'from'].includes(next.word);
+  return (labelsValue || !takesClause) && isSubject(tokens, index);
 }
 
 /** True when an instruction such as "call the vet" starts at `index`. */
@@ -138,7 +157,7 @@ export function isImperative(tokens: Token[], index: number): boolean {
   if (verb.word === 'double' || verb.word === 'deep') return TASK_VERBS.has(next.word);
   if (verb.inflection !== 'base' || STATIVE_VERBS.has(verb.word)) return false;
 
-  const hasObject = !next.mention && (DETERMINERS.has(next.word) || OBJECT_PRONOUNS.has(next.word));
+  const hasObject = startsObject(next);
   if (verb.wordClass === 'unknown') {
     const isPrefixedVerb = /^(?:re|de|un|pre)-?[a-z]{3}/.test(verb.word);
     return hasObject && isPrefixedVerb && findFiniteVerb(tokens, index) < 0;

@@ -1,5 +1,5 @@
 // Openings that say what kind of thought follows. Each pattern matches words with a space after each.
-import { getWord, type Token } from '../tokens';
+import { getToken, getWord, type Token } from '../tokens';
 import { matchWordPattern } from './phrases';
 import { createWordSet } from './wordSet';
 
@@ -18,7 +18,7 @@ const REMINDER_REQUEST = [
 const OBLIGATION = [
   `(?:i think )?(?:(?:i|we|ive|weve) )?${ADVERBS}(?:(?:need|have|have got|got|ought) (?:to|2)|gotta|have gotta) `,
   `(?:i think )?(?:(?:i|we) )?${ADVERBS}(?:must|should) (?!have |be |i |we |say |admit )`,
-  `(?:id|we'd|i had|i) better `,
+  `(?:(?:id|we'd|i had|i) better|(?:its )?time to|(?:it )?would be good to) |better (?=(?:check|get|call|ring|book|do|go|start) )`,
   `(?:(?:im|i am|we're|i was) )?(?:supposed|meant) to `,
   `(?:i )?(?:keep (?:forgetting|meaning)|(?:(?:nearly|almost|totally|completely) )?forgot) to `,
 ].join('|');
@@ -32,19 +32,21 @@ const TASK_LEAD_IN_FIRST_WORDS = createWordSet(`
   can could will would i id im ive we we'd we're weve remind alert notify set create add make give
   send new reminder dont do mustnt must cant remember be todo to-do to task really still just
   probably prob definitely urgently need have got ought gotta should supposed meant keep nearly
-  almost totally completely forgot`);
+  almost totally completely forgot its it time better`);
 
 const IDEA_NOUNS = createWordSet(`
   idea ideas thought quote fact tip hack trick dream observation theory insight realisation
   realization recommendation rec joke lyric concept premise reflection mantra`);
 
+const MAX_COMPOUND_LENGTH = 3;
+
 const MEMORY_LEAD_IN_PATTERN = new RegExp(
   `^(?:${[
     'what if|imagine|(?:i )?wonder|wouldnt it be|how come|it would be (?:cool|nice|great|fun|funny)',
-    '(?:someone|somebody|they|there) (?:should|needs to|ought to)',
+    '(?:someone|somebody|they|there) (?:should|needs to|ought to) (?:be|make|invent|build|write|sell|do)',
     'fyi|til|today i learn(?:ed|t)|apparently|turns out|did you know|good to know',
     'for (?:future )?reference|for the record|for next time|lesson learn(?:ed|t)|keep in mind',
-    '(?:remember|note) (?:that|when|how|:)|never(?! forget to)|always|grateful|thankful|overheard',
+    '(?:remember|note) (?:that|when|how|:)|never(?! forget to| \\w+ed | paid| sent| got)|always|grateful|thankful|overheard',
   ].join('|')}) `,
 );
 
@@ -77,7 +79,10 @@ export function hasMemoryLeadIn(tokens: Token[], index: number): boolean {
 /** True for a label such as "idea", "gift idea" or "short story idea". */
 export function hasIdeaLabel(tokens: Token[], index: number): boolean {
   for (const [offset, token] of tokens.slice(index, index + 3).entries()) {
-    if (token.word === 'idea' || (IDEA_NOUNS.has(token.word) && offset < 2)) return true;
+    // "Tip run" and "dream job application" are compounds, not labels.
+    const next = getToken(tokens, index + offset + 1);
+    const isLabel = !next.canBeNoun || tokens.length - index > MAX_COMPOUND_LENGTH;
+    if (token.word === 'idea' || (IDEA_NOUNS.has(token.word) && offset < 2 && isLabel)) return true;
     const isArticle = offset === 0 && ['a', 'an', 'another'].includes(token.word);
     const isModifier = token.kind === 'word' && !['function', 'verb'].includes(token.wordClass);
     if (!isArticle && !isModifier) return false;

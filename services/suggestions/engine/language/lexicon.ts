@@ -65,6 +65,20 @@ function findInflectedEntry(word: string): LexiconEntry | null {
   return null;
 }
 
+const MIN_COMPOUND_PART_LENGTH = 4;
+const MAX_COMPOUND_LENGTH = 14;
+
+/** A closed compound such as "lightbulb" takes the entry of its last part. */
+function findCompoundEntry(word: string): LexiconEntry | null {
+  if (word.length > MAX_COMPOUND_LENGTH) return null;
+  const lastSplitIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastSplitIndex; index += 1) {
+    const entry = TRAITS_BY_LEMMA.has(word.slice(0, index)) ? lookUpWord(word.slice(index)) : null;
+    if (entry?.isGoods) return { ...entry, lemma: word, wordClass: 'noun', canBeVerb: false };
+  }
+  return null;
+}
+
 /** Plurals and participles that WordNet also lists as lemmas: "eggs", "parked". */
 const INFLECTED_LEMMA_PATTERN = /(?:[^e]ed|[^siua]s)$/;
 
@@ -73,7 +87,11 @@ export function lookUpWord(word: string): LexiconEntry {
   if (FUNCTION_WORDS.has(word)) return buildEntry(word, 'base', ['function']);
   if (IRREGULAR_PAST_FORMS.has(word)) return buildEntry(word, 'past', ['verb']);
   const traits = TRAITS_BY_LEMMA.get(word);
-  if (!traits) return findInflectedEntry(word) ?? buildEntry(word, 'base', ['unknown']);
+  if (!traits) {
+    return (
+      findInflectedEntry(word) ?? findCompoundEntry(word) ?? buildEntry(word, 'base', ['unknown'])
+    );
+  }
   const isInflected =
     word.length > 3 && !traits.includes('verb') && INFLECTED_LEMMA_PATTERN.test(word);
   return (isInflected ? findInflectedEntry(word) : null) ?? buildEntry(word, 'base', traits);

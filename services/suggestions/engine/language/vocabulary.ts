@@ -19,7 +19,7 @@ export const TASK_VERBS: ReadonlySet<string> = new Set([
     book borrow brush cancel change check choose chop chuck claim clear close compare complete
     confirm copy create cut decide declutter defrost delete deliver deploy deposit descale deworm do
     double-check download draft drink drop dust eat edit empty enrol enroll exchange feed figure
-    file fill finalise finalize finish fix flag fold follow forward freeze give go hand hang help
+    file fill finalise finalize finish fix flag fold follow forward freeze give go google hand hang help
     hire hoover install invite invoice join learn leave listen load lock log look mail mark measure
     meet mend mop move mow notify open organise organize paint pay plan plant post practice practise
     prep prepare proofread prune read rebook record recycle refill register remove renew repair
@@ -33,7 +33,7 @@ export const TASK_VERBS: ReadonlySet<string> = new Set([
 /** Verbs that can take a whole clause as their object: "check the oven is off". */
 export const CLAUSE_TAKING_VERBS = createWordSet(`
   tell text txt ask check double-check make ensure remind message msg email confirm let warn see
-  verify mention explain say show help watch have notify`);
+  verify mention explain say notify`);
 
 /** Verbs of state and opinion, which are not instructions. */
 export const STATIVE_VERBS = createWordSet(`
@@ -74,6 +74,8 @@ export const FACT_NOUNS = createWordSet(`
   extension ext pressure ratio recipe quote dose dosage setting temperature temp type version score
   price rate hour birthday bday anniversary favourite favorite fav fave allergy allergic total limit
   mileage reading`);
+
+export const ANNIVERSARY_WORDS = createWordSet('birthday bday anniversary born');
 
 export const UNITS = createWordSet(`
   cup tsp tbsp teaspoon tablespoon inch foot feet ft cm mm m km k mile metre meter kg g gram lb oz

@@ -1,8 +1,8 @@
 import { hasDayParts } from '../dates/dateParts';
 import { matchFiller } from '../language/fillers';
-import { DEGREE_ADVERBS, HESITATIONS } from '../language/functionWords';
+import { DEGREE_ADVERBS, DETERMINERS, HESITATIONS } from '../language/functionWords';
 import { findFiniteVerb } from '../language/grammar';
-import { readOpening } from '../opening';
+import { type Opening, readOpening } from '../opening';
 import { getWord, type Token } from '../tokens';
 
 /** One side of a possible split. */
@@ -30,7 +30,7 @@ function hasDueMention(tokens: Token[]): boolean {
   );
 }
 
-function buildClause(tokens: Token[], opening: ReturnType<typeof readOpening>): Clause {
+function buildClause(tokens: Token[], opening: Opening): Clause {
   const content = tokens.slice(opening.contentStart);
   const hasDate = hasDueMention(tokens);
   if (opening.kind !== 'other') return { kind: opening.kind, content, verbIndex: -1, hasDate };
@@ -51,9 +51,9 @@ export function readNextClause(tokens: Token[], start: number): Clause {
   let end = opening.contentStart + 1;
   for (; end < window.length; end += 1) {
     const word = getWord(window, end);
+    const isNearStart = end - opening.contentStart < 2 || DETERMINERS.has(getWord(window, end - 1));
     const isInsideClause =
-      (DEGREE_ADVERBS.has(word) && word !== 'also') ||
-      (HESITATIONS.has(word) && end - opening.contentStart < 3);
+      word === 'also' || HESITATIONS.has(word) ? isNearStart : DEGREE_ADVERBS.has(word);
     if (!isInsideClause && matchFiller(window, end) > 0) break;
   }
   return buildClause(window.slice(0, end), opening);

@@ -6,7 +6,7 @@ import {
   PREPOSITIONS,
   SUBORDINATORS,
 } from '../language/functionWords';
-import { CONTACT_VERBS, FACT_NOUNS } from '../language/vocabulary';
+import { CONTACT_VERBS, FACT_NOUNS, LIST_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken } from '../tokens';
 import { type Clause, isInstruction } from './clauses';
@@ -17,6 +17,9 @@ const STANDALONE_REFERENCES = createWordSet(
   'that this those these one ones some more another there thats',
 );
 
+const INTRANSITIVE_VERBS = createWordSet('hoover vacuum shower exercise meditate study revise');
+
+const REPORTING_WORDS = createWordSet('said says say tell told think thinks reckons sure know');
 const SPEECH_VERBS = createWordSet(
   'ask tell say see let explain mention thank apologise apologize',
 );
@@ -50,6 +53,7 @@ export function refersBack({ content, kind }: Clause): boolean {
 
 /** True for a verb without an object, which shares that of its neighbour: "print and sign it". */
 export function lacksObject(clause: Clause): boolean {
+  if (INTRANSITIVE_VERBS.has(getWord(clause.content, 0))) return false;
   if (!isInstruction(clause) || !getToken(clause.content, 0).canBeVerb) return false;
   return clause.content.slice(1).every((token) => token.mention || PARTICLES.has(token.word));
 }
@@ -74,6 +78,22 @@ export function statesPurpose(left: Clause, right: Clause): boolean {
     CONTACT_VERBS.has(leftVerb) &&
     CALL_PURPOSE_VERBS.has(rightVerb) &&
     CALL_PURPOSE_NOUNS.has(getWord(right.content, DETERMINERS.has(afterRightVerb) ? 2 : 1))
+  );
+}
+
+/** True for "pack charger, water bottle", where the second verb is really part of a noun. */
+export function continuesList(left: Clause, right: Clause): boolean {
+  const [first, second] = right.content;
+  if (!LIST_VERBS.has(getWord(left.content, 0)) || right.kind !== 'imperative') return false;
+  if (!first?.isGoods || !second?.isGoods || ['book', 'ring'].includes(first.word)) return false;
+  return !(first.word === 'water' && second.inflection === 's') && !LIST_VERBS.has(first.word);
+}
+
+/** True when "if", "said" or the like opens a subordinate clause, which the next words may fill. */
+export function expectsClause({ content }: Clause): boolean {
+  return content.some(
+    ({ word, mention }) =>
+      !mention && word !== 'that' && (SUBORDINATORS.has(word) || REPORTING_WORDS.has(word)),
   );
 }
 

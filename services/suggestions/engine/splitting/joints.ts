@@ -38,7 +38,7 @@ export interface Joint {
 }
 
 const ABBREVIATIONS = createWordSet('dr mr mrs ms st prof vs etc e.g i.e approx no appt');
-const INTERJECTIONS = createWordSet('oh ooh ok okay yeah right ugh');
+const INTERJECTIONS = createWordSet('ok okay yeah right ugh second third next');
 
 /** "She also likes tea" and "it is also red" stay within their clause. */
 function isAdverbialAlso(tokens: Token[], index: number): boolean {
@@ -61,8 +61,10 @@ function getFillerKind(tokens: Token[], index: number): JointKind {
   if (matchPhrase(TOPIC_MARKERS, tokens, index) || matchPhrase(ASIDE_MARKERS, tokens, index)) {
     return isAdverbialAlso(tokens, index) ? 'none' : 'marker';
   }
+  if (word === 'oh' && getWord(tokens, index + 1) === ',' && getWord(tokens, index + 2) === 'and')
+    return 'marker';
   if (word === '.' && ABBREVIATIONS.has(getWord(tokens, index - 1))) return 'none';
-  if (['.', '!', '?', ';', '•', '|'].includes(word)) return 'sentence';
+  if (['.', '!', '?', ';', '•', '|', 'oh', 'ooh'].includes(word)) return 'sentence';
   if (['so', 'but', ':', '(', '-', '–', '—'].includes(word)) return 'dependent';
   if (['and', 'then', 'plus', 'after', '&', '+'].includes(word)) return 'and';
   if (word === ',') return 'comma';

@@ -1,0 +1,67 @@
+// Phrases that show a thought's type wherever they stand in it.
+import { isImperative } from '../language/grammar';
+import { TASK_VERBS } from '../language/vocabulary';
+import { createWordSet } from '../language/wordSet';
+import { getToken, type Token } from '../tokens';
+
+/** Only a `clearTask` may remind without the user's confirmation. */
+export type Classification = 'clearTask' | 'likelyTask' | 'memory';
+
+function createCuePattern(cues: string[]): RegExp {
+  return new RegExp(` (?:${cues.join('|')}) `);
+}
+
+const OBLIGATION_PATTERN = createCuePattern([
+  '(?=need)(?<! (?:no|dont|doesnt|didnt|you|never|only|people) )needs?',
+  '(?=ha)(?<! (?:dont|doesnt|didnt|you) )ha(?:ve|s) to|(?:ive|weve) got to|gotta',
+  'must(?! have| be)|(?:i|we) (?:really |probably )?should(?! have)|(?:should|must) be \\w+(?:ed|ne)',
+  'remind me|reminder|dont forget|(?:forgot|forgetting|remember|supposed|meaning) to',
+  '(?:i|we|still) (?:still )?(?:havent|have not)(?! been| seen| felt| had| slept| laughed)',
+  'never (?:replied|answered|paid|sent|got back|got round|got around)|still not (?:\\w+ed|sent|paid|done)',
+  '(?:promised|told|said)(?: \\w+){0,2} (?:id|i would|ill)|promised(?: \\w+)? to|i owe',
+  '(?:asked|wants|needs|reminded|expects) (?:me|us) to|waiting (?:for|on) (?:me|my)',
+  'due(?! to)|overdue|deadline|(?:my|the|to) (?:\\S+ ){0,2}(?:list|calendar)',
+  "(?:im|we're|were|are|am|nearly|almost|all|run|ran|running) out of(?! (?:the )?(?:office|town|time|breath|ideas))",
+  'low on|running (?:low|out)|(?:nearly|almost) (?:out|empty|gone)|no \\w+ left|could do with',
+]);
+
+const INTENTION_PATTERN = createCuePattern([
+  "(?:ill|we'll|i will|we will)(?! never| always)|lets|(?:im|i am|we're|we are) (?:going to|gonna)",
+]);
+
+const OPINION_WORDS = createWordSet(`
+  good great best better nice lovely amazing brilliant beautiful awesome perfect delicious excellent
+  bad worst worse awful terrible horrible overrated underrated cheaper cheapest funny weird cool
+  interesting happy sad proud tired exhausted anxious calm stressed rough hard feeling feel feels
+  felt love loved loves loving hate hates mood fun cute gorgeous productive headache migraine`);
+
+function joinWords(tokens: Token[]): string {
+  return ` ${tokens.map((token) => token.word).join(' ')} `;
+}
+
+/** True for "the car needs a wash", "I still haven't replied" and "we're out of milk". */
+export function statesObligation(tokens: Token[]): boolean {
+  return OBLIGATION_PATTERN.test(joinWords(tokens));
+}
+
+export function statesIntention(tokens: Token[]): boolean {
+  return INTENTION_PATTERN.test(joinWords(tokens));
+}
+
+export function statesOpinion(tokens: Token[]): boolean {
+  return tokens.some((token) => !token.mention && OPINION_WORDS.has(token.word));
+}
+
+/** True for "the tap is dripping, call the plumber" and "it closes Friday get it in". */
+export function hasLaterInstruction(tokens: Token[]): boolean {
+  return tokens.some((token, index) => {
+    if (index === 0 || !TASK_VERBS.has(token.word)) return false;
+    const previous = getToken(tokens, index - 1);
+    const opensClause =
+      previous.kind === 'punctuation' ||
+      ['so', 'please', 'pls'].includes(previous.word) ||
+      (previous.mention !== null && previous.mention.role !== 'past');
+    const hasObject = getToken(tokens, index + 1).kind === 'word';
+    return opensClause && (hasObject || token.wordClass === 'verb') && isImperative(tokens, index);
+  });
+}

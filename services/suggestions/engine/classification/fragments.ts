@@ -1,0 +1,80 @@
+// A fragment has no verb: "bin bags", "dentist Friday", "locker 12 code 0930".
+import type { DateParts } from '../dates/dateParts';
+import { DETERMINERS, PREPOSITIONS, QUESTION_WORDS } from '../language/functionWords';
+import { isChoreNoun, isErrandNoun, isEventNoun } from '../language/grammar';
+import { ANNIVERSARY_WORDS, FACT_NOUNS, UNITS } from '../language/vocabulary';
+import { createWordSet } from '../language/wordSet';
+import { getToken, getWord, isContentToken, type Token } from '../tokens';
+import { type Classification, statesOpinion } from './cues';
+
+const LOCATION_WORDS = createWordSet('in under behind inside on at near above beside by opposite');
+const CREATIVE_WORKS = createWordSet(
+  'app game story novel song poem film movie podcast blog sketch tattoo website show series book',
+);
+const VALUE_MARKS = createWordSet('= " “ per but');
+const MAX_BARE_NOUN_LENGTH = 2;
+
+function getLastToken(tokens: Token[]): Token {
+  return getToken(tokens, tokens.length - 1);
+}
+
+/** True for "bike lock 7731", "paint colour: sage" and "1/2 cup rice to 1 cup water". */
+function recordsValue(words: Token[]): boolean {
+  const numberCount = words.filter((token) => token.kind === 'number').length;
+  const last = getLastToken(words);
+  // "Milk x2" is a quantity to buy.
+  if (last.kind === 'number' && !/^x\d|\dx$/.test(last.word)) return true;
+  return words.some(({ word, lemma, kind }, index) => {
+    if (kind === 'link' || VALUE_MARKS.has(word)) return true;
+    if (FACT_NOUNS.has(lemma)) return numberCount > 0 || /^[:-]$/.test(getWord(words, index + 1));
+    return numberCount > 1 && (UNITS.has(lemma) || word === 'to' || /^\d+(?:g|ml|oz)$/.test(word));
+  });
+}
+
+/** True for "a cafe that only sells toast" and "podcast about quitting". */
+function describesConcept(words: Token[], head: Token[]): boolean {
+  const hasRelativeClause = words.some(
+    ({ word }, index) => QUESTION_WORDS.has(word) || (word === 'that' && index > 0),
+  );
+  const hasSubject = words.some(({ word }) => word === 'about' || word === 'of');
+  const isLongDescription = ['a', 'an'].includes(getWord(words, 0)) && words.length > 5;
+  return (
+    hasRelativeClause ||
+    isLongDescription ||
+    (hasSubject && CREATIVE_WORKS.has(getLastToken(head).word))
+  );
+}
+
+function classifyDatedFragment(words: Token[], head: Token[], date: DateParts): Classification {
+  if (date.time || date.repeat) return 'clearTask';
+  const isAnniversary = ANNIVERSARY_WORDS.has(getLastToken(head).word) && date.month !== undefined;
+  const isDiaryEntry = date.isToday && (statesOpinion(words) || recordsValue(words));
+  return isAnniversary || isDiaryEntry ? 'memory' : 'clearTask';
+}
+
+export function classifyFragment(tokens: Token[], date: DateParts | undefined): Classification {
+  const words = tokens.filter(
+    ({ mention, kind, word }) => !mention && kind !== 'hashtag' && word !== '.' && word !== '!',
+  );
+  const prepositionIndex = words.findIndex((token) => PREPOSITIONS.has(token.word));
+  const head = (prepositionIndex < 0 ? words : words.slice(0, prepositionIndex)).filter(
+    isContentToken,
+  );
+  if (date) return classifyDatedFragment(words, head, date);
+  if (statesOpinion(words) || recordsValue(words) || describesConcept(words, head)) return 'memory';
+
+  const headNoun = getLastToken(head);
+  if (isEventNoun(headNoun)) return 'likelyTask';
+  const isLocation =
+    LOCATION_WORDS.has(getWord(words, prepositionIndex)) &&
+    (DETERMINERS.has(getWord(words, prepositionIndex + 1)) || !isChoreNoun(headNoun));
+  if (isLocation) return 'memory';
+  if (FACT_NOUNS.has(headNoun.word) && words.length > 1) return 'memory';
+  if (isErrandNoun(headNoun) || getWord(words, 0) === 'something') return 'likelyTask';
+  if (words.some((token) => FACT_NOUNS.has(token.lemma))) return 'memory';
+  const isBareNoun =
+    words.length <= MAX_BARE_NOUN_LENGTH &&
+    head.length > 0 &&
+    head.every((token) => token.canBeNoun);
+  return isBareNoun || head.some(isErrandNoun) ? 'likelyTask' : 'memory';
+}
