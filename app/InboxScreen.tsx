@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CaptureMenu } from '@/components/inbox/CaptureMenu';
 import { InboxRow } from '@/components/inbox/InboxRow';
+import { ParkedRow } from '@/components/parking/ParkedRow';
 import {
   Button,
   EmptyState,
@@ -46,18 +47,31 @@ export function InboxScreen(): ReactNode {
     { label: 'Delete', icon: 'trash-outline', onPress: actions.deleteCaptures },
   ];
 
-  const header =
-    list.items.length > 1 ? (
-      <View style={styles.header}>
-        <Button
-          label="Sort one at a time"
-          icon="albums-outline"
-          size="small"
-          variant="text"
-          onPress={() => navigation.navigate('Triage')}
-        />
-      </View>
-    ) : null;
+  const header = (
+    <>
+      <ParkedRow />
+      {list.items.length > 1 && (
+        <View style={styles.header}>
+          <Button
+            label="Sort one at a time"
+            icon="albums-outline"
+            size="small"
+            variant="text"
+            onPress={() => navigation.navigate('Triage')}
+          />
+        </View>
+      )}
+    </>
+  );
+  const emptyState = (
+    <>
+      <ParkedRow />
+      <EmptyState
+        icon={ITEM_TYPE_DISPLAY.capture.icon}
+        title="Nothing waiting. Capture something."
+      />
+    </>
+  );
 
   return (
     <>
@@ -66,12 +80,7 @@ export function InboxScreen(): ReactNode {
         keyExtractor={(capture) => capture.id}
         getItemType={(capture) => capture.kind}
         ListHeaderComponent={header}
-        emptyState={
-          <EmptyState
-            icon={ITEM_TYPE_DISPLAY.capture.icon}
-            title="Nothing waiting. Capture something."
-          />
-        }
+        emptyState={emptyState}
         renderItem={({ item }) => (
           <InboxRow
             capture={item}

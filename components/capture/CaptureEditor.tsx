@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { EditorScreen } from '@/components/detail/EditorScreen';
 import { NotesField } from '@/components/fields/NotesField';
 import { CaptureMenu } from '@/components/inbox/CaptureMenu';
+import { AddToMemorySheet } from '@/components/memories/AddToMemorySheet';
+import { ParkedNotice } from '@/components/parking/ParkedNotice';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { Button, Card, IconButton } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
@@ -12,7 +14,6 @@ import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
-import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
@@ -34,9 +35,8 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const { captures } = useServices();
   const actions = useCaptureActions();
   const analysis = useCaptureAnalysis(capture);
-  const hasStoredProposal = useSortStatus(capture) === 'ready';
   const continuationIdsRef = useRef<string[]>([]);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'addToMemory' | null>(null);
   const { id } = capture;
   const isVoice = capture.kind === 'voice';
 
@@ -65,13 +65,14 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
       <IconButton
         icon="ellipsis-vertical"
         label="More actions"
-        onPress={() => runAfterSave(() => setIsMenuOpen(true))}
+        onPress={() => runAfterSave(() => setOpenSheet('menu'))}
       />
     </>
   );
 
   return (
     <EditorScreen title="Capture" autosave={autosave} actions={headerActions}>
+      <ParkedNotice item={capture} />
       <Card variant="sand">
         <CaptureSourceLine capture={capture} />
         <CaptureAudio capture={capture} />
@@ -85,14 +86,12 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
         />
       </Card>
       <SortStatusBadge capture={capture} />
-      {!hasStoredProposal && (
-        <ProposalCard
-          analysis={analysis}
-          onAccept={() => runAfterSave(() => actions.acceptSuggestion(id))}
-          onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
-          onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}
-        />
-      )}
+      <ProposalCard
+        analysis={analysis}
+        onAccept={() => runAfterSave(() => actions.acceptSuggestion(id))}
+        onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
+        onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}
+      />
       <View style={styles.buttons}>
         {(['task', 'memory'] as const).map((type) => (
           <Button
@@ -105,7 +104,15 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
           />
         ))}
       </View>
-      {isMenuOpen && <CaptureMenu capture={capture} onClose={() => setIsMenuOpen(false)} />}
+      <Button
+        label="Add to a Memory"
+        variant="text"
+        onPress={() => runAfterSave(() => setOpenSheet('addToMemory'))}
+      />
+      {openSheet === 'menu' && <CaptureMenu capture={capture} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'addToMemory' && (
+        <AddToMemorySheet capture={capture} onClose={() => setOpenSheet(null)} />
+      )}
     </EditorScreen>
   );
 }

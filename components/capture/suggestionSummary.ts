@@ -1,14 +1,14 @@
 import type { IconName } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import type { SuggestedItem } from '@/hooks/capture/useCaptureAnalysis';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
-import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { formatItemCounts } from '@/utils/itemSummary';
 
 /** "Task · Sat 9 Jan, 09:00 · Every day · #home" */
 export function formatSuggestion(
-  { type, dueAt, repeatRule, tags }: Pick<Suggestion, 'type' | 'dueAt' | 'repeatRule' | 'tags'>,
+  { type, dueAt, repeatRule, tags }: SuggestedItem,
   formatter: DateFormatter,
 ): string {
   return [
@@ -23,7 +23,7 @@ export function formatSuggestion(
 
 /** The label and icon of the chip that stands for all of a capture's suggestions. */
 export function summarizeSuggestions(
-  suggestions: Suggestion[],
+  suggestions: SuggestedItem[],
   formatter: DateFormatter,
 ): { label: string; icon: IconName } {
   const [suggestion] = suggestions;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { AddToMemorySheet } from '@/components/memories/AddToMemorySheet';
 import { type IconName, SettingsGroup, SettingsRow, Sheet } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
@@ -22,7 +23,9 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
   const actions = useCaptureActions();
   const runAction = useRunAction();
   const sortWithAi = useSortWithAi();
-  const hasSuggestion = useCaptureAnalysis(capture).suggestions.length > 0;
+  const { suggestions, isStoredProposal } = useCaptureAnalysis(capture);
+  const [isChoosingMemory, setIsChoosingMemory] = useState(false);
+  const hasSuggestion = suggestions.length > 0 && !isStoredProposal;
   const text = getCaptureText(capture);
 
   function renderAction(icon: IconName, title: string, action: () => void): ReactNode {
@@ -33,6 +36,7 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
     return <SettingsRow icon={icon} title={title} onPress={handlePress} />;
   }
 
+  if (isChoosingMemory) return <AddToMemorySheet capture={capture} onClose={onClose} />;
   return (
     <Sheet isOpen title="More actions" onClose={onClose}>
       <SettingsGroup>
@@ -45,6 +49,11 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
           renderAction('close-circle-outline', 'Remove suggestion', () =>
             actions.rejectSuggestion(capture.id),
           )}
+        <SettingsRow
+          icon="bookmarks-outline"
+          title="Add to a Memory"
+          onPress={() => setIsChoosingMemory(true)}
+        />
         {text !== '' &&
           renderAction('copy-outline', 'Copy text', () =>
             runAction(() => sharing.copyText(text), 'Copied'),

@@ -7,12 +7,7 @@ import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { Button, IconButton, ListRow } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
-import {
-  type CaptureAnalysis,
-  EMPTY_ANALYSIS,
-  useCaptureAnalysis,
-} from '@/hooks/capture/useCaptureAnalysis';
-import { useSortStatus } from '@/hooks/sorting/useSortStatus';
+import { type CaptureAnalysis, useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
@@ -23,6 +18,7 @@ import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
 import { useStyles } from './InboxRow.styles';
 import { ProposalLine } from './ProposalLine';
+import { ReminderNote } from './ReminderNote';
 
 /** More than three lines hold, so that long text is neither laid out nor read aloud in full. */
 const MAX_PREVIEW_LENGTH = 240;
@@ -36,9 +32,13 @@ interface InboxRowProps extends SelectableRowProps {
  * The suggested type, when the type is all there is to propose. The row then highlights the
  * matching button and needs no line for the proposal.
  */
-function getBareType({ suggestions, duplicate }: CaptureAnalysis): 'task' | 'memory' | null {
+function getBareType({
+  suggestions,
+  isStoredProposal,
+  duplicate,
+}: CaptureAnalysis): 'task' | 'memory' | null {
   const [suggestion] = suggestions;
-  if (!suggestion || suggestions.length > 1 || duplicate) return null;
+  if (!suggestion || suggestions.length > 1 || isStoredProposal || duplicate) return null;
   return suggestion.dueAt || suggestion.tags.length > 0 ? null : suggestion.type;
 }
 
@@ -53,10 +53,9 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
   const { aiEnabled } = useSettings();
   const actions = useCaptureActions();
   const sortWithAi = useSortWithAi();
-  const hasStoredProposal = useSortStatus(capture) === 'ready';
-  const offlineAnalysis = useCaptureAnalysis(capture);
-  const analysis = hasStoredProposal ? EMPTY_ANALYSIS : offlineAnalysis;
+  const analysis = useCaptureAnalysis(capture);
   const bareType = getBareType(analysis);
+  const hasSuggestedDate = analysis.suggestions.some((suggestion) => suggestion.dueAt);
   const isSelecting = selectionProps.isSelected !== undefined;
 
   const source = describeSource(capture);
@@ -67,9 +66,10 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
 
   const controls = (
     <>
+      {hasSuggestedDate && <ReminderNote captureId={capture.id} />}
       <CaptureAudio capture={capture} />
       <SortStatusBadge capture={capture} />
-      {!bareType && (
+      {!bareType && !analysis.isStoredProposal && (
         <ProposalLine captureId={capture.id} analysis={analysis} isDisabled={isSelecting} />
       )}
       <View style={styles.actions}>

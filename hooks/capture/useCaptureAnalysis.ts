@@ -1,29 +1,53 @@
 import { useServices } from '@/contexts/ServicesContext';
+import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
+export type SuggestedItem = Pick<Suggestion, 'type' | 'title' | 'dueAt' | 'repeatRule' | 'tags'>;
+
 export interface CaptureAnalysis {
-  suggestions: Suggestion[];
+  /** The items that accepting creates. */
+  suggestions: SuggestedItem[];
+  /** True when `suggestions` come from the AI or from edits in Sort Review. */
+  isStoredProposal: boolean;
   duplicate: DuplicateMatch | null;
 }
 
-export const EMPTY_ANALYSIS: CaptureAnalysis = { suggestions: [], duplicate: null };
+const EMPTY_ANALYSIS: CaptureAnalysis = {
+  suggestions: [],
+  isStoredProposal: false,
+  duplicate: null,
+};
 
 /** Empty until it has loaded, so a capture is never kept off the screen for its analysis. */
 export function useCaptureAnalysis(capture: Capture): CaptureAnalysis {
   const services = useServices();
+  const isStoredProposal = useSortStatus(capture) === 'ready';
+
+  async function analyzeCapture(): Promise<CaptureAnalysis> {
+    if (isStoredProposal) {
+      const review = await services.review.loadReview(capture.id);
+      return { suggestions: review?.proposal.items ?? [], isStoredProposal, duplicate: null };
+    }
+    const suggestions = await services.suggestions.suggestForCapture(capture);
+    const duplicate = await services.duplicates.findDuplicate(capture, suggestions);
+    return { suggestions, isStoredProposal, duplicate };
+  }
+
   const { data } = useDatabaseQuery(
-    ['captureAnalysis', capture.id, capture.suggestionRejected, getCaptureText(capture)],
-    async () => {
-      const suggestions = await services.suggestions.suggestForCapture(capture);
-      const duplicate = await services.duplicates.findDuplicate(capture, suggestions);
-      return { captureId: capture.id, suggestions, duplicate };
-    },
+    [
+      'captureAnalysis',
+      capture.id,
+      capture.suggestionRejected,
+      isStoredProposal,
+      getCaptureText(capture),
+    ],
+    async () => ({ captureId: capture.id, analysis: await analyzeCapture() }),
     { keepsPreviousData: true },
   );
   // A recycled list row would otherwise show the analysis of its previous capture.
-  return data?.captureId === capture.id ? data : EMPTY_ANALYSIS;
+  return data?.captureId === capture.id ? data.analysis : EMPTY_ANALYSIS;
 }

@@ -1,7 +1,14 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { useServices } from '@/contexts/ServicesContext';
+import { useUiState } from '@/contexts/UiContext';
 import { playHaptic } from '@/hooks/haptics';
+import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
+import type { ItemChange } from '@/types/items';
+
+const SAVED_MESSAGE = 'Saved';
 
 export interface SavedToastOptions {
   captureIds: string[];
@@ -10,18 +17,61 @@ export interface SavedToastOptions {
   hasUndo?: boolean;
 }
 
-/** Returns a function that confirms committed captures. */
+function getNewlyTranscribedIds(itemChanges: ItemChange[]): string[] {
+  return itemChanges.flatMap(({ previous, current }) => {
+    const hadNoTranscript = previous?.type === 'capture' && previous.transcript === null;
+    return hadNoTranscript && current?.type === 'capture' && current.transcript ? current.id : [];
+  });
+}
+
+/**
+ * Returns a function that confirms committed captures at once. When a reminder is then scheduled
+ * for one, or for a recording that got its transcript, the toast says when it will ring.
+ */
 export function useSavedToast(): (options: SavedToastOptions) => void {
-  const { trash } = useServices();
+  const { database, reminders, trash } = useServices();
+  const formatter = useDateFormatter();
   const runAction = useRunAction();
   const showToast = useToast();
+  const visibleToast = useUiState((state) => state.toast);
+  const [latestCaptureIds, setLatestCaptureIds] = useState<string[]>([]);
 
-  return ({ captureIds, message = 'Saved', hasUndo = false }) => {
+  const announceReminder = useEffectEvent((remindAt: string) => {
+    // Any other toast is about a later action, and may hold its Undo.
+    if (visibleToast && visibleToast.message !== SAVED_MESSAGE) return;
+    const message = `${SAVED_MESSAGE}. Reminding you ${formatter.formatRelative(remindAt)}`;
+    showToast({ message, action: visibleToast?.action });
+  });
+
+  useEffect(() => {
+    let isLatest = true;
+    void Promise.all(latestCaptureIds.map((id) => reminders.getScheduledReminder(id))).then(
+      (times) => {
+        const [earliestTime] = times.filter((time) => time !== null).sort();
+        if (isLatest && earliestTime) announceReminder(earliestTime);
+      },
+    );
+    return () => {
+      isLatest = false;
+    };
+  }, [latestCaptureIds, reminders]);
+
+  useEffect(
+    () =>
+      database.addChangeListener(({ itemChanges }) => {
+        const captureIds = getNewlyTranscribedIds(itemChanges);
+        if (captureIds.length > 0) setLatestCaptureIds(captureIds);
+      }),
+    [database],
+  );
+
+  return ({ captureIds, message = SAVED_MESSAGE, hasUndo = false }) => {
     const undoAction = {
       label: 'Undo',
       onPress: () => void runAction(() => trash.moveToTrash(captureIds), 'Moved to Trash'),
     };
     playHaptic('success');
     showToast({ message, action: hasUndo ? undoAction : undefined });
+    setLatestCaptureIds(captureIds);
   };
 }
