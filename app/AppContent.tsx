@@ -6,6 +6,7 @@ import {
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { CaptureOverlays } from '@/components/capture/CaptureOverlays';
+import { SortingProvider } from '@/components/sorting/SortingProvider';
 import { FocusScope, SheetHost, ToastHost } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
@@ -66,10 +67,12 @@ export function AppContent(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigatorReady(true)}
     >
-      <FocusScope isActive={!hasOpenSheet} style={styles.fill}>
-        <RootNavigator />
-      </FocusScope>
-      {isNavigatorReady && <AppOverlays />}
+      <SortingProvider>
+        <FocusScope isActive={!hasOpenSheet} style={styles.fill}>
+          <RootNavigator />
+        </FocusScope>
+        {isNavigatorReady && <AppOverlays />}
+      </SortingProvider>
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import { useSettings } from '@/hooks/useSettings';
 import type { RootStackParamList } from '@/types/navigation';
 
 import { AboutScreen } from './AboutScreen';
+import { AiSettingsScreen } from './AiSettingsScreen';
 import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
 import { LicensesScreen } from './LicensesScreen';
@@ -12,6 +13,7 @@ import { MemoryDetailScreen } from './MemoryDetailScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { SortReviewScreen } from './SortReviewScreen';
 import { TaskDetailScreen } from './TaskDetailScreen';
 import { TrashScreen } from './TrashScreen';
 
@@ -31,9 +33,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Group navigationKey={onboardingCompleted ? 'home' : 'onboarding'}>
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
+        <Stack.Screen name="SortReview" component={SortReviewScreen} />
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
         <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -28,6 +28,11 @@ interface SheetFrameProps {
   keyboardHeight: number;
 }
 
+/** Moves keyboard focus into the dialog. It runs before the `autoFocus` of a field in the content. */
+function focusOnMount(view: ViewInstance | null): void {
+  view?.focus();
+}
+
 function SheetHandle(): ReactNode {
   const styles = useStyles();
   return (
@@ -49,17 +54,11 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const removeSheet = useUiState((state) => state.removeSheet);
   const bottomSheetRef = useRef<BottomSheet>(null);
-  const dialogRef = useRef<ViewInstance>(null);
-  const hasReceivedFocusRef = useRef(false);
   const [swipeCount, setSwipeCount] = useState(0);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
 
   useBackButton(isTopmost, onClose);
-
-  useEffect(() => {
-    if (!hasReceivedFocusRef.current) dialogRef.current?.focus();
-  }, []);
 
   useEffect(() => {
     backdropOpacity.set(withTiming(isClosing ? 0 : 1, ANIMATION_CONFIG));
@@ -90,23 +89,14 @@ export function SheetFrame({
 
   return (
     <FocusScope isActive={isTopmost} style={styles.fill}>
-      <View
-        ref={dialogRef}
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        tabIndex={-1}
-        onFocusCapture={() => {
-          hasReceivedFocusRef.current = true;
-        }}
-        style={[styles.fill, styles.dialog]}
-      >
+      <View role="dialog" aria-modal aria-label={label} style={styles.fill}>
         <Animated.View style={[styles.fill, styles.backdrop, backdropStyle]}>
           <Pressable
+            ref={focusOnMount}
             accessible={false}
             tabIndex={-1}
             onPress={isDismissible ? () => onClose() : undefined}
-            style={[styles.fill, styles.dialog]}
+            style={[styles.fill, styles.dismissArea]}
           />
           <View style={[styles.keyboardUnderlay, { height: keyboardHeight }]} />
         </Animated.View>
