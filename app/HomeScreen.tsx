@@ -7,19 +7,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
-import { EmptyState, getInertProps } from '@/components/ui';
+import { getInertProps } from '@/components/ui';
 import { useUiState } from '@/contexts/UiContext';
 import { useStyles } from '@/styles/home.styles';
 import type { HomeTabParamList } from '@/types/navigation';
 
+import { InboxScreen } from './InboxScreen';
 import { MemoriesScreen } from './MemoriesScreen';
 import { TasksScreen } from './TasksScreen';
 
 const Tabs = createMaterialTopTabNavigator<HomeTabParamList>();
 
-const InboxScreen = (): ReactNode => (
-  <EmptyState icon="file-tray-outline" title="Nothing waiting. Capture something." />
-);
 
 /** The pager keeps every tab mounted, so the ones off screen must not take focus. */
 function TabPanel({ name, children }: { name: string; children: ReactNode }): ReactNode {

@@ -15,6 +15,10 @@ import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SortReviewScreen } from './SortReviewScreen';
 import { TaskDetailScreen } from './TaskDetailScreen';
+import { CaptureDetailScreen } from './CaptureDetailScreen';
+import { TriageScreen } from './TriageScreen';
+import { JustOneThingScreen } from './JustOneThingScreen';
+import { ParkedScreen } from './ParkedScreen';
 import { TrashScreen } from './TrashScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,6 +38,10 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
         <Stack.Screen name="SortReview" component={SortReviewScreen} />
+        <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
+        <Stack.Screen name="Triage" component={TriageScreen} />
+        <Stack.Screen name="JustOneThing" component={JustOneThingScreen} />
+        <Stack.Screen name="Parked" component={ParkedScreen} />
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
