@@ -83,6 +83,7 @@ export function createReminderService(
     async getScheduledReminder(itemId) {
       try {
         await worker.processPendingWork();
+        if ((await notifier.listRestrictions()).includes('channel')) return null;
       } catch (error) {
         await crashLog.reportError('reminders.reconcile', error);
         return null;
