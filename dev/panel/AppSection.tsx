@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { PanelButton, PanelNote, PanelRow, PanelSection } from './controls';
 import type { PhoneProps } from '../phone/phone';
 import { reinstallApp } from '../platform/browserStorage';
+import { addThreeWeeksAwaySample } from '../sampleData/threeWeeksAway';
 
 export function AppSection({ phone }: PhoneProps): ReactElement {
   const { lifecycle } = phone.platform;
@@ -12,8 +13,8 @@ export function AppSection({ phone }: PhoneProps): ReactElement {
   const [isConfirmingReinstall, setIsConfirmingReinstall] = useState(false);
   const [resultMessage, setResultMessage] = useState('');
 
-  function addSampleData(): void {
-    phone.seeder.addSampleData().then(
+  function addSample(storeSample: () => Promise<void>): void {
+    storeSample().then(
       () => setResultMessage('Sample data added.'),
       (error: unknown) => setResultMessage(getUserMessage(error)),
     );
@@ -41,7 +42,14 @@ export function AppSection({ phone }: PhoneProps): ReactElement {
               label={isAppOpen ? 'Close the app' : 'Open the app'}
               onClick={isAppOpen ? lifecycle.closeApp : lifecycle.openApp}
             />
-            <PanelButton label="Add sample data" onClick={addSampleData} />
+            <PanelButton
+              label="Add sample data"
+              onClick={() => addSample(phone.seeder.addSampleData)}
+            />
+            <PanelButton
+              label="Three weeks away"
+              onClick={() => addSample(() => phone.loadServices().then(addThreeWeeksAwaySample))}
+            />
             <PanelButton label="Run background task" onClick={runBackgroundTask} />
             <PanelButton label="Reinstall" onClick={() => setIsConfirmingReinstall(true)} />
           </PanelRow>

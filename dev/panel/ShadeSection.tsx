@@ -1,5 +1,3 @@
-import './shade.css';
-
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { PanelSection } from './controls';
@@ -9,7 +7,6 @@ export function ShadeSection({ children }: PropsWithChildren): ReactElement {
   return (
     <PanelSection title="Notification shade" icon="notifications-outline">
       {children}
-      <p className="panel-note shade-empty">No notifications.</p>
     </PanelSection>
   );
 }

@@ -4,10 +4,6 @@
   background: var(--fill);
 }
 
-.notification ~ .shade-empty {
-  display: none;
-}
-
 .notification-header,
 .notification-actions {
   display: flex;

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
+import { Image } from 'react-native';
 
 import type { PhoneProps } from './phone';
 import { useClockTime } from './useClockTime';
-import { PanelIcon } from '../panel/controls';
+
+const ICON_STYLE = { width: 60, height: 60, borderRadius: 30 };
 
 /** The phone's home screen, shown while the app is closed. */
 export function Launcher({ phone }: PhoneProps): ReactElement {
@@ -14,9 +16,7 @@ export function Launcher({ phone }: PhoneProps): ReactElement {
     <main className="launcher">
       <h1>{dayjs(time).format('dddd, D MMMM')}</h1>
       <button type="button" aria-label="Open OhAlso" onClick={lifecycle.openApp}>
-        <span className="launcher-icon">
-          <PanelIcon name="chatbubble-ellipses" size={28} />
-        </span>
+        <Image source={require('@/assets/images/icon.png')} style={ICON_STYLE} />
         OhAlso
       </button>
     </main>

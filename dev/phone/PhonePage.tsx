@@ -9,6 +9,7 @@ import type { Phone } from './phone';
 import { StatusBar } from './StatusBar';
 import { PanelIcon } from '../panel/controls';
 import { PhonePanel } from '../panel/PhonePanel';
+import { OutsideOverlays } from '../quickAccess/OutsideOverlays';
 
 interface PhonePageProps {
   phonePromise: Promise<Phone>;
@@ -16,12 +17,26 @@ interface PhonePageProps {
 
 function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
   const phone = use(phonePromise);
+  const { outsideCapture } = phone;
   const { backButton, lifecycle, permissions } = phone.platform;
   const { isAppOpen } = useStore(lifecycle.store);
   // Has an effect only in a narrow window, where the panel is otherwise hidden.
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   useEffect(() => permissions.addOpenSettingsListener(() => setIsPanelOpen(true)), [permissions]);
+  // The overlays and toasts of an outside capture appear on the screen behind the panel.
+  useEffect(
+    () =>
+      outsideCapture.store.subscribe(({ draft, session, toastMessage }) => {
+        if (draft || session || toastMessage) setIsPanelOpen(false);
+      }),
+    [outsideCapture],
+  );
+
+  function pressHome(): void {
+    void outsideCapture.closeTextSheet();
+    lifecycle.closeApp();
+  }
 
   return (
     <div className="phone-page" data-panel-open={isPanelOpen}>
@@ -33,12 +48,13 @@ function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
         />
         <div className="phone-screen" data-testid="phone-screen">
           {isAppOpen ? <App loadServices={phone.loadServices} /> : <Launcher phone={phone} />}
+          <OutsideOverlays phone={phone} />
         </div>
         <nav className="navigation-bar" aria-label="System navigation">
           <button type="button" aria-label="System back" onClick={backButton.pressBack}>
             <PanelIcon name="caret-back" />
           </button>
-          <button type="button" aria-label="System home" onClick={lifecycle.closeApp}>
+          <button type="button" aria-label="System home" onClick={pressHome}>
             <PanelIcon name="ellipse" size={14} />
           </button>
         </nav>

@@ -159,16 +159,6 @@ body,
   cursor: pointer;
 }
 
-.launcher-icon {
-  display: grid;
-  place-items: center;
-  width: 60px;
-  height: 60px;
-  border-radius: 50%;
-  background: var(--brand);
-  color: var(--on-brand);
-}
-
 .other-tab-notice {
   margin: auto;
   padding: 24px;

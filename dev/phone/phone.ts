@@ -2,12 +2,14 @@ import { createServicesLoader, type LoadServices } from '@/services/servicesLoad
 
 import { completePendingReinstall } from '../platform/browserStorage';
 import { type BrowserPlatform, createBrowserPlatform } from '../platform/createBrowserPlatform';
+import { createOutsideCapture, type OutsideCapture } from '../quickAccess/outsideCapture';
 import { createSeeder, type Seeder } from '../sampleData/seeder';
 
 /** The simulated phone: the stand-ins, and the real services built on them. */
 export interface Phone {
   platform: BrowserPlatform;
   loadServices: LoadServices;
+  outsideCapture: OutsideCapture;
   seeder: Seeder;
 }
 
@@ -38,8 +40,16 @@ export async function bootPhone(): Promise<Phone> {
   await acquireTabLock();
   await completePendingReinstall();
   const platform = createBrowserPlatform();
-  await platform.recorder.recoverRecordings();
+  // With storage full the recording stays on disk for the next start.
+  await platform.recorder.recoverRecordings().catch(console.warn);
   const loadServices = createServicesLoader(platform);
-  window.ohalso = { platform, loadServices, seeder: createSeeder(platform, loadServices) };
+  // Android starts the same work as a headless task after each outside capture.
+  platform.outbox.addChangeListener(async () => (await loadServices()).processPendingWork());
+  window.ohalso = {
+    platform,
+    loadServices,
+    outsideCapture: createOutsideCapture(platform),
+    seeder: createSeeder(platform, loadServices),
+  };
   return window.ohalso;
 }

@@ -1,4 +1,3 @@
-
 import { MINUTE_MS } from '@/constants/time';
 import type { QuickAccess, QuickAccessState } from '@/types/quickAccess';
 import type { Clock } from '@/types/system';

@@ -1,4 +1,3 @@
-
 import type { AppLifecycle } from '@/types/system';
 import type { Transcriber, TranscriberAvailability } from '@/types/transcriber';
 import type { StoreApi } from 'zustand/vanilla';
