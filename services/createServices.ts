@@ -1,3 +1,10 @@
+import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
+import { createShadeWorker } from './quickAccess/shade.worker';
+import {
+  createTranscriptionService,
+  type TranscriptionService,
+} from './transcription/transcription.service';
+import { createOutboxWorker, type OutboxWorker } from './outbox/outbox.worker';
 import { createReminderService, type ReminderService } from './reminders/reminder.service';
 import { createParkingService, type ParkingService } from './parking/parking.service';
 import type { Platform } from '@/types/platform';
@@ -51,6 +58,8 @@ export interface Services extends CoreServices {
   review: ReviewService;
   parking: ParkingService;
   reminders: ReminderService;
+  outbox: OutboxWorker;
+  transcription: TranscriptionService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -84,15 +93,23 @@ export async function createServices(platform: Platform): Promise<Services> {
   const review = createReviewService(core, suggestions);
   const parking = createParkingService(core);
   const reminders = createReminderService(core, suggestions);
+  const outbox = createOutboxWorker(core, intake);
+  const transcription = createTranscriptionService(core);
 
   const workers: Worker[] = [
+    outbox,
     reminders,
+    createShadeWorker(core),
     createTrashWorker(core, trash),
-    createSearchCompactionWorker(core),
+    createAudioAdoptionWorker(core, intake, outbox),
+    transcription,
+    // Repeated so that a headless task also waits for the reminder of a new transcript.
+    reminders,
     sortWorker,
+    createSearchCompactionWorker(core),
   ];
   const unsubscribeWorkers = combineSubscriptions(
-    workers.map((worker) => worker.subscribeToEvents()),
+    [...new Set(workers)].map((worker) => worker.subscribeToEvents()),
   );
 
   // On a full disk the drafts stay stored and the app must still open.
@@ -120,6 +137,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     review,
     parking,
     reminders,
+    outbox,
+    transcription,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

@@ -1,3 +1,6 @@
+import { SpeechSection } from '../transcription/SpeechSection';
+import { QuickAccessSection } from '../quickAccess/QuickAccessSection';
+import { CaptureNotification } from '../quickAccess/CaptureNotification';
 import { AiSection } from '../sorting/AiSection';
 import { AlarmsSection } from '../notifier/AlarmsSection';
 import { ReminderNotifications } from '../notifier/ReminderNotifications';
@@ -14,13 +17,16 @@ export function PhonePanel({ phone }: PhoneProps): ReactElement {
   return (
     <>
       <ShadeSection>
+        <CaptureNotification phone={phone} />
         <ReminderNotifications phone={phone} />
       </ShadeSection>
+      <QuickAccessSection phone={phone} />
       <AppSection phone={phone} />
       <ClockSection phone={phone} />
       <AlarmsSection phone={phone} />
       <PermissionsSection phone={phone} />
       <SystemSection phone={phone} />
+      <SpeechSection phone={phone} />
       <AiSection ai={phone.platform.ai} />
     </>
   );
