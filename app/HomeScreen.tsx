@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { HomePrompts } from '@/components/home/HomePrompts';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
 import { getInertProps } from '@/components/ui';
 import { useUiState } from '@/contexts/UiContext';
@@ -17,7 +18,6 @@ import { MemoriesScreen } from './MemoriesScreen';
 import { TasksScreen } from './TasksScreen';
 
 const Tabs = createMaterialTopTabNavigator<HomeTabParamList>();
-
 
 /** The pager keeps every tab mounted, so the ones off screen must not take focus. */
 function TabPanel({ name, children }: { name: string; children: ReactNode }): ReactNode {
@@ -45,7 +45,12 @@ export function HomeScreen(): ReactNode {
     <View style={styles.fill}>
       <HomeHeader />
       <Tabs.Navigator
-        tabBar={(tabBarProps) => <HomeTabBar {...tabBarProps} />}
+        tabBar={(tabBarProps) => (
+          <>
+            <HomeTabBar {...tabBarProps} />
+            <HomePrompts />
+          </>
+        )}
         screenLayout={({ route, children }) => <TabPanel name={route.name}>{children}</TabPanel>}
         screenOptions={{ lazy: true, animationEnabled: !isMotionReduced }}
       >

@@ -6,20 +6,21 @@ import type { RootStackParamList } from '@/types/navigation';
 
 import { AboutScreen } from './AboutScreen';
 import { AiSettingsScreen } from './AiSettingsScreen';
+import { CaptureDetailScreen } from './CaptureDetailScreen';
 import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
+import { JustOneThingScreen } from './JustOneThingScreen';
 import { LicensesScreen } from './LicensesScreen';
 import { MemoryDetailScreen } from './MemoryDetailScreen';
 import { OnboardingScreen } from './OnboardingScreen';
+import { ParkedScreen } from './ParkedScreen';
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SortReviewScreen } from './SortReviewScreen';
 import { TaskDetailScreen } from './TaskDetailScreen';
-import { CaptureDetailScreen } from './CaptureDetailScreen';
-import { TriageScreen } from './TriageScreen';
-import { JustOneThingScreen } from './JustOneThingScreen';
-import { ParkedScreen } from './ParkedScreen';
 import { TrashScreen } from './TrashScreen';
+import { TriageScreen } from './TriageScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
+        <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
         <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -23,9 +23,12 @@ export interface StackedSheet extends SheetEntry {
   isClosing: boolean;
 }
 
+/** Highest first: something is broken, items are waiting, a feature could be turned on. */
+const HOME_PROMPT_PRIORITIES = ['warning', 'catchUp', 'offer'] as const;
+
 export interface HomePromptRequest {
   id: string;
-  priority: 'warning' | 'offer';
+  priority: (typeof HOME_PROMPT_PRIORITIES)[number];
 }
 
 export interface UiState {
@@ -49,6 +52,14 @@ export interface UiState {
 
 export function selectHasOpenSheet(state: UiState): boolean {
   return state.sheets.some((sheet) => !sheet.isClosing);
+}
+
+/** The earliest request of the highest priority. */
+export function selectActiveHomePromptId({ homePromptRequests }: UiState): string | undefined {
+  const [activeRequest] = HOME_PROMPT_PRIORITIES.flatMap((priority) =>
+    homePromptRequests.filter((request) => request.priority === priority),
+  );
+  return activeRequest?.id;
 }
 
 export function createUiStore(): StoreApi<UiState> {

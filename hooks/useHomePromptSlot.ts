@@ -1,12 +1,9 @@
 import { useEffect, useId } from 'react';
 
 import { useUiState } from '@/contexts/UiContext';
-import type { HomePromptRequest } from '@/contexts/uiStore';
+import { type HomePromptRequest, selectActiveHomePromptId } from '@/contexts/uiStore';
 
-/**
- * Requests Home's single prompt slot while `isEligible`, and returns whether the caller holds it.
- * A warning takes precedence over an offer; within a priority the earliest request wins.
- */
+/** Requests Home's single prompt slot while `isEligible`, and returns whether the caller holds it. */
 export function useHomePromptSlot(
   priority: HomePromptRequest['priority'],
   isEligible: boolean,
@@ -14,10 +11,7 @@ export function useHomePromptSlot(
   const id = useId();
   const addRequest = useUiState((state) => state.addHomePromptRequest);
   const removeRequest = useUiState((state) => state.removeHomePromptRequest);
-  const activeRequest = useUiState(
-    ({ homePromptRequests }) =>
-      homePromptRequests.find((request) => request.priority === 'warning') ?? homePromptRequests[0],
-  );
+  const activeId = useUiState(selectActiveHomePromptId);
 
   useEffect(() => {
     if (!isEligible) return;
@@ -25,5 +19,5 @@ export function useHomePromptSlot(
     return () => removeRequest(id);
   }, [id, priority, isEligible, addRequest, removeRequest]);
 
-  return isEligible && activeRequest?.id === id;
+  return isEligible && activeId === id;
 }

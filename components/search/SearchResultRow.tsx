@@ -61,6 +61,9 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps): React
     >
       <View style={styles.badges}>
         <Badge label={name} />
+        {item.type !== 'memory' && item.parkedAt ? (
+          <Badge label="Parked" icon="leaf-outline" />
+        ) : null}
         {task?.doneAt ? <Badge label="Done" icon="checkmark" tone="success" /> : null}
         {task?.dueAt && !task.doneAt ? (
           <Badge label={formatter.formatDueAt(task.dueAt)} icon="calendar-outline" />

@@ -9,6 +9,9 @@ import { IconButton } from './IconButton';
 import { useStyles } from './SelectionBar.styles';
 import { Typography } from './Typography';
 
+/** With more actions, a 320 px screen has room only for the number. */
+const MAX_ACTIONS_BESIDE_FULL_LABEL = 3;
+
 export interface SelectionAction {
   label: string;
   icon: IconName;
@@ -24,6 +27,8 @@ interface SelectionBarProps {
 
 function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode {
   const styles = useStyles();
+  const selectedCount = selection.selectedIds.length;
+  const countLabel = `${selectedCount} selected`;
 
   function runSelectionAction(action: SelectionAction): void {
     action.onPress(selection.selectedIds);
@@ -42,10 +47,10 @@ function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode 
         variant="title"
         color="onBrand"
         headingLevel={1}
+        aria-label={countLabel}
         aria-live="polite"
-        style={styles.count}
       >
-        {`${selection.selectedIds.length} selected`}
+        {actions.length > MAX_ACTIONS_BESIDE_FULL_LABEL ? selectedCount : countLabel}
       </Typography>
       <View style={styles.actions}>
         {actions.map((action) => (

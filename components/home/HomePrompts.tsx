@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { FreshStartPrompt } from '@/components/parking/FreshStartPrompt';
+import { ParkedReturnPrompt } from '@/components/parking/ParkedReturnPrompt';
+import { ScrollArea } from '@/components/ui';
+import { useUiState } from '@/contexts/UiContext';
+
+import { useStyles } from './HomePrompts.styles';
+
+/** Every prompt that Home can show. `useHomePromptSlot` lets at most one of them render. */
+export function HomePrompts(): ReactNode {
+  const styles = useStyles();
+  const hasPrompt = useUiState((state) => state.homePromptRequests.length > 0);
+
+  return (
+    <ScrollArea style={styles.container} contentContainerStyle={hasPrompt && styles.content}>
+      <FreshStartPrompt />
+      <ParkedReturnPrompt />
+    </ScrollArea>
+  );
+}
