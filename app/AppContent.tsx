@@ -12,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet } from '@/contexts/uiStore';
 import { useTheme } from '@/design';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useStyles } from '@/styles/app.styles';
 
 import { RootNavigator } from './RootNavigator';
@@ -19,6 +20,7 @@ import { RootNavigator } from './RootNavigator';
 /** Mounted once the navigator is ready, so that everything in it can call `useNavigation`. */
 function AppOverlays(): ReactNode {
   const services = useServices();
+  useNotificationTaps();
 
   useEffect(() => {
     // Waiting a frame lets the first screen's reads enter the database queue first.

@@ -24,6 +24,11 @@ import { TriageScreen } from './TriageScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** Gives each item its own screen instance, so that an editor's state never moves to another item. */
+function getItemRouteId({ params }: { params: { id: string } }): string {
+  return params.id;
+}
+
 export function RootNavigator(): ReactNode {
   const { onboardingCompleted } = useSettings();
 
@@ -36,10 +41,14 @@ export function RootNavigator(): ReactNode {
       )}
       {/* The key closes a screen opened from onboarding, so that Home is always the first route. */}
       <Stack.Group navigationKey={onboardingCompleted ? 'home' : 'onboarding'}>
-        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-        <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} />
-        <Stack.Screen name="SortReview" component={SortReviewScreen} />
-        <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={getItemRouteId} />
+        <Stack.Screen name="MemoryDetail" component={MemoryDetailScreen} getId={getItemRouteId} />
+        <Stack.Screen
+          name="SortReview"
+          component={SortReviewScreen}
+          getId={({ params }) => params.captureId}
+        />
+        <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} getId={getItemRouteId} />
         <Stack.Screen name="Triage" component={TriageScreen} />
         <Stack.Screen name="JustOneThing" component={JustOneThingScreen} />
         <Stack.Screen name="Parked" component={ParkedScreen} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { TrashRetentionRow } from '@/components/settings/TrashRetentionRow';
 import { AiSettingsRow } from '@/components/sorting/AiSettingsRow';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <SettingsGroup>
+        <ReminderSettingsRow />
         <AiSettingsRow />
       </SettingsGroup>
       <SettingsGroup title="Your data">

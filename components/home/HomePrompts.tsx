@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FreshStartPrompt } from '@/components/parking/FreshStartPrompt';
 import { ParkedReturnPrompt } from '@/components/parking/ParkedReturnPrompt';
+import { DailyNoteOffer } from '@/components/reminders/DailyNoteOffer';
 import { ScrollArea } from '@/components/ui';
 import { useUiState } from '@/contexts/UiContext';
 
@@ -16,6 +17,7 @@ export function HomePrompts(): ReactNode {
     <ScrollArea style={styles.container} contentContainerStyle={hasPrompt && styles.content}>
       <FreshStartPrompt />
       <ParkedReturnPrompt />
+      <DailyNoteOffer />
     </ScrollArea>
   );
 }
