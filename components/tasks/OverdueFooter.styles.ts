@@ -9,5 +9,11 @@ export const useStyles = defineStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: { flexGrow: 1 },
+  moveAllRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  label: { flexGrow: 1, paddingTop: SPACING.md },
 }));

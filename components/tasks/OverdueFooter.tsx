@@ -34,12 +34,11 @@ export function OverdueFooter({ count, isFolded, onToggleFold }: OverdueFooterPr
           />
         </View>
       )}
-      <View style={styles.row}>
-        <RescheduleChips subject="all" onSelect={(target) => void rescheduleOverdueTasks(target)}>
-          <Typography variant="captionStrong" color="textSecondary" style={styles.label}>
-            Move all to
-          </Typography>
-        </RescheduleChips>
+      <View style={[styles.row, styles.moveAllRow]}>
+        <Typography variant="captionStrong" color="textSecondary" style={styles.label}>
+          Move all to
+        </Typography>
+        <RescheduleChips subject="all" onSelect={(target) => void rescheduleOverdueTasks(target)} />
       </View>
     </View>
   );

@@ -8,14 +8,11 @@ interface RescheduleChipsProps {
   /** What the chips move, for their accessible names: a task's title, or "all". */
   subject: string;
   onSelect(target: RescheduleTarget): void;
-  /** Shown before the chips. */
-  children?: ReactNode;
 }
 
-export function RescheduleChips({ subject, onSelect, children }: RescheduleChipsProps): ReactNode {
+export function RescheduleChips({ subject, onSelect }: RescheduleChipsProps): ReactNode {
   return (
     <ChipRow label={`Move ${subject}`}>
-      {children}
       {RESCHEDULE_TARGETS.map((target) => (
         <Chip
           key={target}
