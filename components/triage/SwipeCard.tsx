@@ -48,7 +48,8 @@ export function SwipeCard({ onChoose, children }: SwipeCardProps): ReactNode {
 
   const panGesture = usePanGesture({
     activeOffsetX: ACTIVATION_OFFSET,
-    ...(isScrollable ? { failOffsetY: ACTIVATION_OFFSET } : { activeOffsetY: ACTIVATION_OFFSET }),
+    activeOffsetY: isScrollable ? undefined : ACTIVATION_OFFSET,
+    failOffsetY: isScrollable ? ACTIVATION_OFFSET : undefined,
     onUpdate: (event) => {
       'worklet';
       translationX.set(event.translationX);
