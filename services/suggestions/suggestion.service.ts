@@ -5,6 +5,8 @@ import type { ItemInput } from '@/services/items/itemFactory';
 import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { findProposal } from '@/services/sorting/proposal.repository';
+import { convertToItemInput } from '@/services/sorting/proposedItems';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
@@ -30,7 +32,10 @@ export interface SuggestionService {
    * only on `capture` and the locale, and does not use the database.
    */
   findDatedTasks(capture: Capture): Promise<Suggestion[]>;
-  /** Creates every suggested item. A capture without a suggestion stays in the Inbox. */
+  /**
+   * Creates every suggested item. A proposal stored by Sort Review or the AI takes precedence. A
+   * capture with neither stays in the Inbox.
+   */
   acceptSuggestions(captureIds: string[]): Promise<Conversion>;
   /** Make Task and Make Memory: one item per capture. A task takes the suggested date. */
   convertCapturesToType(captureIds: string[], type: Suggestion['type']): Promise<Conversion>;
@@ -95,6 +100,8 @@ export function createSuggestionService(core: CoreServices): SuggestionService {
     async acceptSuggestions(captureIds) {
       const suggester = await loadSuggester();
       return convertCaptures(captureIds, async (reader, capture) => {
+        const proposal = await findProposal(reader, capture.id);
+        if (proposal) return proposal.items.map(convertToItemInput);
         const text = getSuggestibleText(capture);
         return (await suggester.suggestItems(reader, text, capture)).map(buildItemInput);
       });

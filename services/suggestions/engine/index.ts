@@ -1,26 +1,18 @@
+// The pipeline: tokens, date phrases, split into thoughts, then type, due date and title of each.
 import { classifyThought } from './classification';
-import type { DateMention } from './dates/dateParts';
-import { listMentions, markDateMentions } from './dates/mentions';
-import { selectDueDate } from './dates/mentionSelection';
-import { resolveSchedule, type Schedule } from './dates/schedule';
-import type { Meridiem } from './dates/timeResolution';
+import type { Classification } from './classification/cues';
+import { type DueDate, findDueDate, findDueDates } from './dates/dueDate';
+import { markDateMentions } from './dates/mentions';
 import { extractTags } from './hashtags';
 import { isReadableEnglish } from './language/englishDetection';
-import { EVENING_WORDS, MORNING_WORDS } from './language/vocabulary';
 import { splitIntoThoughts } from './splitting';
 import { buildTitle } from './title';
 import { getSourceText, splitIntoTokens, type Token } from './tokens';
 import type { AnalysisContext, Thought, ThoughtType } from './types';
 
-interface DueDate {
-  schedule: Schedule;
-  /** The phrases that `schedule` makes redundant in the title. */
-  mentions: DateMention[];
-}
-
 const NO_DUE_DATE: DueDate = {
   schedule: { due: null, dueInMin: null, repeat: null },
-  mentions: [],
+  redundantMentions: [],
 };
 
 function readTokens(text: string, context: AnalysisContext): Token[] {
@@ -29,88 +21,73 @@ function readTokens(text: string, context: AnalysisContext): Token[] {
   return tokens;
 }
 
-function inferMeridiem(tokens: Token[]): Meridiem | undefined {
-  if (tokens.some((token) => MORNING_WORDS.has(token.word))) return 'am';
-  return tokens.some((token) => EVENING_WORDS.has(token.word)) ? 'pm' : undefined;
-}
-
-function findDueDate(tokens: Token[], context: AnalysisContext): DueDate | null {
-  const allMentions = listMentions(tokens);
-  const selection = selectDueDate(allMentions);
-  const schedule =
-    selection && resolveSchedule(selection.parts, context.now, inferMeridiem(tokens));
-  if (!schedule) return null;
-  // "Book a table for Friday" would lose its meaning without the date.
-  const isTopic = selection.mentions.length === 1 && selection.mentions[0]?.role === 'topic';
-  const negatedMentions = allMentions.filter((mention) => mention.role === 'negated');
-  return { schedule, mentions: isTopic ? [] : [...selection.mentions, ...negatedMentions] };
+function getThoughtType(classification: Classification): ThoughtType {
+  return classification === 'memory' ? 'memory' : 'task';
 }
 
 function buildThought(
   text: string,
   tokens: Token[],
-  { type, isClearTask }: Pick<Thought, 'type' | 'isClearTask'>,
+  classification: Classification,
   dueDate: DueDate | null,
 ): Thought {
-  const { schedule, mentions } = (type === 'task' && dueDate) || NO_DUE_DATE;
+  const type = getThoughtType(classification);
+  const { schedule, redundantMentions } = type === 'task' && dueDate ? dueDate : NO_DUE_DATE;
   return {
     type,
-    ...buildTitle(text, tokens, type, mentions),
+    ...buildTitle(text, tokens, type, redundantMentions),
     ...schedule,
     tags: extractTags(text, tokens),
     sourceText: getSourceText(text, tokens),
-    isClearTask,
+    isClearTask: classification === 'clearTask',
   };
 }
 
-function guessType(tokens: Token[], hasTaskHint: boolean): Pick<Thought, 'type' | 'isClearTask'> {
-  const classification = hasTaskHint ? 'clearTask' : classifyThought(tokens);
-  return {
-    type: classification === 'memory' ? 'memory' : 'task',
-    isClearTask: classification === 'clearTask',
-  };
+/** The Task hint says that a capture holds a task, not that every piece of a ramble is one. */
+function classifyPieces(pieces: Token[][], hasTaskHint: boolean): Classification[] {
+  const classifications = pieces.map(classifyThought);
+  if (!hasTaskHint) return classifications;
+  const hasTask = classifications.some((classification) => classification !== 'memory');
+  if (!hasTask) return ['clearTask', ...classifications.slice(1)];
+  return classifications.map((classification) =>
+    classification === 'memory' ? 'memory' : 'clearTask',
+  );
 }
 
 /** The thoughts in `text`, in order. Empty when `text` is blank or not English. */
 export function analyzeText(text: string, context: AnalysisContext): Thought[] {
   const tokens = readTokens(text, context);
   if (!isReadableEnglish(tokens)) return [];
-  const pieces = splitIntoThoughts(tokens).map((piece) => ({
-    piece,
-    guess: guessType(piece, false),
-  }));
-  // The Task hint says that the capture holds a task, not that every piece of a ramble is one.
-  const hasTask = pieces.some(({ guess }) => guess.type === 'task');
-  return pieces.map(({ piece, guess }, index) => {
-    const isHinted = context.hasTaskHint && (hasTask ? guess.type === 'task' : index === 0);
-    return buildThought(
-      text,
-      piece,
-      isHinted ? guessType(piece, true) : guess,
-      findDueDate(piece, context),
-    );
-  });
+  const pieces = splitIntoThoughts(tokens);
+  const classifications = classifyPieces(pieces, context.hasTaskHint);
+  const dueDates = findDueDates(pieces, context.now);
+  return pieces.map((piece, index) =>
+    buildThought(text, piece, classifications[index] ?? 'memory', dueDates[index] ?? null),
+  );
 }
 
-/** Reads the non-blank `text` as one thought, of `type` when given. A task takes the first date. */
+/** The first date of a task among `pieces`; when there is no task, the first date. */
+function findFirstDueDate(pieces: Token[][], now: string): DueDate | null {
+  const taskPieces = pieces.filter((piece) => classifyThought(piece) !== 'memory');
+  const candidates = taskPieces.length > 0 ? taskPieces : pieces;
+  return candidates.map((piece) => findDueDate(piece, now)).find(Boolean) ?? null;
+}
+
+/** Reads the non-blank `text` as exactly one thought, of `type` when given. */
 export function analyzeThought(
   text: string,
   context: AnalysisContext,
   type?: ThoughtType,
 ): Thought {
   const tokens = readTokens(text, context);
-  const guess = type
-    ? { type, isClearTask: type === 'task' }
-    : guessType(tokens, context.hasTaskHint);
+  if (type === 'memory') return buildThought(text, tokens, 'memory', null);
+  const classification =
+    type === 'task' || context.hasTaskHint ? 'clearTask' : classifyThought(tokens);
   const pieces = isReadableEnglish(tokens) ? splitIntoThoughts(tokens) : [];
-  const taskPieces = pieces.filter((piece) => classifyThought(piece) !== 'memory');
-  const dueDates = (taskPieces.length > 0 ? taskPieces : pieces).map((piece) =>
-    findDueDate(piece, context),
-  );
-  return buildThought(text, tokens, guess, dueDates.find(Boolean) ?? null);
+  return buildThought(text, tokens, classification, findFirstDueDate(pieces, context.now));
 }
 
 /** The type that the engine gives to `title`, without looking for dates. */
 export function classifyTitle(title: string): ThoughtType {
-  return guessType(splitIntoTokens(title), false).type;
+  return getThoughtType(classifyThought(splitIntoTokens(title)));
 }

@@ -22,9 +22,12 @@ const MAX_TITLE_LENGTH = 100;
 const MAX_TOKEN_COUNT = 120;
 
 const TRAILING_FILLERS = createPhraseSet(`
-  please, pls, plz, thanks, by the way, btw, and, but, so, or, oh, also, anyway, yeah, i guess,
-  you know, thats it, thats all, i think thats it, thats everything, do it, at the latest, remind me,
-  dont forget, set a reminder`);
+  please, pls, plz, by the way, btw, and, oh, also, yeah, thats it, thats all, i think thats it,
+  thats everything, at the latest`);
+/** Filler only after punctuation: "cancel the trial, do it" but not "ask Dad to do it". */
+const DETACHED_FILLERS = createPhraseSet(
+  'thanks, you know, i guess, do it, remind me, dont forget, set a reminder',
+);
 const SEPARATORS = new Set('\n,.;:-–—');
 
 /** "ER", "UM" and the "mm" of "5 mm" are words. */
@@ -62,14 +65,22 @@ function findTitleStart(tokens: Token[], type: ThoughtType): number {
   }
 }
 
+function isTrailingFiller(tokens: Token[], start: number, length: number): boolean {
+  if (start < 1) return false;
+  const isDetached = SEPARATORS.has(getWord(tokens, start - 1));
+  return (
+    matchPhrase(TRAILING_FILLERS, tokens, start) === length ||
+    (isDetached && matchPhrase(DETACHED_FILLERS, tokens, start) === length)
+  );
+}
+
 function trimTrailingFiller(tokens: Token[]): Token[] {
   let end = tokens.length;
   while (end > 0) {
-    const fillerLength = [4, 3, 2, 1].find(
-      (length) =>
-        end - length > 1 && matchPhrase(TRAILING_FILLERS, tokens, end - length) === length,
+    const fillerLength = [4, 3, 2, 1].find((length) =>
+      isTrailingFiller(tokens, end - length, length),
     );
-    if (!SEPARATORS.has(getWord(tokens, end - 1)) && !fillerLength) break;
+    if (!fillerLength && !SEPARATORS.has(getWord(tokens, end - 1))) break;
     end -= fillerLength ?? 1;
   }
   return tokens.slice(0, end);

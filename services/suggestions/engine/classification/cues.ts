@@ -17,16 +17,22 @@ const OBLIGATION_PATTERN = createCuePattern([
   'must(?! have| be)|(?:i|we) (?:really |probably )?should(?! have)|(?:should|must) be \\w+(?:ed|ne)',
   'remind me|reminder|dont forget|(?:forgot|forgetting|remember|supposed|meaning) to',
   '(?:i|we|still) (?:still )?(?:havent|have not)(?! been| seen| felt| had| slept| laughed)',
-  'never (?:replied|answered|paid|sent|got back|got round|got around)|still not (?:\\w+ed|sent|paid|done)',
+  'never (?:did|replied|answered|paid|sent|got back|got round|got around)|still not (?:\\w+ed|sent|paid|done)',
   '(?:promised|told|said)(?: \\w+){0,2} (?:id|i would|ill)|promised(?: \\w+)? to|i owe',
   '(?:asked|wants|needs|reminded|expects) (?:me|us) to|waiting (?:for|on) (?:me|my)',
   'due(?! to)|overdue|deadline|(?:my|the|to) (?:\\S+ ){0,2}(?:list|calendar)',
   "(?:im|we're|were|are|am|nearly|almost|all|run|ran|running) out of(?! (?:the )?(?:office|town|time|breath|ideas))",
   'low on|running (?:low|out)|(?:nearly|almost) (?:out|empty|gone)|no \\w+ left|could do with',
+  '(?:(?:i|we) have|weve got|ive got|theres) no (?!idea|point|way|time|rush)\\w+(?= $)|wants \\w+ing',
+  'about to (?:expire|run out|renew)|last (?:day|chance) (?:to|for)',
 ]);
 
 const INTENTION_PATTERN = createCuePattern([
   "(?:ill|we'll|i will|we will)(?! never| always)|lets|(?:im|i am|we're|we are) (?:going to|gonna)",
+]);
+
+const CANCELLATION_PATTERN = createCuePattern([
+  'no need to|already (?:did|done|paid|sent|\\w+ed)|(?:is|was|been|got) (?:cancell?ed|called off)',
 ]);
 
 const OPINION_WORDS = createWordSet(`
@@ -46,6 +52,10 @@ export function statesObligation(tokens: Token[]): boolean {
 
 export function statesIntention(tokens: Token[]): boolean {
   return INTENTION_PATTERN.test(joinWords(tokens));
+}
+
+export function statesCancellation(tokens: Token[]): boolean {
+  return CANCELLATION_PATTERN.test(joinWords(tokens));
 }
 
 export function statesOpinion(tokens: Token[]): boolean {

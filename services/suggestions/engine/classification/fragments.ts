@@ -12,6 +12,9 @@ const CREATIVE_WORKS = createWordSet(
   'app game story novel song poem film movie podcast blog sketch tattoo website show series book',
 );
 const VALUE_MARKS = createWordSet('= " “ per but');
+const TIME_UNITS = createWordSet('min mins minutes hours hrs seconds secs');
+/** "Cheque into the bank", "something for Karen". */
+const DESTINATION_WORDS = createWordSet('to into for');
 const MAX_BARE_NOUN_LENGTH = 2;
 
 function getLastToken(tokens: Token[]): Token {
@@ -22,6 +25,7 @@ function getLastToken(tokens: Token[]): Token {
 function recordsValue(words: Token[]): boolean {
   const numberCount = words.filter((token) => token.kind === 'number').length;
   const last = getLastToken(words);
+  if (TIME_UNITS.has(last.word)) return numberCount > 0;
   // "Milk x2" is a quantity to buy.
   if (last.kind === 'number' && !/^x\d|\dx$/.test(last.word)) return true;
   return words.some(({ word, lemma, kind }, index) => {
@@ -37,7 +41,10 @@ function describesConcept(words: Token[], head: Token[]): boolean {
     ({ word }, index) => QUESTION_WORDS.has(word) || (word === 'that' && index > 0),
   );
   const hasSubject = words.some(({ word }) => word === 'about' || word === 'of');
-  const isLongDescription = ['a', 'an'].includes(getWord(words, 0)) && words.length > 5;
+  const isLongDescription =
+    ['a', 'an'].includes(getWord(words, 0)) &&
+    words.length > 4 &&
+    !words.some(({ word }) => word === 'for');
   return (
     hasRelativeClause ||
     isLongDescription ||
@@ -76,5 +83,7 @@ export function classifyFragment(tokens: Token[], date: DateParts | undefined): 
     words.length <= MAX_BARE_NOUN_LENGTH &&
     head.length > 0 &&
     head.every((token) => token.canBeNoun);
-  return isBareNoun || head.some(isErrandNoun) ? 'likelyTask' : 'memory';
+  const hasDestination =
+    headNoun.canBeNoun && DESTINATION_WORDS.has(getWord(words, prepositionIndex));
+  return isBareNoun || hasDestination || head.some(isErrandNoun) ? 'likelyTask' : 'memory';
 }

@@ -2,11 +2,13 @@ import { listMentions } from '../dates/mentions';
 import { selectDueDate } from '../dates/mentionSelection';
 import { findFiniteVerb, isImperative } from '../language/grammar';
 import { createPhraseSet, matchPhrase } from '../language/phrases';
+import { createWordSet } from '../language/wordSet';
 import { readOpening } from '../opening';
 import { getWord, type Token } from '../tokens';
 import {
   type Classification,
   hasLaterInstruction,
+  statesCancellation,
   statesIntention,
   statesObligation,
 } from './cues';
@@ -19,15 +21,32 @@ const MAX_TOKEN_COUNT = 48;
 const SUBJECTLESS_OBLIGATIONS = createPhraseSet('out of, no more, owe, havent');
 const WISHES = createPhraseSet('i want to, want to, i wanna, wanna, id like to, i would like to');
 
+/** Verbs whose past tense looks like their imperative. */
+const UNINFLECTED_VERBS = createWordSet('put read cut set quit hit');
+
+/** True for "put the lights in the loft last night". */
+function isPastReport(tokens: Token[]): boolean {
+  if (!UNINFLECTED_VERBS.has(getWord(tokens, 0))) return false;
+  const dateIndex = tokens.findIndex((token) => token.mention);
+  const datesTheVerb = tokens
+    .slice(0, dateIndex + 1)
+    .every(({ word, inflection }) => word !== 'from' && inflection !== 'past');
+  const mentions = listMentions(tokens);
+  return mentions.length === 1 && mentions[0]?.role === 'past' && datesTheVerb && dateIndex > 1;
+}
+
 /** The first rule that applies decides, from the most reliable to the least. */
 export function classifyThought(allTokens: Token[]): Classification {
   const { kind, contentStart } = readOpening(allTokens, 0);
   const isQuotation = ['"', '“'].includes(getWord(allTokens, 0));
   if (isQuotation || kind === 'note') return 'memory';
-  if (kind !== 'other') return 'clearTask';
 
   const tokens = allTokens.slice(contentStart, contentStart + MAX_TOKEN_COUNT);
-  if (statesObligation(tokens) || hasLaterInstruction(tokens)) return 'clearTask';
+  if (kind === 'imperative' && isPastReport(tokens)) return 'memory';
+  if (kind !== 'other') return 'clearTask';
+  if (hasLaterInstruction(tokens)) return 'clearTask';
+  if (statesCancellation(tokens)) return statesObligation(tokens) ? 'likelyTask' : 'memory';
+  if (statesObligation(tokens)) return 'clearTask';
   if (matchPhrase(SUBJECTLESS_OBLIGATIONS, tokens, 0) > 0) return 'likelyTask';
 
   const mentions = listMentions(allTokens.slice(0, contentStart + MAX_TOKEN_COUNT));

@@ -42,6 +42,8 @@ export interface DateParts {
   time?: ClockTime;
   period?: DayPeriod;
   repeat?: Repeat;
+  /** The last day of `repeat`. With only a `shift`, it counts from the first occurrence. */
+  repeatEnd?: DateParts;
   /** True for "today", "tonight" and "this morning", which diary entries use as often as tasks. */
   isToday?: boolean;
   /** True for "yesterday" and "last Friday". */
@@ -54,11 +56,12 @@ export interface DateMention {
   /**
    * - `due`: says when to act.
    * - `topic`: dates something else ("for Friday", "Monday's meeting"); used when nothing is `due`.
+   * - `end`: "until Friday", which ends a repeat and is otherwise `due`.
    * - `correction`: replaces the mention before it.
    * - `negated`: "not today".
    * - `past`: already happened.
    */
-  role: 'due' | 'topic' | 'correction' | 'negated' | 'past';
+  role: 'due' | 'topic' | 'end' | 'correction' | 'negated' | 'past';
 }
 
 export function hasDayParts(parts: DateParts): boolean {

@@ -111,7 +111,10 @@ const monthParsers = [
     month: getMonthNumber(name),
     dayOfMonth: Number(dayOfMonth),
   })),
-  createPartParser('on (?:the )?(\\d{1,2})(?= at \\d)', ([day]) => ({ dayOfMonth: Number(day) })),
+  createPartParser(
+    'on (?:the )?(\\d{1,2})(?= at \\d)|on the (\\d{1,2})$|on (1[3-9]|2\\d|3[01])$',
+    (groups) => ({ dayOfMonth: Number(groups.find(Boolean)) }),
+  ),
   createPartParser('(\\d{1,2})th(?: day)? of the month', ([day]) => ({ dayOfMonth: Number(day) })),
   createPartParser(
     '(\\d{1,2})th(?: day(?= of))?|(1[3-9]|2\\d|3[01])|(\\d{1,2})(?= of (?:this|next|every) month)',

@@ -24,7 +24,7 @@ const UNIT_SIZES: Record<string, [field: keyof Duration, size: number]> = {
 const DAYS_PER_MONTH = 30;
 
 const AMOUNT =
-  '(?:\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|an?)';
+  '(?:3 quarter of an|\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|an?)';
 const UNIT = `(?:${Object.keys(UNIT_SIZES).join('|')})`;
 const HALF = '(?: and a half)?';
 const QUANTITY = `${AMOUNT}${HALF} ${UNIT}${HALF}`;
@@ -33,7 +33,7 @@ const QUANTITY_PATTERN = new RegExp(`(${AMOUNT})${HALF} (${UNIT})${HALF}`, 'g');
 
 function parseAmount(amount: string): number {
   if (amount.includes('half')) return 0.5;
-  if (amount.includes('quarter')) return 0.25;
+  if (amount.includes('quarter')) return amount.startsWith('3') ? 0.75 : 0.25;
   if (amount.includes('couple')) return 2;
   if (amount.includes('few')) return 3;
   return amount.startsWith('a') ? 1 : Number(amount);
@@ -78,12 +78,21 @@ export const DURATION_PARSERS: Parser[] = [
   createPartParser('(?:in|within) (\\d{1,2}) (?:business|working) day', ([dayCount], today) => ({
     day: addBusinessDays(today, Number(dayCount)),
   })),
-  // "Leave in twenty", "timer 10 minutes".
+  // "Every day for a week".
   createPartParser(
-    'in ([1-5]?5|[1-69]0)|(\\d{1,3}) minute',
-    ([bareAmount, amount]) => ({ delayMin: Number(bareAmount ?? amount) }),
+    `for (?:the next )?(${AMOUNT} (?:day|week|fortnight|month))`,
+    ([text = '']) => {
+      const { days, months } = parseDuration(text);
+      return { repeatEnd: { shift: { days: days - 1, months } } };
+    },
     { isWeak: true },
   ),
+  // "Leave in twenty".
+  createPartParser('in ([1-5]?5|[1-69]0)', ([amount]) => ({ delayMin: Number(amount) }), {
+    isWeak: true,
+  }),
+  // "Timer 10 minutes".
+  createPartParser(`(${AMOUNT} (?:minute|hour))`, parseDelay, { isWeak: true }),
   createPartParser('(?:the )?next (?:business|working) day', (_, today) => ({
     day: addBusinessDays(today, 1),
   })),

@@ -47,6 +47,9 @@ export function selectDueDate(mentions: DateMention[]): DateSelection | null {
     if (mention.role === 'correction' && previous) {
       previous.parts = applyCorrection(previous.parts, mention.parts);
       previous.mentions.push(mention);
+    } else if (mention.role === 'end' && previous?.parts.repeat) {
+      previous.parts = { ...previous.parts, repeatEnd: mention.parts };
+      previous.mentions.push(mention);
     } else {
       candidates.push({ parts: mention.parts, mentions: [mention] });
     }
@@ -62,5 +65,9 @@ export function selectDueDate(mentions: DateMention[]): DateSelection | null {
     selection.parts = { ...selection.parts, ...candidate.parts };
     selection.mentions.push(...candidate.mentions);
   }
+  // "At 8am and 8pm every day" repeats, although only its first time can be kept.
+  const repeat = candidates.find((candidate) => !isTopic(candidate) && candidate.parts.repeat)
+    ?.parts.repeat;
+  if (repeat && !hasDayParts(selection.parts)) selection.parts = { repeat, ...selection.parts };
   return selection;
 }

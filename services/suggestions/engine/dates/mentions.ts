@@ -1,9 +1,9 @@
 import { HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
-import { isImperative } from '../language/grammar';
+import { canEndNounPhrase, isImperative } from '../language/grammar';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
 import type { AnalysisContext } from '../types';
-import type { DateMention } from './dateParts';
+import { type DateMention, hasDayParts } from './dateParts';
 import { type DatePhrase, findDatePhrases } from './datePhrases';
 import { DATE_PREPOSITIONS, isPlausibleDate, modifiesNextWord } from './plausibility';
 
@@ -70,7 +70,7 @@ function followsPastVerb(tokens: Token[], phrase: DatePhrase): boolean {
 function datesOrigin(tokens: Token[], { parts, text }: DatePhrase, fromIndex: number): boolean {
   const previous = getToken(tokens, fromIndex - 1);
   const isAbsence = ['holiday', 'leave', 'vacation', 'work'].includes(previous.word);
-  const followsNoun = previous.canBeNoun && !previous.mention && !isAbsence;
+  const followsNoun = canEndNounPhrase(previous) && !previous.mention && !isAbsence;
   return followsNoun && !parts.time && !EXPLICIT_FUTURE_PATTERN.test(text);
 }
 
@@ -80,6 +80,7 @@ function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMentio
     return 'negated';
   }
   if (phrase.parts.isPast || followsPastVerb(tokens, phrase)) return 'past';
+  if (['until', 'till', 'til'].includes(firstWord) && hasDayParts(phrase.parts)) return 'end';
   if (firstWord === 'from' && datesOrigin(tokens, phrase, start)) return 'past';
   const isTopic =
     TOPIC_WORDS.has(firstWord) ||

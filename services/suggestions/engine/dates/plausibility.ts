@@ -56,7 +56,7 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
     const isTimer = [1, 2].some((offset) => SCHEDULING_WORDS.has(getWord(tokens, start - offset)));
     return text.startsWith('in') || isTimer || start === 0;
   }
-  if (parts.day !== undefined) return hasPreposition || /\d/.test(text);
+  if (parts.day !== undefined) return hasPreposition || /\d| (?:eve|day)$/.test(text);
   if (parts.time) {
     const isScheduled =
       ['for', 'to'].includes(previous.word) && SCHEDULING_WORDS.has(getWord(tokens, start - 2));
@@ -104,6 +104,8 @@ export function isPlausibleDate(tokens: Token[], phrase: DatePhrase): boolean {
   if (NAMING_WORDS.has(previousWord) && !/^(?:today|tomorrow|tonight|this|next)/.test(text)) {
     return getWord(tokens, start - 2) === 'later';
   }
+  // "On the 15" is a date, and "on the 15 bus" is not.
+  if (/^on (?:the )?\d+$/.test(text)) return getToken(tokens, end).kind === 'punctuation';
   if (NUMBER_PAIR_PATTERN.test(text)) return isPlausibleNumber(tokens, phrase);
   if (parts.time && BARE_HOUR_PATTERN.test(text)) {
     return !QUANTITY_VERBS.has(previousWord) && getWord(tokens, end) !== 'of';

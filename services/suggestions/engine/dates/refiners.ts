@@ -66,6 +66,7 @@ function canAttach(
   { parts, isWeak }: PartsResult,
   joiningText: string,
 ): boolean {
+  if (weak.parts.repeatEnd) return parts.repeat !== undefined;
   if (weak.parts.time) {
     const isQuantity = /for|of|in|the/.test(joiningText);
     return !isWeak && !isQuantity && (hasDayParts(parts) || !!parts.period || !!parts.repeat);

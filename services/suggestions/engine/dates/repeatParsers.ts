@@ -99,8 +99,9 @@ const calendarParsers = [
     `every (\\d{1,2})th(?! (?:of )?${MONTH_PATTERN})(?: of (?:the |every )?month)?`,
     ([dayOfMonth]) => ({ ...buildRepeat('month'), dayOfMonth: Number(dayOfMonth) }),
   ),
-  createPartParser(`every(?= ${MONTH_PATTERN} \\d| \\d{1,2}(?:th)? (?:of )?${MONTH_PATTERN})`, () =>
-    buildRepeat('year'),
+  createPartParser(
+    `every(?= \\d+/\\d| ${MONTH_PATTERN} \\d| \\d{1,2}(?:th)? (?:of )?${MONTH_PATTERN})`,
+    () => buildRepeat('year'),
   ),
   createPartParser(`every (${MONTH_PATTERN})(?! \\d)`, ([name = '']) => ({
     ...buildRepeat('year'),

@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '@/constants/time';
-import { type DayNumber, getWallTime, serializeWallTime } from '@/services/repeats/calendar';
+import {
+  type DayNumber,
+  getDayNumber,
+  getWallTime,
+  serializeWallTime,
+} from '@/services/repeats/calendar';
 
 import type { Thought } from '../types';
 import { findWeekdayOnOrAfter, MINUTES_PER_DAY } from './calendar';
@@ -52,6 +57,14 @@ function formatRepeatRule(repeat: Repeat, parts: DateParts): string {
     fields.push(`BYMONTHDAY=${dayOfMonth}`);
   }
   return fields.join(';');
+}
+
+/** The UNTIL field with its separator. Empty when `end` is before the first occurrence. */
+function formatEndField(end: DateParts, firstDue: string, today: DayNumber): string {
+  const firstDay = getDayNumber(getWallTime(firstDue));
+  const lastDay = resolveDay(hasDayParts(end) ? end : { ...end, day: firstDay }, today);
+  if (lastDay === null || lastDay < firstDay) return '';
+  return `;UNTIL=${formatDue(lastDay, null).replaceAll('-', '')}`;
 }
 
 function resolveFirstOccurrence(
@@ -110,7 +123,9 @@ export function resolveSchedule(
   const { repeat, delayMin = null } = parts;
   if (repeat) {
     const due = resolveFirstOccurrence(repeat, parts, localNow, meridiem);
-    return due ? { due, dueInMin: null, repeat: formatRepeatRule(repeat, parts) } : null;
+    if (!due) return null;
+    const endField = parts.repeatEnd ? formatEndField(parts.repeatEnd, due, localNow.today) : '';
+    return { due, dueInMin: null, repeat: formatRepeatRule(repeat, parts) + endField };
   }
   const due = resolveDue(parts, localNow, meridiem);
   return due ? { due, dueInMin: delayMin, repeat: null } : null;

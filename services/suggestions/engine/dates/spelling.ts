@@ -7,7 +7,7 @@ const CANONICAL_FORMS = createVariantMap({
   tomorrow: 'tmrw tmr tmw tmrow tmro tomo tomoz tomoro tomorro tomm tomz 2moro 2morrow 2mrw 2moz',
   yesterday: 'yday',
   monday: 'mon',
-  tuesday: 'tue tues teusday tusday',
+  tuesday: 'tue tues teus teusday tusday',
   wednesday: 'wed weds wensday wendsday wednsday wenesday',
   thursday: 'thu thur thurs thrs',
   friday: 'fri',
@@ -41,10 +41,12 @@ const CANONICAL_FORMS = createVariantMap({
   fortnight: 'fortnights',
   month: 'mo mos mth mths months',
   year: 'yr yrs years',
+  quarter: 'quarters',
   next: 'nxt',
   every: 'each evry',
   'every day': 'everyday',
   yearly: 'annually',
+  'twice a year': 'semi-annually semiannually biannually',
   fortnightly: 'biweekly bi-weekly',
   christmas: 'xmas',
   at: '@',
@@ -61,9 +63,6 @@ const CANONICAL_FORMS = createVariantMap({
   'new years eve': 'nye',
   '-': '– —',
 });
-
-/** Abbreviations that are also ordinary words. */
-export const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun wed');
 
 const MISSPELLABLE_WORDS = [
   ...WEEKDAY_NAMES,

@@ -1,6 +1,7 @@
 import { createWordSet } from '../language/wordSet';
 import type { Token } from '../tokens';
-import { buildDateTerms, type DateTerm, isAnchor, isDateWord } from './terms';
+import { isAnchor, isDateWord } from './dateWords';
+import { buildDateTerms, type DateTerm } from './terms';
 
 /** No date phrase is longer. The rest of such a run is a table or a list of numbers. */
 const MAX_RUN_LENGTH = 24;

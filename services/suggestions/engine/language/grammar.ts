@@ -24,6 +24,7 @@ import { createWordSet } from './wordSet';
 
 const MAX_SUBJECT_LENGTH = 9;
 const MAX_NOUN_PHRASE_LENGTH = 6;
+const PREDICATE_OPENERS = createWordSet('a an the in not got been called really so very always');
 const CLAUSE_OPENERS = createWordSet('and it about also oh um uh');
 const PRONOUN_SUBJECTS = createWordSet(
   'it this that there everyone everything nobody nothing someone something',
@@ -65,10 +66,20 @@ function isThirdPersonVerb({ inflection, lemma, canBeVerb, canBeNoun, word }: To
   return THIRD_PERSON_VERBS.has(lemma) || STATIVE_VERBS.has(lemma) || (canBeVerb && !canBeNoun);
 }
 
+/** True for "Sam's allergic" and "Dad's in Leeds", where 's is not a possessive. */
+function hasContractedIs(tokens: Token[], index: number): boolean {
+  const next = getToken(tokens, index + 1);
+  if (!getToken(tokens, index).isPossessive || next.mention) return false;
+  const isPredicate = next.wordClass === 'adjective' || ['ing', 'past'].includes(next.inflection);
+  return (
+    PREDICATE_OPENERS.has(next.word) || (isPredicate && !getToken(tokens, index + 2).canBeNoun)
+  );
+}
+
 /** True when the token at `index` is a verb with tense whose subject starts at `start`. */
 function isFiniteVerb(tokens: Token[], start: number, index: number): boolean {
   const token = getToken(tokens, index);
-  if (SUBJECT_CONTRACTIONS.has(token.word)) return true;
+  if (SUBJECT_CONTRACTIONS.has(token.word) || hasContractedIs(tokens, index)) return true;
 
   let subjectEnd = index - 1;
   while (subjectEnd >= start && DEGREE_ADVERBS.has(getWord(tokens, subjectEnd))) subjectEnd -= 1;
@@ -85,8 +96,9 @@ function isFiniteVerb(tokens: Token[], start: number, index: number): boolean {
   // "watering can" has no verb.
   if (isAuxiliary(token)) return next.kind !== 'punctuation' && next.word !== 'of';
   if (isPastVerb || isThirdPersonVerb(token)) return true;
-  if (token.inflection === 's' && token.canBeVerb && startsObject(next)) return true;
-  if (next.kind === 'punctuation' || token.wordClass !== 'verb') return false;
+  const hasComplement = startsObject(next) || next.inflection === 'comparative';
+  if (token.inflection === 's' && token.canBeVerb && hasComplement) return true;
+  if (next.kind === 'punctuation' || next.mention || token.wordClass !== 'verb') return false;
   const isPluralSubject = subject.inflection === 's' || subject.word === 'people';
   return token.inflection === (isPluralSubject ? 'base' : 's');
 }
@@ -158,6 +170,10 @@ export function isImperative(tokens: Token[], index: number): boolean {
   if (verb.inflection !== 'base' || STATIVE_VERBS.has(verb.word)) return false;
 
   const hasObject = startsObject(next);
+  // Any noun can serve as a verb: "flea the cat".
+  const isShortClause = getToken(tokens, index + 3).kind === 'punctuation';
+  if (verb.canBeNoun && next.word === 'the' && isShortClause && !FACT_NOUNS.has(verb.word))
+    return hasObject;
   if (verb.wordClass === 'unknown') {
     const isPrefixedVerb = /^(?:re|de|un|pre)-?[a-z]{3}/.test(verb.word);
     return hasObject && isPrefixedVerb && findFiniteVerb(tokens, index) < 0;

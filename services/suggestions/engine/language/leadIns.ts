@@ -13,7 +13,7 @@ const REMINDER_REQUEST = [
   '(?:i need a |new )?reminder (?:to |that |about |for )?',
   '(?:dont|do not|mustnt|must not|cant) (?:let me )?forget (?:to |about |that )?',
   'remember to |(?:make|be) sure (?:to|i|we) ',
-  '(?:todo|to-do) |(?:to do|task) [:-] ',
+  '(?:todo|to-do) |(?:(?:things )?to do(?: list)?|tasks?|jobs|errands) (?:[:-] |\n |$) ',
 ].join('|');
 const OBLIGATION = [
   `(?:i think )?(?:(?:i|we|ive|weve) )?${ADVERBS}(?:(?:need|have|have got|got|ought) (?:to|2)|gotta|have gotta) `,
@@ -32,7 +32,7 @@ const TASK_LEAD_IN_FIRST_WORDS = createWordSet(`
   can could will would i id im ive we we'd we're weve remind alert notify set create add make give
   send new reminder dont do mustnt must cant remember be todo to-do to task really still just
   probably prob definitely urgently need have got ought gotta should supposed meant keep nearly
-  almost totally completely forgot its it time better`);
+  almost totally completely forgot its it time better things tasks jobs errands`);
 
 const IDEA_NOUNS = createWordSet(`
   idea ideas thought quote fact tip hack trick dream observation theory insight realisation

@@ -64,7 +64,9 @@ export const CHORE_NOUNS = createWordSet(`
   garbage rubbish rent bill tax invoice expense timesheet homework essay assignment report paperwork
   form application renewal insurance prescription refill med pill vitamin tablet inhaler medication
   antibiotic present gift card refund payment mortgage fee fine ticket passport visa permit stamp
-  petrol gas workout exercise stretch change paracetamol ibuprofen loo veg wipe tissue`);
+  petrol gas workout exercise stretch change paracetamol ibuprofen loo veg wipe tissue licence
+  license cheque survey thing stuff letter parcel package contract slide membership subscription cv
+  budget reimbursement admin`);
 
 /** Nouns that label a value to keep. */
 export const FACT_NOUNS = createWordSet(`

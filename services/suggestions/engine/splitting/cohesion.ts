@@ -6,7 +6,7 @@ import {
   PREPOSITIONS,
   SUBORDINATORS,
 } from '../language/functionWords';
-import { CONTACT_VERBS, FACT_NOUNS, LIST_VERBS } from '../language/vocabulary';
+import { CONTACT_VERBS, FACT_NOUNS, LIST_VERBS, TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken } from '../tokens';
 import { type Clause, isInstruction } from './clauses';
@@ -39,6 +39,8 @@ const PROBLEM_WORDS = createWordSet(`
 /** True when an early pronoun points to the clause before: "and post it", "she's limping". */
 export function refersBack({ content, kind }: Clause): boolean {
   const start = kind === 'request' || kind === 'imperative' ? 1 : 0;
+  const endsInPronoun = ['it', 'them'].includes(getWord(content, content.length - 1));
+  if (endsInPronoun && PREPOSITIONS.has(getWord(content, content.length - 2))) return true;
   for (let index = start; index < content.length; index += 1) {
     const token = getToken(content, index);
     if (token.mention) continue;
@@ -85,6 +87,7 @@ export function statesPurpose(left: Clause, right: Clause): boolean {
 export function continuesList(left: Clause, right: Clause): boolean {
   const [first, second] = right.content;
   if (!LIST_VERBS.has(getWord(left.content, 0)) || right.kind !== 'imperative') return false;
+  if (first?.canBeNoun && !TASK_VERBS.has(first.word) && second?.canBeNoun) return true;
   if (!first?.isGoods || !second?.isGoods || ['book', 'ring'].includes(first.word)) return false;
   return !(first.word === 'water' && second.inflection === 's') && !LIST_VERBS.has(first.word);
 }

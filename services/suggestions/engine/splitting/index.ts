@@ -3,13 +3,15 @@ import { getWord, type Token } from '../tokens';
 import { isBoundary } from './boundaries';
 import { findCutIndex, readJoint } from './joints';
 
+/** More than a five-minute recording holds. Any further text stays in the last thought. */
+const MAX_THOUGHT_COUNT = 150;
+
 /** True for a list or recipe under a heading such as "Packing:", but not under "To do:". */
 function hasHeading(tokens: Token[]): boolean {
   const lineEnd = tokens.findIndex((token) => token.word === '\n');
   if (getWord(tokens, lineEnd - 1) !== ':') return false;
   const heading = tokens.slice(0, lineEnd);
-  const isTaskList = heading.some(({ lemma }) => ['do', 'task', 'job', 'errand'].includes(lemma));
-  return !isTaskList && readOpening(heading, 0).contentStart < heading.length;
+  return readOpening(heading, 0).contentStart < heading.length;
 }
 
 /** Partitions `tokens` into thoughts. Every token is in exactly one of them, in order. */
@@ -17,7 +19,7 @@ export function splitIntoThoughts(tokens: Token[]): Token[][] {
   if (hasHeading(tokens)) return [tokens];
   const thoughts: Token[][] = [];
   let thoughtStart = 0;
-  for (let index = 1; index < tokens.length;) {
+  for (let index = 1; index < tokens.length && thoughts.length < MAX_THOUGHT_COUNT - 1;) {
     const joint = readJoint(tokens, index);
     if (isBoundary(tokens, thoughtStart, joint)) {
       const cutIndex = findCutIndex(tokens, joint);

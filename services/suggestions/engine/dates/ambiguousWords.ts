@@ -1,0 +1,77 @@
+// Words whose meaning as a date term depends on their neighbours.
+import { DETERMINERS, HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
+import { TASK_VERBS } from '../language/vocabulary';
+import { createWordSet } from '../language/wordSet';
+import { getToken, getWord, type Token } from '../tokens';
+import { WEEKDAY_NAMES } from './calendar';
+import { isAnchor, isDateWord } from './dateWords';
+import { HOLIDAY_WORDS } from './holidayParser';
+import { expandShorthand } from './spelling';
+import { readSpokenNumber } from './spokenNumbers';
+
+const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun wed');
+const WEEKDAY_PREFIXES = createWordSet(
+  'on by this next nxt every other until till before due last',
+);
+const NON_WEEKDAY_PREFIXES = new Set([
+  ...DETERMINERS,
+  ...SUBJECT_PRONOUNS,
+  ...createWordSet('of in full direct much get morning'),
+]);
+const WEEKDAY_SUFFIXES = createWordSet('am pm no and or & @');
+const POSSESSIVE_PREFIXES = createWordSet('for about from last next this');
+const DAY_WORDS = createWordSet(`today tonight tomorrow this ${WEEKDAY_NAMES.join(' ')}`);
+const ABBREVIATED_NAMES = createWordSet(
+  'jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri',
+);
+
+/** Tells "haircut sat" and "sun 3pm" from "sat next to her" and "sun cream". */
+function isUsedAsWeekday(tokens: Token[], index: number): boolean {
+  const previousWord = getWord(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  const precedesInstruction = TASK_VERBS.has(next.word) && next.word !== 'block';
+  if (WEEKDAY_PREFIXES.has(previousWord)) return !next.isGoods || precedesInstruction;
+  if (NON_WEEKDAY_PREFIXES.has(previousWord)) return false;
+  if (next.kind !== 'word' || precedesInstruction || WEEKDAY_SUFFIXES.has(next.word)) return true;
+  const isMidSentence = index > 0 && ['at', 'with', 'for'].includes(next.word);
+  return isMidSentence || isAnchor(expandShorthand(next.word)) || isHour(next.word);
+}
+
+function isHour(word: string): boolean {
+  return /^(?:[1-9]|1[0-2])$/.test(readSpokenNumber([word], 0)?.text ?? word);
+}
+
+/** True for "eleven tomorrow" and "be back 7 tonight", where the number can label nothing else. */
+function isHourBeforeDay(tokens: Token[], index: number): boolean {
+  if (index > 0 && getWord(tokens, index - 1) !== 'back') return false;
+  const nextIndex = getWord(tokens, index + 1) === ',' ? index + 2 : index + 1;
+  return (
+    isHour(getWord(tokens, index)) && DAY_WORDS.has(expandShorthand(getWord(tokens, nextIndex)))
+  );
+}
+
+/** True for what stands inside a date without meaning anything: "at, like, um, four", "Oct. 2". */
+function isSkipped(word: string, previousWord: string): boolean {
+  if (word === 'like') return isDateWord(previousWord);
+  if (word === 'single') return previousWord === 'every';
+  if (word === 'm') return previousWord === 'a' || previousWord === 'p';
+  return word === '.' ? ABBREVIATED_NAMES.has(previousWord) : HESITATIONS.has(word);
+}
+
+/** The date terms for the token at `index` when its neighbours decide them, otherwise null. */
+export function resolveAmbiguousWord(tokens: Token[], index: number): string[] | null {
+  const { word, isPossessive } = getToken(tokens, index);
+  const previousWord = getWord(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  if (isSkipped(word, previousWord)) return [];
+  if (AMBIGUOUS_WEEKDAYS.has(word)) return isUsedAsWeekday(tokens, index) ? null : [word];
+  if (word === 'may' && previousWord === 'one') return ['might'];
+  if ((word === 'a' || word === 'p') && next.word === 'm') return [`${word}m`];
+  if (isPossessive && HOLIDAY_WORDS.includes(`${word}s`)) return [`${word}s`];
+  if (isHourBeforeDay(tokens, index)) return ['at', word];
+  if (previousWord === 'on' && /^\d\d?[.-]\d\d$/.test(word)) return [word.replace(/[.-]/, '/')];
+
+  // "For Sundays lunch" lacks its apostrophe and is no repeat.
+  const isBeforeNoun = POSSESSIVE_PREFIXES.has(previousWord) && next.canBeNoun;
+  return isBeforeNoun && WEEKDAY_NAMES.includes(word.slice(0, -1)) ? [word.slice(0, -1)] : null;
+}
