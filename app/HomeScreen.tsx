@@ -45,6 +45,7 @@ export function HomeScreen(): ReactNode {
     <View style={styles.fill}>
       <HomeHeader />
       <Tabs.Navigator
+        keyboardDismissMode="none"
         tabBar={(tabBarProps) => (
           <>
             <HomeTabBar {...tabBarProps} />

@@ -36,7 +36,7 @@ function focusOnMount(view: ViewInstance | null): void {
 function SheetHandle(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.handleArea}>
+    <View testID="sheet-handle" style={styles.handleArea}>
       <View style={styles.handle} />
     </View>
   );

@@ -1,0 +1,104 @@
+import { getButton } from './support/controls';
+import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { moveToTrash } from './support/trash';
+
+test.beforeEach(async ({ app, phone }) => {
+  await app.launchApp();
+  await getButton(phone, 'Search').click();
+});
+
+test('typing with a typo finds the item and highlights the match', async ({ app, phone, page }) => {
+  await app.addMemory('Side door', { body: 'The gate code is 4417' });
+  await expect(phone.getByRole('searchbox')).toBeFocused();
+
+  await page.keyboard.type('gaet code');
+
+  await expect(getButton(phone, /Side door/).getByTestId('search-match')).toHaveText([
+    'gate',
+    'code',
+  ]);
+  await expectNoAxeViolations(page);
+});
+
+test('a result opens its detail screen', async ({ app, phone }) => {
+  await app.addTask('Call the dentist');
+  await phone.getByRole('searchbox').fill('dentist');
+
+  await getButton(phone, /Call the dentist/).click();
+
+  await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue('Call the dentist');
+});
+
+test('the type filter narrows the results', async ({ app, phone }) => {
+  await app.addTextCapture('dentist parking');
+  await app.addTask('Call the dentist');
+  await app.addMemory('Dentist address');
+  await phone.getByRole('searchbox').fill('dentist');
+  await expect(getButton(phone, /dentist/i)).toHaveCount(3);
+
+  await getButton(phone, 'Tasks').click();
+
+  await expect(getButton(phone, /dentist/i)).toHaveText([/Call the dentist/]);
+});
+
+test('a partial match is labelled as one', async ({ app, phone }) => {
+  await app.addMemory('Gate code');
+
+  await phone.getByRole('searchbox').fill('purple gate code');
+
+  await expect(phone.getByText('Nothing has all those words.')).toBeVisible();
+  await expect(getButton(phone, /Gate code/)).toBeVisible();
+});
+
+test('"2 more in Trash" opens only the matching trashed items', async ({ app, phone }) => {
+  await moveToTrash(app, [
+    await app.addTask('Call the dentist'),
+    await app.addMemory('Dentist address'),
+    await app.addMemory('Gate code'),
+  ]);
+  await phone.getByRole('searchbox').fill('dentist');
+  await expect(phone.getByText('No matches')).toBeVisible();
+
+  await getButton(phone, '2 more in Trash').click();
+
+  await expect(getButton(phone, /Deleted/)).toHaveText([/dentist/i, /dentist/i]);
+});
+
+test('scrolling loads the results after the first page', async ({ app, phone, page }) => {
+  await app.runWithPhone(async ({ seeder }) => {
+    for (let index = 0; index < 60; index++) await seeder.addMemory(`Recipe ${index}`);
+  });
+  await phone.getByRole('searchbox').fill('recipe');
+  await expect(phone.getByText('50+ results')).toBeVisible();
+
+  await getButton(phone, /Recipe/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 10_000);
+
+  await expect(phone.getByText('60 results')).toBeVisible();
+});
+
+test('a slow earlier query does not overwrite a later one', async ({ app, phone, page }) => {
+  await app.addMemory('Apple pie');
+  await app.addMemory('Banana bread');
+  await app.runWithServices(({ search }) => {
+    const { searchItems } = search;
+    search.searchItems = async (query, options) => {
+      const response = await searchItems(query, options);
+      if (query === 'apple') await new Promise((resolve) => (window.resolveSlowQuery = resolve));
+      return response;
+    };
+  });
+  await phone.getByRole('searchbox').fill('apple');
+  await page.waitForFunction(() => 'resolveSlowQuery' in window);
+  await phone.getByRole('searchbox').fill('banana');
+  await expect(getButton(phone, /Banana bread/)).toBeVisible();
+
+  await page.evaluate(async () => {
+    window.resolveSlowQuery();
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  });
+
+  await expect(getButton(phone, /Memory/)).toHaveText([/Banana bread/]);
+});

@@ -1,0 +1,84 @@
+import { describe, expect, it } from 'vitest';
+
+import { createDateFormatter } from '@/utils/dateFormatter';
+
+const BRITISH_LOCALE = { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 };
+
+/** `now` is a local time, so the tests hold in any zone. */
+function createFormatter(localeOverrides = {}, now = '2027-01-08T10:00:30') {
+  return createDateFormatter({
+    now: new Date(now),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    locale: { ...BRITISH_LOCALE, ...localeOverrides },
+  });
+}
+
+describe('formatTime', () => {
+  it('uses the 24-hour setting in a 12-hour locale', () => {
+    expect(createFormatter({ languageTag: 'en-US' }).formatTime('2027-01-08T00:05')).toBe('00:05');
+  });
+
+  it('uses the 12-hour setting in a 24-hour locale', () => {
+    const formatter = createFormatter({ uses24HourClock: false });
+    expect(formatter.formatTime('2027-01-08T12:05')).toMatch(/^12:05\spm$/);
+  });
+
+  it('formats a stored clock time', () => {
+    expect(createFormatter({ uses24HourClock: false }).formatClockTime('22:00')).toMatch(
+      /^10:00\spm$/,
+    );
+  });
+});
+
+describe('formatDate', () => {
+  it('follows the order of the locale', () => {
+    expect(createFormatter({ languageTag: 'en-US' }).formatDate('2027-01-14')).toBe('Thu, Jan 14');
+  });
+
+  it('includes the year of a date in another year', () => {
+    expect(createFormatter().formatDate('2028-01-14')).toContain('14 Jan 2028');
+  });
+});
+
+describe('formatDueAt', () => {
+  it.each([
+    ['2027-01-07', 'Yesterday'],
+    ['2027-01-08', 'Today'],
+    ['2027-01-09T00:10', 'Tomorrow, 00:10'],
+    ['2027-01-14', 'Thu 14 Jan'],
+  ])('formats %s as "%s"', (dueAt, expected) => {
+    expect(createFormatter().formatDueAt(dueAt)).toBe(expected);
+  });
+
+  it('names the weekday of tomorrow in formatDueAtWithWeekday', () => {
+    expect(createFormatter().formatDueAtWithWeekday('2027-01-09T14:00')).toBe('Sat 9 Jan, 14:00');
+  });
+});
+
+describe('formatTimestamp', () => {
+  it.each([
+    ['2027-01-08T09:15', '09:15'],
+    ['2027-01-07T23:59', 'Yesterday'],
+    ['2027-01-06T09:15', '6 Jan'],
+    ['2026-12-31T09:15', '31 Dec 2026'],
+  ])('formats %s as "%s"', (timestamp, expected) => {
+    expect(createFormatter().formatTimestamp(timestamp)).toBe(expected);
+  });
+});
+
+describe('formatRelative', () => {
+  it.each([
+    ['2027-01-08T10:00', 'now'],
+    ['2027-01-08T10:25', 'in 25 min'],
+    ['2027-01-08T09:55', '5 min ago'],
+    ['2027-01-08T11:00', 'Today, 11:00'],
+    ['2027-01-14T14:00', 'Thu 14:00'],
+    ['2027-01-15T14:00', 'Fri 15 Jan, 14:00'],
+  ])('formats %s as "%s"', (time, expected) => {
+    expect(createFormatter().formatRelative(time)).toBe(expected);
+  });
+
+  it('does not count minutes to an all-day date', () => {
+    expect(createFormatter({}, '2027-01-08T23:45').formatRelative('2027-01-09')).toBe('Tomorrow');
+  });
+});
