@@ -5,10 +5,11 @@ import { convertCapture, isSortable } from '@/services/captures/captureConversio
 import type { CoreServices } from '@/services/coreServices';
 import { findItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
-import { completeRound, isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
+import { isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import { buildItemInput } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import { buildCompletionPatch } from '@/services/tasks/taskCompletion';
 import type { SqlExecutor } from '@/types/database';
 import type { DueAt, Task } from '@/types/items';
 import type { NotificationActionEvent, ReminderAction } from '@/types/notifier';
@@ -42,7 +43,7 @@ function buildActionPatch(
   now: Date,
   settings: Settings,
 ): Partial<Task> {
-  if (action === 'done') return completeRound(task, now, round);
+  if (action === 'done') return buildCompletionPatch(task, now, round);
   if (action === 'tomorrow') return postponeToTomorrow(task, round, now, settings);
   return { snoozedUntil: new Date(now.getTime() + settings.snoozeMin * MINUTE_MS).toISOString() };
 }

@@ -1,6 +1,6 @@
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { DueAt } from '@/types/items';
-import { getDueKind, parseDueAt, serializeDueAt } from '@/utils/dueAt';
+import { getDueKind } from '@/utils/dueAt';
 
 /** A local date and time encoded as if it were UTC, so that every day has 24 hours. */
 export type WallTimeMs = number;
@@ -15,9 +15,11 @@ export const MONTHS_PER_YEAR = 12;
 const EPOCH_WEEKDAY = 4;
 
 export function getWallTime(time: DueAt | Date): WallTimeMs {
-  if (typeof time !== 'string') return getWallTime(serializeDueAt(time, 'local'));
+  if (typeof time !== 'string') {
+    return (Math.floor(time.getTime() / MINUTE_MS) - time.getTimezoneOffset()) * MINUTE_MS;
+  }
   const kind = getDueKind(time);
-  if (kind === 'instant') return getWallTime(parseDueAt(time).toDate());
+  if (kind === 'instant') return getWallTime(new Date(time));
   return Date.parse(kind === 'date' ? `${time}T00:00:00Z` : `${time}:00Z`);
 }
 

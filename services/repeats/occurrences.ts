@@ -68,37 +68,40 @@ function getPeriodStart(rule: RepeatRule, periodNumber: number): DayNumber {
   }
 }
 
-function getMonthRange(day: DayNumber): DayRange {
-  const monthNumber = getMonthNumber(day);
-  return [getFirstDayOfMonth(monthNumber), getFirstDayOfMonth(monthNumber + 1)];
-}
-
-function matchesWeekday(rule: RepeatRule, day: DayNumber, period: DayRange): boolean {
+/** `ordinalRange` is the month or year in which "second" and "last" are counted. */
+function matchesWeekday(rule: RepeatRule, day: DayNumber, ordinalRange: DayRange): boolean {
   const weekdayOfDay = getWeekday(day);
   return rule.weekdays.some(({ weekday, ordinal }) => {
     if (weekday !== weekdayOfDay) return false;
     if (ordinal === null) return true;
-    const [start, end] = rule.months.length > 0 ? getMonthRange(day) : period;
-    const dayPosition = ordinal > 0 ? day - start + 1 : end - day;
+    const dayPosition = ordinal > 0 ? day - ordinalRange[0] + 1 : ordinalRange[1] - day;
     return Math.ceil(dayPosition / DAYS_PER_WEEK) === Math.abs(ordinal);
   });
 }
 
-function matchesMonthDay(rule: RepeatRule, day: DayNumber): boolean {
-  const [start, end] = getMonthRange(day);
+function resolveMonthDays(rule: RepeatRule, [monthStart, monthEnd]: DayRange): DayNumber[] {
   // "The 30th" falls on the last day of February. With BYDAY, BYMONTHDAY is only a filter.
-  const lastAllowedDay = rule.weekdays.length === 0 ? end - 1 : Infinity;
-  return rule.monthDays.some((monthDay) =>
-    monthDay > 0 ? day === Math.min(start + monthDay - 1, lastAllowedDay) : day === end + monthDay,
+  const lastAllowedDay = rule.weekdays.length === 0 ? monthEnd - 1 : Infinity;
+  return rule.monthDays.map((monthDay) =>
+    monthDay > 0 ? Math.min(monthStart + monthDay - 1, lastAllowedDay) : monthEnd + monthDay,
   );
 }
 
-function matchesDay(rule: RepeatRule, day: DayNumber, period: DayRange): boolean {
-  return (
-    (rule.weekdays.length === 0 || matchesWeekday(rule, day, period)) &&
-    (rule.months.length === 0 || rule.months.includes(getMonthOfYear(day))) &&
-    (rule.monthDays.length === 0 || matchesMonthDay(rule, day))
-  );
+function listPeriodDays(rule: RepeatRule, period: DayRange): DayNumber[] {
+  const days: DayNumber[] = [];
+  const lastMonthNumber = getMonthNumber(period[1] - 1);
+  for (let monthNumber = getMonthNumber(period[0]); monthNumber <= lastMonthNumber; monthNumber++) {
+    const month: DayRange = [getFirstDayOfMonth(monthNumber), getFirstDayOfMonth(monthNumber + 1)];
+    if (rule.months.length > 0 && !rule.months.includes(getMonthOfYear(month[0]))) continue;
+    const monthDays = resolveMonthDays(rule, month);
+    const ordinalRange = rule.months.length > 0 ? month : period;
+    const endDay = Math.min(month[1], period[1]);
+    for (let day = Math.max(month[0], period[0]); day < endDay; day++) {
+      if (monthDays.length > 0 && !monthDays.includes(day)) continue;
+      if (rule.weekdays.length === 0 || matchesWeekday(rule, day, ordinalRange)) days.push(day);
+    }
+  }
+  return days;
 }
 
 const HOURS_OF_DAY = Array.from({ length: 24 }, (_, hour) => hour);
@@ -117,10 +120,7 @@ function listTimesOfDay(rule: RepeatRule, day: DayNumber, startMs: WallTimeMs): 
 }
 
 function listPeriodTimes(rule: RepeatRule, period: DayRange, startMs: WallTimeMs): WallTimeMs[] {
-  const times: WallTimeMs[] = [];
-  for (let day = period[0]; day < period[1]; day++) {
-    if (matchesDay(rule, day, period)) times.push(...listTimesOfDay(rule, day, startMs));
-  }
+  const times = listPeriodDays(rule, period).flatMap((day) => listTimesOfDay(rule, day, startMs));
   const { setPositions } = rule;
   if (setPositions.length === 0) return times;
   return times.filter(
