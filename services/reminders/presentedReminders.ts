@@ -3,10 +3,14 @@ import { MINUTE_MS } from '@/constants/time';
 import type { CoreServices } from '@/services/coreServices';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { NotificationRequest } from '@/types/notifier';
-import { createDateFormatter, type DateFormatter } from '@/utils/dateFormatter';
+import type { DateFormatter } from '@/utils/dateFormatter';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
-import { buildAlertNotification, buildMissedNotification } from './reminderContent';
+import {
+  buildAlertNotification,
+  buildMissedNotification,
+  createPlatformDateFormatter,
+} from './reminderContent';
 import { isUnhandled, type UnhandledEntry } from './reminderEntry';
 import { clearMissedFlags, selectEntries } from './reminderIndex.repository';
 
@@ -41,11 +45,7 @@ export async function presentMissedReminders(
     selectEntries(reader, settings, 'missed', MAX_DISPLAYED_COUNT + MAX_LATE_ALERT_COUNT + 1),
   );
   if (entries.length === 0) return;
-  const dateFormatter = createDateFormatter({
-    now: new Date(nowMs),
-    timeZone: platform.clock.getTimeZone(),
-    locale: platform.device.getLocale(),
-  });
+  const dateFormatter = createPlatformDateFormatter(platform);
   for (const request of buildCatchUpNotifications(
     entries.filter(isUnhandled),
     nowMs,

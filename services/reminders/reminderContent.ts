@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import type { ScheduledNotification } from '@/types/notifier';
-import type { DateFormatter } from '@/utils/dateFormatter';
+import type { Platform } from '@/types/platform';
+import { createDateFormatter, type DateFormatter } from '@/utils/dateFormatter';
 import { isAllDay } from '@/utils/dueAt';
 import { formatCount } from '@/utils/items';
 import { buildNotification } from '@/utils/notifications';
@@ -28,6 +29,22 @@ export function describeReminderOffset(offsetMin: number | null): string {
 
 export function describeNudgeInterval(intervalMin: number | null): string {
   return intervalMin ? `Every ${formatMinutes(intervalMin).replace(/^1 /, '')}` : 'Off';
+}
+
+export function createPlatformDateFormatter({ clock, device }: Platform): DateFormatter {
+  return createDateFormatter({
+    now: clock.getNow(),
+    timeZone: clock.getTimeZone(),
+    locale: device.getLocale(),
+  });
+}
+
+/** "Reminding you Thu 09:00". Holds no saved text, so it can show on the lock screen. */
+export function describeScheduledReminder(atISO: string, dateFormatter: DateFormatter): string {
+  const time = dateFormatter
+    .formatRelative(atISO)
+    .replace(/^(Today|Tomorrow),/, (_, day: string) => day.toLowerCase());
+  return `Reminding you ${time}`;
 }
 
 /** The first titles of `totalCount` items, such as "Call the vet, Bin bags and 3 more". */
