@@ -1,3 +1,4 @@
+import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
 import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
 import { createShadeWorker } from './quickAccess/shade.worker';
 import {
@@ -103,13 +104,12 @@ export async function createServices(platform: Platform): Promise<Services> {
     createTrashWorker(core, trash),
     createAudioAdoptionWorker(core, intake, outbox),
     transcription,
-    // Repeated so that a headless task also waits for the reminder of a new transcript.
-    reminders,
+    createCaptureNoticeWorker(core, reminders, transcription),
     sortWorker,
     createSearchCompactionWorker(core),
   ];
   const unsubscribeWorkers = combineSubscriptions(
-    [...new Set(workers)].map((worker) => worker.subscribeToEvents()),
+    workers.map((worker) => worker.subscribeToEvents()),
   );
 
   // On a full disk the drafts stay stored and the app must still open.
