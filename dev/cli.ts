@@ -36,6 +36,8 @@ async function runExpo(expoArguments: string[]): Promise<void> {
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
+      // Metro cannot serve a lazy bundle whose source is outside this project root.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
