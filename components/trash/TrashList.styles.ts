@@ -1,5 +1,5 @@
 import { defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles(() => ({
-  note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 }));

@@ -11,10 +11,13 @@ interface FocusScopeProps extends ViewProps {
  */
 export function FocusScope({ isActive, ...viewProps }: FocusScopeProps): ReactNode {
   const lastFocusedRef = useRef<FocusEvent['target'] | null>(null);
+  const wasActiveRef = useRef(isActive);
 
   useEffect(() => {
     const lastFocused = lastFocusedRef.current;
-    if (isActive && typeof lastFocused === 'object') lastFocused?.focus();
+    const isReactivated = isActive && !wasActiveRef.current;
+    wasActiveRef.current = isActive;
+    if (isReactivated && typeof lastFocused === 'object') lastFocused?.focus();
   }, [isActive]);
 
   return (
