@@ -12,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet } from '@/contexts/uiStore';
 import { useTheme } from '@/design';
+import { useMicrophoneLink } from '@/hooks/useMicrophoneLink';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useStyles } from '@/styles/app.styles';
 
@@ -21,6 +22,7 @@ import { RootNavigator } from './RootNavigator';
 function AppOverlays(): ReactNode {
   const services = useServices();
   useNotificationTaps();
+  useMicrophoneLink();
 
   useEffect(() => {
     // Waiting a frame lets the first screen's reads enter the database queue first.

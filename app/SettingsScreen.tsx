@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CaptureSettings } from '@/components/quickAccess/CaptureSettings';
 import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { TrashRetentionRow } from '@/components/settings/TrashRetentionRow';
@@ -9,7 +10,8 @@ import { Screen, SettingsGroup } from '@/components/ui';
 export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
-      <SettingsGroup>
+      <CaptureSettings />
+      <SettingsGroup title="After capture">
         <ReminderSettingsRow />
         <AiSettingsRow />
       </SettingsGroup>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FreshStartPrompt } from '@/components/parking/FreshStartPrompt';
 import { ParkedReturnPrompt } from '@/components/parking/ParkedReturnPrompt';
 import { DailyNoteOffer } from '@/components/reminders/DailyNoteOffer';
+import { TranscriptionOffer } from '@/components/transcription/TranscriptionOffer';
 import { ScrollArea } from '@/components/ui';
 import { useUiState } from '@/contexts/UiContext';
 
@@ -17,6 +18,7 @@ export function HomePrompts(): ReactNode {
     <ScrollArea style={styles.container} contentContainerStyle={hasPrompt && styles.content}>
       <FreshStartPrompt />
       <ParkedReturnPrompt />
+      <TranscriptionOffer />
       <DailyNoteOffer />
     </ScrollArea>
   );

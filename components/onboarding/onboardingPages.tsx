@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { OnboardingQuickAccess } from '@/components/quickAccess/OnboardingQuickAccess';
+import { OnboardingTranscription } from '@/components/transcription/OnboardingTranscription';
+
 import {
   CaptureIllustration,
   PrivacyIllustration,
@@ -19,6 +22,7 @@ export const ONBOARDING_PAGES: OnboardingPage[] = [
     title: 'Catch it before it goes',
     message: 'Type it or say it in a tap or two, from anywhere on your phone.',
     illustration: <CaptureIllustration />,
+    offer: <OnboardingQuickAccess />,
   },
   {
     title: 'Sort it later. Or never.',
@@ -30,5 +34,6 @@ export const ONBOARDING_PAGES: OnboardingPage[] = [
     title: 'It stays on your phone',
     message: 'No account. AI and backup are off until you turn them on.',
     illustration: <PrivacyIllustration />,
+    offer: <OnboardingTranscription />,
   },
 ];
