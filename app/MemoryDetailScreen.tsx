@@ -5,7 +5,7 @@ import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
 import { TitleField } from '@/components/fields/TitleField';
-import { Card, IconButton, Typography } from '@/components/ui';
+import { Button, Card, Typography } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { type Autosave, useAutosave } from '@/hooks/useAutosave';
@@ -59,10 +59,11 @@ function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
       title={SCREEN_TITLE}
       autosave={autosave}
       actions={
-        <IconButton
-          icon={isPinned ? 'pin' : 'pin-outline'}
+        <Button
+          icon="pin"
+          size="small"
           label={isPinned ? 'Unpin' : 'Pin'}
-          variant={isPinned ? 'tonal' : 'plain'}
+          variant={isPinned ? 'tonal' : 'neutral'}
           onPress={togglePin}
         />
       }

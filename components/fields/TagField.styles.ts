@@ -11,5 +11,6 @@ export const useStyles = defineStyles((colors) => ({
   },
   inputContainer: { flexGrow: 1, flexBasis: 2 * SIZE.touchTarget, paddingStart: SPACING.xs },
   input: { minHeight: SIZE.touchTarget },
+  completions: { marginHorizontal: -SPACING.lg },
   error: { paddingTop: SPACING.xs },
 }));

@@ -100,7 +100,7 @@ export function TagField({ value, onChange }: TagFieldProps): ReactNode {
         </Typography>
       )}
       {hasBeenFocused && completions.length > 0 && (
-        <ChipRow label="Suggested tags">
+        <ChipRow label="Suggested tags" isScrollable style={styles.completions}>
           {completions.map((tag) => (
             <Chip
               key={tag}

@@ -18,7 +18,7 @@ export function FreshStartPrompt(): ReactNode {
     ['freshStartOffer', today, freshStartDismissedAt],
     parking.shouldOfferFreshStart,
   );
-  const isVisible = useHomePromptSlot('offer', shouldOffer);
+  const isVisible = useHomePromptSlot('catchUp', shouldOffer);
   if (!isVisible) return null;
 
   async function parkStaleItems(): Promise<void> {

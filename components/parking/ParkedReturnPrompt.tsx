@@ -26,7 +26,7 @@ export function ParkedReturnPrompt(): ReactNode {
     parking.loadReturningItems,
   );
   const [item] = items;
-  const isVisible = useHomePromptSlot('offer', item !== undefined && dismissedOn !== today);
+  const isVisible = useHomePromptSlot('catchUp', item !== undefined && dismissedOn !== today);
   if (!isVisible || !item) return null;
 
   return (
