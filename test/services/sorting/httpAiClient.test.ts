@@ -16,7 +16,7 @@ import { buildSortAnswer } from '@/test/support/fakeAiClient';
 import { captureAndSort, createAutoSortApp } from './support';
 
 const TEXT = 'pay "internet" bill – 30 € 🔑';
-const API_KEY = 'loopback-key';
+const API_KEY = crypto.randomUUID();
 const ANSWER = buildSortAnswer({ title: 'Pay bill', dueAt: '2027-01-09', tags: ['bills'] });
 
 async function startServer(handler: ChatHandler) {

@@ -1,0 +1,124 @@
+import type { Locator } from '@playwright/test';
+
+import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
+
+import { expect, expectNoAxeViolations, test } from './support/fixtures';
+
+const AUTO_SORT = { settings: { aiEnabled: true, autoSort: true } };
+
+async function captureText(phone: Locator, text: string) {
+  await phone.getByRole('button', { name: 'Capture', exact: true }).click();
+  await phone.getByRole('textbox', { name: 'Your thought' }).fill(text);
+  await phone.getByRole('button', { name: 'Save', exact: true }).click();
+}
+
+test('Acceptance 5: AI proposes a Task due tomorrow, and Confirm puts it under Upcoming', async ({
+  app,
+  phone,
+  page,
+}) => {
+  await app.launchApp(AUTO_SORT);
+  await captureText(phone, 'pay internet bill tomorrow');
+
+  await expect(phone.getByText('Proposed by AI')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Task', pressed: true })).toBeVisible();
+  await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue('Pay internet bill');
+  await expect(phone.getByRole('button', { name: /^Due, .*Sat 9 Jan/ })).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  await phone.getByRole('button', { name: 'Confirm' }).click();
+  await expect(phone.getByText('Nothing waiting. Capture something.')).toBeVisible();
+  await phone.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(phone.getByLabel('Upcoming, 1')).toBeVisible();
+  await expect(phone.getByText('Pay internet bill', { exact: true })).toBeVisible();
+});
+
+test('Acceptance 6: an AI error leaves the capture failed, with Retry and its text', async ({
+  app,
+  phone,
+  panel,
+  page,
+}) => {
+  await app.launchApp(AUTO_SORT);
+  await panel.getByLabel('AI service').selectOption('Returns errors');
+  await captureText(phone, 'renew the passport');
+
+  const row = phone.getByRole('group', { name: 'renew the passport' });
+  await expect(row.getByText("Couldn't sort — try again")).toBeVisible();
+  const { items } = await app.runWithServices(({ captures }) => captures.listInbox());
+  expect(items).toMatchObject([{ state: 'failed', text: 'renew the passport' }]);
+  await expectNoAxeViolations(page);
+
+  await panel.getByLabel('AI service').selectOption('Answers normally');
+  await row.getByRole('button', { name: 'Retry' }).click();
+  await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue('Renew the passport');
+});
+
+test('an answer that takes over 30 s fails the capture', async ({ app, phone, panel }) => {
+  await app.launchApp(AUTO_SORT);
+  await panel.getByLabel('AI service').selectOption('Takes over 30 s');
+  await captureText(phone, 'renew the passport');
+  await expect(phone.getByText('Sorting…')).toBeVisible();
+
+  await app.advanceClock(AI_TIMEOUT_MS);
+
+  await expect(phone.getByText('took more than 30 seconds')).toBeVisible();
+});
+
+test('invalid JSON opens Sort Review with the Memory fallback', async ({ app, phone, panel }) => {
+  await app.launchApp(AUTO_SORT);
+  await panel.getByLabel('AI service').selectOption('Returns invalid JSON');
+  await captureText(phone, 'renew the passport');
+
+  await expect(phone.getByRole('button', { name: 'Memory', pressed: true })).toBeVisible();
+  await expect(phone.getByRole('textbox', { name: 'Body' })).toHaveValue('renew the passport');
+});
+
+test('an offline capture is sorted on reconnect', async ({ app, phone, panel }) => {
+  await app.launchApp(AUTO_SORT);
+  await panel.getByRole('switch', { name: 'Airplane mode' }).check();
+  await captureText(phone, 'renew the passport');
+  await expect(phone.getByText('Will sort when online')).toBeVisible();
+
+  await panel.getByRole('switch', { name: 'Airplane mode' }).uncheck();
+
+  await expect(phone.getByRole('heading', { name: 'Sort Review' })).toBeVisible();
+});
+
+test('a proposal does not take the screen from someone who is typing', async ({ app, phone }) => {
+  await app.launchApp(AUTO_SORT);
+  await phone.getByRole('button', { name: 'Capture', exact: true }).click();
+  const thoughtField = phone.getByRole('textbox', { name: 'Your thought' });
+  await thoughtField.fill('half a thou');
+
+  await app.addTextCapture('renew the passport');
+
+  await expect(phone.getByText('Ready to review')).toBeAttached();
+  await expect(thoughtField).toBeFocused();
+  await expect(phone.getByText('Sort Review')).toHaveCount(0);
+});
+
+test('with AI off, Sort with AI explains and links to the settings', async ({ app, phone }) => {
+  await app.launchApp();
+  await app.addTextCapture('renew the passport');
+  await phone.getByRole('button', { name: 'More actions' }).click();
+  await phone.getByRole('button', { name: 'Sort with AI' }).click();
+
+  const explainer = phone.getByRole('dialog', { name: 'AI is off' });
+  await explainer.getByRole('button', { name: 'Open AI settings' }).click();
+
+  await expect(phone.getByRole('switch', { name: 'AI sorting' })).not.toBeChecked();
+});
+
+test('Sort with AI queues a whole selection', async ({ app, phone, panel }) => {
+  await app.launchApp({ settings: { aiEnabled: true } });
+  await panel.getByLabel('AI service').selectOption('Takes over 30 s');
+  await app.addTextCapture('renew the passport');
+  await app.addTextCapture('buy milk');
+  await phone.getByRole('button', { name: /^buy milk/ }).press('Shift+Enter');
+  await phone.getByRole('button', { name: /^renew the passport/ }).click();
+
+  await phone.getByRole('button', { name: 'Sort with AI', disabled: false }).click();
+
+  await expect(phone.getByText('Sorting…')).toHaveCount(2);
+});
