@@ -20,6 +20,7 @@ const credentialSchema = z.object({ baseUrl: z.string(), apiKey: z.string() });
 export interface AiService extends AiClient {
   /** Sorts a fixed sample sentence. Rejects with an error that names the cause. */
   testConnection(): Promise<void>;
+  /** Clearing the address also deletes the key. */
   saveConnection(input: AiConnectionInput): Promise<void>;
   /** True when a key is stored for the current address. */
   hasApiKey(): Promise<boolean>;
@@ -72,6 +73,8 @@ export function createAiService(
       const apiKey = parseApiKey(input);
       if (apiKey) {
         await secretStore.setValue(CREDENTIAL_STORE_KEY, JSON.stringify({ baseUrl, apiKey }));
+      } else if (!baseUrl) {
+        await secretStore.deleteValue(CREDENTIAL_STORE_KEY);
       }
       await settings.updateSettings({
         aiBaseUrl: input.address.trim(),

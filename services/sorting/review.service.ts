@@ -83,6 +83,7 @@ export function createReviewService(
     async confirmProposal(captureId, proposal) {
       const conversion = await runUndoable(database, async (transaction) => {
         const capture = await requireItem(transaction, 'capture', captureId);
+        await deleteProposal(transaction, captureId);
         return convertCapture(core, transaction, capture, proposal.items.map(convertToItemInput));
       });
       return {

@@ -1,3 +1,4 @@
+import { isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
 import { findItem } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
@@ -23,11 +24,12 @@ export function createSortingService(
   worker: SortWorker,
 ): SortingService {
   async function readStoredStatus(reader: SqlExecutor, captureId: string): Promise<SortStatus> {
+    const capture = await findItem(reader, 'capture', captureId);
+    if (!capture || !isSortable(capture)) return 'idle';
     if ((await findProposedCaptureIds(reader, [captureId])).size > 0) return 'ready';
     if (!settings.getSettings().aiEnabled) return 'idle';
-    const capture = await findItem(reader, 'capture', captureId);
-    if (capture?.state === 'processing' || capture?.state === 'failed') return capture.state;
-    if (!capture || (await findAttemptCount(reader, captureId)) === null) return 'idle';
+    if (capture.state === 'processing' || capture.state === 'failed') return capture.state;
+    if ((await findAttemptCount(reader, captureId)) === null) return 'idle';
     return getCaptureText(capture) ? 'queued' : 'awaitingTranscript';
   }
 

@@ -3,13 +3,13 @@ import type { Locator } from '@playwright/test';
 import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
 
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { getButton, getCaptureField, getInboxRow, typeCapture } from './support/inboxPage';
 
 const AUTO_SORT = { settings: { aiEnabled: true, autoSort: true } };
 
 async function captureText(phone: Locator, text: string) {
-  await phone.getByRole('button', { name: 'Capture', exact: true }).click();
-  await phone.getByRole('textbox', { name: 'Your thought' }).fill(text);
-  await phone.getByRole('button', { name: 'Save', exact: true }).click();
+  await typeCapture(phone, text);
+  await getButton(phone, 'Save').click();
 }
 
 test('Acceptance 5: AI proposes a Task due tomorrow, and Confirm puts it under Upcoming', async ({
@@ -43,7 +43,7 @@ test('Acceptance 6: an AI error leaves the capture failed, with Retry and its te
   await panel.getByLabel('AI service').selectOption('Returns errors');
   await captureText(phone, 'renew the passport');
 
-  const row = phone.getByRole('group', { name: 'renew the passport' });
+  const row = getInboxRow(phone, 'renew the passport');
   await expect(row.getByText("Couldn't sort — try again")).toBeVisible();
   const { items } = await app.runWithServices(({ captures }) => captures.listInbox());
   expect(items).toMatchObject([{ state: 'failed', text: 'renew the passport' }]);
@@ -87,14 +87,12 @@ test('an offline capture is sorted on reconnect', async ({ app, phone, panel }) 
 
 test('a proposal does not take the screen from someone who is typing', async ({ app, phone }) => {
   await app.launchApp(AUTO_SORT);
-  await phone.getByRole('button', { name: 'Capture', exact: true }).click();
-  const thoughtField = phone.getByRole('textbox', { name: 'Your thought' });
-  await thoughtField.fill('half a thou');
+  await typeCapture(phone, 'half a thou');
 
   await app.addTextCapture('renew the passport');
 
   await expect(phone.getByText('Ready to review')).toBeAttached();
-  await expect(thoughtField).toBeFocused();
+  await expect(getCaptureField(phone)).toBeFocused();
   await expect(phone.getByText('Sort Review')).toHaveCount(0);
 });
 

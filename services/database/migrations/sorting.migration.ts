@@ -25,8 +25,9 @@ export const SORTING_MIGRATION = `
     DELETE FROM sort_jobs WHERE capture_id = new.id;
   END;
 
+  -- A proposal outlives Make Task and Delete, so that Undo brings it back.
   CREATE TRIGGER sort_proposals_invalidate AFTER UPDATE ON captures
-  WHEN new.state = 'sorted' OR new.text IS NOT old.text OR new.transcript IS NOT old.transcript BEGIN
+  WHEN new.text IS NOT old.text OR new.transcript IS NOT old.transcript BEGIN
     DELETE FROM sort_proposals WHERE capture_id = new.id;
   END;
 `;

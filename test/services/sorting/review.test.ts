@@ -62,6 +62,22 @@ describe('edits', () => {
     expect((await loadReview(app, capture.id)).proposal.items).toMatchObject([{ title: 'Mine' }]);
   });
 
+  test('are what a bulk Accept creates', async () => {
+    const { app, review, capture, proposal } = await openReview('buy milk');
+    await review.saveProposal(capture.id, editFirstItem(proposal, { title: 'Oat milk' }));
+    const { result } = await app.services.suggestions.acceptSuggestions([capture.id]);
+    expect(result).toMatchObject([{ title: 'Oat milk' }]);
+  });
+
+  test('survive Make Task and its Undo', async () => {
+    const { app, review, capture, proposal } = await openReview('buy milk');
+    const editedProposal = editFirstItem(proposal, { title: 'Oat milk' });
+    await review.saveProposal(capture.id, editedProposal);
+    const conversion = await app.services.suggestions.convertCapturesToType([capture.id], 'task');
+    await conversion.undo();
+    expect((await loadReview(app, capture.id)).proposal).toEqual(editedProposal);
+  });
+
   test("of the capture's own text invalidate its proposal", async () => {
     const app = await createAutoSortApp();
     const { capture } = await captureAndSort(app, 'buy milk');
