@@ -5,6 +5,8 @@ import { DueDateField } from '@/components/fields/DueDateField';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
 import { TitleField } from '@/components/fields/TitleField';
+import { ReminderField } from '@/components/reminders/ReminderField';
+import { RepeatField } from '@/components/reminders/RepeatField';
 import {
   Badge,
   Chip,
@@ -119,6 +121,8 @@ export function ProposedItemCard({
               value={item.dueAt}
               onChange={(dueAt) => onChange(changeDueAt(item, dueAt))}
             />
+            <ReminderField value={item} onChange={onChange} />
+            <RepeatField value={item} onChange={onChange} />
           </>
         )}
         {showsDetails && (

@@ -1,4 +1,3 @@
-
 import { SECOND_MS } from '@/constants/time';
 import { AiRequestError } from '@/services/sorting/aiErrors';
 import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';

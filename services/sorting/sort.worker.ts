@@ -13,12 +13,7 @@ import { getCaptureText } from '@/utils/items';
 
 import { createProposalRequester } from './aiProposal';
 import { runSortJob } from './sortJob';
-import {
-  clearQueuePause,
-  getQueueResumeAtMs,
-  
-  hasSortWork,
-} from './sortQueue.repository';
+import { clearQueuePause, getQueueResumeAtMs, hasSortWork } from './sortQueue.repository';
 import {
   cancelAllSortJobs,
   claimQueuedCaptures,

@@ -7,7 +7,12 @@ import { AiRequestError } from './aiErrors';
 import type { RequestProposal } from './aiProposal';
 import { AI_TIMEOUT_MS } from './aiTimeout';
 import { upsertProposal } from './proposal.repository';
-import { findAttemptCount, hasJobWithText, isSortJobCurrent, pauseQueue } from './sortQueue.repository';
+import {
+  findAttemptCount,
+  hasJobWithText,
+  isSortJobCurrent,
+  pauseQueue,
+} from './sortQueue.repository';
 import { finishSortJob, releaseCapture } from './sortTransitions';
 
 export const MAX_SORT_ATTEMPT_COUNT = 3;

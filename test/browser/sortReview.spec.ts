@@ -19,13 +19,20 @@ function getTitleFields(container: Locator) {
 }
 
 async function searchItems(app: AppDriver, query: string) {
-  const { results } = await app.runWithServices(({ search }, text) => search.searchItems(text), query);
+  const { results } = await app.runWithServices(
+    ({ search }, text) => search.searchItems(text),
+    query,
+  );
   return results.map((result) => result.item);
 }
 
 test.beforeEach(({ app }) => app.launchApp({ permissions: { notifications: 'granted' } }));
 
-test('with AI off, a ramble is confirmed as two Tasks and a Memory', async ({ app, phone, page }) => {
+test('with AI off, a ramble is confirmed as two Tasks and a Memory', async ({
+  app,
+  phone,
+  page,
+}) => {
   await openSuggestion(app, phone, RAMBLE);
   await expect(getTitleFields(phone)).toHaveCount(3);
   await expectNoAxeViolations(page);
