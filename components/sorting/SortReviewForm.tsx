@@ -47,7 +47,7 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
   function confirmProposal(): Promise<boolean> {
     return runAction(
       () => services.review.confirmProposal(capture.id, proposal),
-      ({ result }) => formatConversionMessage(result, formatter),
+      ({ result }) => formatConversionMessage(result, 1, formatter) || 'Already sorted',
     );
   }
 
