@@ -1,4 +1,6 @@
 // The pipeline: tokens, date phrases, split into thoughts, then type, due date and title of each.
+import { splitTitleFromText } from '@/services/items/itemFactory';
+
 import { classifyThought } from './classification';
 import type { Classification } from './classification/cues';
 import { type DueDate, findDueDate, findDueDates } from './dates/dueDate';
@@ -14,6 +16,8 @@ const NO_DUE_DATE: DueDate = {
   schedule: { due: null, dueInMin: null, repeat: null },
   redundantMentions: [],
 };
+
+const CLASSIFICATIONS_BY_TYPE = { task: 'clearTask', memory: 'memory' } as const;
 
 function readTokens(text: string, context: AnalysisContext): Token[] {
   const tokens = splitIntoTokens(text);
@@ -80,11 +84,14 @@ export function analyzeThought(
   type?: ThoughtType,
 ): Thought {
   const tokens = readTokens(text, context);
-  if (type === 'memory') return buildThought(text, tokens, 'memory', null);
-  const classification =
-    type === 'task' || context.hasTaskHint ? 'clearTask' : classifyThought(tokens);
-  const pieces = isReadableEnglish(tokens) ? splitIntoThoughts(tokens) : [];
-  return buildThought(text, tokens, classification, findFirstDueDate(pieces, context.now));
+  const fixedType = type ?? (context.hasTaskHint ? 'task' : undefined);
+  const classification = fixedType ? CLASSIFICATIONS_BY_TYPE[fixedType] : classifyThought(tokens);
+  if (!isReadableEnglish(tokens)) {
+    // English filler such as "um" and "also" is meaningful in other languages.
+    return { ...buildThought(text, tokens, classification, null), ...splitTitleFromText(text) };
+  }
+  const dueDate = findFirstDueDate(splitIntoThoughts(tokens), context.now);
+  return buildThought(text, tokens, classification, dueDate);
 }
 
 /** The type that the engine gives to `title`, without looking for dates. */

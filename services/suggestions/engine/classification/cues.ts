@@ -18,7 +18,8 @@ const OBLIGATION_PATTERN = createCuePattern([
   'remind me|reminder|dont forget|(?:forgot|forgetting|remember|supposed|meaning) to',
   '(?:i|we|still) (?:still )?(?:havent|have not)(?! been| seen| felt| had| slept| laughed)',
   'never (?:did|replied|answered|paid|sent|got back|got round|got around)|still not (?:\\w+ed|sent|paid|done)',
-  '(?:promised|told|said)(?: \\w+){0,2} (?:id|i would|ill)|promised(?: \\w+)? to|i owe',
+  '(?:promised|told|said)(?: \\w+){0,2} (?:id|i would|ill)|promised(?: \\w+)? to|i (?:still )?owe',
+  'forgot(?:ten)? (?:all )?about|about time (?:i|we)|ask(?:ed|ing) if (?:i|we) (?:can|could|would)',
   '(?:asked|wants|needs|reminded|expects) (?:me|us) to|waiting (?:for|on) (?:me|my)',
   'due(?! to)|overdue|deadline|(?:my|the|to) (?:\\S+ ){0,2}(?:list|calendar)',
   "(?:im|we're|were|are|am|nearly|almost|all|run|ran|running) out of(?! (?:the )?(?:office|town|time|breath|ideas))",
@@ -69,9 +70,16 @@ export function hasLaterInstruction(tokens: Token[]): boolean {
     const previous = getToken(tokens, index - 1);
     const opensClause =
       previous.kind === 'punctuation' ||
-      ['so', 'please', 'pls'].includes(previous.word) ||
+      ['so', 'please', 'pls', 'better'].includes(previous.word) ||
       (previous.mention !== null && previous.mention.role !== 'past');
-    const hasObject = getToken(tokens, index + 1).kind === 'word';
-    return opensClause && (hasObject || token.wordClass === 'verb') && isImperative(tokens, index);
+    const next = getToken(tokens, index + 1);
+    // "Still waiting on the refund chase it".
+    const endsWithPronoun =
+      next.word === 'it' &&
+      index + 2 === tokens.length &&
+      previous.canBeNoun &&
+      previous.inflection === 'base';
+    const isComplete = next.kind === 'word' || token.wordClass === 'verb';
+    return (opensClause || endsWithPronoun) && isComplete && isImperative(tokens, index);
   });
 }

@@ -2,17 +2,19 @@
 import type { DateParts } from '../dates/dateParts';
 import { DETERMINERS, PREPOSITIONS, QUESTION_WORDS } from '../language/functionWords';
 import { isChoreNoun, isErrandNoun, isEventNoun } from '../language/grammar';
-import { ANNIVERSARY_WORDS, FACT_NOUNS, UNITS } from '../language/vocabulary';
+import { ANNIVERSARY_WORDS, FACT_NOUNS, TASK_VERBS, UNITS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken, type Token } from '../tokens';
 import { type Classification, statesOpinion } from './cues';
 
 const LOCATION_WORDS = createWordSet('in under behind inside on at near above beside by opposite');
 const CREATIVE_WORKS = createWordSet(
-  'app game story novel song poem film movie podcast blog sketch tattoo website show series book',
+  'app game story novel song poem film movie podcast blog sketch tattoo website show series book painting',
 );
 const VALUE_MARKS = createWordSet('= " “ per but');
-const TIME_UNITS = createWordSet('min mins minutes hours hrs seconds secs');
+const MEASURE_WORDS = createWordSet(
+  'min mins minutes hours hrs seconds secs wide long tall deep high cm mm inches psi degrees',
+);
 /** "Cheque into the bank", "something for Karen". */
 const DESTINATION_WORDS = createWordSet('to into for');
 const MAX_BARE_NOUN_LENGTH = 2;
@@ -25,7 +27,7 @@ function getLastToken(tokens: Token[]): Token {
 function recordsValue(words: Token[]): boolean {
   const numberCount = words.filter((token) => token.kind === 'number').length;
   const last = getLastToken(words);
-  if (TIME_UNITS.has(last.word)) return numberCount > 0;
+  if (MEASURE_WORDS.has(last.word)) return numberCount > 0;
   // "Milk x2" is a quantity to buy.
   if (last.kind === 'number' && !/^x\d|\dx$/.test(last.word)) return true;
   return words.some(({ word, lemma, kind }, index) => {
@@ -70,6 +72,9 @@ export function classifyFragment(tokens: Token[], date: DateParts | undefined): 
   if (date) return classifyDatedFragment(words, head, date);
   if (statesOpinion(words) || recordsValue(words) || describesConcept(words, head)) return 'memory';
 
+  // "Lots of washing to do".
+  if (getWord(words, words.length - 2) === 'to' && TASK_VERBS.has(getLastToken(words).word))
+    return 'likelyTask';
   const headNoun = getLastToken(head);
   if (isEventNoun(headNoun)) return 'likelyTask';
   const isLocation =

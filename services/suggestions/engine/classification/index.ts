@@ -21,6 +21,8 @@ const MAX_TOKEN_COUNT = 48;
 const SUBJECTLESS_OBLIGATIONS = createPhraseSet('out of, no more, owe, havent');
 const WISHES = createPhraseSet('i want to, want to, i wanna, wanna, id like to, i would like to');
 
+const RELATIVE_PRONOUNS = createWordSet('that where which who');
+
 /** Verbs whose past tense looks like their imperative. */
 const UNINFLECTED_VERBS = createWordSet('put read cut set quit hit');
 
@@ -35,6 +37,16 @@ function isPastReport(tokens: Token[]): boolean {
   return mentions.length === 1 && mentions[0]?.role === 'past' && datesTheVerb && dateIndex > 1;
 }
 
+/** True for "an alarm that needs a sum solved", whose other words only describe the idea. */
+function isProductPitch(tokens: Token[]): boolean {
+  const hasRelativeClause = tokens.slice(2, 6).some(({ word }) => RELATIVE_PRONOUNS.has(word));
+  return (
+    ['a', 'an'].includes(getWord(tokens, 0)) &&
+    hasRelativeClause &&
+    getWord(tokens, 1) !== 'reminder'
+  );
+}
+
 /** The first rule that applies decides, from the most reliable to the least. */
 export function classifyThought(allTokens: Token[]): Classification {
   const { kind, contentStart } = readOpening(allTokens, 0);
@@ -44,6 +56,7 @@ export function classifyThought(allTokens: Token[]): Classification {
   const tokens = allTokens.slice(contentStart, contentStart + MAX_TOKEN_COUNT);
   if (kind === 'imperative' && isPastReport(tokens)) return 'memory';
   if (kind !== 'other') return 'clearTask';
+  if (isProductPitch(tokens)) return 'memory';
   if (hasLaterInstruction(tokens)) return 'clearTask';
   if (statesCancellation(tokens)) return statesObligation(tokens) ? 'likelyTask' : 'memory';
   if (statesObligation(tokens)) return 'clearTask';

@@ -13,7 +13,8 @@ export const TOPIC_MARKERS = createPhraseSet(`
   different thought, totally different thought, separate thought, another thought, new thought,
   different topic, new topic, on another note, on a different note, on a separate note, side note,
   secondly, thirdly, lastly, and finally, what else, what was the other thing, that reminds me,
-  which reminds me, while i remember, while i think of it, while im at it, before i forget`);
+  which reminds me, while i remember, while i think of it, while im at it, before i forget,
+  what do i need to do, what else do i need to do, what was it, what was i going to say`);
 
 /** These end one thought as often as they open the next. */
 export const ASIDE_MARKERS = createPhraseSet('by the way, btw');
@@ -26,7 +27,7 @@ const FILLER_PHRASES = createPhraseSet(`
   first of all, firstly, first off, two things, three things, four things, a few things, few things,
   a couple of things, couple of things, couple things, quick one, quick thing, brain dump,
   brain is full, ok google, hey google, hey siri, alexa, thats it, thats all, i think thats it,
-  thats everything, thanks, at some point, asap`);
+  thats everything, thanks, at some point, asap, things i need to do, things i need to do are`);
 
 /** Filler only before another clause: "right, call mum" but not "right shoe". */
 const AMBIGUOUS_FILLERS = createWordSet(

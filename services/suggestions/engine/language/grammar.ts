@@ -147,7 +147,8 @@ function isUsedAsNoun(tokens: Token[], index: number): boolean {
   if (COPULAS.has(next.word) || next.word === 'of' || next.word === '=') return true;
   if (!verb.canBeNoun || startsObject(next)) return false;
 
-  const labelsValue = FACT_NOUNS.has(next.word) && verb.wordClass !== 'verb';
+  const labelsValue =
+    FACT_NOUNS.has(next.word) && !(verb.wordClass === 'verb' && TASK_VERBS.has(verb.word));
   const afterNext = getToken(tokens, index + 2);
   const isCode = afterNext.kind === 'number' && !afterNext.mention && afterNext.word.length > 3;
   if (labelsValue && (isCode || afterNext.word === ':')) return true;
@@ -180,6 +181,9 @@ export function isImperative(tokens: Token[], index: number): boolean {
   }
   if (!verb.canBeVerb || isUsedAsNoun(tokens, index)) return false;
   if (verb.wordClass === 'verb' && (hasObject || !verb.canBeNoun)) return true;
+  // "Shed key under the gnome" says where something is.
+  if (next.isGoods && ['under', 'behind', 'inside'].includes(getWord(tokens, index + 2)))
+    return false;
   const hasParticle = PARTICLES.has(next.word) && !['in', 'on'].includes(next.word);
   const isLikelyVerb =
     verb.wordClass === 'verb' ||

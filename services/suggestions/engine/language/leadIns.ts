@@ -13,12 +13,12 @@ const REMINDER_REQUEST = [
   '(?:i need a |new )?reminder (?:to |that |about |for )?',
   '(?:dont|do not|mustnt|must not|cant) (?:let me )?forget (?:to |about |that )?',
   'remember to |(?:make|be) sure (?:to|i|we) ',
-  '(?:todo|to-do) |(?:(?:things )?to do(?: list)?|tasks?|jobs|errands) (?:[:-] |\n |$) ',
+  '(?:todo|to-do) |(?:(?:things )?to do(?: list)?|tasks?|jobs|errands) (?:[:-] |\n |$)',
 ].join('|');
 const OBLIGATION = [
   `(?:i think )?(?:(?:i|we|ive|weve) )?${ADVERBS}(?:(?:need|have|have got|got|ought) (?:to|2)|gotta|have gotta) `,
   `(?:i think )?(?:(?:i|we) )?${ADVERBS}(?:must|should) (?!have |be |i |we |say |admit )`,
-  `(?:(?:id|we'd|i had|i) better|(?:its )?time to|(?:it )?would be good to) |better (?=(?:check|get|call|ring|book|do|go|start) )`,
+  `(?:(?:id|we'd|i had|i) better|(?:i )?might as well|(?:its )?time to|(?:it )?would be good to) |better (?=(?:check|get|call|ring|book|do|go|start) )`,
   `(?:(?:im|i am|we're|i was) )?(?:supposed|meant) to `,
   `(?:i )?(?:keep (?:forgetting|meaning)|(?:(?:nearly|almost|totally|completely) )?forgot) to `,
 ].join('|');
@@ -32,7 +32,7 @@ const TASK_LEAD_IN_FIRST_WORDS = createWordSet(`
   can could will would i id im ive we we'd we're weve remind alert notify set create add make give
   send new reminder dont do mustnt must cant remember be todo to-do to task really still just
   probably prob definitely urgently need have got ought gotta should supposed meant keep nearly
-  almost totally completely forgot its it time better things tasks jobs errands`);
+  almost totally completely forgot its it time better things tasks jobs errands might`);
 
 const IDEA_NOUNS = createWordSet(`
   idea ideas thought quote fact tip hack trick dream observation theory insight realisation
@@ -46,13 +46,13 @@ const MEMORY_LEAD_IN_PATTERN = new RegExp(
     '(?:someone|somebody|they|there) (?:should|needs to|ought to) (?:be|make|invent|build|write|sell|do)',
     'fyi|til|today i learn(?:ed|t)|apparently|turns out|did you know|good to know',
     'for (?:future )?reference|for the record|for next time|lesson learn(?:ed|t)|keep in mind',
-    '(?:remember|note) (?:that|when|how|:)|never(?! forget to| \\w+ed | paid| sent| got)|always|grateful|thankful|overheard',
+    '(?:remember|note) (?:that|when|how|:)|never(?! forget to| \\w+ed | paid| sent| got)|always|avoid|try not to|grateful|thankful|overheard',
   ].join('|')}) `,
 );
 
 const MEMORY_LEAD_IN_FIRST_WORDS = createWordSet(`
   what imagine i wonder wouldnt how it someone somebody they there fyi til today apparently turns
-  did good for lesson keep remember note never always grateful thankful overheard`);
+  did good for lesson keep remember note never always grateful thankful overheard avoid try`);
 
 const NOTE_LEAD_IN_PATTERN =
   /^(?:note to self |mental note |(?:make a |quick )note (?:that |: )|note (?:that |: )|remember (?:that |: )?(?!to |when |how ))/;

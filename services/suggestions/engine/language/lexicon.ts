@@ -31,7 +31,11 @@ for (const noun of [...EVENT_NOUNS, ...CHORE_NOUNS, ...FACT_NOUNS]) {
 const SUFFIX_RULES: { suffix: string; endings: string[]; inflection: Inflection }[] = [
   { suffix: 'ies', endings: ['y'], inflection: 's' },
   { suffix: 's', endings: [''], inflection: 's' },
-  { suffix: 'es', endings: [''], inflection: 's' },
+  ...['s', 'x', 'ch', 'sh', 'o'].map((ending) => ({
+    suffix: `${ending}es`,
+    endings: [ending],
+    inflection: 's' as const,
+  })),
   { suffix: 'ied', endings: ['y'], inflection: 'past' },
   { suffix: 'ed', endings: ['e', ''], inflection: 'past' },
   { suffix: 'ing', endings: ['e', ''], inflection: 'ing' },

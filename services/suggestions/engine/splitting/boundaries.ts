@@ -1,5 +1,5 @@
 // Decides whether a joint separates two thoughts. A wrong split is worse than a missed one.
-import { COPULAS, DETERMINERS, SUBJECT_PRONOUNS } from '../language/functionWords';
+import { COPULAS, DETERMINERS, PREPOSITIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
 import { isChoreNoun, isErrandNoun, isEventNoun } from '../language/grammar';
 import { CONTACT_VERBS, LIST_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
@@ -30,6 +30,7 @@ function isBoundaryBeforeInstruction(left: Clause, right: Clause, jointKind: Joi
   if (isInstruction(left) || statesFact(left)) return true;
   // "Dentist at 3, bring the forms" and "the tap leaks, call the plumber" are one thought.
   if (left.kind === 'fragment') {
+    if (PREPOSITIONS.has(getWord(left.content, 0))) return false;
     const isPreparation = ['bring', 'take', 'wear', 'ask'].includes(getWord(right.content, 0));
     const isErrand = left.content.some(isErrandNoun);
     return left.hasDate ? !isPreparation : isErrand && !describesProblem(left);

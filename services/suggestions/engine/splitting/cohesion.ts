@@ -111,8 +111,9 @@ export function statesFact({ content, kind, verbIndex }: Clause): boolean {
   const subject = content.slice(0, verbIndex).filter(isContentToken);
   const isNamed = ['called', 'allergic'].includes(getWord(content, verbIndex + 1));
   // A bare "the number is …" belongs to the thought before it.
+  const isBareLabel = subject.length === 1 && !['wifi', 'locker'].includes(getWord(subject, 0));
   return (
     (isNamed && subject.length > 0) ||
-    (subject.length > 1 && subject.some((token) => FACT_NOUNS.has(token.lemma)))
+    (!isBareLabel && subject.some((token) => FACT_NOUNS.has(token.lemma)))
   );
 }

@@ -55,6 +55,10 @@ function isAdverbialAlso(tokens: Token[], index: number): boolean {
   );
 }
 
+function isPause(word: string): boolean {
+  return HESITATIONS.has(word) || INTERJECTIONS.has(word);
+}
+
 function getFillerKind(tokens: Token[], index: number): JointKind {
   const word = getWord(tokens, index);
   if (word === '\n') return 'line';
@@ -65,20 +69,29 @@ function getFillerKind(tokens: Token[], index: number): JointKind {
     return 'marker';
   if (word === '.' && ABBREVIATIONS.has(getWord(tokens, index - 1))) return 'none';
   if (['.', '!', '?', ';', '•', '|', 'oh', 'ooh'].includes(word)) return 'sentence';
+  // "Okay so" and "um so" open a new thought; a plain "so" states a consequence.
+  if (word === 'so' && isPause(getWord(tokens, index - 1))) return 'pause';
   if (['so', 'but', ':', '(', '-', '–', '—'].includes(word)) return 'dependent';
   if (['and', 'then', 'plus', 'after', '&', '+'].includes(word)) return 'and';
   if (word === ',') return 'comma';
-  return HESITATIONS.has(word) || INTERJECTIONS.has(word) ? 'pause' : 'none';
+  return isPause(word) ? 'pause' : 'none';
+}
+
+function selectStrongerKind(a: JointKind, b: JointKind): JointKind {
+  return JOINT_KINDS.indexOf(b) > JOINT_KINDS.indexOf(a) ? b : a;
 }
 
 export function readJoint(tokens: Token[], start: number): Joint {
   let kind: JointKind = 'none';
   let end = start;
   for (let length = matchFiller(tokens, end); length > 0; length = matchFiller(tokens, end)) {
-    const fillerKind = getFillerKind(tokens, end);
-    if (JOINT_KINDS.indexOf(fillerKind) > JOINT_KINDS.indexOf(kind)) kind = fillerKind;
+    kind = selectStrongerKind(kind, getFillerKind(tokens, end));
     end += length;
   }
+  // "I also want …" joins two clauses as "and" does.
+  const addsClause =
+    ['i', 'we', 'ive', 'im'].includes(getWord(tokens, end)) && getWord(tokens, end + 1) === 'also';
+  if (addsClause) kind = selectStrongerKind(kind, 'and');
   return { kind, start, end };
 }
 

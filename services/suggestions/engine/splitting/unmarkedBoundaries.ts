@@ -74,6 +74,7 @@ function startsInstruction(tokens: Token[], index: number): boolean {
   const isName = next.kind === 'word' && (next.wordClass === 'unknown' || RELATIVES.has(next.word));
   if (CONTACT_VERBS.has(verb.word) && (isName || isEventNoun(next))) return true;
   if (verb.word === 'book' && isEventNoun(next)) return true;
+  if (verb.word === 'order' && (next.isGoods || next.inflection === 's')) return true;
   // A plural or a person ends a noun phrase, so it cannot be the first half of a compound.
   return (previous.inflection === 's' || RELATIVES.has(previous.word)) && isContentToken(next);
 }

@@ -1,0 +1,139 @@
+import { describe, expect, it } from 'vitest';
+
+import { analyzeCapture } from './engineSupport';
+
+function expectDue(text: string, due: string | null) {
+  expect(analyzeCapture(text)).toMatchObject([{ due }]);
+}
+
+describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
+  it.each([
+    ['send the report tmrw', '2027-03-04'],
+    ['water the plants 2day', '2027-03-03'],
+    ['timesheet by eod', '2027-03-03T17:00'],
+    ['expenses eom', '2027-03-31'],
+    ['bins out thurs', '2027-03-04'],
+    ['haircut sat 11', '2027-03-06T11:00'],
+    ['drop the car off fri @ 8', '2027-03-05T08:00'],
+  ])('reads the shorthand in "%s"', expectDue);
+
+  it.each([
+    ['ring the bank wendesday', '2027-03-10'],
+    ['send invoices firday', '2027-03-05'],
+    ['call the vet tommorow', '2027-03-04'],
+  ])('reads the misspelling in "%s"', expectDue);
+
+  it.each([
+    ['move the car in twenty five minutes', '2027-03-03T14:30'],
+    ['take the bread out in an hour and a half', '2027-03-03T15:35'],
+    ['physio tomorrow nine fifteen', '2027-03-04T09:15'],
+    ['leave at half four', '2027-03-03T16:30'],
+    ['get the kids at like um quarter to six', '2027-03-03T17:45'],
+    ['order flowers by the twenty first', '2027-03-21'],
+  ])('reads the spoken number in "%s"', expectDue);
+
+  it.each([
+    ['hand it in next friday', '2027-03-12'],
+    ['return the keys a week on friday', '2027-03-12'],
+    ['chase the refund next week', '2027-03-08'],
+    ['mow the lawn this weekend', '2027-03-06'],
+    ['tax return due jan 31', '2028-01-31'],
+    ['order the cake 2 days before the 30th', '2027-03-28'],
+    ['post the cards before easter', '2027-03-28'],
+    ['chase them in 3 working days', '2027-03-08'],
+  ])('resolves the day in "%s"', expectDue);
+
+  it.each([
+    ['call the school at 4', '2027-03-03T16:00'],
+    ['dentist at 11', '2027-03-04T11:00'],
+    ['call the vet tomorrow at nine', '2027-03-04T09:00'],
+    ['call the vet tomorrow at three', '2027-03-04T15:00'],
+    ['cinema friday at 9', '2027-03-05T21:00'],
+    ['set an alarm for five thirty', '2027-03-04T05:30'],
+  ])('chooses am or pm for "%s"', expectDue);
+
+  it.each([
+    ['collect the cake friday no wait saturday', '2027-03-06'],
+    ['dentist friday at 3 sorry i mean thursday', '2027-03-04T15:00'],
+    ['call Sam tomorrow at 7pm actually make that 8', '2027-03-04T20:00'],
+    ['not today but tomorrow ring the council', '2027-03-04'],
+  ])('follows the correction in "%s"', expectDue);
+
+  it('joins a day and a time that stand apart', () => {
+    expectDue('on friday ring the dentist at three', '2027-03-05T15:00');
+  });
+
+  it('prefers the date of the action to the date of its topic', () => {
+    expectDue("about friday's party, text Jo tomorrow", '2027-03-04');
+  });
+
+  it('moves "tonight" to the next hour once its default time has passed', () => {
+    expect(analyzeCapture('bins out tonight', { now: '2027-03-03T21:40' })).toMatchObject([
+      { due: '2027-03-03T22:00' },
+    ]);
+  });
+
+  it.each([
+    [true, '2027-05-04'],
+    [false, '2027-04-05'],
+  ])('reads 4/5 with isDayFirst %s as %s', (isDayFirst, due) => {
+    expect(analyzeCapture('pay the fee by 4/5', { isDayFirst })).toMatchObject([{ due }]);
+  });
+
+  it('finds a date at the end of a very long transcript', () => {
+    const text = `${'the walk was long and we got there at 4. '.repeat(400)}oh also call Jo tomorrow`;
+    expect(analyzeCapture(text).at(-1)).toMatchObject({ title: 'Call Jo', due: '2027-03-04' });
+  });
+});
+
+describe('text that is not a date', () => {
+  it.each([
+    'Sell the monitor',
+    'Decide on marble',
+    'Sun cream',
+    'I may quit',
+    'Add 1/2 cup of rice',
+    'Ask April about the rota',
+    'Fix the sat nav',
+    'Buy a second monitor',
+    'Take the box to the 3rd floor',
+    'Look at 3 flats',
+    'Drop the keys at 14 Elm Road',
+    'Book a table for 6',
+    'Buy the Sunday papers',
+    'Buy Christmas cards',
+    'Do the weekly shop',
+    'Shred bills older than March 3',
+    'Call the vet 31 feb',
+  ])('leaves "%s" undated and untouched', (text) => {
+    expect(analyzeCapture(text)).toMatchObject([{ title: text, due: null, repeat: null }]);
+  });
+
+  it.each([
+    'paid the deposit two weeks ago',
+    'the interview was on thursday',
+    'return the shoes i bought on monday',
+    'reply to the email from monday',
+    'find the receipt from last friday',
+  ])('gives no due date to the past event in "%s"', (text) => expectDue(text, null));
+});
+
+describe('repeats', () => {
+  it.each([
+    ['pills every morning at 8', 'FREQ=DAILY', '2027-03-04T08:00'],
+    ['water the fern every 3 days', 'FREQ=DAILY;INTERVAL=3', '2027-03-03'],
+    ['gym every mon and thurs', 'FREQ=WEEKLY;BYDAY=MO,TH', '2027-03-04'],
+    ['call gran on sundays', 'FREQ=WEEKLY;BYDAY=SU', '2027-03-07'],
+    ['recycling every other friday', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=FR', '2027-03-05'],
+    ['pack lunch on weekdays', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', '2027-03-03'],
+    ['pay rent on the 1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1', '2027-04-01'],
+    ['invoice on the last day of each month', 'FREQ=MONTHLY;BYMONTHDAY=-1', '2027-03-31'],
+    ['test the alarms first monday of every month', 'FREQ=MONTHLY;BYDAY=1MO', '2027-04-05'],
+    ['renew the domain every year on march 9', 'FREQ=YEARLY', '2027-03-09'],
+    ['take the tablets every 4 hours', 'FREQ=HOURLY;INTERVAL=4', '2027-03-03T18:05'],
+    ['feed the cat every day until friday', 'FREQ=DAILY;UNTIL=20270305', '2027-03-03'],
+    ['antibiotics every day for 7 days', 'FREQ=DAILY;UNTIL=20270309', '2027-03-03'],
+  ])('reads "%s" as %s from %s', (text, repeat, due) => {
+    expect(analyzeCapture(text)).toMatchObject([{ repeat, due }]);
+  });
+});
