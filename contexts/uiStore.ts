@@ -33,6 +33,8 @@ export interface HomePromptRequest {
 
 export interface UiState {
   toast: (ToastOptions & { key: number }) | null;
+  /** Height of the focused screen's bottom controls, which a toast must not cover. */
+  toastClearance: number;
   /** Bottom to top. */
   sheets: StackedSheet[];
   /** Replaces the header of the focused screen. */
@@ -41,6 +43,7 @@ export interface UiState {
   isHomeFocused: boolean;
   showToast(options: ToastOptions): void;
   dismissToast(): void;
+  setToastClearance(toastClearance: number): void;
   upsertSheet(entry: SheetEntry): void;
   markSheetClosing(id: string): void;
   removeSheet(key: number): void;
@@ -67,6 +70,7 @@ export function createUiStore(): StoreApi<UiState> {
 
   return createStore<UiState>((set) => ({
     toast: null,
+    toastClearance: 0,
     sheets: [],
     selectionBar: null,
     homePromptRequests: [],
@@ -74,6 +78,7 @@ export function createUiStore(): StoreApi<UiState> {
 
     showToast: (options) => set({ toast: { ...options, key: nextKey++ } }),
     dismissToast: () => set({ toast: null }),
+    setToastClearance: (toastClearance) => set({ toastClearance }),
 
     upsertSheet: (entry) =>
       set(({ sheets }) => {

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
-import { SIZE } from '@/design';
+import { SIZE, SPACING } from '@/design';
 import { useCaptureLauncher } from '@/hooks/useCaptureLauncher';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { useStyles } from './CaptureButton.styles';
 
@@ -11,6 +12,8 @@ export function CaptureButton(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { openCaptureSheet, startRecording } = useCaptureLauncher();
+  useToastClearance(insets.bottom + SPACING.xl + SIZE.floatingButton);
+
   return (
     <IconButton
       icon="add"

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/design';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { HeaderBackButton, HeaderBar } from './HeaderBar';
 import { useStyles } from './Screen.styles';
@@ -34,7 +35,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const overflowFocusProps = useOverflowFocusProps();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastClearance(footerHeight);
 
   return (
     <View style={styles.screen}>
@@ -47,7 +50,7 @@ export function Screen({
       </HeaderBar>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={SPACING.xxxl + (footer ? footerHeight : 0)}
+          bottomOffset={SPACING.xxxl + footerHeight}
           keyboardShouldPersistTaps="handled"
           {...overflowFocusProps}
           style={styles.body}
@@ -66,7 +69,7 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             style={[styles.footer, { paddingBottom: SPACING.md + insets.bottom }]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>

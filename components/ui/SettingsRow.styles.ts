@@ -14,12 +14,15 @@ export const useStyles = defineStyles((colors) => ({
     borderTopColor: colors.border,
     outlineOffset: -3,
   },
-  textColumn: { flex: 1, gap: SPACING.xxs },
-  titleLine: {
+  // The value moves to its own line when it does not fit beside the title.
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  titleColumn: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  describedTitleColumn: { flexBasis: '65%' },
+  value: { flexShrink: 1 },
 }));

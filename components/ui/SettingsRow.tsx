@@ -18,6 +18,10 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
+function getRowLabel({ title, description, value }: RowContentProps): string {
+  return [title, description, value].filter(Boolean).join(', ');
+}
+
 function RowContent({
   icon,
   title,
@@ -29,20 +33,18 @@ function RowContent({
   return (
     <>
       <Icon name={icon} color={isDestructive ? 'dangerText' : 'brandText'} />
-      <View style={styles.textColumn}>
-        <View style={styles.titleLine}>
-          <Typography color={isDestructive ? 'dangerText' : 'text'} style={styles.text}>
-            {title}
-          </Typography>
-          {value ? (
-            <Typography color="textSecondary" style={styles.text}>
-              {value}
+      <View style={styles.texts}>
+        <View style={[styles.titleColumn, Boolean(description) && styles.describedTitleColumn]}>
+          <Typography color={isDestructive ? 'dangerText' : 'text'}>{title}</Typography>
+          {description ? (
+            <Typography variant="caption" color="textSecondary">
+              {description}
             </Typography>
           ) : null}
         </View>
-        {description ? (
-          <Typography variant="caption" color="textSecondary">
-            {description}
+        {value ? (
+          <Typography color="textSecondary" style={styles.value}>
+            {value}
           </Typography>
         ) : null}
       </View>
@@ -76,8 +78,7 @@ export function SettingsRow({
 
   return (
     <Touchable
-      aria-label={content.value ? `${content.title}, ${content.value}` : content.title}
-      accessibilityHint={content.description}
+      aria-label={getRowLabel(content)}
       feedback="highlight"
       isDisabled={isDisabled}
       onPress={onPress}
@@ -111,8 +112,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
     <Touchable
       role="switch"
       aria-checked={isOn}
-      aria-label={content.title}
-      accessibilityHint={content.description}
+      aria-label={getRowLabel(content)}
       feedback="highlight"
       isDisabled={isDisabled}
       onPress={toggleSwitch}

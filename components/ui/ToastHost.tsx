@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet, type ToastOptions } from '@/contexts/uiStore';
-import { SIZE, SPACING } from '@/design';
+import { SPACING } from '@/design';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -76,16 +76,17 @@ function Toast({ toast: { message, isError, action } }: { toast: ToastOptions })
   );
 }
 
-/** The live region for toasts: above the floating button, or at the top while a sheet is open. */
+/** The live region for toasts: above the bottom controls, or at the top while a sheet is open. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useUiState((state) => state.toast);
+  const toastClearance = useUiState((state) => state.toastClearance);
   const hasOpenSheet = useUiState(selectHasOpenSheet);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const position = hasOpenSheet
     ? { top: insets.top + SPACING.sm }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + SIZE.floatingButtonClearance };
+    : { bottom: Math.max(insets.bottom, keyboardHeight + toastClearance) + SPACING.md };
 
   return (
     <View role="status" aria-live="polite" collapsable={false} style={[styles.host, position]}>

@@ -68,7 +68,7 @@ test('About shows the version, the privacy statement and the licences', async ({
   await getButton(phone, 'Settings').click();
   await expectNoAxeViolations(page);
 
-  await getButton(phone, 'About OhAlso').click();
+  await getButton(phone, /^About OhAlso/).click();
   await expect(phone.getByText(`Version ${version}`)).toBeVisible();
   await expect(phone.getByText('Your thoughts stay on this phone')).toBeVisible();
   await expectNoAxeViolations(page);
