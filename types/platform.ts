@@ -1,3 +1,5 @@
+import type { BackupAccount } from './backup';
+import type { BackupStore } from './backup';
 import type { Transcriber } from './transcriber';
 import type { Links } from './quickAccess';
 import type { QuickAccess } from './quickAccess';
@@ -37,5 +39,7 @@ export interface Platform {
   quickAccess: QuickAccess;
   links: Links;
   transcriber: Transcriber;
+  backupStore: BackupStore;
+  backupAccount: BackupAccount;
   generateId(): string;
 }

@@ -1,3 +1,4 @@
+import { DriveSection } from '../backup/DriveSection';
 import { SpeechSection } from '../transcription/SpeechSection';
 import { QuickAccessSection } from '../quickAccess/QuickAccessSection';
 import { CaptureNotification } from '../quickAccess/CaptureNotification';
@@ -28,6 +29,7 @@ export function PhonePanel({ phone }: PhoneProps): ReactElement {
       <SystemSection phone={phone} />
       <SpeechSection phone={phone} />
       <AiSection ai={phone.platform.ai} />
+      <DriveSection drive={phone.platform.drive} />
     </>
   );
 }

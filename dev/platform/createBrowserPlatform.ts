@@ -1,3 +1,4 @@
+import { createSimulatedDrive } from '../backup/simulatedDrive';
 import { createSimulatedTranscriber } from '../transcription/simulatedTranscriber';
 import { createSimulatedLinks } from '../quickAccess/simulatedLinks';
 import { createSimulatedQuickAccess } from '../quickAccess/simulatedQuickAccess';
@@ -33,6 +34,8 @@ export function createBrowserPlatform() {
   const outbox = createSimulatedOutbox(files, clock);
   const recorder = createBrowserRecorder(files, outbox.publishRecording);
   const ai = createSimulatedAi({ clock, lifecycle });
+  const network = createSimulatedNetwork();
+  const drive = createSimulatedDrive(files, network);
 
   const platform = {
     databaseDriver: createBrowserDatabaseDriver(files, disk),
@@ -41,7 +44,7 @@ export function createBrowserPlatform() {
     files,
     sharing: createBrowserSharing(files),
     clock,
-    network: createSimulatedNetwork(),
+    network,
     permissions,
     lifecycle,
     backButton: createSimulatedBackButton(lifecycle),
@@ -53,8 +56,10 @@ export function createBrowserPlatform() {
     quickAccess: createSimulatedQuickAccess(clock),
     links: createSimulatedLinks(lifecycle),
     transcriber: createSimulatedTranscriber(lifecycle),
+    backupStore: drive.backupStore,
+    backupAccount: drive.backupAccount,
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 
-  return { ...platform, ai, disk };
+  return { ...platform, ai, disk, drive };
 }

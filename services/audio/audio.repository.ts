@@ -3,7 +3,8 @@ import type { SqlExecutor } from '@/types/database';
 function buildIsReferencedSql(pathExpression: string): string {
   return `(EXISTS (SELECT 1 FROM captures WHERE captures.audio_path = ${pathExpression})
     OR EXISTS (SELECT 1 FROM tasks WHERE tasks.audio_path = ${pathExpression})
-    OR EXISTS (SELECT 1 FROM memories WHERE memories.audio_path = ${pathExpression}))`;
+    OR EXISTS (SELECT 1 FROM memories WHERE memories.audio_path = ${pathExpression})
+    OR EXISTS (SELECT 1 FROM audio_holds WHERE audio_holds.audio_path = ${pathExpression}))`;
 }
 
 /** Queues for deletion those of `audioPaths` that no item refers to. */

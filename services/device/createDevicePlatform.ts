@@ -1,3 +1,4 @@
+import { createDeviceBackup } from './deviceBackup';
 import { createDeviceTranscriber } from './deviceTranscriber';
 import { createDeviceLinks } from './deviceQuickAccess';
 import { createDeviceQuickAccess } from './deviceQuickAccess';
@@ -19,6 +20,7 @@ import { createDeviceSharing } from './deviceSharing';
 import { createDeviceBackButton, createDeviceInfo, createDeviceLifecycle } from './deviceSystem';
 
 export function createDevicePlatform(): Platform {
+  const files = createDeviceFileStore();
   const clock = createDeviceClock();
   const lifecycle = createDeviceLifecycle();
 
@@ -26,7 +28,7 @@ export function createDevicePlatform(): Platform {
     databaseDriver: createDeviceDatabaseDriver(),
     settingsStore: createDeviceSettingsStore(),
     secretStore: createDeviceSecretStore(),
-    files: createDeviceFileStore(),
+    files,
     sharing: createDeviceSharing(),
     clock,
     network: createDeviceNetwork(),
@@ -41,6 +43,7 @@ export function createDevicePlatform(): Platform {
     quickAccess: createDeviceQuickAccess(),
     links: createDeviceLinks(),
     transcriber: createDeviceTranscriber(),
+    ...createDeviceBackup(files, clock),
     generateId: randomUUID,
   };
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { backupStateFields } from '@/services/backup/backupState.schema';
+
 const clockTime = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 const positiveInteger = z.int().check(z.positive());
 
@@ -32,6 +34,7 @@ export const settingsSchema = z.object({
   backupEnabled: z.catch(z.boolean(), false),
   driveAccount: z.catch(z.nullable(z.string()), null),
   lastBackupAt: z.catch(z.nullable(z.string()), null),
+  ...backupStateFields,
 
   crashReports: z.catch(z.boolean(), false),
 });

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import { createFakeDrive } from './fakeDrive';
 import { createFakeTranscriber } from './fakeTranscriber';
 import { createFakeLinks } from './fakeQuickAccess';
 import { createFakeQuickAccess } from './fakeQuickAccess';
@@ -52,6 +54,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     quickAccess: createFakeQuickAccess(),
     links: createFakeLinks(),
     transcriber: createFakeTranscriber(),
+    ...createFakeDrive(files, join(rootDirectory, 'drive')),
     generateId: (): string => randomUUID(),
   } satisfies Platform;
 }

@@ -1,3 +1,4 @@
+import { BACKUP_MIGRATION } from './backup.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
@@ -19,6 +20,7 @@ export const MIGRATIONS: readonly string[] = [
   SORTING_MIGRATION,
   REMINDERS_MIGRATION,
   TRANSCRIPTION_MIGRATION,
+  BACKUP_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
