@@ -30,7 +30,7 @@ function RoundProgress({ round }: { round: TriageRound }): ReactNode {
       <View style={[styles.line, styles.statusLine]}>
         <Typography variant="caption" color="textSecondary" aria-live="polite" style={styles.fill}>
           {lastDecision?.message ??
-            'Swipe right for Task, left for Memory, up for Later or down for Trash.'}
+            'Tap a button, or swipe the card.'}
         </Typography>
         {lastDecision && (
           <Button

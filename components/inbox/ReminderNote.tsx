@@ -7,6 +7,7 @@ import { useDateFormatter, useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePermission } from '@/hooks/usePermission';
 import { useSettings } from '@/hooks/useSettings';
+import { describeScheduledReminder } from '@/services/reminders/reminderContent';
 
 import { useStyles } from './ReminderNote.styles';
 
@@ -28,7 +29,7 @@ export function ReminderNote({ captureId }: { captureId: string }): ReactNode {
     <View style={styles.note}>
       <Icon name="notifications" size="xs" color="brandText" />
       <Typography variant="caption" color="brandText" style={styles.text}>
-        {`Reminding you ${formatter.formatRelative(remindAt)}`}
+        {describeScheduledReminder(remindAt, formatter)}
       </Typography>
     </View>
   );

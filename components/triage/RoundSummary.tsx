@@ -22,7 +22,7 @@ function getSummaryText(
   if (inboxCount > 0)
     return {
       title: "That's everything",
-      message: 'What you kept for later is safe in your Inbox.',
+      message: 'The rest can wait in your Inbox.',
     };
   return { title: 'Inbox clear', message: 'Nothing is waiting to be sorted.' };
 }

@@ -6,6 +6,7 @@ import { playHaptic } from '@/hooks/haptics';
 import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
+import { describeScheduledReminder } from '@/services/reminders/reminderContent';
 import type { ItemChange } from '@/types/items';
 
 const SAVED_MESSAGE = 'Saved';
@@ -39,7 +40,7 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   const announceReminder = useEffectEvent((remindAt: string) => {
     // Any other toast is about a later action, and may hold its Undo.
     if (visibleToast && visibleToast.message !== SAVED_MESSAGE) return;
-    const message = `${SAVED_MESSAGE}. Reminding you ${formatter.formatRelative(remindAt)}`;
+    const message = `${SAVED_MESSAGE}. ${describeScheduledReminder(remindAt, formatter)}`;
     showToast({ message, action: visibleToast?.action });
   });
 
