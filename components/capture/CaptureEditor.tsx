@@ -8,6 +8,7 @@ import { CaptureMenu } from '@/components/inbox/CaptureMenu';
 import { AddToMemorySheet } from '@/components/memories/AddToMemorySheet';
 import { ParkedNotice } from '@/components/parking/ParkedNotice';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
+import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
 import { Button, Card, IconButton } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { LIMITS } from '@/constants/limits';
@@ -76,6 +77,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
       <Card variant="sand">
         <CaptureSourceLine capture={capture} />
         <CaptureAudio capture={capture} />
+        {isVoice && <TranscriptionBadge captureId={id} />}
         <NotesField
           label={isVoice ? 'Transcript' : 'Text'}
           placeholder={isVoice ? 'Add the words, so you can search for them' : 'Your thought'}

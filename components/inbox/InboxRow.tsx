@@ -4,21 +4,23 @@ import { View } from 'react-native';
 import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
+import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
 import { Button, IconButton, ListRow } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { type CaptureAnalysis, useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
+import { useScheduledReminder } from '@/hooks/capture/useScheduledReminder';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
+import { describeScheduledReminder } from '@/services/reminders/reminderContent';
 import type { Capture } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
 import { useStyles } from './InboxRow.styles';
 import { ProposalLine } from './ProposalLine';
-import { ReminderNote } from './ReminderNote';
 
 /** More than three lines hold, so that long text is neither laid out nor read aloud in full. */
 const MAX_PREVIEW_LENGTH = 240;
@@ -56,18 +58,23 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
   const analysis = useCaptureAnalysis(capture);
   const bareType = getBareType(analysis);
   const hasSuggestedDate = analysis.suggestions.some((suggestion) => suggestion.dueAt);
+  const remindAt = useScheduledReminder(capture.id, hasSuggestedDate);
   const isSelecting = selectionProps.isSelected !== undefined;
 
   const source = describeSource(capture);
   const title = collapseWhitespace(abbreviateText(getItemTitle(capture), MAX_PREVIEW_LENGTH));
-  const subtitle = [formatter.formatTimestamp(capture.createdAt), getTypeNote(capture, bareType)]
+  const subtitle = [
+    formatter.formatTimestamp(capture.createdAt),
+    getTypeNote(capture, bareType),
+    remindAt && describeScheduledReminder(remindAt, formatter),
+  ]
     .filter(Boolean)
     .join(' · ');
 
   const controls = (
     <>
-      {hasSuggestedDate && <ReminderNote captureId={capture.id} />}
       <CaptureAudio capture={capture} />
+      {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
       <SortStatusBadge capture={capture} />
       {!bareType && !analysis.isStoredProposal && (
         <ProposalLine captureId={capture.id} analysis={analysis} isDisabled={isSelecting} />
@@ -115,7 +122,7 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
         title={title}
         titleLineCount={3}
         subtitle={subtitle}
-        label={`${title}, ${source.label}, ${subtitle}`}
+        label={`${title}, ${subtitle}, ${source.label}`}
         trailing={
           <IconButton
             icon="ellipsis-vertical"

@@ -41,6 +41,7 @@ export function ProposalLine({ captureId, analysis, isDisabled }: ProposalLinePr
             aria-label={`Open Task: ${task.title}`}
             isDisabled={isDisabled}
             onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+            style={styles.chip}
           />
           <Button
             label="Merge"
@@ -63,6 +64,7 @@ export function ProposalLine({ captureId, analysis, isDisabled }: ProposalLinePr
         aria-label={`Review suggestion: ${summary.label}`}
         isDisabled={isDisabled}
         onPress={() => navigation.navigate('SortReview', { captureId })}
+        style={styles.chip}
       />
       <Button
         label="Accept"

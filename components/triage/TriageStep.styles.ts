@@ -8,6 +8,7 @@ export const useStyles = defineStyles((colors) => ({
     flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
   },
   button: {
     flexGrow: 1,

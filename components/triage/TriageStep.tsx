@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OriginalCaptureCard } from '@/components/capture/OriginalCaptureCard';
 import { ProposalCard } from '@/components/capture/ProposalCard';
 import { Icon, Touchable, Typography } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
+import { SPACING } from '@/design';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import type { TriageDecision, TriageRound } from '@/hooks/capture/useTriageRound';
 import { useDateFormatter } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import type { TriageChoice } from '@/services/triage/triageRules';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { formatConversionMessage } from '@/utils/itemSummary';
@@ -28,6 +31,7 @@ interface TriageStepProps {
 
 export function TriageStep({ initialCapture, onDecide }: TriageStepProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const formatter = useDateFormatter();
   const { captures, duplicates, suggestions, trash, triage } = useServices();
   const { id } = initialCapture;
@@ -37,6 +41,9 @@ export function TriageStep({ initialCapture, onDecide }: TriageStepProps): React
   const analysis = useCaptureAnalysis(capture);
   const suggestedType =
     analysis.suggestions.length === 1 && !analysis.duplicate ? analysis.suggestions[0]?.type : null;
+
+  const [buttonsHeight, setButtonsHeight] = useState(0);
+  useToastClearance(buttonsHeight + SPACING.lg + insets.bottom);
 
   function describeConversion({
     result,
@@ -72,7 +79,10 @@ export function TriageStep({ initialCapture, onDecide }: TriageStepProps): React
         <OriginalCaptureCard capture={capture} isProminent />
         <ProposalCard analysis={analysis} onAccept={acceptSuggestion} onMerge={mergeIntoTask} />
       </SwipeCard>
-      <View style={styles.buttons}>
+      <View
+        style={styles.buttons}
+        onLayout={(event) => setButtonsHeight(event.nativeEvent.layout.height)}
+      >
         {BUTTON_ORDER.map((choice) => {
           const { name, icon } = TRIAGE_CHOICES[choice];
           const color = choice === suggestedType ? 'onBrand' : 'text';

@@ -118,9 +118,20 @@ test('a refused date is not parsed again, and every word is kept', async ({ app,
   expect(items).toMatchObject([{ title: 'shred bills March 3', dueAt: null }]);
 });
 
-test('the toast says when a dated capture will remind', async ({ phone }) => {
+test('the toast and the row say when a dated capture will remind', async ({ phone }) => {
   await typeCapture(phone, 'call the vet thursday at nine');
   await getButton(phone, 'Save').click();
 
   await expect(phone.getByRole('status')).toContainText('Reminding you Thu 09:00');
+  await expect(getInboxRow(phone, /^call the vet/)).toContainText('Reminding you Thu 09:00');
+});
+
+test('no reminder is promised while notifications are denied', async ({ app, phone, panel }) => {
+  await panel.getByRole('combobox', { name: 'Notifications' }).selectOption('denied');
+  await typeCapture(phone, 'call the vet thursday at nine');
+  await getButton(phone, 'Save').click();
+  await expect(getButton(phone, 'Accept')).toBeVisible();
+  await app.runWithServices(({ reminders }) => reminders.processPendingWork());
+
+  await expect(phone).not.toContainText('Reminding you');
 });

@@ -1,3 +1,4 @@
+import { pressAndHold } from './support/controls';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { expectEmptyInbox, getButton, getInboxRow } from './support/inboxPage';
 
@@ -45,7 +46,7 @@ test('a selection is accepted at once, and a capture without words stays', async
   await app.addTextCapture('the gate code is 4417');
   await app.addVoiceCapture(2000);
 
-  await getButton(phone, /^call the vet/).click({ delay: 700 });
+  await pressAndHold(getButton(phone, /^call the vet/));
   await getButton(phone, /^the gate code/).click();
   await getButton(phone, /^Voice note/).click();
   await expectNoAxeViolations(page);

@@ -1,7 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
 
-export const getButton = (scope: Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
+import { getButton } from './controls';
+
+export { getButton };
 
 /** A whole Inbox row with its buttons. `title` is its text or "Voice note, 0:42". */
 export const getInboxRow = (phone: Locator, title: string | RegExp) =>
