@@ -28,6 +28,7 @@ const PUNCTUATION = new Set('\n,.;:!?…-–—•*|()[]');
 
 /** Without the apostrophe these would be other words. */
 const AMBIGUOUS_CONTRACTIONS = createWordSet("we'll we'd we're he'll she'll");
+const UNMARKED_POSSESSIVES = createWordSet('todays tonights tomorrows yesterdays');
 const CONTRACTED_IS_STEMS = createWordSet('it that there here he she what who where let');
 
 function getTokenKind(text: string): Token['kind'] {
@@ -39,7 +40,10 @@ function getTokenKind(text: string): Token['kind'] {
 }
 
 function createToken(source: string, start: number): Token {
-  const text = source.toLowerCase().replaceAll('’', "'");
+  const lowercaseText = source.toLowerCase().replaceAll('’', "'");
+  const text = UNMARKED_POSSESSIVES.has(lowercaseText)
+    ? `${lowercaseText.slice(0, -1)}'s`
+    : lowercaseText;
   const isPossessive = text.endsWith("'s") && !CONTRACTED_IS_STEMS.has(text.slice(0, -2));
   const stem = isPossessive ? text.slice(0, -2) : text;
   const word = AMBIGUOUS_CONTRACTIONS.has(stem) || stem === "'" ? stem : stem.replaceAll("'", '');

@@ -30,6 +30,8 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['leave at half four', '2027-03-03T16:30'],
     ['get the kids at like um quarter to six', '2027-03-03T17:45'],
     ['order flowers by the twenty first', '2027-03-21'],
+    ['remind me on fifteenth about the rent', '2027-03-15'],
+    ['call Jo at seven p. m.', '2027-03-03T19:00'],
   ])('reads the spoken number in "%s"', expectDue);
 
   it.each([
@@ -41,6 +43,9 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['order the cake 2 days before the 30th', '2027-03-28'],
     ['post the cards before easter', '2027-03-28'],
     ['chase them in 3 working days', '2027-03-08'],
+    ['remind me of tomorrows meeting', '2027-03-04'],
+    ['book leave from monday to wednesday', '2027-03-08'],
+    ['pay the fee by 5 jan 2026', '2026-01-05'],
   ])('resolves the day in "%s"', expectDue);
 
   it.each([
@@ -100,6 +105,10 @@ describe('text that is not a date', () => {
     'Look at 3 flats',
     'Drop the keys at 14 Elm Road',
     'Book a table for 6',
+    'Book a meeting room for six',
+    'Buy a card for June',
+    'Put the kettle on first',
+    'Find the payslip for 3 March 2019',
     'Buy the Sunday papers',
     'Buy Christmas cards',
     'Do the weekly shop',

@@ -12,6 +12,9 @@ const SCHEDULE_VERBS = createWordSet(`
 const RESCHEDULING_VERBS = createWordSet(
   'moved rescheduled booked pushed changed postponed scheduled confirmed arranged planned invited',
 );
+const ARRANGEMENT_WORDS = createWordSet(
+  "will shall he'll she'll theyll itll free available coming arriving arrives leaving meet",
+);
 const PAST_AUXILIARIES = createWordSet('was were wasnt werent had did didnt');
 
 function reportsPastEvent(tokens: Token[], verbIndex: number): boolean {
@@ -35,7 +38,9 @@ export function classifyStatement(
   verbIndex: number,
   date: DateParts | undefined,
 ): Classification {
-  if (!date || reportsPastEvent(tokens, verbIndex) || statesOpinion(tokens)) return 'memory';
+  if (!date || reportsPastEvent(tokens, verbIndex)) return 'memory';
+  // "Today was lovely" is a diary entry, but "today at 3 is perfect" fixes a time.
+  if (statesOpinion(tokens) && !(date.time && hasDayParts(date))) return 'memory';
   const isAnniversary = tokens.some((token) => ANNIVERSARY_WORDS.has(token.word));
   if (isAnniversary && date.month !== undefined && !date.time) return 'memory';
 
@@ -49,7 +54,8 @@ export function classifyStatement(
   // A time without a day is usually a standing fact: "the pharmacy closes at 6".
   if (!hasDayParts(date)) {
     const isAppointment = hasEvent || date.delayMin !== undefined || !tokens.some(isContentToken);
-    return isAppointment ? 'clearTask' : 'memory';
+    if (isAppointment) return 'clearTask';
+    return tokens.some((token) => ARRANGEMENT_WORDS.has(token.word)) ? 'likelyTask' : 'memory';
   }
   if (hasEvent || date.time || hasScheduleVerb(tokens)) return 'clearTask';
   return date.isToday && !date.shift ? 'memory' : 'likelyTask';

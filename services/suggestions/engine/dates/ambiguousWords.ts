@@ -19,7 +19,7 @@ const NON_WEEKDAY_PREFIXES = new Set([
   ...createWordSet('of in full direct much get morning'),
 ]);
 const WEEKDAY_SUFFIXES = createWordSet('am pm no and or & @');
-const POSSESSIVE_PREFIXES = createWordSet('for about from last next this');
+const POSSESSIVE_PREFIXES = createWordSet('for about of from last next this');
 const DAY_WORDS = createWordSet(`today tonight tomorrow this ${WEEKDAY_NAMES.join(' ')}`);
 const ABBREVIATED_NAMES = createWordSet(
   'jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri',
@@ -50,12 +50,27 @@ function isHourBeforeDay(tokens: Token[], index: number): boolean {
   );
 }
 
+/** True for "p m" and "p. m.". */
+function startsSpacedMeridiem(tokens: Token[], index: number): boolean {
+  const word = getWord(tokens, index);
+  if (word !== 'a' && word !== 'p') return false;
+  return getWord(tokens, getWord(tokens, index + 1) === '.' ? index + 2 : index + 1) === 'm';
+}
+
 /** True for what stands inside a date without meaning anything: "at, like, um, four", "Oct. 2". */
-function isSkipped(word: string, previousWord: string): boolean {
+function isSkipped(tokens: Token[], index: number): boolean {
+  const word = getWord(tokens, index);
+  const previousWord = getWord(tokens, index - 1);
   if (word === 'like') return isDateWord(previousWord);
   if (word === 'single') return previousWord === 'every';
-  if (word === 'm') return previousWord === 'a' || previousWord === 'p';
-  return word === '.' ? ABBREVIATED_NAMES.has(previousWord) : HESITATIONS.has(word);
+
+  if (word === "'") return previousWord === 'o';
+  if (word === '.' && getWord(tokens, index + 1) === 'of') return true;
+  if (word === 'm')
+    return startsSpacedMeridiem(tokens, previousWord === '.' ? index - 2 : index - 1);
+  if (word === '.')
+    return ABBREVIATED_NAMES.has(previousWord) || startsSpacedMeridiem(tokens, index - 1);
+  return HESITATIONS.has(word);
 }
 
 /** The date terms for the token at `index` when its neighbours decide them, otherwise null. */
@@ -63,10 +78,10 @@ export function resolveAmbiguousWord(tokens: Token[], index: number): string[] |
   const { word, isPossessive } = getToken(tokens, index);
   const previousWord = getWord(tokens, index - 1);
   const next = getToken(tokens, index + 1);
-  if (isSkipped(word, previousWord)) return [];
+  if (isSkipped(tokens, index)) return [];
   if (AMBIGUOUS_WEEKDAYS.has(word)) return isUsedAsWeekday(tokens, index) ? null : [word];
   if (word === 'may' && previousWord === 'one') return ['might'];
-  if ((word === 'a' || word === 'p') && next.word === 'm') return [`${word}m`];
+  if (startsSpacedMeridiem(tokens, index)) return [`${word}m`];
   if (isPossessive && HOLIDAY_WORDS.includes(`${word}s`)) return [`${word}s`];
   if (isHourBeforeDay(tokens, index)) return ['at', word];
   if (previousWord === 'on' && /^\d\d?[.-]\d\d$/.test(word)) return [word.replace(/[.-]/, '/')];

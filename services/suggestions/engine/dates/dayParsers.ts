@@ -93,9 +93,16 @@ const monthParsers = [
       ...parseMonthReference(reference),
     }),
   ),
+  createPartParser(`the ([1-4])th (${WEEKDAY_PATTERN})`, ([ordinal, name = '']) => ({
+    weekday: WEEKDAY_NAMES.indexOf(name),
+    weekdayOrdinal: Number(ordinal),
+  })),
+  createPartParser(`(${MONTH_PATTERN})`, ([name]) => ({ month: getMonthNumber(name) }), {
+    isWeak: true,
+  }),
   // Without a preposition, a month on its own is too often a name.
   createPartParser(
-    `(?:in|by|before|next) (${MONTH_PATTERN})(?: (20\\d\\d)|(?! (?:the )?\\d))`,
+    `(?:in|by|before|next|month of) (${MONTH_PATTERN})(?: (20\\d\\d)|(?! (?:the )?\\d))`,
     ([name, year]) => ({ month: getMonthNumber(name), ...(year && { year: Number(year) }) }),
   ),
   // chrono-node reads "January 31" as a year where the day comes first, and misses "May the 4th".

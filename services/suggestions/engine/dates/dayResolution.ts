@@ -47,7 +47,7 @@ function resolveCalendarDay(parts: DateParts, today: DayNumber): DayNumber | nul
 
   const days = listCandidateMonths(parts, today)
     .flatMap((candidate) => findDayInMonth(parts, ...candidate) ?? [])
-    .filter((day) => day >= today);
+    .filter((day) => day >= today || parts.year !== undefined);
   const dayWithWeekday =
     parts.month === undefined ? days.find((day) => getWeekday(day) === parts.weekday) : undefined;
   return dayWithWeekday ?? days[0] ?? null;
@@ -71,9 +71,12 @@ function resolveUnshiftedDay(parts: DateParts, today: DayNumber): DayNumber | nu
   return isCalendarDay ? resolveCalendarDay(parts, today) : resolveWeekDay(parts, today);
 }
 
-/** The day that `parts` names, for which `hasDayParts` holds. Null when past or impossible. */
+/**
+ * The day that `parts` names, for which `hasDayParts` holds. Null when there is no such day. Only a
+ * stated year gives a past day, which lets the user see a mistyped year.
+ */
 export function resolveDay(parts: DateParts, today: DayNumber): DayNumber | null {
   const day = resolveUnshiftedDay(parts, today);
-  if (day === null || day < today) return null;
+  if (day === null) return null;
   return parts.shift ? Math.max(today, addMonths(day, parts.shift.months) + parts.shift.days) : day;
 }

@@ -1,3 +1,5 @@
+import { getDayNumber, getWallTime } from '@/services/repeats/calendar';
+
 import { TOPIC_MARKERS } from '../language/fillers';
 import { matchPhrase } from '../language/phrases';
 import { EVENING_WORDS, MORNING_WORDS } from '../language/vocabulary';
@@ -23,14 +25,18 @@ function inferMeridiem(tokens: Token[]): Meridiem | undefined {
 export function findDueDate(tokens: Token[], now: string): DueDate | null {
   const mentions = listMentions(tokens);
   const selection = selectDueDate(mentions);
-  const schedule = selection && resolveSchedule(selection.parts, now, inferMeridiem(tokens));
-  if (!schedule) return null;
+  if (!selection) return null;
+  const schedule = resolveSchedule(selection.parts, now, inferMeridiem(tokens));
+  if (!schedule?.due) return null;
+  const isTopic = selection.mentions.every((mention) => mention.role === 'topic');
+  // "Find the payslip for 3 March 2019".
+  if (isTopic && getDayNumber(getWallTime(schedule.due)) < getDayNumber(getWallTime(now)))
+    return null;
 
   const selectedMentions = new Set(selection.mentions);
   // "Book a table for Friday" and "meds at 8am and 8pm" would mislead without their dates.
   const isNeededInTitle =
-    selection.mentions.every((mention) => mention.role === 'topic') ||
-    mentions.some((mention) => mention.role === 'due' && !selectedMentions.has(mention));
+    isTopic || mentions.some((mention) => mention.role === 'due' && !selectedMentions.has(mention));
   const redundantMentions = mentions.filter(
     (mention) => selectedMentions.has(mention) || mention.role === 'negated',
   );

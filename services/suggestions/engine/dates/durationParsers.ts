@@ -24,7 +24,7 @@ const UNIT_SIZES: Record<string, [field: keyof Duration, size: number]> = {
 const DAYS_PER_MONTH = 30;
 
 const AMOUNT =
-  '(?:3 quarter of an|\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|an?)';
+  '(?:3 quarter of an|\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|another|an?)';
 const UNIT = `(?:${Object.keys(UNIT_SIZES).join('|')})`;
 const HALF = '(?: and a half)?';
 const QUANTITY = `${AMOUNT}${HALF} ${UNIT}${HALF}`;
@@ -60,7 +60,7 @@ function parseDelay([text = '']: (string | undefined)[], today: DayNumber): Date
 
 export const DURATION_PARSERS: Parser[] = [
   createPartParser(
-    `(?:in|within|after) (?:about |around |the next )?(${DURATION})(?: time| from now)?`,
+    `(?:in|within|after) (?:about |around |another |the next )?(${DURATION})(?: time| from now)?`,
     parseDelay,
   ),
   createPartParser(

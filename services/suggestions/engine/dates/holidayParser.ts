@@ -23,6 +23,7 @@ const HOLIDAYS: [pattern: string, findDay: (year: number) => DayNumber][] = [
   ['halloween', (year) => toDayNumber(year, 10, 31)],
   ['bonfire night', (year) => toDayNumber(year, 11, 5)],
   ['independence day', (year) => toDayNumber(year, 7, 4)],
+  ['veterans day', (year) => toDayNumber(year, 11, 11)],
   ['earth day', (year) => toDayNumber(year, 4, 22)],
   ['juneteenth', (year) => toDayNumber(year, 6, 19)],
   ['good friday', (year) => findEasterSunday(year) - 2],
@@ -37,18 +38,19 @@ const HOLIDAYS: [pattern: string, findDay: (year: number) => DayNumber][] = [
 
 /** The words of `HOLIDAYS` that no other date phrase uses. */
 export const HOLIDAY_WORDS = `christmas eve boxing new years valentines st saint patrick patricks
-  halloween bonfire independence earth juneteenth good easter memorial labor thanksgiving black
+  halloween bonfire independence veterans earth juneteenth good easter memorial labor thanksgiving black
   cyber`.split(/\s+/);
 
 /** Weak, because "Christmas cards" and "Easter eggs" name no date. */
 export const HOLIDAY_PARSER = createPartParser(
-  `(?:${HOLIDAYS.map(([pattern]) => `(${pattern})`).join('|')})(?: (?:of )?(20\\d\\d))?`,
+  `(?:this |next )?(?:${HOLIDAYS.map(([pattern]) => `(${pattern})`).join('|')})(?: (?:of )?(20\\d\\d|next year))?`,
   (groups, today) => {
     const findDay = HOLIDAYS[groups.findIndex(Boolean)]?.[1];
     if (!findDay) return null;
     const statedYear = groups[HOLIDAYS.length];
-    if (statedYear) return { day: findDay(Number(statedYear)) };
     const { year } = getCalendarDate(today);
+    if (statedYear)
+      return { day: findDay(statedYear === 'next year' ? year + 1 : Number(statedYear)) };
     return { day: findDay(year) >= today ? findDay(year) : findDay(year + 1) };
   },
   { isWeak: true },

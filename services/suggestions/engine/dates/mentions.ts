@@ -5,7 +5,9 @@ import { getToken, getWord, type Token } from '../tokens';
 import type { AnalysisContext } from '../types';
 import { type DateMention, hasDayParts } from './dateParts';
 import { type DatePhrase, findDatePhrases } from './datePhrases';
+import { isAnchor } from './dateWords';
 import { DATE_PREPOSITIONS, isPlausibleDate, modifiesNextWord } from './plausibility';
+import { expandShorthand } from './spelling';
 
 /** Words before a date that belong to it, and so leave the title with it. */
 const INTRODUCING_WORDS = new Set([
@@ -30,11 +32,12 @@ const CORRECTION_WORDS = new Set([
 const MAX_CORRECTION_LENGTH = 8;
 
 const TOPIC_WORDS = createWordSet('for about re regarding from');
+const RESCHEDULING_VERBS = createWordSet('move reschedule change push switch');
 const FUTURE_WORDS = createWordSet(`
   to till until for by before due will ill id would need needs must should gotta is are its im and
   but so`);
 const EXPLICIT_FUTURE_PATTERN = /tomorrow|tonight|next|coming|every|^in (?!the)/;
-const MAX_TENSE_DISTANCE = 8;
+const MAX_VERB_DISTANCE = 8;
 
 /** The index at which "no wait" or "sorry I mean" starts before `index`, or -1. */
 function findCorrectionStart(tokens: Token[], index: number): number {
@@ -51,8 +54,8 @@ function findCorrectionStart(tokens: Token[], index: number): number {
 
 /** True for "the shoes I bought on Monday": the nearest verb before the phrase is in the past. */
 function followsPastVerb(tokens: Token[], phrase: DatePhrase): boolean {
-  if (EXPLICIT_FUTURE_PATTERN.test(phrase.text) || phrase.parts.year) return false;
-  const firstIndex = Math.max(0, phrase.start - MAX_TENSE_DISTANCE);
+  if (EXPLICIT_FUTURE_PATTERN.test(phrase.text)) return false;
+  const firstIndex = Math.max(0, phrase.start - MAX_VERB_DISTANCE);
   for (let index = phrase.start - 1; index >= firstIndex; index -= 1) {
     const { word, kind, inflection } = getToken(tokens, index);
     if (kind === 'punctuation' || FUTURE_WORDS.has(word)) return false;
@@ -74,6 +77,15 @@ function datesOrigin(tokens: Token[], { parts, text }: DatePhrase, fromIndex: nu
   return followsNoun && !parts.time && !EXPLICIT_FUTURE_PATTERN.test(text);
 }
 
+/** True for "away from Monday to Friday", but not for "move it from Monday to Friday". */
+function startsRange(tokens: Token[], { start, end }: DatePhrase): boolean {
+  const hasEnd =
+    ['to', 'until', 'till'].includes(getWord(tokens, end)) &&
+    isAnchor(expandShorthand(getWord(tokens, end + 1)));
+  const precedingTokens = tokens.slice(Math.max(0, start - MAX_VERB_DISTANCE), start);
+  return hasEnd && !precedingTokens.some((token) => RESCHEDULING_VERBS.has(token.lemma));
+}
+
 function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMention['role'] {
   const firstWord = getWord(tokens, start);
   if (firstWord === 'not' && !['until', 'till', 'before'].includes(getWord(tokens, start + 1))) {
@@ -81,6 +93,7 @@ function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMentio
   }
   if (phrase.parts.isPast || followsPastVerb(tokens, phrase)) return 'past';
   if (['until', 'till', 'til'].includes(firstWord) && hasDayParts(phrase.parts)) return 'end';
+  if (firstWord === 'from' && startsRange(tokens, phrase)) return 'due';
   if (firstWord === 'from' && datesOrigin(tokens, phrase, start)) return 'past';
   const isTopic =
     TOPIC_WORDS.has(firstWord) ||

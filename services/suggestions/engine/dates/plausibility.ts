@@ -22,7 +22,14 @@ const QUANTITY_VERBS = createWordSet(`
   look looking aim point increase reduce raise lower multiply divide priced valued sell
   thermostat heating oven volume`);
 
-const SCHEDULING_WORDS = createWordSet('alarm reminder timer set moved rescheduled pushed');
+/** Near these, even a bare number, month or part of the day says when. */
+const SCHEDULING_WORDS = createWordSet(`
+  alarm reminder remind wake timer schedule calendar event appointment meeting holiday moved
+  rescheduled pushed`);
+const SCHEDULING_LINKS = createWordSet('for to on of me up');
+const MAX_SCHEDULING_DISTANCE = 4;
+/** "A room for six". */
+const CAPACITY_NOUNS = createWordSet('room table space tickets');
 
 const NUMBER_PAIR_PATTERN = /^\d+[/:]\d+$/;
 const BARE_HOUR_PATTERN = /^[a-z]+ [\d.]+$/;
@@ -33,35 +40,61 @@ export function modifiesNextWord(tokens: Token[], { start, end, parts }: DatePhr
   const next = getToken(tokens, end);
   if (getToken(tokens, end - 1).isPossessive && next.word !== 'time') return true;
   if (next.kind !== 'word' || ['function', 'adverb'].includes(next.wordClass)) return false;
-  if (['sharp', 'latest', 'sorry', 'wait', 'scratch', 'starting'].includes(next.word)) return false;
+  if (
+    ['sharp', 'latest', 'sorry', 'wait', 'scratch', 'starting', 'called', 'titled'].includes(
+      next.word,
+    )
+  )
+    return false;
   if (DETERMINERS.has(getWord(tokens, start - 1)) && parts.dayOfMonth === undefined) return true;
   const isBareVerb = getToken(tokens, end + 1).kind === 'punctuation' && next.canBeNoun;
   return isBareVerb || !isImperative(tokens, end);
 }
 
+/** True for "set an alarm for six" and "remind me evening". */
+function isScheduled(tokens: Token[], previousIndex: number): boolean {
+  const isLinked = SCHEDULING_LINKS.has(getWord(tokens, previousIndex));
+  const firstIndex = Math.max(0, previousIndex - (isLinked ? MAX_SCHEDULING_DISTANCE : 0));
+  const words = tokens.slice(firstIndex, previousIndex + 1).map((token) => token.word);
+  // In "remind me to cook for six" the words after "to" are the task.
+  const isOtherClause = words
+    .slice(0, -1)
+    .some((word) => word === 'to' || CAPACITY_NOUNS.has(word));
+  return !isOtherClause && words.some((word) => SCHEDULING_WORDS.has(word));
+}
+
+function isPlausibleOrdinal(
+  tokens: Token[],
+  { start, text }: DatePhrase,
+  previous: Token,
+): boolean {
+  if (!text.includes('th') || previous.word === 'at') return false;
+  const isInDigits = getToken(tokens, start).kind === 'number';
+  if (isInDigits) return !DETERMINERS.has(previous.word) && !previous.isPossessive;
+  // Without the article, "put the kettle on first" is no date.
+  if (getWord(tokens, start - 1) !== 'the')
+    return DATE_PREPOSITIONS.has(previous.word) && parseInt(text) > 3;
+  return DATE_PREPOSITIONS.has(previous.word) || ['for', 'is', 'to'].includes(previous.word);
+}
+
 function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
   const { parts, start, end, text } = phrase;
-  const hasArticle = getWord(tokens, start - 1) === 'the';
-  const previous = getToken(tokens, start - (hasArticle ? 2 : 1));
-  const hasPreposition = DATE_PREPOSITIONS.has(previous.word);
-  if (modifiesNextWord(tokens, phrase) || getWord(tokens, end) === 'of') return false;
+  const previousIndex = start - (getWord(tokens, start - 1) === 'the' ? 2 : 1);
+  const previous = getToken(tokens, previousIndex);
+  if (parts.repeatEnd || modifiesNextWord(tokens, phrase) || getWord(tokens, end) === 'of')
+    return false;
+  if (parts.dayOfMonth !== undefined) return isPlausibleOrdinal(tokens, phrase, previous);
+  if (isScheduled(tokens, previousIndex)) return true;
 
-  if (parts.dayOfMonth !== undefined) {
-    if (!text.includes('th') || previous.word === 'at') return false;
-    const isInDigits = getToken(tokens, start).kind === 'number';
-    if (isInDigits) return !DETERMINERS.has(previous.word) && !previous.isPossessive;
-    return hasArticle && (hasPreposition || ['for', 'is', 'to'].includes(previous.word));
-  }
-  if (parts.delayMin !== undefined) {
-    const isTimer = [1, 2].some((offset) => SCHEDULING_WORDS.has(getWord(tokens, start - offset)));
-    return text.startsWith('in') || isTimer || start === 0;
-  }
-  if (parts.day !== undefined) return hasPreposition || /\d| (?:eve|day)$/.test(text);
+  if (parts.delayMin !== undefined) return text.startsWith('in') || start === 0;
+  if (parts.day !== undefined)
+    return DATE_PREPOSITIONS.has(previous.word) || /\d|^this|next| (?:eve|day)$/.test(text);
   if (parts.time) {
-    const isScheduled =
-      ['for', 'to'].includes(previous.word) && SCHEDULING_WORDS.has(getWord(tokens, start - 2));
-    const hasMinutes = /^\d+[. ]\d\d$/.test(text);
-    return isScheduled || (hasMinutes && (isEventNoun(previous) || previous.word === 'back'));
+    const isSpokenTime = /^\d+ \d\d$/.test(text);
+    const followsEvent = isEventNoun(previous) || previous.word === 'back';
+    return isSpokenTime
+      ? followsEvent || previous.word === 'for'
+      : followsEvent && /\.|^from/.test(text);
   }
   return parts.period !== undefined && ['by', 'before'].includes(previous.word);
 }
@@ -102,7 +135,7 @@ export function isPlausibleDate(tokens: Token[], phrase: DatePhrase): boolean {
   if (parts.shift && !hasDayParts(parts)) return false;
   if (phrase.isWeak) return isPlausibleWeakPhrase(tokens, phrase);
   if (NAMING_WORDS.has(previousWord) && !/^(?:today|tomorrow|tonight|this|next)/.test(text)) {
-    return getWord(tokens, start - 2) === 'later';
+    return getWord(tokens, start - 2) === 'later' || isScheduled(tokens, start - 1);
   }
   // "On the 15" is a date, and "on the 15 bus" is not.
   if (/^on (?:the )?\d+$/.test(text)) return getToken(tokens, end).kind === 'punctuation';

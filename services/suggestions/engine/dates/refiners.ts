@@ -66,6 +66,8 @@ function canAttach(
   { parts, isWeak }: PartsResult,
   joiningText: string,
 ): boolean {
+  // "Call May tomorrow".
+  if (weak.parts.month !== undefined || (isWeak && parts.month !== undefined)) return false;
   if (weak.parts.repeatEnd) return parts.repeat !== undefined;
   if (weak.parts.time) {
     const isQuantity = /for|of|in|the/.test(joiningText);

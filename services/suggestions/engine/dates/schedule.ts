@@ -112,7 +112,7 @@ function resolveDue(
 
 /**
  * Resolves `parts` against the local time `now`. `meridiem` is what the other words imply for a
- * bare hour. Null when the date is past or does not exist.
+ * bare hour. Null when the date does not exist.
  */
 export function resolveSchedule(
   parts: DateParts,

@@ -63,7 +63,7 @@ const RANGE = `${CLOCK}(?: ([ap]m))?(?:-| (?:-|to|until) )${CLOCK}`;
 
 const clockParsers = [
   createPartParser(
-    `(?:(at|by|around|for) )?(?:a )?(half|quarter|\\d{1,2})( minute)? (past|after|to) ${CLOCK}(?: oclock)?(?: ([ap]m))?`,
+    `(?:(at|by|around|for) )?(?:a )?(half|quarter|\\d{1,2})( minute)? (past|after|to|before) ${CLOCK}(?: oclock)?(?: ([ap]m))?`,
     ([preposition, amount = '', unit, direction, hour, minute = '0', meridiem]) => {
       const offsetMin = { half: 30, quarter: 15 }[amount] ?? Number(amount);
       const isNumeric = /\d/.test(amount) && !unit;
@@ -71,7 +71,7 @@ const clockParsers = [
       if (isNumeric && direction !== 'past' && !(preposition && offsetMin % 5 === 0)) return null;
       return buildTime(
         hour,
-        Number(minute) + (direction === 'to' ? -offsetMin : offsetMin),
+        Number(minute) + (direction === 'to' || direction === 'before' ? -offsetMin : offsetMin),
         meridiem,
       );
     },
@@ -88,11 +88,12 @@ const clockParsers = [
     `(?:${PREPOSITION} )?${CLOCK}(?: (?:oclock|o clock|ish|sharp))?(?: ([ap]m)| oclock| o clock| ish)(?: sharp| ish)?`,
     ([hour, minute, meridiem]) => buildTime(hour, minute, meridiem),
   ),
-  createPartParser('(\\d{1,2}):([0-5]\\d)(?::[0-5]\\d)?(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
+  createPartParser('(\\d{1,2}):([0-5]\\d)(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
     buildTime(hour, minute),
   ),
-  createPartParser('(\\d{1,2}) h ([0-5]\\d)', ([hour = '', minute]) =>
-    buildTime(hour.padStart(2, '0'), minute),
+  // "7h30" and "7:30:15" are forms of the 24-hour clock.
+  createPartParser('(\\d{1,2})(?: h ([0-5]\\d)|:([0-5]\\d):[0-5]\\d)', ([hour = '', ...minutes]) =>
+    buildTime(hour.padStart(2, '0'), minutes.find(Boolean)),
   ),
   createPartParser(
     `${PREPOSITION} (${CLOCK})${NOT_A_DAY_OR_DURATION}`,
@@ -102,7 +103,9 @@ const clockParsers = [
       return isQuantity ? null : buildTime(hour, minute);
     },
   ),
-  createPartParser('(?:at )?(?:12 )?(?:oclock )?(?:noon|mid day)', () => buildTime('12', 0, 'pm')),
+  createPartParser('(?:at )?(?:12 )?(?:oclock )?(?:noon|mid day|in the middle of the day)', () =>
+    buildTime('12', 0, 'pm'),
+  ),
   // The last minute of the day keeps "Friday midnight" on Friday.
   createPartParser('(?:at )?(?:12 )?(?:midnight|mid night)', () => buildTime('23', 59)),
   createPartParser(`(?:from )?${RANGE}${NOT_A_DAY_OR_DURATION}`, parseRange, { isWeak: true }),
