@@ -1,0 +1,69 @@
+import { DAY_MS, HOUR_MS } from '@/constants/time';
+import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import type { CoreServices } from '@/services/coreServices';
+
+import { releaseAudio, selectHolders } from './audioHolds.repository';
+import {
+  getSafetyCopyPath,
+  SAFETY_COPY_DIRECTORY,
+  SHARED_ARCHIVE_DIRECTORY,
+  WORK_DIRECTORY,
+} from './backupPaths';
+import { hasElapsed, UNDO_PERIOD_DAYS } from './backupRules';
+import { deleteSafetyCopies, selectSafetyCopies } from './restore/safetyCopy.repository';
+
+// The receiving app can still be reading the file after the share sheet has closed.
+const SHARED_ARCHIVE_LIFETIME_MS = HOUR_MS;
+
+/** Deletes expired copies, rows without a file and files without a row. Returns the remaining ids. */
+async function pruneSafetyCopies({ database, platform }: CoreServices): Promise<string[]> {
+  const { files, clock } = platform;
+  const fileNames = await files.listFileNames(SAFETY_COPY_DIRECTORY);
+  const filePaths = fileNames.map((fileName) => `${SAFETY_COPY_DIRECTORY}/${fileName}`);
+  const copies = await database.runRead(selectSafetyCopies);
+  const keptIds = copies
+    .filter((copy) => !hasElapsed(copy.createdAt, UNDO_PERIOD_DAYS * DAY_MS, clock.getNow()))
+    .map((copy) => copy.id)
+    .filter((id) => filePaths.includes(getSafetyCopyPath(id)));
+
+  const keptPaths = keptIds.map(getSafetyCopyPath);
+  for (const filePath of filePaths) {
+    if (!keptPaths.includes(filePath)) await files.deleteFile(filePath);
+  }
+  const obsoleteIds = copies.map((copy) => copy.id).filter((id) => !keptIds.includes(id));
+  if (obsoleteIds.length > 0) {
+    await database.runTransaction((writer) => deleteSafetyCopies(writer, obsoleteIds));
+  }
+  return keptIds;
+}
+
+async function releaseObsoleteHolds(core: CoreServices, safetyCopyIds: string[]): Promise<void> {
+  for (const holder of await core.database.runRead(selectHolders)) {
+    if (safetyCopyIds.includes(holder)) continue;
+    await core.database.runTransaction((writer) => releaseAudio(writer, holder), {
+      isSilent: true,
+    });
+    await deleteQueuedAudio(core);
+  }
+}
+
+async function deleteExpiredSharedArchive({ platform }: CoreServices): Promise<void> {
+  const { files, clock } = platform;
+  for (const fileName of await files.listFileNames(SHARED_ARCHIVE_DIRECTORY)) {
+    const filePath = `${SHARED_ARCHIVE_DIRECTORY}/${fileName}`;
+    const fileInfo = await files.getFileInfo(filePath);
+    if (fileInfo && hasElapsed(fileInfo.modifiedAtMs, SHARED_ARCHIVE_LIFETIME_MS, clock.getNow())) {
+      await files.deleteFile(filePath);
+    }
+  }
+}
+
+/**
+ * Deletes whatever finished, failed or killed operations left behind. The live database alone says
+ * what is still needed, so this is correct on either side of a swap. No operation may be running.
+ */
+export async function deleteObsoleteFiles(core: CoreServices): Promise<void> {
+  await core.platform.files.deleteDirectory(WORK_DIRECTORY);
+  await releaseObsoleteHolds(core, await pruneSafetyCopies(core));
+  await deleteExpiredSharedArchive(core);
+}

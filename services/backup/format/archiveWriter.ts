@@ -1,0 +1,108 @@
+import { ZipError } from '@/services/archive/zipErrors';
+import { writeZip, type ZipWriter } from '@/services/archive/zipWriter';
+import { getAudioFilePath } from '@/services/audio/audioFiles';
+import type { CoreServices } from '@/services/coreServices';
+import type { BackupSummary, ItemCounts } from '@/types/backup';
+import type { DatabaseDriver } from '@/types/database';
+import type { FileStore } from '@/types/files';
+
+import { holdAudio, OPERATION_HOLDER, selectItemAudio } from '../audioHolds.repository';
+import { clearInstallState, countItems } from '../backup.repository';
+import { BackupError } from '../backupErrors';
+import { WORK_ARCHIVE_PATH, WORK_DATABASE_PATH } from '../backupPaths';
+import type { Operation } from '../operationRunner';
+import { serializeSettings } from './archivedSettings';
+import { findContentProblem, runOnDatabaseFile } from './databaseChecks';
+import {
+  ARCHIVE_FORMAT_VERSION,
+  DATABASE_ENTRY_NAME,
+  getAudioEntryName,
+  type Manifest,
+  MANIFEST_ENTRY_NAME,
+  SETTINGS_ENTRY_NAME,
+} from './manifest';
+
+/** Resolves to the snapshot's audio paths, which a purge cannot delete until the operation ends. */
+function createSnapshot({ database }: CoreServices): Promise<string[]> {
+  return database.runExclusive(async (connection) => {
+    await connection.copyToFile(WORK_DATABASE_PATH);
+    const audioPaths = await selectItemAudio(connection);
+    await holdAudio(connection, OPERATION_HOLDER, audioPaths);
+    return audioPaths;
+  });
+}
+
+function prepareSnapshot(driver: DatabaseDriver): Promise<ItemCounts> {
+  return runOnDatabaseFile(driver, WORK_DATABASE_PATH, async (snapshot) => {
+    await clearInstallState(snapshot);
+    // An archive that a restore would refuse must not take the place of a good one.
+    const problem = await findContentProblem(snapshot);
+    if (problem) throw new BackupError('libraryDamaged', problem);
+    return countItems(snapshot);
+  });
+}
+
+/** A recording that is missing from the disk is left out, so that it cannot block every backup. */
+async function addLibraryEntries(
+  writer: ZipWriter,
+  files: FileStore,
+  audioPaths: string[],
+  reportProgress: (fraction: number) => void,
+): Promise<{ audioFiles: string[]; sizeBytes: number }> {
+  const databaseShare = audioPaths.length > 0 ? 0.5 : 1;
+  const database = await files.openForReading(WORK_DATABASE_PATH);
+  const audioFiles: string[] = [];
+  let sizeBytes = 0;
+
+  await writer.addFile(DATABASE_ENTRY_NAME, database, {
+    isCompressed: true,
+    onChunk(byteCount) {
+      sizeBytes += byteCount;
+      reportProgress((databaseShare * sizeBytes) / database.sizeBytes);
+    },
+  });
+  for (const [index, audioPath] of audioPaths.entries()) {
+    if (!(await files.getFileInfo(getAudioFilePath(audioPath)))) continue;
+    const audio = await files.openForReading(getAudioFilePath(audioPath));
+    await writer.addFile(getAudioEntryName(audioPath), audio, { isCompressed: false });
+    audioFiles.push(audioPath);
+    sizeBytes += audio.sizeBytes;
+    reportProgress(databaseShare + ((1 - databaseShare) * (index + 1)) / audioPaths.length);
+  }
+  return { audioFiles, sizeBytes };
+}
+
+/** Writes an archive of the library to `WORK_ARCHIVE_PATH`. */
+export async function writeArchive(
+  core: CoreServices,
+  operation: Operation,
+): Promise<BackupSummary> {
+  const { clock, databaseDriver, device, files } = core.platform;
+  const now = clock.getNow();
+  const settingsJson = serializeSettings(core.settings.getSettings());
+  const audioPaths = await createSnapshot(core);
+  const counts = await prepareSnapshot(databaseDriver);
+  const summary = { createdAt: now.toISOString(), deviceModel: device.model, counts };
+  const reportProgress = operation.startPhase('packing');
+
+  try {
+    await writeZip(files, WORK_ARCHIVE_PATH, now, async (writer) => {
+      const library = await addLibraryEntries(writer, files, audioPaths, reportProgress);
+      const manifest: Manifest = {
+        app: 'OhAlso',
+        version: ARCHIVE_FORMAT_VERSION,
+        appVersion: device.appVersion,
+        ...summary,
+        dbFile: DATABASE_ENTRY_NAME,
+        audioFiles: library.audioFiles,
+        contentBytes: library.sizeBytes + new TextEncoder().encode(settingsJson).length,
+      };
+      await writer.addText(SETTINGS_ENTRY_NAME, settingsJson);
+      await writer.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest, null, 2));
+    });
+  } catch (error) {
+    if (error instanceof ZipError) throw new BackupError('libraryTooLarge', error.message);
+    throw error;
+  }
+  return summary;
+}

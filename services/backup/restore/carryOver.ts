@@ -1,0 +1,61 @@
+import type { Transaction } from '@/services/database/database.service';
+import { findItems } from '@/services/items/itemRead.repository';
+import { applyItemChanges } from '@/services/items/itemWrite.repository';
+import type { SqlExecutor, SqlValue } from '@/types/database';
+import type { Item } from '@/types/items';
+import { getSourceCaptureId } from '@/utils/items';
+
+/** Copies rows between two databases of the same schema. `clauses` follows the table name. */
+export async function copyRows(
+  source: SqlExecutor,
+  destination: SqlExecutor,
+  tableName: string,
+  clauses = '',
+  parameters: SqlValue[] = [],
+): Promise<void> {
+  const rows = await source.queryRows<object>(`SELECT * FROM ${tableName} ${clauses}`, parameters);
+  if (!rows[0]) return;
+  const columnNames = Object.keys(rows[0]);
+  await destination.runStatement(
+    `INSERT OR REPLACE INTO ${tableName} (${columnNames.join(', ')})
+     SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** A sorted capture is visible only through its result, so without one it returns to the Inbox. */
+function unsortCapturesWithoutResult(items: Item[]): Item[] {
+  const itemIds = new Set<string | null>(items.map((item) => item.id));
+  const sourceCaptureIds = new Set(items.map(getSourceCaptureId));
+  return items.map((item) => {
+    if (item.type !== 'capture' || item.state !== 'sorted') return item;
+    const hasResult = sourceCaptureIds.has(item.id) || itemIds.has(item.resultId);
+    return hasResult ? item : { ...item, state: 'inbox', resultId: null };
+  });
+}
+
+/** Copies the items with `itemIds`, the captures they were made from, and any AI proposals. */
+export async function carryOverItems(
+  source: SqlExecutor,
+  destination: Transaction,
+  itemIds: string[],
+): Promise<void> {
+  const newItems = await findItems(source, itemIds);
+  const sourceCaptureIds = newItems.flatMap((item) => getSourceCaptureId(item) ?? []);
+  const items = await findItems(source, [...itemIds, ...sourceCaptureIds]);
+  const ids = items.map((item) => item.id);
+  const storedItems = await findItems(destination, ids);
+  const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
+
+  await applyItemChanges(
+    destination,
+    unsortCapturesWithoutResult(items).map((item) => ({
+      previous: storedItemsById.get(item.id) ?? null,
+      current: item,
+    })),
+  );
+  const clauses = 'WHERE capture_id IN (SELECT value FROM json_each(?))';
+  for (const tableName of ['sort_jobs', 'sort_proposals']) {
+    await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);
+  }
+}

@@ -1,0 +1,50 @@
+import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
+import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import type { CoreServices } from '@/services/coreServices';
+import { executeTransaction, type Transaction } from '@/services/database/database.service';
+import { clearMissedFlags, discardNextAlerts } from '@/services/reminders/reminderIndex.repository';
+import type { Settings } from '@/services/settings/settings.schema';
+import type { SqlConnection, SqlExecutor } from '@/types/database';
+
+import { selectTrackedAudio } from '../audioHolds.repository';
+import { WORK_DATABASE_PATH } from '../backupPaths';
+import { runOnDatabaseFile } from '../format/databaseChecks';
+import { copyRows } from './carryOver';
+import { applyPendingSettings, setPendingSettings } from './pendingSettings';
+
+async function transferInstallState(live: SqlExecutor, incoming: SqlExecutor): Promise<void> {
+  await incoming.executeScript('DELETE FROM drafts; DELETE FROM backup_baseline;');
+  await copyRows(live, incoming, 'drafts');
+  // Otherwise a file that only the outgoing database knows would be adopted as a new capture.
+  await queueUnreferencedAudio(incoming, await selectTrackedAudio(live));
+  // The alerts that have elapsed since the copy was made have already rung.
+  await discardNextAlerts(incoming);
+  await clearMissedFlags(incoming);
+}
+
+/**
+ * Replaces the live database with the one at `WORK_DATABASE_PATH`. That atomic replacement is the
+ * only commit point: everything else that must follow it is first written to the incoming database.
+ * No write can happen between `prepareIncoming` and the replacement.
+ */
+export async function swapDatabase(
+  core: CoreServices,
+  settingsPatch: Partial<Settings>,
+  prepareIncoming: (live: SqlConnection, incoming: Transaction) => Promise<void>,
+): Promise<void> {
+  const { database, platform, crashLog } = core;
+  await database.runExclusive(async (live) => {
+    await runOnDatabaseFile(platform.databaseDriver, WORK_DATABASE_PATH, (connection) =>
+      executeTransaction(connection, async (incoming) => {
+        await prepareIncoming(live, incoming);
+        await transferInstallState(live, incoming);
+        await setPendingSettings(incoming, settingsPatch);
+      }),
+    );
+    await live.replaceFromFile(WORK_DATABASE_PATH);
+  });
+  await applyPendingSettings(core);
+  database.notifyReplaced();
+  // The swap is committed, and the next purge retries a failed deletion.
+  await deleteQueuedAudio(core).catch((error) => crashLog.reportError('audio.delete', error));
+}

@@ -1,0 +1,29 @@
+import type { CoreServices } from '@/services/coreServices';
+import type { Settings } from '@/services/settings/settings.schema';
+import type { SqlExecutor } from '@/types/database';
+
+/** Settings live outside the database, so their patch is committed with it and applied afterwards. */
+export async function setPendingSettings(
+  writer: SqlExecutor,
+  patch: Partial<Settings>,
+): Promise<void> {
+  await writer.runStatement('DELETE FROM pending_settings');
+  await writer.runStatement('INSERT INTO pending_settings VALUES (?)', [JSON.stringify(patch)]);
+}
+
+/** Never rejects: after a failure the patch stays pending. Costs one query when there is none. */
+export async function applyPendingSettings(core: CoreServices): Promise<void> {
+  const { database, settings, crashLog } = core;
+  try {
+    const [row] = await database.runRead((reader) =>
+      reader.queryRows<{ patch: string }>('SELECT patch FROM pending_settings'),
+    );
+    if (!row) return;
+    await settings.updateSettings(JSON.parse(row.patch));
+    await database.runTransaction((writer) => writer.runStatement('DELETE FROM pending_settings'), {
+      isSilent: true,
+    });
+  } catch (error) {
+    await crashLog.reportError('restore.settings', error);
+  }
+}

@@ -1,0 +1,27 @@
+import type { CoreServices } from '@/services/coreServices';
+import { migrateDatabase } from '@/services/database/migrations';
+
+import { BackupError } from '../backupErrors';
+import { getSafetyCopyPath, WORK_DATABASE_PATH } from '../backupPaths';
+import { runOnDatabaseFile } from '../format/databaseChecks';
+import type { Operation } from '../operationRunner';
+import { carryOverItems } from './carryOver';
+import { swapDatabase } from './databaseSwap';
+import { selectItemIdsAddedSinceRestore, selectSafetyCopies } from './safetyCopy.repository';
+
+/** Undoes the latest restore, and keeps the items that were created since. */
+export async function restoreSafetyCopy(core: CoreServices, operation: Operation): Promise<void> {
+  const { databaseDriver, files } = core.platform;
+  const [safetyCopy] = await core.database.runRead(selectSafetyCopies);
+  if (!safetyCopy || !(await files.getFileInfo(getSafetyCopyPath(safetyCopy.id)))) {
+    throw new BackupError('noSafetyCopy', 'No safety copy exists');
+  }
+
+  operation.startPhase('replacing');
+  await files.copyFile(getSafetyCopyPath(safetyCopy.id), WORK_DATABASE_PATH);
+  // The app may have been updated since the restore.
+  await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, migrateDatabase);
+  await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>
+    carryOverItems(live, incoming, await selectItemIdsAddedSinceRestore(live)),
+  );
+}

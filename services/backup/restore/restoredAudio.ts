@@ -1,0 +1,60 @@
+import { getAudioFilePath } from '@/services/audio/audioFiles';
+import type { CoreServices } from '@/services/coreServices';
+import type { Transaction } from '@/services/database/database.service';
+import { selectItems } from '@/services/items/itemRead.repository';
+import { ITEM_TYPES } from '@/services/items/itemTables';
+import { updateItems } from '@/services/items/itemWrite.repository';
+import type { Platform } from '@/types/platform';
+
+import { holdAudio, OPERATION_HOLDER } from '../audioHolds.repository';
+import { WORK_AUDIO_DIRECTORY } from '../backupPaths';
+
+/** Maps a name in the archive to the name under which that recording is installed. */
+export type InstalledNames = Map<string, string>;
+
+/** A different local file of the same name must survive for an undo, so the new one is renamed. */
+async function chooseInstalledName({ files, generateId }: Platform, name: string): Promise<string> {
+  const localPath = getAudioFilePath(name);
+  if (!(await files.getFileInfo(localPath))) return name;
+  const archivedMd5 = await files.computeMd5(`${WORK_AUDIO_DIRECTORY}/${name}`);
+  const isIdentical = archivedMd5 === (await files.computeMd5(localPath));
+  return isIdentical ? name : name.replace(/^[^.]+/, generateId());
+}
+
+/**
+ * Adds the extracted recordings to the audio directory without touching any file that is there.
+ * The live database holds each one first, so after a kill it is deleted and not adopted.
+ */
+export async function installAudio(core: CoreServices, names: string[]): Promise<InstalledNames> {
+  const { database, platform } = core;
+  const holdFiles = (audioPaths: string[]): Promise<void> =>
+    database.runTransaction((writer) => holdAudio(writer, OPERATION_HOLDER, audioPaths), {
+      isSilent: true,
+    });
+
+  await holdFiles(names);
+  const installedNames: InstalledNames = new Map();
+  for (const name of new Set(names)) {
+    const installedName = await chooseInstalledName(platform, name);
+    const installedPath = getAudioFilePath(installedName);
+    if (installedName !== name) await holdFiles([installedName]);
+    if (!(await platform.files.getFileInfo(installedPath))) {
+      await platform.files.moveFile(`${WORK_AUDIO_DIRECTORY}/${name}`, installedPath);
+    }
+    installedNames.set(name, installedName);
+  }
+  return installedNames;
+}
+
+export async function applyInstalledNames(
+  transaction: Transaction,
+  installedNames: InstalledNames,
+): Promise<void> {
+  for (const [name, installedName] of installedNames) {
+    if (installedName === name) continue;
+    for (const type of ITEM_TYPES) {
+      const items = await selectItems(transaction, type, 'WHERE audio_path = ?', [name]);
+      await updateItems(transaction, items, { audioPath: installedName });
+    }
+  }
+}
