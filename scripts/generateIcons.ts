@@ -1,11 +1,11 @@
 /** Renders the launcher, splash and notification icons from `LOGO_PATH`, with Chromium from PATH. */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { resolveColors } from '@/design/colors';
 import { LOGO_PATH, LOGO_VIEW_BOX_SIZE } from '@/design/logo';
+import { findChromium } from '@/test/browser/support/chromium';
 
 interface IconSpec {
   fileName: string;
@@ -48,8 +48,7 @@ function buildIconHtml({
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const spec of ICON_SPECS) {
       const page = await browser.newPage({ viewport: { width: spec.sizePx, height: spec.sizePx } });

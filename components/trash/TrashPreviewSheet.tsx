@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { AudioPlayer } from '@/components/audio/AudioPlayer';
 import { Button, Card, Sheet, Typography } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { useServices } from '@/contexts/ServicesContext';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { getSearchableText } from '@/services/search/searchableText';
 import type { Item } from '@/types/items';
-import { getItemTitle } from '@/utils/items';
+import { getItemTitle, getSourceCaptureId } from '@/utils/items';
 
 interface TrashPreviewSheetProps {
   item: Item;
@@ -21,6 +24,11 @@ export function TrashPreviewSheet({
   onClose,
 }: TrashPreviewSheetProps): ReactNode {
   const { body, tags } = getSearchableText(item);
+  const { captures } = useServices();
+  const captureId = getSourceCaptureId(item) ?? item.id;
+  const { data: capture } = useDatabaseQuery(['capture', captureId], () =>
+    captures.getCapture(captureId),
+  );
 
   return (
     <Sheet
@@ -44,6 +52,13 @@ export function TrashPreviewSheet({
             {tags}
           </Typography>
         )}
+        {item.audioPath ? (
+          <AudioPlayer
+            audioPath={item.audioPath}
+            durationSec={capture?.durationSec ?? null}
+            levels={capture?.audioLevels ?? []}
+          />
+        ) : null}
       </Card>
     </Sheet>
   );

@@ -26,9 +26,10 @@ export const useStyles = defineStyles((colors) => ({
   leading: { paddingStart: SPACING.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
   textColumn: { flex: 1, justifyContent: 'center', gap: SPACING.xxs },
-  titleLine: { flexDirection: 'row', gap: SPACING.sm },
-  title: { flex: 1 },
-  meta: { maxWidth: '40%', paddingTop: SPACING.xxs },
+  // With large text, `meta` moves under the title.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '62%' },
+  meta: { paddingTop: SPACING.xxs },
   footer: {
     paddingStart: SPACING.lg + SIZE.roundIcon + SPACING.md,
     paddingEnd: SPACING.xs,

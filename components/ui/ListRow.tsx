@@ -86,7 +86,7 @@ export function ListRow({
                 <Typography
                   variant="caption"
                   color="textSecondary"
-                  align="right"
+
                   style={styles.meta}
                 >
                   {meta}

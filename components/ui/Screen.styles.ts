@@ -4,7 +4,9 @@ import { defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  title: { flex: 1, marginHorizontal: SPACING.xs },
+  titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexShrink: 1, marginHorizontal: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   body: { flex: 1 },
   scrollContent: {
     flexGrow: 1,

@@ -43,10 +43,13 @@ export function Screen({
     <View style={styles.screen}>
       <HeaderBar>
         <HeaderBackButton />
-        <Typography variant="headline" headingLevel={1} style={styles.title}>
-          {title}
-        </Typography>
-        {actions}
+        <View style={styles.titleLine}>
+          {' '}
+          <Typography variant="headline" headingLevel={1} style={styles.title}>
+            {title}
+          </Typography>
+          <View style={styles.actions}>{actions}</View>
+        </View>
       </HeaderBar>
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
@@ -37,6 +38,7 @@ function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode 
 
   return (
     <View role="toolbar" aria-label="Selection" style={styles.toolbar}>
+      <StatusBar style="dark" />
       <IconButton
         icon="close"
         label="Cancel selection"

@@ -13,6 +13,8 @@ export const useStyles = defineStyles((colors) => ({
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.surface,
   },
+  // When even the header and footer do not fit above the keyboard, the footer stays visible.
+  content: { justifyContent: 'flex-end' },
   handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 40, height: 4, borderRadius: RADIUS.full, backgroundColor: colors.borderStrong },
 }));

@@ -119,7 +119,7 @@ export function SheetFrame({
           style={styles.sheet}
           onClose={handleSwipeDown}
         >
-          <BottomSheetView style={contentBounds}>{content}</BottomSheetView>
+          <BottomSheetView style={[styles.content, contentBounds]}>{content}</BottomSheetView>
         </BottomSheet>
       </View>
     </FocusScope>

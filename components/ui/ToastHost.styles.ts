@@ -14,7 +14,7 @@ export const useStyles = defineStyles((colors) => ({
     boxShadow: SHADOW.floating,
   },
   passive: { pointerEvents: 'none' },
-  message: { flexGrow: 1, flexBasis: 140, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: 120, paddingVertical: SPACING.md },
   buttons: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
   action: {
     minHeight: SIZE.touchTarget,
