@@ -1,3 +1,4 @@
+import { createBackupService, type BackupService } from './backup/backup.service';
 import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
 import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
 import { createShadeWorker } from './quickAccess/shade.worker';
@@ -61,6 +62,7 @@ export interface Services extends CoreServices {
   reminders: ReminderService;
   outbox: OutboxWorker;
   transcription: TranscriptionService;
+  backup: BackupService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -96,6 +98,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   const reminders = createReminderService(core, suggestions);
   const outbox = createOutboxWorker(core, intake);
   const transcription = createTranscriptionService(core);
+  const backup = createBackupService(core);
+  await backup.finishInterruptedRestore();
 
   const workers: Worker[] = [
     outbox,
@@ -107,6 +111,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     createCaptureNoticeWorker(core, reminders, transcription),
     sortWorker,
     createSearchCompactionWorker(core),
+    backup,
   ];
   const unsubscribeWorkers = combineSubscriptions(
     workers.map((worker) => worker.subscribeToEvents()),
@@ -139,6 +144,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     reminders,
     outbox,
     transcription,
+    backup,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
