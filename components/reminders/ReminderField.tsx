@@ -10,6 +10,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { type Alert, type AlertFields, findNextAlert } from '@/services/reminders/alerts';
 import { describeReminderOffset } from '@/services/reminders/reminderContent';
 import type { SchedulePatch } from '@/services/repeats/taskSchedule';
+import type { Task } from '@/types/items';
 
 import { ChoiceRow } from './ChoiceRow';
 import { ProblemBanner } from './ProblemBanner';
@@ -17,7 +18,7 @@ import { useStyles } from './ProblemBanner.styles';
 
 interface ReminderFieldProps {
   /** With the `id` of a stored task, a reminder that has rung gets no warning about its time. */
-  value: AlertFields & { id?: string };
+  value: AlertFields & Partial<Pick<Task, 'id' | 'doneAt'>>;
   onChange(patch: SchedulePatch): void;
 }
 
@@ -30,17 +31,18 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
   const { formatDateTime } = useDateFormatter();
   const { problems, fixProblem } = useReminderHealth();
 
-  const { id, dueAt, reminderOffsetMin } = value;
+  const { id, doneAt, dueAt, reminderOffsetMin } = value;
   const hasReminder = dueAt !== null && reminderOffsetMin !== null;
-  const nextAlert = findNextAlert(value, nowMs, settings);
+  const nextAlert = doneAt ? null : findNextAlert(value, nowMs, settings);
+  const hasElapsed = hasReminder && !doneAt && !nextAlert;
   const { data: unhandledAlert } = useDatabaseQuery(
     ['unhandledAlert', id],
     async () => (id ? reminders.findUnhandledAlert(id) : null),
-    { isEnabled: hasReminder && !nextAlert },
+    { isEnabled: hasElapsed },
   );
   const isDenied = problems.includes('permission');
   const hasRung = unhandledAlert?.offsetMin === reminderOffsetMin;
-  const isPast = hasReminder && !nextAlert && unhandledAlert !== undefined && !hasRung;
+  const isPast = hasElapsed && unhandledAlert !== undefined && !hasRung;
   const problem = isDenied || nextAlert ? problems[0] : undefined;
 
   function changeOffset(offsetMin: number | null): void {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui';
+import { Chip, ChipRow, Touchable, Typography } from '@/components/ui';
 import { useLocale } from '@/hooks/useClock';
 import { DAYS_PER_WEEK } from '@/services/repeats/calendar';
 import { describeRuleDays, formatWeekday } from '@/services/repeats/describeRepeat';
@@ -13,6 +14,7 @@ import {
 import type { RepeatRule } from '@/services/repeats/repeatRule';
 import type { DueAt } from '@/types/items';
 
+import { useStyles } from './RepeatDayPickers.styles';
 import { Stepper } from './Stepper';
 
 const MAX_MONTH_DAY = 31;
@@ -24,6 +26,7 @@ interface DayPickerProps {
 }
 
 export function WeekdayPicker({ rule, start, onChange }: DayPickerProps): ReactNode {
+  const styles = useStyles();
   const { firstWeekday } = useLocale();
   const selectedWeekdays = getSelectedWeekdays(rule, start);
   const weekdays = Array.from(
@@ -32,17 +35,29 @@ export function WeekdayPicker({ rule, start, onChange }: DayPickerProps): ReactN
   );
 
   return (
-    <ChipRow label="Days of the week">
-      {weekdays.map((weekday) => (
-        <Chip
-          key={weekday}
-          label={formatWeekday(weekday, 'ddd')}
-          aria-label={formatWeekday(weekday, 'dddd')}
-          isSelected={selectedWeekdays.includes(weekday)}
-          onPress={() => onChange(toggleWeekday(rule, start, weekday))}
-        />
-      ))}
-    </ChipRow>
+    <View>
+      <Typography>On</Typography>
+      <View role="group" aria-label="Days of the week" style={styles.weekdays}>
+        {weekdays.map((weekday) => {
+          const isSelected = selectedWeekdays.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              onPress={() => onChange(toggleWeekday(rule, start, weekday))}
+              style={styles.touchArea}
+            >
+              <View style={[styles.weekday, isSelected && styles.selectedWeekday]}>
+                <Typography variant="captionStrong" color={isSelected ? 'onBrand' : 'text'}>
+                  {formatWeekday(weekday, 'ddd')}
+                </Typography>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
   );
 }
 
@@ -54,7 +69,8 @@ export function MonthDayPicker({ rule, start, onChange }: DayPickerProps): React
       : 'A fixed date';
 
   return (
-    <>
+    <View>
+      <Typography>On</Typography>
       <ChipRow label="Day in the month">
         {listMonthPatterns(start).map((pattern) => {
           const label = getPatternLabel({ ...rule, ...pattern });
@@ -70,12 +86,12 @@ export function MonthDayPicker({ rule, start, onChange }: DayPickerProps): React
       </ChipRow>
       {monthDay !== null && (
         <Stepper
-          label="On day"
+          label="Day"
           value={monthDay}
           max={MAX_MONTH_DAY}
           onChange={(day) => onChange({ ...rule, monthDays: [day] })}
         />
       )}
-    </>
+    </View>
   );
 }

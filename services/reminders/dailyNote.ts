@@ -36,7 +36,7 @@ export async function isDailyNoteUseful(reader: SqlExecutor, now: Date): Promise
 }
 
 /** The next note times. `startDate` is the date of the first note since the app was last open. */
-export function listDailyNoteTimes(clockTime: string, startDate: string, nowMs: number): number[] {
+function listDailyNoteTimes(clockTime: string, startDate: string, nowMs: number): number[] {
   const startMs = parseDueAt(startDate).valueOf();
   const times: number[] = [];
   for (let index = 0, dayOffset = 0; times.length < PLANNED_NOTE_COUNT; index++) {

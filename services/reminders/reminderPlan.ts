@@ -30,6 +30,8 @@ const LATER_ALERT_BUDGET: Budget = { total: 70, perSource: 31 };
 const NUDGE_BUDGET: Budget = { total: 100, perSource: 48 };
 /** One nudge a day beyond `NUDGE_BUDGET`, for when Android does not let that reconcile run. */
 const DAILY_NUDGE_BUDGET: Budget = { total: 30, perSource: 7 };
+/** Ends the search when no nudge fits between alerts, as with hourly alerts and hourly nudges. */
+const MAX_EMPTY_GAP_COUNT = 25;
 
 /** Merges the ascending sequences of all `entries` and returns the earliest values in `budget`. */
 function takeEarliest<Value extends { atMs: number }>(
@@ -76,13 +78,17 @@ function* generateNudges(
   if (!intervalMin) return;
   const futureAlerts = generateFutureAlerts(entry, context);
   let alert = isUnhandled(entry) ? entry.lastAlert : futureAlerts.next().value;
-  while (alert) {
+  let emptyGapCount = 0;
+  while (alert && emptyGapCount < MAX_EMPTY_GAP_COUNT) {
     const followingAlert = futureAlerts.next().value;
     const endMs = followingAlert?.atMs ?? Infinity;
-    let atMs = Math.max(alert.atMs, afterMs);
+    if (endMs > afterMs) emptyGapCount += 1;
+    let atMs = afterMs;
     while (atMs < endMs) {
       atMs = getNextNudgeTime(alert.atMs, intervalMin, atMs, context.settings);
-      if (atMs < endMs) yield { atMs, round: alert.round };
+      if (atMs >= endMs) break;
+      emptyGapCount = 0;
+      yield { atMs, round: alert.round };
     }
     alert = followingAlert;
   }

@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK, serializeWallTime } from './calendar';
 import { type Frequency, parseRepeatRule, parseUntil, type RepeatRule } from './repeatRule';
 import type { RepeatFields } from './taskSchedule';
 
-export const FREQUENCY_UNITS: Record<Frequency, string> = {
+const FREQUENCY_UNITS: Record<Frequency, string> = {
   HOURLY: 'hour',
   DAILY: 'day',
   WEEKLY: 'week',

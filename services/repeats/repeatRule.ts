@@ -30,7 +30,7 @@ export interface RepeatRule {
 }
 
 export const MAX_REPEAT_INTERVAL = 999;
-export const MAX_REPEAT_COUNT = 9999;
+const MAX_REPEAT_COUNT = 9999;
 const MAX_RULE_LENGTH = 500;
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const MONDAY = 1;

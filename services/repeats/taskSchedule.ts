@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { DueAt, Task } from '@/types/items';
 import { isAllDay, parseDueAt, serializeDueAt } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
@@ -14,7 +14,7 @@ export type SchedulePatch = Partial<ScheduleFields & Pick<Task, 'snoozedUntil'>>
 const NO_REPEAT = { repeatRule: null, repeatStart: null, repeatFromDone: false } as const;
 
 /** The start of an hourly rule on a task that had no time. */
-const DEFAULT_TIME_OF_DAY_MS = 9 * HOUR_MS;
+const DEFAULT_START_HOUR = 9;
 
 /** Serializes as all-day or as local clock time, whichever matches `reference`. */
 function serializeLike(wallTimeMs: WallTimeMs, reference: DueAt): DueAt {
@@ -32,6 +32,15 @@ function replaceDate(dueAt: DueAt, day: DueAt | Date): DueAt {
   const wallTimeMs = getWallTime(dueAt);
   const dayCount = getDayNumber(getWallTime(day)) - getDayNumber(wallTimeMs);
   return serializeLike(wallTimeMs + dayCount * DAY_MS, dueAt);
+}
+
+/** `dueAt` in its repeating form. An all-day date gets a time when `rule` needs one. */
+function getRuleStart(rule: RepeatRule, dueAt: DueAt): DueAt {
+  const needsTime = rule.frequency === 'HOURLY' || rule.hours.length + rule.minutes.length > 0;
+  if (!needsTime || !isAllDay(dueAt)) return convertDueKind(dueAt, true);
+  const hour = rule.hours.length > 0 ? Math.min(...rule.hours) : DEFAULT_START_HOUR;
+  const timeOfDayMs = hour * HOUR_MS + (rule.minutes[0] ?? 0) * MINUTE_MS;
+  return serializeWallTime(getWallTime(dueAt) + timeOfDayMs, 'local');
 }
 
 function findOccurrence(rule: RepeatRule, start: DueAt, afterMs: WallTimeMs): DueAt | null {
@@ -116,7 +125,9 @@ function subtractElapsedCount(repeatRule: string, start: DueAt, dueAt: DueAt): s
 /** An edit of the due date. A repeat restarts from a new date, and ends when `dueAt` is null. */
 export function changeDueAt(task: ScheduleFields, newDueAt: DueAt | null): SchedulePatch {
   if (!newDueAt) return { ...NO_REPEAT, dueAt: null, reminderOffsetMin: null, snoozedUntil: null };
-  const dueAt = convertDueKind(newDueAt, task.repeatRule !== null);
+  const dueAt = task.repeatRule
+    ? getRuleStart(parseRepeatRule(task.repeatRule), newDueAt)
+    : convertDueKind(newDueAt, false);
   if (dueAt === task.dueAt) return { dueAt };
   if (!task.dueAt) return { dueAt, reminderOffsetMin: 0, snoozedUntil: null };
   if (!task.repeatRule) return { dueAt, snoozedUntil: null };
@@ -137,13 +148,6 @@ export function moveRoundToDay(task: ScheduleFields, day: Date): SchedulePatch {
   const dueAt = convertDueKind(replaceDate(task.dueAt, day), task.repeatRule !== null);
   const repeatStart = task.repeatRule && (task.repeatStart ?? convertDueKind(task.dueAt, true));
   return { dueAt, repeatStart, snoozedUntil: null };
-}
-
-function getRuleStart(rule: RepeatRule, dueAt: DueAt): DueAt {
-  const needsTime = rule.frequency === 'HOURLY' || rule.hours.length + rule.minutes.length > 0;
-  if (!needsTime || !isAllDay(dueAt)) return convertDueKind(dueAt, true);
-  const timeOfDayMs = rule.hours.length > 0 ? 0 : DEFAULT_TIME_OF_DAY_MS;
-  return serializeWallTime(getWallTime(dueAt) + timeOfDayMs, 'local');
 }
 
 /**

@@ -57,6 +57,12 @@ describe('keep nudging', () => {
     expect((await app.listAlarmTimes()).slice(0, 2)).toEqual(['01-08 12:31', '01-08 12:36']);
   });
 
+  test('plans no nudge when the repeat is as frequent as the interval', async () => {
+    const app = await createReminderApp();
+    await app.addTask('Water', { dueAt: NOON, nudgeIntervalMin: 60, repeatRule: 'FREQ=HOURLY' });
+    expect((await app.listAlarmTimes()).slice(0, 2)).toEqual(['01-08 12:00', '01-08 13:00']);
+  });
+
   test('a new task takes the default interval', async () => {
     const app = await createReminderApp({ settings: { defaultNudgeIntervalMin: 60 } });
     await app.addTask('Pills', { dueAt: NOON });
@@ -86,6 +92,12 @@ describe('quiet hours', () => {
     await app.pressAction('Pills', 'snooze');
     await app.advanceTo('2027-01-09T08:00');
     expect(app.listDeliveryTimes()).toEqual(['01-09 03:00', '01-09 03:10', '01-09 08:00']);
+  });
+
+  test('their end does not bring the first nudge forward', async () => {
+    const app = await createReminderApp();
+    await app.addTask('Pills', { dueAt: '2027-01-09T07:55:00.000Z', nudgeIntervalMin: 60 });
+    expect((await app.listAlarmTimes()).slice(1, 3)).toEqual(['01-09 08:55', '01-09 09:55']);
   });
 
   test('quiet hours can fall in the daytime', async () => {

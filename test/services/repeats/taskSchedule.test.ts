@@ -79,6 +79,11 @@ describe('changeDueAt', () => {
     expect(changeDueAt(task, '2027-07-01T08:00:00.000Z').dueAt).toBe('2027-07-01T09:00');
   });
 
+  test('an hourly repeat keeps a time when it is given an all-day date', () => {
+    const task = buildSchedule('2027-01-08T11:00', 'FREQ=HOURLY');
+    expect(changeDueAt(task, '2027-01-09').dueAt).toBe('2027-01-09T09:00');
+  });
+
   test('a new date restarts the repeat', () => {
     const task = buildSchedule('2027-01-30', 'FREQ=MONTHLY');
     const edited = { ...task, ...changeDueAt(task, '2027-01-12') };
