@@ -5,7 +5,7 @@ import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
 // Must name every field of `data` in `buildSortPrompt` and `buildStepsPrompt`.
 const DATA_DISCLOSURE =
-  "Only this is sent, and only to the address you enter: a capture's words, time and time zone when it is sorted, or a task's title and notes when you tap Break it down, with your key and model name.";
+  "Sorting sends a capture's words, time and time zone, and Break it down sends a task's title and notes, each with your key and model name, only to the address you enter.";
 
 export function AiSwitchGroup(): ReactNode {
   const { aiEnabled, autoSort } = useSettings();

@@ -21,7 +21,7 @@ import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { changeDueAt } from '@/services/repeats/taskSchedule';
-import { listSplitWords } from '@/services/sorting/proposalEditing';
+import { canSplitItem } from '@/services/sorting/proposalEditing';
 import { isOverdue } from '@/services/tasks/rescheduleRules';
 import type { ProposedItem } from '@/types/sorting';
 import type { DateFormatter } from '@/utils/dateFormatter';
@@ -68,7 +68,6 @@ export function ProposedItemCard({
   const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
   const isTask = item.type === 'task';
   const showsDetails = isOnlyItem || isExpanded;
-  const words = listSplitWords(item);
 
   return (
     <View role="group" aria-label={label}>
@@ -85,7 +84,7 @@ export function ProposedItemCard({
               />
             ))}
           </ChipRow>
-          {words.length > 1 && (
+          {canSplitItem(item) && (
             <IconButton
               icon="cut-outline"
               iconSize="md"
@@ -151,12 +150,9 @@ export function ProposedItemCard({
         )}
       </SettingsGroup>
 
-      <SplitSheet
-        isOpen={isSplitSheetOpen}
-        onClose={() => setIsSplitSheetOpen(false)}
-        words={words}
-        onSplit={onSplit}
-      />
+      {isSplitSheetOpen && (
+        <SplitSheet item={item} onSplit={onSplit} onClose={() => setIsSplitSheetOpen(false)} />
+      )}
     </View>
   );
 }

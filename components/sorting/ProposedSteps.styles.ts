@@ -2,6 +2,7 @@ import { defineStyles, RADIUS, SIZE, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   panel: {
+    marginTop: SPACING.xs,
     padding: SPACING.md,
     paddingBottom: SPACING.xs,
     borderRadius: RADIUS.lg,

@@ -5,10 +5,11 @@ export const useStyles = defineStyles(() => ({
   reviewChip: { alignSelf: 'flex-start' },
   failure: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
     paddingEnd: SPACING.md,
   },
-  failureText: { flex: 1, gap: SPACING.xs },
+  failureText: { flexGrow: 1, flexBasis: '60%', gap: SPACING.xs },
 }));

@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 
 import { Chip, ChipRow, Sheet, Typography } from '@/components/ui';
-import type { SplitWord } from '@/services/sorting/proposalEditing';
+import { listSplitWords, type SplitWord } from '@/services/sorting/proposalEditing';
+import type { ProposedItem } from '@/types/sorting';
 
 interface SplitSheetProps {
-  isOpen: boolean;
+  item: ProposedItem;
   onClose(): void;
-  words: SplitWord[];
   onSplit(splitIndex: number): void;
 }
 
-export function SplitSheet({ isOpen, onClose, words, onSplit }: SplitSheetProps): ReactNode {
+/** Open while mounted. */
+export function SplitSheet({ item, onClose, onSplit }: SplitSheetProps): ReactNode {
   function selectWord(word: SplitWord): void {
     onClose();
     onSplit(word.startIndex);
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Split in two">
+    <Sheet isOpen onClose={onClose} title="Split in two">
       <Typography color="textSecondary">Tap the word where the second one starts.</Typography>
       <ChipRow label="Words">
-        {words.map((word, index) => (
+        {listSplitWords(item).map((word, index) => (
           <Chip
             key={word.startIndex}
             label={word.text}

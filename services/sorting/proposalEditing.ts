@@ -44,6 +44,12 @@ function getSplittableText(item: ProposedItem): string {
   return item.sourceText ?? joinParagraphs([item.title, item.body]);
 }
 
+/** True when the item has at least two words. */
+export function canSplitItem(item: ProposedItem): boolean {
+  const [, secondWord] = getSplittableText(item).matchAll(WORD_PATTERN);
+  return secondWord !== undefined;
+}
+
 export function listSplitWords(item: ProposedItem): SplitWord[] {
   const matches = [...getSplittableText(item).matchAll(WORD_PATTERN)];
   return matches.map((match) => ({ text: match[0], startIndex: match.index }));
