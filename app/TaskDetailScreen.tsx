@@ -41,7 +41,7 @@ function TaskEditor({ task }: { task: Task }): ReactNode {
     <ItemEditorScreen item={task} title={SCREEN_TITLE} autosave={autosave}>
       <ParkedNotice item={task} />
       <Card style={styles.textCard}>
-        <TaskCheckbox task={task} />
+        <TaskCheckbox task={task} onBeforeToggle={autosave.flushChanges} />
         <View style={styles.textColumn}>
           <TitleField value={value.title} onChange={(title) => updateValue({ title })} />
           <NotesField
@@ -69,7 +69,8 @@ export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>): Reac
       type="task"
       id={route.params.id}
       title={SCREEN_TITLE}
-      renderItem={(task) => <TaskEditor key={task.id} task={task} />}
+      // Completing a round unchecks the stored steps, so each round starts with a new draft.
+      renderItem={(task) => <TaskEditor key={`${task.id}:${task.lastDoneAt}`} task={task} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { SettingsGroup, SettingsRow } from '@/components/ui';
@@ -33,7 +33,7 @@ export function RelatedItems({ item }: { item: Task | Memory }): ReactNode {
             icon={ITEM_TYPE_DISPLAY[type].icon}
             title={abbreviateText(title, MAX_ROW_TITLE_LENGTH)}
             description={relatedItem.type === 'task' && relatedItem.doneAt ? 'Done' : undefined}
-            onPress={() => navigation.dispatch(StackActions.push(DETAIL_ROUTES[type], { id }))}
+            onPress={() => navigation.navigate(DETAIL_ROUTES[type], { id }, { pop: true })}
           />
         );
       })}

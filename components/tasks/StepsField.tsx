@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon, SettingsGroup, TextField } from '@/components/ui';
+import { Icon, SettingsGroup, SettingsRow, TextField } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/hooks/useToast';
 import {
@@ -28,6 +28,7 @@ export function StepsField({ value, onChange }: StepsFieldProps): ReactNode {
   const showToast = useToast();
   const { generateId } = useServices().platform;
   const [pendingStepId, setPendingStepId] = useState(generateId);
+  const [lastRemoval, setLastRemoval] = useState<{ step: TaskStep; index: number } | null>(null);
   const pendingText = value.find((step) => step.id === pendingStepId)?.text ?? '';
   const committedSteps = value.filter((step) => step.id !== pendingStepId);
 
@@ -57,6 +58,16 @@ export function StepsField({ value, onChange }: StepsFieldProps): ReactNode {
     );
   }
 
+  function removeStep(step: TaskStep): void {
+    setLastRemoval(step.text ? { step, index: value.indexOf(step) } : null);
+    onChange(value.filter(({ id }) => id !== step.id));
+  }
+
+  function restoreStep(step: TaskStep, index: number): void {
+    setLastRemoval(null);
+    changeSteps([...value.slice(0, index), step, ...value.slice(index)]);
+  }
+
   const progress = `${countDoneSteps(committedSteps)}/${committedSteps.length}`;
   return (
     <SettingsGroup title={committedSteps.length > 0 ? `Steps · ${progress}` : 'Steps'}>
@@ -67,7 +78,7 @@ export function StepsField({ value, onChange }: StepsFieldProps): ReactNode {
           stepNumber={index + 1}
           onChangeText={(text) => changeStepText(step.id, text)}
           onToggle={() => onChange(updateStep(value, step.id, { done: !step.done }))}
-          onRemove={() => onChange(value.filter(({ id }) => id !== step.id))}
+          onRemove={() => removeStep(step)}
         />
       ))}
       <View style={[styles.row, styles.pendingRow]}>
@@ -86,6 +97,15 @@ export function StepsField({ value, onChange }: StepsFieldProps): ReactNode {
           style={styles.input}
         />
       </View>
+      {lastRemoval && (
+        <SettingsRow
+          icon="arrow-undo-outline"
+          title="Put back"
+          description={lastRemoval.step.text}
+          trailing={null}
+          onPress={() => restoreStep(lastRemoval.step, lastRemoval.index)}
+        />
+      )}
     </SettingsGroup>
   );
 }

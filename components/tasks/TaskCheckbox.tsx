@@ -5,14 +5,20 @@ import type { Task } from '@/types/items';
 
 import { Checkbox } from './Checkbox';
 
-export function TaskCheckbox({ task }: { task: Task }): ReactNode {
+interface TaskCheckboxProps {
+  task: Task;
+  /** Awaited before the task is completed or reopened. */
+  onBeforeToggle?(): Promise<unknown>;
+}
+
+export function TaskCheckbox({ task, onBeforeToggle }: TaskCheckboxProps): ReactNode {
   const { completeTasks, reopenTasks } = useTaskActions();
-  const toggleTasks = task.doneAt ? reopenTasks : completeTasks;
-  return (
-    <Checkbox
-      label={task.title}
-      isChecked={task.doneAt !== null}
-      onToggle={() => void toggleTasks([task.id])}
-    />
-  );
+
+  async function toggleTask(): Promise<void> {
+    await onBeforeToggle?.();
+    if (task.doneAt) await reopenTasks([task.id]);
+    else await completeTasks([task.id]);
+  }
+
+  return <Checkbox label={task.title} isChecked={task.doneAt !== null} onToggle={toggleTask} />;
 }

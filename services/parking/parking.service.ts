@@ -5,6 +5,7 @@ import { runUndoable } from '@/services/items/undo';
 import { findIdsWithReminderAhead } from '@/services/reminders/reminderAhead';
 import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor, Undoable } from '@/types/items';
+import type { Worker } from '@/types/worker';
 import { serializeDueAt } from '@/utils/dueAt';
 
 import {
@@ -43,11 +44,10 @@ export interface ParkingService {
   loadReturningItems(): Promise<ParkableItem[]>;
 }
 
-export function createParkingService({
-  database,
-  platform,
-  settings,
-}: CoreServices): ParkingService {
+export function createParkingService(
+  { database, platform, settings }: CoreServices,
+  reminderWorker?: Worker,
+): ParkingService {
   const { clock } = platform;
 
   async function findParkableItems(
@@ -74,12 +74,15 @@ export function createParkingService({
     dismissFreshStart: () =>
       settings.updateSettings({ freshStartDismissedAt: clock.getNow().toISOString() }),
 
-    parkStaleItems: () =>
-      runUndoable(database, async (transaction) => {
+    async parkStaleItems() {
+      // An old capture that has only just left the outbox has no reminder until it is parsed.
+      await reminderWorker?.processPendingWork();
+      return runUndoable(database, async (transaction) => {
         const items = await findParkableItems(transaction, PARKING_AGE_DAYS);
         await updateItems(transaction, items, { parkedAt: clock.getNow().toISOString() });
         return items.length;
-      }),
+      });
+    },
 
     unparkItems: (ids) =>
       runUndoable(database, async (transaction) => {

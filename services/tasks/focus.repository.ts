@@ -1,42 +1,43 @@
 import { selectItems } from '@/services/items/itemRead.repository';
-import type { SqlExecutor, SqlValue } from '@/types/database';
+import type { SqlExecutor } from '@/types/database';
 import type { Task } from '@/types/items';
 import { DUE_KINDS } from '@/utils/dueAt';
 
 import { getDueRange, OPEN_TASK_CONDITION } from './task.repository';
 
-const CANDIDATES_PER_RANGE = 20;
+const LIMIT_CLAUSE = 'LIMIT 20';
+const ELIGIBLE_CONDITION = `${OPEN_TASK_CONDITION} AND id NOT IN (SELECT value FROM json_each(?))`;
+const RANGE_CONDITION = `${ELIGIBLE_CONDITION} AND due_kind = ? AND due_at >= ? AND due_at < ?`;
 
-/**
- * The oldest undated tasks and the dated tasks nearest to `now` in each direction. A repeating task
- * that is next due after today is excluded, or completing it would offer it again without end.
- */
+const DATED_QUERIES = [
+  { section: 'overdue', clauses: `WHERE ${RANGE_CONDITION} ORDER BY due_at DESC` },
+  { section: 'today', clauses: `WHERE ${RANGE_CONDITION} ORDER BY due_at` },
+  {
+    section: 'upcoming',
+    // Without repeating tasks: completing one would offer its next round, without end.
+    clauses: `INDEXED BY tasks_one_off WHERE repeat_rule IS NULL AND ${RANGE_CONDITION} ORDER BY due_at`,
+  },
+] as const;
+
+/** The oldest undated tasks, and from each dated section the tasks nearest to `now`. */
 export async function selectFocusCandidates(
   reader: SqlExecutor,
   excludedIds: readonly string[],
   now: Date,
 ): Promise<Task[]> {
-  function selectRange(condition: string, order: string, parameters: SqlValue[]): Promise<Task[]> {
-    return selectItems(
-      reader,
-      'task',
-      `WHERE ${condition} AND ${OPEN_TASK_CONDITION} AND id NOT IN (SELECT value FROM json_each(?))
-       ORDER BY ${order} LIMIT ${CANDIDATES_PER_RANGE}`,
-      [...parameters, JSON.stringify(excludedIds)],
-    );
-  }
-
-  const candidates = await selectRange('due_at IS NULL', 'created_at', []);
-  for (const kind of DUE_KINDS) {
-    const [currentMinute, nextMidnight] = getDueRange('today', kind, now);
-    candidates.push(
-      ...(await selectRange('due_kind = ? AND due_at < ?', 'due_at DESC', [kind, currentMinute])),
-      ...(await selectRange(
-        'due_kind = ? AND due_at >= ? AND (repeat_rule IS NULL OR due_at < ?)',
-        'due_at',
-        [kind, currentMinute, nextMidnight],
-      )),
-    );
+  const excludedIdsJson = JSON.stringify(excludedIds);
+  const candidates = await selectItems(
+    reader,
+    'task',
+    `WHERE ${ELIGIBLE_CONDITION} AND due_at IS NULL ORDER BY created_at ${LIMIT_CLAUSE}`,
+    [excludedIdsJson],
+  );
+  for (const { section, clauses } of DATED_QUERIES) {
+    for (const kind of DUE_KINDS) {
+      const parameters = [excludedIdsJson, kind, ...getDueRange(section, kind, now)];
+      const tasks = await selectItems(reader, 'task', `${clauses} ${LIMIT_CLAUSE}`, parameters);
+      candidates.push(...tasks);
+    }
   }
   return candidates;
 }

@@ -4,6 +4,11 @@ export const RETURNS_MIGRATION = `
   CREATE INDEX tasks_parked ON tasks (created_at, id)
     WHERE parked_at IS NOT NULL AND deleted_at IS NULL;
 
+  -- Lets "Just one thing" find upcoming tasks without scanning the repeating ones.
+  CREATE INDEX tasks_one_off ON tasks (due_kind, due_at)
+    WHERE repeat_rule IS NULL
+      AND due_at IS NOT NULL AND done_at IS NULL AND deleted_at IS NULL AND parked_at IS NULL;
+
   -- A capture that was added to an existing item refers to it only through result_id.
   CREATE INDEX captures_result ON captures (result_id) WHERE result_id IS NOT NULL;
 
