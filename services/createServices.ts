@@ -94,10 +94,10 @@ export async function createServices(platform: Platform): Promise<Services> {
   const sortWorker = createSortWorker(core, ai, suggestions);
   const sorting = createSortingService(core, sortWorker);
   const review = createReviewService(core, suggestions);
-  const parking = createParkingService(core);
   const reminders = createReminderService(core, suggestions);
   const outbox = createOutboxWorker(core, intake);
   const transcription = createTranscriptionService(core);
+  const parking = createParkingService(core, reminders);
   const backup = createBackupService(core);
   await backup.finishInterruptedRestore();
 
