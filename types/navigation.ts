@@ -25,6 +25,8 @@ export type RootStackParamList = {
   Settings: undefined;
   AiSettings: undefined;
   ReminderSettings: undefined;
+  Backup: undefined;
+  Restore: undefined;
   CrashLog: undefined;
   About: undefined;
   Licenses: undefined;
