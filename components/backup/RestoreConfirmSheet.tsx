@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button, Card, SettingsGroup, Sheet, SwitchRow, Typography } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBackupActivity } from '@/hooks/backup/useBackupActivity';
+import { useRunAction } from '@/hooks/useRunAction';
+import { UNDO_PERIOD_DAYS } from '@/services/backup/backupRules';
+import type { RestoreConfirmation } from '@/services/backup/operationRunner';
+
+import { BackupDetails } from './BackupDetails';
+
+function ConfirmationSheet({ preview, confirmRestore }: RestoreConfirmation): ReactNode {
+  const { backup } = useServices();
+  const runAction = useRunAction();
+  const [includesAiSettings, setIncludesAiSettings] = useState(false);
+  const cancelRestore = (): void => void runAction(backup.cancelOperation);
+
+  return (
+    <Sheet
+      isOpen
+      isDismissible={false}
+      onClose={cancelRestore}
+      title="Restore this backup?"
+      footer={
+        <>
+          <Button label="Restore" onPress={() => confirmRestore({ includesAiSettings })} />
+          <Button label="Cancel" variant="neutral" onPress={cancelRestore} />
+        </>
+      }
+    >
+      <Card>
+        <BackupDetails summary={preview} />
+      </Card>
+      <Typography color="textSecondary">
+        {`It replaces what is in OhAlso on this phone. You can undo that for ${UNDO_PERIOD_DAYS} days.`}
+      </Typography>
+      {preview.ai && (
+        <SettingsGroup>
+          <SwitchRow
+            icon="sparkles-outline"
+            title="Also restore AI sorting"
+            description={`Captures are then sent to ${preview.ai.baseUrl || 'your AI service'}. Backups never hold the key.`}
+            isOn={includesAiSettings}
+            onChange={setIncludesAiSettings}
+          />
+        </SettingsGroup>
+      )}
+    </Sheet>
+  );
+}
+
+/** Opens while a verified restore waits for the user's decision. */
+export function RestoreConfirmSheet(): ReactNode {
+  const confirmation = useBackupActivity()?.confirmation;
+  return confirmation ? <ConfirmationSheet {...confirmation} /> : null;
+}
