@@ -1,9 +1,8 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { BackupError, throwIfCancelled } from '@/services/backup/backupErrors';
 import type { BackupAccount, BackupStore, TransferOptions } from '@/types/backup';
 import type { FileStore } from '@/types/files';
 import type { Network } from '@/types/system';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { createDirectoryBackupStore } from './directoryBackupStore';
 import { createBrowserFileStore } from '../platform/browserFileStore';

@@ -3,6 +3,7 @@ import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
 
+import { deleteExpiredSharedArchive } from './backupCleanup';
 import { BackupError } from './backupErrors';
 import { isAutomaticBackupDue } from './backupRules';
 import { runDriveBackup } from './backupRun';
@@ -40,6 +41,7 @@ export function createBackupWorker(core: CoreServices, runner: OperationRunner):
     if (runner.getActivity()) return;
     await applyPendingSettings(core);
     await runner.runCleanup();
+    await deleteExpiredSharedArchive(core);
     if (await canBackUp()) await runner.runOperation('driveBackup', backUpWhileOnWifi);
   });
   const startProcessing = (): void => crashLog.runInBackground('backup.run', processPendingWork);

@@ -47,7 +47,7 @@ async function releaseObsoleteHolds(core: CoreServices, safetyCopyIds: string[])
   }
 }
 
-async function deleteExpiredSharedArchive({ platform }: CoreServices): Promise<void> {
+export async function deleteExpiredSharedArchive({ platform }: CoreServices): Promise<void> {
   const { files, clock } = platform;
   for (const fileName of await files.listFileNames(SHARED_ARCHIVE_DIRECTORY)) {
     const filePath = `${SHARED_ARCHIVE_DIRECTORY}/${fileName}`;
@@ -65,5 +65,4 @@ async function deleteExpiredSharedArchive({ platform }: CoreServices): Promise<v
 export async function deleteObsoleteFiles(core: CoreServices): Promise<void> {
   await core.platform.files.deleteDirectory(WORK_DIRECTORY);
   await releaseObsoleteHolds(core, await pruneSafetyCopies(core));
-  await deleteExpiredSharedArchive(core);
 }

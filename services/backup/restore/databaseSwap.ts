@@ -8,9 +8,9 @@ import type { SqlConnection, SqlExecutor } from '@/types/database';
 
 import { selectTrackedAudio } from '../audioHolds.repository';
 import { WORK_DATABASE_PATH } from '../backupPaths';
-import { runOnDatabaseFile } from '../format/databaseChecks';
 import { copyRows } from './carryOver';
 import { applyPendingSettings, setPendingSettings } from './pendingSettings';
+import { runOnDatabaseFile } from '../format/databaseChecks';
 
 async function transferInstallState(live: SqlExecutor, incoming: SqlExecutor): Promise<void> {
   await incoming.executeScript('DELETE FROM drafts; DELETE FROM backup_baseline;');

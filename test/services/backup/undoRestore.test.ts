@@ -1,0 +1,118 @@
+import { expect, test } from 'vitest';
+
+import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
+import { createTestApp, type TestApp } from '@/test/support/testApp';
+
+import {
+  advanceDays,
+  createAppWithItems,
+  listBackupFiles,
+  purgeItem,
+  restoreFile,
+  saveArchive,
+} from './support';
+
+async function createRestoredApp() {
+  const source = await createAppWithItems('Restored');
+  const memory = await source.addMemory('Restored memory');
+  await source.services.settings.updateSettings({ snoozeMin: 30 });
+  const app = await createAppWithItems('Original');
+  const originalLibrary = await readLibrary(app);
+  await restoreFile(app, await saveArchive(source));
+  return { app, source, memory, originalLibrary };
+}
+
+test('undo brings back the rows and audio, also after a restart', async () => {
+  const { app, originalLibrary } = await createRestoredApp();
+  await advanceDays(app, 6);
+  await app.restartApp();
+
+  await app.services.backup.undoRestore();
+
+  expect(await readLibrary(app)).toEqual(originalLibrary);
+  expect(listBackupFiles(app)).toEqual([]);
+});
+
+test('undo reverts only the settings that the restore changed', async () => {
+  const { app } = await createRestoredApp();
+  await app.services.settings.updateSettings({ quietHoursEnd: '07:00' });
+
+  await app.services.backup.undoRestore();
+
+  expect(app.services.settings.getSettings()).toMatchObject({
+    snoozeMin: 10,
+    quietHoursEnd: '07:00',
+  });
+});
+
+test('undo keeps a recording made since, with the task it became', async () => {
+  const { app } = await createRestoredApp();
+  const capture = await app.addVoiceCapture(5000);
+  await app.services.captures.convertCaptures([capture.id], () => [{ type: 'task', title: 'New' }]);
+
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual([
+    'New',
+    'Original',
+    'Voice note, 0:05',
+    'Voice note, 0:42',
+  ]);
+  expect(await listAudioFiles(app)).toContain(capture.audioPath);
+});
+
+test('undo keeps a draft', async () => {
+  const { app } = await createRestoredApp();
+  await app.services.drafts.saveDraft({ id: 'draft', kind: 'text', source: 'app', text: 'Typing' });
+
+  await app.services.backup.undoRestore();
+  await app.restartApp();
+
+  expect(await readTitles(app)).toContain('Typing');
+});
+
+test('a capture that was added to a restored memory returns to the Inbox', async () => {
+  const { app, memory } = await createRestoredApp();
+  const capture = await app.addTextCapture('Gate 4417');
+  await app.services.memories.appendCapture(memory.id, capture.id);
+
+  await app.services.backup.undoRestore();
+
+  expect(await app.services.captures.getCapture(capture.id)).toMatchObject({ state: 'inbox' });
+});
+
+test('audio that was purged after the restore is still there for the undo', async () => {
+  const app = await createTestApp();
+  const capture = await app.addVoiceCapture();
+  const originalLibrary = await readLibrary(app);
+  await restoreFile(app, await saveArchive(app));
+  await purgeItem(app, capture.id);
+
+  await app.services.backup.undoRestore();
+
+  expect(await readLibrary(app)).toEqual(originalLibrary);
+});
+
+test('two restores in a row can both be undone', async () => {
+  const { app, source, originalLibrary } = await createRestoredApp();
+  await restoreFile(app, await saveArchive(await createAppWithItems('Second try')));
+
+  await app.services.backup.undoRestore();
+  expect(await readLibrary(app)).toMatchObject(await readLibrary(source));
+  await app.services.backup.undoRestore();
+
+  expect(await readLibrary(app)).toEqual(originalLibrary);
+});
+
+test.each<[string, (app: TestApp) => Promise<void>]>([
+  ['after 7 days', (app) => advanceDays(app, 7)],
+  ['on request', (app) => app.services.backup.deleteSafetyCopies()],
+])('the safety copy and its audio are deleted %s', async (_, endUndoPeriod) => {
+  const { app, source } = await createRestoredApp();
+
+  await endUndoPeriod(app);
+
+  expect(listBackupFiles(app)).toEqual([]);
+  expect(await readLibrary(app)).toEqual(await readLibrary(source));
+  await expect(app.services.backup.undoRestore()).rejects.toMatchObject({ kind: 'noSafetyCopy' });
+});
