@@ -6,6 +6,7 @@ import type { RootStackParamList } from '@/types/navigation';
 
 import { AboutScreen } from './AboutScreen';
 import { AiSettingsScreen } from './AiSettingsScreen';
+import { BackupScreen } from './BackupScreen';
 import { CaptureDetailScreen } from './CaptureDetailScreen';
 import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
@@ -15,6 +16,7 @@ import { MemoryDetailScreen } from './MemoryDetailScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 import { ParkedScreen } from './ParkedScreen';
 import { ReminderSettingsScreen } from './ReminderSettingsScreen';
+import { RestoreScreen } from './RestoreScreen';
 import { SearchScreen } from './SearchScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SortReviewScreen } from './SortReviewScreen';
@@ -57,6 +59,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
         <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

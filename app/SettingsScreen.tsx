@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupSettingsRow } from '@/components/backup/BackupSettingsRow';
 import { CaptureSettings } from '@/components/quickAccess/CaptureSettings';
 import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
         <AiSettingsRow />
       </SettingsGroup>
       <SettingsGroup title="Your data">
+        <BackupSettingsRow />
         <TrashRetentionRow />
       </SettingsGroup>
       <PrivacySettings />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { FreshStartPrompt } from '@/components/parking/FreshStartPrompt';
 import { ParkedReturnPrompt } from '@/components/parking/ParkedReturnPrompt';
 import { DailyNoteOffer } from '@/components/reminders/DailyNoteOffer';
@@ -16,6 +17,7 @@ export function HomePrompts(): ReactNode {
 
   return (
     <ScrollArea style={styles.container} contentContainerStyle={hasPrompt && styles.content}>
+      <BackupPrompt />
       <FreshStartPrompt />
       <ParkedReturnPrompt />
       <TranscriptionOffer />
