@@ -14,6 +14,10 @@ interface PackageManifest {
   dependencies?: Record<string, string>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const OUTPUT_PATH = 'assets/licenses.json';
 const EXPORT_DIRECTORY = '.cache/licenses';
 const PACKAGE_DIRECTORY_PATTERN = /(?:node_modules\/(?:@[^/]+\/)?[^/]+\/)+/;
@@ -35,9 +39,8 @@ function listBundledPackageDirectories(): string[] {
   return fs
     .readdirSync(EXPORT_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => readJson<{ sources: string[] }>(path.join(EXPORT_DIRECTORY, fileName)).sources,
-    )
+    .flatMap((fileName) => readJson<IndexSourceMap>(path.join(EXPORT_DIRECTORY, fileName)).sections)
+    .flatMap((section) => section.map.sources)
     .flatMap((sourcePath) => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? []);
 }
 

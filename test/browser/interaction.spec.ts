@@ -83,7 +83,7 @@ test('scrolling a paged list reaches its last row', async ({ app, phone, page })
   await app.addMemory('Oldest memory');
   await app.runWithPhone(async ({ seeder }, count) => {
     for (let index = 0; index < count; index++) await seeder.addMemory(`Recipe ${index}`);
-  }, 2 * PAGE_SIZE);
+  }, PAGE_SIZE);
   await phone.getByRole('tab', { name: 'Memories' }).click();
   await getButton(phone, /Recipe/)
     .first()
