@@ -43,6 +43,9 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['order the cake 2 days before the 30th', '2027-03-28'],
     ['post the cards before easter', '2027-03-28'],
     ['chase them in 3 working days', '2027-03-08'],
+    ['dentist march ninth ten thirty', '2027-03-09T10:30'],
+    ['dentist march 9 10 30', '2027-03-09T10:30'],
+    ['rebook 2 mondays from now', '2027-03-15'],
     ['remind me of tomorrows meeting', '2027-03-04'],
     ['book leave from monday to wednesday', '2027-03-08'],
     ['pay the fee by 5 jan 2026', '2026-01-05'],
@@ -54,6 +57,9 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['call the vet tomorrow at nine', '2027-03-04T09:00'],
     ['call the vet tomorrow at three', '2027-03-04T15:00'],
     ['cinema friday at 9', '2027-03-05T21:00'],
+    ['buy the tickets at midnight', '2027-03-04T00:00'],
+    ['submit by friday midnight', '2027-03-05T23:59'],
+    ['call Jo tomorrow 7:30:00 in the evening', '2027-03-04T19:30'],
     ['set an alarm for five thirty', '2027-03-04T05:30'],
   ])('chooses am or pm for "%s"', expectDue);
 

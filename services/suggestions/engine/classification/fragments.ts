@@ -73,8 +73,9 @@ export function classifyFragment(tokens: Token[], date: DateParts | undefined): 
   if (statesOpinion(words) || recordsValue(words) || describesConcept(words, head)) return 'memory';
 
   // "Lots of washing to do".
-  if (getWord(words, words.length - 2) === 'to' && TASK_VERBS.has(getLastToken(words).word))
+  if (getWord(words, words.length - 2) === 'to' && TASK_VERBS.has(getLastToken(words).word)) {
     return 'likelyTask';
+  }
   const headNoun = getLastToken(head);
   if (isEventNoun(headNoun)) return 'likelyTask';
   const isLocation =

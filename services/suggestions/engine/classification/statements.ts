@@ -13,7 +13,7 @@ const RESCHEDULING_VERBS = createWordSet(
   'moved rescheduled booked pushed changed postponed scheduled confirmed arranged planned invited',
 );
 const ARRANGEMENT_WORDS = createWordSet(
-  "will shall he'll she'll theyll itll free available coming arriving arrives leaving meet",
+  "will shall he'll she'll theyll itll available coming arriving arrives leaving meet",
 );
 const PAST_AUXILIARIES = createWordSet('was were wasnt werent had did didnt');
 

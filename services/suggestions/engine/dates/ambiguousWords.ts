@@ -66,16 +66,19 @@ function isSkipped(tokens: Token[], index: number): boolean {
 
   if (word === "'") return previousWord === 'o';
   if (word === '.' && getWord(tokens, index + 1) === 'of') return true;
-  if (word === 'm')
+  if (word === 'm') {
     return startsSpacedMeridiem(tokens, previousWord === '.' ? index - 2 : index - 1);
-  if (word === '.')
+  }
+  if (word === '.') {
     return ABBREVIATED_NAMES.has(previousWord) || startsSpacedMeridiem(tokens, index - 1);
+  }
   return HESITATIONS.has(word);
 }
 
 /** The date terms for the token at `index` when its neighbours decide them, otherwise null. */
 export function resolveAmbiguousWord(tokens: Token[], index: number): string[] | null {
-  const { word, isPossessive } = getToken(tokens, index);
+  const { word, kind, isPossessive } = getToken(tokens, index);
+  if (kind === 'punctuation' && word !== '.') return null;
   const previousWord = getWord(tokens, index - 1);
   const next = getToken(tokens, index + 1);
   if (isSkipped(tokens, index)) return [];

@@ -1,6 +1,7 @@
 import type { DayNumber } from '@/services/repeats/calendar';
 
 export interface ClockTime {
+  /** 24 is the word "midnight". */
   hour: number;
   /** Negative in "quarter to nine". */
   minute: number;

@@ -60,6 +60,9 @@ const weekParsers = [
   createPartParser(`(?:later )?this week|(?:the |this )?(${NEXT}) week`, ([next]) => ({
     weekOffset: next ? 1 : 0,
   })),
+  createPartParser(`([1-9]) (${WEEKDAY_PATTERN})s from now`, ([count, name = ''], today) => ({
+    day: findWeekdayOnOrAfter(today + 1, WEEKDAY_NAMES.indexOf(name)) + 7 * (Number(count) - 1),
+  })),
   createPartParser('(?:the )?week after next', () => ({ weekOffset: 2 })),
   createPartParser(`${POSITION} (?:the |this |(next) )?week`, ([position = '', next]) => ({
     weekday: selectByPosition(position, [WEEKDAYS.monday, WEEKDAYS.wednesday, WEEKDAYS.friday]),
@@ -112,6 +115,14 @@ const monthParsers = [
       month: getMonthNumber(name),
       dayOfMonth: Number(dayOfMonth),
       ...(year && { year: Number(year) }),
+    }),
+  ),
+  createPartParser(
+    `(20\\d\\d) (${MONTH_PATTERN}) (\\d{1,2})(?:th)?`,
+    ([year, name, dayOfMonth]) => ({
+      year: Number(year),
+      month: getMonthNumber(name),
+      dayOfMonth: Number(dayOfMonth),
     }),
   ),
   createPartParser(`(?:the )?(\\d{1,2})th day of (${MONTH_PATTERN})`, ([dayOfMonth, name]) => ({

@@ -33,8 +33,9 @@ function listCandidateMonths(parts: DateParts, today: DayNumber): [year: number,
   const current = getCalendarDate(today);
   const { year, month, monthOffset } = parts;
   if (monthOffset !== undefined) return [[current.year, current.month + monthOffset]];
-  if (month === undefined)
+  if (month === undefined) {
     return MONTH_OFFSETS.map((offset) => [current.year, current.month + offset]);
+  }
   return year ? [[year, month]] : YEAR_OFFSETS.map((offset) => [current.year + offset, month]);
 }
 
@@ -55,8 +56,9 @@ function resolveCalendarDay(parts: DateParts, today: DayNumber): DayNumber | nul
 
 function resolveWeekDay({ weekday, weekOffset }: DateParts, today: DayNumber): DayNumber {
   if (weekOffset) return findWeekdayInWeek(today + 7 * weekOffset, weekday ?? WEEKDAYS.monday);
-  if (weekday !== undefined)
+  if (weekday !== undefined) {
     return findWeekdayOnOrAfter(weekOffset === 0 ? today : today + 1, weekday);
+  }
   const friday = findWeekdayInWeek(today, WEEKDAYS.friday);
   return friday >= today ? friday : findWeekdayInWeek(today, WEEKDAYS.sunday);
 }

@@ -30,8 +30,9 @@ export function findDueDate(tokens: Token[], now: string): DueDate | null {
   if (!schedule?.due) return null;
   const isTopic = selection.mentions.every((mention) => mention.role === 'topic');
   // "Find the payslip for 3 March 2019".
-  if (isTopic && getDayNumber(getWallTime(schedule.due)) < getDayNumber(getWallTime(now)))
+  if (isTopic && getDayNumber(getWallTime(schedule.due)) < getDayNumber(getWallTime(now))) {
     return null;
+  }
 
   const selectedMentions = new Set(selection.mentions);
   // "Book a table for Friday" and "meds at 8am and 8pm" would mislead without their dates.
@@ -65,8 +66,9 @@ export function findDueDates(thoughts: Token[][], now: string): (DueDate | null)
     if (changesTopic(thought)) sharedDate = null;
     const hasOwnDate = thought.some((token) => token.mention);
     const dueDate = hasOwnDate ? findDueDate(thought, now) : sharedDate;
-    if (hasOwnDate)
+    if (hasOwnDate) {
       sharedDate = opensWithDay(thought) && listMentions(thought).length === 1 ? dueDate : null;
+    }
     if (thought.at(-1)?.word === '.') sharedDate = null;
     return dueDate;
   });

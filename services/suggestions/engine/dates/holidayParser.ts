@@ -49,8 +49,9 @@ export const HOLIDAY_PARSER = createPartParser(
     if (!findDay) return null;
     const statedYear = groups[HOLIDAYS.length];
     const { year } = getCalendarDate(today);
-    if (statedYear)
+    if (statedYear) {
       return { day: findDay(statedYear === 'next year' ? year + 1 : Number(statedYear)) };
+    }
     return { day: findDay(year) >= today ? findDay(year) : findDay(year + 1) };
   },
   { isWeak: true },

@@ -44,8 +44,9 @@ export function modifiesNextWord(tokens: Token[], { start, end, parts }: DatePhr
     ['sharp', 'latest', 'sorry', 'wait', 'scratch', 'starting', 'called', 'titled'].includes(
       next.word,
     )
-  )
+  ) {
     return false;
+  }
   if (DETERMINERS.has(getWord(tokens, start - 1)) && parts.dayOfMonth === undefined) return true;
   const isBareVerb = getToken(tokens, end + 1).kind === 'punctuation' && next.canBeNoun;
   return isBareVerb || !isImperative(tokens, end);
@@ -72,8 +73,9 @@ function isPlausibleOrdinal(
   const isInDigits = getToken(tokens, start).kind === 'number';
   if (isInDigits) return !DETERMINERS.has(previous.word) && !previous.isPossessive;
   // Without the article, "put the kettle on first" is no date.
-  if (getWord(tokens, start - 1) !== 'the')
+  if (getWord(tokens, start - 1) !== 'the') {
     return DATE_PREPOSITIONS.has(previous.word) && parseInt(text) > 3;
+  }
   return DATE_PREPOSITIONS.has(previous.word) || ['for', 'is', 'to'].includes(previous.word);
 }
 
@@ -81,14 +83,16 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
   const { parts, start, end, text } = phrase;
   const previousIndex = start - (getWord(tokens, start - 1) === 'the' ? 2 : 1);
   const previous = getToken(tokens, previousIndex);
-  if (parts.repeatEnd || modifiesNextWord(tokens, phrase) || getWord(tokens, end) === 'of')
+  if (parts.repeatEnd || modifiesNextWord(tokens, phrase) || getWord(tokens, end) === 'of') {
     return false;
+  }
   if (parts.dayOfMonth !== undefined) return isPlausibleOrdinal(tokens, phrase, previous);
   if (isScheduled(tokens, previousIndex)) return true;
 
   if (parts.delayMin !== undefined) return text.startsWith('in') || start === 0;
-  if (parts.day !== undefined)
+  if (parts.day !== undefined) {
     return DATE_PREPOSITIONS.has(previous.word) || /\d|^this|next| (?:eve|day)$/.test(text);
+  }
   if (parts.time) {
     const isSpokenTime = /^\d+ \d\d$/.test(text);
     const followsEvent = isEventNoun(previous) || previous.word === 'back';

@@ -73,8 +73,9 @@ function canAttach(
     const isQuantity = /for|of|in|the/.test(joiningText);
     return !isWeak && !isQuantity && (hasDayParts(parts) || !!parts.period || !!parts.repeat);
   }
-  if (weak.parts.dayOfMonth === undefined)
+  if (weak.parts.dayOfMonth === undefined) {
     return !isWeak || weak.parts.period === undefined || hasDayParts(parts);
+  }
   if (parts.day !== undefined) return false;
   return weak.text.includes('th') || (parts.weekday ?? parts.monthOffset) !== undefined;
 }
@@ -88,8 +89,9 @@ function mergeParts(
   if (first.parts.isPast && hasDayParts(second.parts)) return null;
   if ((first.parts.delayMin ?? second.parts.delayMin) !== undefined) return null;
   // In "room 4 tomorrow" and "pay 20 Friday" the number belongs to the words before it.
-  if (first.isWeak && /^\d+$/.test(first.text) && !/^(?:in|of|at night)/.test(second.text))
+  if (first.isWeak && /^\d+$/.test(first.text) && !/^(?:in|of|at night)/.test(second.text)) {
     return null;
+  }
   if (first.isWeak && !canAttach(first, second, joiningText)) return null;
   if (second.isWeak && !canAttach(second, first, joiningText)) return null;
 

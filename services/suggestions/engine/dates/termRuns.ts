@@ -8,7 +8,7 @@ const MAX_RUN_LENGTH = 24;
 
 /** Bounds the parsing time. A text with a date in every sentence stays within these. */
 const BUDGET_TEXT_LENGTH = 5000;
-const TERM_BUDGET = 700;
+const TERM_BUDGET = 600;
 /** The fixed cost of parsing one run, in terms. */
 const RUN_OVERHEAD = 3;
 

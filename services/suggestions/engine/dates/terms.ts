@@ -24,7 +24,8 @@ const MAX_COMPOUND_LENGTH = 24;
 function splitCompound(word: string, previousWord: string): string[] {
   const parts = (word.replaceAll('–', '-').match(COMPOUND_PART_PATTERN) ?? []).map((part) => {
     if (/^\d+[a-z]/.test(part)) return `${parseInt(part)}th`;
-    if (part === 'a' || part === 'p') return TIME_PREFIXES.has(previousWord) ? `${part}m` : word;
+    if (part === 'a' || part === 'p')
+      return TIME_PREFIXES.has(previousWord) || word.includes(':') ? `${part}m` : word;
     if (part === 't') return 'at';
     const unit = ['in', 'every'].includes(previousWord) ? UNIT_LETTERS.get(part) : undefined;
     return unit ?? expandShorthand(part);

@@ -5,6 +5,7 @@ import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
 
 const PERIODS = {
   morning: { defaultHour: 9, latestHour: 11 },
+  midMorning: { defaultHour: 10, latestHour: 11 },
   breakfast: { defaultHour: 8, latestHour: 10 },
   lunch: { defaultHour: 12, latestHour: 14 },
   afternoon: { defaultHour: 14, latestHour: 17 },
@@ -23,8 +24,11 @@ export function getPeriod(name = ''): DayPeriod {
 
 export const PERIOD_PATTERN = '(?:morning|afternoon|evening|night)';
 
-/** Captures the hour and the minute of "9", "9:30", "9.30", "9 30" and "930". */
-const CLOCK = '(\\d{1,2})(?:[:. ]?([0-5]\\d))?(?::[0-5]\\d)?';
+/**
+ * Captures the hour and the minute of "9", "9:30", "9.30", "9 30" and "930". The lookahead keeps
+ * "3 10" from matching in "March 3 10 30".
+ */
+const CLOCK = '(\\d{1,2})(?:(?:[:.]?| (?!\\d\\d [0-5]\\d\\b))([0-5]\\d))?(?::[0-5]\\d)?';
 const PREPOSITION = '(?:at|by|around|before|until|after)(?: about| around)?';
 const DEGREE = '(?:(?:early|late|later|mid) )?';
 const NOT_A_DAY_OR_DURATION = `(?! (?:of )?${MONTH_PATTERN}(?! \\d{1,2}(?:th)?(?: |$))| (?:minute|hour|day|week|month|year)(?: |$))`;
@@ -88,12 +92,12 @@ const clockParsers = [
     `(?:${PREPOSITION} )?${CLOCK}(?: (?:oclock|o clock|ish|sharp))?(?: ([ap]m)| oclock| o clock| ish)(?: sharp| ish)?`,
     ([hour, minute, meridiem]) => buildTime(hour, minute, meridiem),
   ),
-  createPartParser('(\\d{1,2}):([0-5]\\d)(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
+  createPartParser('(\\d{1,2}):([0-5]\\d)(?::[0-5]\\d)?(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
     buildTime(hour, minute),
   ),
-  // "7h30" and "7:30:15" are forms of the 24-hour clock.
-  createPartParser('(\\d{1,2})(?: h ([0-5]\\d)|:([0-5]\\d):[0-5]\\d)', ([hour = '', ...minutes]) =>
-    buildTime(hour.padStart(2, '0'), minutes.find(Boolean)),
+  // "7h30" is a form of the 24-hour clock.
+  createPartParser('(\\d{1,2}) h ([0-5]\\d)', ([hour = '', minute]) =>
+    buildTime(hour.padStart(2, '0'), minute),
   ),
   createPartParser(
     `${PREPOSITION} (${CLOCK})${NOT_A_DAY_OR_DURATION}`,
@@ -106,8 +110,10 @@ const clockParsers = [
   createPartParser('(?:at )?(?:12 )?(?:oclock )?(?:noon|mid day|in the middle of the day)', () =>
     buildTime('12', 0, 'pm'),
   ),
-  // The last minute of the day keeps "Friday midnight" on Friday.
-  createPartParser('(?:at )?(?:12 )?(?:midnight|mid night)', () => buildTime('23', 59)),
+
+  createPartParser('(?:at )?(?:12 )?(?:midnight|mid night)', () => ({
+    time: { hour: 24, minute: 0, isAmbiguous: false },
+  })),
   createPartParser(`(?:from )?${RANGE}${NOT_A_DAY_OR_DURATION}`, parseRange, { isWeak: true }),
   createPartParser(
     `(?:about |from )?${CLOCK}${NOT_A_DAY_OR_DURATION}`,
@@ -122,6 +128,7 @@ const periodParsers = [
     isToday: true,
     period: getPeriod(name ?? 'night'),
   })),
+  createPartParser('mid morning', () => ({ period: PERIODS.midMorning })),
   createPartParser('this pm', (_, today) => ({ day: today, period: PERIODS.afternoon })),
   createPartParser(`${DEGREE}(?:in the|at|mid) ${DEGREE}(${PERIOD_PATTERN})`, ([name]) => ({
     period: getPeriod(name),

@@ -55,6 +55,8 @@ export function resolveTimeOnLaterDay(
   meridiem?: Meridiem,
 ): number | null {
   if (!time) return period ? period.defaultHour * 60 : null;
+  // The last minute of the day keeps "Friday midnight" on Friday.
+  if (time.hour === 24) return MINUTES_PER_DAY - 1;
   const isAfternoon = time.hour % 12 < FIRST_WAKING_HOUR;
   return (
     resolveStatedTime(time, period, meridiem) ??

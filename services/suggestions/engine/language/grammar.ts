@@ -132,8 +132,9 @@ function isSubject(tokens: Token[], index: number): boolean {
     const next = getToken(tokens, position + 1);
     if (endsSubject(tokens, position) || next.kind === 'punctuation') return false;
     // "Call Will back" names a person.
-    if ((isAuxiliary(token) && token.word !== 'will') || SIMPLE_PAST_FORMS.has(token.word))
+    if ((isAuxiliary(token) && token.word !== 'will') || SIMPLE_PAST_FORMS.has(token.word)) {
       return true;
+    }
     if (isUsuallyNoun && isThirdPersonVerb(token)) return true;
     if (isUsuallyNoun && token.inflection === 'past' && startsObject(next)) return true;
   }
@@ -173,8 +174,9 @@ export function isImperative(tokens: Token[], index: number): boolean {
   const hasObject = startsObject(next);
   // Any noun can serve as a verb: "flea the cat".
   const isShortClause = getToken(tokens, index + 3).kind === 'punctuation';
-  if (verb.canBeNoun && next.word === 'the' && isShortClause && !FACT_NOUNS.has(verb.word))
+  if (verb.canBeNoun && next.word === 'the' && isShortClause && !FACT_NOUNS.has(verb.word)) {
     return hasObject;
+  }
   if (verb.wordClass === 'unknown') {
     const isPrefixedVerb = /^(?:re|de|un|pre)-?[a-z]{3}/.test(verb.word);
     return hasObject && isPrefixedVerb && findFiniteVerb(tokens, index) < 0;
@@ -182,8 +184,9 @@ export function isImperative(tokens: Token[], index: number): boolean {
   if (!verb.canBeVerb || isUsedAsNoun(tokens, index)) return false;
   if (verb.wordClass === 'verb' && (hasObject || !verb.canBeNoun)) return true;
   // "Shed key under the gnome" says where something is.
-  if (next.isGoods && ['under', 'behind', 'inside'].includes(getWord(tokens, index + 2)))
+  if (next.isGoods && ['under', 'behind', 'inside'].includes(getWord(tokens, index + 2))) {
     return false;
+  }
   const hasParticle = PARTICLES.has(next.word) && !['in', 'on'].includes(next.word);
   const isLikelyVerb =
     verb.wordClass === 'verb' ||

@@ -86,11 +86,14 @@ function findCompoundEntry(word: string): LexiconEntry | null {
 /** Plurals and participles that WordNet also lists as lemmas: "eggs", "parked". */
 const INFLECTED_LEMMA_PATTERN = /(?:[^e]ed|[^siua]s)$/;
 
+const INFLECTABLE_WORD_PATTERN = /^[a-z-]{3,}$/;
+
 /** `word` is in lowercase. Names, typos and other languages get the class `unknown`. */
 export function lookUpWord(word: string): LexiconEntry {
   if (FUNCTION_WORDS.has(word)) return buildEntry(word, 'base', ['function']);
   if (IRREGULAR_PAST_FORMS.has(word)) return buildEntry(word, 'past', ['verb']);
   const traits = TRAITS_BY_LEMMA.get(word);
+  if (!traits && !INFLECTABLE_WORD_PATTERN.test(word)) return buildEntry(word, 'base', ['unknown']);
   if (!traits) {
     return (
       findInflectedEntry(word) ?? findCompoundEntry(word) ?? buildEntry(word, 'base', ['unknown'])

@@ -71,16 +71,18 @@ function isBoundaryBeforeFragment(left: Clause, right: Clause, jointKind: JointK
     isInstruction(left) && (CONTACT_VERBS.has(leftVerb) || ADMIN_VERBS.has(leftVerb));
   const headNoun = getToken(right.content, right.content.length - 1);
   const isShopping = right.content.length <= 3 && (headNoun.isGoods || isChoreNoun(headNoun));
-  if (jointKind === 'sentence')
+  if (jointKind === 'sentence') {
     return isShopping && isInstruction(left) && !LIST_VERBS.has(leftVerb);
+  }
   const hasOpenList = left.content.some(({ word }) => ['about', 'for', 're'].includes(word));
   return jointKind === 'comma' && isShopping && takesNoGoods && !hasOpenList;
 }
 
 /** Lines are separate thoughts, except in prose and in lists of things. */
 function isLineBoundary(left: Clause, right: Clause): boolean {
-  if (isInstruction(right) || right.kind === 'note' || right.hasDate || statesFact(right))
+  if (isInstruction(right) || right.kind === 'note' || right.hasDate || statesFact(right)) {
     return true;
+  }
   if (!isInstruction(left)) return left.hasDate;
   return !(LIST_VERBS.has(getWord(left.content, 0)) && right.kind === 'fragment');
 }
@@ -93,6 +95,15 @@ export function isBoundary(tokens: Token[], thoughtStart: number, joint: Joint):
   const isWeakJoint = kind === 'none' || kind === 'pause';
   if (isWeakJoint && !canEndThought(getToken(tokens, start - 1))) return false;
   if (kind === 'none' && !isUnmarkedStart(tokens, end)) return false;
+
+  // A single word between commas is an entry in a list.
+  if (
+    kind === 'comma' &&
+    getWord(tokens, end + 1) === ',' &&
+    !isErrandNoun(getToken(tokens, end))
+  ) {
+    return false;
+  }
 
   const right = readNextClause(tokens, end);
   if (!right.content.some(isContentToken)) return false;
@@ -109,8 +120,9 @@ export function isBoundary(tokens: Token[], thoughtStart: number, joint: Joint):
   if (lacksObject(left) && !left.hasDate) return false;
   if (kind === 'none') return isUnmarkedBoundary(left, right);
   if (isInstruction(right)) return isBoundaryBeforeInstruction(left, right, kind);
-  if (right.kind === 'note')
+  if (right.kind === 'note') {
     return isInstruction(left) ? kind !== 'comma' : kind === 'and' && left.kind !== 'note';
+  }
   if (right.kind === 'statement') return isBoundaryBeforeStatement(left, right, kind);
   return isBoundaryBeforeFragment(left, right, kind);
 }

@@ -46,8 +46,9 @@ export function refersBack({ content, kind }: Clause): boolean {
     if (token.mention) continue;
     const isStandalone = !isContentToken(getToken(content, index + 1));
     if (BACK_REFERENCES.has(token.word)) return true;
-    if (STANDALONE_REFERENCES.has(token.word) && (isStandalone || token.word === 'thats'))
+    if (STANDALONE_REFERENCES.has(token.word) && (isStandalone || token.word === 'thats')) {
       return true;
+    }
     if (isContentToken(token) && token.wordClass !== 'adjective') return false;
   }
   return false;
@@ -66,16 +67,21 @@ export function statesPurpose(left: Clause, right: Clause): boolean {
   const leftVerb = getWord(left.content, 0);
   const rightVerb = getWord(right.content, 0);
   const afterRightVerb = getWord(right.content, 1);
-  if (afterRightVerb === 'sure' || (SUBORDINATORS.has(afterRightVerb) && afterRightVerb !== 'that'))
+  if (
+    afterRightVerb === 'sure' ||
+    (SUBORDINATORS.has(afterRightVerb) && afterRightVerb !== 'that')
+  ) {
     return true;
+  }
   if (MOTION_VERBS.has(leftVerb)) {
     const afterLeftVerb = getWord(left.content, 1);
     return (
       afterLeftVerb !== 'for' && (PREPOSITIONS.has(afterLeftVerb) || PARTICLES.has(afterLeftVerb))
     );
   }
-  if (SPEECH_VERBS.has(rightVerb) && (PREPOSITIONS.has(afterRightVerb) || rightVerb === 'say'))
+  if (SPEECH_VERBS.has(rightVerb) && (PREPOSITIONS.has(afterRightVerb) || rightVerb === 'say')) {
     return true;
+  }
   return (
     CONTACT_VERBS.has(leftVerb) &&
     CALL_PURPOSE_VERBS.has(rightVerb) &&

@@ -65,8 +65,9 @@ function getFillerKind(tokens: Token[], index: number): JointKind {
   if (matchPhrase(TOPIC_MARKERS, tokens, index) || matchPhrase(ASIDE_MARKERS, tokens, index)) {
     return isAdverbialAlso(tokens, index) ? 'none' : 'marker';
   }
-  if (word === 'oh' && getWord(tokens, index + 1) === ',' && getWord(tokens, index + 2) === 'and')
+  if (word === 'oh' && getWord(tokens, index + 1) === ',' && getWord(tokens, index + 2) === 'and') {
     return 'marker';
+  }
   if (word === '.' && ABBREVIATIONS.has(getWord(tokens, index - 1))) return 'none';
   if (['.', '!', '?', ';', '•', '|', 'oh', 'ooh'].includes(word)) return 'sentence';
   // "Okay so" and "um so" open a new thought; a plain "so" states a consequence.

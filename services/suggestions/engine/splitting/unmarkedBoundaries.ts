@@ -68,8 +68,9 @@ function startsInstruction(tokens: Token[], index: number): boolean {
   if (!TASK_VERBS.has(verb.word) || next.mention || next.kind === 'punctuation') return false;
   if (previous.wordClass === 'adjective' && !previous.canBeNoun) return false;
   if (DETERMINERS.has(next.word) && next.word !== 'that') return true;
-  if (!verb.canBeNoun || previous.mention || matchPhrase(UNAMBIGUOUS_VERBS, tokens, index))
+  if (!verb.canBeNoun || previous.mention || matchPhrase(UNAMBIGUOUS_VERBS, tokens, index)) {
     return true;
+  }
 
   const isName = next.kind === 'word' && (next.wordClass === 'unknown' || RELATIVES.has(next.word));
   if (CONTACT_VERBS.has(verb.word) && (isName || isEventNoun(next))) return true;
