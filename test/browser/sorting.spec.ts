@@ -60,9 +60,11 @@ test('an answer that takes over 30 s fails the capture', async ({ app, phone, pa
   await captureText(phone, 'renew the passport');
   await expect(phone.getByText('Sorting…')).toBeVisible();
 
-  await app.advanceClock(AI_TIMEOUT_MS);
-
-  await expect(phone.getByText('took more than 30 seconds')).toBeVisible();
+  // The badge can appear before the request, and so its timer, has started.
+  await expect(async () => {
+    await app.advanceClock(AI_TIMEOUT_MS);
+    await expect(phone.getByText('took more than 30 seconds')).toBeVisible({ timeout: 2000 });
+  }).toPass();
 });
 
 test('invalid JSON opens Sort Review with the Memory fallback', async ({ app, phone, panel }) => {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { SETTINGS_KEY } from '@/services/settings/settings.service';
 import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
@@ -13,7 +13,7 @@ import {
 } from '@/test/support/chatServer';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
 
-import { captureAndSort, createAutoSortApp } from './support';
+import { captureAndSort, createAutoSortApp, expectProposalReady } from './support';
 
 const TEXT = 'pay "internet" bill – 30 € 🔑';
 const API_KEY = crypto.randomUUID();
@@ -245,10 +245,7 @@ describe('a 429', () => {
     expect(server.requests).toHaveLength(1);
 
     app.platform.clock.advanceBy(1);
-    await vi.waitFor(
-      async () => expect(await app.services.sorting.getSortStatus(capture.id)).toBe('ready'),
-      { timeout: 20_000 },
-    );
+    await expectProposalReady(app, capture.id);
   });
 });
 

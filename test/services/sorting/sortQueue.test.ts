@@ -12,6 +12,7 @@ import {
   captureAndSort,
   createAutoSortApp,
   deferAnswers,
+  expectProposalReady,
   OFFLINE,
   ONLINE,
   RAMBLE,
@@ -277,6 +278,6 @@ describe('a processing row without a request is retried', () => {
     await finishRequest();
     answerRequests(app);
     await conversion.undo();
-    await expect.poll(() => app.services.sorting.getSortStatus(capture.id)).toBe('ready');
+    await expectProposalReady(app, capture.id);
   });
 });

@@ -1,6 +1,8 @@
-import { vi } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { createTestApp, type TestApp } from '@/test/support/testApp';
+
+const POLL_OPTIONS = { timeout: 20_000, interval: 5 };
 
 export const OFFLINE = { isOnline: false, isWifi: false };
 export const ONLINE = { isOnline: true, isWifi: true };
@@ -24,13 +26,19 @@ export async function captureAndSort(app: TestApp, text: string) {
   return loadReview(app, capture.id);
 }
 
+/** Waits without draining the queue, so it passes only when the worker starts by itself. */
+export async function expectProposalReady(app: TestApp, captureId: string) {
+  await expect
+    .poll(() => app.services.sorting.getSortStatus(captureId), POLL_OPTIONS)
+    .toBe('ready');
+}
+
 /** Makes each sort request wait until the test settles it. */
 export function deferAnswers(app: TestApp) {
   const pendingAnswers: { resolve(answer: string): void; reject(error: Error): void }[] = [];
   app.platform.aiClient.getAnswer = () =>
     new Promise((resolve, reject) => pendingAnswers.push({ resolve, reject }));
   return {
-    waitForRequest: (index = 0) =>
-      vi.waitUntil(() => pendingAnswers[index], { timeout: 20_000, interval: 5 }),
+    waitForRequest: (index = 0) => vi.waitUntil(() => pendingAnswers[index], POLL_OPTIONS),
   };
 }
