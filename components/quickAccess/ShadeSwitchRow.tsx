@@ -22,7 +22,7 @@ export function ShadeSwitchRow(): ReactNode {
       <SwitchRow
         icon="notifications-outline"
         title="Capture notification"
-        description="Add a task or record from the shade."
+        description="Type or record from the shade."
         isOn={persistentNotif}
         onChange={(isOn) => void setShadeEnabled(isOn)}
       />

@@ -9,7 +9,7 @@ import { useSpeechLanguage, useTranscriptionCounts } from '@/hooks/useTranscript
 import type { TranscriberAvailability } from '@/types/transcriber';
 import { formatCount } from '@/utils/items';
 
-const DEFAULT_DESCRIPTION = 'Done on this phone. Audio is never sent.';
+const DEFAULT_DESCRIPTION = 'Done entirely on this phone.';
 const DESCRIPTIONS: Record<TranscriberAvailability, string> = {
   available: DEFAULT_DESCRIPTION,
   languageNotInstalled: DEFAULT_DESCRIPTION,

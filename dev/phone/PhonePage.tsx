@@ -18,12 +18,13 @@ interface PhonePageProps {
 function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
   const phone = use(phonePromise);
   const { outsideCapture } = phone;
-  const { backButton, lifecycle, permissions } = phone.platform;
+  const { backButton, lifecycle, links, permissions } = phone.platform;
   const { isAppOpen } = useStore(lifecycle.store);
   // Has an effect only in a narrow window, where the panel is otherwise hidden.
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   useEffect(() => permissions.addOpenSettingsListener(() => setIsPanelOpen(true)), [permissions]);
+  useEffect(() => links.addOpenListener(() => setIsPanelOpen(false)), [links]);
   // The overlays and toasts of an outside capture appear on the screen behind the panel.
   useEffect(
     () =>

@@ -1,6 +1,6 @@
 import './quickAccess.css';
 
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { RecordingOverlay } from './RecordingOverlay';
@@ -9,7 +9,19 @@ import type { PhoneProps } from '../phone/phone';
 
 /** What the Kotlin module draws over other apps on a phone. */
 export function OutsideOverlays({ phone }: PhoneProps): ReactElement {
-  const { draft, session, toastMessage } = useStore(phone.outsideCapture.store);
+  const { backButton } = phone.platform;
+  const { closeTextSheet, stopRecording, store } = phone.outsideCapture;
+  const { draft, session, toastMessage } = useStore(store);
+
+  // Back saves and closes the top overlay.
+  useEffect(() => {
+    if (!draft && !session) return;
+    return backButton.addListener(() => {
+      void (draft ? closeTextSheet() : stopRecording());
+      return true;
+    });
+  }, [backButton, draft, session, closeTextSheet, stopRecording]);
+
   return (
     <>
       {session && <RecordingOverlay phone={phone} session={session} />}

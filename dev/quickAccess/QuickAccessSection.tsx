@@ -50,7 +50,7 @@ export function QuickAccessSection({ phone }: PhoneProps): ReactElement {
         </div>
       </PanelRow>
       <PanelNote>Quick Settings tile</PanelNote>
-      <div className="panel-control">
+      <PanelRow>
         <button
           type="button"
           className="pill-control muted-control"
@@ -59,7 +59,7 @@ export function QuickAccessSection({ phone }: PhoneProps): ReactElement {
           <PanelIcon name="mic" /> Record thought
         </button>
         <PanelButton label="Incoming call" onClick={recorder.interruptRecording} />
-      </div>
+      </PanelRow>
       <PanelNote>Share sheet</PanelNote>
       <TextForm
         label="Text or link"
@@ -67,7 +67,7 @@ export function QuickAccessSection({ phone }: PhoneProps): ReactElement {
         onSubmit={(text) => saveText(text, 'share')}
       />
       <PanelSwitch
-        label="Old Android (no one-tap set-up)"
+        label="Old Android: manual set-up"
         value={!canRequestTile}
         onChange={setOldAndroid}
       />

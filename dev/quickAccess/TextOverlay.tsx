@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import type { TextDraft } from './simulatedOutbox';
 import { PanelIcon } from '../panel/controls';
@@ -6,17 +6,7 @@ import type { PhoneProps } from '../phone/phone';
 
 export function TextOverlay({ phone, draft }: PhoneProps & { draft: TextDraft }): ReactElement {
   const { closeTextSheet, editDraft, startRecording } = phone.outsideCapture;
-  const { backButton } = phone.platform;
   const hasText = draft.text.trim() !== '';
-
-  useEffect(
-    () =>
-      backButton.addListener(() => {
-        void closeTextSheet();
-        return true;
-      }),
-    [backButton, closeTextSheet],
-  );
 
   return (
     <div className="overlay">

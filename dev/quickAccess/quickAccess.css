@@ -45,6 +45,10 @@
   border-radius: 28px;
 }
 
+.wide-widget .pill-control {
+  padding: 0 8px;
+}
+
 .text-form input {
   flex: 1 1 100px;
 }
@@ -56,7 +60,7 @@
   display: flex;
   flex-direction: column;
   justify-content: flex-end;
-  background: rgb(15 23 42 / 50%);
+  background: rgb(0 0 0 / 55%);
   font: var(--font);
 }
 
