@@ -1,0 +1,91 @@
+import type { Locator } from '@playwright/test';
+
+import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { getButton, getInboxRow } from './support/inboxPage';
+import { waitForRecordedSeconds } from './support/recordingOverlay';
+
+const TRANSCRIPT = 'the spare key is in the shed';
+
+const getSwitch = (phone: Locator) => phone.getByRole('switch', { name: 'Transcribe voice notes' });
+
+test('accepting the offer transcribes the first recording', async ({ app, page, phone, panel }) => {
+  await app.launchApp();
+  await panel.getByLabel('Words heard').fill(TRANSCRIPT);
+  await app.addVoiceCapture(3000);
+  await expect(phone.getByText('Turn voice notes into text?')).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  await getButton(phone, 'Transcribe').click();
+
+  await expect(getInboxRow(phone, TRANSCRIPT)).toBeVisible();
+});
+
+test('declining the offer leaves transcription off', async ({ app, phone }) => {
+  await app.launchApp();
+  await app.addVoiceCapture(3000);
+
+  await getButton(phone, 'No thanks').click();
+
+  await expect(phone.getByText('Turn voice notes into text?')).toBeHidden();
+  await getButton(phone, 'Settings').click();
+  await expect(getSwitch(phone)).not.toBeChecked();
+});
+
+test('a recording refused in the background is transcribed on opening', async ({
+  app,
+  phone,
+  panel,
+}) => {
+  await app.launchApp({ settings: { transcribe: true } });
+  await panel.getByLabel('Words heard').fill(TRANSCRIPT);
+  await panel.getByLabel('Recogniser').selectOption('foregroundOnly');
+  await getButton(panel, 'Close the app').click();
+  await getButton(panel, 'Record thought').click();
+  await waitForRecordedSeconds(phone, 1);
+  await getButton(phone, 'Stop').click();
+
+  await getButton(panel, /Open OhAlso to transcribe it/).click();
+
+  await expect(getInboxRow(phone, TRANSCRIPT)).toBeVisible();
+});
+
+test('Settings offers the language download', async ({ app, page, phone, panel }) => {
+  await app.launchApp({ settings: { transcribe: true } });
+  await panel.getByLabel('Words heard').fill(TRANSCRIPT);
+  await panel.getByLabel('Recogniser').selectOption('languageNotInstalled');
+  await app.addVoiceCapture(3000);
+  await getButton(phone, 'Settings').click();
+  await expectNoAxeViolations(page);
+
+  await getButton(phone, /^Download your language/).click();
+
+  await getButton(phone, 'Back').click();
+  await expect(getInboxRow(phone, TRANSCRIPT)).toBeVisible();
+});
+
+test('Settings retries a failed recording', async ({ app, phone, panel }) => {
+  await app.launchApp({ settings: { transcribe: true } });
+  await panel.getByLabel('Words heard').fill(TRANSCRIPT);
+  await panel.getByLabel('Recogniser').selectOption('failing');
+  await getButton(phone, 'Settings').click();
+  await app.addVoiceCapture(3000);
+  await expect(phone.getByText("1 couldn't be transcribed")).toBeVisible();
+  await app.runWithPhone(({ platform }) =>
+    platform.transcriber.store.setState({ mode: 'available' }),
+  );
+
+  await getButton(phone, /^Transcribe again/).click();
+
+  await getButton(phone, 'Back').click();
+  await expect(getInboxRow(phone, TRANSCRIPT)).toBeVisible();
+});
+
+test('Settings says why an old phone cannot transcribe', async ({ app, phone, panel }) => {
+  await app.launchApp();
+  await panel.getByLabel('Recogniser').selectOption('unsupportedDevice');
+
+  await getButton(phone, 'Settings').click();
+
+  await expect(getSwitch(phone)).toContainText('Needs Android 13 or later');
+  await expect(getSwitch(phone)).toBeDisabled();
+});
