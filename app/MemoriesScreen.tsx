@@ -7,14 +7,16 @@ import { TagFilter } from '@/components/memories/TagFilter';
 import { EmptyState, PagedListView, type SelectionAction, SelectionBar } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useMoveToTrash } from '@/hooks/useMoveToTrash';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useSelection } from '@/hooks/useSelection';
 
 export function MemoriesScreen(): ReactNode {
-  const { memories, tags, trash } = useServices();
+  const { memories, tags } = useServices();
   const navigation = useNavigation();
   const runAction = useRunAction();
+  const moveToTrash = useMoveToTrash();
   const { data: tagCounts = [] } = useDatabaseQuery(['memoryTags'], tags.listMemoryTags);
   const [chosenTag, setChosenTag] = useState<string | null>(null);
   // Falls back to "All" when the last memory with the chosen tag is gone.
@@ -40,7 +42,7 @@ export function MemoriesScreen(): ReactNode {
     {
       label: 'Delete',
       icon: 'trash-outline',
-      onPress: (ids) => runAction(() => trash.moveToTrash(ids), 'Moved to Trash'),
+      onPress: moveToTrash,
     },
   ];
 

@@ -60,7 +60,6 @@ function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
       autosave={autosave}
       actions={
         <Button
-          icon="pin"
           size="small"
           label={isPinned ? 'Unpin' : 'Pin'}
           variant={isPinned ? 'tonal' : 'neutral'}

@@ -3,7 +3,7 @@ import { use, useEffect, useEffectEvent, useState, useSyncExternalStore } from '
 
 import { useServices } from '@/contexts/ServicesContext';
 import { createAutosaver } from '@/utils/autosaver';
-import { getUserMessage } from '@/utils/errors';
+import { getUserMessage, UserFacingError } from '@/utils/errors';
 
 export interface AutosaveStatus {
   hasUnsavedChanges: boolean;
@@ -30,7 +30,8 @@ export function useAutosave<Value extends object>(
   saveValue: (value: Value) => Promise<unknown>,
   onDraftReset?: () => void,
 ): Autosave<Value> {
-  const { clock, lifecycle } = useServices().platform;
+  const { crashLog, platform } = useServices();
+  const { clock, lifecycle } = platform;
   const navigation = use(NavigationContext);
   const [autosaver] = useState(() => createAutosaver<Value>(clock));
   const { draft, hasUnsavedChanges, failure } = useSyncExternalStore(
@@ -45,6 +46,11 @@ export function useAutosave<Value extends object>(
       void autosaver.flushDraft();
     };
   }, [autosaver, lifecycle]);
+
+  useEffect(() => {
+    if (!failure || failure.error instanceof UserFacingError) return;
+    void crashLog.reportError('autosave', failure.error);
+  }, [crashLog, failure]);
 
   const resetSavedDraft = useEffectEvent(() => {
     if (autosaver.getState().hasUnsavedChanges) return;

@@ -1,5 +1,6 @@
 import { useServices } from '@/contexts/ServicesContext';
 
+import { useMoveToTrash } from './useMoveToTrash';
 import { useRunAction } from './useRunAction';
 
 /** Each action shows a toast with Undo. */
@@ -9,10 +10,11 @@ interface ParkingActions {
 }
 
 export function useParkingActions(): ParkingActions {
-  const { parking, trash } = useServices();
+  const { parking } = useServices();
   const runAction = useRunAction();
+  const moveToTrash = useMoveToTrash();
   return {
     unparkItems: (ids) => void runAction(() => parking.unparkItems(ids), 'Brought back'),
-    trashItems: (ids) => void runAction(() => trash.moveToTrash(ids), 'Moved to Trash'),
+    trashItems: moveToTrash,
   };
 }

@@ -1,8 +1,10 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Banner, ConfirmSheet, Screen, Typography } from '@/components/ui';
+import { Banner, ConfirmSheet, Screen } from '@/components/ui';
 import type { AutosaveStatus } from '@/hooks/useAutosave';
+
+import { SavedIndicator } from './SavedIndicator';
 
 interface EditorScreenProps {
   title: string;
@@ -46,11 +48,7 @@ export function EditorScreen({
       title={title}
       actions={
         <>
-          {isSaved && (
-            <Typography variant="caption" color="textSecondary">
-              {savedLabel}
-            </Typography>
-          )}
+          <SavedIndicator label={savedLabel} isVisible={isSaved} />
           {actions}
         </>
       }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner, Button, IconButton } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import type { AutosaveStatus } from '@/hooks/useAutosave';
+import { useMoveToTrash } from '@/hooks/useMoveToTrash';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { Memory, Task } from '@/types/items';
 
@@ -28,14 +29,15 @@ export function ItemEditorScreen({
   actions,
   children,
 }: ItemEditorScreenProps): ReactNode {
-  const { conversion, trash } = useServices();
+  const { conversion } = useServices();
   const navigation = useNavigation();
   const runAction = useRunAction();
+  const moveToTrash = useMoveToTrash();
   const isTask = item.type === 'task';
   const isInTrash = item.deletedAt !== null;
 
   async function deleteItem(): Promise<void> {
-    const isDeleted = await runAction(() => trash.moveToTrash([item.id]), 'Moved to Trash');
+    const isDeleted = await moveToTrash([item.id]);
     if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 

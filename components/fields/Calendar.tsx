@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import DateTimePicker, { type CalendarDay } from 'react-native-ui-datepicker';
 
 import { Icon, Typography } from '@/components/ui';
@@ -40,7 +40,6 @@ interface CalendarProps {
 export function Calendar({ value, onChange }: CalendarProps): ReactNode {
   const pickerStyles = usePickerStyles();
   const { firstWeekday } = useLocale();
-  const { fontScale } = useWindowDimensions();
   return (
     <DateTimePicker
       mode="single"
@@ -48,7 +47,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       date={dayjs(value).hour(12).valueOf()}
       onChange={({ date }) => onChange(serializeDueAt(dayjs(date), 'date'))}
       firstDayOfWeek={firstWeekday}
-      monthCaptionFormat={fontScale > 1 ? 'short' : 'full'}
+      monthCaptionFormat="short"
       monthsFormat="short"
       containerHeight={CALENDAR_HEIGHT}
       weekdaysHeight={WEEKDAYS_HEIGHT}

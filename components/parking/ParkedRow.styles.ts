@@ -12,7 +12,6 @@ export const useStyles = defineStyles((colors) => ({
     paddingEnd: SPACING.lg,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
     outlineOffset: -2,
   },
   title: { flex: 1, marginStart: SPACING.sm + SPACING.xxs },

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { type SelectionAction, SelectionBar } from '@/components/ui';
-import { useServices } from '@/contexts/ServicesContext';
-import { useRunAction } from '@/hooks/useRunAction';
+import { useMoveToTrash } from '@/hooks/useMoveToTrash';
 import type { Selection } from '@/hooks/useSelection';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import type { Task } from '@/types/items';
@@ -13,8 +12,7 @@ interface TaskSelectionBarProps {
 }
 
 export function TaskSelectionBar({ selection, tasks }: TaskSelectionBarProps): ReactNode {
-  const { trash } = useServices();
-  const runAction = useRunAction();
+  const moveToTrash = useMoveToTrash();
   const { completeTasks, reopenTasks, rescheduleTasks } = useTaskActions();
   const hasOpenTask = tasks.some((task) => !task.doneAt && selection.selectedIds.includes(task.id));
 
@@ -36,7 +34,7 @@ export function TaskSelectionBar({ selection, tasks }: TaskSelectionBarProps): R
   const deleteAction: SelectionAction = {
     label: 'Delete',
     icon: 'trash-outline',
-    onPress: (ids) => runAction(() => trash.moveToTrash(ids), 'Moved to Trash'),
+    onPress: moveToTrash,
   };
 
   return <SelectionBar selection={selection} actions={[...stateActions, deleteAction]} />;

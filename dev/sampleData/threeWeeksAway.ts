@@ -1,4 +1,4 @@
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { type CaptureInput, getCaptureTime } from '@/services/captures/captureInput';
 import type { Services } from '@/services/createServices';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { CaptureSource } from '@/types/items';
@@ -33,13 +33,14 @@ export async function addThreeWeeksAwaySample(services: Services): Promise<void>
   });
   await database.runTransaction((writer) => insertItems(writer, [...lateTasks, ...oldMemories]));
 
-  for (const [index, text] of captures.entries()) {
+  const captureInputs = captures.map((text, index): CaptureInput => {
     const createdAt = now.subtract(getAgeHours(index, captures.length), 'hour').toISOString();
-    await intake.saveCapture({
+    return {
       kind: 'text',
       source: CAPTURE_SOURCES[index % CAPTURE_SOURCES.length] ?? 'app',
       text,
       time: { ...getCaptureTime(platform.clock), createdAt },
-    });
-  }
+    };
+  });
+  await intake.saveCaptures(captureInputs);
 }

@@ -46,7 +46,7 @@ export interface ParkingService {
 
 export function createParkingService(
   { database, platform, settings }: CoreServices,
-  reminderWorker?: Worker,
+  reminderWorker: Worker,
 ): ParkingService {
   const { clock } = platform;
 
@@ -76,7 +76,7 @@ export function createParkingService(
 
     async parkStaleItems() {
       // An old capture that has only just left the outbox has no reminder until it is parsed.
-      await reminderWorker?.processPendingWork();
+      await reminderWorker.processPendingWork();
       return runUndoable(database, async (transaction) => {
         const items = await findParkableItems(transaction, PARKING_AGE_DAYS);
         await updateItems(transaction, items, { parkedAt: clock.getNow().toISOString() });
