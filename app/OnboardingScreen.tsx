@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollEvent, ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,22 +8,18 @@ import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { ONBOARDING_PAGES } from '@/components/onboarding/onboardingPages';
 import { Button, Typography } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
-import { usePermission } from '@/hooks/usePermission';
-import { useRunAction } from '@/hooks/useRunAction';
-import { useUpdateSettings } from '@/hooks/useSettings';
+import { useFinishOnboarding } from '@/hooks/useFinishOnboarding';
 import { useStyles } from '@/styles/onboarding.styles';
 
 export function OnboardingScreen(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const runAction = useRunAction();
-  const updateSettings = useUpdateSettings();
-  const { requestPermission } = usePermission('notifications');
+  const navigation = useNavigation();
+  const finishOnboarding = useFinishOnboarding();
   const pagerRef = useRef<ScrollViewInstance>(null);
   const [pageWidth, setPageWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
-  const [isFinishing, setIsFinishing] = useState(false);
   const isLastPage = pageIndex === ONBOARDING_PAGES.length - 1;
 
   function scrollToPage(index: number): void {
@@ -32,14 +28,6 @@ export function OnboardingScreen(): ReactNode {
 
   function handleScroll({ nativeEvent }: ScrollEvent): void {
     if (pageWidth > 0) setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth));
-  }
-
-  async function finishOnboarding(): Promise<void> {
-    if (isFinishing) return;
-    setIsFinishing(true);
-    await runAction(requestPermission);
-    await updateSettings({ onboardingCompleted: true });
-    setIsFinishing(false);
   }
 
   useBackButton(isFocused && pageIndex > 0, () => scrollToPage(pageIndex - 1));
@@ -85,10 +73,17 @@ export function OnboardingScreen(): ReactNode {
             <View key={page.title} style={[styles.dot, index === pageIndex && styles.currentDot]} />
           ))}
         </View>
-        <Button
-          label={isLastPage ? 'Get started' : 'Next'}
-          onPress={() => (isLastPage ? void finishOnboarding() : scrollToPage(pageIndex + 1))}
-        />
+        <View>
+          <Button
+            label={isLastPage ? 'Get started' : 'Next'}
+            onPress={() => (isLastPage ? void finishOnboarding() : scrollToPage(pageIndex + 1))}
+          />
+          <Button
+            variant="plain"
+            label="Restore a backup"
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </View>
       </View>
     </SafeAreaView>
   );

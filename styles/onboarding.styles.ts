@@ -9,7 +9,7 @@ export const useStyles = defineStyles((colors) => ({
     justifyContent: 'space-between',
     paddingStart: SPACING.xl,
   },
-  footer: { gap: SPACING.xl, padding: SPACING.xl, paddingTop: SPACING.md },
+  footer: { gap: SPACING.xl, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: SPACING.sm },
   dot: {
     width: SPACING.sm,

@@ -44,7 +44,6 @@ export function Screen({
       <HeaderBar>
         <HeaderBackButton />
         <View style={styles.titleLine}>
-          {' '}
           <Typography variant="headline" headingLevel={1} style={styles.title}>
             {title}
           </Typography>
