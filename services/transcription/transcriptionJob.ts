@@ -57,7 +57,13 @@ export async function runTranscriptionJob(
   // Counted first, because a file that the decoder cannot read ends the process.
   await setAttemptCount(job.attemptCount + 1);
   try {
-    await storeTranscript(core, job.captureId, await recognizeSpeech(platform, job));
+    const transcript = await recognizeSpeech(platform, job);
+    if (transcript || platform.lifecycle.isForeground()) {
+      await storeTranscript(core, job.captureId, transcript);
+    } else {
+      // A refusal in the background can look like silence, so the foreground checks again.
+      await setAttemptCount(BACKGROUND_ATTEMPT_LIMIT);
+    }
     return 'completed';
   } catch (error) {
     await crashLog.reportError('transcription.run', error);

@@ -216,10 +216,13 @@ test('a background failure notifies deferred listeners once', async () => {
   expect(listener).toHaveBeenCalledOnce();
 });
 
-test('a background failure is retried in the foreground', async () => {
+test.each([
+  ['a failure', rejectRecognition],
+  ['an empty result', async () => ''],
+])('%s in the background is retried in the foreground', async (_description, recognizeSpeech) => {
   const app = await createTranscribingApp();
   app.platform.lifecycle.setForeground(false);
-  app.platform.transcriber.recognizeSpeech = rejectRecognition;
+  app.platform.transcriber.recognizeSpeech = recognizeSpeech;
   const { id } = await addProcessedRecording(app);
   await app.restartApp();
   app.platform.transcriber.recognizeSpeech = async () => 'foreground attempt';
