@@ -1,8 +1,9 @@
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   type ViewStyle,
 } from 'react-native';
 
@@ -18,8 +19,18 @@ const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: resolveColors('dark') },
 };
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function getCurrentTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
+
+/** An external store, so that every mounted component switches theme in the same render. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useSyncExternalStore(subscribeToAppearance, getCurrentTheme);
 }
 
 /** Returns a hook for the styles of the current theme. `buildStyles` runs once per theme. */

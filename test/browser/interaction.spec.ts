@@ -94,3 +94,11 @@ test('scrolling a paged list reaches its last row', async ({ app, phone, page })
     await expect(getButton(phone, /Oldest memory/)).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('mounted components follow a change of the system theme', async ({ phone, page }) => {
+  await getButton(phone, 'Settings').click();
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(phone.getByText('Trash retention')).toHaveCSS('color', 'rgb(249, 250, 251)');
+});
