@@ -29,7 +29,7 @@ export function ItemEditorScreen({
   actions,
   children,
 }: ItemEditorScreenProps): ReactNode {
-  const { conversion } = useServices();
+  const { conversion, trash } = useServices();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const moveToTrash = useMoveToTrash();
