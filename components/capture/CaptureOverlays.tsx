@@ -16,7 +16,7 @@ const SAVED_MESSAGES: Record<StopReason, string> = {
   interruption: 'Saved. The recording was interrupted.',
 };
 const SAVE_FAILED_MESSAGE =
-  "Couldn't add the recording to your Inbox yet. It's kept, and will appear when there's space.";
+  "Couldn't add the recording to your Inbox yet. It's kept. Free some space and reopen OhAlso.";
 
 /** The Capture Sheet, the recorder and the microphone explainer. Mounted once, for all screens. */
 export function CaptureOverlays(): ReactNode {

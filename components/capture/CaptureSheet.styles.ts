@@ -9,6 +9,7 @@ export const useStyles = defineStyles((colors) => ({
   content: { paddingVertical: 0 },
   // As high as a chip's touch area, so the sheet does not move when a suggestion appears.
   preview: { minHeight: SIZE.touchTarget, alignItems: 'flex-start', justifyContent: 'center' },
+  chip: { maxWidth: '100%' },
   composer: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -105,6 +105,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
               aria-label={`Remove suggestion: ${summary.label}`}
               trailingIcon="close"
               onPress={draft.rejectSuggestion}
+              style={styles.chip}
             />
           ) : (
             <Typography variant="caption" color="textSecondary">

@@ -5,7 +5,7 @@ import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
-import { Button, IconButton, ListRow } from '@/components/ui';
+import { Button, IconButton, ListRow, Typography } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { type CaptureAnalysis, useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
@@ -121,7 +121,11 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
         iconTone="neutral"
         title={title}
         titleLineCount={3}
-        subtitle={subtitle}
+        subtitle={
+          <Typography variant="caption" color="textSecondary">
+            {subtitle}
+          </Typography>
+        }
         label={`${title}, ${subtitle}, ${source.label}`}
         trailing={
           <IconButton

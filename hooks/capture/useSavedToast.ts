@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
@@ -36,10 +36,14 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   const showToast = useToast();
   const visibleToast = useUiState((state) => state.toast);
   const [latestCaptureIds, setLatestCaptureIds] = useState<string[]>([]);
+  const confirmedIdsRef = useRef<string[]>([]);
 
   const announceReminder = useEffectEvent((remindAt: string) => {
+    const isOwnToast =
+      visibleToast?.message === SAVED_MESSAGE &&
+      latestCaptureIds.some((id) => confirmedIdsRef.current.includes(id));
     // Any other toast is about a later action, and may hold its Undo.
-    if (visibleToast && visibleToast.message !== SAVED_MESSAGE) return;
+    if (visibleToast && !isOwnToast) return;
     const message = `${SAVED_MESSAGE}. ${describeScheduledReminder(remindAt, formatter)}`;
     showToast({ message, action: visibleToast?.action });
   });
@@ -73,6 +77,7 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
     };
     playHaptic('success');
     showToast({ message, action: hasUndo ? undoAction : undefined });
+    confirmedIdsRef.current = captureIds;
     setLatestCaptureIds(captureIds);
   };
 }

@@ -31,6 +31,7 @@ for (const [description, captureRamble] of [
     panel,
   }) => {
     await app.launchApp({ settings: { persistentNotif: true, transcribe: true } });
+    await expect(getButton(panel, 'Add Task')).toBeVisible();
     await panel.getByRole('switch', { name: 'Airplane mode' }).check();
     await getButton(panel, 'Close the app').click();
 

@@ -59,6 +59,21 @@ test('an incoming call saves the recording so far', async ({ app, phone }) => {
   await expect(getInboxRow(phone, /^Voice note/)).toHaveCount(1);
 });
 
+test('a recording that fills the disk is kept until there is space', async ({
+  app,
+  phone,
+  panel,
+}) => {
+  await app.launchApp();
+  await recordForAtLeast(phone, 3);
+  await panel.getByRole('switch', { name: 'Storage full' }).check();
+  await expect(phone.getByRole('status')).toContainText("It's kept.");
+
+  await panel.getByRole('switch', { name: 'Storage full' }).uncheck();
+  await app.restartApp();
+  await expect(getInboxRow(phone, /^Voice note/)).toHaveCount(1);
+});
+
 test('Cancel asks before discarding more than ten seconds', async ({ app, phone }) => {
   await app.launchApp();
   await recordForAtLeast(phone, 11);
@@ -100,6 +115,16 @@ test.describe('the player', () => {
     await expect(media).toHaveJSProperty('paused', false);
     await expect(media).toHaveJSProperty('playbackRate', 1.5);
     expect(await media.evaluate((video) => video.currentTime)).toBeGreaterThan(19);
+  });
+
+  test('is released and rewinds at the end', async ({ app, phone }) => {
+    await app.addVoiceCapture(2000);
+    const row = getInboxRow(phone, 'Voice note, 0:02');
+    await getButton(row, 'Play').click();
+
+    await expect(getButton(row, 'Play')).toBeVisible();
+    await expect(row.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
+    await expect(phone.locator('video')).toHaveCount(0);
   });
 
   test('stops when another player starts', async ({ app, phone }) => {
