@@ -5,8 +5,8 @@ import type { FileReadHandle, FileStore, FileWriteHandle } from '@/types/files';
 import { ZipError } from './zipErrors';
 
 // The limits of the format without the Zip64 extension, which fflate does not write.
-export const MAX_ZIP_ENTRY_COUNT = 0xfffe;
-export const MAX_ZIP_SIZE_BYTES = 0xfffffffe;
+const MAX_ZIP_ENTRY_COUNT = 0xfffe;
+const MAX_ZIP_SIZE_BYTES = 0xfffffffe;
 
 // Each chunk is processed without interruption, and deflate costs far more per byte than CRC-32.
 const STORED_CHUNK_BYTES = 128 * 1024;
