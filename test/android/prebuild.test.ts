@@ -282,6 +282,15 @@ describe('the Gradle project', () => {
     expect(kotlinDeclarations).toContain(className);
   });
 
+  it.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
+    'keeps the constructor of each %s, which WorkManager calls by reflection',
+    (className) => {
+      expect(readText(MODULE_DIRECTORY, 'android/proguard-rules.pro')).toContain(
+        `-keep class * extends ${className} {\n  <init>();`,
+      );
+    },
+  );
+
   it('is configured to remove debug logging, which holds transcripts, from a release', () => {
     expect(readText(androidDirectory, 'gradle.properties')).toContain(
       'android.enableMinifyInReleaseBuilds=true',
