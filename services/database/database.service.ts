@@ -17,11 +17,15 @@ export interface DatabaseEvent {
   itemChanges: ItemChange[];
   /** True when a restore replaced every table. */
   isReplaced: boolean;
+  /** Copied from `TransactionOptions.isImport`. */
+  isImport?: boolean;
 }
 
 export interface TransactionOptions {
   /** Suppresses the change event. For writes that no screen or worker reads. */
   isSilent?: boolean;
+  /** Marks inserted captures as imported, so that they are not auto-sorted or announced. */
+  isImport?: boolean;
 }
 
 /**
@@ -88,7 +92,9 @@ export async function openDatabase(
     runTransaction: (job, options) =>
       enqueue(async () => {
         const { result, itemChanges } = await executeTransaction(connection, job);
-        if (!options?.isSilent) emitter.emitEvent({ itemChanges, isReplaced: false });
+        if (!options?.isSilent) {
+          emitter.emitEvent({ itemChanges, isReplaced: false, isImport: options?.isImport });
+        }
         return result;
       }),
     runExclusive: (job) => enqueue(() => job(connection)),

@@ -99,9 +99,10 @@ export function createSortWorker(
     crashLog.runInBackground('sort.process', processPendingWork);
   }
 
-  function handleDatabaseChange({ itemChanges, isReplaced }: DatabaseEvent): void {
+  function handleDatabaseChange({ itemChanges, isReplaced, isImport }: DatabaseEvent): void {
     const { aiEnabled, autoSort } = settings.getSettings();
-    const triggers = aiEnabled && autoSort ? itemChanges.filter(isAutoSortTrigger) : [];
+    const triggers =
+      aiEnabled && autoSort && !isImport ? itemChanges.filter(isAutoSortTrigger) : [];
     autoSortCaptureIds.push(...triggers.flatMap(({ current }) => current?.id ?? []));
     if (isReplaced || triggers.length > 0 || itemChanges.some(isRestoredAsProcessing))
       startProcessing();
