@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 
 import { REMINDER_ACTIONS } from '@/constants/reminders';
 import { OhAlso } from '@/modules/ohalso';
-import { REMINDER_WAITING_TAG } from '@/modules/ohalso/constants';
+import { REMINDER_CHANNEL_ID, REMINDER_WAITING_TAG } from '@/modules/ohalso/constants';
 import type {
   NotificationChannel,
   NotificationRequest,
@@ -18,7 +18,7 @@ import { decodeActionEvent, decodeRequest, REMINDER_ACTION_TASK } from './notifi
 const REMINDER_CATEGORY = 'reminder';
 
 const CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
-  reminders: {
+  [REMINDER_CHANNEL_ID]: {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
@@ -49,7 +49,7 @@ async function listPresented(): Promise<NotificationRequest[]> {
 
 async function listRestrictions(): Promise<NotifierRestriction[]> {
   const restrictions: NotifierRestriction[] = [];
-  const channel = await Notifications.getNotificationChannelAsync('reminders');
+  const channel = await Notifications.getNotificationChannelAsync(REMINDER_CHANNEL_ID);
   if (channel?.importance === Notifications.AndroidImportance.NONE) restrictions.push('channel');
   if (!(await OhAlso.canScheduleExactAlarms())) restrictions.push('exactAlarms');
   if (await OhAlso.isBatteryRestricted()) restrictions.push('battery');
@@ -62,7 +62,7 @@ async function openRestrictionSettings(restriction: NotifierRestriction): Promis
   await startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, {
     extra: {
       'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package,
-      'android.provider.extra.CHANNEL_ID': 'reminders',
+      'android.provider.extra.CHANNEL_ID': REMINDER_CHANNEL_ID,
     },
   });
 }
@@ -87,7 +87,7 @@ export function createDeviceNotifier(): Notifier {
         data: { request },
         // Android 7 has no channels and takes these two from the notification.
         sound: channel !== 'notices',
-        priority: channel === 'reminders' ? HIGH : DEFAULT,
+        priority: channel === REMINDER_CHANNEL_ID ? HIGH : DEFAULT,
         ...(isReminderTarget(target) && { categoryIdentifier: REMINDER_CATEGORY }),
       },
     });
@@ -150,7 +150,7 @@ export function createDeviceNotifier(): Notifier {
       return () => subscription.remove();
     },
     addDeliveryListener(listener) {
-      const subscription = Notifications.addNotificationReceivedListener(() => listener());
+      const subscription = OhAlso.addListener('onReminderDelivered', listener);
       return () => subscription.remove();
     },
     listRestrictions,

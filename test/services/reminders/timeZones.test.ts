@@ -32,6 +32,16 @@ describe('travel', () => {
     expect(app.findPresented('Pills').payload.body).toBe("Couldn't ring earlier · Today, 08:00");
   });
 
+  test('a round that travel skips during a snooze rings once, with the snooze', async () => {
+    const app = await createNewYorkApp();
+    await app.addTask('Pills', DAILY_PILLS);
+    await app.advanceTo('2027-01-09T07:00');
+    await app.pressAction('Pills', 'snooze');
+    await app.changeTimeZone('Europe/London');
+    await app.advanceTo('2027-01-09T18:00');
+    expect(app.listDeliveryTimes().slice(1)).toEqual(['01-09 12:10']);
+  });
+
   test('a timed task without a repeat keeps its instant', async () => {
     const app = await createNewYorkApp();
     await app.addTask('Call', { dueAt: '2027-01-08T20:00:00.000Z' });
