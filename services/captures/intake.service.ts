@@ -27,7 +27,7 @@ export interface IntakeService {
   saveCaptures(inputs: CaptureInput[]): Promise<IntakeResult[]>;
 }
 
-function buildCaptures(input: CaptureInput, platform: Platform): Capture[] {
+export function buildCaptures(input: CaptureInput, platform: Platform): Capture[] {
   const time = input.time ?? getCaptureTime(platform.clock);
   const createdAt = new Date(time.createdAt).toISOString();
   const capture: Capture = {
