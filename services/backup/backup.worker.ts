@@ -1,10 +1,11 @@
+import { deleteExpiredSharedFiles } from '@/services/archive/sharedFiles';
 import type { CoreServices } from '@/services/coreServices';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
 
-import { deleteExpiredSharedArchive } from './backupCleanup';
 import { BackupError } from './backupErrors';
+import { SHARED_ARCHIVE_DIRECTORY } from './backupPaths';
 import { isAutomaticBackupDue } from './backupRules';
 import { runDriveBackup } from './backupRun';
 import type { Operation, OperationRunner } from './operationRunner';
@@ -41,7 +42,7 @@ export function createBackupWorker(core: CoreServices, runner: OperationRunner):
     if (runner.getActivity()) return;
     await applyPendingSettings(core);
     await runner.runCleanup();
-    await deleteExpiredSharedArchive(core);
+    await deleteExpiredSharedFiles(core, SHARED_ARCHIVE_DIRECTORY);
     if (await canBackUp()) await runner.runOperation('driveBackup', backUpWhileOnWifi);
   });
   const startProcessing = (): void => crashLog.runInBackground('backup.run', processPendingWork);

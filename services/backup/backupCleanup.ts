@@ -1,19 +1,12 @@
-import { DAY_MS, HOUR_MS } from '@/constants/time';
+import { DAY_MS } from '@/constants/time';
 import { deleteQueuedAudio } from '@/services/audio/audioFiles';
 import type { CoreServices } from '@/services/coreServices';
+import { hasElapsed } from '@/utils/elapsedTime';
 
 import { releaseAudio, selectHolders } from './audioHolds.repository';
-import {
-  getSafetyCopyPath,
-  SAFETY_COPY_DIRECTORY,
-  SHARED_ARCHIVE_DIRECTORY,
-  WORK_DIRECTORY,
-} from './backupPaths';
-import { hasElapsed, UNDO_PERIOD_DAYS } from './backupRules';
+import { getSafetyCopyPath, SAFETY_COPY_DIRECTORY, WORK_DIRECTORY } from './backupPaths';
+import { UNDO_PERIOD_DAYS } from './backupRules';
 import { deleteSafetyCopies, selectSafetyCopies } from './restore/safetyCopy.repository';
-
-// The receiving app can still be reading the file after the share sheet has closed.
-const SHARED_ARCHIVE_LIFETIME_MS = HOUR_MS;
 
 /** Deletes expired copies, rows without a file and files without a row. Returns the remaining ids. */
 async function pruneSafetyCopies({ database, platform }: CoreServices): Promise<string[]> {
@@ -44,17 +37,6 @@ async function releaseObsoleteHolds(core: CoreServices, safetyCopyIds: string[])
       isSilent: true,
     });
     await deleteQueuedAudio(core);
-  }
-}
-
-export async function deleteExpiredSharedArchive({ platform }: CoreServices): Promise<void> {
-  const { files, clock } = platform;
-  for (const fileName of await files.listFileNames(SHARED_ARCHIVE_DIRECTORY)) {
-    const filePath = `${SHARED_ARCHIVE_DIRECTORY}/${fileName}`;
-    const fileInfo = await files.getFileInfo(filePath);
-    if (fileInfo && hasElapsed(fileInfo.modifiedAtMs, SHARED_ARCHIVE_LIFETIME_MS, clock.getNow())) {
-      await files.deleteFile(filePath);
-    }
   }
 }
 

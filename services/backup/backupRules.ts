@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { ItemCounts, StoredBackup } from '@/types/backup';
+import { hasElapsed } from '@/utils/elapsedTime';
 
 export const KEPT_BACKUP_COUNT = 3;
 export const UNDO_PERIOD_DAYS = 7;
@@ -9,11 +10,6 @@ const RETRY_INTERVAL_MS = HOUR_MS;
 const WARNING_INTERVAL_MS = 7 * DAY_MS;
 
 export type PauseReason = NonNullable<Settings['backupPauseReason']>;
-
-/** True for a null `since`. Uses the absolute difference, so a clock set back delays nothing. */
-export function hasElapsed(since: string | number | null, durationMs: number, now: Date): boolean {
-  return since === null || Math.abs(now.getTime() - new Date(since).getTime()) >= durationMs;
-}
 
 export function sumCounts({ tasks, memories, captures }: ItemCounts): number {
   return tasks + memories + captures;
