@@ -87,9 +87,23 @@ describe('the TypeScript interface and the Kotlin module', () => {
 });
 
 describe('the Kotlin sources', () => {
+  const moduleNames = new Set([...kotlinDeclarations, 'com.ohalso.capture.R']);
+
   it('import only declarations that exist in the module', () => {
     const imports = extractMatches(kotlin, /^import (com\.ohalso\.\S+)$/gm);
-    const availableNames = new Set([...kotlinDeclarations, 'com.ohalso.capture.R']);
-    expect(imports.filter((name) => !availableNames.has(name))).toEqual([]);
+    expect(imports.filter((name) => !moduleNames.has(name))).toEqual([]);
+  });
+
+  it('import every name that another file imports and that they use', () => {
+    const importPattern = /^import .*\b(\w+)$/gm;
+    const importedNames = new Set(extractMatches(kotlin, importPattern));
+    const missingImports = kotlinSources.flatMap((source) => {
+      const [packageName] = extractMatches(source, /^package (.+)$/gm);
+      const code = source.replace(/\/\*\*.*?\*\/|"(?:\\.|[^"\\\n])*"|\/\/[^\n]*/gs, '');
+      return extractMatches(code, /(?<![.\w])(\w+)/g)
+        .filter((name) => importedNames.has(name) && !moduleNames.has(`${packageName}.${name}`))
+        .filter((name) => !new RegExp(`^import .*\\b${name}$`, 'm').test(source));
+    });
+    expect(missingImports).toEqual([]);
   });
 });
