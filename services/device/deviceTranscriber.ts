@@ -93,6 +93,7 @@ export function createDeviceTranscriber(): Transcriber {
       if (support.availability !== 'available') {
         throw new Error(`Transcriber availability is ${support.availability}`);
       }
+      signal.throwIfAborted();
       return recognizeFile(fileUri, support.languageTag, signal);
     },
   };
