@@ -4,11 +4,8 @@ import { OhAlso } from '@/modules/ohalso';
 import type { Clock } from '@/types/system';
 
 export function createDeviceClock(): Clock {
-  let timeZone = getCalendars()[0].timeZone ?? 'UTC';
-  // Registered first, so that change listeners read the new zone.
-  OhAlso.addListener('onClockChanged', (event) => {
-    timeZone = event.timeZone;
-  });
+  // Constant, because Hermes keeps the zone it started in. WakeWorker restarts it after a change.
+  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
 
   return {
     getNow: () => new Date(),
