@@ -30,7 +30,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
   const permissions = createFakePermissions();
   const aiClient = createFakeAiClient();
   const createAiClient: AiClientFactory = () => aiClient;
-  return {
+  const platform = {
     databaseDriver: createNodeDatabaseDriver(rootDirectory),
     files,
     settingsStore: createFakeKeyValueStore(),
@@ -47,7 +47,6 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
       getLocale: () => ({ languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 }),
     },
     recorder: createFakeRecorder(files, clock),
-    aiClient,
     createAiClient,
     notifier: createFakeNotifier(clock, permissions),
     outbox: createFakeOutbox(),
@@ -57,6 +56,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     ...createFakeDrive(files, join(rootDirectory, 'drive')),
     generateId: (): string => randomUUID(),
   } satisfies Platform;
+  return { ...platform, aiClient };
 }
 
 export type NodePlatform = ReturnType<typeof createNodePlatform>;

@@ -21,6 +21,10 @@ export const test = baseTest.extend<Fixtures>({
     async ({ page }, provide) => {
       const errors: Error[] = [];
       page.on('pageerror', (error) => errors.push(error));
+      page.on('console', (message) => {
+        // A string outside a text component is only logged in the browser, but fails on Android.
+        if (message.text().includes('Unexpected text node')) errors.push(new Error(message.text()));
+      });
       await provide(errors);
       expect(errors.map((error) => error.stack || error.message)).toEqual([]);
     },
