@@ -1,7 +1,10 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 /** Null when `json` is malformed or does not match `schema`. */
-export function parseJson<Value>(schema: z.ZodMiniType<Value>, json: string): Value | null {
+export function parseJson<Value>(
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
+  json: string,
+): Value | null {
   try {
     return schema.parse(JSON.parse(json));
   } catch {

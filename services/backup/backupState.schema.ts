@@ -1,6 +1,6 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-const timestamp = z.catch(z.nullable(z.iso.datetime()), null);
+const timestamp = z.string().datetime().nullable().catch(null);
 
 /** The settings fields in which the backup service keeps its state. No archive contains them. */
 export const backupStateFields = {
@@ -10,10 +10,7 @@ export const backupStateFields = {
   /** When the latest run ended, with any outcome. */
   backupAttemptedAt: timestamp,
   backupWarningDismissedAt: timestamp,
-  backupFailure: z.catch(
-    z.nullable(z.object({ message: z.string(), needsSignIn: z.boolean() })),
-    null,
-  ),
+  backupFailure: z.object({ message: z.string(), needsSignIn: z.boolean() }).nullable().catch(null),
   /** Why uploads wait for the user's decision. */
-  backupPauseReason: z.catch(z.nullable(z.enum(['existingBackups', 'fewerItems'])), null),
+  backupPauseReason: z.enum(['existingBackups', 'fewerItems']).nullable().catch(null),
 };

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-export const nonNegativeInteger = z.int().check(z.nonnegative());
+export const nonNegativeInteger = z.number().int().safe().nonnegative();
 
 /** The fields of a `BackupSummary`, which both the manifest and Drive's metadata contain. */
 export const summaryFields = {
-  createdAt: z.iso.datetime(),
-  deviceModel: z.string().check(z.maxLength(200)),
+  createdAt: z.string().datetime(),
+  deviceModel: z.string().max(200),
   counts: z.object({
     tasks: nonNegativeInteger,
     memories: nonNegativeInteger,

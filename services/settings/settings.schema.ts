@@ -1,42 +1,42 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { backupStateFields } from '@/services/backup/backupState.schema';
 
-const clockTime = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
-const positiveInteger = z.int().check(z.positive());
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const positiveInteger = z.number().int().safe().positive();
 
 /** A missing or invalid field falls back alone, so one bad value never resets the others. */
 export const settingsSchema = z.object({
-  onboardingCompleted: z.catch(z.boolean(), false),
+  onboardingCompleted: z.boolean().catch(false),
 
-  aiEnabled: z.catch(z.boolean(), false),
-  autoSort: z.catch(z.boolean(), false),
-  aiBaseUrl: z.catch(z.string(), ''),
-  aiModel: z.catch(z.string(), ''),
+  aiEnabled: z.boolean().catch(false),
+  autoSort: z.boolean().catch(false),
+  aiBaseUrl: z.string().catch(''),
+  aiModel: z.string().catch(''),
 
-  transcribe: z.catch(z.boolean(), false),
-  transcriptionOffered: z.catch(z.boolean(), false),
-  persistentNotif: z.catch(z.boolean(), false),
+  transcribe: z.boolean().catch(false),
+  transcriptionOffered: z.boolean().catch(false),
+  persistentNotif: z.boolean().catch(false),
 
-  allDayReminderTime: z.catch(clockTime, '09:00'),
-  quietHoursStart: z.catch(clockTime, '22:00'),
-  quietHoursEnd: z.catch(clockTime, '08:00'),
-  defaultNudgeIntervalMin: z.catch(z.nullable(positiveInteger), null),
-  snoozeMin: z.catch(positiveInteger, 10),
-  remindUnsorted: z.catch(z.boolean(), true),
-  dailyNoteTime: z.catch(z.nullable(clockTime), null),
-  dailyNoteOffered: z.catch(z.boolean(), false),
-  freshStartDismissedAt: z.catch(z.nullable(z.string()), null),
+  allDayReminderTime: clockTime.catch('09:00'),
+  quietHoursStart: clockTime.catch('22:00'),
+  quietHoursEnd: clockTime.catch('08:00'),
+  defaultNudgeIntervalMin: positiveInteger.nullable().catch(null),
+  snoozeMin: positiveInteger.catch(10),
+  remindUnsorted: z.boolean().catch(true),
+  dailyNoteTime: clockTime.nullable().catch(null),
+  dailyNoteOffered: z.boolean().catch(false),
+  freshStartDismissedAt: z.string().nullable().catch(null),
 
   // Missing means a new install (30 days). Invalid means unknown, and then nothing is purged.
-  trashRetentionDays: z.catch(z._default(z.nullable(z.literal(30)), 30), null),
+  trashRetentionDays: z.literal(30).nullable().default(30).catch(null),
 
-  backupEnabled: z.catch(z.boolean(), false),
-  driveAccount: z.catch(z.nullable(z.string()), null),
-  lastBackupAt: z.catch(z.nullable(z.string()), null),
+  backupEnabled: z.boolean().catch(false),
+  driveAccount: z.string().nullable().catch(null),
+  lastBackupAt: z.string().nullable().catch(null),
   ...backupStateFields,
 
-  crashReports: z.catch(z.boolean(), false),
+  crashReports: z.boolean().catch(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getCaptureTime } from '@/services/captures/captureInput';
 import type { CoreServices } from '@/services/coreServices';

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { InvalidAnswerError } from './aiErrors';
 
@@ -43,7 +43,10 @@ function findFirstObject(text: string): string {
 }
 
 /** Extracts and validates the JSON object in a model's answer. Throws `InvalidAnswerError`. */
-export function parseAnswer<Output>(answer: string, schema: z.ZodMiniType<Output>): Output {
+export function parseAnswer<Output>(
+  answer: string,
+  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
+): Output {
   const json = findFirstObject(removeReasoning(answer.trim()));
   const result = schema.safeParse(tryParseJson(json));
   if (!result.success) throw new InvalidAnswerError('answer has no JSON object matching schema');

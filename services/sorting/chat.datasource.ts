@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { AiConnection } from '@/types/sorting';
 import type { Clock } from '@/types/system';
@@ -31,16 +31,14 @@ export interface ChatPrompt {
 const completionSchema = z.object({
   choices: z.array(
     z.object({
-      finish_reason: z.nullish(z.string()),
-      message: z.nullish(
-        z.object({ content: z.nullish(z.string()), refusal: z.nullish(z.string()) }),
-      ),
+      finish_reason: z.string().nullish(),
+      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
     }),
   ),
 });
 
 // Ollama sends `data: null` when no model is installed.
-const modelListSchema = z.object({ data: z.nullable(z.array(z.object({ id: z.string() }))) });
+const modelListSchema = z.object({ data: z.array(z.object({ id: z.string() })).nullable() });
 
 async function readBodyText(response: Response, maxBytes: number): Promise<string> {
   if (!response.body) return '';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { DAY_MS, SECOND_MS } from '@/constants/time';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
@@ -12,7 +12,7 @@ const MAX_SERVER_MESSAGE_LENGTH = 200;
 const errorBodySchema = z.object({
   error: z.union([
     z.string(),
-    z.object({ message: z.catch(z.string(), ''), code: z.optional(z.unknown()) }),
+    z.object({ message: z.string().catch(''), code: z.unknown().optional() }),
   ]),
 });
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { CaptureTime } from '@/services/captures/captureInput';
 import { getLocalCaptureTime, resolveInstant } from '@/services/suggestions/textOrigin';
@@ -10,7 +10,7 @@ import { InvalidAnswerError } from './aiErrors';
 const ANSWER_DATE_PATTERN =
   /^((?:19|2\d)\d\d-\d\d-\d\d)(?:[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::[0-5]\d(?:\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)?)?$/;
 
-const calendarDateSchema = z.iso.date();
+const calendarDateSchema = z.string().date();
 
 function formatUtcOffset(offsetMin: number): string {
   const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '@/constants/limits';
 import type { SortResult } from '@/types/sorting';
@@ -21,11 +21,14 @@ Answer with one JSON object and nothing else:
 
 // Servers that ignore `response_format` often omit empty fields or capitalize the type.
 const sortAnswerSchema = z.object({
-  type: z.pipe(z.string().check(z.toLowerCase()), z.enum(['task', 'memory'])),
-  title: z.string().check(z.trim(), z.minLength(1), z.maxLength(LIMITS.maxBodyLength)),
-  body: z.nullish(z.string().check(z.trim(), z.maxLength(LIMITS.maxBodyLength))),
-  dueAt: z.nullish(z.string().check(z.trim())),
-  tags: z.nullish(z.array(z.string())),
+  type: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['task', 'memory'])),
+  title: z.string().trim().min(1).max(LIMITS.maxBodyLength),
+  body: z.string().trim().max(LIMITS.maxBodyLength).nullish(),
+  dueAt: z.string().trim().nullish(),
+  tags: z.array(z.string()).nullish(),
 });
 
 export function buildSortPrompt(text: string, nowISO: string, timeZone: string): ChatPrompt {

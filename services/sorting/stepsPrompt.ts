@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '@/constants/limits';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { BackupStore, StoredBackup, TransferOptions } from '@/types/backup';
 import type { FileStore, FileWriteHandle } from '@/types/files';
@@ -14,11 +14,11 @@ const FILE_FIELDS = 'id,size,md5Checksum,description';
 
 const fileSchema = z.object({
   id: z.string(),
-  size: z.optional(z.string()),
-  md5Checksum: z.optional(z.string()),
-  description: z.optional(z.string()),
+  size: z.string().optional(),
+  md5Checksum: z.string().optional(),
+  description: z.string().optional(),
 });
-const pageSchema = z.object({ files: z.array(fileSchema), nextPageToken: z.optional(z.string()) });
+const pageSchema = z.object({ files: z.array(fileSchema), nextPageToken: z.string().optional() });
 const aboutSchema = z.object({ user: z.object({ emailAddress: z.string() }) });
 const metadataSchema = z.object({ ...summaryFields, expectedMd5: z.string() });
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { Clock } from '@/types/system';
@@ -46,7 +46,7 @@ const errorBodySchema = z.object({
   error: z.object({ errors: z.array(z.object({ reason: z.string() })) }),
 });
 
-export function parseBody<Value>(schema: z.ZodMiniType<Value>, response: DriveResponse): Value {
+export function parseBody<Value>(schema: z.ZodType<Value>, response: DriveResponse): Value {
   const value = parseJson(schema, new TextDecoder().decode(response.body));
   if (!value) throw new BackupError('unavailable', `Unexpected body with HTTP ${response.status}`);
   return value;

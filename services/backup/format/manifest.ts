@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { parseJson } from '@/utils/json';
 
@@ -13,10 +13,10 @@ export const DATABASE_ENTRY_NAME = 'ohalso.db';
 /** A file name that cannot leave its directory. */
 export const PLAIN_FILE_NAME_PATTERN = /^[\w-][\w.-]{0,199}$/;
 
-const plainFileName = z.string().check(z.regex(PLAIN_FILE_NAME_PATTERN));
+const plainFileName = z.string().regex(PLAIN_FILE_NAME_PATTERN);
 
 /** The fields that every format version keeps. */
-const headerFields = { app: z.literal('OhAlso'), version: z.int().check(z.positive()) };
+const headerFields = { app: z.literal('OhAlso'), version: z.number().int().safe().positive() };
 
 const manifestSchema = z.object({
   ...headerFields,
