@@ -55,6 +55,7 @@ describe('memory return service', () => {
       const memory = await app.services.memoryReturns.loadReturningMemory();
       if (memory) ids.push(memory.id);
       app.platform.clock.advanceBy(DAY_MS);
+      await app.services.processPendingWork();
     }
     return ids;
   }
