@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LIMITS } from '@/constants/limits';
 import type { OutboxEntry } from '@/modules/ohalso';
@@ -15,19 +15,23 @@ const MAX_CAPTURES_PER_INPUT = Math.ceil(LIMITS.maxInputLength / (LIMITS.maxCapt
 
 const commonFields = {
   version: z.literal(OUTBOX_FORMAT_VERSION),
-  id: z.string().check(z.regex(/^[\w-]+$/)),
-  time: z.object({ createdAt: z.iso.datetime(), timeZone: z.string(), utcOffsetMin: z.int() }),
+  id: z.string().regex(/^[\w-]+$/),
+  time: z.object({
+    createdAt: z.string().datetime(),
+    timeZone: z.string(),
+    utcOffsetMin: z.number().int().safe(),
+  }),
   source: z.enum(['app', 'widget', 'tile', 'notification', 'share', 'shortcut']),
   hint: z.enum(['none', 'task']),
 };
 
-const entrySchema: z.ZodMiniType<OutboxEntry> = z.discriminatedUnion('kind', [
+const entrySchema: z.ZodType<OutboxEntry> = z.discriminatedUnion('kind', [
   z.object({ ...commonFields, kind: z.literal('text'), text: z.string() }),
   z.object({
     ...commonFields,
     kind: z.literal('voice'),
-    audioPath: z.string().check(z.regex(AUDIO_FILE_NAME_PATTERN)),
-    durationMs: z.number().check(z.nonnegative()),
+    audioPath: z.string().regex(AUDIO_FILE_NAME_PATTERN),
+    durationMs: z.number().nonnegative(),
     audioLevels: z.array(z.number()),
   }),
 ]);
