@@ -275,6 +275,18 @@ describe('the launcher shortcuts', () => {
   });
 });
 
+describe('the main activity', () => {
+  it('passes key events to a function that the module declares', () => {
+    const source = readText(appSourceDirectory, 'java/com/ohalso/app/MainActivity.kt');
+    const [call] = extractMatches(source, /fun dispatchKeyEvent\(.+ =\s+([\w.]+)\.(\w+)\(/g);
+    const [objectName, functionName] = call!.split('/');
+    const objectPath = `java/${objectName!.replaceAll('.', '/')}.kt`;
+    expect(readText(MODULE_SOURCE_DIRECTORY, objectPath)).toContain(
+      `fun ${functionName}(event: KeyEvent): Boolean`,
+    );
+  });
+});
+
 describe('the Gradle project', () => {
   it('autolinks the module class', () => {
     const output = runExpoScript('autolinking', ['resolve', '--platform', 'android', '--json']);

@@ -1,0 +1,11 @@
+import { OhAlso } from '@/modules/ohalso';
+import type { HardwareKeyboard } from '@/types/hardwareKeyboard';
+
+export function createDeviceHardwareKeyboard(): HardwareKeyboard {
+  return {
+    addSubmitListener(listener) {
+      const subscription = OhAlso.addListener('onSubmitShortcut', () => listener());
+      return () => subscription.remove();
+    },
+  };
+}
