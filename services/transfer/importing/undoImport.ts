@@ -1,0 +1,103 @@
+import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import { releaseAudio } from '@/services/backup/audioHolds.repository';
+import type { CoreServices } from '@/services/coreServices';
+import type { Transaction } from '@/services/database/database.service';
+import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
+import { encodeItem } from '@/services/items/itemTables';
+import { purgeItems } from '@/services/trash/purge';
+import type { Item } from '@/types/items';
+import type { UndoResult } from '@/types/transfer';
+import { yieldToEventLoop } from '@/utils/concurrency';
+
+import { hashValues } from '../hashValues';
+import type { ReportProgress } from '../progress';
+import {
+  countImportedRecords,
+  deleteRun,
+  markRunUndoing,
+  releaseImportedRecords,
+  selectImportedHashes,
+  selectImportedRecords,
+} from './import.repository';
+import { IMPORT_AUDIO_HOLDER } from './importAudio';
+
+const RECORDS_PER_BATCH = 100;
+const IGNORED_FIELDS = { updatedAt: '', deletedAt: null, parkedAt: null };
+
+/** Changes with any edit of `item`. Parking it or moving it to Trash is not an edit. */
+export function hashItem(item: Item): string {
+  return hashValues(encodeItem({ ...item, ...IGNORED_FIELDS }));
+}
+
+/** Purging an item also deletes the captures that were added to it, so those items are kept. */
+async function findItemIdsWithNewCaptures(
+  transaction: Transaction,
+  items: Item[],
+): Promise<Set<string | null>> {
+  const captures = await findOriginalCaptures(transaction, items);
+  const captureIds = captures.map((capture) => capture.id);
+  const importedHashes = await selectImportedHashes(transaction, captureIds);
+  const newCaptures = captures.filter(
+    (capture) => hashItem(capture) !== importedHashes[capture.id],
+  );
+  return new Set(newCaptures.map((capture) => capture.resultId));
+}
+
+async function undoBatch(transaction: Transaction, runId: string): Promise<UndoResult> {
+  const records = await selectImportedRecords(transaction, runId, RECORDS_PER_BATCH);
+  const itemIds = records.flatMap((record) => Object.keys(record.itemHashes));
+  const storedItems = await findItems(transaction, itemIds);
+  const itemsById = new Map(storedItems.map((item) => [item.id, item]));
+  const extendedItemIds = await findItemIdsWithNewCaptures(transaction, storedItems);
+
+  const removed: string[] = [];
+  const kept: string[] = [];
+  const uneditedItems: Item[] = [];
+  for (const { fingerprint, itemHashes } of records) {
+    const items = Object.keys(itemHashes).flatMap((id) => itemsById.get(id) ?? []);
+    const isEdited = items.some(
+      (item) => hashItem(item) !== itemHashes[item.id] || extendedItemIds.has(item.id),
+    );
+    if (isEdited) {
+      kept.push(fingerprint);
+    } else {
+      removed.push(fingerprint);
+      uneditedItems.push(...items);
+    }
+  }
+
+  // A sorted capture must outlive a kept item. `purgeItems` deletes it with its last item.
+  await purgeItems(
+    transaction,
+    uneditedItems.filter((item) => item.type !== 'capture' || item.state !== 'sorted'),
+  );
+  await releaseImportedRecords(transaction, { removed, kept });
+  return { removedCount: removed.length, keptCount: kept.length };
+}
+
+/** Deletes the unedited items of a run, in batches. Safe to repeat after a kill. */
+export async function undoImport(
+  core: CoreServices,
+  runId: string,
+  reportProgress: ReportProgress,
+): Promise<UndoResult> {
+  const { database } = core;
+  await database.runTransaction((writer) => markRunUndoing(writer, runId), { isSilent: true });
+  const recordCount = await database.runRead((reader) => countImportedRecords(reader, runId));
+
+  const total: UndoResult = { removedCount: 0, keptCount: 0 };
+  for (let start = 0; start < recordCount; start += RECORDS_PER_BATCH) {
+    reportProgress(start / recordCount);
+    const result = await database.runTransaction((transaction) => undoBatch(transaction, runId));
+    total.removedCount += result.removedCount;
+    total.keptCount += result.keptCount;
+    await yieldToEventLoop();
+  }
+
+  await database.runTransaction(async (transaction) => {
+    await releaseAudio(transaction, IMPORT_AUDIO_HOLDER);
+    await deleteRun(transaction, runId);
+  });
+  await deleteQueuedAudio(core);
+  return total;
+}

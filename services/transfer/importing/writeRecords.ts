@@ -1,0 +1,95 @@
+import { readZip } from '@/services/archive/zipReader';
+import type { CoreServices } from '@/services/coreServices';
+import { getPartCreatedAt } from '@/services/items/itemFactory';
+import { insertItems } from '@/services/items/itemWrite.repository';
+import type { FingerprintedRecord, ImportOptions, ImportPreview } from '@/types/transfer';
+import { yieldToEventLoop } from '@/utils/concurrency';
+
+import type { ReportProgress } from '../progress';
+import { rethrowZipError } from '../reading/readImportFile';
+import { IMPORT_SOURCE_PATH } from '../transferPaths';
+import { insertImportedRecords } from './import.repository';
+import { type AudioInstaller, createAudioInstaller } from './importAudio';
+import { buildRecordItems, createLateTaskFilter } from './recordItems';
+import { hashItem } from './undoImport';
+
+interface WriteRequest extends ImportOptions {
+  runId: string;
+  preview: ImportPreview;
+  reportProgress: ReportProgress;
+}
+
+// A capture that is saved during an import waits for at most one batch.
+const MAX_BATCH_RECORD_COUNT = 200;
+const MAX_BATCH_TEXT_LENGTH = 50_000;
+
+function* generateBatches(records: FingerprintedRecord[]): Generator<FingerprintedRecord[]> {
+  let batch: FingerprintedRecord[] = [];
+  let textLength = 0;
+  for (const record of records) {
+    batch.push(record);
+    textLength += record.title.length + record.notes.length;
+    if (batch.length < MAX_BATCH_RECORD_COUNT && textLength < MAX_BATCH_TEXT_LENGTH) continue;
+    yield batch;
+    batch = [];
+    textLength = 0;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+async function writeBatches(
+  core: CoreServices,
+  { runId, preview: { records, fileName }, parksLateTasks, reportProgress }: WriteRequest,
+  audio: AudioInstaller | null,
+): Promise<void> {
+  const now = core.platform.clock.getNow();
+  const startedAt = now.toISOString();
+  const run = { id: runId, fileName, startedAt, totalCount: records.length };
+  const isLateTask = createLateTaskFilter(now);
+  let writtenCount = 0;
+  const updateProgress = (): void => reportProgress(writtenCount / records.length);
+
+  for (const batch of generateBatches(records)) {
+    updateProgress();
+    const entries = batch.map((record, index) => ({
+      record,
+      items: buildRecordItems(core, record, {
+        // Newest-first lists then show undated records in the order of the file.
+        createdAt: getPartCreatedAt(startedAt, writtenCount + index),
+        parkedAt: parksLateTasks && isLateTask(record) ? startedAt : null,
+      }),
+    }));
+    for (const { record, items } of entries) {
+      const audioPath = items[0]?.audioPath;
+      if (!record.audioEntryName || !audioPath) continue;
+      await audio?.stageAudio(record.audioEntryName, audioPath, updateProgress);
+    }
+    await audio?.holdStagedAudio();
+
+    const batchItems = entries.flatMap((entry) => entry.items);
+    const importedRecords = entries.map(({ record, items }) => ({
+      fingerprint: record.fingerprint,
+      firstItemId: items[0]?.id ?? '',
+      itemHashes: Object.fromEntries(items.map((item) => [item.id, hashItem(item)])),
+    }));
+    await core.database.runTransaction(
+      async (transaction) => {
+        await insertItems(transaction, batchItems);
+        await insertImportedRecords(transaction, run, importedRecords);
+        await audio?.installStagedAudio(transaction);
+      },
+      { isImport: true },
+    );
+    writtenCount += batch.length;
+    await yieldToEventLoop();
+  }
+  updateProgress();
+}
+
+/** Stores the records of a preview. Batches that were committed before a failure stay stored. */
+export function writeRecords(core: CoreServices, request: WriteRequest): Promise<void> {
+  if (request.preview.audioCount === 0) return writeBatches(core, request, null);
+  return readZip(core.platform.files, IMPORT_SOURCE_PATH, (zip) =>
+    writeBatches(core, request, createAudioInstaller(core, zip)),
+  ).catch(rethrowZipError);
+}
