@@ -1,3 +1,4 @@
+import { createTransferService, type TransferService } from './transfer/transfer.service';
 import { createBackupService, type BackupService } from './backup/backup.service';
 import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
 import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
@@ -63,6 +64,7 @@ export interface Services extends CoreServices {
   outbox: OutboxWorker;
   transcription: TranscriptionService;
   backup: BackupService;
+  transfer: TransferService;
   /**
    * Runs every worker once, in order, and never rejects. The app calls it after its first screen
    * has rendered; headless tasks await it.
@@ -100,6 +102,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const parking = createParkingService(core, reminders);
   const backup = createBackupService(core);
   await backup.finishInterruptedRestore();
+  const transfer = createTransferService(core);
 
   const workers: Worker[] = [
     outbox,
@@ -112,6 +115,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     sortWorker,
     createSearchCompactionWorker(core),
     backup,
+    transfer,
   ];
   const unsubscribeWorkers = combineSubscriptions(
     workers.map((worker) => worker.subscribeToEvents()),
@@ -145,6 +149,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     outbox,
     transcription,
     backup,
+    transfer,
     async processPendingWork() {
       for (const worker of workers) {
         await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));

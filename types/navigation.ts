@@ -27,6 +27,7 @@ export type RootStackParamList = {
   ReminderSettings: undefined;
   Backup: undefined;
   Restore: undefined;
+  Import: undefined;
   CrashLog: undefined;
   About: undefined;
   Licenses: undefined;

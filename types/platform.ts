@@ -1,3 +1,4 @@
+import type { HardwareKeyboard } from './hardwareKeyboard';
 import type { BackupAccount } from './backup';
 import type { BackupStore } from './backup';
 import type { Transcriber } from './transcriber';
@@ -41,5 +42,6 @@ export interface Platform {
   transcriber: Transcriber;
   backupStore: BackupStore;
   backupAccount: BackupAccount;
+  hardwareKeyboard: HardwareKeyboard;
   generateId(): string;
 }

@@ -1,3 +1,4 @@
+import { createBrowserHardwareKeyboard } from './browserHardwareKeyboard';
 import { createSimulatedDrive } from '../backup/simulatedDrive';
 import { createSimulatedTranscriber } from '../transcription/simulatedTranscriber';
 import { createSimulatedLinks } from '../quickAccess/simulatedLinks';
@@ -58,6 +59,7 @@ export function createBrowserPlatform() {
     transcriber: createSimulatedTranscriber(lifecycle),
     backupStore: drive.backupStore,
     backupAccount: drive.backupAccount,
+    hardwareKeyboard: createBrowserHardwareKeyboard(),
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 

@@ -1,3 +1,4 @@
+import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
 import { createDeviceBackup } from './deviceBackup';
 import { createDeviceTranscriber } from './deviceTranscriber';
 import { createDeviceLinks } from './deviceQuickAccess';
@@ -44,6 +45,7 @@ export function createDevicePlatform(): Platform {
     links: createDeviceLinks(),
     transcriber: createDeviceTranscriber(),
     ...createDeviceBackup(files, clock),
+    hardwareKeyboard: createDeviceHardwareKeyboard(),
     generateId: randomUUID,
   };
 }

@@ -41,6 +41,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     permissions,
     lifecycle: createFakeLifecycle(),
     backButton: { addListener: () => () => {} },
+    hardwareKeyboard: { addSubmitListener: () => () => {} },
     device: {
       model: 'Test phone',
       appVersion: '1.0.0',

@@ -1,3 +1,4 @@
+import { TRANSFER_MIGRATION } from './transfer.migration';
 import { BACKUP_MIGRATION } from './backup.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import type { SqlExecutor } from '@/types/database';
@@ -21,6 +22,7 @@ export const MIGRATIONS: readonly string[] = [
   REMINDERS_MIGRATION,
   TRANSCRIPTION_MIGRATION,
   BACKUP_MIGRATION,
+  TRANSFER_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
