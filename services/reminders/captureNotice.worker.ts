@@ -59,7 +59,8 @@ export function createCaptureNoticeWorker(
     },
     subscribeToEvents: () =>
       combineSubscriptions([
-        database.addChangeListener(({ itemChanges }) => {
+        database.addChangeListener(({ itemChanges, isImport }) => {
+          if (isImport) return;
           // In front, the app announces its own captures with a toast.
           const captures = listCapturesWithNewText(itemChanges).filter(
             ({ source }) => source !== 'app' || !lifecycle.isForeground(),
