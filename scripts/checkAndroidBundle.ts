@@ -1,25 +1,11 @@
 // Exports the Android release bundle and checks its contents and size. Needs no Android SDK.
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const BYTES_PER_MB = 1_000_000;
-const MAX_BYTECODE_MB = 6;
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\//;
+import { exportBytecode, getSizeMb, MAX_BYTECODE_MB } from './androidBundle';
 
-/** Returns the path of the Hermes bytecode file. */
-function exportBundle(outputDirectory: string): string {
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--platform', 'android', '--source-maps', '--output-dir', outputDirectory],
-    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-  );
-  const filePaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
-  const bytecodePath = filePaths.find((filePath) => filePath.endsWith('.hbc'));
-  if (!bytecodePath) throw new Error(`No .hbc file in ${outputDirectory}`);
-  return join(outputDirectory, bytecodePath);
-}
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\//;
 
 function checkSources(sourceMapPath: string): void {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
@@ -33,14 +19,14 @@ function checkSources(sourceMapPath: string): void {
 }
 
 function checkSize(bytecodePath: string): void {
-  const sizeMb = statSync(bytecodePath).size / BYTES_PER_MB;
+  const sizeMb = getSizeMb(bytecodePath);
   console.log(`Android bytecode: ${sizeMb.toFixed(2)} MB (limit ${MAX_BYTECODE_MB} MB)`);
   if (sizeMb > MAX_BYTECODE_MB) throw new Error(`The bytecode exceeds ${MAX_BYTECODE_MB} MB`);
 }
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'ohalso-export-'));
 try {
-  const bytecodePath = exportBundle(outputDirectory);
+  const bytecodePath = exportBytecode(outputDirectory);
   checkSources(`${bytecodePath}.map`);
   checkSize(bytecodePath);
 } finally {
