@@ -1,3 +1,4 @@
+import { ImportScreen } from './ImportScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
@@ -61,6 +62,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="CrashLog" component={CrashLogScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -1,3 +1,4 @@
+import { TransferSettingsRows } from '@/components/transfer/TransferSettingsRows';
 import type { ReactNode } from 'react';
 
 import { BackupSettingsRow } from '@/components/backup/BackupSettingsRow';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       </SettingsGroup>
       <SettingsGroup title="Your data">
         <BackupSettingsRow />
+        <TransferSettingsRows />
         <TrashRetentionRow />
       </SettingsGroup>
       <PrivacySettings />

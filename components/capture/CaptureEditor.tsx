@@ -1,3 +1,4 @@
+import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -58,6 +59,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
 
   const headerActions = (
     <>
+      <ShareItemButton itemId={id} flushChanges={autosave.flushChanges} />
       <IconButton
         icon="trash-outline"
         label="Delete"

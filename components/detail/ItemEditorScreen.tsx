@@ -1,3 +1,4 @@
+import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -55,6 +56,7 @@ export function ItemEditorScreen({
         !isInTrash && (
           <>
             {actions}
+            <ShareItemButton itemId={item.id} flushChanges={autosave.flushChanges} />
             <IconButton icon="trash-outline" label="Delete" onPress={deleteItem} />
           </>
         )
