@@ -1,0 +1,62 @@
+import { selectItemAudio } from '@/services/backup/audioHolds.repository';
+import { findContentProblem } from '@/services/backup/format/databaseChecks';
+import { createServices, type Services } from '@/services/createServices';
+import { listAudioFiles } from '@/test/support/libraryState';
+
+import type { ChildResult } from './childProcess';
+import { ABSENT_STATUS, type LibraryState, SETTING_KEY } from './protocol';
+import { readStoredState } from './storedState';
+import { createStressPlatform } from './stressPlatform';
+
+type Expectation = Pick<ChildResult, 'acknowledgedState' | 'openTransition'>;
+
+function listDifferences(expected: LibraryState, actual: LibraryState) {
+  return Object.keys({ ...expected, ...actual }).flatMap((key) => {
+    const expectedStatus = expected[key] ?? ABSENT_STATUS;
+    const actualStatus = actual[key] ?? ABSENT_STATUS;
+    if (expectedStatus === actualStatus) return [];
+    return `${key}: expected ${expectedStatus}, found ${actualStatus}`;
+  });
+}
+
+/** The interrupted transition may be applied completely or not at all. */
+function compareStates({ acknowledgedState, openTransition }: Expectation, actual: LibraryState) {
+  // A new library has no acknowledged value for the setting yet.
+  const before = { [SETTING_KEY]: actual[SETTING_KEY]!, ...acknowledgedState };
+  const ifRolledBack = listDifferences(before, actual);
+  const ifCommitted = listDifferences({ ...before, ...openTransition?.changes }, actual);
+  return ifCommitted.length < ifRolledBack.length ? ifCommitted : ifRolledBack;
+}
+
+async function checkStorage(services: Services) {
+  const audioFiles = await listAudioFiles({ services });
+  return services.database.runRead(async (reader) => {
+    const contentProblem = await findContentProblem(reader);
+    const violations = await reader.queryRows<{ table: string }>('PRAGMA foreign_key_check');
+    const holds = await reader.queryRows<{ audio_path: string }>(
+      'SELECT audio_path FROM audio_holds WHERE holder IN (SELECT id FROM safety_copies)',
+    );
+    const usedFiles = [...(await selectItemAudio(reader)), ...holds.map((row) => row.audio_path)];
+    return [
+      ...(contentProblem ? [contentProblem] : []),
+      ...violations.map(({ table }) => `${table}: foreign key violation`),
+      ...audioFiles.filter((name) => !usedFiles.includes(name)).map((name) => `${name}: unused`),
+      ...holds
+        .filter((row) => !audioFiles.includes(row.audio_path))
+        .map((row) => `${row.audio_path}: missing from a safety copy`),
+    ];
+  });
+}
+
+/** Starts the app on the files that the child left, and compares them with its journal. */
+export async function checkLibrary(rootDirectory: string, expectation: Expectation) {
+  const services = await createServices(createStressPlatform(rootDirectory));
+  try {
+    await services.processPendingWork();
+    const state = await readStoredState(services);
+    const problems = [...compareStates(expectation, state), ...(await checkStorage(services))];
+    return { state, problems };
+  } finally {
+    await services.dispose();
+  }
+}
