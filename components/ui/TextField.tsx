@@ -3,15 +3,14 @@ import {
   type StyleProp,
   TextInput,
   type TextInputInstance,
-  type TextInputKeyPressEvent,
   type TextInputProps,
   View,
   type ViewStyle,
 } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant, useTheme } from '@/design';
+import { useSubmitShortcut } from '@/hooks/useSubmitShortcut';
 
-import { hasModifierKey } from './keyboardEvents';
 import { useStyles } from './TextField.styles';
 import { Typography } from './Typography';
 
@@ -46,7 +45,6 @@ export function TextField({
   style,
   onFocus,
   onBlur,
-  onKeyPress,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
@@ -54,15 +52,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isOutlined = variant === 'outlined';
 
-  function handleKeyPress(event: TextInputKeyPressEvent): void {
-    onKeyPress?.(event);
-    const isSubmitShortcut =
-      event.nativeEvent.key === 'Enter' && hasModifierKey(event, ['ctrlKey', 'metaKey']);
-    if (isSubmitShortcut && onSubmitShortcut) {
-      event.preventDefault();
-      onSubmitShortcut();
-    }
-  }
+  useSubmitShortcut(isFocused && Boolean(onSubmitShortcut), () => onSubmitShortcut?.());
 
   return (
     <View style={[styles.container, containerStyle]}>
@@ -97,7 +87,6 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        onKeyPress={handleKeyPress}
         {...inputProps}
       />
       {errorMessage ? (
