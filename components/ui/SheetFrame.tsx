@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Pressable, View, type ViewInstance } from 'react-native';
+import { AccessibilityInfo, Pressable, View, type ViewInstance } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -20,6 +20,11 @@ import { HANDLE_AREA_HEIGHT, useStyles } from './SheetFrame.styles';
 const ANIMATION_CONFIG = { duration: DURATION_MS.normal, easing: Easing.out(Easing.cubic) };
 /** How long the owner has to close a swiped-down sheet before it returns, as after a failed save. */
 const REOPEN_DELAY_MS = 400;
+/**
+ * Not part of `topInset`: BottomSheet ignores a move to position 0 when its container resizes, which
+ * would leave the footer of a full-height sheet behind the keyboard.
+ */
+const MIN_TOP_GAP = SPACING.lg;
 
 interface SheetFrameProps {
   sheet: StackedSheet;
@@ -60,6 +65,11 @@ export function SheetFrame({
 
   useBackButton(isTopmost, onClose);
 
+  // Android has no dialog role, so TalkBack would not say that a sheet has opened.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   useEffect(() => {
     backdropOpacity.set(withTiming(isClosing ? 0 : 1, ANIMATION_CONFIG));
     if (!isClosing) return;
@@ -81,9 +91,8 @@ export function SheetFrame({
     onClose();
   }
 
-  const topInset = insets.top + SPACING.lg;
   const contentBounds = {
-    maxHeight: hostHeight - topInset - keyboardHeight - HANDLE_AREA_HEIGHT,
+    maxHeight: hostHeight - insets.top - MIN_TOP_GAP - keyboardHeight - HANDLE_AREA_HEIGHT,
     paddingBottom: SPACING.md + (keyboardHeight > 0 ? 0 : insets.bottom),
   };
 
@@ -106,7 +115,7 @@ export function SheetFrame({
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={ANIMATION_CONFIG}
-          topInset={topInset}
+          topInset={insets.top}
           bottomInset={keyboardHeight}
           android_keyboardInputMode="adjustResize"
           enablePanDownToClose={isDismissible}

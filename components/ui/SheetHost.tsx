@@ -18,6 +18,8 @@ export function SheetHost(): ReactNode {
 
   return (
     <View
+      // Otherwise each change of `pointerEvents` reparents the sheets, which blurs their fields.
+      collapsable={false}
       style={[styles.host, sheets.some((sheet) => sheet.isClosing) && styles.blockingTouches]}
       onLayout={(event) => setHostHeight(event.nativeEvent.layout.height)}
     >
