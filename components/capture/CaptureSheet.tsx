@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Chip, IconButton, Sheet, TextField, Typography } from '@/components/ui';
+import {
+  Banner,
+  Chip,
+  IconButton,
+  LiveRegion,
+  Sheet,
+  TextField,
+  Typography,
+} from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureDraft } from '@/hooks/capture/useCaptureDraft';
 import { useLiveSuggestions } from '@/hooks/capture/useLiveSuggestions';
@@ -98,7 +106,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
           />
         </View>
       ) : (
-        <View style={styles.preview} aria-live="polite">
+        <LiveRegion style={styles.preview}>
           {hasSuggestion ? (
             <Chip
               {...summary}
@@ -112,7 +120,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
               {getHint(draft.willSplit, draft.isSuggestionRejected)}
             </Typography>
           )}
-        </View>
+        </LiveRegion>
       )}
     </Sheet>
   );

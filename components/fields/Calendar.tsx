@@ -14,7 +14,10 @@ function DayCell({ date, text, isSelected }: CalendarDay): ReactNode {
   const isToday = dayjs(date).isSame(useToday(), 'day');
   const unselectedColor = isToday ? 'brandText' : 'text';
   return (
-    <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+    <View
+      collapsable={false}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+    >
       <Typography
         variant={isSelected || isToday ? 'bodyStrong' : 'body'}
         color={isSelected ? 'onBrand' : unselectedColor}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, Chip, Typography } from '@/components/ui';
+import { Badge, Button, Chip, LiveRegion, Typography } from '@/components/ui';
 import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import type { Capture } from '@/types/items';
@@ -40,12 +40,12 @@ export function SortStatusBadge({ capture }: { capture: Capture }): ReactNode {
   if (status === 'failed') {
     return (
       <View style={styles.failure}>
-        <View style={styles.failureText} aria-live="polite">
+        <LiveRegion style={styles.failureText}>
           <Badge label="Couldn't sort — try again" icon="alert-circle-outline" tone="danger" />
           <Typography variant="caption" color="textSecondary">
             {capture.error}
           </Typography>
-        </View>
+        </LiveRegion>
         <Button
           label="Retry"
           variant="tonal"
@@ -57,8 +57,8 @@ export function SortStatusBadge({ capture }: { capture: Capture }): ReactNode {
   }
 
   return (
-    <View style={styles.pending} aria-live="polite">
+    <LiveRegion style={styles.pending}>
       <Badge {...PENDING_BADGES[status]} />
-    </View>
+    </LiveRegion>
   );
 }

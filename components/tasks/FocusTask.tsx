@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { LinkedText } from '@/components/fields/LinkedText';
-import { Button, Card, ProgressBar, Typography } from '@/components/ui';
+import { Button, Card, LiveRegion, ProgressBar, Typography } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { DURATION_MS } from '@/design';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -51,12 +51,12 @@ export function FocusTask({ task }: { task: Task }): ReactNode {
   const navigation = useNavigation();
   return (
     <Animated.View entering={FadeIn.duration(DURATION_MS.normal)} style={styles.container}>
-      <View style={styles.heading} aria-live="polite">
+      <LiveRegion style={styles.heading}>
         <Typography variant="display" headingLevel={2}>
           {task.title}
         </Typography>
         <TaskSummary task={task} />
-      </View>
+      </LiveRegion>
       {task.notes !== '' && (
         <LinkedText text={task.notes} color="textSecondary" numberOfLines={6} />
       )}

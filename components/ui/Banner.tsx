@@ -6,6 +6,7 @@ import { type Tone, TONES, useTheme } from '@/design';
 import { useStyles } from './Banner.styles';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Typography } from './Typography';
 
 interface BannerProps {
@@ -37,10 +38,10 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View style={styles.content}>
         <Icon name={icon} color={foreground} />
-        <View style={styles.textColumn} aria-live="polite">
+        <LiveRegion style={styles.textColumn}>
           {title ? <Typography variant="label">{title}</Typography> : null}
           <Typography variant="caption">{message}</Typography>
-        </View>
+        </LiveRegion>
       </View>
       {(action || secondaryAction) && (
         <View style={styles.actions}>

@@ -47,6 +47,8 @@ export function Button({
       {...touchableProps}
     >
       <View
+        // On Android, a flattened view that later gains a background loses its corner radius.
+        collapsable={false}
         style={[styles.pill, styles[size], background && { backgroundColor: colors[background] }]}
       >
         {isBusy && <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { formatCount } from '@/utils/items';
 
@@ -73,9 +74,9 @@ export function ChipRow({ label, isScrollable = false, style, children }: ChipRo
   return (
     <View role="group" aria-label={label} style={[!isScrollable && styles.wrappingRow, style]}>
       {isScrollable ? (
+        // Gesture Handler's scroll view claims a sideways drag before the tab pager can.
         <ScrollView
           horizontal
-          nestedScrollEnabled
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollingRow}

@@ -22,7 +22,6 @@ export function FocusScope({ isActive, ...viewProps }: FocusScopeProps): ReactNo
 
   return (
     <View
-      collapsable={false}
       onFocus={(event) => {
         lastFocusedRef.current = event.target;
       }}
@@ -32,7 +31,15 @@ export function FocusScope({ isActive, ...viewProps }: FocusScopeProps): ReactNo
   );
 }
 
-/** `aria-hidden` hides a subtree from screen readers, and `inert` removes it from the tab order. */
-export function getInertProps(isInert: boolean): { 'aria-hidden': boolean; inert: boolean } {
-  return { 'aria-hidden': isInert, inert: isInert };
+interface InertProps {
+  /** Hides the subtree from screen readers. */
+  'aria-hidden': boolean;
+  /** Removes the subtree from the tab order. */
+  inert: boolean;
+  /** Keeps Android from reparenting the children whenever `aria-hidden` changes. */
+  collapsable: false;
+}
+
+export function getInertProps(isInert: boolean): InertProps {
+  return { 'aria-hidden': isInert, inert: isInert, collapsable: false };
 }

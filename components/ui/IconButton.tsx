@@ -42,6 +42,7 @@ export function IconButton({
       {...touchableProps}
     >
       <View
+        collapsable={false}
         style={[
           styles.circle,
           { width: diameter, height: diameter },

@@ -9,6 +9,7 @@ import { SPACING } from '@/design';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 import { useStyles } from './ToastHost.styles';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -89,8 +90,8 @@ export function ToastHost(): ReactNode {
     : { bottom: Math.max(insets.bottom, keyboardHeight + toastClearance) + SPACING.md };
 
   return (
-    <View role="status" aria-live="polite" collapsable={false} style={[styles.host, position]}>
+    <LiveRegion role="status" style={[styles.host, position]}>
       {toast && <Toast key={toast.key} toast={toast} />}
-    </View>
+    </LiveRegion>
   );
 }

@@ -11,6 +11,9 @@ import {
 import { hasModifierKey } from './keyboardEvents';
 import { useStyles } from './Touchable.styles';
 
+/** Keeps a touch that starts a scroll from showing pressed feedback. It does not delay a tap. */
+const PRESS_FEEDBACK_DELAY_MS = 50;
+
 export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'onLongPress' | 'disabled' | 'children'
@@ -56,6 +59,9 @@ export function Touchable({
       onPress={handlePress}
       onLongPress={onLongPress && (() => onLongPress())}
       onKeyDown={handleKeyDown}
+      accessibilityActions={onLongPress && [{ name: 'longpress' }]}
+      onAccessibilityAction={onLongPress && (() => onLongPress())}
+      unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
       style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
       {...pressableProps}
     />

@@ -20,10 +20,13 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactNode {
   const { colors } = useTheme();
+  const isLiveRegion = textProps['aria-live'] === 'polite' || textProps.role === 'alert';
   return (
     <Text
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      // On Android, `Text` ignores `aria-live`, and the alert role announces nothing.
+      accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

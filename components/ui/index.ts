@@ -11,6 +11,7 @@ export { HeaderBackButton, HeaderBar } from './HeaderBar';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
+export { LiveRegion } from './LiveRegion';
 export { LoadingState } from './LoadingState';
 export { PagedListView } from './PagedListView';
 export { ProgressBar } from './ProgressBar';
