@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus, VideoView } from 'expo-video';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useStyles } from './NativePlayback.styles';
@@ -29,6 +29,16 @@ function configurePlayer(player: VideoPlayer, settings: PlayerSettings): void {
   Object.assign(player, settings);
 }
 
+/** Also reports the current status, because the player starts loading before effects run. */
+function subscribeToStatus(
+  player: VideoPlayer,
+  listener: (status: VideoPlayerStatus) => void,
+): () => void {
+  const subscription = player.addListener('statusChange', ({ status }) => listener(status));
+  listener(player.status);
+  return () => subscription.remove();
+}
+
 /** Holds one expo-video player while it is mounted, and draws nothing. */
 export function NativePlayback({
   uri,
@@ -44,16 +54,21 @@ export function NativePlayback({
   const styles = useStyles();
   const player = useVideoPlayer(uri);
   const [isLoaded, setIsLoaded] = useState(false);
+  // The status in event order. `player.status` can be ahead of an event that is still queued.
+  const reportedStatusRef = useRef<VideoPlayerStatus>('idle');
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
+    reportedStatusRef.current = status;
     if (status === 'error') onError();
     if (status !== 'readyToPlay' || isLoaded) return;
     setIsLoaded(true);
     onLoad(player.duration);
   });
+  useEffect(() => subscribeToStatus(player, (status) => handleStatus(status)), [player]);
+
   useEventListener(player, 'playingChange', (event) => {
     // The player also stops briefly while it buffers after a seek; its status is then `loading`.
-    if (!event.isPlaying && player.status === 'readyToPlay') onPause();
+    if (!event.isPlaying && reportedStatusRef.current === 'readyToPlay') onPause();
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (isPlaying) onProgress(currentTime);
