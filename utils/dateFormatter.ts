@@ -22,6 +22,12 @@ export interface DateFormatter {
   formatClockTime(clockTime: string): string;
   /** "Thu 14 Jan" */
   formatDate(date: DateInput): string;
+  /** "Thursday, 14 January 2027", always with the year. */
+  formatFullDate(date: DateInput): string;
+  /** "Jan 2027", always with the year. */
+  formatMonth(date: DateInput): string;
+  /** "T" */
+  formatWeekdayInitial(date: DateInput): string;
   /** "Today", "Tomorrow", "Yesterday" or "Thu 14 Jan" */
   formatDay(date: DateInput): string;
   /** "Today, 14:00" or "Thu 14 Jan, 14:00" */
@@ -94,6 +100,10 @@ export function createDateFormatter({ now, timeZone, locale }: DateContext): Dat
     formatDate,
     formatDay,
     formatDateTime,
+    formatFullDate: (date) =>
+      formatWithOptions(date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    formatMonth: (date) => formatWithOptions(date, { month: 'short', year: 'numeric' }),
+    formatWeekdayInitial: (date) => formatWithOptions(date, { weekday: 'narrow' }),
     formatClockTime: (clockTime) => formatTime(`${CLOCK_TIME_REFERENCE_DATE}T${clockTime}`),
     formatTimestamp(date) {
       const dayOffset = getDayOffset(date);

@@ -1,38 +1,16 @@
+import { type CalendarDayMetadata, useCalendar } from '@marceloterreiro/flash-calendar';
 import dayjs from 'dayjs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import DateTimePicker, { type CalendarDay } from 'react-native-ui-datepicker';
 
-import { Icon, Typography } from '@/components/ui';
-import { useLocale, useToday } from '@/hooks/useClock';
+import { IconButton, type IconName, Touchable, Typography } from '@/components/ui';
+import { getToggleStateProps } from '@/components/ui/toggleState';
+import { useDateFormatter, useLocale, useToday } from '@/hooks/useClock';
 import { serializeDueAt } from '@/utils/dueAt';
 
-import { CALENDAR_HEIGHT, usePickerStyles, useStyles, WEEKDAYS_HEIGHT } from './Calendar.styles';
+import { useStyles } from './Calendar.styles';
 
-function DayCell({ date, text, isSelected }: CalendarDay): ReactNode {
-  const styles = useStyles();
-  const isToday = dayjs(date).isSame(useToday(), 'day');
-  const unselectedColor = isToday ? 'brandText' : 'text';
-  return (
-    <View
-      collapsable={false}
-      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
-    >
-      <Typography
-        variant={isSelected || isToday ? 'bodyStrong' : 'body'}
-        color={isSelected ? 'onBrand' : unselectedColor}
-      >
-        {text}
-      </Typography>
-    </View>
-  );
-}
-
-const PICKER_COMPONENTS = {
-  Day: (day: CalendarDay) => <DayCell {...day} />,
-  IconPrev: <Icon name="chevron-back" />,
-  IconNext: <Icon name="chevron-forward" />,
-};
+const MONDAY = 1;
 
 interface CalendarProps {
   /** `YYYY-MM-DD`. */
@@ -40,22 +18,94 @@ interface CalendarProps {
   onChange(date: string): void;
 }
 
-export function Calendar({ value, onChange }: CalendarProps): ReactNode {
-  const pickerStyles = usePickerStyles();
-  const { firstWeekday } = useLocale();
+function DayCell({
+  day,
+  value,
+  onChange,
+}: CalendarProps & { day: CalendarDayMetadata }): ReactNode {
+  const styles = useStyles();
+  const { formatFullDate } = useDateFormatter();
+  const isToday = day.id === useToday();
+  if (day.isDifferentMonth) return <View style={styles.cell} />;
+
+  const isSelected = day.id === value;
+  const unselectedColor = isToday ? 'brandText' : 'text';
   return (
-    <DateTimePicker
-      mode="single"
-      // Noon, because the picker reparses an Intl string in which midnight can read "24:00".
-      date={dayjs(value).hour(12).valueOf()}
-      onChange={({ date }) => onChange(serializeDueAt(dayjs(date), 'date'))}
-      firstDayOfWeek={firstWeekday}
-      monthCaptionFormat="short"
-      monthsFormat="short"
-      containerHeight={CALENDAR_HEIGHT}
-      weekdaysHeight={WEEKDAYS_HEIGHT}
-      components={PICKER_COMPONENTS}
-      styles={pickerStyles}
-    />
+    <Touchable
+      aria-label={formatFullDate(day.date)}
+      onPress={() => onChange(day.id)}
+      style={styles.cell}
+      {...getToggleStateProps(isSelected)}
+    >
+      <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+        <Typography
+          variant={isSelected || isToday ? 'bodyStrong' : 'body'}
+          color={isSelected ? 'onBrand' : unselectedColor}
+        >
+          {day.displayLabel}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Calendar({ value, onChange }: CalendarProps): ReactNode {
+  const styles = useStyles();
+  const { firstWeekday } = useLocale();
+  const { formatMonth, formatWeekdayInitial } = useDateFormatter();
+  const [visibleDate, setVisibleDate] = useState(value);
+  const { calendarRowMonth, weekDaysList, weeksList } = useCalendar({
+    calendarMonthId: visibleDate,
+    // The library has no Saturday, for which Sunday is the nearest.
+    calendarFirstDayOfWeek: firstWeekday === MONDAY ? 'monday' : 'sunday',
+    getCalendarMonthFormat: formatMonth,
+    getCalendarWeekDayFormat: formatWeekdayInitial,
+    getCalendarDayFormat: (date) => String(date.getDate()),
+  });
+
+  function renderStepButton(label: string, icon: IconName, monthCount: number): ReactNode {
+    const targetDate = serializeDueAt(dayjs(visibleDate).add(monthCount, 'month'), 'date');
+    return (
+      <IconButton
+        icon={icon}
+        iconSize="md"
+        label={label}
+        onPress={() => setVisibleDate(targetDate)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.row}>
+        {renderStepButton('Previous year', 'play-back-outline', -12)}
+        {renderStepButton('Previous month', 'chevron-back', -1)}
+        <Typography variant="title" align="center" aria-live="polite" style={styles.label}>
+          {calendarRowMonth}
+        </Typography>
+        {renderStepButton('Next month', 'chevron-forward', 1)}
+        {renderStepButton('Next year', 'play-forward-outline', 12)}
+      </View>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
+        {weekDaysList.map((initial, index) => (
+          <Typography
+            key={index}
+            variant="captionStrong"
+            color="textSecondary"
+            align="center"
+            style={styles.label}
+          >
+            {initial}
+          </Typography>
+        ))}
+      </View>
+      {weeksList.map((week, index) => (
+        <View key={index} style={styles.row}>
+          {week.map((day) => (
+            <DayCell key={day.id} day={day} value={value} onChange={onChange} />
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }

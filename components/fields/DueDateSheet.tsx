@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { Button, SettingsGroup, SettingsRow, Sheet } from '@/components/ui';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
@@ -8,11 +7,8 @@ import type { DueAt } from '@/types/items';
 import { isAllDay, parseDueAt, serializeDueAt } from '@/utils/dueAt';
 import { getNextHourToday } from '@/utils/quickDates';
 
-import { useStyles } from './DueDateSheet.styles';
+import { Calendar } from './Calendar';
 import { TimeSheet } from './TimeSheet';
-
-// The picker library evaluates lodash and every dayjs locale, which must not delay start-up.
-const Calendar = lazy(async () => ({ default: (await import('./Calendar')).Calendar }));
 
 const CLOCK_TIME_FORMAT = 'HH:mm';
 
@@ -26,7 +22,6 @@ interface DueDateSheetProps {
 
 /** Open while it is mounted. */
 export function DueDateSheet({ initialValue, onSave, onClose }: DueDateSheetProps): ReactNode {
-  const styles = useStyles();
   const now = useNow();
   const { formatClockTime } = useDateFormatter();
   const initialTime = initialValue ? parseDueAt(initialValue) : dayjs(now);
@@ -61,11 +56,7 @@ export function DueDateSheet({ initialValue, onSave, onClose }: DueDateSheetProp
           </>
         }
       >
-        <View style={styles.calendar}>
-          <Suspense>
-            <Calendar value={date} onChange={setDate} />
-          </Suspense>
-        </View>
+        <Calendar value={date} onChange={setDate} />
       </Sheet>
       {isTimeSheetOpen && (
         <TimeSheet

@@ -85,7 +85,8 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
 
     test('an all-day 20 July is stored and listed as 20 July', async ({ app, phone }) => {
       await getButton(phone, 'Due, No date').click();
-      for (const name of ['Jan', 'July', '20', 'Set due date', 'Back']) {
+      await getButton(phone, 'Next month').click({ clickCount: 6 });
+      for (const name of [/20 July 2027$/, 'Set due date', 'Back']) {
         await getButton(phone, name).click();
       }
 
@@ -100,7 +101,7 @@ test.describe('with a 12-hour clock', () => {
 
   test('the picker sets a date and a PM time', async ({ app, page, phone }) => {
     await getButton(phone, 'Due, No date').click();
-    await getButton(phone, '14').click();
+    await getButton(phone, 'Thursday, January 14, 2027').click();
     await expectNoAxeViolations(page);
     await getButton(phone, 'Time, All day').click();
     await getField(phone, 'Hour').fill('2');
