@@ -37,7 +37,10 @@ function DayCell({
       style={styles.cell}
       {...getToggleStateProps(isSelected)}
     >
-      <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+      <View
+        collapsable={false}
+        style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+      >
         <Typography
           variant={isSelected || isToday ? 'bodyStrong' : 'body'}
           color={isSelected ? 'onBrand' : unselectedColor}
