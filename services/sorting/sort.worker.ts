@@ -16,6 +16,7 @@ import { runSortJob } from './sortJob';
 import { clearQueuePause, getQueueResumeAtMs, hasSortWork } from './sortQueue.repository';
 import {
   cancelAllSortJobs,
+  cancelAutomaticSortJobs,
   claimQueuedCaptures,
   enqueueCaptures,
   requeueOrphanedCaptures,
@@ -28,11 +29,14 @@ export interface SortWorker extends Worker {
   addProposalListener(listener: (captureId: string) => void): Unsubscribe;
 }
 
-/** True for a new text capture and for a recording's first transcript. Imports are never sent. */
+/** Only a capture made while auto-sort is on is sent. A recording's job waits for its transcript. */
 function isAutoSortTrigger({ previous, current }: ItemChange): boolean {
-  if (current?.type !== 'capture' || current.source === 'import') return false;
-  const hadText = previous?.type === 'capture' && getCaptureText(previous) !== '';
-  return !hadText && getCaptureText(current) !== '';
+  return !previous && current?.type === 'capture' && current.source !== 'import';
+}
+
+function isFirstTranscript({ previous, current }: ItemChange): boolean {
+  if (previous?.type !== 'capture' || current?.type !== 'capture') return false;
+  return getCaptureText(previous) === '' && getCaptureText(current) !== '';
 }
 
 /** True when Undo or Restore brings back a capture that was `processing` when it left the Inbox. */
@@ -66,7 +70,8 @@ export function createSortWorker(
   async function claimCaptures(): Promise<Capture[]> {
     const { isOnline } = await network.getState();
     return database.runTransaction(async (transaction) => {
-      await enqueueCaptures(transaction, autoSortCaptureIds.splice(0));
+      await enqueueCaptures(transaction, autoSortCaptureIds.splice(0), 'automatic');
+      if (!settings.getSettings().autoSort) await cancelAutomaticSortJobs(transaction);
       await requeueOrphanedCaptures(transaction, (captureId) => runningJobs.has(captureId));
       const pauseMs = (await getQueueResumeAtMs(transaction)) - clock.getNow().getTime();
       cancelResumeTimer?.();
@@ -104,12 +109,15 @@ export function createSortWorker(
     const triggers =
       aiEnabled && autoSort && !isImport ? itemChanges.filter(isAutoSortTrigger) : [];
     autoSortCaptureIds.push(...triggers.flatMap(({ current }) => current?.id ?? []));
-    if (isReplaced || triggers.length > 0 || itemChanges.some(isRestoredAsProcessing))
-      startProcessing();
+    const canResumeJob =
+      itemChanges.some(isFirstTranscript) || itemChanges.some(isRestoredAsProcessing);
+    if (isReplaced || triggers.length > 0 || canResumeJob) startProcessing();
   }
 
   function handleSettingsChange({ previous, current }: SettingsChange): void {
-    if (previous.aiEnabled !== current.aiEnabled) startProcessing();
+    if (previous.aiEnabled !== current.aiEnabled || previous.autoSort !== current.autoSort) {
+      startProcessing();
+    }
     if (previous.aiBaseUrl === current.aiBaseUrl && previous.aiModel === current.aiModel) return;
     // A Retry-After applies only to the server and model that sent it.
     crashLog.runInBackground('sort.resume', async () => {

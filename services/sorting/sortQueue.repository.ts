@@ -2,6 +2,8 @@ import { selectItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
+export type SortJobOrigin = 'manual' | 'automatic';
+
 const PROCESSING_CONDITION = "state = 'processing' AND deleted_at IS NULL";
 const HAS_TEXT_CONDITION = "coalesce(text, transcript, '') <> ''";
 
@@ -61,12 +63,37 @@ export async function isSortJobCurrent(reader: SqlExecutor, capture: Capture): P
   return rows.length > 0;
 }
 
-/** An existing job keeps its position and its attempt count. */
-export async function insertSortJobs(writer: SqlExecutor, captureIds: string[]): Promise<void> {
+/** An existing job keeps its position and attempt count, and stays manual once it is manual. */
+export async function insertSortJobs(
+  writer: SqlExecutor,
+  captureIds: string[],
+  origin: SortJobOrigin,
+): Promise<void> {
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
   await writer.runStatement(
-    'INSERT OR IGNORE INTO sort_jobs (capture_id) SELECT value FROM json_each(?)',
-    [JSON.stringify(captureIds)],
+    `INSERT INTO sort_jobs (capture_id, is_automatic) SELECT value, ? FROM json_each(?) WHERE true
+     ON CONFLICT (capture_id) DO UPDATE SET is_automatic = is_automatic AND excluded.is_automatic`,
+    [Number(origin === 'automatic'), JSON.stringify(captureIds)],
   );
+}
+
+/** Null when the capture has no job. */
+export async function findJobOrigin(
+  reader: SqlExecutor,
+  captureId: string,
+): Promise<SortJobOrigin | null> {
+  const [row] = await reader.queryRows<{ origin: SortJobOrigin }>(
+    "SELECT iif(is_automatic, 'automatic', 'manual') AS origin FROM sort_jobs WHERE capture_id = ?",
+    [captureId],
+  );
+  return row?.origin ?? null;
+}
+
+export async function selectAutomaticJobIds(reader: SqlExecutor): Promise<string[]> {
+  const rows = await reader.queryRows<{ captureId: string }>(
+    'SELECT capture_id AS captureId FROM sort_jobs WHERE is_automatic',
+  );
+  return rows.map((row) => row.captureId);
 }
 
 export async function setAttemptCount(

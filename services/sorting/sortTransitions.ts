@@ -9,10 +9,13 @@ import {
   deleteAllSortJobs,
   deleteSortJob,
   findAttemptCount,
+  findJobOrigin,
   insertSortJobs,
+  selectAutomaticJobIds,
   selectProcessingCaptures,
   selectQueuedCaptures,
   setAttemptCount,
+  type SortJobOrigin,
 } from './sortQueue.repository';
 
 // No transition sets `updatedAt`: Undo reads a changed `updatedAt` as an edit by the user.
@@ -21,6 +24,7 @@ import {
 export async function enqueueCaptures(
   transaction: Transaction,
   captureIds: string[],
+  origin: SortJobOrigin,
 ): Promise<Capture[]> {
   const proposedIds = await findProposedCaptureIds(transaction, captureIds);
   const captures = (await findItemsOfType(transaction, 'capture', captureIds)).filter(
@@ -29,6 +33,7 @@ export async function enqueueCaptures(
   await insertSortJobs(
     transaction,
     captures.map((capture) => capture.id),
+    origin,
   );
   const failedCaptures = captures.filter((capture) => capture.state === 'failed');
   await updateItems(transaction, failedCaptures, { state: 'inbox', error: null });
@@ -67,18 +72,21 @@ export async function finishSortJob(
   await updateItem(transaction, capture, { state, error });
 }
 
-/** Requeues `processing` rows that have no request: left by a killed process, a restore or Undo. */
+/** Requeues `processing` rows that have no request: left by a killed process or by Undo. */
 export async function requeueOrphanedCaptures(
   transaction: Transaction,
   isInFlight: (captureId: string) => boolean,
 ): Promise<void> {
   const captures = await selectProcessingCaptures(transaction);
   const orphanedCaptures = captures.filter((capture) => !isInFlight(capture.id));
-  await insertSortJobs(
-    transaction,
-    orphanedCaptures.map((capture) => capture.id),
-  );
+  for (const { id } of orphanedCaptures) {
+    await insertSortJobs(transaction, [id], (await findJobOrigin(transaction, id)) ?? 'manual');
+  }
   await updateItems(transaction, orphanedCaptures, { state: 'inbox' });
+}
+
+export async function cancelAutomaticSortJobs(transaction: Transaction): Promise<void> {
+  for (const id of await selectAutomaticJobIds(transaction)) await finishSortJob(transaction, id);
 }
 
 export async function cancelAllSortJobs(transaction: Transaction): Promise<void> {

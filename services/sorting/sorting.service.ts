@@ -7,7 +7,7 @@ import { getCaptureText } from '@/utils/items';
 
 import { findProposedCaptureIds } from './proposal.repository';
 import type { SortWorker } from './sort.worker';
-import { findAttemptCount } from './sortQueue.repository';
+import { findJobOrigin } from './sortQueue.repository';
 import { enqueueCaptures } from './sortTransitions';
 
 export interface SortingService extends Pick<SortWorker, 'addProposalListener'> {
@@ -29,14 +29,16 @@ export function createSortingService(
     if ((await findProposedCaptureIds(reader, [captureId])).size > 0) return 'ready';
     if (!settings.getSettings().aiEnabled) return 'idle';
     if (capture.state === 'processing' || capture.state === 'failed') return capture.state;
-    if ((await findAttemptCount(reader, captureId)) === null) return 'idle';
-    return getCaptureText(capture) ? 'queued' : 'awaitingTranscript';
+    const origin = await findJobOrigin(reader, captureId);
+    if (origin && getCaptureText(capture)) return 'queued';
+    // Auto-sort queues every recording, including those that will never have a transcript.
+    return origin === 'manual' ? 'awaitingTranscript' : 'idle';
   }
 
   return {
     async requestSort(captureIds) {
       const captures = await database.runTransaction((transaction) =>
-        enqueueCaptures(transaction, captureIds),
+        enqueueCaptures(transaction, captureIds, 'manual'),
       );
       crashLog.runInBackground('sort.process', worker.processPendingWork);
       return captures.length;

@@ -4,6 +4,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { executeTransaction, type Transaction } from '@/services/database/database.service';
 import { clearMissedFlags, discardNextAlerts } from '@/services/reminders/reminderIndex.repository';
 import type { Settings } from '@/services/settings/settings.schema';
+import { cancelAllSortJobs } from '@/services/sorting/sortTransitions';
 import type { SqlConnection, SqlExecutor } from '@/types/database';
 
 import { selectTrackedAudio } from '../audioHolds.repository';
@@ -32,10 +33,12 @@ export async function swapDatabase(
   settingsPatch: Partial<Settings>,
   prepareIncoming: (live: SqlConnection, incoming: Transaction) => Promise<void>,
 ): Promise<void> {
-  const { database, platform, crashLog } = core;
+  const { database, platform } = core;
   await database.runExclusive(async (live) => {
     await runOnDatabaseFile(platform.databaseDriver, WORK_DATABASE_PATH, (connection) =>
       executeTransaction(connection, async (incoming) => {
+        // The copy's jobs were requested under other AI settings, possibly for another server.
+        await cancelAllSortJobs(incoming);
         await prepareIncoming(live, incoming);
         await transferInstallState(live, incoming);
         await setPendingSettings(incoming, settingsPatch);
@@ -45,6 +48,5 @@ export async function swapDatabase(
   });
   await applyPendingSettings(core);
   database.notifyReplaced();
-  // The swap is committed, and the next purge retries a failed deletion.
-  await deleteQueuedAudio(core).catch((error) => crashLog.reportError('audio.delete', error));
+  await deleteQueuedAudio(core);
 }

@@ -2,7 +2,9 @@ export const SORTING_MIGRATION = `
   -- Captures that wait for the Sorter or are being sorted. Rows are processed in rowid order.
   CREATE TABLE sort_jobs (
     capture_id TEXT PRIMARY KEY REFERENCES captures (id) ON DELETE CASCADE,
-    attempt_count INTEGER NOT NULL DEFAULT 0
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    -- 1 when only auto-sort has requested the job.
+    is_automatic INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
   -- At most one row: the end of the latest Retry-After interval.

@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+
+import { restoreFile, saveArchive } from '@/test/services/backup/support';
+import { createTestApp, type TestApp } from '@/test/support/testApp';
+
+import { createAutoSortApp, deferAnswers, OFFLINE, ONLINE } from './support';
+
+async function listSentTexts(app: TestApp) {
+  await app.services.processPendingWork();
+  return app.platform.aiClient.sortCalls.map((call) => call.text);
+}
+
+test('a recording from before auto-sort was on is not sent when it is transcribed', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addVoiceCapture();
+  await app.services.settings.updateSettings({ aiEnabled: true, autoSort: true });
+
+  await app.services.captures.editCaptureText(id, 'private');
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
+
+test('a recording made with auto-sort on is sent when it is transcribed after a restart', async () => {
+  const app = await createAutoSortApp();
+  const { id } = await app.addVoiceCapture();
+  await app.services.processPendingWork();
+  await app.restartApp();
+
+  await app.services.captures.editCaptureText(id, 'milk');
+
+  await expect.poll(() => app.platform.aiClient.sortCalls, { timeout: 20_000 }).toHaveLength(1);
+});
+
+test('a recording that auto-sort has queued shows no badge without a transcript', async () => {
+  const app = await createAutoSortApp();
+  const { id } = await app.addVoiceCapture();
+  await app.services.processPendingWork();
+
+  expect(await app.services.sorting.getSortStatus(id)).toBe('idle');
+});
+
+test('turning auto-sort off cancels the captures that it has queued', async () => {
+  const app = await createAutoSortApp();
+  app.platform.network.setState(OFFLINE);
+  await app.addTextCapture('private');
+  await app.services.processPendingWork();
+
+  await app.services.settings.updateSettings({ autoSort: false });
+  app.platform.network.setState(ONLINE);
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
+
+test('turning auto-sort off keeps a sort that the user requested', async () => {
+  const app = await createAutoSortApp();
+  app.platform.network.setState(OFFLINE);
+  const { id } = await app.addTextCapture('milk');
+  await app.services.processPendingWork();
+  await app.services.sorting.requestSort([id]);
+
+  await app.services.settings.updateSettings({ autoSort: false });
+  app.platform.network.setState(ONLINE);
+
+  expect(await listSentTexts(app)).toEqual(['milk']);
+});
+
+test('a restore does not send the captures that were queued in the backup', async () => {
+  const source = await createAutoSortApp();
+  source.platform.network.setState(OFFLINE);
+  await source.addTextCapture('private');
+  await source.services.processPendingWork();
+  const app = await createAutoSortApp();
+
+  await restoreFile(app, await saveArchive(source));
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
+
+test('a restore does not send the captures that were being sorted in the backup', async () => {
+  const source = await createAutoSortApp();
+  const answers = deferAnswers(source);
+  await source.addTextCapture('private');
+  await answers.waitForRequest();
+  const app = await createAutoSortApp();
+
+  await restoreFile(app, await saveArchive(source));
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
