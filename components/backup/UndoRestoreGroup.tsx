@@ -48,7 +48,7 @@ export function UndoRestoreGroup(): ReactNode {
       <ConfirmSheet
         isOpen={openSheet === 'undo'}
         title="Undo the restore?"
-        message="This brings back what you had before it. Anything new you have added since is kept. The restored items go, with any edits to them."
+        message="This brings back what you had before it. Anything you have added or written in since is kept. The other restored items go."
         confirmLabel="Undo restore"
         onConfirm={undoRestore}
         onClose={() => setOpenSheet(null)}

@@ -1,7 +1,6 @@
 import { DAY_MS } from '@/constants/time';
 import { deleteQueuedAudio } from '@/services/audio/audioFiles';
 import type { CoreServices } from '@/services/coreServices';
-import { hasElapsed } from '@/utils/elapsedTime';
 
 import { releaseAudio, selectHolders } from './audioHolds.repository';
 import { getSafetyCopyPath, SAFETY_COPY_DIRECTORY, WORK_DIRECTORY } from './backupPaths';
@@ -14,8 +13,10 @@ async function pruneSafetyCopies({ database, platform }: CoreServices): Promise<
   const fileNames = await files.listFileNames(SAFETY_COPY_DIRECTORY);
   const filePaths = fileNames.map((fileName) => `${SAFETY_COPY_DIRECTORY}/${fileName}`);
   const copies = await database.runRead(selectSafetyCopies);
+  // Not `hasElapsed`, for which a clock that was set back would expire every copy.
+  const cutoffMs = clock.getNow().getTime() - UNDO_PERIOD_DAYS * DAY_MS;
   const keptIds = copies
-    .filter((copy) => !hasElapsed(copy.createdAt, UNDO_PERIOD_DAYS * DAY_MS, clock.getNow()))
+    .filter((copy) => Date.parse(copy.createdAt) > cutoffMs)
     .map((copy) => copy.id)
     .filter((id) => filePaths.includes(getSafetyCopyPath(id)));
 

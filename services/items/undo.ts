@@ -5,6 +5,12 @@ import { UserFacingError } from '@/utils/errors';
 import { findItems } from './itemRead.repository';
 import { applyItemChanges } from './itemWrite.repository';
 
+const TEXT_FIELDS = ['text', 'transcript', 'title', 'notes', 'body', 'steps', 'tags'];
+
+function isFieldEqual(first: Item, second: Item, field: string): boolean {
+  return JSON.stringify(first[field as keyof Item]) === JSON.stringify(second[field as keyof Item]);
+}
+
 /** Merges successive changes of one item into a single change, keyed by item id. */
 function mergeChangesById(changes: ItemChange[]): Map<string, ItemChange> {
   const changesById = new Map<string, ItemChange>();
@@ -21,15 +27,20 @@ function mergeChangesById(changes: ItemChange[]): Map<string, ItemChange> {
 function revertItem(stored: Item | null, { previous, current }: ItemChange): Item | null {
   if (!stored || !previous || previous.type !== current?.type) return previous;
   const modifiedFields = Object.entries(previous).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(current[field as keyof Item]),
+    ([field]) => !isFieldEqual(previous, current, field),
   );
   return { ...stored, ...Object.fromEntries(modifiedFields) };
 }
 
 function canRevert(stored: Item | null, { previous, current }: ItemChange): boolean {
   if (stored?.type !== current?.type) return false;
+  if (!stored || !current) return true;
   // Reverting an insert or a conversion drops the whole row, with any edits made since.
-  return previous?.type === current?.type || stored?.updatedAt === current?.updatedAt;
+  if (previous?.type !== current.type) return stored.updatedAt === current.updatedAt;
+  // Reverting a text field that was edited again would drop that edit.
+  return TEXT_FIELDS.every(
+    (field) => isFieldEqual(previous, current, field) || isFieldEqual(current, stored, field),
+  );
 }
 
 async function revertChanges(transaction: Transaction, changes: ItemChange[]): Promise<void> {

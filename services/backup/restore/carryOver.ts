@@ -1,6 +1,7 @@
 import type { Transaction } from '@/services/database/database.service';
 import { findItems } from '@/services/items/itemRead.repository';
-import { applyItemChanges } from '@/services/items/itemWrite.repository';
+import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
+import { getSearchableText } from '@/services/search/searchableText';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 import { getSourceCaptureId } from '@/utils/items';
@@ -34,11 +35,21 @@ function unsortCapturesWithoutResult(items: Item[]): Item[] {
   });
 }
 
-/** Copies the items with `itemIds`, the captures they were made from, and any AI proposals. */
+/** True when `replacement` lacks part of the text of `item`. */
+function isTextLost(item: Item, replacement: Item): boolean {
+  const replacementText = Object.values(getSearchableText(replacement)).join('\n');
+  return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
+}
+
+/**
+ * Copies the items with `itemIds`, the captures they were made from, and any AI proposals. An item
+ * in `destination` whose text would be overwritten is kept under a new id.
+ */
 export async function carryOverItems(
   source: SqlExecutor,
   destination: Transaction,
   itemIds: string[],
+  generateId: () => string,
 ): Promise<void> {
   const newItems = await findItems(source, itemIds);
   const sourceCaptureIds = newItems.flatMap((item) => getSourceCaptureId(item) ?? []);
@@ -54,6 +65,12 @@ export async function carryOverItems(
       current: item,
     })),
   );
+  const overwrittenItems = items.flatMap((item) => {
+    const stored = storedItemsById.get(item.id);
+    return stored && isTextLost(stored, item) ? { ...stored, id: generateId() } : [];
+  });
+  await insertItems(destination, unsortCapturesWithoutResult(overwrittenItems));
+
   const clauses = 'WHERE capture_id IN (SELECT value FROM json_each(?))';
   for (const tableName of ['sort_jobs', 'sort_proposals']) {
     await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);

@@ -106,7 +106,7 @@ function swapWithSafetyCopy(
     await copyRows(live, incoming, 'audio_holds');
     await insertSafetyCopy(incoming, safetyCopy);
     await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-    await carryOverItems(live, incoming, getAddedItemIds());
+    await carryOverItems(live, incoming, getAddedItemIds(), core.platform.generateId);
   });
 }
 

@@ -9,9 +9,9 @@ import { carryOverItems } from './carryOver';
 import { swapDatabase } from './databaseSwap';
 import { selectItemIdsAddedSinceRestore, selectSafetyCopies } from './safetyCopy.repository';
 
-/** Undoes the latest restore, and keeps the items that were created since. */
+/** Undoes the latest restore, and keeps the items that were created or reworded since. */
 export async function restoreSafetyCopy(core: CoreServices, operation: Operation): Promise<void> {
-  const { databaseDriver, files } = core.platform;
+  const { databaseDriver, files, generateId } = core.platform;
   const [safetyCopy] = await core.database.runRead(selectSafetyCopies);
   if (!safetyCopy || !(await files.getFileInfo(getSafetyCopyPath(safetyCopy.id)))) {
     throw new BackupError('noSafetyCopy', 'No safety copy exists');
@@ -22,6 +22,6 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
   // The app may have been updated since the restore.
   await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, migrateDatabase);
   await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>
-    carryOverItems(live, incoming, await selectItemIdsAddedSinceRestore(live)),
+    carryOverItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId),
   );
 }

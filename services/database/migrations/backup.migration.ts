@@ -8,6 +8,20 @@ const BASELINE_TRIGGERS = ['captures', 'tasks', 'memories'].flatMap((table) =>
   ),
 );
 
+const TEXT_COLUMNS = {
+  captures: ['text', 'transcript'],
+  tasks: ['title', 'notes', 'steps', 'tags'],
+  memories: ['title', 'body', 'tags'],
+};
+
+const RESTORED_ITEM_TRIGGERS = Object.entries(TEXT_COLUMNS).map(
+  ([table, columns]) => `
+    CREATE TRIGGER restored_items_${table}_edit AFTER UPDATE ON ${table}
+    WHEN ${columns.map((column) => `new.${column} IS NOT old.${column}`).join(' OR ')} BEGIN
+      DELETE FROM restored_items WHERE id = new.id;
+    END;`,
+);
+
 export const BACKUP_MIGRATION = `
   -- Has a row only while no item has changed since the latest backup started.
   -- backup_id is NULL until that backup is uploaded.
@@ -31,8 +45,9 @@ export const BACKUP_MIGRATION = `
     previous_settings TEXT NOT NULL
   ) STRICT;
 
-  -- The items that came from the latest restored archive. An undo keeps all others.
+  -- The items from the latest restored archive whose text is unedited. An undo keeps all others.
   CREATE TABLE restored_items (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+  ${RESTORED_ITEM_TRIGGERS.join('')}
 
   -- A settings patch that was committed with a restore and is not yet in the settings store.
   CREATE TABLE pending_settings (patch TEXT NOT NULL) STRICT;

@@ -71,10 +71,11 @@ test('undo keeps a draft', async () => {
   expect(await readTitles(app)).toContain('Typing');
 });
 
-test('a capture that was added to a restored memory returns to the Inbox', async () => {
-  const { app, memory } = await createRestoredApp();
-  const capture = await app.addTextCapture('Gate 4417');
-  await app.services.memories.appendCapture(memory.id, capture.id);
+test('a capture that added no words to a restored task returns to the Inbox', async () => {
+  const { app, source } = await createRestoredApp();
+  const [task] = (await source.services.tasks.listSection('noDate')).items;
+  const capture = await app.addTextCapture(task.title);
+  await app.services.duplicates.mergeIntoTask(capture.id, task.id);
 
   await app.services.backup.undoRestore();
 
@@ -115,4 +116,46 @@ test.each<[string, (app: TestApp) => Promise<void>]>([
   expect(listBackupFiles(app)).toEqual([]);
   expect(await readLibrary(app)).toEqual(await readLibrary(source));
   await expect(app.services.backup.undoRestore()).rejects.toMatchObject({ kind: 'noSafetyCopy' });
+});
+
+test('a clock that is set back does not delete the safety copy', async () => {
+  const { app } = await createRestoredApp();
+
+  app.platform.clock.setTime('2009-01-01T00:00:00.000Z');
+  await app.services.processPendingWork();
+
+  expect(await app.services.backup.findSafetyCopy()).not.toBeNull();
+});
+
+test('undo keeps a restored item whose words were edited', async () => {
+  const { app, memory } = await createRestoredApp();
+  await app.services.memories.updateMemory(memory.id, { body: 'Gate 4417' });
+
+  await app.services.backup.undoRestore();
+
+  expect(await app.services.memories.getMemory(memory.id)).toMatchObject({ body: 'Gate 4417' });
+});
+
+test('undo keeps both versions of an item that was edited before and after the restore', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addMemory('Gate');
+  const archivePath = await saveArchive(app);
+  await app.services.memories.updateMemory(id, { title: 'Gate 4417' });
+  await restoreFile(app, archivePath);
+  await app.services.memories.updateMemory(id, { title: 'Gate is green' });
+
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Gate 4417', 'Gate is green']);
+});
+
+test('undo keeps one version of an item whose edit only added words', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addMemory('Gate');
+  await restoreFile(app, await saveArchive(app));
+  await app.services.memories.updateMemory(id, { title: 'Gate 4417' });
+
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Gate 4417']);
 });

@@ -44,3 +44,13 @@ test('undo refuses to drop a created item that was edited since', async () => {
   await expect(sorting.undo()).rejects.toThrow('edited');
   expect(await app.services.tasks.getTask(editedTask.id)).toEqual(editedTask);
 });
+
+test('undo refuses to overwrite words that were typed since', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addMemory('Gate', { body: 'code 4417' });
+  const capture = await app.addTextCapture('side door');
+  const addition = await app.services.memories.appendCapture(id, capture.id);
+  const [editedMemory] = await app.services.memories.updateMemory(id, { body: 'new code 9001' });
+  await expect(addition.undo()).rejects.toThrow('edited');
+  expect(await app.services.memories.getMemory(id)).toEqual(editedMemory);
+});
