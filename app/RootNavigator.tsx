@@ -11,6 +11,7 @@ import { BackupScreen } from './BackupScreen';
 import { CaptureDetailScreen } from './CaptureDetailScreen';
 import { CrashLogScreen } from './CrashLogScreen';
 import { HomeScreen } from './HomeScreen';
+import { ImportScreen } from './ImportScreen';
 import { JustOneThingScreen } from './JustOneThingScreen';
 import { LicensesScreen } from './LicensesScreen';
 import { MemoryDetailScreen } from './MemoryDetailScreen';

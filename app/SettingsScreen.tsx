@@ -7,6 +7,7 @@ import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow'
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { TrashRetentionRow } from '@/components/settings/TrashRetentionRow';
 import { AiSettingsRow } from '@/components/sorting/AiSettingsRow';
+import { TransferSettingsRows } from '@/components/transfer/TransferSettingsRows';
 import { Screen, SettingsGroup } from '@/components/ui';
 
 export function SettingsScreen(): ReactNode {

@@ -10,6 +10,7 @@ import { AddToMemorySheet } from '@/components/memories/AddToMemorySheet';
 import { ParkedNotice } from '@/components/parking/ParkedNotice';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
+import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { Button, Card, IconButton } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { LIMITS } from '@/constants/limits';

@@ -2,6 +2,7 @@ import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { Banner, Button, IconButton } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import type { AutosaveStatus } from '@/hooks/useAutosave';

@@ -22,12 +22,13 @@ export async function queueUnreferencedAudio(
 
 export function selectPendingAudioDeletions(
   reader: SqlExecutor,
+  afterPath: string,
   limit: number,
 ): Promise<{ audioPath: string; isReferenced: 0 | 1 }[]> {
   return reader.queryRows(
     `SELECT audio_path AS audioPath, ${buildIsReferencedSql('pending.audio_path')} AS isReferenced
-     FROM pending_audio_deletions AS pending LIMIT ?`,
-    [limit],
+     FROM pending_audio_deletions AS pending WHERE audio_path > ? ORDER BY audio_path LIMIT ?`,
+    [afterPath, limit],
   );
 }
 

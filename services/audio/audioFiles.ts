@@ -1,5 +1,6 @@
 import { AUDIO_DIRECTORY } from '@/constants/storage';
 import type { CoreServices } from '@/services/coreServices';
+import type { SqlExecutor } from '@/types/database';
 
 import { clearAudioDeletions, selectPendingAudioDeletions } from './audio.repository';
 
@@ -10,21 +11,38 @@ export function getAudioFilePath(audioPath: string): string {
   return `${AUDIO_DIRECTORY}/${audioPath}`;
 }
 
-/** Deletes the files queued by `queueUnreferencedAudio`. Safe to repeat after a kill. */
-export async function deleteQueuedAudio({ database, platform }: CoreServices): Promise<void> {
-  let batchSize: number;
-  do {
-    // Exclusive, so that a restore cannot make a file referenced between the check and the delete.
-    batchSize = await database.runExclusive(async (connection) => {
-      const deletions = await selectPendingAudioDeletions(connection, DELETION_BATCH_SIZE);
-      for (const { audioPath, isReferenced } of deletions) {
-        if (!isReferenced) await platform.files.deleteFile(getAudioFilePath(audioPath));
-      }
-      await clearAudioDeletions(
-        connection,
-        deletions.map((deletion) => deletion.audioPath),
-      );
-      return deletions.length;
-    });
-  } while (batchSize === DELETION_BATCH_SIZE);
+/** Resolves to the last path of a full batch, and to null when the queue has no further batch. */
+async function deleteAudioBatch(
+  { crashLog, platform }: CoreServices,
+  connection: SqlExecutor,
+  afterPath: string,
+): Promise<string | null> {
+  const deletions = await selectPendingAudioDeletions(connection, afterPath, DELETION_BATCH_SIZE);
+  const finishedPaths: string[] = [];
+  for (const { audioPath, isReferenced } of deletions) {
+    try {
+      if (!isReferenced) await platform.files.deleteFile(getAudioFilePath(audioPath));
+      finishedPaths.push(audioPath);
+    } catch (error) {
+      await crashLog.reportError('audio.deleteFile', error);
+    }
+  }
+  await clearAudioDeletions(connection, finishedPaths);
+  return deletions[DELETION_BATCH_SIZE - 1]?.audioPath ?? null;
+}
+
+/**
+ * Deletes the files queued by `queueUnreferencedAudio`. Never rejects, because the caller's change
+ * is already committed: after a failure or a kill, a file stays queued for the next call.
+ */
+export async function deleteQueuedAudio(core: CoreServices): Promise<void> {
+  // Exclusive, so that a restore cannot make a file referenced between the check and the delete.
+  const runBatch = (afterPath: string): Promise<string | null> =>
+    core.database.runExclusive((connection) => deleteAudioBatch(core, connection, afterPath));
+  try {
+    let afterPath: string | null = '';
+    while (afterPath !== null) afterPath = await runBatch(afterPath);
+  } catch (error) {
+    await core.crashLog.reportError('audio.delete', error);
+  }
 }

@@ -65,7 +65,7 @@ export function buildCaptures(input: CaptureInput, platform: Platform): Capture[
 }
 
 export function createIntakeService(core: CoreServices): IntakeService {
-  const { database, platform, crashLog } = core;
+  const { database, platform } = core;
 
   async function saveCaptures(inputs: CaptureInput[]): Promise<IntakeResult[]> {
     const inputIds = inputs.flatMap((input) => input.id ?? []);
@@ -93,10 +93,7 @@ export function createIntakeService(core: CoreServices): IntakeService {
       await queueUnreferencedAudio(transaction, discardedAudioPaths);
     });
 
-    if (discardedAudioPaths.length > 0) {
-      // The batch is committed, and the next purge retries a failed deletion.
-      await deleteQueuedAudio(core).catch((error) => crashLog.reportError('audio.delete', error));
-    }
+    if (discardedAudioPaths.length > 0) await deleteQueuedAudio(core);
     return results;
   }
 

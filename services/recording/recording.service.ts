@@ -35,8 +35,6 @@ export interface RecordingService {
   cancelRecording(): Promise<void>;
   /** The object's identity changes only when the state does. */
   getState(): RecordingState;
-  /** Non-null from the start of a recording until its capture is committed. */
-  getActiveRecordingId(): string | null;
   addStateListener(listener: () => void): Unsubscribe;
   addResultListener(listener: (result: RecordingResult) => void): Unsubscribe;
 }
@@ -155,7 +153,6 @@ export function createRecordingService(
       await closeSession(({ session }) => session.cancel());
     },
     getState: () => state,
-    getActiveRecordingId: () => activeRecording?.request.id ?? null,
     addStateListener: stateEmitter.addListener,
     addResultListener: resultEmitter.addListener,
   };

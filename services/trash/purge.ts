@@ -2,6 +2,7 @@ import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
 import type { Transaction } from '@/services/database/database.service';
 import { findItemsByCaptureIds, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { deleteItems } from '@/services/items/itemWrite.repository';
+import { insertCompactionRequest } from '@/services/search/compaction.repository';
 import type { Item } from '@/types/items';
 
 /**
@@ -9,7 +10,9 @@ import type { Item } from '@/types/items';
  * more is queued; call `deleteQueuedAudio` after the commit.
  */
 export async function purgeItems(transaction: Transaction, items: Item[]): Promise<void> {
+  if (items.length === 0) return;
   await deleteItems(transaction, items);
+  await insertCompactionRequest(transaction);
 
   const captures = await findOriginalCaptures(transaction, items);
   const captureIds = captures.map((capture) => capture.id);

@@ -22,4 +22,7 @@ export const SEARCH_MIGRATION = `
     INSERT INTO search_term_trigrams (search_term_trigrams, rowid, term)
     VALUES ('delete', old.id, old.term);
   END;
+
+  -- One row per purge whose words can still be in FTS5 segments or in the write-ahead log.
+  CREATE TABLE compaction_requests (id INTEGER PRIMARY KEY) STRICT;
 `;
