@@ -3,8 +3,7 @@ import ICAL from 'ical.js';
 import { SECOND_MS } from '@/constants/time';
 import type { CoreServices } from '@/services/coreServices';
 import { type AlertSettings, getAlertTime } from '@/services/reminders/alerts';
-import { parseRepeatRule, serializeRepeatRule } from '@/services/repeats/repeatRule';
-import { generateRounds } from '@/services/repeats/taskSchedule';
+import { serializeRepeatRule } from '@/services/repeats/repeatRule';
 import type { DueAt, Task } from '@/types/items';
 import { getDueKind, isAllDay, parseDueAt } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
@@ -13,6 +12,7 @@ import { joinParagraphs } from '@/utils/text';
 import { REPEAT_FROM_DONE_PROPERTY } from '../exportFormat';
 import { formatStepLines } from '../itemText';
 import type { ReportProgress } from '../progress';
+import { getRemainingRepeat } from '../remainingRepeat';
 import { forEachItemPage, type ItemQuery, type WriteText } from './itemPages';
 
 const DATED_TASKS: ItemQuery<'task'> = {
@@ -35,8 +35,7 @@ function convertTime(time: DueAt): ICAL.Time {
 
 /** The rule as counted from `dueAt`, with an UNTIL of the same value type as DTSTART. */
 function convertRepeat(task: Task, dueAt: DueAt, repeatRule: string): ICAL.Recur {
-  const rule = parseRepeatRule(repeatRule);
-  if (rule.count && !task.repeatFromDone) rule.count = [...generateRounds(task, -Infinity)].length;
+  const rule = getRemainingRepeat({ ...task, repeatRule });
   if (rule.until && !rule.until.includes('T') && !isAllDay(dueAt)) rule.until += 'T235959';
   return ICAL.Recur.fromString(serializeRepeatRule(rule));
 }

@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
 
 import { SECOND_MS } from '@/constants/time';
-import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
-import { changeDueAt, completeRound } from '@/services/repeats/taskSchedule';
+import { normalizeRepeatRule, serializeRepeatRule } from '@/services/repeats/repeatRule';
+import { completeRound } from '@/services/repeats/taskSchedule';
 import type { DueAt } from '@/types/items';
 import { parseDueAt } from '@/utils/dueAt';
 
@@ -17,6 +17,7 @@ import {
 import { createDateReader } from '../reading/dateReader';
 import type { ReadContext, RecordDraft } from '../reading/readContext';
 import { convertToInstant, formatNoteDate, getReminderOffset } from '../reading/timestamps';
+import { getRemainingRepeat } from '../remainingRepeat';
 
 type ReadDate = (component: ICAL.Component, propertyName: string) => DueAt | null;
 
@@ -134,9 +135,9 @@ function completeOccurrence(series: RecordDraft, occurrence: DueAt): void {
     series.isDone = true;
     return;
   }
-  const patch = changeDueAt({ ...task, reminderOffsetMin: null }, nextDueAt);
+  const remainingRepeat = getRemainingRepeat({ ...task, dueAt: nextDueAt, repeatStart: dueAt });
   series.dueAt = nextDueAt;
-  series.repeatRule = patch.repeatRule ?? repeatRule;
+  series.repeatRule = serializeRepeatRule(remainingRepeat);
 }
 
 export async function readICalendar(text: string, context: ReadContext): Promise<RecordDraft[]> {

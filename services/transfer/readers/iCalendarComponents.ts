@@ -16,6 +16,8 @@ export interface ComponentSource {
 }
 
 const BOUNDARY_PATTERN = /^(BEGIN|END):(VTODO|VJOURNAL|VEVENT|VTIMEZONE)[ \t]*$/gim;
+/** Whitespace before a folded line belongs to the value and does not match. */
+const TRAILING_WHITESPACE_PATTERN = /(?<![ \t])[ \t]+(?=\n[^ \t]|$)/g;
 const IANA_ZONE_PATTERN = /(?:Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/\S+$/;
 
 export function buildDamagedCalendarError(reason: string): UserFacingError {
@@ -35,7 +37,10 @@ export function splitComponents(text: string): ComponentSource[] {
     if (isBegin !== (startIndex === null)) throw buildDamagedCalendarError(`unexpected ${line}`);
     if (startIndex !== null) {
       const endIndex = match.index + line.length;
-      components.push({ name: name.toUpperCase(), text: text.slice(startIndex, endIndex) });
+      const componentText = text
+        .slice(startIndex, endIndex)
+        .replace(TRAILING_WHITESPACE_PATTERN, '');
+      components.push({ name: name.toUpperCase(), text: componentText });
     }
     startIndex = isBegin ? match.index : null;
   }

@@ -1,14 +1,17 @@
+import { collapseWhitespace } from '@/utils/text';
+
 import { assertWithinLimit } from '../importLimits';
 import { forEachInChunks } from '../progress';
 import { type FrontMatter, readFrontMatter } from './frontMatter';
 import { DATE_FIELD_PATTERN, readMarkdownTask } from './markdownTask';
 import { createDateReader } from '../reading/dateReader';
+import { createOutline } from '../reading/outline';
 import { type ReadContext, type RecordDraft, removeExtension } from '../reading/readContext';
 
 const CHECKBOX_PATTERN = /^(?:> ?)*(?:(?:[-*+]|\d+[.)])\s+)?\[([ xX/>!?-]?)\](?:\s+(.*))?$/;
 const LIST_MARKER_PATTERN = /^(?:[-*+•]|\d+[.)])\s+(?:\[ \]\s+)?/;
 const HEADING_PATTERN = /^#{1,6}\s+(.*)$/;
-const FENCE_PATTERN = /^(?:`{3,}(?!.*`)|~{3,})/;
+const FENCE_PATTERN = /^(?:`{3,}(?=[^`]*$)|~{3,})/;
 const TAB_AS_SPACES = '    ';
 
 export function readLinesAsCaptures(lines: string[]): RecordDraft[] {
@@ -42,9 +45,10 @@ export async function readMarkdown(lines: string[], context: ReadContext): Promi
   const dateTexts = Array.from(dateFields, ([, , date = '']) => date);
   const dates = createDateReader(context, { dateTexts });
   const frontMatter = readFrontMatter(lines, dates);
+  assertWithinLimit('tagCount', frontMatter.tags.length);
   const tasks: RecordDraft[] = [];
   const proseLines: string[] = [];
-  let ancestors: { indent: number; task: RecordDraft }[] = [];
+  const outline = createOutline();
   let openFence: string | undefined;
   let section = '';
 
@@ -55,16 +59,19 @@ export async function readMarkdown(lines: string[], context: ReadContext): Promi
     if (!openFence) openFence = FENCE_PATTERN.exec(text)?.[0];
     else if (text.startsWith(openFence)) openFence = undefined;
 
-    if (text && !isCode) ancestors = ancestors.filter((ancestor) => ancestor.indent < indent);
-    const parent = ancestors.at(-1)?.task;
+    if (text && !isCode) outline.closeTasks(indent);
+    const parent = outline.getInnermostTask();
     const checkbox = isCode ? null : CHECKBOX_PATTERN.exec(text);
     if (checkbox) {
       const [, marker = '', taskText = ''] = checkbox;
-      const task = readMarkdownTask(marker, taskText, parent ? '' : section, dates);
-      task.key = String(tasks.length);
-      task.parentKey = parent?.key;
+      const task = readMarkdownTask(
+        marker,
+        collapseWhitespace(taskText),
+        parent ? '' : section,
+        dates,
+      );
       task.tags = task.tags?.concat(frontMatter.tags);
-      ancestors.push({ indent, task });
+      outline.openTask(task, indent);
       tasks.push(task);
       assertWithinLimit('recordCount', tasks.length);
     } else if (parent) {

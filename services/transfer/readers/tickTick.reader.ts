@@ -5,7 +5,7 @@ import type { DueAt } from '@/types/items';
 import { getDueKind } from '@/utils/dueAt';
 
 import { forEachInChunks } from '../progress';
-import type { CsvTable } from '../reading/csvTable';
+import { type CsvTable, normalizeCode } from '../reading/csvTable';
 import { createDateReader } from '../reading/dateReader';
 import { type ReadContext, type RecordDraft, splitTagList } from '../reading/readContext';
 import { formatNoteDate, getDateOfMidnight, getReminderOffset } from '../reading/timestamps';
@@ -67,7 +67,7 @@ export async function readTickTick(table: CsvTable, context: ReadContext): Promi
       tags: [...splitTagList(getCell('tags')), getCell('listname').replace(/^Inbox$/, '')],
       dueAt,
       reminderOffsetMin,
-      isDone: DONE_STATUSES.includes(getCell('status')),
+      isDone: DONE_STATUSES.includes(normalizeCode(getCell('status'))),
       doneAt: dates.readTimestamp(getCell('completedtime')),
       createdAt: dates.readTimestamp(getCell('createdtime')),
       key: getCell('taskid'),
@@ -79,7 +79,7 @@ export async function readTickTick(table: CsvTable, context: ReadContext): Promi
           'Reminders',
           (reminderOffsetMin === null || otherTriggers.length > 0) && getCell('reminder'),
         ],
-        ['Priority', PRIORITY_NAMES.get(getCell('priority')) ?? getCell('priority')],
+        ['Priority', PRIORITY_NAMES.get(normalizeCode(getCell('priority'))) ?? getCell('priority')],
         ['Folder', !getCell('parentid') && getCell('foldername')],
         ['Section', getCell('columnname')],
         ...table.getOtherCells(row, KNOWN_COLUMNS),

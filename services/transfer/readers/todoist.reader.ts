@@ -4,9 +4,10 @@ import { parseJson } from '@/utils/json';
 import { joinParagraphs } from '@/utils/text';
 
 import { forEachInChunks } from '../progress';
-import type { CsvRow, CsvTable } from '../reading/csvTable';
+import { type CsvRow, type CsvTable, normalizeCode } from '../reading/csvTable';
 import { createDateReader, type DateReader } from '../reading/dateReader';
 import { optionalString } from '../reading/jsonValues';
+import { createOutline } from '../reading/outline';
 import {
   extractTags,
   type ReadContext,
@@ -53,6 +54,7 @@ function readTask(
 ): RecordDraft {
   const getCell = (column: string): string => table.getCell(row, column);
   const { title, tags } = extractTags(getCell('content').replace(/^\* /, ''), LABEL_PATTERN);
+  const priority = normalizeCode(getCell('priority'));
   const dateText = getCell('date') || getCell('deadline');
   const isRepeat = REPEAT_PATTERN.test(dateText);
   const schedule = isRepeat ? dates.readSchedule(null, dateText) : dates.readSchedule(dateText);
@@ -68,7 +70,7 @@ function readTask(
     extraFields: [
       ...schedule.extraFields,
       ['Section', section],
-      ['Priority', getCell('priority') !== DEFAULT_PRIORITY && getCell('priority')],
+      ['Priority', priority !== DEFAULT_PRIORITY && priority],
       ['Deadline', getCell('date') && getCell('deadline')],
       ['Duration', getCell('duration') && `${getCell('duration')} ${getCell('durationunit')}`],
       ['Assigned to', getCell('responsible')],
@@ -83,30 +85,26 @@ export async function readTodoist(table: CsvTable, context: ReadContext): Promis
   );
   const dates = createDateReader(context, { dateTexts });
   const drafts: RecordDraft[] = [];
-  let ancestors: { indent: number; task: RecordDraft }[] = [];
+  const outline = createOutline();
   let section = '';
 
-  await forEachInChunks(table.rows, context.reportProgress, (row, index) => {
+  await forEachInChunks(table.rows, context.reportProgress, (row) => {
     const rowType = table.getCell(row, 'type').toLowerCase();
     const content = table.getCell(row, 'content');
     if (rowType === 'section') {
       section = content;
-      ancestors = [];
+      outline.closeTasks(0);
     } else if (rowType.endsWith('note')) {
       const comment = readComment(content, context);
-      const task = ancestors.at(-1)?.task;
+      const task = outline.getInnermostTask();
       if (task) task.notes = joinParagraphs([task.notes ?? '', comment]);
       else
         drafts.push({ type: 'memory', title: '', notes: comment, tags: getProjectTags(context) });
-    } else if (rowType !== 'meta') {
+    } else if (rowType !== 'meta' && (content || table.getCell(row, 'description'))) {
       const indent = Number(table.getCell(row, 'indent')) || 1;
-      ancestors = ancestors.filter((ancestor) => ancestor.indent < indent);
-      const task = {
-        ...readTask(table, row, section, dates, context),
-        key: String(index),
-        parentKey: ancestors.at(-1)?.task.key,
-      };
-      ancestors.push({ indent, task });
+      const task = readTask(table, row, indent > 1 ? '' : section, dates, context);
+      outline.closeTasks(indent);
+      outline.openTask(task, indent);
       drafts.push(task);
     }
   });

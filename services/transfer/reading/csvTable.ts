@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { yieldToEventLoop } from '@/utils/concurrency';
 import { UserFacingError } from '@/utils/errors';
 
-import { assertWithinLimit } from '../importLimits';
+import { assertWithinLimit, IMPORT_LIMITS } from '../importLimits';
 import type { ReportProgress } from '../progress';
 import type { ExtraField } from './readContext';
 
@@ -36,6 +36,17 @@ const CHUNK_LENGTH = 256 * 1024;
 
 function getColumnName(label: string): string {
   return label.toLowerCase().replace(/\([^()]*\)|[\s_\-:.?*"]/g, '');
+}
+
+/** Restores a numeric code that a spreadsheet wrote as "4.0". Other text is returned as it is. */
+export function normalizeCode(cell: string): string {
+  return cell && Number.isInteger(Number(cell)) ? String(Number(cell)) : cell;
+}
+
+/** False for an empty row, a repeated header and the code fence around a pasted table. */
+function isDataRow(row: CsvRow, labels: string[]): boolean {
+  const isHeader = labels.length > 1 && labels.every((label, index) => label === row[index]);
+  return !isHeader && row.some((cell) => cell && cell !== '```');
 }
 
 /** The row and delimiter with the highest positive `scoreColumns`. Null when there is none. */
@@ -71,8 +82,17 @@ function parseRows(
 ): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
   let parsedRowCount = 0;
+  let incompleteRowLength = 0;
 
   async function addChunk({ data, errors, meta }: Papa.ParseResult<CsvRow>): Promise<void> {
+    // Papa Parse parses an incomplete row again with each chunk, so its length must be bounded.
+    incompleteRowLength = data.length > 0 ? 0 : incompleteRowLength + CHUNK_LENGTH;
+    if (incompleteRowLength > IMPORT_LIMITS.recordLength.max) {
+      throw new UserFacingError(
+        `CSV row ${parsedRowCount + 1} is incomplete after ${incompleteRowLength} characters`,
+        `Row ${parsedRowCount + 1} has a quotation mark that isn't closed, or is too long. ${IMPORT_LIMITS.recordLength.description}`,
+      );
+    }
     // An error in the incomplete last row of a chunk is reported again with the next chunk.
     const error = errors.find(({ row = 0 }) => row < data.length);
     if (error) {
@@ -84,8 +104,7 @@ function parseRows(
     }
     for (const cells of data.slice(Math.max(0, headerIndex + 1 - parsedRowCount))) {
       const row = (labels.length > 1 ? cells : [cells.join(delimiter)]).map((cell) => cell.trim());
-      const isHeader = labels.length > 1 && labels.every((label, index) => label === row[index]);
-      if (row.some(Boolean) && !isHeader) rows.push(row);
+      if (isDataRow(row, labels)) rows.push(row);
     }
     parsedRowCount += data.length;
     assertWithinLimit('recordCount', rows.length);
@@ -116,6 +135,10 @@ export async function readCsvTable(
   reportProgress: ReportProgress,
 ): Promise<CsvTable> {
   const { columns, labels } = header;
+  // Sentence case, so that the letter case of the header does not change the result.
+  const noteLabels = labels.map(
+    (label) => label.charAt(0).toUpperCase() + label.slice(1).toLowerCase(),
+  );
   const indexesByColumn = new Map<string | undefined, number>(
     columns.map((column) => [column, columns.indexOf(column)]),
   );
@@ -127,7 +150,7 @@ export async function readCsvTable(
       row.flatMap((cell, index): ExtraField[] => {
         const column = columns[index];
         const isUsed = indexesByColumn.get(column) === index && usedColumns.includes(column);
-        return cell && !isUsed ? [[labels[index] || `Column ${index + 1}`, cell]] : [];
+        return cell && !isUsed ? [[noteLabels[index] || `Column ${index + 1}`, cell]] : [];
       }),
   };
 }

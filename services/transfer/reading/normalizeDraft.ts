@@ -77,7 +77,9 @@ export function normalizeDraft(draft: RecordDraft, context: ReadContext): Import
   const { title, details } = deriveTitle(draft, steps);
   if (!title && !draft.exportedItem) return null;
 
-  const tagNames = (draft.tags ?? []).map((name) => cleanTagName(cleanText(name)));
+  const distinctTags = [...new Set(draft.tags)];
+  assertWithinLimit('tagCount', distinctTags.length);
+  const tagNames = distinctTags.map((name) => cleanTagName(cleanText(name)));
   const longTagNames = tagNames.filter((name) => name.length > LIMITS.maxTagLength);
   const schedule = normalizeSchedule(draft, context);
   const extraLines = formatExtraFields([

@@ -1,6 +1,7 @@
 import type { ImportFormat } from '@/types/transfer';
 import { UserFacingError } from '@/utils/errors';
 
+import { assertWithinLimit, IMPORT_LIMITS } from '../importLimits';
 import { scaleProgress } from '../progress';
 import { type CsvHeader, findCsvHeader, readCsvTable } from './csvTable';
 import type { ReadContext, RecordDraft } from './readContext';
@@ -96,7 +97,8 @@ export async function readText(text: string, context: ReadContext): Promise<File
     );
   }
 
-  const lines = text.split('\n');
+  const lines = text.split('\n', IMPORT_LIMITS.lineCount.max + 1);
+  assertWithinLimit('lineCount', lines.length);
   if (context.options.isCapturePerLine) {
     return { format: 'text', drafts: readLinesAsCaptures(lines) };
   }
