@@ -4,19 +4,19 @@ import { ListRow, PagedListView, Screen, Sheet, Typography } from '@/components/
 import { usePagedList } from '@/hooks/usePagedList';
 import type { Page } from '@/types/items';
 import type { LicenseNotice } from '@/types/licenses';
+import { joinParagraphs } from '@/utils/text';
 
 interface LicensedPackage {
-  name: string;
+  /** The package name. */
+  id: string;
   notice: LicenseNotice;
 }
 
 async function loadPackages(): Promise<Page<LicensedPackage>> {
   const { notices } = await import('@/assets/licenses.json');
-  const packages = notices.flatMap((notice) =>
-    notice.packageNames.map((name) => ({ name, notice })),
-  );
+  const packages = notices.flatMap((notice) => notice.packageNames.map((id) => ({ id, notice })));
   return {
-    items: packages.sort((left, right) => (left.name < right.name ? -1 : 1)),
+    items: packages.sort((left, right) => (left.id < right.id ? -1 : 1)),
     nextCursor: null,
   };
 }
@@ -29,10 +29,10 @@ export function LicensesScreen(): ReactNode {
     <Screen title="Licences" isScrollable={false}>
       <PagedListView
         list={list}
-        keyExtractor={(item) => item.name}
+        keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <ListRow
-            title={item.name}
+            title={item.id}
             subtitle={item.notice.license}
             onPress={() => setOpenPackage(item)}
           />
@@ -40,9 +40,9 @@ export function LicensesScreen(): ReactNode {
         emptyState={null}
       />
       {openPackage && (
-        <Sheet isOpen title={openPackage.name} onClose={() => setOpenPackage(null)}>
+        <Sheet isOpen title={openPackage.id} onClose={() => setOpenPackage(null)}>
           <Typography variant="caption" selectable>
-            {openPackage.notice.text}
+            {joinParagraphs(openPackage.notice.paragraphs)}
           </Typography>
         </Sheet>
       )}

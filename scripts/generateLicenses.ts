@@ -75,7 +75,11 @@ async function generateLicenses(): Promise<void> {
     if (listedNames.has(name)) continue;
     listedNames.add(name);
     const text = readLicenseText(directory) || `Released under the ${license} licence.`;
-    const notice = noticesByText.get(text) ?? { packageNames: [], license, text };
+    const notice = noticesByText.get(text) ?? {
+      packageNames: [],
+      license,
+      paragraphs: text.split('\n\n'),
+    };
     notice.packageNames.push(name);
     noticesByText.set(text, notice);
   }

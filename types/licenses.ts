@@ -3,5 +3,6 @@ export interface LicenseNotice {
   packageNames: string[];
   /** SPDX expression. */
   license: string;
-  text: string;
+  /** Separate strings, so that the bytecode stores a paragraph that licences share only once. */
+  paragraphs: string[];
 }
