@@ -82,7 +82,7 @@ export function createReminderService(
 
     async getScheduledReminder(itemId) {
       try {
-        await worker.processPendingWork();
+        await worker.waitUntilReconciled();
         if ((await notifier.listRestrictions()).includes('channel')) return null;
       } catch (error) {
         await crashLog.reportError('reminders.reconcile', error);

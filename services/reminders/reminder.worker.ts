@@ -18,6 +18,8 @@ import { MAX_NEXT_ALERT_COUNT, MAX_NUDGING_SOURCE_COUNT, planReminders } from '.
 
 /** `processPendingWork` is the reconcile step: it makes the `Notifier` match the database. */
 export interface ReminderWorker extends Worker {
+  /** Joins the latest reconcile. Starts another only if that failed or had another permission. */
+  waitUntilReconciled(): Promise<void>;
   /** What the last successful reconcile scheduled, earliest first. */
   getScheduledNotifications(): ScheduledNotification[];
 }
@@ -49,11 +51,18 @@ export function createReminderWorker(
   const { clock, lifecycle, notifier, permissions } = core.platform;
   const applyPlan = createPlanApplier(notifier);
   let scheduledNotifications: ScheduledNotification[] = [];
+  let latestReconcile: Promise<void> | null = null;
+  let wasPermitted = false;
   let isStopped = false;
+
+  async function checkPermission(): Promise<boolean> {
+    return (await permissions.getStatus('notifications')) === 'granted';
+  }
 
   async function reconcile(): Promise<void> {
     await processCaptureQueue(core, suggestions);
-    const isPermitted = (await permissions.getStatus('notifications')) === 'granted';
+    const isPermitted = await checkPermission();
+    wasPermitted = isPermitted;
     const presented = await notifier.listPresented();
     const deliveredIds = await notifier.listDeliveredIds();
     const now = clock.getNow();
@@ -72,7 +81,20 @@ export function createReminderWorker(
     if (plan[0] && plan[0].atISO <= clock.getNow().toISOString()) await reconcile();
   }
 
-  const processPendingWork = coalesceCalls(reconcile);
+  const enqueueReconcile = coalesceCalls(reconcile);
+
+  function processPendingWork(): Promise<void> {
+    latestReconcile = enqueueReconcile();
+    return latestReconcile;
+  }
+
+  async function waitUntilReconciled(): Promise<void> {
+    const hasSucceeded = await latestReconcile?.then(
+      () => true,
+      () => false,
+    );
+    if (!hasSucceeded || (await checkPermission()) !== wasPermitted) await processPendingWork();
+  }
 
   function startReconcile(): void {
     if (isStopped) return;
@@ -90,6 +112,7 @@ export function createReminderWorker(
 
   return {
     processPendingWork,
+    waitUntilReconciled,
     getScheduledNotifications: () => scheduledNotifications,
     subscribeToEvents: () =>
       combineSubscriptions([

@@ -79,7 +79,8 @@ const ENTRY_QUERIES = {
     SELECT coalesce((SELECT source_id FROM reminder_index WHERE inherited_tag = value), value)
     FROM json_each(?))`,
   /** A JSON array of capture ids. */
-  byCaptureIds: 'WHERE unsorted.capture_id IN (SELECT value FROM json_each(?))',
+  byCaptureIds: `WHERE source_id IN (
+    SELECT id FROM capture_reminders WHERE capture_id IN (SELECT value FROM json_each(?)))`,
 };
 
 export async function selectEntries(

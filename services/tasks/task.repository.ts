@@ -7,7 +7,7 @@ import {
   getDescendingBounds,
   MAX_SORT_KEY,
 } from '@/services/database/sql';
-import { selectItems } from '@/services/items/itemRead.repository';
+import { findItemsOfType, selectItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor, Task } from '@/types/items';
 import { DUE_KINDS, type DueKind, parseDueAt, serializeDueAt } from '@/utils/dueAt';
@@ -46,31 +46,31 @@ async function selectDatedPage(
   const rangeClauses = isDescending
     ? '(due_at, id) < (?, ?) AND due_at >= ? ORDER BY due_at DESC, id DESC'
     : '(due_at, id) > (?, ?) AND due_at < ? ORDER BY due_at, id';
-  const entries: { task: Task; kind: DueKind; dueAt: string; dueMs: number }[] = [];
+  // Only the keys are merged, so the rows that do not make the page are never decoded.
+  const entries: { id: string; kind: DueKind; dueAt: string; dueMs: number }[] = [];
   for (const kind of DUE_KINDS) {
     const range = getDueRange(section, kind, now);
     const [rangeStart, rangeEnd] = isDescending ? [range[1], range[0]] : range;
     const start = cursor[kind] ?? { sortKey: rangeStart, id: '' };
-    const tasks = await selectItems(
-      reader,
-      'task',
-      `WHERE due_kind = ? AND ${OPEN_TASK_CONDITION} AND ${rangeClauses} LIMIT ?`,
+    const rows = await reader.queryRows<{ id: string; dueAt: string }>(
+      `SELECT id, due_at AS dueAt FROM tasks
+       WHERE due_kind = ? AND ${OPEN_TASK_CONDITION} AND ${rangeClauses} LIMIT ?`,
       [kind, start.sortKey, start.id, rangeEnd, pageSize + 1],
     );
-    for (const task of tasks) {
-      const { dueAt } = task;
-      if (dueAt) entries.push({ task, kind, dueAt, dueMs: parseDueAt(dueAt).valueOf() });
+    for (const { id, dueAt } of rows) {
+      entries.push({ id, kind, dueAt, dueMs: parseDueAt(dueAt).valueOf() });
     }
   }
-
   entries.sort((a, b) => (isDescending ? b.dueMs - a.dueMs : a.dueMs - b.dueMs));
   const pageEntries = entries.slice(0, pageSize);
   const nextCursor = { ...cursor };
-  for (const { task, kind, dueAt } of pageEntries) {
-    nextCursor[kind] = { sortKey: dueAt, id: task.id };
+  for (const { id, kind, dueAt } of pageEntries) {
+    nextCursor[kind] = { sortKey: dueAt, id };
   }
+  const ids = pageEntries.map((entry) => entry.id);
+  const tasks = await findItemsOfType(reader, 'task', ids);
   return {
-    items: pageEntries.map((entry) => entry.task),
+    items: tasks.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
     nextCursor: entries.length > pageSize ? nextCursor : null,
   };
 }
