@@ -13,6 +13,7 @@ import {
   SelectionBar,
 } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
@@ -27,7 +28,11 @@ export function InboxScreen(): ReactNode {
   const { captures } = useServices();
   const actions = useCaptureActions();
   const sortWithAi = useSortWithAi();
-  const list = usePagedList(['inbox'], (cursor) => captures.listInbox(cursor));
+  const list = usePagedList(
+    ['inbox'],
+    (cursor) => captures.listInbox(cursor),
+    matchItemTypes('capture'),
+  );
   const selection = useSelection(list.items);
   const [menuCapture, setMenuCapture] = useState<Capture | null>(null);
 

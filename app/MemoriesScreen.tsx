@@ -5,6 +5,7 @@ import { MemoryCard } from '@/components/memories/MemoryCard';
 import { ReturningMemory } from '@/components/memories/ReturningMemory';
 import { TagFilter } from '@/components/memories/TagFilter';
 import { EmptyState, PagedListView, type SelectionAction, SelectionBar } from '@/components/ui';
+import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMoveToTrash } from '@/hooks/useMoveToTrash';
@@ -21,8 +22,10 @@ export function MemoriesScreen(): ReactNode {
   const [chosenTag, setChosenTag] = useState<string | null>(null);
   // Falls back to "All" when the last memory with the chosen tag is gone.
   const activeTag = tagCounts.some(({ name }) => name === chosenTag) ? chosenTag : null;
-  const list = usePagedList(['memories', activeTag], (cursor) =>
-    memories.listMemories(activeTag, cursor),
+  const list = usePagedList(
+    ['memories', activeTag],
+    (cursor) => memories.listMemories(activeTag, cursor),
+    matchItemTypes('memory'),
   );
 
   const selection = useSelection(list.items);

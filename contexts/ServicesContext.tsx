@@ -3,10 +3,8 @@ import { createContext, type ReactNode, useEffect, useState } from 'react';
 
 import type { Services } from '@/services/createServices';
 
+import { refetchAffectedQueries } from './databaseQueries';
 import { useRequiredContext } from './useRequiredContext';
-
-/** First element of the key of every query that is reread after a commit. */
-export const DATABASE_QUERY_SCOPE = 'database';
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -22,13 +20,6 @@ function createQueryClient({ crashLog }: Services): QueryClient {
   });
 }
 
-async function refetchDatabaseQueries(queryClient: QueryClient): Promise<void> {
-  const filters = { queryKey: [DATABASE_QUERY_SCOPE] };
-  // Invalidation alone would reuse a first fetch that started before the commit.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
-}
-
 interface ServicesProviderProps {
   services: Services;
   children: ReactNode;
@@ -38,7 +29,10 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
   const [queryClient] = useState(() => createQueryClient(services));
 
   useEffect(
-    () => services.database.addChangeListener(() => void refetchDatabaseQueries(queryClient)),
+    () =>
+      services.database.addChangeListener(
+        (event) => void refetchAffectedQueries(queryClient, event),
+      ),
     [services, queryClient],
   );
 

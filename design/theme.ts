@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { createEmitter } from '@/utils/emitter';
+
 import { type ColorScheme, resolveColors, type ThemeColors } from './colors';
 
 export interface Theme {
@@ -19,10 +21,9 @@ const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: resolveColors('dark') },
 };
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// One system listener for all components: one each would slow down the mounting of every row.
+const appearanceChanges = createEmitter();
+Appearance.addChangeListener(() => appearanceChanges.emitEvent());
 
 function getCurrentTheme(): Theme {
   return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
@@ -30,7 +31,7 @@ function getCurrentTheme(): Theme {
 
 /** An external store, so that every mounted component switches theme in the same render. */
 export function useTheme(): Theme {
-  return useSyncExternalStore(subscribeToAppearance, getCurrentTheme);
+  return useSyncExternalStore(appearanceChanges.addListener, getCurrentTheme);
 }
 
 /** Returns a hook for the styles of the current theme. `buildStyles` runs once per theme. */

@@ -5,9 +5,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { DATABASE_QUERY_SCOPE } from '@/contexts/ServicesContext';
+import { type ChangeFilter, DATABASE_QUERY_SCOPE } from '@/contexts/databaseQueries';
 
-interface DatabaseQueryOptions {
+interface DatabaseQueryOptions<Data> {
+  /** Skips the reread after a commit whose item changes are all rejected. */
+  isAffectedBy?: ChangeFilter<Data>;
   isEnabled?: boolean;
   /** Keeps the data of the previous `queryKey` until the data of the new one has loaded. */
   keepsPreviousData?: boolean;
@@ -20,11 +22,16 @@ interface DatabaseQueryOptions {
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   readData: () => Promise<Data>,
-  { isEnabled = true, keepsPreviousData = false }: DatabaseQueryOptions = {},
+  {
+    isAffectedBy,
+    isEnabled = true,
+    keepsPreviousData = false,
+  }: DatabaseQueryOptions<NoInfer<Data>> = {},
 ): UseQueryResult<Data> {
   return useQuery({
     queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],
     queryFn: () => readData(),
+    meta: { isAffectedBy },
     enabled: isEnabled,
     staleTime: Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,

@@ -1,8 +1,16 @@
-import { hashKey, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  hashKey,
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  replaceEqualDeep,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { DATABASE_QUERY_SCOPE } from '@/contexts/ServicesContext';
+import { type ChangeFilter, DATABASE_QUERY_SCOPE } from '@/contexts/databaseQueries';
 import type { Page, PageCursor } from '@/types/items';
+import { reuseUnchangedRows } from '@/utils/pageSharing';
 
 export interface PagedList<Row> {
   items: Row[];
@@ -12,16 +20,29 @@ export interface PagedList<Row> {
   retryLoad(): void;
 }
 
-/** A keyset-paged list whose loaded pages are reread after every commit. */
-export function usePagedList<Row, Cursor = PageCursor>(
+type LoadedPages = InfiniteData<Page<{ id: string }, unknown>>;
+
+/** The default compares rows by index, so one new row would make every later row render again. */
+function shareRowsById(previousData: unknown, data: unknown): unknown {
+  if (!previousData) return data;
+  if (replaceEqualDeep(previousData, data) === previousData) return previousData;
+  const { pages, pageParams } = data as LoadedPages;
+  return { pages: reuseUnchangedRows((previousData as LoadedPages).pages, pages), pageParams };
+}
+
+/** A keyset-paged list whose loaded pages are reread after every commit that affects it. */
+export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   queryKey: QueryKey,
   readPage: (cursor: NoInfer<Cursor> | null) => Promise<Page<Row, Cursor>>,
+  isAffectedBy?: ChangeFilter,
 ): PagedList<Row> {
   const { data, status, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],
     queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
+    meta: { isAffectedBy },
+    structuralSharing: shareRowsById,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { DATABASE_QUERY_SCOPE } from '@/contexts/ServicesContext';
+import { DATABASE_QUERY_SCOPE } from '@/contexts/databaseQueries';
 
 import { useNow } from './useClock';
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { playHaptic } from './haptics';
 import { useBackButton } from './useBackButton';
@@ -21,10 +21,18 @@ export interface Selection {
   getRowProps(id: string, onOpen: () => void): SelectableRowProps;
 }
 
+// One shared array, so that loading a page does not give every mounted row new props.
+const EMPTY_SELECTION: string[] = [];
+
+function listSelectedIds(items: readonly { id: string }[], markedIds: readonly string[]): string[] {
+  if (markedIds.length === 0) return EMPTY_SELECTION;
+  return items.map((item) => item.id).filter((id) => markedIds.includes(id));
+}
+
 /** Multi-select state for `items`. Back, or leaving the screen or tab, clears it. */
 export function useSelection(items: readonly { id: string }[]): Selection {
   const [markedIds, setMarkedIds] = useState<readonly string[]>([]);
-  const selectedIds = items.map((item) => item.id).filter((id) => markedIds.includes(id));
+  const selectedIds = useMemo(() => listSelectedIds(items, markedIds), [items, markedIds]);
   const isSelecting = selectedIds.length > 0;
 
   function toggleItem(id: string): void {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import type { TaskCursor, TaskSection } from '@/services/tasks/task.repository';
 import type { Task } from '@/types/items';
@@ -9,6 +10,7 @@ import { type PagedList, usePagedList } from './usePagedList';
 import { useRereadEachMinute } from './useRereadEachMinute';
 
 const QUERY_KEY_PREFIX = 'taskSections';
+const isTaskChange = matchItemTypes('task');
 const SECTION_ORDER: TaskSection[] = ['overdue', 'today', 'upcoming', 'noDate', 'done'];
 
 /** Overdue shows this many rows until it is unfolded. */
@@ -23,8 +25,10 @@ export type TaskListEntry = { id: string; section: TaskSection } & (
 
 function useSectionList(section: TaskSection): PagedList<Task> {
   const { tasks } = useServices();
-  return usePagedList<Task, TaskCursor>([QUERY_KEY_PREFIX, section], (cursor) =>
-    tasks.listSection(section, cursor),
+  return usePagedList<Task, TaskCursor>(
+    [QUERY_KEY_PREFIX, section],
+    (cursor) => tasks.listSection(section, cursor),
+    isTaskChange,
   );
 }
 
@@ -38,7 +42,9 @@ export function useTaskSections(): PagedList<TaskListEntry> {
     done: true,
   });
   const [isOverdueFolded, setIsOverdueFolded] = useState(true);
-  const counts = useDatabaseQuery([QUERY_KEY_PREFIX, 'counts'], tasks.countSections);
+  const counts = useDatabaseQuery([QUERY_KEY_PREFIX, 'counts'], tasks.countSections, {
+    isAffectedBy: isTaskChange,
+  });
   const lists = {
     overdue: useSectionList('overdue'),
     today: useSectionList('today'),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
@@ -6,6 +6,8 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { TagCount } from '@/services/tags/tag.repository';
 
 import { useStyles } from './TagFilter.styles';
+
+const INITIAL_CHIP_COUNT = 8;
 
 interface TagFilterProps {
   tags: TagCount[];
@@ -18,6 +20,8 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
   const styles = useStyles();
   const { memories } = useServices();
   const { data: memoryCount } = useDatabaseQuery(['memoryCount'], memories.countMemories);
+  // The chips that start off screen render later, so that they do not delay the list.
+  const renderedCount = Math.max(useDeferredValue(tags.length), INITIAL_CHIP_COUNT);
   if (tags.length === 0) return null;
 
   return (
@@ -28,7 +32,7 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
         isSelected={selectedTag === null}
         onPress={() => onSelect(null)}
       />
-      {tags.map(({ name, count }) => (
+      {tags.slice(0, renderedCount).map(({ name, count }) => (
         <Chip
           key={name}
           label={name}

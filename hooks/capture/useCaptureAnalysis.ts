@@ -3,7 +3,7 @@ import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import type { Suggestion } from '@/services/suggestions/suggestion';
-import type { Capture } from '@/types/items';
+import type { Capture, Item, ItemChange } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
 export type SuggestedItem = Pick<Suggestion, 'type' | 'title' | 'dueAt' | 'repeatRule' | 'tags'>;
@@ -21,6 +21,18 @@ const EMPTY_ANALYSIS: CaptureAnalysis = {
   isStoredProposal: false,
   duplicate: null,
 };
+
+/** The fields by which a task or memory can become an example for, or a duplicate of, a capture. */
+function getMatchKey(item: Item | null): string | null {
+  if (!item || item.type === 'capture' || item.deletedAt) return null;
+  const schedule = item.type === 'task' && [item.dueAt === null, item.repeatRule];
+  return JSON.stringify([item.title, item.tags, schedule]);
+}
+
+function canChangeMatches({ previous, current }: ItemChange): boolean {
+  const wasDone = previous?.type === 'task' && previous.doneAt !== null;
+  return wasDone || getMatchKey(previous) !== getMatchKey(current);
+}
 
 /** Empty until it has loaded, so a capture is never kept off the screen for its analysis. */
 export function useCaptureAnalysis(capture: Capture): CaptureAnalysis {
@@ -46,7 +58,12 @@ export function useCaptureAnalysis(capture: Capture): CaptureAnalysis {
       getCaptureText(capture),
     ],
     async () => ({ captureId: capture.id, analysis: await analyzeCapture() }),
-    { keepsPreviousData: true },
+    {
+      keepsPreviousData: true,
+      isAffectedBy: (change, result) =>
+        canChangeMatches(change) ||
+        [capture.id, result?.analysis.duplicate?.task.id].includes(change.previous?.id ?? ''),
+    },
   );
   // A recycled list row would otherwise show the analysis of its previous capture.
   return data?.captureId === capture.id ? data.analysis : EMPTY_ANALYSIS;
