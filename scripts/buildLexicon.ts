@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
+import { encodeWords } from '@/utils/frontCoding';
+
 const OUTPUT_DIRECTORY = 'services/suggestions/engine/language';
 
 /** SCOWL size levels. A lower level holds more common words. */
@@ -66,20 +68,22 @@ function isGoodsSense({ lexicographerFile, senseNumber }: Sense): boolean {
   return senseNumber <= 2 && GOODS_FILES.includes(lexicographerFile);
 }
 
-/** Maps a list of traits, such as "noun verb goods", to the space-separated words that have it. */
+/** Maps a list of traits, such as "noun verb goods", to the front-coded words that have it. */
 function buildLexicon(): Record<string, string> {
   const commonWords = readWords(COMMON_LEVELS);
   const rareWords = readWords(RARE_LEVELS);
-  const lexicon: Record<string, string> = {};
+  const lexicon: Record<string, string[]> = {};
   for (const [lemma, senses] of readSenses()) {
     const isGoods = senses.some(isGoodsSense);
     // Short rare words collide with names and with words of other languages.
     const isRareGoods = isGoods && rareWords.has(lemma) && lemma.length > 3;
     if (!commonWords.has(lemma) && !isRareGoods) continue;
     const traits = [...rankWordClasses(senses), ...(isGoods ? ['goods'] : [])].join(' ');
-    lexicon[traits] = lexicon[traits] ? `${lexicon[traits]} ${lemma}` : lemma;
+    (lexicon[traits] ??= []).push(lemma);
   }
-  return lexicon;
+  return Object.fromEntries(
+    Object.entries(lexicon).map(([traits, lemmas]) => [traits, encodeWords(lemmas)]),
+  );
 }
 
 async function main(): Promise<void> {

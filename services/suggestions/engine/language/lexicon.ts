@@ -1,3 +1,5 @@
+import { decodeWords } from '@/utils/frontCoding';
+
 import { FUNCTION_WORDS, IRREGULAR_PAST_FORMS } from './functionWords';
 import wordsByTraits from './lexicon.json';
 import { CHORE_NOUNS, EVENT_NOUNS, FACT_NOUNS, TASK_VERBS } from './vocabulary';
@@ -19,7 +21,7 @@ export interface LexiconEntry {
 const TRAITS_BY_LEMMA = new Map<string, string[]>();
 for (const [traitList, lemmas] of Object.entries(wordsByTraits)) {
   const traits = traitList.split(' ');
-  for (const lemma of lemmas.split(' ')) TRAITS_BY_LEMMA.set(lemma, traits);
+  for (const lemma of decodeWords(lemmas)) TRAITS_BY_LEMMA.set(lemma, traits);
 }
 for (const verb of TASK_VERBS) {
   if (!TRAITS_BY_LEMMA.has(verb)) TRAITS_BY_LEMMA.set(verb, ['verb']);
