@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { PAGE_SIZE } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
 import type { SearchResult } from '@/services/search/searchPreview';
@@ -41,8 +42,7 @@ export function useSearch({ query, type, isInTrash = false }: SearchRequest): Se
     status,
     hasMore,
     loadMore() {
-      if (hasMore && !isPlaceholderData)
-        setExtension({ requestId, limit: limit + SEARCH_PAGE_SIZE });
+      if (hasMore && !isPlaceholderData) setExtension({ requestId, limit: limit + PAGE_SIZE });
     },
     retryLoad: () => void refetch(),
   };

@@ -1,6 +1,6 @@
 import { selectItems } from '@/services/items/itemRead.repository';
 import { joinExpressions, quoteTerm } from '@/services/search/queryClauses';
-import { selectKnownTerms, selectMatchingItemIds } from '@/services/search/search.repository';
+import { selectMatchingItemIds } from '@/services/search/search.repository';
 import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
 import type { Task } from '@/types/items';
@@ -21,22 +21,12 @@ function buildPairExpression(expressions: string[]): string {
 /** The newest unfinished tasks whose title has two of the keywords, or the only keyword. */
 export async function selectCandidateTasks(
   reader: SqlExecutor,
-  keywordVariants: Set<string>[],
+  keywordVariants: string[][],
 ): Promise<Task[]> {
-  const queriedVariants = keywordVariants.slice(0, MAX_QUERY_KEYWORD_COUNT);
-  const knownTerms = await selectKnownTerms(
-    reader,
-    queriedVariants.flatMap((variants) => [...variants]),
-  );
-  const keywordExpressions = queriedVariants
-    .map((variants) => knownTerms.filter(({ term }) => variants.has(term)))
+  const keywordExpressions = keywordVariants
+    .slice(0, MAX_QUERY_KEYWORD_COUNT)
     .filter((terms) => terms.length > 0)
-    .map((terms) =>
-      joinExpressions(
-        terms.map(({ term }) => quoteTerm(term)),
-        'OR',
-      ),
-    );
+    .map((terms) => joinExpressions(terms.map(quoteTerm), 'OR'));
   const titleExpression =
     keywordVariants.length === 1 ? keywordExpressions[0] : buildPairExpression(keywordExpressions);
   if (!titleExpression) return [];

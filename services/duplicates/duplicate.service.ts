@@ -3,6 +3,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { selectKnownTerms } from '@/services/search/search.repository';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture, DueAt, Task, Undoable } from '@/types/items';
@@ -48,10 +49,13 @@ export function createDuplicateService(
       const keywords = extractKeywords(suggestion?.title ?? text);
       if (keywords.length === 0 || keywords.length > MAX_KEYWORD_COUNT) return null;
 
-      const keywordVariants = keywords.map(expandKeyword);
-      const tasks = await database.runRead((reader) =>
-        selectCandidateTasks(reader, keywordVariants),
-      );
+      const keywordVariants: string[][] = [];
+      const tasks = await database.runRead(async (reader) => {
+        for (const keyword of keywords) {
+          keywordVariants.push(await selectKnownTerms(reader, expandKeyword(keyword)));
+        }
+        return selectCandidateTasks(reader, keywordVariants);
+      });
       const mergeableTasks = tasks.filter((task) => canMergeSchedule(task, suggestion));
       const task = findClosestTask(keywordVariants, mergeableTasks);
       if (!task) return null;

@@ -30,29 +30,30 @@ export function extractKeywords(text: string): string[] {
 }
 
 /** The terms that count as `keyword`: itself, its synonyms, inflections and misspellings. */
-export function expandKeyword(keyword: string): Set<string> {
-  return new Set([
-    keyword,
-    ...(SYNONYM_GROUPS.find((group) => group.includes(keyword)) ?? []),
-    ...generateInflections(keyword),
-    ...(keyword.length >= MIN_TYPO_KEYWORD_LENGTH ? generateTypoVariants(keyword) : []),
-  ]);
+export function expandKeyword(keyword: string): string[] {
+  return [keyword].concat(
+    SYNONYM_GROUPS.find((group) => group.includes(keyword)) ?? [],
+    generateInflections(keyword),
+    keyword.length >= MIN_TYPO_KEYWORD_LENGTH ? generateTypoVariants(keyword) : [],
+  );
 }
 
 /** From 0 to 1. It is 0 when each text has a keyword that the other lacks. */
-function computeSimilarity(keywordVariants: Set<string>[], title: string): number {
+function computeSimilarity(keywordVariants: string[][], title: string): number {
   const titleKeywords = extractKeywords(title);
   const sharedCount = Math.min(
-    titleKeywords.filter((term) => keywordVariants.some((variants) => variants.has(term))).length,
-    keywordVariants.filter((variants) => titleKeywords.some((term) => variants.has(term))).length,
+    titleKeywords.filter((term) => keywordVariants.some((variants) => variants.includes(term)))
+      .length,
+    keywordVariants.filter((variants) => titleKeywords.some((term) => variants.includes(term)))
+      .length,
   );
   if (sharedCount < Math.min(keywordVariants.length, titleKeywords.length)) return 0;
   return sharedCount / Math.max(keywordVariants.length, titleKeywords.length, 1);
 }
 
-/** `keywordVariants` holds one `expandKeyword` result per keyword of the capture. */
+/** `keywordVariants` holds the terms that count as each keyword of the capture. */
 export function findClosestTask<Candidate extends Pick<Task, 'title'>>(
-  keywordVariants: Set<string>[],
+  keywordVariants: string[][],
   tasks: Candidate[],
 ): Candidate | null {
   const [closest] = tasks

@@ -2,7 +2,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { selectMemoryPage } from '@/services/memories/memory.repository';
 import { selectMatchingItemIds } from '@/services/search/search.repository';
-import { getTypeScopeTerm, TRASH_SCOPE_TERM } from '@/services/search/searchableText';
+import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture, Item, ItemType, Memory, Task } from '@/types/items';
 
@@ -29,7 +29,7 @@ async function findRelatedIds(reader: SqlExecutor, item: Item, type?: ItemType):
   const typeFilter = type ? `AND ${getTypeScopeTerm(type)}` : '';
   const matches: RelationMatch[] = [];
   for (const key of extractRelationKeys(item)) {
-    const expression = `("${key.phrase}" ${typeFilter}) NOT ${TRASH_SCOPE_TERM}`;
+    const expression = `"${key.phrase}" ${typeFilter}`;
     const itemIds = await selectMatchingItemIds(reader, expression, MATCH_LIMIT);
     matches.push({ ...key, itemIds: itemIds.filter((id) => id !== item.id) });
   }

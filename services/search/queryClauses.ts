@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
 import {
-  MAX_COUNTED_FREQUENCY,
   MAX_EXPANSION_COUNT,
   selectKnownTerms,
   selectTermsContaining,
@@ -26,11 +25,12 @@ export interface QueryClause {
 /** Vocabulary terms that stand in for a one-term clause. */
 export interface ClauseVariants {
   inflections: string[];
-  /** Typo corrections that occur in few documents. They identify an item, so they rank higher. */
-  rareTypos: string[];
-  /** The other typo corrections, and terms that contain the clause. */
-  others: string[];
+  corrections: string[];
+  /** Terms that contain the clause. */
+  superstrings: string[];
 }
+
+export const NO_VARIANTS: ClauseVariants = { inflections: [], corrections: [], superstrings: [] };
 
 /** Terms contain no quotes, so a quoted term is never FTS5 syntax. */
 export function quoteTerm(term: string): string {
@@ -85,18 +85,23 @@ export async function loadClauseVariants(
   reader: SqlExecutor,
   { terms }: QueryClause,
 ): Promise<ClauseVariants> {
-  const variants: ClauseVariants = { inflections: [], rareTypos: [], others: [] };
   const [queryTerm] = terms;
-  if (!queryTerm || terms.length > 1) return variants;
+  if (!queryTerm || terms.length > 1) return NO_VARIANTS;
 
   const inflections = generateInflections(queryTerm);
-  const candidates = [...inflections, ...generateTypoVariants(queryTerm)];
-  for (const { term, frequency } of await selectKnownTerms(reader, candidates)) {
-    if (term.startsWith(queryTerm)) continue;
-    if (inflections.includes(term)) variants.inflections.push(term);
-    else if (frequency < MAX_COUNTED_FREQUENCY) variants.rareTypos.push(term);
-    else variants.others.push(term);
-  }
-  variants.others.push(...(await selectTermsContaining(reader, queryTerm)));
-  return variants;
+  const knownTerms = await selectKnownTerms(
+    reader,
+    inflections.concat(generateTypoVariants(queryTerm)),
+  );
+  // The others already match as a prefix.
+  const variants = knownTerms.filter((term) => !term.startsWith(queryTerm));
+  return {
+    inflections: variants.filter((term) => inflections.includes(term)),
+    corrections: variants.filter((term) => !inflections.includes(term)),
+    superstrings: await selectTermsContaining(reader, queryTerm),
+  };
+}
+
+export function listVariants({ inflections, corrections, superstrings }: ClauseVariants): string[] {
+  return [...inflections, ...corrections, ...superstrings];
 }

@@ -1,45 +1,82 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { type ClauseVariants, joinExpressions, type QueryClause, quoteTerm } from './queryClauses';
-import { selectMatchingItemIds } from './search.repository';
+import {
+  type ClauseVariants,
+  joinExpressions,
+  listVariants,
+  type QueryClause,
+  quoteTerm,
+} from './queryClauses';
+import { countMatches, type IndexTable } from './search.repository';
 import { containsCjk } from './tokenizer';
 
 const MAX_SUBSET_COUNT = 20;
-const SELECTIVITY_SAMPLE_SIZE = 20;
+/** Matches are counted up to this value to tell rare words from common ones. */
+const MAX_COUNTED_MATCHES = 20;
+/** A correction in few items identifies them, so it ranks first. Each bound is one stage. */
+const CORRECTION_MATCH_BOUNDS = [4, 10, MAX_COUNTED_MATCHES];
 
 export type ExpandedClause = QueryClause & ClauseVariants;
 
-/** FTS5 expressions for literal matches, from the best rank to the worst. */
-export function buildLiteralStages(clauses: QueryClause[]): string[] {
-  const exact = joinExpressions(
-    clauses.map((clause) => clause.exactExpression),
-    'AND',
-  );
-  const prefix = joinExpressions(
-    clauses.map((clause) => clause.prefixExpression),
-    'AND',
-  );
-  return [`title : (${exact})`, `{title body} : (${exact})`, `title : (${prefix})`, prefix];
+function matchEveryClause<Clause>(
+  clauses: Clause[],
+  getExpression: (clause: Clause) => string,
+): string {
+  return joinExpressions(clauses.map(getExpression), 'AND');
 }
 
-function buildClauseExpression(clause: ExpandedClause, kinds: (keyof ClauseVariants)[]): string {
-  const alternatives = kinds.flatMap((kind) => clause[kind]).map(quoteTerm);
-  if (kinds.includes('others') && containsCjk(clause.exactExpression)) {
+function matchPrefixOrVariants(clause: QueryClause, variants: string[]): string {
+  return joinExpressions([clause.prefixExpression, ...variants.map(quoteTerm)], 'OR');
+}
+
+function matchApproximately(clause: ExpandedClause): string {
+  const alternatives = [matchPrefixOrVariants(clause, listVariants(clause))];
+  if (containsCjk(clause.exactExpression)) {
     // A CJK run can hold several words, which may be in another order in the item.
     alternatives.push(joinExpressions(clause.terms.map(quoteTerm), 'AND'));
   }
-  return joinExpressions([clause.prefixExpression, ...alternatives], 'OR');
+  return joinExpressions(alternatives, 'OR');
 }
 
-const ALL_VARIANT_KINDS: (keyof ClauseVariants)[] = ['inflections', 'rareTypos', 'others'];
+/** The FTS5 expression for items in which every clause starts a word. */
+export function buildLiteralExpression(clauses: QueryClause[]): string {
+  return matchEveryClause(clauses, (clause) => clause.prefixExpression);
+}
 
-/** FTS5 expressions for approximate matches. Each stage allows one more kind of variant. */
-export function buildApproximateStages(clauses: ExpandedClause[]): string[] {
-  return ALL_VARIANT_KINDS.map((_, index) =>
-    joinExpressions(
-      clauses.map((clause) => buildClauseExpression(clause, ALL_VARIANT_KINDS.slice(0, index + 1))),
-      'AND',
-    ),
+/** Subsets of the literal matches, best rank first. */
+export function buildLiteralStages(clauses: QueryClause[]): string[] {
+  const exact = matchEveryClause(clauses, (clause) => clause.exactExpression);
+  return [
+    `title : (${exact})`,
+    `{title body} : (${exact})`,
+    `title : (${buildLiteralExpression(clauses)})`,
+  ];
+}
+
+/** The FTS5 expression for items that match every clause, literally or by a variant. */
+export function buildApproximateExpression(clauses: ExpandedClause[]): string {
+  return matchEveryClause(clauses, matchApproximately);
+}
+
+/** Subsets of the approximate matches: inflections, then corrections from rare to common. */
+export async function loadApproximateStages(
+  reader: SqlExecutor,
+  clauses: ExpandedClause[],
+  table: IndexTable,
+): Promise<string[]> {
+  const corrections = clauses.flatMap((clause) => clause.corrections);
+  const matchCounts = await countMatches(
+    reader,
+    corrections.map(quoteTerm),
+    MAX_COUNTED_MATCHES,
+    table,
+  );
+  const getMatchCount = (term: string): number => matchCounts[corrections.indexOf(term)] ?? 0;
+  return [0, ...CORRECTION_MATCH_BOUNDS].map((bound) =>
+    matchEveryClause(clauses, (clause) => {
+      const rareCorrections = clause.corrections.filter((term) => getMatchCount(term) < bound);
+      return matchPrefixOrVariants(clause, [...clause.inflections, ...rareCorrections]);
+    }),
   );
 }
 
@@ -56,16 +93,16 @@ function listSubsets(elements: string[], size: number, limit: number): string[][
 }
 
 /** FTS5 expressions for items that match at least half of the clauses, most clauses first. */
-export async function buildPartialStages(
+export async function loadPartialStages(
   reader: SqlExecutor,
   clauses: ExpandedClause[],
+  table: IndexTable,
 ): Promise<string[]> {
-  const matchingClauses: { expression: string; matchCount: number }[] = [];
-  for (const clause of clauses) {
-    const expression = buildClauseExpression(clause, ALL_VARIANT_KINDS);
-    const itemIds = await selectMatchingItemIds(reader, expression, SELECTIVITY_SAMPLE_SIZE);
-    if (itemIds.length > 0) matchingClauses.push({ expression, matchCount: itemIds.length });
-  }
+  const clauseExpressions = clauses.map(matchApproximately);
+  const matchCounts = await countMatches(reader, clauseExpressions, MAX_COUNTED_MATCHES, table);
+  const matchingClauses = clauseExpressions
+    .map((expression, index) => ({ expression, matchCount: matchCounts[index] ?? 0 }))
+    .filter((clause) => clause.matchCount > 0);
   // Rarest first, so the subsets that fit under `MAX_SUBSET_COUNT` are the most selective.
   const expressions = matchingClauses
     .sort((a, b) => a.matchCount - b.matchCount)

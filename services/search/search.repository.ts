@@ -3,21 +3,44 @@ import type { SqlExecutor } from '@/types/database';
 /** Upper bound on the vocabulary terms that one query word expands to, per kind of match. */
 export const MAX_EXPANSION_COUNT = 32;
 
-/** Document frequency is counted up to this value. */
-export const MAX_COUNTED_FREQUENCY = 10;
+const TRIGRAM_LENGTH = 3;
 
-/** Ids of the newest items that match an FTS5 `expression`. */
+export const INDEX_TABLES = ['search_index', 'search_trash_index'] as const;
+export type IndexTable = (typeof INDEX_TABLES)[number];
+
+export function getIndexTable(isInTrash: boolean): IndexTable {
+  return isInTrash ? 'search_trash_index' : 'search_index';
+}
+
+/** Ids of the newest items that match an FTS5 `expression`. The default `table` excludes Trash. */
 export async function selectMatchingItemIds(
   reader: SqlExecutor,
   expression: string,
   limit: number,
+  table: IndexTable = 'search_index',
 ): Promise<string[]> {
   const rows = await reader.queryRows<{ itemId: string }>(
-    `SELECT (SELECT item_id FROM search_documents WHERE id = search_index.rowid) AS itemId
-     FROM search_index WHERE search_index MATCH ? ORDER BY rowid DESC LIMIT ?`,
-    [expression, limit],
+    `SELECT (SELECT item_id FROM search_documents WHERE id = ${table}.rowid) AS itemId
+     FROM ${table} WHERE ${table} MATCH ? ORDER BY rowid DESC LIMIT ${limit}`,
+    [expression],
   );
   return rows.map((row) => row.itemId);
+}
+
+/** The number of matches of each of `expressions`, counted up to `limit`. */
+export async function countMatches(
+  reader: SqlExecutor,
+  expressions: string[],
+  limit: number,
+  table: IndexTable,
+): Promise<number[]> {
+  const rows = await reader.queryRows<{ matchCount: number }>(
+    `SELECT (
+       SELECT count(*) FROM (SELECT 1 FROM ${table} WHERE ${table} MATCH value LIMIT ${limit})
+     ) AS matchCount FROM json_each(?)`,
+    [JSON.stringify(expressions)],
+  );
+  return rows.map((row) => row.matchCount);
 }
 
 async function selectTerms(
@@ -38,35 +61,32 @@ export function selectTermsWithPrefix(reader: SqlExecutor, prefix: string): Prom
 }
 
 /** Finds nothing for a `fragment` under three characters. */
-export function selectTermsContaining(reader: SqlExecutor, fragment: string): Promise<string[]> {
+export async function selectTermsContaining(
+  reader: SqlExecutor,
+  fragment: string,
+): Promise<string[]> {
+  const characters = [...fragment];
+  if (characters.length < TRIGRAM_LENGTH) return [];
+  // The first and last trigram leave few candidates, and `instr` checks the rest.
+  const trigrams = [characters.slice(0, TRIGRAM_LENGTH), characters.slice(-TRIGRAM_LENGTH)];
   return selectTerms(
     reader,
     `SELECT term FROM search_term_trigrams WHERE search_term_trigrams MATCH ? AND instr(term, ?) > 1
      LIMIT ${MAX_EXPANSION_COUNT}`,
-    [`"${fragment}"`, fragment],
+    [trigrams.map((trigram) => `"${trigram.join('')}"`).join(' AND '), fragment],
   );
 }
 
-export interface TermFrequency {
-  term: string;
-  /** Number of documents with the term, up to `MAX_COUNTED_FREQUENCY`. */
-  frequency: number;
-}
-
-/** Those of `candidates` that occur in some document. */
+/** Those of `candidates` that occur in some document, each once. */
 export async function selectKnownTerms(
   reader: SqlExecutor,
   candidates: string[],
-): Promise<TermFrequency[]> {
+): Promise<string[]> {
   if (candidates.length === 0) return [];
-  return reader.queryRows<TermFrequency>(
-    `SELECT term, (
-       SELECT count(*) FROM (
-         SELECT 1 FROM search_index WHERE search_index MATCH '"' || term || '"'
-         LIMIT ${MAX_COUNTED_FREQUENCY}
-       )
-     ) AS frequency
-     FROM search_terms WHERE term IN (SELECT value FROM json_each(?))`,
+  // A join, because IN would first sort the several hundred candidates.
+  return selectTerms(
+    reader,
+    'SELECT DISTINCT term FROM json_each(?) CROSS JOIN search_terms ON term = value',
     [JSON.stringify(candidates)],
   );
 }

@@ -4,19 +4,23 @@ import { findItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
 
-import { loadClauseVariants, parseQuery } from './queryClauses';
+import { createMatchCollector } from './matchCollector';
+import { listVariants, loadClauseVariants, NO_VARIANTS, parseQuery } from './queryClauses';
 import {
-  buildApproximateStages,
+  buildApproximateExpression,
+  buildLiteralExpression,
   buildLiteralStages,
-  buildPartialStages,
   type ExpandedClause,
+  loadApproximateStages,
+  loadPartialStages,
 } from './ranking';
-import { selectMatchingItemIds } from './search.repository';
-import { getTypeScopeTerm, TRASH_SCOPE_TERM } from './searchableText';
+import { countMatches, getIndexTable, selectMatchingItemIds } from './search.repository';
+import { getTypeScopeTerm } from './searchableText';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 
-export const SEARCH_PAGE_SIZE = 50;
+/** About two screens. Every keystroke reads this many items. */
+export const SEARCH_PAGE_SIZE = 20;
 
 export interface SearchOptions {
   /** Null searches all types. */
@@ -41,9 +45,8 @@ export interface SearchService {
   searchItems(query: string, options?: SearchOptions): Promise<SearchResponse>;
 }
 
-function applyScope(expression: string, type: ItemType | null, isInTrash: boolean): string {
-  const typeFilter = type ? ` AND ${getTypeScopeTerm(type)}` : '';
-  return `((${expression})${typeFilter}) ${isInTrash ? 'AND' : 'NOT'} ${TRASH_SCOPE_TERM}`;
+function filterByType(expression: string, type: ItemType | null): string {
+  return type ? `(${expression}) AND ${getTypeScopeTerm(type)}` : expression;
 }
 
 async function runSearch(
@@ -53,45 +56,41 @@ async function runSearch(
 ): Promise<SearchResponse> {
   const clauses: ExpandedClause[] = (await parseQuery(reader, query)).map((clause) => ({
     ...clause,
-    inflections: [],
-    rareTypos: [],
-    others: [],
+    ...NO_VARIANTS,
   }));
   if (clauses.length === 0) {
     return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0 };
   }
 
-  const itemIds = new Set<string>();
-  const executedStages: string[] = [];
-  async function runStages(stages: string[]): Promise<void> {
-    for (const stage of stages) {
-      if (itemIds.size > limit) return;
-      if (executedStages.includes(stage)) continue;
-      executedStages.push(stage);
-      const expression = applyScope(stage, type, isInTrash);
-      for (const id of await selectMatchingItemIds(reader, expression, limit + 1)) itemIds.add(id);
-    }
-  }
-
-  let stages = buildLiteralStages(clauses);
-  await runStages(stages);
-  if (itemIds.size <= limit) {
+  const table = getIndexTable(isInTrash);
+  const matches = createMatchCollector(
+    (expression) => selectMatchingItemIds(reader, filterByType(expression, type), limit + 1, table),
+    limit,
+  );
+  let broadestExpression = buildLiteralExpression(clauses);
+  await matches.addRankedMatches(broadestExpression, async () => buildLiteralStages(clauses));
+  if (!matches.isFull()) {
     for (const clause of clauses) Object.assign(clause, await loadClauseVariants(reader, clause));
-    stages = buildApproximateStages(clauses);
-    await runStages(stages);
+    broadestExpression = buildApproximateExpression(clauses);
+    await matches.addRankedMatches(broadestExpression, () =>
+      loadApproximateStages(reader, clauses, table),
+    );
   }
-  const isPartialMatch = itemIds.size === 0 && clauses.length > 1;
-  if (isPartialMatch) await runStages(await buildPartialStages(reader, clauses));
+  const isPartialMatch = matches.itemIds.size === 0 && clauses.length > 1;
+  if (isPartialMatch) await matches.addStages(await loadPartialStages(reader, clauses, table));
 
-  // The last stage matches a superset of the earlier stages.
-  const trashExpression = applyScope(stages.at(-1) ?? '', type, true);
-  const trashedIds = await selectMatchingItemIds(reader, trashExpression, MAX_DISPLAYED_COUNT + 1);
+  const [trashCount = 0] = await countMatches(
+    reader,
+    [filterByType(broadestExpression, type)],
+    MAX_DISPLAYED_COUNT + 1,
+    'search_trash_index',
+  );
 
-  const items = await findItems(reader, [...itemIds].slice(0, limit));
+  const items = await findItems(reader, [...matches.itemIds].slice(0, limit));
   const originalTexts = await loadOriginalTexts(reader, items);
-  const matchers = clauses.map(({ terms, inflections, rareTypos, others }) => ({
-    terms,
-    variants: new Set([...inflections, ...rareTypos, ...others]),
+  const matchers = clauses.map((clause) => ({
+    terms: clause.terms,
+    variants: new Set(listVariants(clause)),
   }));
   const results = items.map((item) => ({
     item,
@@ -100,9 +99,9 @@ async function runSearch(
   }));
   return {
     results: deduplicateResults(results),
-    hasMore: itemIds.size > limit,
+    hasMore: matches.isFull(),
     isPartialMatch: isPartialMatch && results.length > 0,
-    trashCount: trashedIds.length,
+    trashCount,
   };
 }
 

@@ -10,7 +10,10 @@ import { mergeIndexSegments } from './searchIndex.repository';
 // Lets all batches of one purge share a single compaction.
 const COMPACTION_DELAY_MS = 5 * SECOND_MS;
 
-/** FTS5 only marks deleted entries. Compaction removes purged words from the database files. */
+/**
+ * Merges FTS5 segments, because a query looks up each of its terms in every segment. After a purge
+ * it merges all of them: FTS5 only marks deleted entries, and the words must leave the files.
+ */
 export function createSearchCompactionWorker({
   database,
   platform,
@@ -18,18 +21,20 @@ export function createSearchCompactionWorker({
 }: CoreServices): Worker {
   let cancelTimer: Unsubscribe | undefined;
 
-  function runMergeStep(isFirstStep: boolean): Promise<boolean> {
-    return database.runTransaction((writer) => mergeIndexSegments(writer, isFirstStep), {
+  function runMergeStep(startsFullMerge: boolean): Promise<boolean> {
+    return database.runTransaction((writer) => mergeIndexSegments(writer, startsFullMerge), {
       isSilent: true,
     });
   }
 
   const processPendingWork = coalesceCalls(async () => {
     const requestId = await database.runRead(findLatestRequestId);
-    if (requestId === null) return;
-    for (let stepIndex = 0; await runMergeStep(stepIndex === 0); stepIndex += 1) {
+    let hasMerged = await runMergeStep(requestId !== null);
+    while (hasMerged) {
       await yieldToEventLoop();
+      hasMerged = await runMergeStep(false);
     }
+    if (requestId === null) return;
     await database.runExclusive((connection) => finishCompaction(connection, requestId));
   });
 

@@ -9,7 +9,8 @@ import type { Item, ItemChange } from '@/types/items';
 import { getCaptureText, getSourceCaptureId } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
 
-import { getSearchableText, getTypeScopeTerm, TRASH_SCOPE_TERM } from './searchableText';
+import { getIndexTable, INDEX_TABLES, type IndexTable } from './search.repository';
+import { getSearchableText, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
 
 // A document id is the item's creation second times this value, plus a sequence number.
@@ -20,9 +21,12 @@ function isIndexed(item: Item): boolean {
   return item.type !== 'capture' || item.state !== 'sorted';
 }
 
-function getScope(item: Item): string {
-  const typeTerm = getTypeScopeTerm(item.type);
-  return item.deletedAt ? `${typeTerm} ${TRASH_SCOPE_TERM}` : typeTerm;
+function getItemIndexTable(item: Item): IndexTable {
+  return getIndexTable(item.deletedAt !== null);
+}
+
+function filterByTable(items: Item[], table: IndexTable): Item[] {
+  return items.filter((item) => getItemIndexTable(item) === table);
 }
 
 function getFullText(item: Item): string {
@@ -39,7 +43,8 @@ function needsReindexing(change: ItemChange): boolean {
   return (
     hasTextChanged(change) ||
     isIndexed(previous) !== isIndexed(current) ||
-    getScope(previous) !== getScope(current) ||
+    previous.type !== current.type ||
+    getItemIndexTable(previous) !== getItemIndexTable(current) ||
     getSourceCaptureId(previous) !== getSourceCaptureId(current)
   );
 }
@@ -80,7 +85,11 @@ async function findDependentItems(reader: SqlExecutor, changedItems: Item[]): Pr
   return findItems(reader, [...createdItems.map((item) => item.id), ...resultIds]);
 }
 
-async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
+async function insertDocuments(
+  writer: SqlExecutor,
+  table: IndexTable,
+  items: Item[],
+): Promise<void> {
   if (items.length === 0) return;
   const originalTexts = await loadOriginalTexts(writer, items);
   const vocabulary = new Set<string>();
@@ -99,7 +108,7 @@ async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void
       title: foldColumn(`${title} ${tags}`),
       body: foldColumn(body),
       original: original === title ? '' : foldColumn(original),
-      scope: getScope(item),
+      scope: getTypeScopeTerm(item.type),
     };
   });
   // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
@@ -118,7 +127,7 @@ async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void
     [JSON.stringify([...vocabulary])],
   );
   await writer.runStatement(
-    `INSERT INTO search_index (rowid, title, body, original, scope)
+    `INSERT INTO ${table} (rowid, title, body, original, scope)
      SELECT (SELECT id FROM search_documents WHERE item_id = value ->> 'id'),
             value ->> 'title', value ->> 'body', value ->> 'original', value ->> 'scope'
      FROM json_each(?)`,
@@ -126,12 +135,16 @@ async function insertDocuments(writer: SqlExecutor, items: Item[]): Promise<void
   );
 }
 
-async function deleteDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
+async function deleteDocuments(
+  writer: SqlExecutor,
+  table: IndexTable,
+  items: Item[],
+): Promise<void> {
   if (items.length === 0) return;
   const source = 'search_documents WHERE item_id IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(items.map((item) => item.id))];
   await writer.runStatement(
-    `DELETE FROM search_index WHERE rowid IN (SELECT id FROM ${source})`,
+    `DELETE FROM ${table} WHERE rowid IN (SELECT id FROM ${source})`,
     parameters,
   );
   await writer.runStatement(`DELETE FROM ${source}`, parameters);
@@ -144,9 +157,12 @@ async function deleteUnusedTerms(writer: SqlExecutor, changes: ItemChange[]): Pr
     return extractTerms(getFullText(previous)).filter((term) => !currentTerms.has(term));
   });
   if (removedTerms.length === 0) return;
+  const isUnusedConditions = INDEX_TABLES.map(
+    (table) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${table} MATCH '"' || term || '"')`,
+  );
   await writer.runStatement(
     `DELETE FROM search_terms WHERE term IN (SELECT value FROM json_each(?))
-     AND NOT EXISTS (SELECT 1 FROM search_index WHERE search_index MATCH '"' || term || '"')`,
+     AND ${isUnusedConditions.join(' AND ')}`,
     [JSON.stringify([...new Set(removedTerms)])],
   );
 }
@@ -166,8 +182,12 @@ export async function updateSearchIndex(
     await findDependentItems(writer, [...previousItems, ...currentItems])
   ).filter((item) => !currentIds.has(item.id));
 
-  await deleteDocuments(writer, [...previousItems, ...dependentItems]);
-  await insertDocuments(writer, [...currentItems.filter(isIndexed), ...dependentItems]);
+  const staleItems = [...previousItems, ...dependentItems];
+  const indexedItems = [...currentItems.filter(isIndexed), ...dependentItems];
+  for (const table of INDEX_TABLES)
+    await deleteDocuments(writer, table, filterByTable(staleItems, table));
+  for (const table of INDEX_TABLES)
+    await insertDocuments(writer, table, filterByTable(indexedItems, table));
   await deleteUnusedTerms(writer, textChanges);
 }
 
@@ -176,16 +196,17 @@ const MERGE_PAGE_COUNT = 64;
 /** Rewrites part of each FTS5 index without deleted entries. Resolves to false when finished. */
 export async function mergeIndexSegments(
   writer: SqlExecutor,
-  isFirstStep: boolean,
+  startsFullMerge: boolean,
 ): Promise<boolean> {
   const countChanges = async (): Promise<number> =>
     (await writer.queryRows<{ total: number }>('SELECT total_changes() AS total'))[0]?.total ?? 0;
 
   let hasMerged = false;
-  for (const table of ['search_index', 'search_term_trigrams']) {
+  for (const table of [...INDEX_TABLES, 'search_term_trigrams']) {
     const changesBefore = await countChanges();
-    // A negative page count starts a merge of all segments; a positive one continues it.
-    const pageCount = isFirstStep ? -MERGE_PAGE_COUNT : MERGE_PAGE_COUNT;
+    // A negative page count starts a merge of all segments. A positive one continues it, or
+    // else merges segments of similar size.
+    const pageCount = startsFullMerge ? -MERGE_PAGE_COUNT : MERGE_PAGE_COUNT;
     await writer.runStatement(
       `INSERT INTO ${table} (${table}, rank) VALUES ('merge', ${pageCount})`,
     );

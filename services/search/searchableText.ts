@@ -2,8 +2,6 @@ import type { Item, ItemType } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
 /** Scope terms start with `_`, which the tokenizer never emits, so user text cannot match them. */
-export const TRASH_SCOPE_TERM = '_trash';
-
 export function getTypeScopeTerm(type: ItemType): string {
   return `_${type}`;
 }

@@ -1,5 +1,5 @@
 import { selectMatchingItemIds } from '@/services/search/search.repository';
-import { getTypeScopeTerm, TRASH_SCOPE_TERM } from '@/services/search/searchableText';
+import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
 
 export interface StoredExample {
@@ -12,7 +12,7 @@ export interface StoredExample {
 /** Bounds the cost of a lookup, whatever the size of the library. */
 const MAX_ITEMS_PER_KEYWORD = 12;
 
-const EXCLUDED_SCOPES = `scope : ("${getTypeScopeTerm('capture')}" OR "${TRASH_SCOPE_TERM}")`;
+const CAPTURE_SCOPE_TERM = getTypeScopeTerm('capture');
 
 /** The newest tasks and memories outside Trash with one of `keywords`, or its plural, in the title or tags. */
 export async function selectExamples(
@@ -21,7 +21,7 @@ export async function selectExamples(
 ): Promise<StoredExample[]> {
   const ids: string[] = [];
   for (const keyword of keywords) {
-    const expression = `title : ("${keyword}" OR "${keyword}s") NOT ${EXCLUDED_SCOPES}`;
+    const expression = `title : ("${keyword}" OR "${keyword}s") NOT ${CAPTURE_SCOPE_TERM}`;
     ids.push(...(await selectMatchingItemIds(reader, expression, MAX_ITEMS_PER_KEYWORD)));
   }
   if (ids.length === 0) return [];

@@ -33,7 +33,10 @@ async function findContentDefect({ platform }: Services, id: string, captures: C
 
 async function countSearchMatches({ database }: Services, id: string) {
   const rows = await database.runRead((reader) =>
-    reader.queryRows('SELECT rowid FROM search_index WHERE search_index MATCH ?', [id]),
+    reader.queryRows(
+      'SELECT rowid FROM search_index(?) UNION ALL SELECT rowid FROM search_trash_index(?)',
+      [id, id],
+    ),
   );
   return rows.length;
 }

@@ -113,6 +113,20 @@ describe('ranking', () => {
     expect(await searchTitles(app, 'gate')).toEqual(['gate', 'note', 'gateway', 'late']);
   });
 
+  test('an old title match ranks first when newer body matches fill the page', async () => {
+    const app = await createTestApp();
+    await app.addMemory('gate', { createdAt: '2019-05-01T00:00:00.000Z' });
+    for (const title of ['one', 'two', 'three']) await app.addMemory(title, { body: 'gate' });
+    expect(await searchTitles(app, 'gate', { limit: 2 })).toEqual(['gate', 'three']);
+  });
+
+  test('a rare correction ranks above a newer, common one', async () => {
+    const app = await createTestApp();
+    await app.addMemory('gate', { createdAt: '2019-05-01T00:00:00.000Z' });
+    for (let index = 0; index < 5; index++) await app.addMemory('get milk');
+    expect((await searchTitles(app, 'gaet'))[0]).toBe('gate');
+  });
+
   test('equal matches are ordered by creation time, not insertion order', async () => {
     const app = await createTestApp();
     await app.addMemory('milk new');

@@ -55,15 +55,19 @@ async function expectIndexToMatchTables(app) {
       .join()
       .includes(word);
   }
-  const indexSql = `SELECT item_id FROM search_index
-    LEFT JOIN search_documents ON id = search_index.rowid WHERE search_index MATCH ?`;
+  const selectMatches = (table, word) =>
+    selectColumn(
+      app,
+      `SELECT item_id FROM ${table}(?) LEFT JOIN search_documents ON id = ${table}.rowid`,
+      [word],
+    );
 
   for (const word of WORDS) {
     const matches = items.filter((item) => item.state !== 'sorted' && containsWord(item, word));
     const liveIds = matches.filter((item) => !item.deletedAt).map((item) => item.id);
     const trashedIds = matches.filter((item) => item.deletedAt).map((item) => item.id);
-    expect(await selectColumn(app, indexSql, [`${word} NOT _trash`])).toEqual(liveIds.sort());
-    expect(await selectColumn(app, indexSql, [`${word} AND _trash`])).toEqual(trashedIds.sort());
+    expect(await selectMatches('search_index', word)).toEqual(liveIds.sort());
+    expect(await selectMatches('search_trash_index', word)).toEqual(trashedIds.sort());
   }
   expect(await selectColumn(app, "SELECT term FROM search_terms WHERE term <> '#'")).toEqual(
     WORDS.filter((word) => items.some((item) => containsWord(item, word))),
