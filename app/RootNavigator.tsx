@@ -1,4 +1,3 @@
-import { ImportScreen } from './ImportScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 

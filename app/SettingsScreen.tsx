@@ -1,4 +1,3 @@
-import { TransferSettingsRows } from '@/components/transfer/TransferSettingsRows';
 import type { ReactNode } from 'react';
 
 import { BackupSettingsRow } from '@/components/backup/BackupSettingsRow';

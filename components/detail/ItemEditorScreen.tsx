@@ -1,4 +1,3 @@
-import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
