@@ -12,6 +12,12 @@ import type { ImportPreview } from '@/types/transfer';
 import { UserFacingError } from '@/utils/errors';
 import { formatQuantity } from '@/utils/quantity';
 
+/** "3 items"; null when the file has nothing new. */
+function describeNewContent({ records, audioCount }: ImportPreview): string | null {
+  if (records.length > 0) return formatQuantity(records.length, 'item');
+  return audioCount > 0 ? formatQuantity(audioCount, 'recording') : null;
+}
+
 export function ImportScreen(): ReactNode {
   const { transfer, platform, crashLog } = useServices();
   const { activity, preview } = useTransferState();
@@ -38,28 +44,27 @@ export function ImportScreen(): ReactNode {
     });
   }
 
-  function startImport(): void {
+  function startImport(contentLabel: string): void {
     void runAction(
       async () => {
         const run = await transfer.runImport({ parksLateTasks });
         return run && { ...run, undo: () => transfer.undoImport(run.runId) };
       },
-      (run) =>
-        run
-          ? `Imported ${formatQuantity(run.importedCount, 'item')}`
-          : 'Import cancelled and undone',
+      (run) => (run ? `Imported ${contentLabel}` : 'Import cancelled and undone'),
     );
   }
 
-  function renderPreviewButtons({ records, ambiguousDate, options }: ImportPreview): ReactNode {
+  function renderPreviewButtons(currentPreview: ImportPreview): ReactNode {
+    const { ambiguousDate, options } = currentPreview;
+    const contentLabel = describeNewContent(currentPreview);
     const needsDateOrder = ambiguousDate !== null && !options.dateOrder;
     return (
       <>
-        {records.length > 0 && (
+        {contentLabel !== null && (
           <Button
-            label={`Import ${formatQuantity(records.length, 'item')}`}
+            label={`Import ${contentLabel}`}
             isDisabled={needsDateOrder}
-            onPress={startImport}
+            onPress={() => startImport(contentLabel)}
           />
         )}
         <Button variant="text" label="Choose another file" onPress={() => runAction(chooseFile)} />

@@ -84,7 +84,10 @@ export interface ImportPreview extends ReadResult {
   options: ReadOptions;
   countsByType: Record<ItemType, number>;
   doneCount: number;
+  /** Including `missingRecordings`. */
   audioCount: number;
+  /** Recordings in the zip whose items are already stored, as after an import of the JSON alone. */
+  missingRecordings: { entryName: string; audioPath: string }[];
   duplicateCount: number;
   lateTaskCount: number;
 }

@@ -47,7 +47,7 @@ export function PreviewDetails({
           onSelect={(dateOrder) => changeOptions({ dateOrder })}
         />
       )}
-      {records.length > 0 ? (
+      {records.length > 0 || preview.audioCount > 0 ? (
         <PreviewCounts preview={preview} />
       ) : (
         <Banner
@@ -70,7 +70,7 @@ export function PreviewDetails({
           )}
           {lateTaskCount > 0 && (
             <SwitchRow
-              icon="leaf-outline"
+              icon="archive-outline"
               title={`Park ${formatQuantity(lateTaskCount, 'old late task')}`}
               description="Out of your way, and back a few at a time"
               isOn={parksLateTasks}

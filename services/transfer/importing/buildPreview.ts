@@ -1,3 +1,5 @@
+import { AUDIO_DIRECTORY } from '@/constants/storage';
+import { selectItemAudio } from '@/services/backup/audioHolds.repository';
 import { getCaptureTime } from '@/services/captures/captureInput';
 import type { CoreServices } from '@/services/coreServices';
 import type { FingerprintedRecord, ImportPreview, ReadOptions } from '@/types/transfer';
@@ -12,13 +14,33 @@ import { createLateTaskFilter } from './recordItems';
 const RECORDS_PER_QUERY = 1000;
 const READING_SHARE = 0.9;
 
+async function findMissingRecordings(
+  { database, platform: { files } }: CoreServices,
+  records: FingerprintedRecord[],
+): Promise<ImportPreview['missingRecordings']> {
+  const entryNamesByPath = new Map<string, string>();
+  for (const { exportedItem, audioEntryName } of records) {
+    if (exportedItem?.audioPath && audioEntryName) {
+      entryNamesByPath.set(exportedItem.audioPath, audioEntryName);
+    }
+  }
+  if (entryNamesByPath.size === 0) return [];
+  const existingPaths = new Set(await files.listFileNames(AUDIO_DIRECTORY));
+  return (await database.runRead(selectItemAudio)).flatMap((audioPath) => {
+    const entryName = entryNamesByPath.get(audioPath);
+    return entryName && !existingPaths.has(audioPath) ? { entryName, audioPath } : [];
+  });
+}
+
 /** Reads the file at `IMPORT_SOURCE_PATH`. Writes nothing. */
 export async function buildPreview(
-  { database, platform: { clock, files } }: CoreServices,
+  core: CoreServices,
   fileName: string,
   options: ReadOptions,
   reportProgress: ReportProgress,
 ): Promise<ImportPreview> {
+  const { database } = core;
+  const { clock, files } = core.platform;
   const result = await readImportFile(files, IMPORT_SOURCE_PATH, {
     fileName,
     options,
@@ -35,6 +57,11 @@ export async function buildPreview(
     records.push(...(await database.runRead((reader) => selectNewRecords(reader, batch))));
   }
 
+  const missingRecordings = await findMissingRecordings(core, result.records);
+  const audioEntryNames = new Set([
+    ...records.flatMap((record) => record.audioEntryName ?? []),
+    ...missingRecordings.map((recording) => recording.entryName),
+  ]);
   const countsByType = { task: 0, memory: 0, capture: 0 };
   for (const record of records) countsByType[record.type] += 1;
   return {
@@ -44,7 +71,8 @@ export async function buildPreview(
     options,
     countsByType,
     doneCount: records.filter((record) => record.type === 'task' && record.isDone).length,
-    audioCount: new Set(records.flatMap((record) => record.audioEntryName ?? [])).size,
+    audioCount: audioEntryNames.size,
+    missingRecordings,
     duplicateCount: result.records.length - records.length,
     lateTaskCount: records.filter(createLateTaskFilter(clock.getNow())).length,
   };

@@ -39,15 +39,22 @@ function* generateBatches(records: FingerprintedRecord[]): Generator<Fingerprint
 
 async function writeBatches(
   core: CoreServices,
-  { runId, preview: { records, fileName }, parksLateTasks, reportProgress }: WriteRequest,
+  { runId, preview, parksLateTasks, reportProgress }: WriteRequest,
   audio: AudioInstaller | null,
 ): Promise<void> {
+  const { records, fileName, missingRecordings } = preview;
   const now = core.platform.clock.getNow();
   const startedAt = now.toISOString();
   const run = { id: runId, fileName, startedAt, totalCount: records.length };
   const isLateTask = createLateTaskFilter(now);
   let writtenCount = 0;
   const updateProgress = (): void => reportProgress(writtenCount / records.length);
+
+  for (const { entryName, audioPath } of missingRecordings) {
+    await audio?.stageAudio(entryName, audioPath, updateProgress);
+  }
+  // Stored items already refer to these files, so they need no hold.
+  if (audio) await core.database.runTransaction(audio.installStagedAudio);
 
   for (const batch of generateBatches(records)) {
     updateProgress();

@@ -97,7 +97,7 @@ export async function readGenericCsv(
     drafts.push({
       ...schedule,
       type: isMemory ? 'memory' : 'task',
-      title: getCell('title') || (getCell('notes') ? '' : 'Untitled'),
+      title: getCell('title') || (otherCells.length > 0 && !getCell('notes') ? 'Untitled' : ''),
       notes: getCell('notes'),
       tags: [...splitTagList(getValue('tags')), getValue('list')],
       steps: stepTexts.map((text) => ({ text, done: false })),

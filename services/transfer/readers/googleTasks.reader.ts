@@ -58,12 +58,21 @@ const taskSchema = z.object({
   links: defineList(z.object({ link: optionalString })),
 });
 
-/** Null when the interval has details that are not understood; Google does not document them. */
+/** The UNTIL part with its separator. Empty without an end, and null for an end that is no date. */
+function buildEndPart(endCondition: unknown): string | null {
+  const json = JSON.stringify(endCondition ?? {});
+  if (json === '{}') return '';
+  const date = /\d{4}-\d\d-\d\d/.exec(json)?.[0];
+  return date ? `;UNTIL=${date.replaceAll('-', '')}` : null;
+}
+
+/** Null when the schedule has details that are not understood; Google does not document them. */
 function buildRepeatRule(recurrence: Recurrence | undefined): string | null {
   const interval = recurrence?.schedule?.interval;
   const frequency = FREQUENCIES.find((name) => interval?.[name]);
-  if (!interval || !frequency) return null;
-  const rule = `FREQ=${frequency.toUpperCase()};INTERVAL=${interval.interval_multiplier ?? 1}`;
+  const endPart = buildEndPart(recurrence?.schedule?.end_condition);
+  if (!interval || !frequency || endPart === null) return null;
+  const rule = `FREQ=${frequency.toUpperCase()};INTERVAL=${interval.interval_multiplier ?? 1}${endPart}`;
   const weekdays = JSON.stringify(interval[frequency]).toUpperCase().match(WEEKDAY_PATTERN);
   if (!weekdays) return rule;
   const weekdayCodes = weekdays.map((name) => name.slice(0, 2));
@@ -95,12 +104,11 @@ function collapseOccurrences(
   const current = selectCurrentOccurrence(occurrences);
   if (!current) return [];
   current.repeatRule = buildRepeatRule(recurrence);
-  if (!current.repeatRule) context.addNotice('unsupportedRepeat', current.title);
-  const { interval, end_condition: end } = recurrence?.schedule ?? {};
-  current.extraFields?.push(
-    ['Repeat', !current.repeatRule && (interval ? JSON.stringify(interval) : 'yes')],
-    ['Repeat ends', end ? JSON.stringify(end) : null],
-  );
+  if (!current.repeatRule) {
+    context.addNotice('unsupportedRepeat', current.title);
+    const schedule = recurrence?.schedule;
+    current.extraFields?.push(['Repeat', schedule ? JSON.stringify(schedule) : 'yes']);
+  }
   return occurrences.filter((draft) => {
     const isKept = draft === current || (draft.notes && draft.notes !== current.notes);
     if (!isKept) context.addNotice('repeatOccurrence', draft.title);

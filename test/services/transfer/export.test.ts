@@ -112,6 +112,15 @@ describe('Markdown zip', () => {
     expect(await readLibrary(destination)).toEqual(await readLibrary(source));
   });
 
+  test('adds the recordings that an import of the JSON lacked', async () => {
+    const [source, destination] = [await createAppWithSortedRecording(), await createTestApp()];
+    await importFile(destination, 'export.json', await exportFile(source, 'json'));
+
+    await importFile(destination, 'export.zip', await exportFile(source, 'markdown'));
+
+    expect(await readLibrary(destination)).toEqual(await readLibrary(source));
+  });
+
   test('undoing its import removes sorted captures and recordings too', async () => {
     const [source, destination] = [await createAppWithSortedRecording(), await createTestApp()];
     const { runId } = await importFile(destination, 'a.zip', await exportFile(source, 'markdown'));

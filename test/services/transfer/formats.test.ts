@@ -71,6 +71,15 @@ describe('Google Tasks', () => {
     ]);
   });
 
+  test.each([
+    [{ date: '2027-02-01T00:00:00Z' }, 'FREQ=DAILY;UNTIL=20270201'],
+    [{ count: 3 }, null],
+  ])('does not repeat past the end condition %o', async (end, repeatRule) => {
+    const recurrences = [{ id: 'r', schedule: { interval: { daily: {} }, end_condition: end } }];
+    const items = [{ title: 'Stretch', task_recurrence_id: 'r', due: '2027-01-10T00:00:00Z' }];
+    expect(await readList({ items, recurrences })).toMatchObject([{ repeatRule }]);
+  });
+
   test("keeps tasks that are each other's parent", async () => {
     const items = [
       { id: 'a', parent: 'b', title: 'A' },

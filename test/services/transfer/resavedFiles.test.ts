@@ -99,6 +99,10 @@ test('reads quoted multi-line cells across parser chunks', async () => {
   expect(records.map(({ title, notes }) => [title, notes])).toEqual(rows);
 });
 
+test('ignores a row that has only an unticked checkbox', async () => {
+  expect(await readRecords('a.csv', 'Task,Done\nBins,FALSE\n,FALSE')).toHaveLength(1);
+});
+
 test('keeps unknown columns in the notes', async () => {
   const [record] = await readRecords('a.csv', readImportFixture('spreadsheet.csv'));
   expect(record.notes).toBe('Vinegar, then rinse\n\nRoom: Kitchen');
