@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
+import { ShortcutRow } from '@/components/home/ShortcutRow';
 import { CaptureMenu } from '@/components/inbox/CaptureMenu';
 import { InboxRow } from '@/components/inbox/InboxRow';
 import { ParkedRow } from '@/components/parking/ParkedRow';
-import {
-  Button,
-  EmptyState,
-  PagedListView,
-  type SelectionAction,
-  SelectionBar,
-} from '@/components/ui';
+import { EmptyState, PagedListView, type SelectionAction, SelectionBar } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
@@ -19,11 +13,9 @@ import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSelection } from '@/hooks/useSelection';
-import { useStyles } from '@/styles/inbox.styles';
 import type { Capture } from '@/types/items';
 
 export function InboxScreen(): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { captures } = useServices();
   const actions = useCaptureActions();
@@ -56,15 +48,11 @@ export function InboxScreen(): ReactNode {
     <>
       <ParkedRow />
       {list.items.length > 1 && (
-        <View style={styles.header}>
-          <Button
-            label="Sort one at a time"
-            icon="albums-outline"
-            size="small"
-            variant="text"
-            onPress={() => navigation.navigate('Triage')}
-          />
-        </View>
+        <ShortcutRow
+          icon="albums-outline"
+          title="Sort one at a time"
+          onPress={() => navigation.navigate('Triage')}
+        />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { ShortcutRow } from '@/components/home/ShortcutRow';
 import { ParkedRow } from '@/components/parking/ParkedRow';
 import { OverdueFooter } from '@/components/tasks/OverdueFooter';
 import { TaskRow } from '@/components/tasks/TaskRow';
@@ -52,11 +53,9 @@ export function TasksScreen(): ReactNode {
           <>
             <ParkedRow />
             {hasOpenTasks ? (
-              <Button
-                label="Just one thing"
+              <ShortcutRow
                 icon="locate-outline"
-                variant="tonal"
-                style={styles.header}
+                title="Just one thing"
                 onPress={() => navigation.navigate('JustOneThing')}
               />
             ) : (
@@ -65,7 +64,7 @@ export function TasksScreen(): ReactNode {
                 icon="sunny-outline"
                 title="All done."
                 message="Nothing needs you right now."
-                style={styles.header}
+                style={styles.banner}
               />
             )}
           </>

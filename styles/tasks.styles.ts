@@ -1,5 +1,5 @@
 import { defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles(() => ({
-  header: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+  banner: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
 }));

@@ -24,6 +24,8 @@ export interface DateFormatter {
   formatDate(date: DateInput): string;
   /** "Thursday, 14 January 2027", always with the year. */
   formatFullDate(date: DateInput): string;
+  /** "14 January" */
+  formatDayAndMonth(date: DateInput): string;
   /** "Jan 2027", always with the year. */
   formatMonth(date: DateInput): string;
   /** "T" */
@@ -102,6 +104,7 @@ export function createDateFormatter({ now, timeZone, locale }: DateContext): Dat
     formatDateTime,
     formatFullDate: (date) =>
       formatWithOptions(date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    formatDayAndMonth: (date) => formatWithOptions(date, { day: 'numeric', month: 'long' }),
     formatMonth: (date) => formatWithOptions(date, { month: 'short', year: 'numeric' }),
     formatWeekdayInitial: (date) => formatWithOptions(date, { weekday: 'narrow' }),
     formatClockTime: (clockTime) => formatTime(`${CLOCK_TIME_REFERENCE_DATE}T${clockTime}`),

@@ -15,17 +15,26 @@ export function formatItemCounts(items: readonly { type: 'task' | 'memory' }[]):
     .join(' and ');
 }
 
-/** Confirms that `items` were created from some of `captureCount` captures. Empty for no items. */
+/**
+ * Confirms that, of `captureCount` captures, some became `items` and `mergedCount` were merged
+ * into tasks. Empty when nothing changed.
+ */
 export function formatConversionMessage(
   items: readonly (Task | Memory)[],
   captureCount: number,
   formatter: DateFormatter,
+  mergedCount = 0,
 ): string {
   const [firstItem] = items;
-  if (!firstItem) return '';
-  const dueAt = items.length === 1 && firstItem.type === 'task' ? firstItem.dueAt : null;
+  if (!firstItem && mergedCount === 0) return '';
+  const dueAt = items.length === 1 && firstItem?.type === 'task' ? firstItem.dueAt : null;
   const dueText = dueAt ? ` for ${formatter.formatDueAtWithWeekday(dueAt)}` : '';
-  const skippedCount = captureCount - new Set(items.map((item) => item.captureId)).size;
-  const skippedText = skippedCount > 0 ? `. ${skippedCount} had no suggestion.` : '';
-  return `Made ${formatItemCounts(items)}${dueText}${skippedText}`;
+  const convertedCount = new Set(items.map((item) => item.captureId)).size;
+  const skippedCount = captureCount - convertedCount - mergedCount;
+  const sentences = [
+    firstItem && `Made ${formatItemCounts(items)}${dueText}`,
+    mergedCount > 0 && `Merged ${mergedCount} into your Tasks`,
+    skippedCount > 0 && `${skippedCount} had no suggestion`,
+  ].filter(Boolean);
+  return sentences.length > 1 ? `${sentences.join('. ')}.` : sentences.join();
 }

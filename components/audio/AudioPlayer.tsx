@@ -74,7 +74,7 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
-        variant="primary"
+        variant="tonal"
         iconSize="md"
         diameter={PLAY_BUTTON_SIZE}
         onPress={isPlaying ? () => setIsPaused(true) : startPlayback}

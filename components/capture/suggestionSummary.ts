@@ -14,7 +14,7 @@ export function formatSuggestion(
   return [
     ITEM_TYPE_DISPLAY[type].name,
     dueAt && formatter.formatDueAtWithWeekday(dueAt),
-    repeatRule && describeRepeat({ dueAt, repeatRule }),
+    repeatRule && describeRepeat({ dueAt, repeatRule }, formatter),
     tags.map((tag) => `#${tag}`).join(' '),
   ]
     .filter(Boolean)
@@ -34,11 +34,17 @@ export function summarizeSuggestions(
   return { label: formatItemCounts(suggestions).replace(/^a /, 'A '), icon: 'layers-outline' };
 }
 
+/** `taskTitle` is for a context that does not already show the task. */
 export function formatDuplicateNote(
   { newDueAt }: DuplicateMatch,
   formatter: DateFormatter,
+  taskTitle?: string,
 ): string {
-  return newDueAt
-    ? `Already said it? Merging moves it to ${formatter.formatDueAtWithWeekday(newDueAt)}.`
-    : 'Already said it?';
+  return [
+    'Already said it?',
+    taskTitle && `“${taskTitle}” is in Tasks.`,
+    newDueAt && `Merging moves it to ${formatter.formatDueAtWithWeekday(newDueAt)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -26,6 +26,10 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactNode 
   const { formatDueAtWithWeekday } = useDateFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dueTime = value ? parseDueAt(value) : null;
+  // Two quick dates can be the same day, such as Tomorrow and Weekend on a Friday.
+  const selectedQuickDate = QUICK_DATES.find((quickDate) =>
+    dueTime?.isSame(resolveQuickDate(quickDate, now), 'day'),
+  );
 
   return (
     <>
@@ -40,7 +44,7 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactNode 
           <Chip
             key={quickDate}
             label={QUICK_DATE_LABELS[quickDate]}
-            isSelected={dueTime?.isSame(resolveQuickDate(quickDate, now), 'day') ?? false}
+            isSelected={quickDate === selectedQuickDate}
             onPress={() => onChange(applyQuickDate(value, quickDate, now))}
           />
         ))}

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
+import { formatDuplicateNote } from '@/components/capture/suggestionSummary';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
-import { Button, IconButton, ListRow, Typography } from '@/components/ui';
-import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
-import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
-import { type CaptureAnalysis, useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
+import { IconButton, ListRow, Typography } from '@/components/ui';
+import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useScheduledReminder } from '@/hooks/capture/useScheduledReminder';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter } from '@/hooks/useClock';
@@ -19,100 +18,46 @@ import type { Capture } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
-import { useStyles } from './InboxRow.styles';
-import { ProposalLine } from './ProposalLine';
+import { InboxRowActions } from './InboxRowActions';
 
 /** More than three lines hold, so that long text is neither laid out nor read aloud in full. */
 const MAX_PREVIEW_LENGTH = 240;
+const MAX_TASK_TITLE_LENGTH = 40;
 
 interface InboxRowProps extends SelectableRowProps {
   capture: Capture;
   onOpenMenu(capture: Capture): void;
 }
 
-/**
- * The suggested type, when the type is all there is to propose. The row then highlights the
- * matching button and needs no line for the proposal.
- */
-function getBareType({
-  suggestions,
-  isStoredProposal,
-  duplicate,
-}: CaptureAnalysis): 'task' | 'memory' | null {
-  const [suggestion] = suggestions;
-  if (!suggestion || suggestions.length > 1 || isStoredProposal || duplicate) return null;
-  return suggestion.dueAt || suggestion.tags.length > 0 ? null : suggestion.type;
-}
-
-function getTypeNote(capture: Capture, bareType: 'task' | 'memory' | null): string | null {
-  if (capture.hint === 'task') return 'Task hint';
-  return bareType && `Looks like a ${ITEM_TYPE_DISPLAY[bareType].name}`;
-}
-
 export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowProps): ReactNode {
-  const styles = useStyles();
   const formatter = useDateFormatter();
   const { aiEnabled } = useSettings();
-  const actions = useCaptureActions();
   const sortWithAi = useSortWithAi();
   const analysis = useCaptureAnalysis(capture);
-  const bareType = getBareType(analysis);
-  const hasSuggestedDate = analysis.suggestions.some((suggestion) => suggestion.dueAt);
+  const { duplicate, suggestions } = analysis;
+  const hasSuggestedDate = suggestions.some((suggestion) => suggestion.dueAt);
   const remindAt = useScheduledReminder(capture.id, hasSuggestedDate);
   const isSelecting = selectionProps.isSelected !== undefined;
 
+  /** At most one note, and none that repeats the proposed action's label. */
+  function getNote(): string | null {
+    if (duplicate) {
+      const taskTitle = abbreviateText(duplicate.task.title, MAX_TASK_TITLE_LENGTH);
+      return formatDuplicateNote(duplicate, formatter, taskTitle);
+    }
+    if (remindAt) {
+      return suggestions.length > 1
+        ? describeScheduledReminder(remindAt, formatter)
+        : 'Reminder set';
+    }
+    return capture.hint === 'task' ? 'Task hint' : null;
+  }
+
   const source = describeSource(capture);
   const title = collapseWhitespace(abbreviateText(getItemTitle(capture), MAX_PREVIEW_LENGTH));
-  const subtitle = [
-    formatter.formatTimestamp(capture.createdAt),
-    getTypeNote(capture, bareType),
-    remindAt && describeScheduledReminder(remindAt, formatter),
-  ]
+  const subtitle = [formatter.formatTimestamp(capture.createdAt), getNote()]
     .filter(Boolean)
     .join(' · ');
-
-  const controls = (
-    <>
-      <CaptureAudio capture={capture} />
-      {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
-      <SortStatusBadge capture={capture} />
-      {!bareType && !analysis.isStoredProposal && (
-        <ProposalLine captureId={capture.id} analysis={analysis} isDisabled={isSelecting} />
-      )}
-      <View style={styles.actions}>
-        {(['task', 'memory'] as const).map((type) => (
-          <Button
-            key={type}
-            size="small"
-            variant={type === bareType ? 'tonal' : 'plain'}
-            icon={ITEM_TYPE_DISPLAY[type].icon}
-            label={ITEM_TYPE_DISPLAY[type].name}
-            aria-label={`Make ${ITEM_TYPE_DISPLAY[type].name}`}
-            isDisabled={isSelecting}
-            onPress={() => actions.convertCaptures([capture.id], type)}
-          />
-        ))}
-        <View style={styles.iconActions}>
-          {aiEnabled && (
-            <IconButton
-              icon="sparkles-outline"
-              iconSize="md"
-              label="Sort with AI"
-              isDisabled={isSelecting}
-              onPress={() => sortWithAi([capture.id])}
-            />
-          )}
-          <IconButton
-            icon="trash-outline"
-            iconSize="md"
-            label="Delete"
-            isDisabled={isSelecting}
-            onPress={() => actions.deleteCaptures([capture.id])}
-          />
-        </View>
-      </View>
-    </>
-  );
 
   return (
     <View role="group" aria-label={title}>
@@ -128,15 +73,33 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
         }
         label={`${title}, ${subtitle}, ${source.label}`}
         trailing={
-          <IconButton
-            icon="ellipsis-vertical"
-            iconSize="md"
-            label="More actions"
-            isDisabled={isSelecting}
-            onPress={() => onOpenMenu(capture)}
-          />
+          <>
+            {aiEnabled && (
+              <IconButton
+                icon="sparkles-outline"
+                iconSize="md"
+                label="Sort with AI"
+                isDisabled={isSelecting}
+                onPress={() => sortWithAi([capture.id])}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-vertical"
+              iconSize="md"
+              label="More actions"
+              isDisabled={isSelecting}
+              onPress={() => onOpenMenu(capture)}
+            />
+          </>
         }
-        footer={controls}
+        footer={
+          <>
+            <CaptureAudio capture={capture} />
+            {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
+            <SortStatusBadge capture={capture} />
+            <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
+          </>
+        }
         {...selectionProps}
       />
     </View>

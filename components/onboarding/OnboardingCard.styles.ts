@@ -18,5 +18,6 @@ export const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.sand,
   },
+  offer: { marginTop: SPACING.sm },
   illustration: { position: 'absolute', inset: SPACING.md },
 }));

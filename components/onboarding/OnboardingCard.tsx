@@ -24,7 +24,7 @@ export function OnboardingCard({ page, width, isCurrent }: OnboardingCardProps):
           {page.title}
         </Typography>
         <Typography color="textSecondary">{page.message}</Typography>
-        {page.offer}
+        {page.offer ? <View style={styles.offer}>{page.offer}</View> : null}
       </ScrollArea>
     </View>
   );

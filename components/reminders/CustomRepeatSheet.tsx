@@ -9,6 +9,7 @@ import {
   SwitchRow,
   Typography,
 } from '@/components/ui';
+import { useDateFormatter } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { createDraftRule, resetRulePattern } from '@/services/repeats/repeatDraft';
 import {
@@ -47,6 +48,7 @@ export function CustomRepeatSheet({
   onSave,
   onClose,
 }: CustomRepeatSheetProps): ReactNode {
+  const formatter = useDateFormatter();
   const [rule, setRule] = useState(() => createDraftRule(initialValue.repeatRule));
   const [repeatFromDone, setRepeatFromDone] = useState(initialValue.repeatFromDone);
   const repeat = { repeatRule: serializeRepeatRule(rule), repeatFromDone };
@@ -73,7 +75,7 @@ export function CustomRepeatSheet({
       footer={
         <>
           <Typography variant="bodyStrong" align="center" aria-live="polite">
-            {describeRepeat({ ...repeat, dueAt: start })}
+            {describeRepeat({ ...repeat, dueAt: start }, formatter)}
           </Typography>
           <Button label="Set repeat" onPress={saveRepeat} />
         </>

@@ -13,7 +13,7 @@ export function ReminderSettingsRow(): ReactNode {
       icon={hasProblem ? 'alert-circle-outline' : 'notifications-outline'}
       title="Reminders"
       value={hasProblem ? 'Needs a look' : undefined}
-      description="Health, nudges, quiet hours and the daily note"
+      description="Nudges, quiet hours, daily note"
       onPress={() => navigation.navigate('ReminderSettings')}
     />
   );

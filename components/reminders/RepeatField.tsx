@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button, ChoiceSheet, SettingsRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToday } from '@/hooks/useClock';
+import { useDateFormatter, useToday } from '@/hooks/useClock';
 import { useShowError } from '@/hooks/useRunAction';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { REPEAT_PRESETS } from '@/services/repeats/repeatDraft';
@@ -24,14 +24,15 @@ interface RepeatFieldProps {
 export function RepeatField({ value, onChange }: RepeatFieldProps): ReactNode {
   const { clock } = useServices().platform;
   const today = useToday();
+  const formatter = useDateFormatter();
   const showError = useShowError();
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
 
   const start = value.dueAt ?? today;
-  const currentLabel = describeRepeat(value);
+  const currentLabel = describeRepeat(value, formatter);
   const presets = [null, ...REPEAT_PRESETS].map((repeatRule) => ({
     value: { repeatRule, repeatFromDone: false },
-    label: describeRepeat({ repeatRule, dueAt: start }),
+    label: describeRepeat({ repeatRule, dueAt: start }, formatter),
   }));
   const selectedChoice = presets.find(({ label }) => label === currentLabel) ?? {
     value,

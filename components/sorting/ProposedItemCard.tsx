@@ -46,7 +46,7 @@ function summarizeDetails(item: ProposedItem, formatter: DateFormatter): string 
   const isTask = item.type === 'task';
   const parts = [
     isTask && (item.dueAt ? formatter.formatDueAtWithWeekday(item.dueAt) : 'No date'),
-    isTask && item.repeatRule && describeRepeat(item),
+    isTask && item.repeatRule && describeRepeat(item, formatter),
     item.tags.map((tag) => `#${tag}`).join(' '),
     item.body,
   ];

@@ -2,7 +2,6 @@ import { defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles(() => ({
   pending: { paddingVertical: SPACING.xs },
-  reviewChip: { alignSelf: 'flex-start' },
   failure: {
     flexDirection: 'row',
     flexWrap: 'wrap',

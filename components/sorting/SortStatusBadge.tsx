@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, Chip, LiveRegion, Typography } from '@/components/ui';
+import { Badge, Button, LiveRegion, Typography } from '@/components/ui';
 import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import type { Capture } from '@/types/items';
@@ -19,23 +18,11 @@ const PENDING_BADGES = {
 /** Can contain a button, so it must not be placed inside a pressable row. */
 export function SortStatusBadge({ capture }: { capture: Capture }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const status = useSortStatus(capture);
   const sortWithAi = useSortWithAi();
 
-  if (status === 'idle') return null;
-
-  if (status === 'ready') {
-    return (
-      <Chip
-        label="Ready to review"
-        icon="sparkles"
-        trailingIcon="chevron-forward"
-        style={styles.reviewChip}
-        onPress={() => navigation.navigate('SortReview', { captureId: capture.id })}
-      />
-    );
-  }
+  // A finished proposal is shown with the capture's actions.
+  if (status === 'idle' || status === 'ready') return null;
 
   if (status === 'failed') {
     return (

@@ -34,7 +34,8 @@ function SummaryLabel({ icon, text, isHighlighted }: SummaryLabelProps): ReactNo
 export function TaskSummary({ task }: { task: Task }): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const { formatRelative, formatTimestamp } = useDateFormatter();
+  const formatter = useDateFormatter();
+  const { formatRelative, formatTimestamp } = formatter;
   const { dueAt, doneAt, lastDoneAt, repeatRule, steps, tags } = task;
 
   const labels: SummaryLabelProps[] = [];
@@ -47,7 +48,7 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
       isHighlighted: parseDueAt(dueAt).isSame(today, 'day'),
     });
   }
-  if (repeatRule) labels.push({ icon: 'repeat', text: describeRepeat(task) });
+  if (repeatRule) labels.push({ icon: 'repeat', text: describeRepeat(task, formatter) });
   if (repeatRule && lastDoneAt && !doneAt) {
     labels.push({ icon: 'checkmark-done', text: `Last done: ${formatTimestamp(lastDoneAt)}` });
   }

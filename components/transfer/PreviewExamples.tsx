@@ -15,14 +15,14 @@ const MAX_SUBTITLE_LENGTH = 100;
 const MAX_DETAIL_LENGTH = 2000;
 
 export function PreviewExamples({ records }: { records: FingerprintedRecord[] }): ReactNode {
-  const { formatDueAtWithWeekday } = useDateFormatter();
+  const formatter = useDateFormatter();
   const [openRecord, setOpenRecord] = useState<ImportRecord | null>(null);
 
   function describeRecord(record: ImportRecord): string | undefined {
     const details = [
       record.isDone && 'Done',
-      record.dueAt && formatDueAtWithWeekday(record.dueAt),
-      record.repeatRule && describeRepeat(record),
+      record.dueAt && formatter.formatDueAtWithWeekday(record.dueAt),
+      record.repeatRule && describeRepeat(record, formatter),
       record.steps.length > 0 && formatQuantity(record.steps.length, 'step'),
       record.audioEntryName && 'Recording',
       formatTagList(record.tags),

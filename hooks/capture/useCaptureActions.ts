@@ -7,7 +7,7 @@ import { formatConversionMessage } from '@/utils/itemSummary';
 interface CaptureActions {
   convertCaptures(captureIds: string[], type: 'task' | 'memory'): void;
   acceptSuggestion(captureId: string): void;
-  /** Captures without a suggestion stay in the Inbox. */
+  /** Does what each capture's row proposes. Captures without a proposal stay in the Inbox. */
   acceptSelection(captureIds: string[]): void;
   rejectSuggestion(captureId: string): void;
   mergeIntoTask(captureId: string, taskId: string): void;
@@ -34,12 +34,17 @@ export function useCaptureActions(): CaptureActions {
     acceptSelection: (captureIds) =>
       void runAction(
         async () => {
-          const conversion = await suggestions.acceptSuggestions(captureIds);
-          return conversion.result.length > 0 ? conversion : null;
+          const accepted = await duplicates.acceptProposals(captureIds);
+          return accepted.createdItems.length + accepted.mergedCount > 0 ? accepted : null;
         },
-        (conversion) =>
-          conversion
-            ? formatConversionMessage(conversion.result, captureIds.length, formatter)
+        (accepted) =>
+          accepted
+            ? formatConversionMessage(
+                accepted.createdItems,
+                captureIds.length,
+                formatter,
+                accepted.mergedCount,
+              )
             : 'No suggestions to accept',
       ),
     rejectSuggestion: (captureId) =>

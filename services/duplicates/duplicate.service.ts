@@ -1,12 +1,13 @@
 import { isSortable, markCaptureSorted } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
-import { requireItem } from '@/services/items/itemRead.repository';
+import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { selectKnownTerms } from '@/services/search/search.repository';
+import { findProposal } from '@/services/sorting/proposal.repository';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
-import type { Capture, DueAt, Task, Undoable } from '@/types/items';
+import type { Capture, DueAt, Memory, Task, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
 import { getCaptureText } from '@/utils/items';
 
@@ -28,12 +29,19 @@ export interface DuplicateMatch {
   newDueAt: DueAt | null;
 }
 
+export interface AcceptedProposals extends Undoable {
+  createdItems: (Task | Memory)[];
+  mergedCount: number;
+}
+
 /** "Already said it?": captures that nearly repeat an unfinished task. */
 export interface DuplicateService {
   /** `captureSuggestions` are the capture's own. A capture with several never matches. */
   findDuplicate(capture: Capture, captureSuggestions: Suggestion[]): Promise<DuplicateMatch | null>;
   /** Adds the capture's new words, tags and date to the task, and marks the capture as sorted. */
   mergeIntoTask(captureId: string, taskId: string): Promise<Undoable>;
+  /** Merges each capture that repeats a task, and accepts the suggestions of the others. */
+  acceptProposals(captureIds: string[]): Promise<AcceptedProposals>;
 }
 
 export function createDuplicateService(
@@ -42,7 +50,24 @@ export function createDuplicateService(
 ): DuplicateService {
   const { clock } = platform;
 
-  return {
+  /** The task that each capture repeats, by capture id. A stored proposal takes precedence. */
+  async function findMergeTargets(captureIds: string[]): Promise<Map<string, Task>> {
+    const captures = await database.runRead((reader) =>
+      findItemsOfType(reader, 'capture', captureIds),
+    );
+    const targets = new Map<string, Task>();
+    for (const capture of captures.filter(isSortable)) {
+      if (await database.runRead((reader) => findProposal(reader, capture.id))) continue;
+      const match = await service.findDuplicate(
+        capture,
+        await suggestions.suggestForCapture(capture),
+      );
+      if (match) targets.set(capture.id, match.task);
+    }
+    return targets;
+  }
+
+  const service: DuplicateService = {
     async findDuplicate(capture, [suggestion, ...otherSuggestions]) {
       if (otherSuggestions.length > 0) return null;
       const text = getCaptureText(capture);
@@ -83,5 +108,22 @@ export function createDuplicateService(
         await markCaptureSorted(transaction, capture, task.id, now);
       });
     },
+
+    async acceptProposals(captureIds) {
+      const targets = await findMergeTargets(captureIds);
+      const conversion = await suggestions.acceptSuggestions(
+        captureIds.filter((id) => !targets.has(id)),
+      );
+      // Newest first, which is the order for undoing them.
+      const changes: Undoable[] = [conversion];
+      for (const [captureId, task] of targets) {
+        changes.unshift(await service.mergeIntoTask(captureId, task.id));
+      }
+      async function undo(): Promise<void> {
+        for (const change of changes) await change.undo();
+      }
+      return { createdItems: conversion.result, mergedCount: targets.size, undo };
+    },
   };
+  return service;
 }

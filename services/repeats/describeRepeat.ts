@@ -1,10 +1,16 @@
 import dayjs from 'dayjs';
 
+import type { DateFormatter } from '@/utils/dateFormatter';
 import { parseDueAt } from '@/utils/dueAt';
 
 import { DAYS_PER_WEEK, serializeWallTime } from './calendar';
 import { type Frequency, parseRepeatRule, parseUntil, type RepeatRule } from './repeatRule';
 import type { RepeatFields } from './taskSchedule';
+
+export type RepeatFormatter = Pick<
+  DateFormatter,
+  'formatClockTime' | 'formatDate' | 'formatDayAndMonth'
+>;
 
 const FREQUENCY_UNITS: Record<Frequency, string> = {
   HOURLY: 'hour',
@@ -79,14 +85,24 @@ export function describeRuleDays(rule: RepeatRule): string {
   return `the ${joinWords(rule.setPositions.map(formatPosition))} ${candidates}`;
 }
 
-function describeStartDay(rule: RepeatRule, start: dayjs.Dayjs): string {
+function describeStartDay(
+  rule: RepeatRule,
+  start: dayjs.Dayjs,
+  formatter: RepeatFormatter,
+): string {
   if (rule.frequency === 'WEEKLY') return start.format('dddd');
-  if (rule.frequency === 'YEARLY' && rule.months.length === 0) return start.format('D MMMM');
+  if (rule.frequency === 'YEARLY' && rule.months.length === 0) {
+    return formatter.formatDayAndMonth(start);
+  }
   const usesMonthDay = rule.frequency === 'MONTHLY' || rule.frequency === 'YEARLY';
   return usesMonthDay ? `the ${formatMonthDay(start.date())}` : '';
 }
 
-function describePattern(rule: RepeatRule, task: Partial<RepeatFields>): string {
+function describePattern(
+  rule: RepeatRule,
+  task: Partial<RepeatFields>,
+  formatter: RepeatFormatter,
+): string {
   const unit = FREQUENCY_UNITS[rule.frequency];
   const period = rule.interval === 1 ? unit : `${rule.interval} ${unit}s`;
   const ruleDays = describeRuleDays(rule);
@@ -96,7 +112,7 @@ function describePattern(rule: RepeatRule, task: Partial<RepeatFields>): string 
 
   const isWeeklyPattern = rule.frequency === 'WEEKLY' || rule.frequency === 'DAILY';
   const start = task.repeatStart ?? task.dueAt;
-  const days = ruleDays || (start ? describeStartDay(rule, parseDueAt(start)) : '');
+  const days = ruleDays || (start ? describeStartDay(rule, parseDueAt(start), formatter) : '');
   if (!days) return `Every ${period}`;
   if (!isWeeklyPattern || rule.interval > 1 || days.startsWith('the ')) {
     return `Every ${period} on ${days}`;
@@ -104,23 +120,32 @@ function describePattern(rule: RepeatRule, task: Partial<RepeatFields>): string 
   return `Every ${(rule.weekdays.length > 2 && findWeekdayGroupName(rule)) || days}`;
 }
 
-function describeTimes({ hours, minutes }: RepeatRule, task: Partial<RepeatFields>): string {
+function describeTimes(
+  { hours, minutes }: RepeatRule,
+  task: Partial<RepeatFields>,
+  formatter: RepeatFormatter,
+): string {
   const minute = minutes[0] ?? (task.dueAt ? parseDueAt(task.dueAt).minute() : 0);
-  return joinWords(hours.map((hour) => dayjs(0).hour(hour).minute(minute).format('HH:mm')));
+  const clockTimes = hours.map((hour) => dayjs(0).hour(hour).minute(minute).format('HH:mm'));
+  return joinWords(clockTimes.map(formatter.formatClockTime));
 }
 
-function describeEnd({ count, until }: RepeatRule): string {
+function describeEnd({ count, until }: RepeatRule, formatter: RepeatFormatter): string {
   if (count !== null) return count === 1 ? ', once' : `, ${count} times`;
   if (until === null) return '';
-  return `, until ${parseDueAt(serializeWallTime(parseUntil(until), 'date')).format('D MMM YYYY')}`;
+  return `, until ${formatter.formatDate(serializeWallTime(parseUntil(until), 'date'))}`;
 }
 
 /** The repeat in plain words, such as "Every month on the last Friday". */
-export function describeRepeat(task: Partial<RepeatFields>): string {
+export function describeRepeat(task: Partial<RepeatFields>, formatter: RepeatFormatter): string {
   if (!task.repeatRule) return "Doesn't repeat";
   const rule = parseRepeatRule(task.repeatRule);
   const months = joinWords(rule.months.map(formatMonth));
-  const times = describeTimes(rule, task);
-  const phrases = [describePattern(rule, task), months && `in ${months}`, times && `at ${times}`];
-  return phrases.filter(Boolean).join(' ') + describeEnd(rule);
+  const times = describeTimes(rule, task, formatter);
+  const phrases = [
+    describePattern(rule, task, formatter),
+    months && `in ${months}`,
+    times && `at ${times}`,
+  ];
+  return phrases.filter(Boolean).join(' ') + describeEnd(rule, formatter);
 }

@@ -1,4 +1,6 @@
-import { describeRepeat } from '@/services/repeats/describeRepeat';
+import dayjs from 'dayjs';
+
+import { describeRepeat, type RepeatFormatter } from '@/services/repeats/describeRepeat';
 import type { DueAt, Item, Task } from '@/types/items';
 import type { ImportRecord } from '@/types/transfer';
 import { isAllDay, parseDueAt } from '@/utils/dueAt';
@@ -9,6 +11,13 @@ import { joinParagraphs } from '@/utils/text';
 type TextFields = Pick<ImportRecord, 'title' | 'notes' | 'steps' | 'tags' | 'dueAt' | 'repeatRule'>;
 
 const STEP_LINE_PATTERN = /^([☐☑]) (.*)$\n?/gm;
+
+/** Exported text is the same in every locale. */
+const EXPORT_FORMATTER: RepeatFormatter = {
+  formatClockTime: (clockTime) => clockTime,
+  formatDate: (date) => dayjs(date).format('D MMM YYYY'),
+  formatDayAndMonth: (date) => dayjs(date).format('D MMMM'),
+};
 
 /** Includes the year, because the text is read outside the app and at a later time. */
 export function formatFullDate(date: DueAt): string {
@@ -32,7 +41,7 @@ export function splitStepLines(text: string): Pick<ImportRecord, 'notes' | 'step
 export function describeSchedule(task: Pick<Task, 'dueAt' | 'repeatRule'>): string {
   if (!task.dueAt) return '';
   const dueText = `Due ${formatFullDate(task.dueAt)}`;
-  return task.repeatRule ? `${dueText} · ${describeRepeat(task)}` : dueText;
+  return task.repeatRule ? `${dueText} · ${describeRepeat(task, EXPORT_FORMATTER)}` : dueText;
 }
 
 export function formatRecordText(record: TextFields): string {

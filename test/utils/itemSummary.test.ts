@@ -20,3 +20,9 @@ test.each([
 ])('the conversion message is "%s"', (expected, items, captureCount) => {
   expect(formatConversionMessage(items, captureCount, formatter)).toBe(expected);
 });
+
+test('a merged capture is not counted as having no suggestion', () => {
+  expect(formatConversionMessage([memory], 2, formatter, 1)).toBe(
+    'Made a Memory. Merged 1 into your Tasks.',
+  );
+});

@@ -166,3 +166,27 @@ describe('merging', () => {
     expect(await app.services.captures.getCapture(capture.id)).toEqual(capture);
   });
 });
+
+describe('acceptProposals', () => {
+  async function acceptDuplicateAndNewCapture() {
+    const app = await createTestApp();
+    const task = await app.addTask('Call the dentist');
+    const duplicate = await app.addTextCapture('ring the dentist tomorrow');
+    const newCapture = await app.addTextCapture('buy milk');
+    const accepted = await app.services.duplicates.acceptProposals([duplicate.id, newCapture.id]);
+    return { app, task, accepted };
+  }
+
+  test('merges a duplicate instead of creating a second task', async () => {
+    const { app, task, accepted } = await acceptDuplicateAndNewCapture();
+    expect(accepted).toMatchObject({ createdItems: [{ title: 'Buy milk' }], mergedCount: 1 });
+    expect(await app.services.tasks.getTask(task.id)).toMatchObject({ dueAt: '2027-01-09' });
+  });
+
+  test('is reverted by one undo', async () => {
+    const { app, task, accepted } = await acceptDuplicateAndNewCapture();
+    await accepted.undo();
+    expect(await app.services.captures.countInbox()).toBe(2);
+    expect(await app.services.tasks.getTask(task.id)).toEqual(task);
+  });
+});

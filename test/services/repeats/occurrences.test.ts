@@ -6,6 +6,7 @@ import { getWallTime, serializeWallTime } from '@/services/repeats/calendar';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { generateOccurrences } from '@/services/repeats/occurrences';
 import { normalizeRepeatRule, parseRepeatRule } from '@/services/repeats/repeatRule';
+import { createDateFormatter } from '@/utils/dateFormatter';
 import { getDueKind } from '@/utils/dueAt';
 
 function listOccurrences(ruleText, start, maxCount, after?) {
@@ -128,6 +129,23 @@ describe('validation', () => {
 });
 
 describe('descriptions', () => {
+  const buildFormatter = (languageTag, uses24HourClock) =>
+    createDateFormatter({
+      now: new Date('2027-01-08T10:00:00Z'),
+      timeZone: 'Europe/London',
+      locale: { languageTag, uses24HourClock, firstWeekday: 1 },
+    });
+  const formatter = buildFormatter('en-GB', true);
+
+  test.each([
+    ['FREQ=DAILY;BYHOUR=8,20;BYMINUTE=0', /^Every day at 8:00\sAM and 8:00\sPM$/],
+    ['FREQ=YEARLY', /^Every year on January 8$/],
+    ['FREQ=WEEKLY;UNTIL=20280301', /^Every Friday, until Wed, Mar 1, 2028$/],
+  ])('%s follows a US locale with a 12-hour clock', (repeatRule, expected) => {
+    const task = { repeatRule, dueAt: '2027-01-08' };
+    expect(describeRepeat(task, buildFormatter('en-US', false))).toMatch(expected);
+  });
+
   test.each([
     [null, "Doesn't repeat"],
     ['FREQ=HOURLY;INTERVAL=8', 'Every 8 hours'],
@@ -138,7 +156,7 @@ describe('descriptions', () => {
     ['FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', 'Every weekday'],
     ['FREQ=WEEKLY;BYDAY=SU,SA', 'Every Saturday and Sunday'],
     ['FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,WE,FR', 'Every 2 weeks on Mon, Wed and Fri'],
-    ['FREQ=WEEKLY;UNTIL=20270301', 'Every Friday, until 1 Mar 2027'],
+    ['FREQ=WEEKLY;UNTIL=20270301', 'Every Friday, until Mon 1 Mar'],
     ['FREQ=MONTHLY', 'Every month on the 8th'],
     ['FREQ=MONTHLY;BYMONTHDAY=1,11,22', 'Every month on the 1st, 11th and 22nd'],
     ['FREQ=MONTHLY;BYMONTHDAY=-1', 'Every month on the last day'],
@@ -147,12 +165,12 @@ describe('descriptions', () => {
     ['FREQ=YEARLY', 'Every year on 8 January'],
     ['FREQ=YEARLY;BYMONTH=11;BYDAY=4TH', 'Every year on the fourth Thursday in November'],
   ])('%s reads "%s"', (repeatRule, expected) => {
-    expect(describeRepeat({ repeatRule, dueAt: '2027-01-08' })).toBe(expected);
+    expect(describeRepeat({ repeatRule, dueAt: '2027-01-08' }, formatter)).toBe(expected);
   });
 
   test('a repeat counted from completion says so', () => {
-    expect(describeRepeat({ repeatRule: 'FREQ=DAILY;INTERVAL=3', repeatFromDone: true })).toBe(
-      '3 days after done',
-    );
+    expect(
+      describeRepeat({ repeatRule: 'FREQ=DAILY;INTERVAL=3', repeatFromDone: true }, formatter),
+    ).toBe('3 days after done');
   });
 });

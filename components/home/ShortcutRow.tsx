@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName, Touchable, Typography } from '@/components/ui';
+import { formatCount } from '@/utils/items';
+
+import { useStyles } from './ShortcutRow.styles';
+
+interface ShortcutRowProps {
+  icon: IconName;
+  title: string;
+  count?: number;
+  onPress(): void;
+}
+
+/** A low-emphasis row above one of Home's lists that opens another screen. */
+export function ShortcutRow({ icon, title, count, onPress }: ShortcutRowProps): ReactNode {
+  const styles = useStyles();
+  const countText = count === undefined ? null : formatCount(count);
+
+  return (
+    <Touchable
+      aria-label={countText ? `${title}, ${countText}` : title}
+      feedback="highlight"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name={icon} color="brandText" />
+      <Typography variant="label" color="textSecondary" style={styles.title}>
+        {title}
+      </Typography>
+      {countText !== null && (
+        <Typography variant="caption" color="textSecondary">
+          {countText}
+        </Typography>
+      )}
+      <Icon name="chevron-forward" size="sm" color="outline" />
+    </Touchable>
+  );
+}
