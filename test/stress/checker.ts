@@ -1,3 +1,5 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+
 import { selectItemAudio } from '@/services/backup/audioHolds.repository';
 import { findContentProblem } from '@/services/backup/format/databaseChecks';
 import { createServices, type Services } from '@/services/createServices';
@@ -48,8 +50,7 @@ async function checkStorage(services: Services) {
   });
 }
 
-/** Starts the app on the files that the child left, and compares them with its journal. */
-export async function checkLibrary(rootDirectory: string, expectation: Expectation) {
+async function startAppAndCheck(rootDirectory: string, expectation: Expectation) {
   const services = await createServices(createStressPlatform(rootDirectory));
   try {
     await services.processPendingWork();
@@ -58,5 +59,19 @@ export async function checkLibrary(rootDirectory: string, expectation: Expectati
     return { state, problems };
   } finally {
     await services.dispose();
+  }
+}
+
+/**
+ * Compares the files that the child left with its journal. It opens a copy, because the SQLite
+ * binding keeps a closed database locked until its statements are garbage-collected.
+ */
+export async function checkLibrary(rootDirectory: string, expectation: Expectation) {
+  const copyDirectory = mkdtempSync(`${rootDirectory}-copy-`);
+  try {
+    cpSync(rootDirectory, copyDirectory, { recursive: true });
+    return await startAppAndCheck(copyDirectory, expectation);
+  } finally {
+    rmSync(copyDirectory, { recursive: true, force: true });
   }
 }

@@ -27,7 +27,6 @@ function assertReportedAsFullDisk(error: unknown) {
   if (!getUserMessage(error).includes('storage is full')) throw error;
 }
 
-/** The app must start, run its workers and read the Inbox while the disk is still full. */
 async function restartApp(session: ChildSession) {
   await session.closeServices();
   const services = await session.openServices();
@@ -37,9 +36,11 @@ async function restartApp(session: ChildSession) {
 
 async function runJob(job: ChildJob) {
   const session = createChildSession(job, WORKLOADS[job.operation].writeCount);
+  // Recovers from the previous child's fault.
+  if (!session.isFirstLaunch) await restartApp(session);
   if (job.fault === 'kill') return repeatOperation(session, job);
   await repeatOperation(session, job).catch(assertReportedAsFullDisk);
-  // A pending migration needs space, so that start fails until some is freed.
+  // The app must start while the disk is still full, unless a migration needs space.
   if (job.operation !== 'migration') await restartApp(session);
 }
 

@@ -10,6 +10,9 @@ import { interceptWrites } from './writeInterceptor';
 
 const STDOUT_DESCRIPTOR = 1;
 
+/** A database copy counts as this many writes, so that more faults hit a restore's commit point. */
+const COPY_WEIGHT = 20;
+
 /** Synchronous, so that the runner receives every event that precedes the kill. */
 function writeEvent(event: JournalEvent) {
   writeSync(STDOUT_DESCRIPTOR, `${JSON.stringify(event)}\n`);
@@ -27,7 +30,8 @@ export function createChildSession(job: ChildJob, writeCount: number) {
   interceptWrites(platform, async (call) => {
     writeEvent({ type: 'writeStart', kind: call.kind });
     if (isInsideOperation && remainingWriteCount > 0) {
-      remainingWriteCount -= 1;
+      const weight = call.kind === 'copy' ? COPY_WEIGHT : 1;
+      remainingWriteCount = Math.max(0, remainingWriteCount - weight);
       if (remainingWriteCount === 0 && fault === 'kill') writeEvent({ type: 'killRequest' });
     }
     try {
@@ -53,6 +57,7 @@ export function createChildSession(job: ChildJob, writeCount: number) {
     platform,
     random,
     state,
+    isFirstLaunch: Object.keys(state).length === 0,
     hasFaultStarted: () => remainingWriteCount === 0,
     openServices: async () => (services ??= await createServices(platform)),
     async closeServices() {

@@ -24,8 +24,7 @@ import { writeAtomically } from './stressPlatform';
 const OLDEST_VERSION_WITH_ITEMS = MIGRATIONS.indexOf(SEARCH_MIGRATION) + 1;
 
 async function migrateLibrary(session: ChildSession) {
-  const isFirstLaunch = Object.keys(session.state).length === 0;
-  if (isFirstLaunch) await session.runOperation({}, session.openServices);
+  if (session.isFirstLaunch) await session.runOperation({}, session.openServices);
 
   const { backup, database } = await session.openServices();
   // An older schema cannot record which audio files belong to a safety copy.
@@ -157,5 +156,5 @@ export const WORKLOADS: Record<OperationName, Workload> = {
   outbox: { runIteration: drainOutbox, writeCount: 40 },
   sort: { runIteration: sortCapture, writeCount: 60 },
   purge: { runIteration: purgeTrash, writeCount: 40 },
-  restore: { runIteration: restoreBackup, writeCount: 150 },
+  restore: { runIteration: restoreBackup, writeCount: 180 },
 };
