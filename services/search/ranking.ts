@@ -58,7 +58,7 @@ export function buildApproximateExpression(clauses: ExpandedClause[]): string {
   return matchEveryClause(clauses, matchApproximately);
 }
 
-/** Subsets of the approximate matches: inflections, then corrections from rare to common. */
+/** Subsets of the approximate matches: inflections, then corrections by rarity; titles first. */
 export async function loadApproximateStages(
   reader: SqlExecutor,
   clauses: ExpandedClause[],
@@ -72,12 +72,16 @@ export async function loadApproximateStages(
     table,
   );
   const getMatchCount = (term: string): number => matchCounts[corrections.indexOf(term)] ?? 0;
-  return [0, ...CORRECTION_MATCH_BOUNDS].map((bound) =>
+  const stages = [0, ...CORRECTION_MATCH_BOUNDS].map((bound) =>
     matchEveryClause(clauses, (clause) => {
       const rareCorrections = clause.corrections.filter((term) => getMatchCount(term) < bound);
       return matchPrefixOrVariants(clause, [...clause.inflections, ...rareCorrections]);
     }),
   );
+  return [...stages, buildApproximateExpression(clauses)].flatMap((stage) => [
+    `title : (${stage})`,
+    stage,
+  ]);
 }
 
 /** The first `limit` subsets of `size` elements, in lexicographic order. */

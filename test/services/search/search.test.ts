@@ -127,6 +127,13 @@ describe('ranking', () => {
     expect((await searchTitles(app, 'gaet'))[0]).toBe('gate');
   });
 
+  test('a typo finds a title before a newer body', async () => {
+    const app = await createTestApp();
+    await app.addMemory('dentist', { createdAt: '2019-05-01T00:00:00.000Z' });
+    await app.addMemory('note', { body: 'dentist' });
+    expect(await searchTitles(app, 'dentsit')).toEqual(['dentist', 'note']);
+  });
+
   test('equal matches are ordered by creation time, not insertion order', async () => {
     const app = await createTestApp();
     await app.addMemory('milk new');
