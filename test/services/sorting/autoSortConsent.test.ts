@@ -1,6 +1,9 @@
+import { join } from 'node:path';
+
 import { expect, test } from 'vitest';
 
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
+import { createPickedFile } from '@/test/support/backupActions';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
 import { createAutoSortApp, deferAnswers, OFFLINE, ONLINE } from './support';
@@ -84,6 +87,20 @@ test('a restore does not send the captures that were being sorted in the backup'
   const app = await createAutoSortApp();
 
   await restoreFile(app, await saveArchive(source));
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
+
+test('a recording imported from an OhAlso export is not sent when it is transcribed', async () => {
+  const source = await createTestApp();
+  const { id } = await source.addVoiceCapture();
+  const { filePath } = (await source.services.transfer.exportItems('json'))!;
+  const app = await createAutoSortApp();
+  const file = createPickedFile(join(source.rootDirectory, filePath), app.rootDirectory);
+  await app.services.transfer.previewImport(file);
+  await app.services.transfer.runImport({ parksLateTasks: false });
+
+  await app.services.captures.editCaptureText(id, 'private');
 
   expect(await listSentTexts(app)).toEqual([]);
 });
