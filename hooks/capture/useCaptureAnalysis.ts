@@ -59,6 +59,7 @@ export function useCaptureAnalysis(capture: Capture): CaptureAnalysis {
     ],
     async () => ({ captureId: capture.id, analysis: await analyzeCapture() }),
     {
+      isLowPriority: true,
       keepsPreviousData: true,
       isAffectedBy: (change, result) =>
         canChangeMatches(change) ||

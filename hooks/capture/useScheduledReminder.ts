@@ -11,7 +11,8 @@ export function useScheduledReminder(captureId: string, hasSuggestedDate: boolea
   const settings = useSettings();
   const { status: permissionStatus } = usePermission('notifications');
   const { data: remindAt } = useDatabaseQuery(
-    ['captureReminder', captureId, settings, permissionStatus],
+    // Undated rows share one key, so that scrolling creates no query for them.
+    ['captureReminder', hasSuggestedDate && { captureId, settings, permissionStatus }],
     () => reminders.getScheduledReminder(captureId),
     { isEnabled: hasSuggestedDate },
   );

@@ -74,13 +74,12 @@ export function createDuplicateService(
       const keywords = extractKeywords(suggestion?.title ?? text);
       if (keywords.length === 0 || keywords.length > MAX_KEYWORD_COUNT) return null;
 
-      const keywordVariants: string[][] = [];
-      const tasks = await database.runRead(async (reader) => {
-        for (const keyword of keywords) {
-          keywordVariants.push(await selectKnownTerms(reader, expandKeyword(keyword)));
-        }
-        return selectCandidateTasks(reader, keywordVariants);
-      });
+      const keywordVariants = await database.runRead((reader) =>
+        selectKnownTerms(reader, keywords.map(expandKeyword)),
+      );
+      const tasks = await database.runRead((reader) =>
+        selectCandidateTasks(reader, keywordVariants),
+      );
       const mergeableTasks = tasks.filter((task) => canMergeSchedule(task, suggestion));
       const task = findClosestTask(keywordVariants, mergeableTasks);
       if (!task) return null;

@@ -88,16 +88,14 @@ export async function loadClauseVariants(
   const [queryTerm] = terms;
   if (!queryTerm || terms.length > 1) return NO_VARIANTS;
 
-  const inflections = generateInflections(queryTerm);
-  const knownTerms = await selectKnownTerms(
-    reader,
-    inflections.concat(generateTypoVariants(queryTerm)),
-  );
-  // The others already match as a prefix.
-  const variants = knownTerms.filter((term) => !term.startsWith(queryTerm));
+  const [inflections = [], corrections = []] = await selectKnownTerms(reader, [
+    generateInflections(queryTerm),
+    generateTypoVariants(queryTerm),
+  ]);
+  const isPrefixMatch = (term: string): boolean => term.startsWith(queryTerm);
   return {
-    inflections: variants.filter((term) => inflections.includes(term)),
-    corrections: variants.filter((term) => !inflections.includes(term)),
+    inflections: inflections.filter((term) => !isPrefixMatch(term)),
+    corrections: corrections.filter((term) => !isPrefixMatch(term) && !inflections.includes(term)),
     superstrings: await selectTermsContaining(reader, queryTerm),
   };
 }

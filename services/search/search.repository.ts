@@ -67,8 +67,10 @@ export async function selectTermsContaining(
 ): Promise<string[]> {
   const characters = [...fragment];
   if (characters.length < TRIGRAM_LENGTH) return [];
-  // The first and last trigram leave few candidates, and `instr` checks the rest.
-  const trigrams = [characters.slice(0, TRIGRAM_LENGTH), characters.slice(-TRIGRAM_LENGTH)];
+  // Two trigrams leave few candidates for `instr`. Inner ones are rarer than prefixes and endings.
+  const margin = Math.floor((characters.length - TRIGRAM_LENGTH) / 3);
+  const core = characters.slice(margin, characters.length - margin);
+  const trigrams = [core.slice(0, TRIGRAM_LENGTH), core.slice(-TRIGRAM_LENGTH)];
   return selectTerms(
     reader,
     `SELECT term FROM search_term_trigrams WHERE search_term_trigrams MATCH ? AND instr(term, ?) > 1
@@ -77,16 +79,19 @@ export async function selectTermsContaining(
   );
 }
 
-/** Those of `candidates` that occur in some document, each once. */
+/** For each group of candidates, those that occur in some document, each once. */
 export async function selectKnownTerms(
   reader: SqlExecutor,
-  candidates: string[],
-): Promise<string[]> {
-  if (candidates.length === 0) return [];
-  // A join, because IN would first sort the several hundred candidates.
-  return selectTerms(
-    reader,
-    'SELECT DISTINCT term FROM json_each(?) CROSS JOIN search_terms ON term = value',
-    [JSON.stringify(candidates)],
+  groups: string[][],
+): Promise<string[][]> {
+  // A join, because IN would first sort the several hundred candidates of a group.
+  const rows = await reader.queryRows<{ groupIndex: number; term: string }>(
+    `SELECT DISTINCT candidates.key AS groupIndex, term FROM json_each(?) AS candidates
+     CROSS JOIN json_each(candidates.value) AS candidate
+     CROSS JOIN search_terms ON term = candidate.value`,
+    [JSON.stringify(groups)],
+  );
+  return groups.map((_, index) =>
+    rows.filter((row) => row.groupIndex === index).map((row) => row.term),
   );
 }
