@@ -1,0 +1,106 @@
+import { beforeEach, describe, expect, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { setKeyboardHeight } from './native/keyboard';
+import { ohAlsoModule } from './native/ohAlso';
+import { loadServices } from './support/appProcess';
+import { addCapture, addMemory, addTask, listInboxCaptures } from './support/items';
+import { dispatchSheetLayout, getSheetTop, INSETS } from './support/layout';
+import { openHome, pressButton, pressTab, waitForSheet } from './support/phone';
+
+describe('the Capture Sheet', () => {
+  beforeEach(async () => {
+    await openHome();
+    await pressButton('Capture');
+    await fireEvent.changeText(await screen.findByLabelText('Your thought'), 'buy milk');
+  });
+
+  test('Save stores the text', async () => {
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk' }]);
+  });
+
+  test('Ctrl+Enter on a hardware keyboard stores the text', async () => {
+    await fireEvent(screen.getByLabelText('Your thought'), 'focus', { stopPropagation() {} });
+    await act(() => ohAlsoModule.emit('onSubmitShortcut'));
+
+    await screen.findByText('Saved');
+    expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk' }]);
+  });
+
+  test('TalkBack announces it', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('New capture');
+  });
+
+  test('it moves to the top when the keyboard leaves less room than it needs', async () => {
+    const contentHeight = 576;
+    await dispatchSheetLayout(contentHeight);
+    await waitFor(() => expect(getSheetTop()).toBe(200));
+
+    await act(() => setKeyboardHeight(300));
+    await dispatchSheetLayout(contentHeight);
+
+    await waitFor(() => expect(getSheetTop()).toBe(INSETS.top + 16));
+  });
+});
+
+test('a capture is added to a memory from its menu', async () => {
+  await addCapture('it expires in May');
+  await addMemory('Passport');
+  await openHome();
+
+  await pressButton('More actions');
+  await pressButton('Add to a Memory');
+  await pressButton('Add to Passport');
+
+  expect(await screen.findByText('Added to “Passport”')).toBeOnTheScreen();
+});
+
+test('Empty Trash asks for confirmation', async () => {
+  await addTask('Return the ladder', { deletedAt: new Date().toISOString() });
+  await openHome();
+
+  await pressButton('Trash');
+  await pressButton('Empty Trash');
+
+  await waitForSheet('Empty Trash?');
+});
+
+describe('the sheets of Task Detail', () => {
+  let taskId: string;
+
+  async function waitForTask(expectedFields: Record<string, unknown>) {
+    const { tasks } = await loadServices();
+    await waitFor(async () => expect(await tasks.getTask(taskId)).toMatchObject(expectedFields));
+  }
+
+  beforeEach(async () => {
+    taskId = (await addTask('Renew the lease', { dueAt: '2099-07-10' })).id;
+    await openHome();
+    await pressTab('Tasks');
+    await pressButton(/^Renew the lease/);
+  });
+
+  test('the calendar and the time sheet set the due time', async () => {
+    await pressButton(/^Due/);
+    await fireEvent.press(await screen.findByText('21'));
+    await pressButton(/^Time/);
+    await pressButton('15:00');
+    await pressButton('Set time');
+    await pressButton('Set due date');
+
+    await waitForTask({ dueAt: '2099-07-21T14:00:00.000Z' });
+  });
+
+  test('the custom repeat sheet sets a rule', async () => {
+    await pressButton(/^Repeat/);
+    await pressButton('Custom repeat');
+    await pressButton('Years');
+    await pressButton('Set repeat');
+
+    await waitForTask({ repeatRule: expect.stringContaining('FREQ=YEARLY') });
+  });
+});
