@@ -12,14 +12,7 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
-const { [SCRIPT_PATTERN]: babelTransform, ...assetTransforms } = androidPreset.transform;
-
-/** Adds the caller options that Metro passes, so that Babel compiles as it does for a phone. */
-function createBabelTransform(callerOptions) {
-  const [transformer, options] = babelTransform;
-  const caller = { ...options.caller, engine: 'hermes', ...callerOptions };
-  return [transformer, { ...options, caller, plugins: ['@babel/plugin-transform-dynamic-import'] }];
-}
+const [babelJestPath, babelOptions] = androidPreset.transform[SCRIPT_PATTERN];
 
 process.env.TZ = 'Europe/London';
 
@@ -39,10 +32,18 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/phone/native/installNativeModules.ts'],
+  // Animation frames that are pending when a file ends still read its globals.
+  testEnvironmentOptions: { ...androidPreset.testEnvironmentOptions, globalsCleanup: 'off' },
   transform: {
-    ...assetTransforms,
-    [`/node_modules/.+${SCRIPT_PATTERN}`]: createBabelTransform({ isNodeModule: true }),
-    [SCRIPT_PATTERN]: createBabelTransform({ supportsReactCompiler: true }),
+    ...androidPreset.transform,
+    [SCRIPT_PATTERN]: [
+      babelJestPath,
+      {
+        ...babelOptions,
+        caller: { ...babelOptions.caller, engine: 'hermes' },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,

@@ -2,11 +2,14 @@ import { beforeEach, describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { HANDLE_AREA_HEIGHT } from '@/components/ui/SheetFrame.styles';
+import { SPACING } from '@/design';
+
 import { setKeyboardHeight } from './native/keyboard';
 import { ohAlsoModule } from './native/ohAlso';
 import { loadServices } from './support/appProcess';
 import { addCapture, addMemory, addTask, listInboxCaptures } from './support/items';
-import { dispatchSheetLayout, getSheetTop, INSETS } from './support/layout';
+import { dispatchSheetLayout, getSheetTop, INSETS, WINDOW } from './support/layout';
 import { openHome, pressButton, pressTab, waitForSheet } from './support/phone';
 
 describe('the Capture Sheet', () => {
@@ -36,14 +39,15 @@ describe('the Capture Sheet', () => {
   });
 
   test('it moves to the top when the keyboard leaves less room than it needs', async () => {
-    const contentHeight = 576;
+    const initialTop = 200;
+    const contentHeight = WINDOW.height - initialTop - HANDLE_AREA_HEIGHT;
     await dispatchSheetLayout(contentHeight);
-    await waitFor(() => expect(getSheetTop()).toBe(200));
+    await waitFor(() => expect(getSheetTop()).toBe(initialTop));
 
     await act(() => setKeyboardHeight(300));
     await dispatchSheetLayout(contentHeight);
 
-    await waitFor(() => expect(getSheetTop()).toBe(INSETS.top + 16));
+    await waitFor(() => expect(getSheetTop()).toBe(INSETS.top + SPACING.lg));
   });
 });
 

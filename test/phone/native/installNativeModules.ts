@@ -56,6 +56,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// Gesture Handler asks for the UI runtime, which the Jest build of Worklets does not have.
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual<object>('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
@@ -65,5 +66,9 @@ jest.mock('react-native-keyboard-controller', () => ({
   ...jest.requireActual<object>('./keyboard'),
 }));
 
+Object.assign(globalThis, {
+  requestIdleCallback: setImmediate,
+  cancelIdleCallback: clearImmediate,
+});
 AppState.currentState = 'background';
 jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (ms) => ms);

@@ -7,7 +7,7 @@ import { HANDLE_AREA_HEIGHT } from '@/components/ui/SheetFrame.styles';
 
 type HostElement = ReturnType<typeof screen.getByText>;
 
-const WINDOW = { x: 0, y: 0, width: 400, height: 800 };
+export const WINDOW = { x: 0, y: 0, width: 400, height: 800 };
 export const INSETS = { top: 40, right: 0, bottom: 48, left: 0 };
 
 function getStyle(element: HostElement) {
