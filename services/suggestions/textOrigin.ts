@@ -22,6 +22,25 @@ export function getLocalCaptureTime({ createdAt, utcOffsetMin }: CaptureTime): s
   return serializeWallTime(Date.parse(createdAt) + utcOffsetMin * MINUTE_MS, 'local');
 }
 
+/** Building a formatter costs far more than using one, and an import resolves a date per row. */
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getZoneFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formattersByZone.set(timeZone, formatter);
+  return formatter;
+}
+
 function getUtcOffsetMs(formatter: Intl.DateTimeFormat, instantMs: number): number {
   const parts = formatter.formatToParts(instantMs);
   const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
@@ -46,15 +65,7 @@ export function resolveInstant(
   const localMs = getWallTime(localTime);
   const estimateMs = localMs - origin.utcOffsetMin * MINUTE_MS;
   try {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: origin.timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
+    const formatter = getZoneFormatter(origin.timeZone);
     // The second lookup corrects an estimate that fell on the other side of a DST change.
     const refinedMs = localMs - getUtcOffsetMs(formatter, estimateMs);
     return new Date(localMs - getUtcOffsetMs(formatter, refinedMs));
