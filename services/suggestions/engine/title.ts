@@ -10,10 +10,10 @@ import {
   PARTICLES,
   PREPOSITIONS,
 } from './language/functionWords';
-import { matchNoteLeadIn, matchTaskLeadIn } from './language/leadIns';
+import { matchNoteLeadIn, matchOwnList, matchTaskLeadIn } from './language/leadIns';
 import { createPhraseSet, matchPhrase } from './language/phrases';
 import { TASK_VERBS } from './language/vocabulary';
-import { getSourceText, getToken, getWord, type Token } from './tokens';
+import { getSourceText, getToken, getWord, isContentToken, type Token } from './tokens';
 import type { Thought, ThoughtType } from './types';
 
 /** A longer thought gets a shortened title, and its full text as details. */
@@ -23,12 +23,12 @@ const MAX_TOKEN_COUNT = 120;
 
 const TRAILING_FILLERS = createPhraseSet(`
   please, pls, plz, by the way, btw, and, oh, also, yeah, thats it, thats all, i think thats it,
-  thats everything, at the latest`);
+  thats everything, at the latest, at some point`);
 /** Filler only after punctuation: "cancel the trial, do it" but not "ask Dad to do it". */
 const DETACHED_FILLERS = createPhraseSet(
   'thanks, you know, i guess, do it, remind me, dont forget, set a reminder',
 );
-const SEPARATORS = new Set('\n,.;:-–—');
+const SEPARATORS = new Set('\n,.;:-–—/');
 
 /** "ER", "UM" and the "mm" of "5 mm" are words. */
 function isHesitation(text: string, tokens: Token[], index: number): boolean {
@@ -86,6 +86,16 @@ function trimTrailingFiller(tokens: Token[]): Token[] {
   return tokens.slice(0, end);
 }
 
+/** Reduces "add apples to my shopping list" to "apples". */
+function unwrapListRequest(tokens: Token[]): Token[] {
+  if (!['add', 'put', 'include', 'stick', 'throw'].includes(getWord(tokens, 0))) return tokens;
+  const listStart = tokens.findIndex(
+    (_, index) => index + matchOwnList(tokens, index) === tokens.length,
+  );
+  const entry = tokens.slice(1, Math.max(1, listStart));
+  return entry.some(isContentToken) ? entry : tokens;
+}
+
 /** Joins the source text of `tokens`, without doubling punctuation where tokens were removed. */
 function joinTokens(text: string, tokens: Token[]): string {
   let result = '';
@@ -136,7 +146,7 @@ export function buildTitle(
     );
   const titleTokens = trimTrailingFiller(keptTokens.slice(findTitleStart(keptTokens, type)));
   const fallbackTitle = dateMentions.length > 0 ? 'Reminder' : sourceText;
-  const cleanText = joinTokens(text, titleTokens).trim() || fallbackTitle;
+  const cleanText = joinTokens(text, unwrapListRequest(titleTokens)).trim() || fallbackTitle;
 
   const isComplete =
     tokens.length <= MAX_TOKEN_COUNT &&

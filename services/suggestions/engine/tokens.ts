@@ -1,9 +1,10 @@
 import type { DateMention } from './dates/dateParts';
 import { type LexiconEntry, lookUpWord } from './language/lexicon';
+import { findIntendedWord } from './language/misspellings';
 import { createWordSet } from './language/wordSet';
 
 export interface Token extends LexiconEntry {
-  /** In lowercase. Contractions lose their apostrophe, since people often omit it. */
+  /** In lowercase, with keywords spelt correctly. Contractions lose their often omitted apostrophe. */
   word: string;
   /** A `number` is any token with a digit. A `link` is a URL or an email address. */
   kind: 'word' | 'number' | 'hashtag' | 'link' | 'punctuation' | 'symbol';
@@ -47,9 +48,13 @@ function createToken(source: string, start: number): Token {
   const isPossessive = text.endsWith("'s") && !CONTRACTED_IS_STEMS.has(text.slice(0, -2));
   const stem = isPossessive ? text.slice(0, -2) : text;
   const word = AMBIGUOUS_CONTRACTIONS.has(stem) || stem === "'" ? stem : stem.replaceAll("'", '');
-  const { lemma, inflection, wordClass, canBeVerb, canBeNoun, isGoods } = lookUpWord(word);
+  const entry = lookUpWord(word);
+  const intendedWord = findIntendedWord(word, entry.wordClass !== 'unknown');
+  const { lemma, inflection, wordClass, canBeVerb, canBeNoun, isGoods } = intendedWord
+    ? lookUpWord(intendedWord)
+    : entry;
   return {
-    word,
+    word: intendedWord ?? word,
     kind: getTokenKind(text),
     isPossessive,
     start,
@@ -65,7 +70,18 @@ function createToken(source: string, start: number): Token {
 }
 
 export function splitIntoTokens(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => createToken(match[0], match.index));
+  const tokens: Token[] = [];
+  // Most words of a long text recur, and a copy is cheaper than a lexicon lookup.
+  const firstTokensBySource = new Map<string, Token>();
+  for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
+    const firstToken = firstTokensBySource.get(source);
+    const token = firstToken
+      ? { ...firstToken, start, end: start + source.length }
+      : createToken(source, start);
+    if (!firstToken) firstTokensBySource.set(source, token);
+    tokens.push(token);
+  }
+  return tokens;
 }
 
 /** Stands for the positions before the first token and after the last. */

@@ -15,6 +15,14 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['bins out thurs', '2027-03-04'],
     ['haircut sat 11', '2027-03-06T11:00'],
     ['drop the car off fri @ 8', '2027-03-05T08:00'],
+    ['gym wed between 5 and 6', '2027-03-10T17:00'],
+    ['vet sat to check his paw', '2027-03-06'],
+    ['wed dentist', '2027-03-10'],
+    ['dentist 4 friday', '2027-03-05T16:00'],
+    ['exam 2 friday', '2027-03-05'],
+    ['pick up the kids 3.30', '2027-03-03T15:30'],
+    ['leave in 1h30', '2027-03-03T15:35'],
+    ['lock up at 2100 hrs', '2027-03-03T21:00'],
   ])('reads the shorthand in "%s"', expectDue);
 
   it.each([
@@ -24,7 +32,7 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
   ])('reads the misspelling in "%s"', expectDue);
 
   it.each([
-    ['move the car in twenty five minutes', '2027-03-03T14:30'],
+    ['move the van in twenty five minutes', '2027-03-03T14:30'],
     ['take the bread out in an hour and a half', '2027-03-03T15:35'],
     ['physio tomorrow nine fifteen', '2027-03-04T09:15'],
     ['leave at half four', '2027-03-03T16:30'],
@@ -32,6 +40,9 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['order flowers by the twenty first', '2027-03-21'],
     ['remind me on fifteenth about the rent', '2027-03-15'],
     ['call Jo at seven p. m.', '2027-03-03T19:00'],
+    ['alarm for nineteen hundred', '2027-03-03T19:00'],
+    ['alarm for five hundred and thirty', '2027-03-04T05:30'],
+    ['leave at a quarter till six', '2027-03-03T17:45'],
   ])('reads the spoken number in "%s"', expectDue);
 
   it.each([
@@ -39,7 +50,7 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['return the keys a week on friday', '2027-03-12'],
     ['chase the refund next week', '2027-03-08'],
     ['mow the lawn this weekend', '2027-03-06'],
-    ['tax return due jan 31', '2028-01-31'],
+    ['grant report due jan 31', '2028-01-31'],
     ['order the cake 2 days before the 30th', '2027-03-28'],
     ['post the cards before easter', '2027-03-28'],
     ['chase them in 3 working days', '2027-03-08'],
@@ -49,6 +60,16 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['remind me of tomorrows meeting', '2027-03-04'],
     ['book leave from monday to wednesday', '2027-03-08'],
     ['pay the fee by 5 jan 2026', '2026-01-05'],
+    ['renew it on 2 june in 2028', '2028-06-02'],
+    ['renew it on the 1st of Jun, 2028', '2028-06-01'],
+    ['pay by 16. Nov. 2027', '2027-11-16'],
+    ['clear the loft second week of may', '2027-05-08'],
+    ['pack last week of june', '2027-06-25'],
+    ['ring the school after the weekend', '2027-03-08'],
+    ['call the bank during the week', '2027-03-05'],
+    ["I'll start Oct 2", '2027-10-02'],
+    ['the review is scheduled for 3 p.m. tomorrow', '2027-03-04T15:00'],
+    ['book the hall on friday for 3 in the afternoon', '2027-03-05T15:00'],
   ])('resolves the day in "%s"', expectDue);
 
   it.each([
@@ -60,15 +81,25 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['buy the tickets at midnight', '2027-03-04T00:00'],
     ['submit by friday midnight', '2027-03-05T23:59'],
     ['call Jo tomorrow 7:30:00 in the evening', '2027-03-04T19:30'],
-    ['set an alarm for five thirty', '2027-03-04T05:30'],
+    ['set my alarm for five thirty', '2027-03-04T05:30'],
+    ['get up at 5 tomorrow', '2027-03-04T05:00'],
   ])('chooses am or pm for "%s"', expectDue);
 
   it.each([
     ['collect the cake friday no wait saturday', '2027-03-06'],
     ['dentist friday at 3 sorry i mean thursday', '2027-03-04T15:00'],
     ['call Sam tomorrow at 7pm actually make that 8', '2027-03-04T20:00'],
-    ['not today but tomorrow ring the council', '2027-03-04'],
+    ['not today but tomorrow ring the roofer', '2027-03-04'],
   ])('follows the correction in "%s"', expectDue);
+
+  it.each([
+    ['remind me a day before the party on friday', '2027-03-04'],
+    ['meeting at 4 remind me 15 minutes before', '2027-03-03T15:45'],
+  ])('subtracts the notice that "%s" asks for', expectDue);
+
+  it('keeps the stated time when the requested notice has passed', () => {
+    expectDue('meeting at 3 remind me an hour before', '2027-03-03T15:00');
+  });
 
   it('joins a day and a time that stand apart', () => {
     expectDue('on friday ring the dentist at three', '2027-03-05T15:00');
@@ -106,7 +137,7 @@ describe('text that is not a date', () => {
     'Add 1/2 cup of rice',
     'Ask April about the rota',
     'Fix the sat nav',
-    'Buy a second monitor',
+    'Buy a second kettle',
     'Take the box to the 3rd floor',
     'Look at 3 flats',
     'Drop the keys at 14 Elm Road',
@@ -120,12 +151,14 @@ describe('text that is not a date', () => {
     'Do the weekly shop',
     'Shred bills older than March 3',
     'Call the vet 31 feb',
+    'Bill them at 2 hours',
+    'Defrost it the day before',
   ])('leaves "%s" undated and untouched', (text) => {
     expect(analyzeCapture(text)).toMatchObject([{ title: text, due: null, repeat: null }]);
   });
 
   it.each([
-    'paid the deposit two weeks ago',
+    'paid the plumber two weeks ago',
     'the interview was on thursday',
     'return the shoes i bought on monday',
     'reply to the email from monday',
@@ -137,10 +170,13 @@ describe('repeats', () => {
   it.each([
     ['pills every morning at 8', 'FREQ=DAILY', '2027-03-04T08:00'],
     ['water the fern every 3 days', 'FREQ=DAILY;INTERVAL=3', '2027-03-03'],
-    ['gym every mon and thurs', 'FREQ=WEEKLY;BYDAY=MO,TH', '2027-03-04'],
-    ['call gran on sundays', 'FREQ=WEEKLY;BYDAY=SU', '2027-03-07'],
+    ['swim every mon and thurs', 'FREQ=WEEKLY;BYDAY=MO,TH', '2027-03-04'],
+    ['call Dad on sundays', 'FREQ=WEEKLY;BYDAY=SU', '2027-03-07'],
     ['recycling every other friday', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=FR', '2027-03-05'],
     ['pack lunch on weekdays', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', '2027-03-03'],
+    ['wake me at 7 monday through friday', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR', '2027-03-04T07:00'],
+    ['run every day except sunday', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR,SA', '2027-03-03'],
+    ['water the orchid 1x a week', 'FREQ=WEEKLY', '2027-03-03'],
     ['pay rent on the 1st of every month', 'FREQ=MONTHLY;BYMONTHDAY=1', '2027-04-01'],
     ['invoice on the last day of each month', 'FREQ=MONTHLY;BYMONTHDAY=-1', '2027-03-31'],
     ['test the alarms first monday of every month', 'FREQ=MONTHLY;BYDAY=1MO', '2027-04-05'],

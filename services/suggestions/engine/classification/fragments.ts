@@ -1,11 +1,11 @@
 // A fragment has no verb: "bin bags", "dentist Friday", "locker 12 code 0930".
-import type { DateParts } from '../dates/dateParts';
+import { type DateParts, hasDayParts } from '../dates/dateParts';
 import { DETERMINERS, PREPOSITIONS, QUESTION_WORDS } from '../language/functionWords';
 import { isChoreNoun, isErrandNoun, isEventNoun } from '../language/grammar';
 import { ANNIVERSARY_WORDS, FACT_NOUNS, TASK_VERBS, UNITS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken, type Token } from '../tokens';
-import { type Classification, statesOpinion } from './cues';
+import { type Classification, labelsTime, statesOpinion } from './cues';
 
 const LOCATION_WORDS = createWordSet('in under behind inside on at near above beside by opposite');
 const CREATIVE_WORKS = createWordSet(
@@ -17,6 +17,9 @@ const MEASURE_WORDS = createWordSet(
 );
 /** "Cheque into the bank", "something for Karen". */
 const DESTINATION_WORDS = createWordSet('to into for');
+const HEALTH_LOG_WORDS = createWordSet(`
+  bp pulse temp temperature weight mood glucose headache migraine nausea dizzy fever cramps pain
+  panic seizure asleep awake`);
 const MAX_BARE_NOUN_LENGTH = 2;
 
 function getLastToken(tokens: Token[]): Token {
@@ -40,7 +43,8 @@ function recordsValue(words: Token[]): boolean {
 /** True for "a cafe that only sells toast" and "podcast about quitting". */
 function describesConcept(words: Token[], head: Token[]): boolean {
   const hasRelativeClause = words.some(
-    ({ word }, index) => QUESTION_WORDS.has(word) || (word === 'that' && index > 0),
+    ({ word }, index) =>
+      QUESTION_WORDS.has(word) || word === 'you' || (word === 'that' && index > 0),
   );
   const hasSubject = words.some(({ word }) => word === 'about' || word === 'of');
   const isLongDescription =
@@ -54,10 +58,30 @@ function describesConcept(words: Token[], head: Token[]): boolean {
   );
 }
 
+function namesAction(words: Token[]): boolean {
+  return words.some((token) => isErrandNoun(token) || TASK_VERBS.has(token.word));
+}
+
+/** True for "migraine at 3pm" and "last dose 8am", which record a time and plan nothing. */
+function isLogEntry(words: Token[], date: DateParts): boolean {
+  if (date.repeat || date.delayMin !== undefined) return false;
+  if (hasDayParts(date) && !date.isToday) return false;
+  const first = getToken(words, 0);
+  // "Long day today".
+  const describesToday = date.isToday === true && !date.time && first.wordClass === 'adjective';
+  return (
+    labelsTime(words) ||
+    ((describesToday || HEALTH_LOG_WORDS.has(first.word)) && !namesAction(words))
+  );
+}
+
 function classifyDatedFragment(words: Token[], head: Token[], date: DateParts): Classification {
+  if (isLogEntry(words, date)) return 'memory';
   if (date.time || date.repeat) return 'clearTask';
   const isAnniversary = ANNIVERSARY_WORDS.has(getLastToken(head).word) && date.month !== undefined;
-  const isDiaryEntry = date.isToday && (statesOpinion(words) || recordsValue(words));
+  const isDiaryEntry = date.isToday
+    ? statesOpinion(words) || recordsValue(words)
+    : statesOpinion(words) && !namesAction(words);
   return isAnniversary || isDiaryEntry ? 'memory' : 'clearTask';
 }
 

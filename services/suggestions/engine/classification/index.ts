@@ -19,7 +19,9 @@ import { classifyStatement } from './statements';
 const MAX_TOKEN_COUNT = 48;
 
 const SUBJECTLESS_OBLIGATIONS = createPhraseSet('out of, no more, owe, havent');
-const WISHES = createPhraseSet('i want to, want to, i wanna, wanna, id like to, i would like to');
+const WISHES = createPhraseSet(`
+  i want to, i also want to, i really want to, want to, i wanna, wanna, id like to, i would like to,
+  id love to, would love to, was going to, i was going to`);
 
 const RELATIVE_PRONOUNS = createWordSet('that where which who');
 

@@ -40,6 +40,8 @@ export interface DateParts {
   shift?: { days: number; months: number };
   /** Minutes from now: "in an hour". */
   delayMin?: number;
+  /** Minutes before `time`: "an hour before". */
+  leadMin?: number;
   time?: ClockTime;
   period?: DayPeriod;
   repeat?: Repeat;
@@ -68,6 +70,11 @@ export interface DateMention {
 export function hasDayParts(parts: DateParts): boolean {
   const { day, weekday, weekOffset, dayOfMonth, month, monthOffset } = parts;
   return (day ?? weekday ?? weekOffset ?? dayOfMonth ?? month ?? monthOffset) !== undefined;
+}
+
+/** True for "the day before" and "an hour before", which count from another phrase. */
+export function isOffsetOnly(parts: DateParts): boolean {
+  return parts.shift ? !hasDayParts(parts) : parts.leadMin !== undefined && !parts.time;
 }
 
 /** True when `a` and `b` state the same part, so that they cannot describe one date. */

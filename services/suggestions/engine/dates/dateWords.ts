@@ -14,7 +14,7 @@ const CONNECTING_WORDS = createWordSet(`
   at on in by for from to of the a an and or this next last coming following upcoming every other
   before after until between around about within past half couple few end start beginning middle mid
   early late later ago now time once twice times per alternate working close play another am pm oclock o
-  clock ish sharp h , - /`);
+  clock ish sharp except during over h , - /`);
 
 const NUMERIC_TERM_PATTERN = /^\d[\d:./-]{0,9}(?:th)?$/;
 

@@ -14,8 +14,9 @@ import type { DateParts } from './dateParts';
 import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
 
 const NEXT = '(?:next|following|coming|upcoming)';
-const POSITION =
-  '(?:the )?(end|late|last day|start|beginning|early|1th week|1th day|middle|mid)(?: of)?';
+const POSITION = '(?:the )?(end|late|last day|start|beginning|early|1th day|middle|mid)(?: of)?';
+/** A day that is within the last seven of every month. */
+const LAST_WEEK_START = 25;
 
 function getMonthNumber(name = ''): number {
   return MONTH_NAMES.indexOf(name) + 1;
@@ -57,12 +58,19 @@ const weekParsers = [
         : { weekday };
     },
   ),
-  createPartParser(`(?:later )?this week|(?:the |this )?(${NEXT}) week`, ([next]) => ({
-    weekOffset: next ? 1 : 0,
-  })),
-  createPartParser(`([1-9]) (${WEEKDAY_PATTERN})s from now`, ([count, name = ''], today) => ({
-    day: findWeekdayOnOrAfter(today + 1, WEEKDAY_NAMES.indexOf(name)) + 7 * (Number(count) - 1),
-  })),
+  createPartParser(
+    `(?:later )?this week|(?:during|over) the week|(?:the |this )?(${NEXT}) week`,
+    ([next]) => ({
+      weekOffset: next ? 1 : 0,
+    }),
+  ),
+  createPartParser(
+    `([1-9]) (${WEEKDAY_PATTERN})s? (?:from now|later)`,
+    ([count, name = ''], today) => ({
+      day: findWeekdayOnOrAfter(today + 1, WEEKDAY_NAMES.indexOf(name)) + 7 * (Number(count) - 1),
+    }),
+  ),
+  createPartParser('after the weekend', () => ({ weekday: WEEKDAYS.monday })),
   createPartParser('(?:the )?week after next', () => ({ weekOffset: 2 })),
   createPartParser(`${POSITION} (?:the |this |(next) )?week`, ([position = '', next]) => ({
     weekday: selectByPosition(position, [WEEKDAYS.monday, WEEKDAYS.wednesday, WEEKDAYS.friday]),
@@ -79,9 +87,16 @@ const monthParsers = [
     monthOffset: next ? 1 : 0,
   })),
   createPartParser(
-    `${POSITION} ((?:the |this |next )?month|${MONTH_PATTERN})`,
+    `${POSITION} ((?:the |this |next )?month|${MONTH_PATTERN})(?! \\d\\d?(?:th)?(?: |$))`,
     ([position = '', reference]) => ({
       dayOfMonth: selectByPosition(position, [1, 15, LAST]),
+      ...parseMonthReference(reference),
+    }),
+  ),
+  createPartParser(
+    `(?:the )?([1-4]th|last) week (?:of|in) ((?:the|this|next) month|${MONTH_PATTERN})`,
+    ([ordinal = '', reference]) => ({
+      dayOfMonth: ordinal === 'last' ? LAST_WEEK_START : parseInt(ordinal) * 7 - 6,
       ...parseMonthReference(reference),
     }),
   ),
@@ -130,7 +145,7 @@ const monthParsers = [
     dayOfMonth: Number(dayOfMonth),
   })),
   createPartParser(
-    'on (?:the )?(\\d{1,2})(?= at \\d)|on the (\\d{1,2})$|on (1[3-9]|2\\d|3[01])$',
+    'on (?:the )?(\\d{1,2})(?= (?:at|,) \\d)|on the (\\d{1,2})$|on (1[3-9]|2\\d|3[01])$',
     (groups) => ({ dayOfMonth: Number(groups.find(Boolean)) }),
   ),
   createPartParser('(\\d{1,2})th(?: day)? of the month', ([day]) => ({ dayOfMonth: Number(day) })),
@@ -144,6 +159,12 @@ const monthParsers = [
 ];
 
 const yearParsers = [
+  // chrono-node leaves the year out of "2 June in 2028" and "the 1st of June, 2028".
+  createPartParser(
+    `(?<=(?:${MONTH_PATTERN}|\\dth|${MONTH_PATTERN} \\d\\d?) )(?:in|,) (20\\d\\d)`,
+    ([year]) => ({ year: Number(year) }),
+    { isWeak: true },
+  ),
   createPartParser('(?:the )?end of (?:the |this )?year', () => ({ month: 12, dayOfMonth: 31 })),
   createPartParser(
     '(this|next) year',

@@ -1,10 +1,10 @@
 import { getDayNumber, getWallTime } from '@/services/repeats/calendar';
 
 import { TOPIC_MARKERS } from '../language/fillers';
-import { matchPhrase } from '../language/phrases';
+import { createPhraseSet, matchPhrase } from '../language/phrases';
 import { EVENING_WORDS, MORNING_WORDS } from '../language/vocabulary';
 import { isContentToken, type Token } from '../tokens';
-import { type DateMention, hasDayParts } from './dateParts';
+import { type DateMention, hasDayParts, isOffsetOnly } from './dateParts';
 import { listMentions } from './mentions';
 import { selectDueDate } from './mentionSelection';
 import { resolveSchedule, type Schedule } from './schedule';
@@ -16,7 +16,10 @@ export interface DueDate {
   redundantMentions: DateMention[];
 }
 
+const WAKING_PHRASES = createPhraseSet('get up, be up, get me up');
+
 function inferMeridiem(tokens: Token[]): Meridiem | undefined {
+  if (tokens.some((_, index) => matchPhrase(WAKING_PHRASES, tokens, index) > 0)) return 'am';
   if (tokens.some((token) => MORNING_WORDS.has(token.word))) return 'am';
   return tokens.some((token) => EVENING_WORDS.has(token.word)) ? 'pm' : undefined;
 }
@@ -37,7 +40,9 @@ export function findDueDate(tokens: Token[], now: string): DueDate | null {
   const selectedMentions = new Set(selection.mentions);
   // "Book a table for Friday" and "meds at 8am and 8pm" would mislead without their dates.
   const isNeededInTitle =
-    isTopic || mentions.some((mention) => mention.role === 'due' && !selectedMentions.has(mention));
+    isTopic ||
+    mentions.some(({ parts }) => isOffsetOnly(parts)) ||
+    mentions.some((mention) => mention.role === 'due' && !selectedMentions.has(mention));
   const redundantMentions = mentions.filter(
     (mention) => selectedMentions.has(mention) || mention.role === 'negated',
   );

@@ -71,10 +71,15 @@ export const DURATION_PARSERS: Parser[] = [
       // Only weeks count from a day without a preposition: "a week tomorrow".
       if (!relation && !/^(?!the).*(?:week|fortnight)$/.test(text)) return null;
       const { minutes, days, months } = parseDuration(text.replace('the', 'a'));
+      if (minutes > 0) return relation === 'before' ? { leadMin: minutes } : null;
       const sign = relation === 'before' ? -1 : 1;
-      return minutes > 0 ? null : { shift: { days: sign * days, months: sign * months } };
+      return { shift: { days: sign * days, months: sign * months } };
     },
   ),
+  // "In 1h30".
+  createPartParser('in (\\d) hour ([0-5]\\d)', ([hours, minutes]) => ({
+    delayMin: Number(hours) * 60 + Number(minutes),
+  })),
   createPartParser('(?:in|within) (\\d{1,2}) (?:business|working) day', ([dayCount], today) => ({
     day: addBusinessDays(today, Number(dayCount)),
   })),

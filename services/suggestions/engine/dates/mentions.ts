@@ -1,5 +1,6 @@
 import { HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
 import { canEndNounPhrase, isImperative } from '../language/grammar';
+import { createPhraseSet, matchPhrase } from '../language/phrases';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
 import type { AnalysisContext } from '../types';
@@ -15,6 +16,9 @@ const INTRODUCING_WORDS = new Set([
   ...HESITATIONS,
   ...createWordSet('the for from over sometime starting not'),
 ]);
+const INTRODUCING_PHRASES = createPhraseSet(
+  'no later than, not later than, the week of, week of, week commencing, w/c',
+);
 
 const VERB_PARTICLES = createWordSet('on over around');
 const SELF_INTRODUCING_WORDS = createWordSet(
@@ -32,6 +36,8 @@ const CORRECTION_WORDS = new Set([
 const MAX_CORRECTION_LENGTH = 8;
 
 const TOPIC_WORDS = createWordSet('for about re regarding from');
+/** "An alarm for six" is due at six, unlike "a table for Friday". */
+const ALERT_NOUNS = createWordSet('reminder alarm alert timer notification');
 const RESCHEDULING_VERBS = createWordSet('move reschedule change push switch');
 const FUTURE_WORDS = createWordSet(`
   to till until for by before due will ill id would need needs must should gotta is are its im and
@@ -95,6 +101,12 @@ function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMentio
   if (['until', 'till', 'til'].includes(firstWord) && hasDayParts(phrase.parts)) return 'end';
   if (firstWord === 'from' && startsRange(tokens, phrase)) return 'due';
   if (firstWord === 'from' && datesOrigin(tokens, phrase, start)) return 'past';
+  if (
+    firstWord === 'for' &&
+    ALERT_NOUNS.has(getWord(tokens, start - 1)) &&
+    !modifiesNextWord(tokens, phrase)
+  )
+    return 'due';
   const isTopic =
     TOPIC_WORDS.has(firstWord) ||
     TOPIC_WORDS.has(getWord(tokens, start - 1)) ||
@@ -113,7 +125,10 @@ function findIntroductionStart(tokens: Token[], phrase: DatePhrase): number {
     if (VERB_PARTICLES.has(word) && SELF_INTRODUCING_WORDS.has(getWord(tokens, start))) break;
     start -= 1;
   }
-  return start;
+  const phraseLength = [3, 2, 1].find(
+    (length) => matchPhrase(INTRODUCING_PHRASES, tokens, start - length) === length,
+  );
+  return start - (phraseLength ?? 0);
 }
 
 /** Sets `mention` on every token that belongs to a date phrase. */

@@ -1,13 +1,15 @@
 // Decides from the surrounding words whether a date-like phrase is a date.
 import { DETERMINERS } from '../language/functionWords';
 import { findFiniteVerb, isErrandNoun, isEventNoun, isImperative } from '../language/grammar';
-import { FACT_NOUNS } from '../language/vocabulary';
+import { FACT_NOUNS, TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
-import { getToken, getWord, type Token } from '../tokens';
-import { hasDayParts } from './dateParts';
+import { getToken, getWord, isContentToken, type Token } from '../tokens';
+import { isOffsetOnly } from './dateParts';
 import type { DatePhrase } from './datePhrases';
 
-export const DATE_PREPOSITIONS = createWordSet('on by at before until till til due after around @');
+export const DATE_PREPOSITIONS = createWordSet(
+  'on by at before until till til due after around @ b4',
+);
 
 /** After these a date names or compares something: "older than March 3", "a girl called Tuesday". */
 const NAMING_WORDS = createWordSet('than called named since dated of');
@@ -30,7 +32,10 @@ const SCHEDULING_LINKS = createWordSet('for to on of me up');
 const MAX_SCHEDULING_DISTANCE = 4;
 /** "A room for six". */
 const CAPACITY_NOUNS = createWordSet('room table space tickets');
+/** Near these, "3.30" is a time and not a price. */
+const PUNCTUAL_WORDS = createWordSet('leave meet call collect fetch pick drop');
 
+const QUARTER_HOUR_PATTERN = /^\d+[. ](?:15|30|45)$/;
 const NUMBER_PAIR_PATTERN = /^\d+[/:]\d+$/;
 const BARE_HOUR_PATTERN = /^[a-z]+ [\d.]+$/;
 const NAMED_DAY_PATTERN = /^(?:the )?(?!today)[a-z]+(?:day|end)(?: night| morning)?$/;
@@ -89,11 +94,23 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
   if (parts.dayOfMonth !== undefined) return isPlausibleOrdinal(tokens, phrase, previous);
   if (isScheduled(tokens, previousIndex)) return true;
 
-  if (parts.delayMin !== undefined) return text.startsWith('in') || start === 0;
+  if (parts.delayMin !== undefined) {
+    // "20 minutes, check the oven" sets a timer, and "8 hours sleep" does not.
+    const next = getToken(tokens, end);
+    return (
+      text.startsWith('in') || (start === 0 && (!isContentToken(next) || TASK_VERBS.has(next.word)))
+    );
+  }
   if (parts.day !== undefined) {
     return DATE_PREPOSITIONS.has(previous.word) || /\d|^this|next| (?:eve|day)$/.test(text);
   }
   if (parts.time) {
+    const nearbyTokens = tokens.slice(Math.max(0, start - MAX_SCHEDULING_DISTANCE), start);
+    if (
+      QUARTER_HOUR_PATTERN.test(text) &&
+      nearbyTokens.some(({ word }) => PUNCTUAL_WORDS.has(word))
+    )
+      return true;
     const isSpokenTime = /^\d+ \d\d$/.test(text);
     const followsEvent = isEventNoun(previous) || previous.word === 'back';
     return isSpokenTime
@@ -136,7 +153,10 @@ function isPlausibleModifier(tokens: Token[], { parts, start, end, text }: DateP
 export function isPlausibleDate(tokens: Token[], phrase: DatePhrase): boolean {
   const { parts, start, end, text } = phrase;
   const previousWord = getWord(tokens, start - 1);
-  if (parts.shift && !hasDayParts(parts)) return false;
+  // "The day before" and "at five hours" say when only after "remind me" or the like.
+  if (isOffsetOnly(parts) || /^at \d\d? hour$/.test(text)) {
+    return previousWord === 'me' || isScheduled(tokens, start - 1);
+  }
   if (phrase.isWeak) return isPlausibleWeakPhrase(tokens, phrase);
   if (NAMING_WORDS.has(previousWord) && !/^(?:today|tomorrow|tonight|this|next)/.test(text)) {
     return getWord(tokens, start - 2) === 'later' || isScheduled(tokens, start - 1);

@@ -106,22 +106,28 @@ function mergeParts(
   return merged;
 }
 
+/** Replaces the last two `results` with one when they state one date. Returns whether it did. */
+function mergeLastPair(results: PartsResult[], text: string): boolean {
+  const first = results.at(-2);
+  const second = results.at(-1);
+  if (!first || !second) return false;
+  const parts = mergeParts(first, second, text.slice(getEndIndex(first), second.index));
+  if (!parts) return false;
+  first.parts = parts;
+  first.isWeak &&= second.isWeak;
+  first.text = text.slice(first.index, getEndIndex(second));
+  results.pop();
+  return true;
+}
+
 /** Joins neighbouring results such as "Friday", "morning" and "at 9" into one. */
 export const mergeRefiner: Refiner = {
   refine(context, results) {
     const merged: PartsResult[] = [];
     for (const result of results as PartsResult[]) {
-      const previous = merged.at(-1);
-      const parts =
-        previous &&
-        mergeParts(previous, result, context.text.slice(getEndIndex(previous), result.index));
-      if (previous && parts) {
-        previous.parts = parts;
-        previous.isWeak &&= result.isWeak;
-        previous.text = context.text.slice(previous.index, getEndIndex(result));
-      } else {
-        merged.push(result);
-      }
+      merged.push(result);
+      // In "Friday for 3 in the afternoon", the day can take "3" only once that is a time.
+      if (mergeLastPair(merged, context.text)) mergeLastPair(merged, context.text);
     }
     return merged;
   },

@@ -20,6 +20,7 @@ const UNIT = `(?:${Object.keys(REPEATS_BY_UNIT).join('|')})`;
 const EVERY =
   '(every other|alternate|every couple(?: of)?|every few|every [1-9]\\d{0,2}(?:th)?|every)';
 const LIST_SEPARATOR = ' (?:[,/] )?(?:and )?';
+const WEEKDAY_LIST = `${WEEKDAY_PATTERN}s?(?:${LIST_SEPARATOR}${WEEKDAY_PATTERN}s?){0,6}`;
 
 function parseInterval(quantifier = ''): number {
   if (/other|alternate|couple/.test(quantifier)) return 2;
@@ -59,8 +60,21 @@ const weekdayParsers = [
   createPartParser('(?:every )?monday - friday|every monday to friday', () =>
     buildWeeklyRepeat(WORKING_WEEKDAYS),
   ),
+  // Without a time, "Monday to Friday" is one span.
+  createPartParser('(?<=(?:\\d|[ap]m) )monday to friday|monday to friday(?= (?:at )?\\d)', () =>
+    buildWeeklyRepeat(WORKING_WEEKDAYS),
+  ),
   createPartParser(
-    `(?:${EVERY} )?(${WEEKDAY_PATTERN}s?(?:${LIST_SEPARATOR}${WEEKDAY_PATTERN}s?){0,6})(?: (${PERIOD_PATTERN})s)?`,
+    `(?:every day|daily) except (?:on |for )?(${WEEKDAY_LIST}|(?:the )?weekends?)`,
+    ([list = '']) => {
+      if (list.includes('weekend')) return buildWeeklyRepeat(WORKING_WEEKDAYS);
+      const excludedWeekdays = parseWeekdayList(list);
+      const weekdays = [...WEEKDAY_NAMES.keys()].filter((day) => !excludedWeekdays.includes(day));
+      return weekdays.length > 0 ? buildWeeklyRepeat(weekdays) : null;
+    },
+  ),
+  createPartParser(
+    `(?:${EVERY} )?(${WEEKDAY_LIST})(?: (${PERIOD_PATTERN})s)?`,
     ([quantifier, list = '', periodName]) => {
       const weekdays = parseWeekdayList(list);
       if (!quantifier && !periodName && !list.includes('days') && weekdays.length < 3) return null;

@@ -110,6 +110,13 @@ function resolveDue(
   );
 }
 
+/** Keeps `due` when the earlier time has already passed. */
+function subtractLeadTime(due: string, { time, leadMin }: DateParts, now: string): string {
+  if (!time || !leadMin) return due;
+  const earlierDue = serializeWallTime(getWallTime(due) - leadMin * MINUTE_MS, 'local');
+  return earlierDue > now ? earlierDue : due;
+}
+
 /**
  * Resolves `parts` against the local time `now`. `meridiem` is what the other words imply for a
  * bare hour. Null when the date does not exist.
@@ -128,5 +135,5 @@ export function resolveSchedule(
     return { due, dueInMin: null, repeat: formatRepeatRule(repeat, parts) + endField };
   }
   const due = resolveDue(parts, localNow, meridiem);
-  return due ? { due, dueInMin: delayMin, repeat: null } : null;
+  return due ? { due: subtractLeadTime(due, parts, now), dueInMin: delayMin, repeat: null } : null;
 }

@@ -4,7 +4,8 @@ import { createVariantMap, createWordSet } from '../language/wordSet';
 const CANONICAL_FORMS = createVariantMap({
   today: '2day tdy tday todya toady',
   tonight: 'tonite 2nite 2night tnite tonigh tn',
-  tomorrow: 'tmrw tmr tmw tmrow tmro tomo tomoz tomoro tomorro tomm tomz 2moro 2morrow 2mrw 2moz',
+  tomorrow:
+    'tmrw tmr tmw tmrow tmro tomo tomoz tomoro tomorro tomm tomz tmoz 2moro 2morrow 2mrw 2moz',
   yesterday: 'yday',
   monday: 'mon',
   tuesday: 'tue tues teus teusday tusday',
@@ -53,6 +54,11 @@ const CANONICAL_FORMS = createVariantMap({
   and: '& +',
   before: 'b4',
   until: 'till til',
+  to: 'thru through',
+  once: '1x',
+  twice: '2x',
+  '3 times': '3x',
+  '4 times': '4x',
   around: 'approx approximately roughly ~',
   am: 'a.m',
   pm: 'p.m',

@@ -33,6 +33,19 @@ function readBelowHundred(words: string[], index: number): SpokenNumber | null {
   return { text: `${value + units}${ORDINAL_VALUES.has(nextWord) ? 'th' : ''}`, wordCount: 2 };
 }
 
+/** Reads "nineteen hundred" and "five hundred and thirty", as transcripts spell 19:00 and 5:30. */
+function readHundreds(words: string[], index: number): SpokenNumber | null {
+  const hundreds = readBelowHundred(words, index);
+  if (!hundreds || words[index + hundreds.wordCount] !== 'hundred') return hundreds;
+  const wordCount = hundreds.wordCount + 1;
+  const rest =
+    words[index + wordCount] === 'and' ? readBelowHundred(words, index + wordCount + 1) : null;
+  return {
+    text: String(parseInt(hundreds.text) * 100 + parseInt(rest?.text ?? '0')),
+    wordCount: rest ? wordCount + 1 + rest.wordCount : wordCount,
+  };
+}
+
 /** Reads "twenty five", "thirty first", "oh five" or "two thousand and thirty" at `index`. */
 export function readSpokenNumber(words: string[], index: number): SpokenNumber | null {
   const word = words[index];
@@ -50,5 +63,6 @@ export function readSpokenNumber(words: string[], index: number): SpokenNumber |
     const minute = CARDINAL_VALUES.get(words[index + 1] ?? '');
     if (minute && minute < 10) return { text: `0${minute}`, wordCount: 2 };
   }
-  return readBelowHundred(words, index);
+  const canBeTime = words[index - 1] === 'at' || words[index - 1] === 'for';
+  return canBeTime ? readHundreds(words, index) : readBelowHundred(words, index);
 }

@@ -67,7 +67,7 @@ const RANGE = `${CLOCK}(?: ([ap]m))?(?:-| (?:-|to|until) )${CLOCK}`;
 
 const clockParsers = [
   createPartParser(
-    `(?:(at|by|around|for) )?(?:a )?(half|quarter|\\d{1,2})( minute)? (past|after|to|before) ${CLOCK}(?: oclock)?(?: ([ap]m))?`,
+    `(?:(at|by|around|for) )?(?:a )?(half|quarter|\\d{1,2})( minute)? (past|after|to|before|(?<=quarter )(?:until|of)) ${CLOCK}(?: oclock)?(?: ([ap]m))?`,
     ([preposition, amount = '', unit, direction, hour, minute = '0', meridiem]) => {
       const offsetMin = { half: 30, quarter: 15 }[amount] ?? Number(amount);
       const isNumeric = /\d/.test(amount) && !unit;
@@ -75,7 +75,7 @@ const clockParsers = [
       if (isNumeric && direction !== 'past' && !(preposition && offsetMin % 5 === 0)) return null;
       return buildTime(
         hour,
-        Number(minute) + (direction === 'to' || direction === 'before' ? -offsetMin : offsetMin),
+        Number(minute) + (direction === 'past' || direction === 'after' ? offsetMin : -offsetMin),
         meridiem,
       );
     },
@@ -95,12 +95,16 @@ const clockParsers = [
   createPartParser('(\\d{1,2}):([0-5]\\d)(?::[0-5]\\d)?(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
     buildTime(hour, minute),
   ),
+  // "At 1700 hours" and "at 21:00 hrs".
+  createPartParser(`at ${CLOCK} hour(?! (?:a|per|before|after|from)(?: |$))`, ([hour, minute]) =>
+    buildTime(hour, minute),
+  ),
   // "7h30" is a form of the 24-hour clock.
   createPartParser('(\\d{1,2}) h ([0-5]\\d)', ([hour = '', minute]) =>
     buildTime(hour.padStart(2, '0'), minute),
   ),
   createPartParser(
-    `${PREPOSITION} (${CLOCK})${NOT_A_DAY_OR_DURATION}`,
+    `${PREPOSITION} (${CLOCK})(?: sharp)?${NOT_A_DAY_OR_DURATION}`,
     ([clock = '', hour, minute]) => {
       // "at 200" is an oven temperature, "by 2030" a year and "at 18" an age.
       const isQuantity = /^(?:[1-4]\d\d|\d00|20[2-9]\d|1[3-9]|2\d|0)$/.test(clock);
@@ -116,7 +120,7 @@ const clockParsers = [
   })),
   createPartParser(`(?:from )?${RANGE}${NOT_A_DAY_OR_DURATION}`, parseRange, { isWeak: true }),
   createPartParser(
-    `(?:about |from )?${CLOCK}${NOT_A_DAY_OR_DURATION}`,
+    `(?:about |from )?${CLOCK}(?: sharp)?${NOT_A_DAY_OR_DURATION}`,
     ([hour, minute]) => (Number(minute ?? 0) % 5 === 0 ? buildTime(hour, minute) : null),
     { isWeak: true },
   ),

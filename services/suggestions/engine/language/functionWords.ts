@@ -14,7 +14,7 @@ export const OBJECT_PRONOUNS = createWordSet(`
 export const PREPOSITIONS = createWordSet(`
   about above across after against along among around as at before behind below beside between by
   during for from in inside into like near of off on onto outside over past per re since than
-  through till til to toward towards under until up upon via vs with within without w`);
+  through thru till til to toward towards under until up upon via vs with within without w`);
 
 export const PARTICLES = createWordSet('up out off in on back down away over round through');
 
@@ -67,7 +67,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
 export const IRREGULAR_PAST_FORMS = createWordSet(`
   ate became began bent bit blew born bought broke broken brought built burnt came caught chose
   done drank drew dreamt driven drove dug eaten fed fell felt flew forgot forgotten fought found
-  froze gave given gone got grew heard held hid hidden hung kept knew known learnt led left lent
+  froze gave given gone got grew heard held hid hidden hung hurt kept knew known learnt led left lent
   lost made meant met paid ran rang rode said sang sat saw seen sent shook slept sold spent spoke
   spoken stole stolen stood stuck swam taken taught thought threw told took understood went woke
   won wore written wrote`);

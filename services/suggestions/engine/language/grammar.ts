@@ -70,7 +70,11 @@ function isThirdPersonVerb({ inflection, lemma, canBeVerb, canBeNoun, word }: To
 function hasContractedIs(tokens: Token[], index: number): boolean {
   const next = getToken(tokens, index + 1);
   if (!getToken(tokens, index).isPossessive || next.mention) return false;
-  const isPredicate = next.wordClass === 'adjective' || ['ing', 'past'].includes(next.inflection);
+  const isPredicate =
+    next.wordClass === 'adjective' ||
+    next.inflection === 'past' ||
+    next.inflection === 'ing' ||
+    (next.word.endsWith('ing') && DETERMINERS.has(getWord(tokens, index + 2)));
   return (
     PREDICATE_OPENERS.has(next.word) || (isPredicate && !getToken(tokens, index + 2).canBeNoun)
   );
@@ -146,6 +150,7 @@ function isUsedAsNoun(tokens: Token[], index: number): boolean {
   const verb = getToken(tokens, index);
   const next = getToken(tokens, index + 1);
   if (COPULAS.has(next.word) || next.word === 'of' || next.word === '=') return true;
+  if (next.word === 'date' && ['start', 'return', 'finish'].includes(verb.word)) return true;
   if (!verb.canBeNoun || startsObject(next)) return false;
 
   const labelsValue =
@@ -170,6 +175,9 @@ export function isImperative(tokens: Token[], index: number): boolean {
   if (verb.word === 'think') return next.word === 'about' || next.word === 'of';
   if (verb.word === 'double' || verb.word === 'deep') return TASK_VERBS.has(next.word);
   if (verb.inflection !== 'base' || STATIVE_VERBS.has(verb.word)) return false;
+
+  // "Vet on Monday".
+  if (next.mention && isEventNoun(verb)) return false;
 
   const hasObject = startsObject(next);
   // Any noun can serve as a verb: "flea the cat".

@@ -4,13 +4,20 @@ import { matchWordPattern } from './phrases';
 import { createWordSet } from './wordSet';
 
 const ADVERBS =
-  '(?:(?:really|also|still|just|probably|prob|definitely|actually|urgently|maybe|seriously|do) ){0,3}';
+  '(?:(?:really|also|still|just|probably|definitely|actually|urgently|maybe|seriously|do) ){0,3}';
 const POLITE_REQUEST =
   '(?:(?:can|could|will|would) (?:you|u) |i (?:want|need) you to |(?:id|i would) like (?:you )?to )(?:please )?';
+/** "On my to-do list", for which the app itself stands. */
+const OWN_LIST =
+  '(?:to|on|onto|in) my (?:(?:to do|todo|to-do|task|shopping|grocery|chore) )*(?:list|calendar|diary|reminders) (?:of (?:things to do|reminders|chores|tasks) )?';
 const REMINDER_REQUEST = [
+  `(?:add|put) ${OWN_LIST}|${OWN_LIST}(?:, )?(?:please )?(?:add|put) `,
+  'tell me to |(?:ping|nudge) me (?:to |about )|give me a nudge (?:to |about )?',
+  '(?:i )?dont want to forget (?:to |about )?',
+  '(?:i need|i want|id like|i would like) (?:a reminder|to be reminded) (?:to |that |about |for |of )?',
   '(?:remind|alert|notify) me (?:to |that |about |of )?',
   '(?:set|create|add|make|give me|send me) (?:up |me )?(?:a |an )?(?:new )?reminder (?:for me )?(?:to |that |about |for |of )?',
-  '(?:i need a |new )?reminder (?:to |that |about |for )?',
+  '(?:new )?reminder (?:to |that |about |for )?',
   '(?:dont|do not|mustnt|must not|cant) (?:let me )?forget (?:to |about |that )?',
   'remember to |(?:make|be) sure (?:to|i|we) ',
   '(?:todo|to-do) |(?:(?:things )?to do(?: list)?|tasks?|jobs|errands) (?:[:-] |\n |$)',
@@ -31,8 +38,11 @@ const TASK_LEAD_IN_PATTERN = new RegExp(
 const TASK_LEAD_IN_FIRST_WORDS = createWordSet(`
   can could will would i id im ive we we'd we're weve remind alert notify set create add make give
   send new reminder dont do mustnt must cant remember be todo to-do to task really still just
-  probably prob definitely urgently need have got ought gotta should supposed meant keep nearly
-  almost totally completely forgot its it time better things tasks jobs errands might`);
+  probably definitely urgently need have got ought gotta should supposed meant keep nearly
+  almost totally completely forgot its it time better things tasks jobs errands might put on
+  tell ping nudge`);
+
+const OWN_LIST_PATTERN = new RegExp(`^${OWN_LIST}`);
 
 const IDEA_NOUNS = createWordSet(`
   idea ideas thought quote fact tip hack trick dream observation theory insight realisation
@@ -44,7 +54,7 @@ const MEMORY_LEAD_IN_PATTERN = new RegExp(
   `^(?:${[
     'what if|imagine|(?:i )?wonder|wouldnt it be|how come|it would be (?:cool|nice|great|fun|funny)',
     '(?:someone|somebody|they|there) (?:should|needs to|ought to) (?:be|make|invent|build|write|sell|do)',
-    'fyi|til|today i learn(?:ed|t)|apparently|turns out|did you know|good to know',
+    'fyi|til|today i learn(?:ed|t)|apparently|turns out|did you know|good to know|cant wait|looking forward',
     'for (?:future )?reference|for the record|for next time|lesson learn(?:ed|t)|keep in mind',
     '(?:remember|note) (?:that|when|how|:)|never(?! forget to| \\w+ed | paid| sent| got)|always|avoid|try not to|grateful|thankful|overheard',
   ].join('|')}) `,
@@ -52,7 +62,8 @@ const MEMORY_LEAD_IN_PATTERN = new RegExp(
 
 const MEMORY_LEAD_IN_FIRST_WORDS = createWordSet(`
   what imagine i wonder wouldnt how it someone somebody they there fyi til today apparently turns
-  did good for lesson keep remember note never always grateful thankful overheard avoid try`);
+  did good for lesson keep remember note never always grateful thankful overheard avoid try cant
+  looking`);
 
 const NOTE_LEAD_IN_PATTERN =
   /^(?:note to self |mental note |(?:make a |quick )note (?:that |: )|note (?:that |: )|remember (?:that |: )?(?!to |when |how ))/;
@@ -62,6 +73,12 @@ const NOTE_LEAD_IN_FIRST_WORDS = createWordSet('note mental make quick remember'
 export function matchTaskLeadIn(tokens: Token[], index: number): number {
   if (!TASK_LEAD_IN_FIRST_WORDS.has(getWord(tokens, index))) return 0;
   return matchWordPattern(TASK_LEAD_IN_PATTERN, tokens, index);
+}
+
+/** The token count of "to my shopping list" and the like at `index`, or 0. */
+export function matchOwnList(tokens: Token[], index: number): number {
+  if (getWord(tokens, index + 1) !== 'my') return 0;
+  return matchWordPattern(OWN_LIST_PATTERN, tokens, index);
 }
 
 /** The token count of "note to self" and the like, which can open either type, or 0. */

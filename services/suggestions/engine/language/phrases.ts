@@ -16,10 +16,14 @@ export function createPhraseSet(phraseList: string): PhraseSet {
 
 /** The token count of the longest phrase that starts at `index`, or 0. */
 export function matchPhrase(phraseSet: PhraseSet, tokens: Token[], index: number): number {
-  const phrase = phraseSet
-    .get(getWord(tokens, index))
-    ?.find((words) => words.every((word, offset) => word === getWord(tokens, index + offset)));
-  return phrase?.length ?? 0;
+  const phrases = phraseSet.get(getWord(tokens, index));
+  if (!phrases) return 0;
+  for (const words of phrases) {
+    let length = 1;
+    while (length < words.length && words[length] === tokens[index + length]?.word) length += 1;
+    if (length === words.length) return length;
+  }
+  return 0;
 }
 
 /** The number of tokens from `index` that the `^`-anchored `pattern` matches, as "word word ". */

@@ -21,7 +21,7 @@ export const TASK_VERBS: ReadonlySet<string> = new Set([
     double-check download draft drink drop dust eat edit empty enrol enroll exchange feed figure
     file fill finalise finalize finish fix flag fold follow forward freeze give go google hand hang help
     hire hoover install invite invoice join learn leave listen load lock log look mail mark measure
-    meet mend mop move mow notify open organise organize paint pay plan plant post practice practise
+    meet mend mop move mow notify open organise organize paint pay plan plant polish post practice practise
     prep prepare proofread prune read rebook record recycle refill register remove renew repair
     repot report request reschedule research resend reserve reset restart review revise rewrite rsvp
     run save scan schedule scrub search see send set sew share ship shred sign sort start stop
@@ -67,6 +67,11 @@ export const CHORE_NOUNS = createWordSet(`
   petrol gas workout exercise stretch change paracetamol ibuprofen loo veg wipe tissue licence
   license cheque survey thing stuff letter parcel package contract slide membership subscription cv
   budget reimbursement admin`);
+
+/** Chores that are a task of their own in a list, never a further object: "feed cat, laundry". */
+export const ACTIVITY_NOUNS = createWordSet(`
+  laundry washing ironing dishes hoovering vacuuming cleaning shopping groceries bins recycling
+  homework gym workout yoga haircut timesheet expenses taxes admin meds emails`);
 
 /** Nouns that label a value to keep. */
 export const FACT_NOUNS = createWordSet(`

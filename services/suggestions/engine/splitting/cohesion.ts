@@ -6,10 +6,13 @@ import {
   PREPOSITIONS,
   SUBORDINATORS,
 } from '../language/functionWords';
+import { isEventNoun } from '../language/grammar';
 import { CONTACT_VERBS, FACT_NOUNS, LIST_VERBS, TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken } from '../tokens';
 import { type Clause, isInstruction } from './clauses';
+import { isUsualObject } from './collocations';
+import type { JointKind } from './joints';
 
 const BACK_REFERENCES = createWordSet(`
   it its itll them em they theyre theyve theyll their he hes he'll him his she shes she'll her`);
@@ -29,7 +32,10 @@ const CALL_PURPOSE_VERBS = createWordSet(
 const CALL_PURPOSE_NOUNS = createWordSet(
   'appointment appt quote refund booking slot results time out',
 );
+const RESULT_NOUNS = createWordSet('quote receipt refund estimate price');
 const MOTION_VERBS = createWordSet('go pop nip run drive head stop swing come sit log login walk');
+const REMOTE_CONTACT_VERBS = createWordSet('call ring phone email text message reply');
+const DELEGATING_VERBS = createWordSet('remind tell ask');
 
 const PROBLEM_WORDS = createWordSet(`
   broken broke leaking leaks dripping flat dead dying empty low expired expires expiring due overdue
@@ -62,7 +68,7 @@ export function lacksObject(clause: Clause): boolean {
 }
 
 /** True for "call the bank and ask about the fee" and "go to the shop and get milk". */
-export function statesPurpose(left: Clause, right: Clause): boolean {
+export function statesPurpose(left: Clause, right: Clause, jointKind: JointKind): boolean {
   if (!isInstruction(left) || right.kind !== 'imperative') return false;
   const leftVerb = getWord(left.content, 0);
   const rightVerb = getWord(right.content, 0);
@@ -73,14 +79,21 @@ export function statesPurpose(left: Clause, right: Clause): boolean {
   ) {
     return true;
   }
+  if (SPEECH_VERBS.has(rightVerb) && (PREPOSITIONS.has(afterRightVerb) || rightVerb === 'say')) {
+    return true;
+  }
+  // "Find a plumber and get a quote".
+  const isResult = right.content.length === 3 && RESULT_NOUNS.has(getWord(right.content, 2));
+  if (isResult && rightVerb === 'get') return true;
+  if (jointKind === 'sequence' || REMOTE_CONTACT_VERBS.has(rightVerb)) return false;
+  if (leftVerb === 'open') return jointKind === 'and' && getWord(left.content, 1) === 'the';
   if (MOTION_VERBS.has(leftVerb)) {
+    // The gym or the dentist is a purpose in itself.
+    if (left.content.some(isEventNoun) && !LIST_VERBS.has(rightVerb)) return false;
     const afterLeftVerb = getWord(left.content, 1);
     return (
       afterLeftVerb !== 'for' && (PREPOSITIONS.has(afterLeftVerb) || PARTICLES.has(afterLeftVerb))
     );
-  }
-  if (SPEECH_VERBS.has(rightVerb) && (PREPOSITIONS.has(afterRightVerb) || rightVerb === 'say')) {
-    return true;
   }
   return (
     CONTACT_VERBS.has(leftVerb) &&
@@ -89,10 +102,17 @@ export function statesPurpose(left: Clause, right: Clause): boolean {
   );
 }
 
+/** True for "remind Dan to book the van", where a further verb is also Dan's. */
+export function delegatesTask({ content }: Clause): boolean {
+  const infinitiveIndex = content.slice(0, 5).findIndex(({ word }) => word === 'to');
+  return DELEGATING_VERBS.has(getWord(content, 0)) && infinitiveIndex > 1;
+}
+
 /** True for "pack charger, water bottle", where the second verb is really part of a noun. */
 export function continuesList(left: Clause, right: Clause): boolean {
   const [first, second] = right.content;
   if (!LIST_VERBS.has(getWord(left.content, 0)) || right.kind !== 'imperative') return false;
+  if (first && second && isUsualObject(first, second)) return false;
   if (first?.canBeNoun && !TASK_VERBS.has(first.word) && second?.canBeNoun) return true;
   if (!first?.isGoods || !second?.isGoods || ['book', 'ring'].includes(first.word)) return false;
   return !(first.word === 'water' && second.inflection === 's') && !LIST_VERBS.has(first.word);

@@ -6,7 +6,9 @@ import {
   SUBJECT_CONTRACTIONS,
   SUBJECT_PRONOUNS,
 } from '../language/functionWords';
+import { matchTaskLeadIn } from '../language/leadIns';
 import { matchPhrase } from '../language/phrases';
+import { TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
 
@@ -14,6 +16,7 @@ import { getToken, getWord, type Token } from '../tokens';
  * From weakest to strongest sign of a new thought.
  * - `none`: nothing between the words, or an adverb.
  * - `pause`: a hesitation.
+ * - `sequence`: "then", "after that".
  * - `dependent`: "so", "but", a colon or a dash, which tie two clauses together.
  * - `marker`: "oh also", "another thing".
  */
@@ -22,6 +25,7 @@ const JOINT_KINDS = [
   'pause',
   'comma',
   'and',
+  'sequence',
   'sentence',
   'dependent',
   'line',
@@ -49,10 +53,15 @@ function isAdverbialAlso(tokens: Token[], index: number): boolean {
     [SUBJECT_PRONOUNS, SUBJECT_CONTRACTIONS, COPULAS, AUXILIARIES].some((words) =>
       words.has(previousWord),
     ) ||
-    ['but', 'to', 'which', 'who'].includes(previousWord) ||
+    ['to', 'which', 'who'].includes(previousWord) ||
+    (previousWord === 'but' && !TASK_VERBS.has(next.word) && !matchTaskLeadIn(tokens, index + 1)) ||
     (next.wordClass === 'verb' && next.inflection === 's' && !next.isGoods) ||
     ['likes', 'has', 'is', 'was', 'said', 'needs'].includes(next.word)
   );
+}
+
+export function isConjunction(kind: JointKind): boolean {
+  return kind === 'and' || kind === 'sequence';
 }
 
 function isPause(word: string): boolean {
@@ -72,9 +81,13 @@ function getFillerKind(tokens: Token[], index: number): JointKind {
   if (['.', '!', '?', ';', '•', '|', 'oh', 'ooh'].includes(word)) return 'sentence';
   // "Okay so" and "um so" open a new thought; a plain "so" states a consequence.
   if (word === 'so' && isPause(getWord(tokens, index - 1))) return 'pause';
+  // "Email Dave sorry I mean email Steve" corrects the thought.
+  if (word === 'sorry') return 'dependent';
   if (['so', 'but', ':', '(', '-', '–', '—'].includes(word)) return 'dependent';
-  if (['and', 'then', 'plus', 'after', '&', '+'].includes(word)) return 'and';
-  if (word === ',') return 'comma';
+  if (word === 'then' || word === 'after') return 'sequence';
+  if (['and', 'plus', '&', '+'].includes(word)) return 'and';
+  // The slash of "w/" separates nothing.
+  if (word === ',' || (word === '/' && getWord(tokens, index - 1) !== 'w')) return 'comma';
   return isPause(word) ? 'pause' : 'none';
 }
 

@@ -1,5 +1,5 @@
 // Boundaries in unpunctuated speech, where nothing stands between two thoughts.
-import { hasDayParts } from '../dates/dateParts';
+import { type DateMention, hasDayParts } from '../dates/dateParts';
 import { COPULAS, DETERMINERS, OBJECT_PRONOUNS, PARTICLES } from '../language/functionWords';
 import { canEndNounPhrase, isEventNoun } from '../language/grammar';
 import { matchTaskLeadIn } from '../language/leadIns';
@@ -15,6 +15,7 @@ import {
   lacksObject,
   statesFact,
 } from './cohesion';
+import { isUsualObject } from './collocations';
 
 const CLOSING_ADVERBS = createWordSet('again later now too there soon this though');
 const RELATIVES = createWordSet('mum mom dad gran grandma grandad grandpa nan nana');
@@ -25,7 +26,14 @@ const SELF_CONTAINED_LEAD_INS = createWordSet('i ive we remind dont remember got
 /** Task verbs that are hardly ever the second half of a compound noun. */
 const UNAMBIGUOUS_VERBS = createPhraseSet(`
   buy, get, send, take, bring, cancel, renew, pay, fix, find, put, make, give, tell, ask, write,
-  collect, grab, pick up, drop off, sort out, top up, reply to, fill in, fill out, look up`);
+  collect, grab, pick up, drop off, sort out, top up, reply to, fill in, fill out, look up,
+  look for, look into`);
+
+/** Verbs that open a task in a list without articles, but not in "the wedding invite list". */
+const TERSE_LIST_VERBS = createWordSet(`
+  mow feed finish tidy empty sort sell fold hang freeze answer sweep chase invite polish dust bleach
+  mop iron cook hoover vacuum book`);
+const SHOPPING_VERBS = createWordSet('buy get order grab need find');
 
 /** Verbs followed by an object and a bare verb: "help Sam move the sofa". */
 const CAUSATIVE_VERBS = createWordSet('help let have watch see hear');
@@ -38,8 +46,12 @@ export function canEndThought({ word, kind, wordClass, mention, isPossessive }: 
   return PARTICLES.has(word) || OBJECT_PRONOUNS.has(word) || CLOSING_ADVERBS.has(word);
 }
 
+function isDueDay(mention: DateMention | null): boolean {
+  return mention?.role === 'due' && hasDayParts(mention.parts);
+}
+
 function namesDay({ mention, wordClass }: Token): boolean {
-  return mention?.role === 'due' && wordClass !== 'function' && hasDayParts(mention.parts);
+  return wordClass !== 'function' && isDueDay(mention);
 }
 
 /** True at "Tuesday" in "Monday dentist Tuesday car", where each thought opens with its day. */
@@ -52,6 +64,20 @@ export function startsAgendaEntry(tokens: Token[], thoughtStart: number, index: 
   return isContentToken(getToken(tokens, dateEnd));
 }
 
+/** True at the joint, from `start` to `end`, before "dentist" in "haircut Monday dentist Friday". */
+export function startsDatedEvent(tokens: Token[], start: number, end: number): boolean {
+  const { mention } = getToken(tokens, start - 1);
+  if (!isDueDay(mention) || !isEventNoun(getToken(tokens, end))) return false;
+  let dateStart = start - 1;
+  while (getToken(tokens, dateStart - 1).mention === mention) dateStart -= 1;
+  const nextMention = getToken(tokens, end + 1).mention;
+  return (
+    isContentToken(getToken(tokens, dateStart - 1)) &&
+    nextMention !== mention &&
+    isDueDay(nextMention)
+  );
+}
+
 /** True for "the gate code is" at `index`. */
 function startsFact(tokens: Token[], index: number): boolean {
   return [index + 2, index + 3].some(
@@ -60,11 +86,26 @@ function startsFact(tokens: Token[], index: number): boolean {
   );
 }
 
+/** True at "mow" in "wash car mow lawn", and at the second "book" in "book van book storage". */
+function continuesTerseList(tokens: Token[], index: number): boolean {
+  const { word } = getToken(tokens, index);
+  const next = getToken(tokens, index + 1);
+  const previousVerb = getWord(tokens, index - 2);
+  const isVerbAndNoun =
+    TASK_VERBS.has(previousVerb) &&
+    isContentToken(getToken(tokens, index - 1)) &&
+    !DETERMINERS.has(getWord(tokens, index - 3));
+  if (!isVerbAndNoun) return false;
+  if (!isContentToken(next) || FACT_NOUNS.has(next.word)) return false;
+  return word === previousVerb || (TERSE_LIST_VERBS.has(word) && !SHOPPING_VERBS.has(previousVerb));
+}
+
 /** Tells the verb in "call the school order the litter" from the noun in "cancel the milk order". */
 function startsInstruction(tokens: Token[], index: number): boolean {
   const verb = getToken(tokens, index);
   const previous = getToken(tokens, index - 1);
   const next = getToken(tokens, index + 1);
+  if (verb.word === 'back') return next.word === 'up' && getWord(tokens, index + 2) === 'my';
   if (!TASK_VERBS.has(verb.word) || next.mention || next.kind === 'punctuation') return false;
   if (previous.wordClass === 'adjective' && !previous.canBeNoun) return false;
   if (DETERMINERS.has(next.word) && next.word !== 'that') return true;
@@ -72,12 +113,20 @@ function startsInstruction(tokens: Token[], index: number): boolean {
     return true;
   }
 
+  if (isUsualObject(verb, next) || continuesTerseList(tokens, index)) return true;
   const isName = next.kind === 'word' && (next.wordClass === 'unknown' || RELATIVES.has(next.word));
   if (CONTACT_VERBS.has(verb.word) && (isName || isEventNoun(next))) return true;
   if (verb.word === 'book' && isEventNoun(next)) return true;
   if (verb.word === 'order' && (next.isGoods || next.inflection === 's')) return true;
   // A plural or a person ends a noun phrase, so it cannot be the first half of a compound.
   return (previous.inflection === 's' || RELATIVES.has(previous.word)) && isContentToken(next);
+}
+
+export function startsRequest(tokens: Token[], index: number): boolean {
+  const word = getWord(tokens, index);
+  return (
+    (SELF_CONTAINED_LEAD_INS.has(word) || word === 'need') && matchTaskLeadIn(tokens, index) > 0
+  );
 }
 
 /** A cheap first check of whether a new thought can start at `index`. */
@@ -89,7 +138,10 @@ export function isUnmarkedStart(tokens: Token[], index: number): boolean {
   }
   if (matchTaskLeadIn(tokens, index) === 0) return startsInstruction(tokens, index);
   if (SELF_CONTAINED_LEAD_INS.has(word) || previous.mention) return true;
-  return word === 'need' && previous.inflection !== 's';
+  // A plural is the subject of "need to", unless it is the object of the verb before it.
+  return (
+    word === 'need' && (previous.inflection !== 's' || TASK_VERBS.has(getWord(tokens, index - 2)))
+  );
 }
 
 export function isUnmarkedBoundary(left: Clause, right: Clause): boolean {
