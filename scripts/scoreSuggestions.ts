@@ -4,14 +4,16 @@ import { parseArgs } from 'node:util';
 
 import { parseExamples, scoreExamples } from '@/test/services/suggestions/scoring';
 
-const DEFAULT_FILE = 'test/fixtures/suggestions/untuned.jsonl';
+const DEFAULT_FILES = ['untuned-final', 'untuned-hard', 'untuned'].map(
+  (name) => `test/fixtures/suggestions/${name}.jsonl`,
+);
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { misses: { type: 'boolean' } },
 });
 
-for (const file of positionals.length > 0 ? positionals : [DEFAULT_FILE]) {
+for (const file of positionals.length > 0 ? positionals : DEFAULT_FILES) {
   console.log(file);
   const scores = scoreExamples(parseExamples(readFileSync(file, 'utf8')));
   for (const [measure, { totalCount, missedTexts }] of Object.entries(scores)) {
