@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 
 import { CaptureOverlays } from '@/components/capture/CaptureOverlays';
 import { SortingProvider } from '@/components/sorting/SortingProvider';
@@ -45,7 +45,8 @@ export function AppContent(): ReactNode {
   const { backButton } = useServices().platform;
   const navigationRef = useNavigationContainerRef();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
-  const hasOpenSheet = useUiState(selectHasOpenSheet);
+  // Deferred, because hiding or revealing the whole navigator would delay the sheet or the toast.
+  const hasOpenSheet = useDeferredValue(useUiState(selectHasOpenSheet));
 
   // The oldest listener, so it runs only when no sheet or selection has taken the press.
   useEffect(
