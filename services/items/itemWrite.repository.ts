@@ -33,10 +33,15 @@ async function updateRow(transaction: Transaction, item: Item): Promise<void> {
   ]);
 }
 
-async function deleteRow(transaction: Transaction, item: Item): Promise<void> {
-  await transaction.runStatement(`DELETE FROM ${ITEM_TABLES[item.type].name} WHERE id = ?`, [
-    item.id,
-  ]);
+async function deleteRows(transaction: Transaction, items: Item[]): Promise<void> {
+  for (const type of ITEM_TYPES) {
+    const ids = items.filter((item) => item.type === type).map((item) => item.id);
+    if (ids.length === 0) continue;
+    await transaction.runStatement(
+      `DELETE FROM ${ITEM_TABLES[type].name} WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(ids)],
+    );
+  }
 }
 
 /**
@@ -48,17 +53,19 @@ export async function applyItemChanges(
   transaction: Transaction,
   changes: ItemChange[],
 ): Promise<void> {
+  const deletedItems: Item[] = [];
   const insertedItems: Item[] = [];
   for (const change of changes) {
     const { previous, current } = change;
     if (current && previous?.type === current.type) {
       await updateRow(transaction, current);
     } else {
-      if (previous) await deleteRow(transaction, previous);
+      if (previous) deletedItems.push(previous);
       if (current) insertedItems.push(current);
     }
     transaction.itemChanges.push(change);
   }
+  await deleteRows(transaction, deletedItems);
   await insertRows(transaction, insertedItems);
   await updateTagIndex(transaction, changes);
   await updateSearchIndex(transaction, changes);

@@ -19,8 +19,8 @@ import { getTypeScopeTerm } from './searchableText';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 
-/** About two screens. Every keystroke reads this many items. */
-export const SEARCH_PAGE_SIZE = 20;
+/** Read on every keystroke. With under two screens of rows, the list would ask for more at once. */
+export const SEARCH_PAGE_SIZE = 25;
 
 export interface SearchOptions {
   /** Null searches all types. */

@@ -114,14 +114,16 @@ async function insertDocuments(
   // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
   const documentsJson = JSON.stringify(documents.sort((a, b) => a.firstId - b.firstId));
 
-  for (const { id, firstId } of documents) {
-    await writer.runStatement(
-      `INSERT INTO search_documents (item_id, id) VALUES (
-         ?, coalesce((SELECT max(id) + 1 FROM search_documents WHERE id >= ? AND id < ?), ?)
-       )`,
-      [id, firstId, firstId + DOCUMENT_IDS_PER_SECOND, firstId],
-    );
-  }
+  await writer.runStatement(
+    `INSERT INTO search_documents (item_id, id)
+     SELECT item_id, row_number() OVER (PARTITION BY first_id ORDER BY key) + coalesce(
+       (SELECT max(id) FROM search_documents
+        WHERE id >= first_id AND id < first_id + ${DOCUMENT_IDS_PER_SECOND}),
+       first_id - 1
+     )
+     FROM (SELECT key, value ->> 'id' AS item_id, value ->> 'firstId' AS first_id FROM json_each(?))`,
+    [documentsJson],
+  );
   await writer.runStatement(
     'INSERT OR IGNORE INTO search_terms (term) SELECT value FROM json_each(?)',
     [JSON.stringify([...vocabulary])],
