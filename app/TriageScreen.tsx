@@ -5,7 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundSummary } from '@/components/triage/RoundSummary';
 import { TriageStep } from '@/components/triage/TriageStep';
-import { Button, ErrorState, LoadingState, ProgressBar, Screen, Typography } from '@/components/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  ErrorState,
+  LoadingState,
+  ProgressBar,
+  Screen,
+  Typography,
+} from '@/components/ui';
 import { SPACING } from '@/design';
 import { type TriageRound, useTriageRound } from '@/hooks/capture/useTriageRound';
 import { useStyles } from '@/styles/triage.styles';
@@ -29,8 +37,7 @@ function RoundProgress({ round }: { round: TriageRound }): ReactNode {
       </View>
       <View style={[styles.line, styles.statusLine]}>
         <Typography variant="caption" color="textSecondary" aria-live="polite" style={styles.fill}>
-          {lastDecision?.message ??
-            'Tap a button, or swipe the card.'}
+          {lastDecision?.message ?? 'Tap a button, or swipe the card.'}
         </Typography>
         {lastDecision && (
           <Button
@@ -70,6 +77,7 @@ export function TriageScreen(): ReactNode {
           onStop={navigation.goBack}
         />
       )}
+      {round.decisions.length > 0 && <DoubleTapGuard key={round.decisions.length} />}
     </Screen>
   );
 }

@@ -21,12 +21,22 @@ const THEMES: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: resolveColors('dark') },
 };
 
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
+
+// Updated only on a change event, so a render just before the event cannot mix the two themes.
+let currentTheme = getSystemTheme();
+
 // One system listener for all components: one each would slow down the mounting of every row.
 const appearanceChanges = createEmitter();
-Appearance.addChangeListener(() => appearanceChanges.emitEvent());
+Appearance.addChangeListener(() => {
+  currentTheme = getSystemTheme();
+  appearanceChanges.emitEvent();
+});
 
 function getCurrentTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return currentTheme;
 }
 
 /** An external store, so that every mounted component switches theme in the same render. */

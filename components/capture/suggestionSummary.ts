@@ -5,20 +5,37 @@ import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { formatItemCounts } from '@/utils/itemSummary';
+import { formatTagList } from '@/utils/tagList';
 
-/** "Task · Sat 9 Jan, 09:00 · Every day · #home" */
-export function formatSuggestion(
-  { type, dueAt, repeatRule, tags }: SuggestedItem,
+export function joinDetails(details: (string | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** "Task · Sat 9 Jan, 09:00" */
+export function formatTypeAndDate(
+  { type, dueAt }: SuggestedItem,
   formatter: DateFormatter,
 ): string {
-  return [
+  return joinDetails([
     ITEM_TYPE_DISPLAY[type].name,
     dueAt && formatter.formatDueAtWithWeekday(dueAt),
+  ]);
+}
+
+/** "Every day · #home" */
+export function formatRepeatAndTags(
+  { dueAt, repeatRule, tags }: SuggestedItem,
+  formatter: DateFormatter,
+): string {
+  return joinDetails([
     repeatRule && describeRepeat({ dueAt, repeatRule }, formatter),
-    tags.map((tag) => `#${tag}`).join(' '),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    formatTagList(tags),
+  ]);
+}
+
+/** "Task · Sat 9 Jan, 09:00 · Every day · #home" */
+export function formatSuggestion(item: SuggestedItem, formatter: DateFormatter): string {
+  return joinDetails([formatTypeAndDate(item, formatter), formatRepeatAndTags(item, formatter)]);
 }
 
 /** The label and icon of the chip that stands for all of a capture's suggestions. */

@@ -19,13 +19,11 @@ export function HomeHeader(): ReactNode {
         <IconButton
           icon="trash-outline"
           label="Trash"
-          color="text"
           onPress={() => navigation.navigate('Trash')}
         />
         <IconButton
           icon="settings-outline"
           label="Settings"
-          color="text"
           onPress={() => navigation.navigate('Settings')}
         />
       </HeaderBar>

@@ -33,7 +33,7 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
       onClose();
       action();
     }
-    return <SettingsRow icon={icon} title={title} onPress={handlePress} />;
+    return <SettingsRow icon={icon} title={title} trailing={null} onPress={handlePress} />;
   }
 
   if (isChoosingMemory) return <AddToMemorySheet capture={capture} onClose={onClose} />;
@@ -52,6 +52,7 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
         <SettingsRow
           icon="bookmarks-outline"
           title="Add to a Memory"
+          trailing={null}
           onPress={() => setIsChoosingMemory(true)}
         />
         {text !== '' &&

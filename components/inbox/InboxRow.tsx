@@ -3,7 +3,11 @@ import { View } from 'react-native';
 
 import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
-import { formatDuplicateNote } from '@/components/capture/suggestionSummary';
+import {
+  formatDuplicateNote,
+  formatRepeatAndTags,
+  joinDetails,
+} from '@/components/capture/suggestionSummary';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
 import { IconButton, ListRow, Typography } from '@/components/ui';
@@ -55,9 +59,12 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
 
   const source = describeSource(capture);
   const title = collapseWhitespace(abbreviateText(getItemTitle(capture), MAX_PREVIEW_LENGTH));
-  const subtitle = [formatter.formatTimestamp(capture.createdAt), getNote()]
-    .filter(Boolean)
-    .join(' · ');
+  const onlySuggestion = suggestions.length === 1 && !duplicate ? suggestions[0] : null;
+  const subtitle = joinDetails([
+    formatter.formatTimestamp(capture.createdAt),
+    getNote(),
+    onlySuggestion && formatRepeatAndTags(onlySuggestion, formatter),
+  ]);
 
   return (
     <View role="group" aria-label={title}>

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatSuggestion } from '@/components/capture/suggestionSummary';
+import { formatTypeAndDate } from '@/components/capture/suggestionSummary';
 import { Button, IconButton, type IconName } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import type { CaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { Capture } from '@/types/items';
-import { getCaptureText } from '@/utils/items';
 import { formatItemCounts } from '@/utils/itemSummary';
 
 import { useStyles } from './InboxRowActions.styles';
@@ -65,7 +64,7 @@ export function InboxRowActions({
 
     const [suggestion] = suggestions;
     if (!suggestion) return null;
-    const summary = formatSuggestion(suggestion, formatter);
+    const summary = formatTypeAndDate(suggestion, formatter);
     const { name, icon } = ITEM_TYPE_DISPLAY[suggestion.type];
     return {
       ...(summary === name ? { label: `Make ${name}`, icon } : { label: summary }),
@@ -76,8 +75,7 @@ export function InboxRowActions({
   }
 
   const proposedAction = getProposedAction();
-  // Known before the analysis has loaded, so labels never flash in a row that gets a proposal.
-  const hasTypeLabels = !proposedAction && (capture.suggestionRejected || !getCaptureText(capture));
+  const hasTypeLabels = !proposedAction && !analysis.isLoading;
   const typeActions = ITEM_TYPES.filter((type) => type !== proposedAction?.itemType).map(
     (type) => ({
       ...ITEM_TYPE_DISPLAY[type],

@@ -47,12 +47,7 @@ export function AddToMemorySheet({ capture, onClose, onAdded }: AddToMemorySheet
     <Sheet isOpen title="Add to a Memory" onClose={onClose}>
       <TextField label="Find a memory" value={searchText} onChangeText={setSearchText} />
       {choices.data?.map((memory) => (
-        <Card
-          key={memory.id}
-          variant="sand"
-          label={`Add to ${memory.title}`}
-          onPress={() => addToMemory(memory)}
-        >
+        <Card key={memory.id} variant="sand" onPress={() => addToMemory(memory)}>
           <MemoryPreview memory={memory} lineCount={1} />
         </Card>
       ))}

@@ -1,4 +1,5 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import type { LayoutRectangle } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
@@ -22,10 +23,20 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
   const { data: memoryCount } = useDatabaseQuery(['memoryCount'], memories.countMemories);
   // The chips that start off screen render later, so that they do not delay the list.
   const renderedCount = Math.max(useDeferredValue(tags.length), INITIAL_CHIP_COUNT);
+  const [chipCenters, setChipCenters] = useState(() => new Map<string | null, number>());
   if (tags.length === 0) return null;
 
+  function handleChipLayout(name: string, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => new Map(centers).set(name, x + width / 2));
+  }
+
   return (
-    <ChipRow label="Filter by tag" isScrollable style={styles.row}>
+    <ChipRow
+      label="Filter by tag"
+      isScrollable
+      centeredX={chipCenters.get(selectedTag)}
+      style={styles.row}
+    >
       <Chip
         label="All"
         count={memoryCount}
@@ -39,6 +50,7 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
           count={count}
           isSelected={name === selectedTag}
           onPress={() => onSelect(name === selectedTag ? null : name)}
+          onLayout={(event) => handleChipLayout(name, event.nativeEvent.layout)}
         />
       ))}
     </ChipRow>

@@ -56,7 +56,12 @@ export function ParkedReturnPrompt(): ReactNode {
             size="small"
             onPress={() => trashItems([item.id])}
           />
-          <Button label="Keep" size="small" onPress={() => unparkItems([item.id])} />
+          <Button
+            label="Keep"
+            variant="tonal"
+            size="small"
+            onPress={() => unparkItems([item.id])}
+          />
         </View>
       </Card>
     </View>

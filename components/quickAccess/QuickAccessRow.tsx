@@ -23,7 +23,7 @@ const CONTROL_DISPLAYS: Record<QuickAccessControl, ControlDisplay> = {
   tile: {
     icon: 'grid-outline',
     title: 'Quick Settings tile',
-    description: 'Record, even from the lock screen.',
+    description: 'Record, even from the lock screen',
     manualSteps: [
       'Swipe down twice from the top of the screen.',
       'Tap the pencil, or Edit.',
@@ -33,13 +33,13 @@ const CONTROL_DISPLAYS: Record<QuickAccessControl, ControlDisplay> = {
   wide: {
     icon: 'create-outline',
     title: 'Wide widget',
-    description: 'Type or speak from your home screen.',
+    description: 'Type or speak from your home screen',
     manualSteps: buildWidgetSteps('Type or speak'),
   },
   small: {
     icon: 'mic-outline',
     title: 'Small widget',
-    description: 'One button that records.',
+    description: 'One button that records',
     manualSteps: buildWidgetSteps('Speak'),
   },
 };

@@ -22,7 +22,7 @@ export function ShadeSwitchRow(): ReactNode {
       <SwitchRow
         icon="notifications-outline"
         title="Capture notification"
-        description="Type or record from the shade."
+        description="Type or record from the shade"
         isOn={persistentNotif}
         onChange={(isOn) => void setShadeEnabled(isOn)}
       />
@@ -30,7 +30,7 @@ export function ShadeSwitchRow(): ReactNode {
         <SettingsRow
           icon="alert-circle-outline"
           title="Allow notifications"
-          description="Android hides it until you do."
+          description="Android hides it until you do"
           onPress={() => void runAction(requestOrOpenSettings)}
         />
       )}

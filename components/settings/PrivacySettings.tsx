@@ -16,7 +16,7 @@ export function PrivacySettings(): ReactNode {
       <SwitchRow
         icon="bug-outline"
         title="Crash reporting"
-        description="Keeps a small log on this phone, without your words."
+        description="Keeps a small log on this phone, without your words"
         isOn={crashReports}
         onChange={(isOn) => void updateSettings({ crashReports: isOn })}
       />

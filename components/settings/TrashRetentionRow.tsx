@@ -15,7 +15,7 @@ const RETENTION_CHOICES: Choice<RetentionDays>[] = [
   {
     value: LIMITED_RETENTION_DAYS,
     label: `${LIMITED_RETENTION_DAYS} days`,
-    description: 'After that, items are deleted forever.',
+    description: 'After that, items are deleted forever',
   },
   { value: null, label: 'Never auto-purge', description: 'Items stay until you remove them.' },
 ];

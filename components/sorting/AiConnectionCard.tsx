@@ -73,14 +73,15 @@ export function AiConnectionCard(): ReactNode {
             secureTextEntry
             {...getFieldProps('apiKey')}
           />
-          <Button
-            label="Remove key"
-            variant="text"
-            size="small"
-            isDisabled={!form.hasStoredKey}
-            style={styles.fieldAction}
-            onPress={() => void form.deleteStoredKey()}
-          />
+          {form.hasStoredKey && (
+            <Button
+              label="Remove key"
+              variant="text"
+              size="small"
+              style={styles.fieldAction}
+              onPress={() => void form.deleteStoredKey()}
+            />
+          )}
           <TextField label="Model" placeholder="Model name" {...getFieldProps('model')} />
           <Button
             label="List models"

@@ -16,14 +16,14 @@ export function AiSwitchGroup(): ReactNode {
       <SwitchRow
         icon="sparkles-outline"
         title="AI sorting"
-        description="Optional. Suggestions work without it."
+        description="Optional: suggestions work without it"
         isOn={aiEnabled}
         onChange={(isOn) => void updateSettings({ aiEnabled: isOn })}
       />
       <SwitchRow
         icon="flash-outline"
         title="Auto-sort on capture"
-        description="Sends each new capture as you save it."
+        description="Sends each new capture as you save it"
         isOn={aiEnabled && autoSort}
         isDisabled={!aiEnabled}
         onChange={(isOn) => void updateSettings({ autoSort: isOn })}

@@ -9,7 +9,7 @@ import { useSpeechLanguage, useTranscriptionCounts } from '@/hooks/useTranscript
 import type { TranscriberAvailability } from '@/types/transcriber';
 import { formatCount } from '@/utils/items';
 
-const DEFAULT_DESCRIPTION = 'Done entirely on this phone.';
+const DEFAULT_DESCRIPTION = 'Done entirely on this phone';
 const DESCRIPTIONS: Record<TranscriberAvailability, string> = {
   available: DEFAULT_DESCRIPTION,
   languageNotInstalled: DEFAULT_DESCRIPTION,
@@ -44,7 +44,7 @@ export function TranscriptionRows(): ReactNode {
         <SettingsRow
           icon="download-outline"
           title={isDownloading ? 'Downloading your language…' : 'Download your language'}
-          description="Android needs it once before it can transcribe offline."
+          description="Android needs it once before it can transcribe offline"
           isDisabled={isDownloading}
           onPress={downloadLanguage}
         />
@@ -53,7 +53,7 @@ export function TranscriptionRows(): ReactNode {
         <SettingsRow
           icon="mic-off-outline"
           title="Allow the microphone"
-          description="Android needs it even to transcribe a saved recording."
+          description="Android needs it even to transcribe a saved recording"
           onPress={() => void runAction(microphone.requestOrOpenSettings)}
         />
       )}

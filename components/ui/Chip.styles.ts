@@ -27,8 +27,9 @@ export const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedPill: { borderColor: colors.brand, backgroundColor: colors.brand },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   wrappingRow: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

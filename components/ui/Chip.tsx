@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -65,17 +65,35 @@ interface ChipRowProps {
   label: string;
   /** One line that scrolls sideways, with the page margin. By default the chips wrap. */
   isScrollable?: boolean;
+  /** A position in the content that a scrollable row scrolls to its centre. */
+  centeredX?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ChipRow({ label, isScrollable = false, style, children }: ChipRowProps): ReactNode {
+export function ChipRow({
+  label,
+  isScrollable = false,
+  centeredX,
+  style,
+  children,
+}: ChipRowProps): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [width, setWidth] = useState(0);
+
+  useEffect(() => {
+    if (centeredX === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredX - width / 2) });
+  }, [centeredX, width]);
+
   return (
     <View role="group" aria-label={label} style={[!isScrollable && styles.wrappingRow, style]}>
       {isScrollable ? (
         // Gesture Handler's scroll view claims a sideways drag before the tab pager can.
         <ScrollView
+          ref={scrollViewRef}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

@@ -9,6 +9,9 @@ import type { PagedList } from '@/hooks/usePagedList';
 import { ErrorState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
+/** FlashList's default on Android. Its web default renders twice as many rows off screen. */
+const DRAW_DISTANCE = 250;
+
 interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data'> {
   list: PagedList<Row>;
   keyExtractor(row: Row): string;
@@ -32,6 +35,7 @@ export function PagedListView<Row>({
   return (
     <FlashList
       data={list.items}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -14,6 +14,7 @@ import type { StackedSheet } from '@/contexts/uiStore';
 import { DURATION_MS, SPACING } from '@/design';
 import { useBackButton } from '@/hooks/useBackButton';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FocusScope } from './FocusScope';
 import { HANDLE_AREA_HEIGHT, useStyles } from './SheetFrame.styles';
 
@@ -130,6 +131,7 @@ export function SheetFrame({
         >
           <BottomSheetView style={[styles.content, contentBounds]}>{content}</BottomSheetView>
         </BottomSheet>
+        <DoubleTapGuard />
       </View>
     </FocusScope>
   );

@@ -1,6 +1,6 @@
-import { defineStyles, RADIUS } from '@/design';
+import { defineStyles, RADIUS, SPACING } from '@/design';
 
-const TRACK_WIDTH = 48;
+const TRACK_WIDTH = 44;
 const TRACK_HEIGHT = 28;
 const THUMB_SIZE = 20;
 export const THUMB_TRAVEL = TRACK_WIDTH - TRACK_HEIGHT;
@@ -9,6 +9,7 @@ export const useStyles = defineStyles((colors) => ({
   track: {
     width: TRACK_WIDTH,
     height: TRACK_HEIGHT,
+    marginStart: -SPACING.xs,
     padding: 2,
     borderWidth: 2,
     borderColor: colors.outline,

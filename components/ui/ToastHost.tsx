@@ -7,6 +7,7 @@ import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet, type ToastOptions } from '@/contexts/uiStore';
 import { SPACING } from '@/design';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LiveRegion } from './LiveRegion';
@@ -27,7 +28,12 @@ function useRecommendedTimeout(defaultTimeoutMs: number): number {
   return timeoutMs;
 }
 
-function Toast({ toast: { message, isError, action } }: { toast: ToastOptions }): ReactNode {
+interface ToastProps {
+  toast: ToastOptions;
+  onButtonPress(): void;
+}
+
+function Toast({ toast: { message, isError, action }, onButtonPress }: ToastProps): ReactNode {
   const styles = useStyles();
   const dismissToast = useUiState((state) => state.dismissToast);
   const [hasFocus, setHasFocus] = useState(false);
@@ -41,7 +47,7 @@ function Toast({ toast: { message, isError, action } }: { toast: ToastOptions })
   }, [hasFocus, timeoutMs, dismissToast]);
 
   function handleActionPress(): void {
-    dismissToast();
+    onButtonPress();
     action?.onPress();
   }
 
@@ -69,7 +75,7 @@ function Toast({ toast: { message, isError, action } }: { toast: ToastOptions })
             iconSize="md"
             label="Dismiss"
             color="textInverse"
-            onPress={dismissToast}
+            onPress={onButtonPress}
           />
         )}
       </View>
@@ -83,15 +89,27 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const toast = useUiState((state) => state.toast);
   const toastClearance = useUiState((state) => state.toastClearance);
+  const dismissToast = useUiState((state) => state.dismissToast);
+  const [buttonPressCount, setButtonPressCount] = useState(0);
   const hasOpenSheet = useUiState(selectHasOpenSheet);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const position = hasOpenSheet
     ? { top: insets.top + SPACING.sm }
     : { bottom: Math.max(insets.bottom, keyboardHeight + toastClearance) + SPACING.md };
 
+  function handleButtonPress(): void {
+    setButtonPressCount(buttonPressCount + 1);
+    dismissToast();
+  }
+
   return (
-    <LiveRegion role="status" style={[styles.host, position]}>
-      {toast && <Toast key={toast.key} toast={toast} />}
-    </LiveRegion>
+    <>
+      {/* An undoable action removes a row, and the next row takes its position. */}
+      {toast?.action && <DoubleTapGuard key={`action-${toast.key}`} />}
+      {buttonPressCount > 0 && <DoubleTapGuard key={`button-${buttonPressCount}`} />}
+      <LiveRegion role="status" style={[styles.host, position]}>
+        {toast && <Toast key={toast.key} toast={toast} onButtonPress={handleButtonPress} />}
+      </LiveRegion>
+    </>
   );
 }

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { type Choice, ChoiceSheet } from './ChoiceSheet';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FocusScope, getInertProps } from './FocusScope';
 export { HeaderBackButton, HeaderBar } from './HeaderBar';

@@ -1,7 +1,7 @@
 import './phone.css';
 
 import { App } from '@/app/App';
-import { type ReactElement, Suspense, use, useEffect, useState } from 'react';
+import { type ReactElement, Suspense, type UIEvent, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Launcher } from './Launcher';
@@ -13,6 +13,13 @@ import { OutsideOverlays } from '../quickAccess/OutsideOverlays';
 
 interface PhonePageProps {
   phonePromise: Promise<Phone>;
+}
+
+/** A browser scrolls a clipping view, such as the tab pager, to reveal focus. Android does not. */
+function resetClippedScroll({ target }: UIEvent): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+    target.scroll(0, 0);
+  }
 }
 
 function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
@@ -47,7 +54,11 @@ function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
           isPanelOpen={isPanelOpen}
           onTogglePanel={() => setIsPanelOpen(!isPanelOpen)}
         />
-        <div className="phone-screen" data-testid="phone-screen">
+        <div
+          className="phone-screen"
+          data-testid="phone-screen"
+          onScrollCapture={resetClippedScroll}
+        >
           {isAppOpen ? <App loadServices={phone.loadServices} /> : <Launcher phone={phone} />}
           <OutsideOverlays phone={phone} />
         </div>

@@ -14,12 +14,14 @@ export interface CaptureAnalysis {
   /** True when `suggestions` come from the AI or from edits in Sort Review. */
   isStoredProposal: boolean;
   duplicate: DuplicateMatch | null;
+  isLoading?: boolean;
 }
 
 const EMPTY_ANALYSIS: CaptureAnalysis = {
   suggestions: [],
   isStoredProposal: false,
   duplicate: null,
+  isLoading: true,
 };
 
 /** The fields by which a task or memory can become an example for, or a duplicate of, a capture. */

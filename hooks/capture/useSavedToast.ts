@@ -10,6 +10,7 @@ import { describeScheduledReminder } from '@/services/reminders/reminderContent'
 import type { ItemChange } from '@/types/items';
 
 const SAVED_MESSAGE = 'Saved';
+const TRANSCRIBED_MESSAGE = 'Voice note transcribed';
 
 export interface SavedToastOptions {
   captureIds: string[];
@@ -39,12 +40,12 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   const confirmedIdsRef = useRef<string[]>([]);
 
   const announceReminder = useEffectEvent((remindAt: string) => {
-    const isOwnToast =
-      visibleToast?.message === SAVED_MESSAGE &&
-      latestCaptureIds.some((id) => confirmedIdsRef.current.includes(id));
+    const isConfirmedCapture = latestCaptureIds.some((id) => confirmedIdsRef.current.includes(id));
+    const isOwnToast = isConfirmedCapture && visibleToast?.message === SAVED_MESSAGE;
     // Any other toast is about a later action, and may hold its Undo.
     if (visibleToast && !isOwnToast) return;
-    const message = `${SAVED_MESSAGE}. ${describeScheduledReminder(remindAt, formatter)}`;
+    const prefix = isConfirmedCapture ? SAVED_MESSAGE : TRANSCRIBED_MESSAGE;
+    const message = `${prefix}. ${describeScheduledReminder(remindAt, formatter)}`;
     showToast({ message, action: visibleToast?.action });
   });
 

@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Android's `ViewConfiguration.getDoubleTapTimeout`. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/**
+ * Blocks touches on its parent briefly after it mounts. Mount it when a tap puts another control
+ * under the finger, so that the second tap of a double tap does not press that control.
+ */
+export function DoubleTapGuard(): ReactNode {
+  const [isBlocking, setIsBlocking] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isBlocking) return null;
+  return (
+    <View
+      collapsable={false}
+      testID="double-tap-guard"
+      // Keeps the focus in a field that the first tap focused.
+      onPointerDown={(event) => event.preventDefault()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
