@@ -20,6 +20,7 @@ export default defineConfig({
     baseURL,
     actionTimeout: 20_000,
     viewport: { width: 1280, height: 900 },
+    reducedMotion: 'reduce',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],

@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { SECOND_MS } from '@/constants/time';
 import { createRecorderBusyError } from '@/services/recording/recordingErrors';
 import type { FileStore } from '@/types/files';
 import type { Recorder, RecordingRequest, RecordingSession } from '@/types/recorder';
@@ -22,6 +23,8 @@ const VIBRATION_MS = 60;
 export interface BrowserRecorder extends Recorder {
   /** Ends the running recording as an incoming call does. */
   interruptRecording(): void;
+  /** Adds silence to the running recording, as if the microphone had delivered it. */
+  appendSilence(durationMs: number): void;
   /** Finishes the recordings that a reload cut off. Call it before the first recording starts. */
   recoverRecordings(): Promise<void>;
 }
@@ -40,6 +43,7 @@ export function createBrowserRecorder(
   publishRecording: (recording: FinishedRecording) => Promise<void>,
 ): BrowserRecorder {
   let activeRequest: RecordingRequest | null = null;
+  let appendActiveSamples: ((samples: Int16Array) => void) | null = null;
 
   async function finishRecording(
     metadata: RecordingMetadata,
@@ -72,18 +76,22 @@ export function createBrowserRecorder(
       return enqueueWrite(() => writeChunk(files, metadata.id, chunkIndex, samples)).catch(onEnded);
     }
 
-    await writeMetadata(files, metadata);
-    const closeMicrophone = await openMicrophone((samples) => {
-      unwrittenSamples.push(...samples);
+    function appendSamples(samples: Int16Array): void {
+      for (const sample of samples) unwrittenSamples.push(sample);
       sampleCount += samples.length;
       peakAmplitude = Math.max(peakAmplitude, getPeakAmplitude(samples));
       if (unwrittenSamples.length >= CHUNK_SAMPLE_COUNT) void flushSamples();
-    });
+    }
+
+    await writeMetadata(files, metadata);
+    const closeMicrophone = await openMicrophone(appendSamples);
+    appendActiveSamples = appendSamples;
     playVibration();
     const warningTimer = setTimeout(playVibration, LIMITS.recordingWarningMs);
 
     async function closeSession(): Promise<void> {
       activeRequest = null;
+      appendActiveSamples = null;
       clearTimeout(warningTimer);
       playVibration();
       await closeMicrophone();
@@ -122,6 +130,8 @@ export function createBrowserRecorder(
       }
     },
     interruptRecording: () => activeRequest?.onEnded(),
+    appendSilence: (durationMs) =>
+      appendActiveSamples?.(new Int16Array((durationMs / SECOND_MS) * LIMITS.audioSampleRateHz)),
     async recoverRecordings() {
       for (const metadata of await listUnfinishedRecordings(files)) {
         if (metadata.id !== activeRequest?.id) await finishRecording(metadata);

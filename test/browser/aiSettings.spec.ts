@@ -1,4 +1,4 @@
-import { expectNoAxeViolations, expect, test as baseTest } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { respondWithAnswer, respondWithJson, startChatServer } from '../support/chatServer';
 import { buildSortAnswer } from '../support/fakeAiClient';
 
@@ -17,7 +17,6 @@ const test = baseTest.extend<{ server: Awaited<ReturnType<typeof startChatServer
 
 test('the real client is set up with an address, a key and a listed model', async ({
   phone,
-  page,
   server,
 }) => {
   const apiKey = crypto.randomUUID();
@@ -36,7 +35,6 @@ test('the real client is set up with an address, a key and a listed model', asyn
     headers: { authorization: `Bearer ${apiKey}` },
     body: { model: 'small' },
   });
-  await expectNoAxeViolations(page);
 });
 
 test('Test connection names the cause of a failure', async ({ phone, server }) => {

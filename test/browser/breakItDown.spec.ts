@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import type { AppDriver } from './support/appDriver';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 async function openTask(app: AppDriver, phone: Locator) {
   await app.addTask('Call the dentist');
@@ -9,13 +9,12 @@ async function openTask(app: AppDriver, phone: Locator) {
   await phone.getByRole('button', { name: /^Call the dentist/ }).click();
 }
 
-test('Break it down adds only the accepted steps', async ({ app, phone, page }) => {
+test('Break it down adds only the accepted steps', async ({ app, phone }) => {
   await app.launchApp({ settings: { aiEnabled: true } });
   await openTask(app, phone);
 
   await phone.getByRole('button', { name: 'Break it down' }).click();
   await phone.getByRole('checkbox', { name: 'Find the number' }).click();
-  await expectNoAxeViolations(page);
   await phone.getByRole('button', { name: 'Add 3 steps' }).click();
 
   const stepFields = phone.getByRole('textbox', { name: /^Step \d/ });

@@ -1,5 +1,6 @@
+import { expectAccessibleView } from './support/accessibility';
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('a crash while rendering keeps the text being typed', async ({ app, phone, page }) => {
   await app.launchApp();
@@ -18,7 +19,7 @@ test('a crash while rendering keeps the text being typed', async ({ app, phone, 
     return database.runTransaction(async () => undefined);
   }, capture);
   await expect(phone.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleView(phone, 'error screen');
   await page.evaluate(() => void window.restoreListInbox());
   await getButton(phone, 'Back to Inbox').click();
 
@@ -38,7 +39,7 @@ test('a database that does not open is kept, and Retry opens it', async ({ app, 
 
   await app.restartApp();
   await expect(phone.getByRole('heading', { name: "Couldn't open your thoughts" })).toBeVisible();
-  await expectNoAxeViolations(page);
+  await expectAccessibleView(phone, 'error screen');
   await page.evaluate(() => void window.restoreDatabaseWorker());
   await getButton(phone, 'Retry').click();
 

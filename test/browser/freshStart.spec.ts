@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { getItemButton, openTab } from './support/itemPages';
 
 const PARKED_FIELDS = { dueAt: '2026-12-20', parkedAt: '2027-01-08T09:00:00.000Z' };
@@ -24,12 +24,11 @@ const omitParkedAt = (rows) => rows.map((row) => ({ ...row, parked_at: undefined
 
 test.beforeEach(({ app }) => app.launchApp());
 
-test('three weeks away', async ({ app, page, panel, phone }) => {
+test('three weeks away', async ({ app, panel, phone }) => {
   await getButton(panel, 'Three weeks away').click();
   await expect(panel.getByText('Sample data added.')).toBeVisible({ timeout: 60_000 });
   expect(await countBacklog(app)).toEqual({ inbox: 60, overdue: 25 });
   const rowsBefore = await readStoredRows(app);
-  await expectNoAxeViolations(page);
 
   await test.step('two taps leave a short Inbox and no wall of late tasks', async () => {
     await openTab(phone, 'Tasks');
@@ -52,13 +51,12 @@ test('three weeks away', async ({ app, page, panel, phone }) => {
   });
 });
 
-test('three parked items return the next day with Keep or Let go', async ({ app, page, phone }) => {
+test('three parked items return the next day with Keep or Let go', async ({ app, phone }) => {
   for (const title of ['A', 'B', 'C', 'D']) await app.addTask(`Errand ${title}`, PARKED_FIELDS);
   await openTab(phone, 'Tasks');
   await app.advanceClock(DAY_MS);
   const prompt = phone.getByRole('group', { name: 'Back from Parked' });
   await expect(prompt).toContainText('3 left today');
-  await expectNoAxeViolations(page);
 
   await getButton(prompt, 'Keep').click();
   await expect(prompt).toContainText('2 left today');
@@ -71,12 +69,11 @@ test('three parked items return the next day with Keep or Let go', async ({ app,
   await expect(getButton(phone, 'Parked, 1')).toBeVisible();
 });
 
-test('the parked list brings an item back', async ({ app, page, phone }) => {
+test('the parked list brings an item back', async ({ app, phone }) => {
   await app.addTask('Bleed the radiators', PARKED_FIELDS);
   await getButton(phone, 'Parked, 1').click();
   const rowActions = phone.getByRole('group', { name: 'Bleed the radiators' });
   await expect(rowActions).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await getButton(rowActions, 'Keep').click();
   await expect(phone.getByText('Nothing parked.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@/constants/limits';
 
-import { getButton } from './support/controls';
+import { getButton, waitForDoubleTapGuard } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { moveToTrash } from './support/trash';
 
@@ -39,6 +39,8 @@ test.describe('sheets and selection', () => {
   test('a tap on the backdrop closes a sheet', async ({ phone }) => {
     await getButton(phone, /Gate code/).click();
 
+    await phone.getByRole('dialog').waitFor();
+    await waitForDoubleTapGuard(phone);
     await phone.getByRole('dialog').click({ position: { x: 100, y: 50 } });
 
     await expect(phone.getByRole('dialog')).toBeHidden();

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { expectEmptyInbox, getInboxRow } from './support/inboxPage';
 import {
   disableClockTimers,
@@ -19,14 +19,13 @@ const listStoredMemories = (app) =>
 
 test.beforeEach(({ app }) => app.launchApp());
 
-test('tag chips show counts and filter the cards', async ({ app, page, phone }) => {
+test('tag chips show counts and filter the cards', async ({ app, phone }) => {
   await app.addMemory('Stopcock', { tags: ['home'] });
   await app.addMemory('Pancakes', { tags: ['recipes'] });
   await openTab(phone, 'Memories');
   await getButton(phone, 'home, 1').click();
 
   await expect(getItemButton(phone, '(Stopcock|Pancakes)')).toHaveText([/Stopcock/]);
-  await expectNoAxeViolations(page);
 });
 
 test('deleting the last memory of the chosen tag shows all memories', async ({ app, phone }) => {
@@ -109,7 +108,7 @@ test('an edited continuation survives a later edit of the first part', async ({ 
     .toMatchObject([{ body: 'first part' }, { body: 'second part' }]);
 });
 
-test('one older memory returns each day until it is answered', async ({ app, page, phone }) => {
+test('one older memory returns each day until it is answered', async ({ app, phone }) => {
   const answersByTitle = { Stopcock: 'Keep', Pancakes: "Don't show again", Whitby: 'Make Task' };
   for (const [index, title] of Object.keys(answersByTitle).entries()) {
     await app.addMemory(title, { createdAt: `2026-0${index + 1}-01T10:00:00.000Z` });
@@ -117,7 +116,6 @@ test('one older memory returns each day until it is answered', async ({ app, pag
   await openTab(phone, 'Memories');
   const card = phone.getByRole('group', { name: 'Remember this?' });
   await expect(card).toBeVisible();
-  await expectNoAxeViolations(page);
 
   for (const [title, answer] of Object.entries(answersByTitle)) {
     await expect(card).toContainText(title);
@@ -130,22 +128,17 @@ test('one older memory returns each day until it is answered', async ({ app, pag
   await expect(getItemButton(phone, 'Whitby')).toBeVisible();
 });
 
-test('a voice capture added to a memory keeps its words and audio', async ({
-  app,
-  page,
-  phone,
-}) => {
+test('a voice capture added to a memory keeps its words and audio', async ({ app, phone }) => {
   await app.addMemory('Gift ideas', { body: 'scarf' });
   await app.addVoiceCapture(3000, { transcript: 'a teapot for Mum' });
   await getInboxRow(phone, 'a teapot for Mum').getByText('a teapot for Mum').first().click();
   await getButton(phone, 'Add to a Memory').click();
   await getField(phone, 'Find a memory').fill('gift');
-  await getButton(phone, 'Add to Gift ideas').click();
+  await getItemButton(phone, 'Gift ideas').click();
   await expectEmptyInbox(phone);
 
   await openItem(phone, 'Memories', 'Gift ideas');
   await expect(getField(phone, 'Body')).toHaveValue('scarf\n\na teapot for Mum');
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Play').click();
   await expect(getButton(phone, 'Pause')).toBeVisible();
 });

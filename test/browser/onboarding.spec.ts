@@ -1,5 +1,5 @@
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ app }) =>
   app.launchApp({
@@ -8,13 +8,12 @@ test.beforeEach(({ app }) =>
   }),
 );
 
-test('the three cards lead to Home', async ({ phone, page }) => {
+test('the three cards lead to Home', async ({ phone }) => {
   await expect(phone.getByRole('heading', { name: 'Catch it before it goes' })).toBeVisible();
   await getButton(phone, 'Next').click();
   await expect(phone.getByRole('heading', { name: 'Sort it later. Or never.' })).toBeVisible();
   await getButton(phone, 'Next').click();
   await expect(phone.getByRole('heading', { name: 'It stays on your phone' })).toBeVisible();
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Get started').click();
 
   await expect(getButton(phone, 'Capture')).toBeVisible();

@@ -15,7 +15,7 @@ async function typeIntoShade(panel: Locator) {
 }
 
 async function speakFromTile(panel: Locator, phone: Locator) {
-  await panel.getByRole('textbox', { name: 'Words heard' }).fill(RAMBLE);
+  await panel.getByRole('textbox', { name: 'Words heard' }).fill(RAMBLE.replaceAll(',', ''));
   await panel.getByRole('button', { name: 'Record thought' }).click();
   await expect(phone.getByRole('timer')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
   await getButton(phone, 'Stop').click();
@@ -47,7 +47,10 @@ for (const [description, captureRamble] of [
     await expect(reminder).toBeVisible();
 
     await app.restartApp();
-    await getButton(getInboxRow(phone, RAMBLE), 'Accept').click();
+    await getButton(
+      getInboxRow(phone, /^call the vet/),
+      'Split into 3: 2 Tasks and a Memory',
+    ).click();
     await expect(phone.getByRole('status')).toContainText('Made 2 Tasks and a Memory');
 
     await phone.getByRole('tab', { name: 'Tasks' }).click();
@@ -60,3 +63,21 @@ for (const [description, captureRamble] of [
     );
   });
 }
+
+test('a recording that waits for the app promises no reminder until it is opened', async ({
+  app,
+  phone,
+  panel,
+}) => {
+  await app.launchApp({ settings: { persistentNotif: true, transcribe: true } });
+  await panel.getByLabel('Recogniser').selectOption('foregroundOnly');
+  await getButton(panel, 'Close the app').click();
+
+  await speakFromTile(panel, phone);
+  const notice = panel.getByRole('button', { name: 'Voice note saved, no reminder yet' });
+  await expect(notice).toBeVisible();
+  await expect(panel.getByText('Reminding you')).toBeHidden();
+
+  await notice.click();
+  await expect(getInboxRow(phone, /^call the vet/)).toContainText('Reminding you tomorrow 09:00');
+});

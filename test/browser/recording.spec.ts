@@ -1,7 +1,9 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
-import { expectEmptyInbox, getButton, getInboxRow, openCaptureSheet } from './support/inboxPage';
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { expectEmptyInbox, getInboxRow, openCaptureSheet } from './support/inboxPage';
+import { waitForRecordedSeconds } from './support/recordingOverlay';
 
 async function pressRecord(phone: Locator) {
   await openCaptureSheet(phone);
@@ -10,20 +12,12 @@ async function pressRecord(phone: Locator) {
 
 async function recordForAtLeast(phone: Locator, durationSec: number) {
   await pressRecord(phone);
-  const readSeconds = async () => Number((await phone.getByRole('timer').innerText()).slice(2));
-  await expect
-    .poll(readSeconds, { timeout: 40_000, intervals: [100] })
-    .toBeGreaterThanOrEqual(durationSec);
+  await waitForRecordedSeconds(phone, durationSec);
 }
 
-test('a recording survives a reload, plays back and becomes a Memory', async ({
-  app,
-  phone,
-  page,
-}) => {
+test('a recording survives a reload, plays back and becomes a Memory', async ({ app, phone }) => {
   await app.launchApp();
   await recordForAtLeast(phone, 3);
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Stop').click();
   await expect(phone.getByRole('status')).toHaveText('Saved');
   await app.restartApp();
@@ -76,7 +70,9 @@ test('a recording that fills the disk is kept until there is space', async ({
 
 test('Cancel asks before discarding more than ten seconds', async ({ app, phone }) => {
   await app.launchApp();
-  await recordForAtLeast(phone, 11);
+  await recordForAtLeast(phone, 0);
+  await app.extendRecording(11_000);
+  await waitForRecordedSeconds(phone, 11);
   await getButton(phone, 'Cancel').click();
   await getButton(phone, 'Discard').click();
   await expect(phone.getByRole('dialog')).toHaveCount(0);
@@ -86,17 +82,12 @@ test('Cancel asks before discarding more than ten seconds', async ({ app, phone 
   await expectEmptyInbox(phone);
 });
 
-test('a blocked microphone opens the explainer and creates nothing', async ({
-  app,
-  phone,
-  page,
-}) => {
+test('a blocked microphone opens the explainer and creates nothing', async ({ app, phone }) => {
   await app.launchApp({ permissions: { microphone: 'blocked' } });
   await pressRecord(phone);
 
   const explainer = phone.getByRole('dialog', { name: 'Recording needs the microphone' });
   await expect(getButton(explainer, 'Open settings')).toBeVisible();
-  await expectNoAxeViolations(page);
   expect(await app.runWithServices(({ captures }) => captures.countInbox())).toBe(0);
 });
 

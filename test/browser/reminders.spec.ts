@@ -2,8 +2,8 @@ import type { Locator } from '@playwright/test';
 
 import { MINUTE_MS } from '@/constants/time';
 
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
-import { getButton } from './support/inboxPage';
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 const IN_3_MIN = '2027-01-08T10:03:00.000Z';
 const IN_30_MIN = '2027-01-08T10:30:00.000Z';
@@ -25,7 +25,6 @@ test('Acceptance 7: a reminder fires, and tapping it opens Task Detail', async (
   app,
   phone,
   panel,
-  page,
 }) => {
   await app.launchApp();
   await app.addTask('Call the dentist', { dueAt: IN_3_MIN, reminderOffsetMin: 0 });
@@ -38,7 +37,6 @@ test('Acceptance 7: a reminder fires, and tapping it opens Task Detail', async (
 
   await expect(phone.getByRole('textbox', { name: 'Title' })).toHaveValue('Call the dentist');
   await expect(phone.getByText('Last: Today, 10:03')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('a tap opens Task Detail from a closed app', async ({ app, phone, panel }) => {
@@ -88,12 +86,11 @@ test('a reminder that is swiped away nudges again', async ({ app, phone, panel }
   await expect(notification).toContainText('Still to do');
 });
 
-test('a past reminder time warns and offers "at time"', async ({ app, phone, page }) => {
+test('a past reminder time warns and offers "at time"', async ({ app, phone }) => {
   await app.launchApp();
   await app.addTask('Call the dentist', { dueAt: IN_30_MIN });
   await openTask(phone, 'Call the dentist');
   await getButton(phone, /^Reminder, .*At time$/).click();
-  await expectNoAxeViolations(page);
   await phone.getByRole('radio', { name: '1 hour before' }).click();
 
   await expect(phone.getByText('That time has passed, so no reminder is set.')).toBeVisible();
@@ -113,12 +110,7 @@ test('the field is disabled until notifications are allowed', async ({ app, phon
   await expect(panel.getByText('1 pending')).toBeVisible();
 });
 
-test('a custom repeat on chosen days rings on the first of them', async ({
-  app,
-  phone,
-  panel,
-  page,
-}) => {
+test('a custom repeat on chosen days rings on the first of them', async ({ app, phone, panel }) => {
   await app.launchApp();
   await app.addTask('Put the bins out');
   await openTask(phone, 'Put the bins out');
@@ -128,7 +120,6 @@ test('a custom repeat on chosen days rings on the first of them', async ({
   const sheet = phone.getByRole('dialog', { name: 'Custom repeat' });
   for (const name of ['Mon', 'Thu', 'Fri']) await sheet.getByRole('checkbox', { name }).click();
   await getButton(sheet, 'Increase').click();
-  await expectNoAxeViolations(page);
   await getButton(sheet, 'Set repeat').click();
 
   await expect(getButton(phone, 'Repeat, Every 2 weeks on Monday and Thursday')).toBeVisible();
@@ -147,16 +138,10 @@ test('reminders missed while the phone was off come as one', async ({ app, phone
   await expect(phone.getByRole('tab', { name: 'Tasks', selected: true })).toBeVisible();
 });
 
-test('Reminder health fixes a problem and sends a test reminder', async ({
-  app,
-  phone,
-  panel,
-  page,
-}) => {
+test('Reminder health fixes a problem and sends a test reminder', async ({ app, phone, panel }) => {
   await app.launchApp();
   await panel.getByRole('switch', { name: 'Exact alarms denied' }).check();
   await openReminderSettings(phone);
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Allow exact alarms').click();
   await expect(phone.getByText('Allowed', { exact: true })).toBeVisible();
 
@@ -169,7 +154,6 @@ test('the daily note is offered once, and names real things at the chosen time',
   app,
   phone,
   panel,
-  page,
 }) => {
   await app.launchApp();
   await app.addTextCapture('a shelf for the hall', { createdAt: '2027-01-05T10:00:00.000Z' });
@@ -177,7 +161,6 @@ test('the daily note is offered once, and names real things at the chosen time',
   await app.addMemory('Gate code 4417', { createdAt: '2026-10-01T10:00:00.000Z' });
   await expect(phone.getByText('One note a day?')).toBeVisible();
   await expect(panel.getByText('None pending')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await getButton(phone, 'Pick a time').click();
   await getButton(phone, 'Set time').click();

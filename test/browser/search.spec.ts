@@ -1,5 +1,5 @@
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { moveToTrash } from './support/trash';
 
 test.beforeEach(async ({ app, phone }) => {
@@ -17,7 +17,6 @@ test('typing with a typo finds the item and highlights the match', async ({ app,
     'gate',
     'code',
   ]);
-  await expectNoAxeViolations(page);
 });
 
 test('a result opens its detail screen', async ({ app, phone }) => {

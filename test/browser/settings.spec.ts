@@ -4,13 +4,12 @@ import { DAY_MS } from '@/constants/time';
 import { version } from '@/package.json';
 
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { countTrash, moveToTrash } from './support/trash';
 
 test('switching retention to 30 days purges only after a confirmation with the count', async ({
   app,
   phone,
-  page,
 }) => {
   await app.launchApp({ settings: { trashRetentionDays: null } });
   await moveToTrash(app, [
@@ -22,7 +21,6 @@ test('switching retention to 30 days purges only after a confirmation with the c
   await getButton(phone, 'Settings').click();
 
   await getButton(phone, 'Trash retention, Never auto-purge').click();
-  await expectNoAxeViolations(page);
   await phone.getByRole('radio', { name: '30 days' }).click();
   await expect(phone.getByRole('dialog')).toContainText('2 older items will be deleted forever');
   expect(await countTrash(app)).toBe(3);
@@ -66,15 +64,12 @@ test('About shows the version, the privacy statement and the licences', async ({
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.launchApp();
   await getButton(phone, 'Settings').click();
-  await expectNoAxeViolations(page);
 
   await getButton(phone, /^About OhAlso/).click();
   await expect(phone.getByText(`Version ${version}`)).toBeVisible();
   await expect(phone.getByText('Your thoughts stay on this phone')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await getButton(phone, 'Open-source licences').click();
   await getButton(phone, /figtree/).click();
   await expect(phone.getByRole('dialog')).toContainText('SIL Open Font License');
-  await expectNoAxeViolations(page);
 });

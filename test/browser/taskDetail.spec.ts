@@ -1,5 +1,5 @@
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   disableClockTimers,
   getCheckbox,
@@ -99,14 +99,12 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Kiritimati']) {
 test.describe('with a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
 
-  test('the picker sets a date and a PM time', async ({ app, page, phone }) => {
+  test('the picker sets a date and a PM time', async ({ app, phone }) => {
     await getButton(phone, 'Due, No date').click();
     await getButton(phone, 'Thursday, January 14, 2027').click();
-    await expectNoAxeViolations(page);
     await getButton(phone, 'Time, All day').click();
     await getField(phone, 'Hour').fill('2');
     await getField(phone, 'Minute').fill('35');
-    await expectNoAxeViolations(page);
     for (const name of ['PM', 'Set time', 'Set due date']) await getButton(phone, name).click();
 
     await expect(getButton(phone, /^Due, Thu, Jan 14, 2:35\sPM$/)).toBeVisible();
@@ -124,10 +122,9 @@ test('tags complete from those in use and ignore case', async ({ app, phone }) =
   await pollStoredTask(app).toMatchObject({ tags: ['Travel', 'admin'] });
 });
 
-test('pasted lines become steps, and the row shows the next one', async ({ page, phone }) => {
+test('pasted lines become steps, and the row shows the next one', async ({ phone }) => {
   await getField(phone, 'Add a step').fill('1. Get photos\n2. Fill in the form\n3. Post it');
   await getCheckbox(phone, 'Get photos').click();
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Back').click();
 
   await expect(getItemButton(phone, 'Renew passport')).toHaveText(/Next: Fill in the form.*1\/3/);

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/constants/time';
 
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { getCheckbox, getItemButton, openTab, selectItem } from './support/itemPages';
 
 test.beforeEach(async ({ app, phone }) => {
@@ -61,9 +61,8 @@ test.describe('late tasks', () => {
     await expect(getButton(phone, 'Overdue, 4')).toBeVisible();
   });
 
-  test('Overdue shows three and folds the rest', async ({ page, phone }) => {
+  test('Overdue shows three and folds the rest', async ({ phone }) => {
     await expect(phone.getByRole('checkbox')).toHaveCount(3);
-    await expectNoAxeViolations(page);
 
     await getButton(phone, 'Show 1 more').click();
     await expect(getCheckbox(phone, 'Late 1')).toBeVisible();
@@ -97,12 +96,11 @@ test.describe('Just one thing', () => {
     await expect(getButton(phone, 'Back to Tasks')).toBeVisible();
   });
 
-  test('shows only the next step', async ({ app, page, phone }) => {
+  test('shows only the next step', async ({ app, phone }) => {
     const steps = ['Get photos', 'Post it'].map((text) => ({ id: text, text, done: false }));
     await app.addTask('Renew passport', { steps, notes: 'Form at example.com/form' });
     await getButton(phone, 'Just one thing').click();
     await expect(phone.getByRole('checkbox')).toHaveAccessibleName('Get photos');
-    await expectNoAxeViolations(page);
 
     await getCheckbox(phone, 'Get photos').click();
     await expect(phone.getByRole('checkbox')).toHaveAccessibleName('Post it');

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { getButton } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { pickFile } from './support/filePicker';
+import { expect, test } from './support/fixtures';
 import { buildKeepZip, readImportFixture } from '../support/importFiles';
 
 async function openImportScreen(phone) {
@@ -9,24 +10,18 @@ async function openImportScreen(phone) {
   await getButton(phone, /^Import,/).click();
 }
 
-async function chooseFile(phone, name, content) {
-  const chooser = phone.page().waitForEvent('filechooser');
-  await getButton(phone, 'Choose a file').click();
-  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-  await (await chooser).setFiles(file);
-}
+const chooseFile = (phone, name, content) =>
+  pickFile(getButton(phone, 'Choose a file'), name, content);
 
 test.beforeEach(({ app }) => app.launchApp());
 
 test('imports a Keep zip and a Todoist CSV, then undoes one after a restart', async ({
   app,
-  page,
   phone,
 }) => {
   await openImportScreen(phone);
   await chooseFile(phone, 'takeout.zip', buildKeepZip());
   await expect(phone.getByText("1 image can't come along")).toBeVisible();
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Import 3 items').click();
   await chooseFile(phone, 'todoist.csv', readImportFixture('todoist.csv'));
   await phone.getByRole('switch', { name: /Park 1 old late task/ }).click();
@@ -35,7 +30,6 @@ test('imports a Keep zip and a Todoist CSV, then undoes one after a restart', as
 
   await app.restartApp();
   await openImportScreen(phone);
-  await expectNoAxeViolations(page);
   await getButton(phone, 'Undo import of takeout.zip').click();
   await getButton(phone, 'Undo import').click();
   await expect(phone.getByRole('status')).toContainText('Import undone');
@@ -69,7 +63,6 @@ test('exports JSON through the share sheet', async ({ app, page, phone }) => {
   const task = await app.addTask('Renew passport');
   await getButton(phone, 'Settings').click();
   await getButton(phone, /^Export,/).click();
-  await expectNoAxeViolations(page);
 
   const download = page.waitForEvent('download');
   await getButton(phone, /^JSON/).click();

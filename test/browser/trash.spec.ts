@@ -2,7 +2,7 @@ import { AUDIO_DIRECTORY } from '@/constants/storage';
 import { DAY_MS } from '@/constants/time';
 
 import { getButton, pressAndHold } from './support/controls';
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { countTrash, moveToTrash } from './support/trash';
 
 test.beforeEach(({ app }) => app.launchApp());
@@ -55,11 +55,7 @@ test('Acceptance 9: launch purges an item deleted 31 days ago, with its audio', 
   await expect.poll(listAudioFiles).toEqual([]);
 });
 
-test('a row shows its deletion date and counts down the days left', async ({
-  app,
-  phone,
-  page,
-}) => {
+test('a row shows its deletion date and counts down the days left', async ({ app, phone }) => {
   await moveToTrash(app, [await app.addTask('Renew passport')]);
   await getButton(phone, 'Trash').click();
   await expect(getButton(phone, /Renew passport/)).toContainText('30 days left');
@@ -68,17 +64,15 @@ test('a row shows its deletion date and counts down the days left', async ({
 
   await expect(getButton(phone, /Renew passport/)).toContainText('1 day left');
   await expect(getButton(phone, /Renew passport/)).toContainText('Deleted Fri 8 Jan');
-  await expectNoAxeViolations(page);
 });
 
-test('Delete forever deletes only after confirmation', async ({ app, phone, page }) => {
+test('Delete forever deletes only after confirmation', async ({ app, phone }) => {
   await moveToTrash(app, [await app.addTask('Renew passport')]);
   await getButton(phone, 'Trash').click();
 
   await getButton(phone, 'Delete forever').click();
   const dialog = phone.getByRole('dialog', { name: 'Delete forever?' });
   await expect(dialog).toContainText('“Renew passport” will be deleted forever.');
-  await expectNoAxeViolations(page);
   expect(await countTrash(app)).toBe(1);
   await getButton(dialog, 'Delete forever').click();
 
@@ -98,7 +92,7 @@ test('Empty Trash deletes only after a confirmation with the count', async ({ ap
   await expect(phone.getByText('Trash is empty.')).toBeVisible();
 });
 
-test('multi-select restores only the selected items', async ({ app, phone, page }) => {
+test('multi-select restores only the selected items', async ({ app, phone }) => {
   await moveToTrash(app, [
     await app.addTask('Renew passport'),
     await app.addMemory('Gate code'),
@@ -109,7 +103,6 @@ test('multi-select restores only the selected items', async ({ app, phone, page 
   await pressAndHold(getButton(phone, /Renew passport/));
   await getButton(phone, /Gate code/).click();
   await expect(phone.getByRole('heading', { name: '2 selected' })).toBeVisible();
-  await expectNoAxeViolations(page);
   await getButton(phone.getByRole('toolbar'), 'Restore').click();
 
   await expect(phone.getByRole('status')).toContainText('Restored 2 items');

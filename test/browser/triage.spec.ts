@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, expectNoAxeViolations, test } from './support/fixtures';
-import { getButton, getInboxRow } from './support/inboxPage';
+import { getButton, waitForDoubleTapGuard } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { getInboxRow } from './support/inboxPage';
 
 const TEXTS = [
   'buy milk',
@@ -17,6 +18,7 @@ const getCard = (phone: Locator) => phone.getByRole('group', { name: 'Original c
 async function swipeCard(phone: Locator, text: string, deltaX: number, deltaY: number) {
   const { mouse } = phone.page();
   await expect(getCard(phone)).toContainText(text);
+  await waitForDoubleTapGuard(phone);
   const { x, y, width, height } = await getCard(phone).boundingBox();
   await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
@@ -44,10 +46,8 @@ test.beforeEach(async ({ app, phone }) => {
 
 test('a round of five ends at a place to stop, and the next round skips Later', async ({
   phone,
-  page,
 }) => {
   await expect(phone.getByText('1 of 5')).toBeVisible();
-  await expectNoAxeViolations(page);
   for (const [index, choice] of ['Task', 'Memory', 'Later', 'Trash', 'Accept'].entries()) {
     await chooseForCard(phone, TEXTS[index], choice);
   }

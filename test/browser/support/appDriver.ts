@@ -78,6 +78,10 @@ export function createAppDriver(page: Page) {
     advanceClock: (durationMs: number) =>
       page.evaluate((value) => window.ohalso.platform.clock.advanceBy(value), durationMs),
 
+    /** Lengthens the running recording without waiting in real time. */
+    extendRecording: (durationMs: number) =>
+      page.evaluate((value) => window.ohalso.platform.recorder.appendSilence(value), durationMs),
+
     /** Runs `job` in the page, so it can use only its parameters. */
     async runWithServices<Result, Argument = undefined>(
       job: (services: Services, argument: Argument) => Result | Promise<Result>,

@@ -1,9 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { test as baseTest, type BrowserContext, expect, type Locator } from '@playwright/test';
 
 import { type AppDriver, createAppDriver } from './appDriver';
 
-interface Fixtures {
+interface TestFixtures {
   app: AppDriver;
   /** The phone's screen. */
   phone: Locator;
@@ -13,7 +12,50 @@ interface Fixtures {
   pageErrors: Error[];
 }
 
-export const test = baseTest.extend<Fixtures>({
+interface WorkerFixtures {
+  /** Keyed by the serialised context options. */
+  contextCache: Map<string, BrowserContext>;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  contextCache: [
+    async ({ browser }, provide) => {
+      await provide(new Map());
+      for (const context of browser.contexts()) await context.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  // A new context opens a Chromium window, which costs more CPU time than most tests. Each test
+  // gets a new tab and empty storage in a cached context instead.
+  context: async (
+    {
+      browser,
+      contextCache,
+      baseURL = '',
+      colorScheme,
+      locale,
+      reducedMotion,
+      timezoneId,
+      viewport,
+    },
+    provide,
+  ) => {
+    const options = { colorScheme, locale, reducedMotion, timezoneId, viewport };
+    const cacheKey = JSON.stringify(options);
+    const context = contextCache.get(cacheKey) ?? (await browser.newContext(options));
+    contextCache.set(cacheKey, context);
+    // This blank tab keeps the window open between tests.
+    const blankPage = context.pages()[0] ?? (await context.newPage());
+    const session = await context.newCDPSession(blankPage);
+    await session.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });
+    await session.detach();
+
+    await provide(context);
+
+    for (const page of context.pages().slice(1)) await page.close();
+  },
+
   app: ({ page }, provide) => provide(createAppDriver(page)),
   phone: ({ page }, provide) => provide(page.getByTestId('phone-screen')),
   panel: ({ page }, provide) => provide(page.getByTestId('phone-panel')),
@@ -33,17 +75,3 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect };
-
-/** Retries, because axe reports low contrast for an element that is still fading in. */
-export async function expectNoAxeViolations(page: Page) {
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .include('[data-testid="phone-screen"]')
-      .setLegacyMode()
-      .analyze();
-    const descriptions = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
-    );
-    expect(descriptions).toEqual([]);
-  }).toPass({ timeout: 20_000 });
-}

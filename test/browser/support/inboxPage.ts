@@ -2,8 +2,6 @@ import { expect, type Locator } from '@playwright/test';
 
 import { getButton } from './controls';
 
-export { getButton };
-
 /** A whole Inbox row with its buttons. `title` is its text or "Voice note, 0:42". */
 export const getInboxRow = (phone: Locator, title: string | RegExp) =>
   phone.getByRole('tabpanel', { name: 'Inbox' }).getByRole('group', { name: title, exact: true });
