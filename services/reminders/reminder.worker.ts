@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@/constants/time';
 import type { CoreServices } from '@/services/coreServices';
-import type { Settings } from '@/services/settings/settings.schema';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { ScheduledNotification } from '@/types/notifier';
 import type { Worker } from '@/types/worker';
@@ -8,13 +7,12 @@ import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
 
 import { processCaptureQueue } from './captureReminders';
-import { planDailyNotes } from './dailyNote';
 import { createPlanApplier } from './planApplier';
+import { loadPlan } from './planLoader';
 import { dismissHandledReminders, presentMissedReminders } from './presentedReminders';
-import { isActive } from './reminderEntry';
-import { refreshReminderIndex } from './reminderIndex';
-import { discardNextAlerts, selectEntries } from './reminderIndex.repository';
-import { MAX_NEXT_ALERT_COUNT, MAX_NUDGING_SOURCE_COUNT, planReminders } from './reminderPlan';
+import type { ReminderEntry } from './reminderEntry';
+import { computeStaleEntries, refreshReminderIndex } from './reminderIndex';
+import { discardNextAlerts } from './reminderIndex.repository';
 
 /** `processPendingWork` is the reconcile step: it makes the `Notifier` match the database. */
 export interface ReminderWorker extends Worker {
@@ -26,22 +24,6 @@ export interface ReminderWorker extends Worker {
 
 /** Lets other alarms of the same instant arrive before a reconcile takes them for undelivered. */
 const DELIVERY_SETTLE_DELAY_MS = 5 * SECOND_MS;
-
-async function buildPlan(
-  core: CoreServices,
-  nowMs: number,
-  settings: Settings,
-): Promise<ScheduledNotification[]> {
-  const { upcoming, nudging } = await core.database.runRead(async (reader) => ({
-    upcoming: await selectEntries(reader, settings, 'upcoming', MAX_NEXT_ALERT_COUNT),
-    nudging: await selectEntries(reader, settings, 'nudging', MAX_NUDGING_SOURCE_COUNT),
-  }));
-  const context = { nowMs, settings };
-  return [
-    ...planReminders(upcoming.filter(isActive), nudging.filter(isActive), context),
-    ...(await planDailyNotes(core, nowMs, settings)),
-  ].sort((a, b) => (a.atISO < b.atISO ? -1 : 1));
-}
 
 export function createReminderWorker(
   core: CoreServices,
@@ -55,12 +37,17 @@ export function createReminderWorker(
   let wasPermitted = false;
   let isStopped = false;
 
+  function reportError(error: unknown): void {
+    // The database closes under a reconcile that is running when the services are disposed.
+    if (!isStopped) void crashLog.reportError('reminders.reconcile', error);
+  }
+
   async function checkPermission(): Promise<boolean> {
     return (await permissions.getStatus('notifications')) === 'granted';
   }
 
   async function reconcile(): Promise<void> {
-    await processCaptureQueue(core, suggestions);
+    await processCaptureQueue(core, suggestions).catch(reportError);
     const isPermitted = await checkPermission();
     wasPermitted = isPermitted;
     const presented = await notifier.listPresented();
@@ -68,11 +55,18 @@ export function createReminderWorker(
     const now = clock.getNow();
     const settings = core.settings.getSettings();
 
-    await refreshReminderIndex(core, now, settings, deliveredIds);
-    if (deliveredIds.length > 0) await notifier.acknowledgeDeliveries(deliveredIds);
-    await dismissHandledReminders(core, presented, settings);
+    let unstoredEntries: ReminderEntry[] = [];
+    try {
+      await refreshReminderIndex(core, now, settings, deliveredIds);
+      if (deliveredIds.length > 0) await notifier.acknowledgeDeliveries(deliveredIds);
+      await dismissHandledReminders(core, presented, settings);
+    } catch (error) {
+      // Reminders must still be scheduled when the index cannot be written, as on a full disk.
+      reportError(error);
+      unstoredEntries = await computeStaleEntries(core, now.getTime(), settings, deliveredIds);
+    }
 
-    const plan = isPermitted ? await buildPlan(core, now.getTime(), settings) : [];
+    const plan = isPermitted ? await loadPlan(core, now.getTime(), settings, unstoredEntries) : [];
     await applyPlan(plan);
     scheduledNotifications = plan;
     if (isPermitted) await presentMissedReminders(core, now.getTime(), settings);
@@ -97,11 +91,7 @@ export function createReminderWorker(
   }
 
   function startReconcile(): void {
-    if (isStopped) return;
-    processPendingWork().catch((error: unknown) => {
-      // The database closes under a reconcile that is running when the services are disposed.
-      if (!isStopped) void crashLog.reportError('reminders.reconcile', error);
-    });
+    if (!isStopped) processPendingWork().catch(reportError);
   }
 
   function handleRestore(): void {

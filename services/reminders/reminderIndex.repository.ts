@@ -66,6 +66,8 @@ function decodeAlert(json: string | null): Alert | null {
 const ENTRY_QUERIES = {
   /** The current time. Returns one batch. */
   stale: 'WHERE next_alert_ms <= ? LIMIT 250',
+  /** The current time. */
+  allStale: 'WHERE next_alert_ms <= ?',
   /** The row limit. */
   upcoming: 'WHERE next_alert_ms > 0 ORDER BY next_alert_ms LIMIT ?',
   /** The row limit. */

@@ -4,7 +4,7 @@ import type { Settings } from '@/services/settings/settings.schema';
 import { yieldToEventLoop } from '@/utils/concurrency';
 import { parseNotificationId } from '@/utils/notifications';
 
-import { refreshEntry } from './reminderEntry';
+import { refreshEntry, type ReminderEntry } from './reminderEntry';
 import {
   findStateValue,
   invalidateEntries,
@@ -13,9 +13,17 @@ import {
   updateEntries,
 } from './reminderIndex.repository';
 
-function getLastDeliveryByTag(deliveredIds: string[]): Map<string, number> {
+function refreshEntries(
+  entries: ReminderEntry[],
+  nowMs: number,
+  settings: Settings,
+  deliveredIds: string[],
+): ReminderEntry[] {
   const deliveries = deliveredIds.map(parseNotificationId).sort((a, b) => a.atMs - b.atMs);
-  return new Map(deliveries.map(({ tag, atMs }) => [tag, atMs]));
+  const lastDeliveryByTag = new Map(deliveries.map(({ tag, atMs }) => [tag, atMs]));
+  return entries.map((entry) =>
+    refreshEntry(entry, nowMs, settings, lastDeliveryByTag.get(entry.tag) ?? 0),
+  );
 }
 
 /** The index is valid only for the zone and settings it was built with, and while time advances. */
@@ -58,7 +66,6 @@ export async function refreshReminderIndex(
 ): Promise<void> {
   const { database } = core;
   const nowMs = now.getTime();
-  const lastDeliveryByTag = getLastDeliveryByTag(deliveredIds);
   const countStaleEntries = (): Promise<number> =>
     database.runRead((reader) =>
       countRowsCapped(reader, 'reminder_index WHERE next_alert_ms <= ?', [nowMs]),
@@ -70,15 +77,23 @@ export async function refreshReminderIndex(
     await database.runTransaction(
       async (transaction) => {
         const entries = await selectEntries(transaction, settings, 'stale', nowMs);
-        await updateEntries(
-          transaction,
-          entries.map((entry) =>
-            refreshEntry(entry, nowMs, settings, lastDeliveryByTag.get(entry.tag) ?? 0),
-          ),
-        );
+        await updateEntries(transaction, refreshEntries(entries, nowMs, settings, deliveredIds));
         await setStateValue(transaction, 'indexedAtMs', String(nowMs));
       },
       { isSilent: true },
     );
   }
+}
+
+/** Recomputes the stale entries without storing them. */
+export async function computeStaleEntries(
+  { database }: CoreServices,
+  nowMs: number,
+  settings: Settings,
+  deliveredIds: string[],
+): Promise<ReminderEntry[]> {
+  const entries = await database.runRead((reader) =>
+    selectEntries(reader, settings, 'allStale', nowMs),
+  );
+  return refreshEntries(entries, nowMs, settings, deliveredIds);
 }

@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
 import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import { findPendingSettings } from '@/services/backup/restore/pendingSettings';
 import type { CoreServices } from '@/services/coreServices';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
@@ -98,7 +99,9 @@ export function createTrashService(core: CoreServices): TrashService {
     async purgeExpiredItems() {
       // Finishes the file deletions of a purge that was killed.
       await deleteQueuedAudio(core);
-      const { trashRetentionDays } = settings.getSettings();
+      // A restored library's retention applies even when its settings are not stored yet.
+      const pendingSettings = await database.runRead(findPendingSettings);
+      const { trashRetentionDays } = { ...settings.getSettings(), ...pendingSettings };
       if (trashRetentionDays !== null) {
         await purgeItemsDeletedBefore(getExpiryCutoff(trashRetentionDays));
       }

@@ -11,15 +11,18 @@ export async function setPendingSettings(
   await writer.runStatement('INSERT INTO pending_settings VALUES (?)', [JSON.stringify(patch)]);
 }
 
+export async function findPendingSettings(reader: SqlExecutor): Promise<Partial<Settings> | null> {
+  const [row] = await reader.queryRows<{ patch: string }>('SELECT patch FROM pending_settings');
+  return row ? JSON.parse(row.patch) : null;
+}
+
 /** Never rejects: after a failure the patch stays pending. Costs one query when there is none. */
 export async function applyPendingSettings(core: CoreServices): Promise<void> {
   const { database, settings, crashLog } = core;
   try {
-    const [row] = await database.runRead((reader) =>
-      reader.queryRows<{ patch: string }>('SELECT patch FROM pending_settings'),
-    );
-    if (!row) return;
-    await settings.updateSettings(JSON.parse(row.patch));
+    const patch = await database.runRead(findPendingSettings);
+    if (!patch) return;
+    await settings.updateSettings(patch);
     await database.runTransaction((writer) => writer.runStatement('DELETE FROM pending_settings'), {
       isSilent: true,
     });

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { DAY_MS } from '@/constants/time';
+import { setPendingSettings } from '@/services/backup/restore/pendingSettings';
 import { getDaysLeft } from '@/services/trash/trash.service';
 import { createTestApp } from '@/test/support/testApp';
 
@@ -95,6 +96,16 @@ describe('purge', () => {
     await app.addTask('old', { deletedAt: getTimeDaysAgo(app, 400) });
     await app.restartApp();
     expect(await app.services.trash.countExpiredItems(30)).toBe(1);
+  });
+
+  test('unlimited retention from an unfinished restore purges nothing', async () => {
+    const app = await createTestApp();
+    await app.addTask('old', { deletedAt: getTimeDaysAgo(app, 400) });
+    await app.services.database.runTransaction((writer) =>
+      setPendingSettings(writer, { trashRetentionDays: null }),
+    );
+    await app.services.trash.purgeExpiredItems();
+    expect(await app.services.trash.countTrash()).toBe(1);
   });
 
   test('shared audio stays while one item refers to it', async () => {
