@@ -32,6 +32,14 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'no-restricted-imports': ['error', { paths: [textPrimitiveRestriction] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name="View"]:has(> JSXAttribute[name.name="aria-live"]):not(:has(> JSXAttribute[name.name=/^(collapsable|accessible)$/]))',
+          message: 'Android flattens this view away. Use LiveRegion from @/components/ui.',
+        },
+      ],
       'import/order': [
         'error',
         {
