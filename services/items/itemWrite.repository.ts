@@ -5,43 +5,59 @@ import type { Item, ItemChange } from '@/types/items';
 
 import { encodeItem, ITEM_TABLES, ITEM_TYPES } from './itemTables';
 
-// Keeps a multi-row INSERT far below SQLite's limit of 32,766 parameters.
+// Keeps a statement far below SQLite's limit of 32,766 parameters.
 const MAX_ROWS_PER_STATEMENT = 200;
 
-async function insertRows(transaction: Transaction, items: Item[]): Promise<void> {
+interface RowBatch {
+  tableName: string;
+  columnNames: string[];
+  items: Item[];
+}
+
+/** One statement writes a whole batch, because each is a round trip to the native module. */
+function* generateBatches(items: Item[]): Generator<RowBatch> {
   for (const type of ITEM_TYPES) {
     const { name, columns } = ITEM_TABLES[type];
     const itemsOfType = items.filter((item) => item.type === type);
     for (let start = 0; start < itemsOfType.length; start += MAX_ROWS_PER_STATEMENT) {
-      const batch = itemsOfType.slice(start, start + MAX_ROWS_PER_STATEMENT);
-      const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
-      await transaction.runStatement(
-        `INSERT INTO ${name} (${columns.map((column) => column.name).join(', ')})
-         VALUES ${batch.map(() => rowPlaceholders).join(', ')}`,
-        batch.flatMap(encodeItem),
-      );
+      yield {
+        tableName: name,
+        columnNames: columns.map((column) => column.name),
+        items: itemsOfType.slice(start, start + MAX_ROWS_PER_STATEMENT),
+      };
     }
   }
 }
 
-async function updateRow(transaction: Transaction, item: Item): Promise<void> {
-  const { name, columns } = ITEM_TABLES[item.type];
-  const assignments = columns.map((column) => `${column.name} = ?`).join(', ');
-  await transaction.runStatement(`UPDATE ${name} SET ${assignments} WHERE id = ?`, [
-    ...encodeItem(item),
-    item.id,
-  ]);
+function buildValuesClause({ columnNames, items }: RowBatch): string {
+  const rowPlaceholders = `(${columnNames.map(() => '?').join(', ')})`;
+  return `VALUES ${items.map(() => rowPlaceholders).join(', ')}`;
 }
 
-async function deleteRows(transaction: Transaction, items: Item[]): Promise<void> {
-  for (const type of ITEM_TYPES) {
-    const ids = items.filter((item) => item.type === type).map((item) => item.id);
-    if (ids.length === 0) continue;
-    await transaction.runStatement(
-      `DELETE FROM ${ITEM_TABLES[type].name} WHERE id IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify(ids)],
-    );
-  }
+async function insertRows(transaction: Transaction, batch: RowBatch): Promise<void> {
+  await transaction.runStatement(
+    `INSERT INTO ${batch.tableName} (${batch.columnNames.join(', ')}) ${buildValuesClause(batch)}`,
+    batch.items.flatMap(encodeItem),
+  );
+}
+
+async function updateRows(transaction: Transaction, batch: RowBatch): Promise<void> {
+  const { tableName, columnNames, items } = batch;
+  const assignments = columnNames
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = updated.${name}`);
+  await transaction.runStatement(
+    `WITH updated (${columnNames.join(', ')}) AS (${buildValuesClause(batch)})
+     UPDATE ${tableName} SET ${assignments.join(', ')} FROM updated WHERE ${tableName}.id = updated.id`,
+    items.flatMap(encodeItem),
+  );
+}
+
+async function deleteRows(transaction: Transaction, { tableName, items }: RowBatch): Promise<void> {
+  await transaction.runStatement(
+    `DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(items.map((item) => item.id))],
+  );
 }
 
 /**
@@ -53,20 +69,22 @@ export async function applyItemChanges(
   transaction: Transaction,
   changes: ItemChange[],
 ): Promise<void> {
+  const updatedItems: Item[] = [];
   const deletedItems: Item[] = [];
   const insertedItems: Item[] = [];
   for (const change of changes) {
     const { previous, current } = change;
     if (current && previous?.type === current.type) {
-      await updateRow(transaction, current);
+      updatedItems.push(current);
     } else {
       if (previous) deletedItems.push(previous);
       if (current) insertedItems.push(current);
     }
     transaction.itemChanges.push(change);
   }
-  await deleteRows(transaction, deletedItems);
-  await insertRows(transaction, insertedItems);
+  for (const batch of generateBatches(updatedItems)) await updateRows(transaction, batch);
+  for (const batch of generateBatches(deletedItems)) await deleteRows(transaction, batch);
+  for (const batch of generateBatches(insertedItems)) await insertRows(transaction, batch);
   await updateTagIndex(transaction, changes);
   await updateSearchIndex(transaction, changes);
 }
