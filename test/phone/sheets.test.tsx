@@ -58,7 +58,7 @@ test('a capture is added to a memory from its menu', async () => {
 
   await pressButton('More actions');
   await pressButton('Add to a Memory');
-  await pressButton('Add to Passport');
+  await pressButton('Passport');
 
   expect(await screen.findByText('Added to “Passport”')).toBeOnTheScreen();
 });
