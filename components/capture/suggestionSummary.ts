@@ -7,7 +7,7 @@ import type { DateFormatter } from '@/utils/dateFormatter';
 import { formatItemCounts } from '@/utils/itemSummary';
 import { formatTagList } from '@/utils/tagList';
 
-export function joinDetails(details: (string | null | undefined)[]): string {
+export function joinDetails(details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 

@@ -17,7 +17,7 @@ const RETENTION_CHOICES: Choice<RetentionDays>[] = [
     label: `${LIMITED_RETENTION_DAYS} days`,
     description: 'After that, items are deleted forever',
   },
-  { value: null, label: 'Never auto-purge', description: 'Items stay until you remove them.' },
+  { value: null, label: 'Never auto-purge', description: 'Items stay until you remove them' },
 ];
 
 export function TrashRetentionRow(): ReactNode {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { joinDetails } from '@/components/capture/suggestionSummary';
 import { DueDateField } from '@/components/fields/DueDateField';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
@@ -25,6 +26,7 @@ import { canSplitItem } from '@/services/sorting/proposalEditing';
 import { isOverdue } from '@/services/tasks/rescheduleRules';
 import type { ProposedItem } from '@/types/sorting';
 import type { DateFormatter } from '@/utils/dateFormatter';
+import { formatTagList } from '@/utils/tagList';
 
 import { useStyles } from './ProposedItemCard.styles';
 import { SplitSheet } from './SplitSheet';
@@ -47,10 +49,10 @@ function summarizeDetails(item: ProposedItem, formatter: DateFormatter): string 
   const parts = [
     isTask && (item.dueAt ? formatter.formatDueAtWithWeekday(item.dueAt) : 'No date'),
     isTask && item.repeatRule && describeRepeat(item, formatter),
-    item.tags.map((tag) => `#${tag}`).join(' '),
+    formatTagList(item.tags),
     item.body,
   ];
-  return parts.filter(Boolean).join(' · ') || 'Add details or tags';
+  return joinDetails(parts) || 'Add details or tags';
 }
 
 export function ProposedItemCard({

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { joinDetails } from '@/components/capture/suggestionSummary';
 import { Card, ListRow, SettingsGroup, Sheet, Typography } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter } from '@/hooks/useClock';
@@ -27,7 +28,7 @@ export function PreviewExamples({ records }: { records: FingerprintedRecord[] })
       record.audioEntryName && 'Recording',
       formatTagList(record.tags),
     ];
-    const text = details.filter(Boolean).join(' · ') || record.notes;
+    const text = joinDetails(details) || record.notes;
     return text ? abbreviateText(text, MAX_SUBTITLE_LENGTH) : undefined;
   }
 

@@ -1,5 +1,6 @@
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { type CaptureInput, getCaptureTime } from '@/services/captures/captureInput';
+import type { ItemInput } from '@/services/items/itemFactory';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { LoadServices } from '@/services/servicesLoader';
 import type { Capture, Item, Memory, Task } from '@/types/items';
@@ -15,6 +16,8 @@ export interface Seeder {
   addVoiceCapture(durationMs?: number, fields?: CaptureFields): Promise<Capture>;
   addTask(title: string, fields?: Partial<Task>): Promise<Task>;
   addMemory(title: string, fields?: Partial<Memory>): Promise<Memory>;
+  /** Stores all of them in one transaction. */
+  addItems(inputs: ItemInput[]): Promise<void>;
   addSampleData(): Promise<void>;
 }
 
@@ -66,10 +69,14 @@ export function createSeeder(platform: BrowserPlatform, loadServices: LoadServic
       return memories[0];
     },
 
-    async addSampleData() {
+    async addItems(inputs) {
       const { itemFactory } = await loadServices();
+      await storeItems(inputs.flatMap(itemFactory.buildItems));
+    },
+
+    async addSampleData() {
       const { textCaptures, voiceCaptures, items } = buildSampleData(platform.clock.getNow());
-      await storeItems(items.flatMap(itemFactory.buildItems));
+      await seeder.addItems(items);
       for (const { text, ...fields } of textCaptures) await seeder.addTextCapture(text, fields);
       for (const { durationMs, ...fields } of voiceCaptures) {
         await seeder.addVoiceCapture(durationMs, fields);

@@ -2,6 +2,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 
 import { getButton, waitForDoubleTapGuard } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { addRecipeMemories } from './support/itemPages';
 import { moveToTrash } from './support/trash';
 
 test.beforeEach(({ app }) => app.launchApp());
@@ -83,9 +84,7 @@ test('a toast with Undo does not cover the floating button', async ({ phone, pag
 
 test('scrolling a paged list reaches its last row', async ({ app, phone, page }) => {
   await app.addMemory('Oldest memory');
-  await app.runWithPhone(async ({ seeder }, count) => {
-    for (let index = 0; index < count; index++) await seeder.addMemory(`Recipe ${index}`);
-  }, PAGE_SIZE);
+  await addRecipeMemories(app, PAGE_SIZE);
   await phone.getByRole('tab', { name: 'Memories' }).click();
   await getButton(phone, /Recipe/)
     .first()

@@ -1,5 +1,6 @@
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { addRecipeMemories } from './support/itemPages';
 import { moveToTrash } from './support/trash';
 
 test.beforeEach(async ({ app, phone }) => {
@@ -64,9 +65,7 @@ test('"2 more in Trash" opens only the matching trashed items', async ({ app, ph
 });
 
 test('scrolling loads the results after the first page', async ({ app, phone, page }) => {
-  await app.runWithPhone(async ({ seeder }) => {
-    for (let index = 0; index < 60; index++) await seeder.addMemory(`Recipe ${index}`);
-  });
+  await addRecipeMemories(app, 60);
   await phone.getByRole('searchbox').fill('recipe');
   await expect(phone.getByText('25+ results')).toBeVisible();
 

@@ -62,7 +62,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   pageErrors: [
     async ({ page }, provide) => {
       const errors: Error[] = [];
-      page.on('pageerror', (error) => errors.push(error));
+      page.on('pageerror', (error) => {
+        // In a browser, expo-video does not handle the rejection of a play() that is cancelled.
+        if (!error.message.includes('play() request was interrupted')) errors.push(error);
+      });
       page.on('console', (message) => {
         // A string outside a text component is only logged in the browser, but fails on Android.
         if (message.text().includes('Unexpected text node')) errors.push(new Error(message.text()));

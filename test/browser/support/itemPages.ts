@@ -29,3 +29,14 @@ export async function openItem(phone: Locator, tabName: string, title: string) {
   await getItemButton(phone, title).click();
   await expect(getField(phone, 'Title')).toHaveValue(title);
 }
+
+/** Stores "Recipe 0", "Recipe 1" and so on in one transaction. */
+export function addRecipeMemories(app: AppDriver, memoryCount: number) {
+  return app.runWithPhone(
+    ({ seeder }, length) =>
+      seeder.addItems(
+        Array.from({ length }, (_, index) => ({ type: 'memory', title: `Recipe ${index}` })),
+      ),
+    memoryCount,
+  );
+}

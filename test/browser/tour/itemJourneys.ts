@@ -36,14 +36,14 @@ async function addMemories({ app }: StepContext) {
 
 const addStaleTasks = ({ app }: StepContext) =>
   app.runWithPhone(({ seeder }) =>
-    Promise.all(
-      Array.from({ length: 15 }, (_, index) =>
-        seeder.addTask(`Errand ${index}`, {
-          dueAt: '2026-12-01',
-          createdAt: '2026-11-01T10:00:00.000Z',
-          updatedAt: '2026-11-01T10:00:00.000Z',
-        }),
-      ),
+    seeder.addItems(
+      Array.from({ length: 15 }, (_, index) => ({
+        type: 'task',
+        title: `Errand ${index}`,
+        dueAt: '2026-12-01',
+        createdAt: '2026-11-01T10:00:00.000Z',
+        updatedAt: '2026-11-01T10:00:00.000Z',
+      })),
     ),
   );
 
@@ -97,7 +97,7 @@ export const ITEM_JOURNEYS: Journey[] = [
         ({ app }) => app.addTextCapture('water the plants every monday at 8am #home'),
         ({ app }) => app.addTextCapture('ring the dentist tomorrow'),
       ),
-      defineState('1', selectRow(/^ring the dentist/)),
+      defineState('ring the dentist', selectRow(/^ring the dentist/)),
       defineScreen('TriageScreen', 'Suggestion', 'Cancel selection', 'Sort one at a time'),
       defineState("That's everything", 'Later', 'Merge'),
     ],
