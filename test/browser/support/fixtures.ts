@@ -29,16 +29,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   // A new context opens a Chromium window, which costs more CPU time than most tests. Each test
   // gets a new tab and empty storage in a cached context instead.
   context: async (
-    {
-      browser,
-      contextCache,
-      baseURL = '',
-      colorScheme,
-      locale,
-      reducedMotion,
-      timezoneId,
-      viewport,
-    },
+    { browser, contextCache, baseURL, colorScheme, locale, reducedMotion, timezoneId, viewport },
     provide,
   ) => {
     const options = { colorScheme, locale, reducedMotion, timezoneId, viewport };
@@ -48,7 +39,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     // This blank tab keeps the window open between tests.
     const blankPage = context.pages()[0] ?? (await context.newPage());
     const session = await context.newCDPSession(blankPage);
-    await session.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });
+    await session.send('Storage.clearDataForOrigin', {
+      origin: String(baseURL),
+      storageTypes: 'all',
+    });
     await session.detach();
 
     await provide(context);
