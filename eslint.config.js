@@ -22,7 +22,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 const textPrimitiveRestriction = {
   name: 'react-native',
   importNames: ['Text', 'TextInput'],
-  message: 'Use Typography or TextField from @/components/ui.',
+  message: 'Use StyledText or TextField from @/components/ui.',
 };
 
 module.exports = defineConfig([
@@ -102,7 +102,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['components/ui/Typography.tsx', 'components/ui/TextField.tsx'],
+    files: ['components/ui/StyledText.tsx', 'components/ui/TextField.tsx'],
     rules: { 'no-restricted-imports': 'off' },
   },
 ]);

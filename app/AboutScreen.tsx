@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { Screen, SettingsGroup, SettingsRow, Typography } from '@/components/ui';
+import { Screen, SettingsGroup, SettingsRow, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { resolveColors } from '@/design';
 import { LOGO_PATH, LOGO_VIEW_BOX_SIZE } from '@/design/logo';
@@ -28,8 +28,8 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
             <Path d={LOGO_PATH} fill={LOGO_COLOR} fillRule="evenodd" />
           </Svg>
         </View>
-        <Typography variant="headline">OhAlso</Typography>
-        <Typography color="textSecondary" selectable>{`Version ${appVersion}`}</Typography>
+        <StyledText variant="headline">OhAlso</StyledText>
+        <StyledText color="textSecondary" selectable>{`Version ${appVersion}`}</StyledText>
       </View>
       <SettingsGroup title="Privacy">
         <SettingsRow

@@ -7,7 +7,7 @@ import {
   ErrorState,
   LoadingState,
   Screen,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCrashLog } from '@/hooks/useCrashLog';
@@ -58,13 +58,13 @@ export function CrashLogScreen(): ReactNode {
         />
       }
     >
-      <Typography variant="caption" color="textSecondary">
+      <StyledText variant="caption" color="textSecondary">
         The log holds none of your words, and leaves this phone only if you share it.
-      </Typography>
+      </StyledText>
       <Card>
-        <Typography variant="caption" selectable>
+        <StyledText variant="caption" selectable>
           {logText}
-        </Typography>
+        </StyledText>
       </Card>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ListRow, PagedListView, Screen, Sheet, Typography } from '@/components/ui';
+import { ListRow, PagedListView, Screen, Sheet, StyledText } from '@/components/ui';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { Page } from '@/types/items';
 import type { LicenseNotice } from '@/types/licenses';
@@ -41,9 +41,9 @@ export function LicensesScreen(): ReactNode {
       />
       {openPackage && (
         <Sheet isOpen title={openPackage.id} onClose={() => setOpenPackage(null)}>
-          <Typography variant="caption" selectable>
+          <StyledText variant="caption" selectable>
             {joinParagraphs(openPackage.notice.paragraphs)}
-          </Typography>
+          </StyledText>
         </Sheet>
       )}
     </Screen>

@@ -5,7 +5,7 @@ import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
 import { NotesField } from '@/components/fields/NotesField';
 import { TagField } from '@/components/fields/TagField';
 import { TitleField } from '@/components/fields/TitleField';
-import { Button, Card, Typography } from '@/components/ui';
+import { Button, Card, StyledText } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { type Autosave, useAutosave } from '@/hooks/useAutosave';
@@ -78,9 +78,9 @@ function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
           onChange={(body) => updateValue({ body })}
           helperText={value.body.length > LIMITS.maxBodyLength ? OVERFLOW_NOTICE : undefined}
         />
-        <Typography variant="caption" color="textSecondary">
+        <StyledText variant="caption" color="textSecondary">
           {formatDateTime(memory.createdAt)}
-        </Typography>
+        </StyledText>
       </Card>
       <TagField value={value.tags} onChange={(tags) => updateValue({ tags })} />
     </ItemEditorScreen>

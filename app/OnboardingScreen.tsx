@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { OnboardingCard } from '@/components/onboarding/OnboardingCard';
 import { ONBOARDING_PAGES } from '@/components/onboarding/onboardingPages';
-import { Button, Typography } from '@/components/ui';
+import { Button, StyledText } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useFinishOnboarding } from '@/hooks/useFinishOnboarding';
 import { useStyles } from '@/styles/onboarding.styles';
@@ -35,9 +35,9 @@ export function OnboardingScreen(): ReactNode {
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.fill}>
       <View style={styles.header}>
-        <Typography variant="headline" headingLevel={1}>
+        <StyledText variant="headline" headingLevel={1}>
           OhAlso
-        </Typography>
+        </StyledText>
         <Button variant="plain" label="Skip" onPress={() => void finishOnboarding()} />
       </View>
       <ScrollView

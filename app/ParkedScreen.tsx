@@ -8,7 +8,7 @@ import {
   PagedListView,
   Screen,
   SelectionBar,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { DETAIL_ROUTES } from '@/constants/routes';
@@ -64,13 +64,13 @@ export function ParkedScreen({ navigation }: RootScreenProps<'Parked'>): ReactNo
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={
-          <Typography variant="caption" color="textSecondary" style={styles.introduction}>
+          <StyledText variant="caption" color="textSecondary" style={styles.introduction}>
             No need to go through these. They come back three a day, and search still finds them.
-          </Typography>
+          </StyledText>
         }
         emptyState={
           <EmptyState
-            icon="leaf-outline"
+            icon="archive-outline"
             title="Nothing parked."
             message="When things pile up, Home offers a fresh start and they wait here."
           />

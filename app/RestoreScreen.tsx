@@ -4,7 +4,7 @@ import { BackupListSheet } from '@/components/backup/BackupListSheet';
 import { FileRestoreRow } from '@/components/backup/FileRestoreRow';
 import { OperationRow } from '@/components/backup/OperationRow';
 import { RestoreConfirmSheet } from '@/components/backup/RestoreConfirmSheet';
-import { Screen, SettingsGroup, Typography } from '@/components/ui';
+import { Screen, SettingsGroup, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupMutation } from '@/hooks/backup/useBackupMutations';
 import { useFinishOnboarding } from '@/hooks/useFinishOnboarding';
@@ -20,9 +20,9 @@ export function RestoreScreen(): ReactNode {
 
   return (
     <Screen title="Restore">
-      <Typography color="textSecondary">
+      <StyledText color="textSecondary">
         Welcome back. A backup brings your tasks, memories, recordings and settings to this phone.
-      </Typography>
+      </StyledText>
       <SettingsGroup footnote="Connecting Google Drive also turns on the daily backup. You can turn it off in Settings.">
         <OperationRow
           kind="driveRestore"

@@ -13,7 +13,7 @@ import {
   IconButton,
   TextField,
   type TextFieldHandle,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useStyles } from '@/styles/search.styles';
@@ -38,9 +38,9 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <HeaderBar>
         <HeaderBackButton />
-        <Typography headingLevel={1} style={styles.screenReaderOnly}>
+        <StyledText headingLevel={1} style={styles.screenReaderOnly}>
           Search
-        </Typography>
+        </StyledText>
         <SearchPill style={styles.pill}>
           <TextField
             ref={fieldRef}

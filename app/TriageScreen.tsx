@@ -12,7 +12,7 @@ import {
   LoadingState,
   ProgressBar,
   Screen,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { SPACING } from '@/design';
 import { type TriageRound, useTriageRound } from '@/hooks/capture/useTriageRound';
@@ -30,15 +30,15 @@ function RoundProgress({ round }: { round: TriageRound }): ReactNode {
         <View style={styles.fill}>
           <ProgressBar label="Round progress" progress={decisions.length / captures.length} />
         </View>
-        <Typography
+        <StyledText
           variant="captionStrong"
           color="textSecondary"
-        >{`${cardNumber} of ${captures.length}`}</Typography>
+        >{`${cardNumber} of ${captures.length}`}</StyledText>
       </View>
       <View style={[styles.line, styles.statusLine]}>
-        <Typography variant="caption" color="textSecondary" aria-live="polite" style={styles.fill}>
+        <StyledText variant="caption" color="textSecondary" aria-live="polite" style={styles.fill}>
           {lastDecision?.message ?? 'Tap a button, or swipe the card.'}
-        </Typography>
+        </StyledText>
         {lastDecision && (
           <Button
             label="Undo"

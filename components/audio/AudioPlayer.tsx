@@ -1,7 +1,7 @@
 import { type ReactNode, useId, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Touchable, Typography } from '@/components/ui';
+import { IconButton, Touchable, StyledText } from '@/components/ui';
 import { useCaptureState } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
@@ -83,21 +83,21 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
         <SeekBar levels={levels} positionSec={positionSec} durationSec={totalSec} onSeek={seekTo} />
       </View>
       {totalSec > 0 && (
-        <Typography variant="caption" color="textSecondary" aria-hidden style={styles.time}>
+        <StyledText variant="caption" color="textSecondary" aria-hidden style={styles.time}>
           {formatDuration(isPlaying || positionSec > 0 ? positionSec : totalSec)}
-        </Typography>
+        </StyledText>
       )}
       <Touchable
         aria-label={`Speed ${playbackRate}×`}
         onPress={cyclePlaybackRate}
         style={styles.speedButton}
       >
-        <Typography
+        <StyledText
           variant="captionStrong"
           color={playbackRate === 1 ? 'textSecondary' : 'brandText'}
         >
           {`${playbackRate}×`}
-        </Typography>
+        </StyledText>
       </Touchable>
       {isActive && uri !== null && (
         <NativePlayback

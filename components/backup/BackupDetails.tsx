@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RoundIcon, Typography } from '@/components/ui';
+import { RoundIcon, StyledText } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { BackupSummary } from '@/types/backup';
 
@@ -16,11 +16,11 @@ export function BackupDetails({ summary }: { summary: BackupSummary }): ReactNod
     <View style={styles.row}>
       <RoundIcon name="archive-outline" />
       <View style={styles.textColumn}>
-        <Typography variant="bodyStrong">{formatDateTime(summary.createdAt)}</Typography>
-        <Typography variant="caption">{describeCounts(summary.counts)}</Typography>
-        <Typography variant="caption" color="textSecondary">
+        <StyledText variant="bodyStrong">{formatDateTime(summary.createdAt)}</StyledText>
+        <StyledText variant="caption">{describeCounts(summary.counts)}</StyledText>
+        <StyledText variant="caption" color="textSecondary">
           {summary.deviceModel}
-        </Typography>
+        </StyledText>
       </View>
     </View>
   );

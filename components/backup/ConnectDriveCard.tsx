@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Card, RoundIcon, Typography } from '@/components/ui';
+import { Button, Card, RoundIcon, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupMutation } from '@/hooks/backup/useBackupMutations';
 
@@ -14,13 +14,13 @@ export function ConnectDriveCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <RoundIcon name="cloud-upload-outline" />
-      <Typography variant="title" headingLevel={2}>
+      <StyledText variant="title" headingLevel={2}>
         Keep a copy in Google Drive
-      </Typography>
-      <Typography color="textSecondary">
+      </StyledText>
+      <StyledText color="textSecondary">
         Your items, recordings and settings are backed up daily on Wi-Fi. OhAlso uses a private
         folder and sees nothing else in your Drive.
-      </Typography>
+      </StyledText>
       <Button label="Connect Drive" isBusy={connect.isPending} onPress={() => connect.mutate()} />
     </Card>
   );

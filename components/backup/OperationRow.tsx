@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, type IconName, ProgressBar, SettingsRow, Typography } from '@/components/ui';
+import { Button, type IconName, ProgressBar, SettingsRow, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupActivity } from '@/hooks/backup/useBackupActivity';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -44,9 +44,9 @@ export function OperationRow({ kind, isDisabled, ...rowProps }: OperationRowProp
   return (
     <View style={styles.row}>
       <View style={styles.statusLine}>
-        <Typography aria-live="polite" style={styles.label}>
+        <StyledText aria-live="polite" style={styles.label}>
           {PHASE_LABELS[activity.phase]}
-        </Typography>
+        </StyledText>
         {!isReplacing && (
           <Button
             variant="text"

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, Card, SettingsGroup, Sheet, SwitchRow, Typography } from '@/components/ui';
+import { Button, Card, SettingsGroup, Sheet, SwitchRow, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBackupActivity } from '@/hooks/backup/useBackupActivity';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -31,9 +31,9 @@ function ConfirmationSheet({ preview, confirmRestore }: RestoreConfirmation): Re
       <Card>
         <BackupDetails summary={preview} />
       </Card>
-      <Typography color="textSecondary">
+      <StyledText color="textSecondary">
         {`It replaces what is in OhAlso on this phone. You can undo that for ${UNDO_PERIOD_DAYS} days.`}
-      </Typography>
+      </StyledText>
       {preview.ai && (
         <SettingsGroup>
           <SwitchRow

@@ -8,7 +8,7 @@ import {
   LiveRegion,
   Sheet,
   TextField,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureDraft } from '@/hooks/capture/useCaptureDraft';
@@ -116,9 +116,9 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
               style={styles.chip}
             />
           ) : (
-            <Typography variant="caption" color="textSecondary">
+            <StyledText variant="caption" color="textSecondary">
               {getHint(draft.willSplit, draft.isSuggestionRejected)}
-            </Typography>
+            </StyledText>
           )}
         </LiveRegion>
       )}

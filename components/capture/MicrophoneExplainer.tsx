@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Sheet, Typography } from '@/components/ui';
+import { Button, Sheet, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureLauncher } from '@/hooks/useCaptureLauncher';
 import { usePermission } from '@/hooks/usePermission';
@@ -52,13 +52,13 @@ export function MicrophoneExplainer({ onClose }: { onClose(): void }): ReactNode
         )
       }
     >
-      <Typography color="textSecondary">
+      <StyledText color="textSecondary">
         OhAlso listens only while you record. Voice notes are kept on this phone.
-      </Typography>
+      </StyledText>
       {status === 'blocked' && (
-        <Typography color="textSecondary">
+        <StyledText color="textSecondary">
           To allow it, open settings and choose Permissions, then Microphone.
-        </Typography>
+        </StyledText>
       )}
     </Sheet>
   );

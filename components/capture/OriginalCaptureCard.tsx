@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AudioPlayer } from '@/components/audio/AudioPlayer';
-import { Button, Card, Icon, Typography } from '@/components/ui';
+import { Button, Card, Icon, StyledText } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
@@ -20,9 +20,9 @@ export function CaptureSourceLine({ capture }: { capture: Capture }): ReactNode 
   return (
     <View style={styles.sourceLine}>
       <Icon name={icon} size="sm" color="textSecondary" />
-      <Typography variant="caption" color="textSecondary" style={styles.sourceText}>
+      <StyledText variant="caption" color="textSecondary" style={styles.sourceText}>
         {`${label} · ${formatter.formatDateTime(capture.createdAt)}`}
-      </Typography>
+      </StyledText>
     </View>
   );
 }
@@ -62,9 +62,9 @@ export function OriginalCaptureCard({
       <Card variant="sand" style={isProminent && styles.prominentCard}>
         <CaptureSourceLine capture={capture} />
         {text !== '' && (
-          <Typography variant={isProminent ? 'title' : 'body'} selectable={!isProminent}>
+          <StyledText variant={isProminent ? 'title' : 'body'} selectable={!isProminent}>
             {isExpanded ? text : abbreviateText(text, COLLAPSED_TEXT_LENGTH)}
-          </Typography>
+          </StyledText>
         )}
         {text.length > COLLAPSED_TEXT_LENGTH && (
           <Button

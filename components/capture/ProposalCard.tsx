@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Icon, Typography } from '@/components/ui';
+import { Button, Card, Icon, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import type { CaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useDateFormatter } from '@/hooks/useClock';
@@ -31,19 +31,19 @@ export function ProposalCard({
 
   return (
     <Card style={styles.card}>
-      <Typography variant="captionStrong" color="textSecondary" headingLevel={2}>
+      <StyledText variant="captionStrong" color="textSecondary" headingLevel={2}>
         {duplicate ? formatDuplicateNote(duplicate, formatter) : 'Suggestion'}
-      </Typography>
+      </StyledText>
       {items.map((item, index) => (
         <View key={index} style={styles.item}>
           <Icon name={ITEM_TYPE_DISPLAY[item.type].icon} color="brandText" />
           <View style={styles.itemText}>
-            <Typography variant="bodyStrong" numberOfLines={3}>
+            <StyledText variant="bodyStrong" numberOfLines={3}>
               {item.title}
-            </Typography>
-            <Typography variant="caption" color="textSecondary">
+            </StyledText>
+            <StyledText variant="caption" color="textSecondary">
               {formatSuggestion(item, formatter)}
-            </Typography>
+            </StyledText>
           </View>
         </View>
       ))}

@@ -2,7 +2,7 @@ import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
 import { Waveform } from '@/components/audio/Waveform';
-import { ConfirmSheet, Icon, Sheet, Touchable, Typography } from '@/components/ui';
+import { ConfirmSheet, Icon, Sheet, Touchable, StyledText } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { SECOND_MS } from '@/constants/time';
 import { useServices } from '@/contexts/ServicesContext';
@@ -27,13 +27,13 @@ function RecordingMeter(): ReactNode {
     <View style={styles.meter}>
       <View style={styles.heading}>
         <View style={styles.recordingDot} />
-        <Typography variant="label" color="textSecondary" headingLevel={1}>
+        <StyledText variant="label" color="textSecondary" headingLevel={1}>
           Recording
-        </Typography>
+        </StyledText>
       </View>
-      <Typography variant="display" role="timer" align="center" style={styles.timer}>
+      <StyledText variant="display" role="timer" align="center" style={styles.timer}>
         {formatDuration(durationMs / SECOND_MS)}
-      </Typography>
+      </StyledText>
       <View accessible role="img" aria-label="Microphone level">
         <Waveform
           levels={[...padding, ...recentLevels]}
@@ -41,7 +41,7 @@ function RecordingMeter(): ReactNode {
           height={LIVE_WAVEFORM_HEIGHT}
         />
       </View>
-      <Typography
+      <StyledText
         variant={isNearLimit ? 'captionStrong' : 'caption'}
         color={isNearLimit ? 'brandText' : 'textSecondary'}
         align="center"
@@ -50,7 +50,7 @@ function RecordingMeter(): ReactNode {
         {isNearLimit
           ? `Nearly full. It stops and saves at ${timeLimit}.`
           : 'It keeps going if you switch apps.'}
-      </Typography>
+      </StyledText>
     </View>
   );
 }
@@ -77,13 +77,13 @@ export function RecorderSheet(): ReactNode {
         <View style={[styles.circle, styles.cancelCircle]}>
           <Icon name="close" size="lg" />
         </View>
-        <Typography variant="label">Cancel</Typography>
+        <StyledText variant="label">Cancel</StyledText>
       </Touchable>
       <Touchable aria-label="Stop" onPress={recording.stopRecording} style={styles.control}>
         <View style={[styles.circle, styles.stopCircle]}>
           <Icon name="stop" size="lg" color="onBrand" />
         </View>
-        <Typography variant="label">Stop</Typography>
+        <StyledText variant="label">Stop</StyledText>
       </Touchable>
     </View>
   );

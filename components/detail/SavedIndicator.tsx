@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Typography } from '@/components/ui';
+import { StyledText } from '@/components/ui';
 import { DURATION_MS } from '@/design';
 
 import { useStyles } from './SavedIndicator.styles';
@@ -23,9 +23,9 @@ export function SavedIndicator({ label, isVisible }: SavedIndicatorProps): React
     <View style={{ minWidth }} onLayout={(event) => setMinWidth(event.nativeEvent.layout.width)}>
       {isVisible && (
         <Animated.View entering={FadeIn.delay(ENTERING_DELAY_MS).duration(DURATION_MS.fast)}>
-          <Typography variant="caption" color="textSecondary" style={styles.label}>
+          <StyledText variant="caption" color="textSecondary" style={styles.label}>
             {label}
-          </Typography>
+          </StyledText>
         </Animated.View>
       )}
     </View>

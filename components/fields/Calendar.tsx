@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, type IconName, Touchable, Typography } from '@/components/ui';
+import { IconButton, type IconName, Touchable, StyledText } from '@/components/ui';
 import { getToggleStateProps } from '@/components/ui/toggleState';
 import { useDateFormatter, useLocale, useToday } from '@/hooks/useClock';
 import { serializeDueAt } from '@/utils/dueAt';
@@ -41,12 +41,12 @@ function DayCell({
         collapsable={false}
         style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
       >
-        <Typography
+        <StyledText
           variant={isSelected || isToday ? 'bodyStrong' : 'body'}
           color={isSelected ? 'onBrand' : unselectedColor}
         >
           {day.displayLabel}
-        </Typography>
+        </StyledText>
       </View>
     </Touchable>
   );
@@ -83,15 +83,15 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       <View style={styles.row}>
         {renderStepButton('Previous year', 'play-back-outline', -12)}
         {renderStepButton('Previous month', 'chevron-back', -1)}
-        <Typography variant="title" align="center" aria-live="polite" style={styles.label}>
+        <StyledText variant="title" align="center" aria-live="polite" style={styles.label}>
           {calendarRowMonth}
-        </Typography>
+        </StyledText>
         {renderStepButton('Next month', 'chevron-forward', 1)}
         {renderStepButton('Next year', 'play-forward-outline', 12)}
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weekDaysList.map((initial, index) => (
-          <Typography
+          <StyledText
             key={index}
             variant="captionStrong"
             color="textSecondary"
@@ -99,7 +99,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
             style={styles.label}
           >
             {initial}
-          </Typography>
+          </StyledText>
         ))}
       </View>
       {weeksList.map((week, index) => (

@@ -1,12 +1,12 @@
 import { type ComponentProps, Fragment, type ReactNode } from 'react';
 
-import { Typography } from '@/components/ui';
+import { StyledText } from '@/components/ui';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { findLinks } from '@/utils/links';
 
 import { useStyles } from './LinkedText.styles';
 
-interface LinkedTextProps extends Omit<ComponentProps<typeof Typography>, 'children'> {
+interface LinkedTextProps extends Omit<ComponentProps<typeof StyledText>, 'children'> {
   text: string;
 }
 
@@ -17,11 +17,11 @@ export function LinkedText({ text, ...typographyProps }: LinkedTextProps): React
   const links = findLinks(text);
 
   return (
-    <Typography {...typographyProps}>
+    <StyledText {...typographyProps}>
       {links.map((link, index) => (
         <Fragment key={link.start}>
           {text.slice(links[index - 1]?.end ?? 0, link.start)}
-          <Typography
+          <StyledText
             role="link"
             variant={typographyProps.variant}
             color="brandText"
@@ -29,10 +29,10 @@ export function LinkedText({ text, ...typographyProps }: LinkedTextProps): React
             onPress={() => openLink(link.url)}
           >
             {link.text}
-          </Typography>
+          </StyledText>
         </Fragment>
       ))}
       {text.slice(links.at(-1)?.end ?? 0)}
-    </Typography>
+    </StyledText>
   );
 }

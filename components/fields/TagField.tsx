@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, Icon, TextField, Typography } from '@/components/ui';
+import { Chip, ChipRow, Icon, TextField, StyledText } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -95,9 +95,9 @@ export function TagField({ value, onChange }: TagFieldProps): ReactNode {
         />
       </ChipRow>
       {!fitsTagLimit(inputText) && (
-        <Typography variant="caption" color="dangerText" role="alert" style={styles.error}>
+        <StyledText variant="caption" color="dangerText" role="alert" style={styles.error}>
           A tag can have up to {LIMITS.maxTagLength} characters.
-        </Typography>
+        </StyledText>
       )}
       {hasBeenFocused && completions.length > 0 && (
         <ChipRow label="Suggested tags" isScrollable style={styles.completions}>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, IconButton, TextField, Typography } from '@/components/ui';
+import { Chip, ChipRow, IconButton, TextField, StyledText } from '@/components/ui';
 import { useDateFormatter, useLocale } from '@/hooks/useClock';
 import {
   buildClockTimeInput,
@@ -65,9 +65,9 @@ export function TimePicker({ initialValue, onChange }: TimePickerProps): ReactNo
             style={styles.digits}
             {...DIGIT_FIELD_PROPS}
           />
-          <Typography variant="headline" aria-hidden>
+          <StyledText variant="headline" aria-hidden>
             :
-          </Typography>
+          </StyledText>
           <TextField
             label="Minute"
             value={input.minuteText}
@@ -94,9 +94,9 @@ export function TimePicker({ initialValue, onChange }: TimePickerProps): ReactNo
         )}
       </View>
       {clockTime === null && (
-        <Typography variant="caption" color="dangerText" align="center" role="alert">
+        <StyledText variant="caption" color="dangerText" align="center" role="alert">
           Use {uses24HourClock ? '0 to 23' : '1 to 12'} for the hour and 0 to 59 for the minute.
-        </Typography>
+        </StyledText>
       )}
       <ChipRow label="Common times" style={styles.presets}>
         {PRESET_TIMES.map((time) => (

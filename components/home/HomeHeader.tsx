@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { SearchPill } from '@/components/search/SearchPill';
-import { HeaderBar, IconButton, Touchable, Typography } from '@/components/ui';
+import { HeaderBar, IconButton, Touchable, StyledText } from '@/components/ui';
 
 import { useStyles } from './HomeHeader.styles';
 
@@ -13,9 +13,9 @@ export function HomeHeader(): ReactNode {
   return (
     <>
       <HeaderBar>
-        <Typography variant="display" headingLevel={1} style={styles.title}>
+        <StyledText variant="display" headingLevel={1} style={styles.title}>
           OhAlso
-        </Typography>
+        </StyledText>
         <IconButton
           icon="trash-outline"
           label="Trash"
@@ -33,7 +33,7 @@ export function HomeHeader(): ReactNode {
         onPress={() => navigation.navigate('Search')}
       >
         <SearchPill>
-          <Typography color="textSecondary">Search</Typography>
+          <StyledText color="textSecondary">Search</StyledText>
         </SearchPill>
       </Touchable>
     </>

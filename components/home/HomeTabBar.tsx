@@ -2,7 +2,7 @@ import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs
 import { type ReactNode, useState } from 'react';
 import { Animated, type LayoutRectangle, View } from 'react-native';
 
-import { Icon, Touchable, Typography } from '@/components/ui';
+import { Icon, Touchable, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 
 import { INDICATOR_WIDTH, useStyles } from './HomeTabBar.styles';
@@ -46,9 +46,9 @@ export function HomeTabBar({ state, navigation, position }: MaterialTopTabBarPro
               style={styles.tab}
             >
               {icon && <Icon name={icon} color={color} />}
-              <Typography variant="label" color={color}>
+              <StyledText variant="label" color={color}>
                 {route.name}
-              </Typography>
+              </StyledText>
             </Touchable>
           );
         })}

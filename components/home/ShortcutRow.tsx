@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName, Touchable, Typography } from '@/components/ui';
+import { Icon, type IconName, Touchable, StyledText } from '@/components/ui';
 import { formatCount } from '@/utils/items';
 
 import { useStyles } from './ShortcutRow.styles';
@@ -25,13 +25,13 @@ export function ShortcutRow({ icon, title, count, onPress }: ShortcutRowProps): 
       style={styles.row}
     >
       <Icon name={icon} color="brandText" />
-      <Typography variant="label" color="textSecondary" style={styles.title}>
+      <StyledText variant="label" color="textSecondary" style={styles.title}>
         {title}
-      </Typography>
+      </StyledText>
       {countText !== null && (
-        <Typography variant="caption" color="textSecondary">
+        <StyledText variant="caption" color="textSecondary">
           {countText}
-        </Typography>
+        </StyledText>
       )}
       <Icon name="chevron-forward" size="sm" color="outline" />
     </Touchable>

@@ -10,7 +10,7 @@ import {
 } from '@/components/capture/suggestionSummary';
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
-import { IconButton, ListRow, Typography } from '@/components/ui';
+import { IconButton, ListRow, StyledText } from '@/components/ui';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useScheduledReminder } from '@/hooks/capture/useScheduledReminder';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
@@ -74,9 +74,9 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
         title={title}
         titleLineCount={3}
         subtitle={
-          <Typography variant="caption" color="textSecondary">
+          <StyledText variant="caption" color="textSecondary">
             {subtitle}
-          </Typography>
+          </StyledText>
         }
         label={`${title}, ${subtitle}, ${source.label}`}
         trailing={

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, Card, Sheet, TextField, Typography } from '@/components/ui';
+import { Button, Card, Sheet, TextField, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -52,11 +52,11 @@ export function AddToMemorySheet({ capture, onClose, onAdded }: AddToMemorySheet
         </Card>
       ))}
       {choices.data?.length === 0 && (
-        <Typography color="textSecondary">
+        <StyledText color="textSecondary">
           {hasSearchText
             ? 'No memory has those words.'
             : 'No memories yet. Make Memory starts the first one.'}
-        </Typography>
+        </StyledText>
       )}
       {choices.isError && (
         <Button

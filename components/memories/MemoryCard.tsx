@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, Typography } from '@/components/ui';
+import { Badge, Card, Icon, StyledText } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import type { Memory } from '@/types/items';
@@ -24,13 +24,13 @@ export function MemoryPreview({ memory, lineCount = 3 }: MemoryPreviewProps): Re
   const bodyPreview = abbreviateText(memory.body.trim(), MAX_PREVIEW_LENGTH).replace(/\n+/g, '\n');
   return (
     <View style={styles.preview}>
-      <Typography variant="bodyStrong" numberOfLines={lineCount}>
+      <StyledText variant="bodyStrong" numberOfLines={lineCount}>
         {memory.title}
-      </Typography>
+      </StyledText>
       {bodyPreview !== '' && (
-        <Typography color="textSecondary" numberOfLines={lineCount}>
+        <StyledText color="textSecondary" numberOfLines={lineCount}>
           {bodyPreview}
-        </Typography>
+        </StyledText>
       )}
     </View>
   );
@@ -49,14 +49,14 @@ export function MemoryCard({ memory, ...selectableProps }: MemoryCardProps): Rea
         <MemoryPreview memory={memory} />
         <View style={styles.footer}>
           {memory.pinnedAt !== null && <Badge label="Pinned" icon="pin" tone="brand" />}
-          <Typography variant="caption" color="textSecondary">
+          <StyledText variant="caption" color="textSecondary">
             {formatTimestamp(memory.createdAt)}
-          </Typography>
+          </StyledText>
           {memory.audioPath !== null && <Icon name="mic-outline" size="sm" color="textSecondary" />}
           {memory.tags.length > 0 && (
-            <Typography variant="caption" color="brandText" numberOfLines={2} style={styles.tags}>
+            <StyledText variant="caption" color="brandText" numberOfLines={2} style={styles.tags}>
               {formatTagList(memory.tags)}
-            </Typography>
+            </StyledText>
           )}
         </View>
       </Card>

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Icon, Touchable, Typography } from '@/components/ui';
+import { Button, Card, Icon, Touchable, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDateFormatter, useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -40,12 +40,12 @@ function ReturningMemoryCard({ memory }: { memory: Memory }): ReactNode {
       <Card style={styles.card}>
         <View style={styles.heading}>
           <Icon name="sparkles" size="sm" color="brandText" />
-          <Typography variant="captionStrong" color="brandText" style={styles.headingText}>
+          <StyledText variant="captionStrong" color="brandText" style={styles.headingText}>
             Remember this?
-          </Typography>
-          <Typography variant="caption" color="textSecondary">
+          </StyledText>
+          <StyledText variant="caption" color="textSecondary">
             {formatTimestamp(memory.createdAt)}
-          </Typography>
+          </StyledText>
         </View>
         <Touchable onPress={() => navigation.navigate('MemoryDetail', { id })} style={styles.body}>
           <MemoryPreview memory={memory} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getInertProps, ScrollArea, Typography } from '@/components/ui';
+import { getInertProps, ScrollArea, StyledText } from '@/components/ui';
 
 import { useStyles } from './OnboardingCard.styles';
 import type { OnboardingPage } from './onboardingPages';
@@ -20,10 +20,10 @@ export function OnboardingCard({ page, width, isCurrent }: OnboardingCardProps):
         <View style={styles.illustrationCard} aria-hidden>
           <View style={styles.illustration}>{page.illustration}</View>
         </View>
-        <Typography variant="display" headingLevel={2}>
+        <StyledText variant="display" headingLevel={2}>
           {page.title}
-        </Typography>
-        <Typography color="textSecondary">{page.message}</Typography>
+        </StyledText>
+        <StyledText color="textSecondary">{page.message}</StyledText>
         {page.offer ? <View style={styles.offer}>{page.offer}</View> : null}
       </ScrollArea>
     </View>

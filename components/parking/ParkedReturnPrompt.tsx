@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Touchable, Typography } from '@/components/ui';
+import { Button, Card, Touchable, StyledText } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToday } from '@/hooks/useClock';
@@ -36,12 +36,12 @@ export function ParkedReturnPrompt(): ReactNode {
           onPress={() => navigation.navigate(DETAIL_ROUTES[item.type], { id: item.id })}
           style={styles.body}
         >
-          <Typography variant="captionStrong" color="textSecondary">
+          <StyledText variant="captionStrong" color="textSecondary">
             Back from Parked · {items.length === 1 ? 'last one' : `${items.length} left`} today
-          </Typography>
-          <Typography variant="bodyStrong" numberOfLines={2} aria-live="polite">
+          </StyledText>
+          <StyledText variant="bodyStrong" numberOfLines={2} aria-live="polite">
             {getItemTitle(item)}
-          </Typography>
+          </StyledText>
         </Touchable>
         <View style={styles.actions}>
           <Button

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, Icon, type IconName, SettingsRow, Sheet, Typography } from '@/components/ui';
+import { Button, Icon, type IconName, SettingsRow, Sheet, StyledText } from '@/components/ui';
 import { type QuickAccessControl, useQuickAccess } from '@/hooks/useQuickAccess';
 import { useRunAction } from '@/hooks/useRunAction';
 
@@ -77,7 +77,7 @@ export function QuickAccessRow({ control }: { control: QuickAccessControl }): Re
         onClose={closeSteps}
       >
         {manualSteps.map((step, index) => (
-          <Typography key={step}>{`${index + 1}. ${step}`}</Typography>
+          <StyledText key={step}>{`${index + 1}. ${step}`}</StyledText>
         ))}
       </Sheet>
     </>

@@ -7,7 +7,7 @@ import {
   SettingsGroup,
   Sheet,
   SwitchRow,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
@@ -74,9 +74,9 @@ export function CustomRepeatSheet({
       onClose={onClose}
       footer={
         <>
-          <Typography variant="bodyStrong" align="center" aria-live="polite">
+          <StyledText variant="bodyStrong" align="center" aria-live="polite">
             {describeRepeat({ ...repeat, dueAt: start }, formatter)}
-          </Typography>
+          </StyledText>
           <Button label="Set repeat" onPress={saveRepeat} />
         </>
       }

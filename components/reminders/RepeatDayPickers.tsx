@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, Touchable, Typography } from '@/components/ui';
+import { Chip, ChipRow, Touchable, StyledText } from '@/components/ui';
 import { useLocale } from '@/hooks/useClock';
 import { DAYS_PER_WEEK } from '@/services/repeats/calendar';
 import { describeRuleDays, formatWeekday } from '@/services/repeats/describeRepeat';
@@ -36,7 +36,7 @@ export function WeekdayPicker({ rule, start, onChange }: DayPickerProps): ReactN
 
   return (
     <View>
-      <Typography>On</Typography>
+      <StyledText>On</StyledText>
       <View role="group" aria-label="Days of the week" style={styles.weekdays}>
         {weekdays.map((weekday) => {
           const isSelected = selectedWeekdays.includes(weekday);
@@ -49,9 +49,9 @@ export function WeekdayPicker({ rule, start, onChange }: DayPickerProps): ReactN
               style={styles.touchArea}
             >
               <View style={[styles.weekday, isSelected && styles.selectedWeekday]}>
-                <Typography variant="captionStrong" color={isSelected ? 'onBrand' : 'text'}>
+                <StyledText variant="captionStrong" color={isSelected ? 'onBrand' : 'text'}>
                   {formatWeekday(weekday, 'ddd')}
-                </Typography>
+                </StyledText>
               </View>
             </Touchable>
           );
@@ -70,7 +70,7 @@ export function MonthDayPicker({ rule, start, onChange }: DayPickerProps): React
 
   return (
     <View>
-      <Typography>On</Typography>
+      <StyledText>On</StyledText>
       <ChipRow label="Day in the month">
         {listMonthPatterns(start).map((pattern) => {
           const label = getPatternLabel({ ...rule, ...pattern });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, TextField, Typography } from '@/components/ui';
+import { IconButton, TextField, StyledText } from '@/components/ui';
 
 import { useStyles } from './Stepper.styles';
 
@@ -25,7 +25,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      <Typography style={styles.label}>{label}</Typography>
+      <StyledText style={styles.label}>{label}</StyledText>
       <View style={styles.controls}>
         <IconButton
           icon="remove"

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, ListRow, Typography } from '@/components/ui';
+import { Badge, ListRow, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { TextSegment } from '@/services/search/highlighting';
@@ -11,7 +11,7 @@ import type { Item } from '@/types/items';
 import { useStyles } from './SearchResultRow.styles';
 
 interface HighlightedTextProps extends Pick<
-  ComponentProps<typeof Typography>,
+  ComponentProps<typeof StyledText>,
   'variant' | 'color'
 > {
   segments: TextSegment[];
@@ -20,17 +20,17 @@ interface HighlightedTextProps extends Pick<
 function HighlightedText({ segments, variant, color }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
   return (
-    <Typography variant={variant} color={color} numberOfLines={2}>
+    <StyledText variant={variant} color={color} numberOfLines={2}>
       {segments.map(({ text, isMatch }, index) =>
         isMatch ? (
-          <Typography key={index} variant={variant} testID="search-match" style={styles.match}>
+          <StyledText key={index} variant={variant} testID="search-match" style={styles.match}>
             {text}
-          </Typography>
+          </StyledText>
         ) : (
           text
         ),
       )}
-    </Typography>
+    </StyledText>
   );
 }
 
@@ -62,7 +62,7 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps): React
       <View style={styles.badges}>
         <Badge label={name} />
         {item.type !== 'memory' && item.parkedAt ? (
-          <Badge label="Parked" icon="leaf-outline" />
+          <Badge label="Parked" icon="archive-outline" />
         ) : null}
         {task?.doneAt ? <Badge label="Done" icon="checkmark" tone="success" /> : null}
         {task?.dueAt && !task.doneAt ? (

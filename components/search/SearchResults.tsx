@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Button, EmptyState, PagedListView, Typography } from '@/components/ui';
+import { Button, EmptyState, PagedListView, StyledText } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { type SearchRequest, useSearch } from '@/hooks/useSearch';
 import type { SearchResult } from '@/services/search/searchPreview';
@@ -39,7 +39,7 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
   return (
     <>
       <View style={styles.summary}>
-        <Typography
+        <StyledText
           variant="caption"
           color="textSecondary"
           aria-live="polite"
@@ -47,7 +47,7 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
         >
           {search.status === 'success' &&
             (isPartialMatch ? 'Nothing has all those words. These come close.' : countText)}
-        </Typography>
+        </StyledText>
         {trashCount > 0 && (
           <Button
             variant="text"

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Banner, Button, Card, SectionHeader, TextField } from '@/components/ui';
+import { Banner, Button, Card, GroupHeading, TextField } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAiConnectionForm } from '@/hooks/sorting/useAiConnectionForm';
 import type { AiConnectionInput } from '@/services/sorting/connectionInput';
@@ -56,7 +56,7 @@ export function AiConnectionCard(): ReactNode {
 
   return (
     <View style={styles.section}>
-      <SectionHeader title="Server" style={styles.header} />
+      <GroupHeading title="Server" style={styles.header} />
       <Card style={styles.card}>
         <TextField
           label="Address"

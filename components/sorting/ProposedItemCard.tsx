@@ -16,7 +16,7 @@ import {
   IconButton,
   SettingsGroup,
   Touchable,
-  Typography,
+  StyledText,
 } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
@@ -139,14 +139,14 @@ export function ProposedItemCard({
             style={styles.detailsToggle}
             onPress={() => setIsExpanded(!isExpanded)}
           >
-            <Typography
+            <StyledText
               variant="caption"
               color="textSecondary"
               numberOfLines={2}
               style={styles.summary}
             >
               {isExpanded ? 'Hide details' : summarizeDetails(item, formatter)}
-            </Typography>
+            </StyledText>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="outline" />
           </Touchable>
         )}

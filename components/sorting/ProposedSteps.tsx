@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Icon, Touchable, Typography } from '@/components/ui';
+import { Button, Icon, Touchable, StyledText } from '@/components/ui';
 import { formatQuantity } from '@/utils/quantity';
 
 import { useStyles } from './ProposedSteps.styles';
@@ -26,9 +26,9 @@ export function ProposedSteps({ steps, onAccept, onDismiss }: ProposedStepsProps
 
   return (
     <View role="group" aria-label="Suggested steps" style={styles.panel}>
-      <Typography variant="label" aria-live="polite">
+      <StyledText variant="label" aria-live="polite">
         Suggested steps
-      </Typography>
+      </StyledText>
       {steps.map((step) => {
         const isSelected = selectedSteps.includes(step);
         return (
@@ -45,9 +45,9 @@ export function ProposedSteps({ steps, onAccept, onDismiss }: ProposedStepsProps
               size="lg"
               color={isSelected ? 'brandText' : 'outline'}
             />
-            <Typography color={isSelected ? 'text' : 'textSecondary'} style={styles.stepText}>
+            <StyledText color={isSelected ? 'text' : 'textSecondary'} style={styles.stepText}>
               {step}
-            </Typography>
+            </StyledText>
           </Touchable>
         );
       })}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { OriginalCaptureCard } from '@/components/capture/OriginalCaptureCard';
 import { EditorScreen } from '@/components/detail/EditorScreen';
-import { Button, Icon, Typography } from '@/components/ui';
+import { Button, Icon, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useProposalEditor } from '@/hooks/sorting/useProposalEditor';
 import { useDateFormatter } from '@/hooks/useClock';
@@ -83,9 +83,9 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
       <OriginalCaptureCard capture={capture} />
       <View style={styles.originNote}>
         <Icon name={originNote.icon} size="sm" color="brandText" />
-        <Typography variant="caption" color="textSecondary" style={styles.originText}>
+        <StyledText variant="caption" color="textSecondary" style={styles.originText}>
           {originNote.text}
-        </Typography>
+        </StyledText>
       </View>
       <View>
         {proposal.items.map((item, index) => {

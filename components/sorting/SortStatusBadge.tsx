@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Button, LiveRegion, Typography } from '@/components/ui';
+import { Badge, Button, LiveRegion, StyledText } from '@/components/ui';
 import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import type { Capture } from '@/types/items';
@@ -29,9 +29,9 @@ export function SortStatusBadge({ capture }: { capture: Capture }): ReactNode {
       <View style={styles.failure}>
         <LiveRegion style={styles.failureText}>
           <Badge label="Couldn't sort — try again" icon="alert-circle-outline" tone="danger" />
-          <Typography variant="caption" color="textSecondary">
+          <StyledText variant="caption" color="textSecondary">
             {capture.error}
-          </Typography>
+          </StyledText>
         </LiveRegion>
         <Button
           label="Retry"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipRow, Sheet, Typography } from '@/components/ui';
+import { Chip, ChipRow, Sheet, StyledText } from '@/components/ui';
 import { listSplitWords, type SplitWord } from '@/services/sorting/proposalEditing';
 import type { ProposedItem } from '@/types/sorting';
 
@@ -19,7 +19,7 @@ export function SplitSheet({ item, onClose, onSplit }: SplitSheetProps): ReactNo
 
   return (
     <Sheet isOpen onClose={onClose} title="Split in two">
-      <Typography color="textSecondary">Tap the word where the second one starts.</Typography>
+      <StyledText color="textSecondary">Tap the word where the second one starts.</StyledText>
       <ChipRow label="Words">
         {listSplitWords(item).map((word, index) => (
           <Chip

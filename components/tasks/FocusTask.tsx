@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { LinkedText } from '@/components/fields/LinkedText';
-import { Button, Card, LiveRegion, ProgressBar, Typography } from '@/components/ui';
+import { Button, Card, LiveRegion, ProgressBar, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { DURATION_MS } from '@/design';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -23,9 +23,9 @@ function NextStepCard({ task }: { task: Task }): ReactNode {
 
   return (
     <Card>
-      <Typography variant="captionStrong" color="textSecondary">
+      <StyledText variant="captionStrong" color="textSecondary">
         {nextStep ? 'Next step' : 'Every step is done'}
-      </Typography>
+      </StyledText>
       {nextStep && (
         <View style={styles.stepRow}>
           <Checkbox
@@ -36,9 +36,9 @@ function NextStepCard({ task }: { task: Task }): ReactNode {
               void runAction(() => tasks.completeStep(task.id, nextStep.id), 'Step done')
             }
           />
-          <Typography variant="title" style={styles.stepText}>
+          <StyledText variant="title" style={styles.stepText}>
             {nextStep.text}
-          </Typography>
+          </StyledText>
         </View>
       )}
       <ProgressBar label="Steps done" progress={countDoneSteps(task.steps) / task.steps.length} />
@@ -52,9 +52,9 @@ export function FocusTask({ task }: { task: Task }): ReactNode {
   return (
     <Animated.View entering={FadeIn.duration(DURATION_MS.normal)} style={styles.container}>
       <LiveRegion style={styles.heading}>
-        <Typography variant="display" headingLevel={2}>
+        <StyledText variant="display" headingLevel={2}>
           {task.title}
-        </Typography>
+        </StyledText>
         <TaskSummary task={task} />
       </LiveRegion>
       {task.notes !== '' && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Typography } from '@/components/ui';
+import { Button, StyledText } from '@/components/ui';
 import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { FOLDED_OVERDUE_COUNT } from '@/hooks/useTaskSections';
@@ -35,9 +35,9 @@ export function OverdueFooter({ count, isFolded, onToggleFold }: OverdueFooterPr
         </View>
       )}
       <View style={[styles.row, styles.moveAllRow]}>
-        <Typography variant="captionStrong" color="textSecondary" style={styles.label}>
+        <StyledText variant="captionStrong" color="textSecondary" style={styles.label}>
           Move all to
-        </Typography>
+        </StyledText>
         <RescheduleChips subject="all" onSelect={(target) => void rescheduleOverdueTasks(target)} />
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, Typography } from '@/components/ui';
+import { ListRow, StyledText } from '@/components/ui';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { findNextStep } from '@/services/tasks/taskSteps';
@@ -27,14 +27,14 @@ export function TaskRow({ task, isOverdue, ...selectableProps }: TaskRowProps): 
   return (
     <ListRow
       title={
-        <Typography
+        <StyledText
           variant={isDone ? 'body' : 'bodyStrong'}
           color={isDone ? 'textSecondary' : 'text'}
           numberOfLines={2}
           style={isDone && styles.doneTitle}
         >
           {task.title}
-        </Typography>
+        </StyledText>
       }
       subtitle={nextStep && `Next: ${nextStep.text}`}
       icon={isSelecting ? 'ellipse-outline' : undefined}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, Touchable, Typography } from '@/components/ui';
+import { Icon, Touchable, StyledText } from '@/components/ui';
 import type { TaskSection } from '@/services/tasks/task.repository';
 import { formatCount } from '@/utils/items';
 
@@ -36,10 +36,10 @@ export function TaskSectionHeader({
       onPress={onToggle}
       style={styles.header}
     >
-      <Typography variant="label">{SECTION_TITLES[section]}</Typography>
-      <Typography variant="caption" color="textSecondary" style={styles.count}>
+      <StyledText variant="label">{SECTION_TITLES[section]}</StyledText>
+      <StyledText variant="caption" color="textSecondary" style={styles.count}>
         {formatCount(count)}
-      </Typography>
+      </StyledText>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="outline" />
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName, Typography } from '@/components/ui';
+import { Icon, type IconName, StyledText } from '@/components/ui';
 import { useDateFormatter, useToday } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { countDoneSteps } from '@/services/tasks/taskSteps';
@@ -23,9 +23,9 @@ function SummaryLabel({ icon, text, isHighlighted }: SummaryLabelProps): ReactNo
   return (
     <View style={styles.label}>
       {icon && <Icon name={icon} size="sm" color={color} />}
-      <Typography variant="caption" color={color} numberOfLines={2} style={styles.text}>
+      <StyledText variant="caption" color={color} numberOfLines={2} style={styles.text}>
         {text}
-      </Typography>
+      </StyledText>
     </View>
   );
 }

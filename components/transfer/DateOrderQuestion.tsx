@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, Chip, ChipRow, Typography } from '@/components/ui';
+import { Card, Chip, ChipRow, StyledText } from '@/components/ui';
 import { describeAmbiguousDate } from '@/services/transfer/importText';
 import type { ReadOptions } from '@/types/transfer';
 
@@ -25,7 +25,7 @@ export function DateOrderQuestion({
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <Typography>{describeAmbiguousDate(dateText)}</Typography>
+      <StyledText>{describeAmbiguousDate(dateText)}</StyledText>
       <ChipRow label="Date order">
         {CHOICES.map(({ dateOrder, label }) => (
           <Chip

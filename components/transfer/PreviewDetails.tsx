@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner, SettingsGroup, SwitchRow, Typography } from '@/components/ui';
+import { Banner, SettingsGroup, SwitchRow, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRunAction } from '@/hooks/useRunAction';
 import { FORMAT_NAMES } from '@/services/transfer/importText';
@@ -35,10 +35,10 @@ export function PreviewDetails({
   return (
     <>
       <View>
-        <Typography variant="headline" headingLevel={2}>
+        <StyledText variant="headline" headingLevel={2}>
           {formats.map((format) => FORMAT_NAMES[format]).join(', ')}
-        </Typography>
-        <Typography color="textSecondary">{preview.fileName}</Typography>
+        </StyledText>
+        <StyledText color="textSecondary">{preview.fileName}</StyledText>
       </View>
       {ambiguousDate !== null && (
         <DateOrderQuestion

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { joinDetails } from '@/components/capture/suggestionSummary';
-import { Card, ListRow, SettingsGroup, Sheet, Typography } from '@/components/ui';
+import { Card, ListRow, SettingsGroup, Sheet, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useDateFormatter } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
@@ -52,9 +52,9 @@ export function PreviewExamples({ records }: { records: FingerprintedRecord[] })
           onClose={() => setOpenRecord(null)}
         >
           <Card variant="sand">
-            <Typography>
+            <StyledText>
               {abbreviateText(formatRecordText(openRecord), MAX_DETAIL_LENGTH)}
-            </Typography>
+            </StyledText>
           </Card>
         </Sheet>
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Card, ProgressBar, Typography } from '@/components/ui';
+import { Button, Card, ProgressBar, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import type { TransferActivity } from '@/services/transfer/transferState';
 
@@ -18,14 +18,14 @@ export function TransferProgress({ phase, progress }: TransferActivity): ReactNo
   const { transfer } = useServices();
   return (
     <Card style={styles.card}>
-      <Typography variant="bodyStrong" aria-live="polite">
+      <StyledText variant="bodyStrong" aria-live="polite">
         {PHASE_LABELS[phase]}
-      </Typography>
+      </StyledText>
       <ProgressBar label={PHASE_LABELS[phase]} progress={progress} />
       {phase === 'importing' && (
-        <Typography variant="caption" color="textSecondary">
+        <StyledText variant="caption" color="textSecondary">
           You can keep using OhAlso while this runs.
-        </Typography>
+        </StyledText>
       )}
       {phase !== 'undoing' && (
         <Button variant="neutral" label="Cancel" onPress={transfer.cancelOperation} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmSheet, PagedListView, SelectionBar, Typography } from '@/components/ui';
+import { ConfirmSheet, PagedListView, SelectionBar, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PagedList } from '@/hooks/usePagedList';
@@ -73,9 +73,9 @@ export function TrashList({ list, note, emptyState }: TrashListProps): ReactNode
         keyExtractor={(item) => item.id}
         emptyState={emptyState}
         ListHeaderComponent={
-          <Typography variant="caption" color="textSecondary" style={styles.note}>
+          <StyledText variant="caption" color="textSecondary" style={styles.note}>
             {note}
-          </Typography>
+          </StyledText>
         }
         renderItem={({ item }) => (
           <TrashRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AudioPlayer } from '@/components/audio/AudioPlayer';
-import { Button, Card, Sheet, Typography } from '@/components/ui';
+import { Button, Card, Sheet, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -43,14 +43,14 @@ export function TrashPreviewSheet({
       }
     >
       <Card variant="sand">
-        <Typography variant={item.type === 'capture' ? 'body' : 'bodyStrong'} selectable>
+        <StyledText variant={item.type === 'capture' ? 'body' : 'bodyStrong'} selectable>
           {getItemTitle(item)}
-        </Typography>
-        {body.trim() !== '' && <Typography selectable>{body.trim()}</Typography>}
+        </StyledText>
+        {body.trim() !== '' && <StyledText selectable>{body.trim()}</StyledText>}
         {tags !== '' && (
-          <Typography variant="caption" color="textSecondary">
+          <StyledText variant="caption" color="textSecondary">
             {tags}
-          </Typography>
+          </StyledText>
         )}
         {item.audioPath ? (
           <AudioPlayer

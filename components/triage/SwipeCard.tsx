@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon, Typography } from '@/components/ui';
+import { Icon, StyledText } from '@/components/ui';
 import { playHaptic } from '@/hooks/haptics';
 import { getSwipeChoice, type TriageChoice } from '@/services/triage/triageRules';
 
@@ -92,9 +92,9 @@ export function SwipeCard({ onChoose, children }: SwipeCardProps): ReactNode {
       {pendingChoice && (
         <View style={styles.choiceLabel} aria-hidden>
           <Icon name={TRIAGE_CHOICES[pendingChoice].icon} size="lg" color="textInverse" />
-          <Typography variant="title" color="textInverse">
+          <StyledText variant="title" color="textInverse">
             {TRIAGE_CHOICES[pendingChoice].name}
-          </Typography>
+          </StyledText>
         </View>
       )}
     </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OriginalCaptureCard } from '@/components/capture/OriginalCaptureCard';
 import { ProposalCard } from '@/components/capture/ProposalCard';
-import { Icon, Touchable, Typography } from '@/components/ui';
+import { Icon, Touchable, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { SPACING } from '@/design';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
@@ -94,9 +94,9 @@ export function TriageStep({ initialCapture, onDecide }: TriageStepProps): React
               style={[styles.button, choice === suggestedType && styles.suggestedButton]}
             >
               <Icon name={icon} size="lg" color={color} />
-              <Typography variant="bodyStrong" color={color}>
+              <StyledText variant="bodyStrong" color={color}>
                 {name}
-              </Typography>
+              </StyledText>
             </Touchable>
           );
         })}

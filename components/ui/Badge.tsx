@@ -5,7 +5,7 @@ import { type Tone, TONES, useTheme } from '@/design';
 
 import { useStyles } from './Badge.styles';
 import { Icon, type IconName } from './Icon';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface BadgeProps {
   label: string;
@@ -20,9 +20,9 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size="xs" color={foreground} />}
-      <Typography variant="badge" color={foreground} style={styles.label}>
+      <StyledText variant="badge" color={foreground} style={styles.label}>
         {label}
-      </Typography>
+      </StyledText>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useStyles } from './Banner.styles';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { LiveRegion } from './LiveRegion';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface BannerProps {
   message: string;
@@ -39,8 +39,8 @@ export function Banner({
       <View style={styles.content}>
         <Icon name={icon} color={foreground} />
         <LiveRegion style={styles.textColumn}>
-          {title ? <Typography variant="label">{title}</Typography> : null}
-          <Typography variant="caption">{message}</Typography>
+          {title ? <StyledText variant="label">{title}</StyledText> : null}
+          <StyledText variant="caption">{message}</StyledText>
         </LiveRegion>
       </View>
       {(action || secondaryAction) && (

@@ -6,8 +6,8 @@ import { useTheme } from '@/design';
 import { useStyles } from './Button.styles';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
+import { StyledText } from './StyledText';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Typography } from './Typography';
 
 export interface ButtonAction {
   label: string;
@@ -53,14 +53,14 @@ export function Button({
       >
         {isBusy && <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />}
         {icon && !isBusy && <Icon name={icon} size={isSmall ? 'sm' : 'md'} color={foreground} />}
-        <Typography
+        <StyledText
           variant={isSmall ? 'label' : 'bodyStrong'}
           color={foreground}
           align="center"
           style={styles.label}
         >
           {label}
-        </Typography>
+        </StyledText>
       </View>
     </Touchable>
   );

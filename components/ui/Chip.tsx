@@ -6,9 +6,9 @@ import { formatCount } from '@/utils/items';
 
 import { useStyles } from './Chip.styles';
 import { Icon, type IconName } from './Icon';
+import { StyledText } from './StyledText';
 import { getToggleStateProps } from './toggleState';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Typography } from './Typography';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -42,17 +42,17 @@ export function Chip({
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size="sm" color={isSelected ? 'onBrand' : 'brandText'} />}
-        <Typography
+        <StyledText
           variant="captionStrong"
           color={isSelected ? 'onBrand' : 'text'}
           style={styles.label}
         >
           {label}
-        </Typography>
+        </StyledText>
         {countText !== null && (
-          <Typography variant="caption" color={detailColor}>
+          <StyledText variant="caption" color={detailColor}>
             {countText}
-          </Typography>
+          </StyledText>
         )}
         {trailingIcon && <Icon name={trailingIcon} size="sm" color={detailColor} />}
       </View>

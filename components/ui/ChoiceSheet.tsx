@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useStyles } from './ChoiceSheet.styles';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
+import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 export interface Choice<Value> {
   value: Value;
@@ -57,11 +57,11 @@ export function ChoiceSheet<Value>({
                 color={isSelected ? 'brandText' : 'outline'}
               />
               <View style={styles.textColumn}>
-                <Typography variant={isSelected ? 'bodyStrong' : 'body'}>{label}</Typography>
+                <StyledText variant={isSelected ? 'bodyStrong' : 'body'}>{label}</StyledText>
                 {description ? (
-                  <Typography variant="caption" color="textSecondary">
+                  <StyledText variant="caption" color="textSecondary">
                     {description}
-                  </Typography>
+                  </StyledText>
                 ) : null}
               </View>
             </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -48,10 +48,10 @@ export function ConfirmSheet({
         </>
       }
     >
-      <Typography variant="headline" headingLevel={1}>
+      <StyledText variant="headline" headingLevel={1}>
         {title}
-      </Typography>
-      <Typography color="textSecondary">{message}</Typography>
+      </StyledText>
+      <StyledText color="textSecondary">{message}</StyledText>
     </Sheet>
   );
 }

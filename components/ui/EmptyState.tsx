@@ -5,7 +5,7 @@ import { Button, type ButtonAction } from './Button';
 import { useStyles } from './EmptyState.styles';
 import { Icon, type IconName } from './Icon';
 import { ScrollArea } from './ScrollArea';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -34,13 +34,13 @@ export function EmptyState({
         <View style={styles.largeDot} />
         <View style={styles.smallDot} />
       </View>
-      <Typography variant="title" align="center" headingLevel={headingLevel}>
+      <StyledText variant="title" align="center" headingLevel={headingLevel}>
         {title}
-      </Typography>
+      </StyledText>
       {message ? (
-        <Typography color="textSecondary" align="center" style={styles.message}>
+        <StyledText color="textSecondary" align="center" style={styles.message}>
           {message}
-        </Typography>
+        </StyledText>
       ) : null}
       {action && <Button variant="tonal" style={styles.action} {...action} />}
     </ScrollArea>

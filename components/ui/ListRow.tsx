@@ -6,9 +6,9 @@ import type { Tone } from '@/design';
 import type { IconName } from './Icon';
 import { useStyles } from './ListRow.styles';
 import { RoundIcon } from './RoundIcon';
+import { StyledText } from './StyledText';
 import { getToggleStateProps } from './toggleState';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 interface ListRowProps {
   /** A string gets the row's text style; any other node is rendered as it is. */
@@ -75,29 +75,29 @@ export function ListRow({
             <View style={styles.titleLine}>
               <View style={styles.title}>
                 {typeof title === 'string' ? (
-                  <Typography variant="bodyStrong" numberOfLines={titleLineCount}>
+                  <StyledText variant="bodyStrong" numberOfLines={titleLineCount}>
                     {title}
-                  </Typography>
+                  </StyledText>
                 ) : (
                   title
                 )}
               </View>
               {meta ? (
-                <Typography
+                <StyledText
                   variant="caption"
                   color="textSecondary"
 
                   style={styles.meta}
                 >
                   {meta}
-                </Typography>
+                </StyledText>
               ) : null}
             </View>
             {typeof subtitle === 'string'
               ? subtitle !== '' && (
-                  <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+                  <StyledText variant="caption" color="textSecondary" numberOfLines={2}>
                     {subtitle}
-                  </Typography>
+                  </StyledText>
                 )
               : subtitle}
             {children}

@@ -9,7 +9,7 @@ import { useToastClearance } from '@/hooks/useToastClearance';
 import { HeaderBackButton, HeaderBar } from './HeaderBar';
 import { useStyles } from './Screen.styles';
 import { useOverflowFocusProps } from './ScrollArea';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface ScreenProps {
   title: string;
@@ -44,9 +44,9 @@ export function Screen({
       <HeaderBar>
         <HeaderBackButton />
         <View style={styles.titleLine}>
-          <Typography variant="headline" headingLevel={1} style={styles.title}>
+          <StyledText variant="headline" headingLevel={1} style={styles.title}>
             {title}
-          </Typography>
+          </StyledText>
           <View style={styles.actions}>{actions}</View>
         </View>
       </HeaderBar>

@@ -8,7 +8,7 @@ import type { Selection } from '@/hooks/useSelection';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { useStyles } from './SelectionBar.styles';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 /** With more actions, a 320 px screen has room only for the number. */
 const MAX_ACTIONS_BESIDE_FULL_LABEL = 3;
@@ -45,7 +45,7 @@ function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode 
         color="onBrand"
         onPress={selection.clearSelection}
       />
-      <Typography
+      <StyledText
         variant="title"
         color="onBrand"
         headingLevel={1}
@@ -53,7 +53,7 @@ function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode 
         aria-live="polite"
       >
         {actions.length > MAX_ACTIONS_BESIDE_FULL_LABEL ? selectedCount : countLabel}
-      </Typography>
+      </StyledText>
       <View style={styles.actions}>
         {actions.map((action) => (
           <IconButton

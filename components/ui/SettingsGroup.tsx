@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SectionHeader } from './SectionHeader';
+import { GroupHeading } from './GroupHeading';
 import { useStyles } from './SettingsGroup.styles';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface SettingsGroupProps {
   title?: string;
@@ -16,14 +16,14 @@ export function SettingsGroup({ title, footnote, children }: SettingsGroupProps)
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {title ? <SectionHeader title={title} style={styles.caption} /> : null}
+      {title ? <GroupHeading title={title} style={styles.caption} /> : null}
       <View style={styles.card}>
         <View style={styles.rows}>{children}</View>
       </View>
       {footnote ? (
-        <Typography variant="caption" color="textSecondary" style={styles.caption}>
+        <StyledText variant="caption" color="textSecondary" style={styles.caption}>
           {footnote}
-        </Typography>
+        </StyledText>
       ) : null}
     </View>
   );

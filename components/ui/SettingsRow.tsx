@@ -5,9 +5,9 @@ import { playHaptic } from '@/hooks/haptics';
 
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './SettingsRow.styles';
+import { StyledText } from './StyledText';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 interface RowContentProps {
   icon: IconName;
@@ -35,17 +35,17 @@ function RowContent({
       <Icon name={icon} color={isDestructive ? 'dangerText' : 'brandText'} />
       <View style={styles.texts}>
         <View style={[styles.titleColumn, Boolean(description) && styles.describedTitleColumn]}>
-          <Typography color={isDestructive ? 'dangerText' : 'text'}>{title}</Typography>
+          <StyledText color={isDestructive ? 'dangerText' : 'text'}>{title}</StyledText>
           {description ? (
-            <Typography variant="caption" color="textSecondary">
+            <StyledText variant="caption" color="textSecondary">
               {description}
-            </Typography>
+            </StyledText>
           ) : null}
         </View>
         {value ? (
-          <Typography color="textSecondary" style={styles.value}>
+          <StyledText color="textSecondary" style={styles.value}>
             {value}
-          </Typography>
+          </StyledText>
         ) : null}
       </View>
     </>

@@ -7,7 +7,7 @@ import { useScreenBlur } from '@/hooks/useScreenBlur';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollArea';
 import { useStyles } from './Sheet.styles';
-import { Typography } from './Typography';
+import { StyledText } from './StyledText';
 
 interface SheetProps {
   isOpen: boolean;
@@ -38,9 +38,9 @@ function SheetLayout({
     <>
       {!isHeaderHidden && (
         <View style={styles.header}>
-          <Typography variant="title" headingLevel={1} style={styles.title}>
+          <StyledText variant="title" headingLevel={1} style={styles.title}>
             {title}
-          </Typography>
+          </StyledText>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
       )}

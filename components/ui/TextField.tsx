@@ -11,8 +11,8 @@ import {
 import { TEXT_STYLES, type TextVariant, useTheme } from '@/design';
 import { useSubmitShortcut } from '@/hooks/useSubmitShortcut';
 
+import { StyledText } from './StyledText';
 import { useStyles } from './TextField.styles';
-import { Typography } from './Typography';
 
 export type TextFieldHandle = TextInputInstance;
 
@@ -57,9 +57,9 @@ export function TextField({
   return (
     <View style={[styles.container, containerStyle]}>
       {isOutlined && (
-        <Typography variant="captionStrong" color="textSecondary" aria-hidden>
+        <StyledText variant="captionStrong" color="textSecondary" aria-hidden>
           {label}
-        </Typography>
+        </StyledText>
       )}
       <TextInput
         aria-label={label}
@@ -90,14 +90,14 @@ export function TextField({
         {...inputProps}
       />
       {errorMessage ? (
-        <Typography variant="caption" color="dangerText" role="alert" aria-live="polite">
+        <StyledText variant="caption" color="dangerText" role="alert" aria-live="polite">
           {errorMessage}
-        </Typography>
+        </StyledText>
       ) : null}
       {helperText && !errorMessage ? (
-        <Typography variant="caption" color="textSecondary">
+        <StyledText variant="caption" color="textSecondary">
           {helperText}
-        </Typography>
+        </StyledText>
       ) : null}
     </View>
   );

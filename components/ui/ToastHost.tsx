@@ -11,9 +11,9 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LiveRegion } from './LiveRegion';
+import { StyledText } from './StyledText';
 import { useStyles } from './ToastHost.styles';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 10000;
@@ -58,15 +58,15 @@ function Toast({ toast: { message, isError, action }, onButtonPress }: ToastProp
       onBlur={() => setHasFocus(false)}
     >
       {isError && <Icon name="alert-circle" color="brandTextInverse" />}
-      <Typography color="textInverse" style={styles.message}>
+      <StyledText color="textInverse" style={styles.message}>
         {message}
-      </Typography>
+      </StyledText>
       <View style={styles.buttons}>
         {action && (
           <Touchable onPress={handleActionPress} style={styles.action}>
-            <Typography variant="bodyStrong" color="brandTextInverse">
+            <StyledText variant="bodyStrong" color="brandTextInverse">
               {action.label}
-            </Typography>
+            </StyledText>
           </Touchable>
         )}
         {isLongLived && (

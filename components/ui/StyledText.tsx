@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from '@/design';
 
-interface TypographyProps extends TextProps {
+interface StyledTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: 'left' | 'center' | 'right';
@@ -11,14 +11,14 @@ interface TypographyProps extends TextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Typography({
+export function StyledText({
   variant = 'body',
   color = 'text',
   align,
   headingLevel,
   style,
   ...textProps
-}: TypographyProps): ReactNode {
+}: StyledTextProps): ReactNode {
   const { colors } = useTheme();
   const isLiveRegion = textProps['aria-live'] === 'polite' || textProps.role === 'alert';
   return (
