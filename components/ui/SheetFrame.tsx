@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo, Pressable, View, type ViewInstance } from 'react-native';
 import Animated, {
   Easing,
@@ -48,6 +48,11 @@ function SheetHandle(): ReactNode {
   );
 }
 
+/** Reads the store itself, so that new content does not render BottomSheet again. */
+function SheetContent({ sheetKey }: { sheetKey: number }): ReactNode {
+  return useUiState(({ sheets }) => sheets.find(({ key }) => key === sheetKey)?.content);
+}
+
 /** The backdrop, animation, gestures and focus handling of one sheet. */
 export function SheetFrame({
   sheet,
@@ -55,7 +60,7 @@ export function SheetFrame({
   hostHeight,
   keyboardHeight,
 }: SheetFrameProps): ReactNode {
-  const { key, label, content, isClosing, isDismissible, onClose } = sheet;
+  const { key, label, isClosing, isDismissible, onClose } = sheet;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const removeSheet = useUiState((state) => state.removeSheet);
@@ -86,11 +91,13 @@ export function SheetFrame({
     return () => clearTimeout(timer);
   }, [swipeCount, isClosing]);
 
-  function handleSwipeDown(): void {
-    if (isClosing) return;
-    setSwipeCount(swipeCount + 1);
-    onClose();
-  }
+  // Through state, so that BottomSheet's `onClose` keeps its identity when the owner renders.
+  const requestClose = useEffectEvent(() => {
+    if (!isClosing) onClose();
+  });
+  useEffect(() => {
+    if (swipeCount > 0) requestClose();
+  }, [swipeCount]);
 
   const contentBounds = {
     maxHeight: hostHeight - insets.top - MIN_TOP_GAP - keyboardHeight - HANDLE_AREA_HEIGHT,
@@ -127,9 +134,11 @@ export function SheetFrame({
           handleComponent={SheetHandle}
           backgroundComponent={null}
           style={styles.sheet}
-          onClose={handleSwipeDown}
+          onClose={() => setSwipeCount((count) => count + 1)}
         >
-          <BottomSheetView style={[styles.content, contentBounds]}>{content}</BottomSheetView>
+          <BottomSheetView style={[styles.content, contentBounds]}>
+            <SheetContent sheetKey={key} />
+          </BottomSheetView>
         </BottomSheet>
         <DoubleTapGuard />
       </View>
