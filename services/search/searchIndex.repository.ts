@@ -10,7 +10,7 @@ import { getCaptureText, getSourceCaptureId } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
 
 import { getIndexTable, INDEX_TABLES, type IndexTable } from './search.repository';
-import { getSearchableText, getTypeScopeTerm } from './searchableText';
+import { getFullText, getSearchableText, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
 
 // A document id is the item's creation second times this value, plus a sequence number.
@@ -27,10 +27,6 @@ function getItemIndexTable(item: Item): IndexTable {
 
 function filterByTable(items: Item[], table: IndexTable): Item[] {
   return items.filter((item) => getItemIndexTable(item) === table);
-}
-
-function getFullText(item: Item): string {
-  return Object.values(getSearchableText(item)).join('\n');
 }
 
 function hasTextChanged({ previous, current }: ItemChange): boolean {

@@ -7,7 +7,7 @@ import {
   findMatchRanges,
   type TextSegment,
 } from './highlighting';
-import { getSearchableText } from './searchableText';
+import { getFullText, getSearchableText } from './searchableText';
 
 export interface SearchResult {
   item: Item;
@@ -40,8 +40,7 @@ export function buildSearchPreview({ item, originalText, matchers }: SearchResul
 }
 
 function hasMatchInOwnText({ item, matchers }: SearchResult): boolean {
-  const text = Object.values(getSearchableText(item)).join('\n');
-  return findMatchRanges(text, matchers).length > 0;
+  return findMatchRanges(getFullText(item), matchers).length > 0;
 }
 
 /**

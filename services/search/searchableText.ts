@@ -21,3 +21,7 @@ export function getSearchableText(item: Item): SearchableText {
       : [item.notes, ...item.steps.map((step) => step.text)].join('\n');
   return { title: item.title, tags, body };
 }
+
+export function getFullText(item: Item): string {
+  return Object.values(getSearchableText(item)).join('\n');
+}
