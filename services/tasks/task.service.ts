@@ -130,7 +130,7 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
           title: validateTitle(content.title ?? task.title),
           notes: validateText(content.notes ?? task.notes),
           tags: await resolveTagSpellings(transaction, normalizeTags(content.tags ?? task.tags)),
-          steps: content.steps ? validateSteps(content.steps) : task.steps,
+          steps: content.steps ? validateSteps(content.steps, task.steps.length) : task.steps,
           updatedAt: clock.getNow().toISOString(),
         });
       }),

@@ -22,9 +22,12 @@ export function parseStepLines(text: string, generateId: () => string): TaskStep
   });
 }
 
-/** Puts each step on one line and drops blank steps. */
-export function validateSteps(steps: readonly TaskStep[]): TaskStep[] {
-  if (steps.length > MAX_STEP_COUNT) {
+/**
+ * Puts each step on one line and drops blank steps. `storedStepCount` can exceed `MAX_STEP_COUNT`
+ * after an import; such a task stays editable but cannot gain steps.
+ */
+export function validateSteps(steps: readonly TaskStep[], storedStepCount: number): TaskStep[] {
+  if (steps.length > Math.max(MAX_STEP_COUNT, storedStepCount)) {
     throw new UserFacingError(
       `steps.length ${steps.length} exceeds MAX_STEP_COUNT ${MAX_STEP_COUNT}`,
       STEP_LIMIT_MESSAGE,

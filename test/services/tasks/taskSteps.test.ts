@@ -53,6 +53,16 @@ test('more than MAX_STEP_COUNT steps are refused with a message', async () => {
   });
 });
 
+test('an imported task with more than MAX_STEP_COUNT steps can be edited', async () => {
+  const app = await createTestApp();
+  const steps = parseSteps('step\n'.repeat(MAX_STEP_COUNT + 1));
+  const task = await app.addTask('Shopping', { steps });
+
+  const editedTask = await app.services.tasks.updateTask(task.id, { title: 'Groceries', steps });
+
+  expect(editedTask).toMatchObject({ title: 'Groceries', steps });
+});
+
 test.each([
   ['a repeating task unchecks its steps', { dueAt: '2027-01-08', repeatRule: 'FREQ=DAILY' }, false],
   ['a one-off task leaves its steps checked', {}, true],
