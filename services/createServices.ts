@@ -1,19 +1,8 @@
-import { createTransferService, type TransferService } from './transfer/transfer.service';
-import { createBackupService, type BackupService } from './backup/backup.service';
-import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
-import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
-import { createShadeWorker } from './quickAccess/shade.worker';
-import {
-  createTranscriptionService,
-  type TranscriptionService,
-} from './transcription/transcription.service';
-import { createOutboxWorker, type OutboxWorker } from './outbox/outbox.worker';
-import { createReminderService, type ReminderService } from './reminders/reminder.service';
-import { createParkingService, type ParkingService } from './parking/parking.service';
 import type { Platform } from '@/types/platform';
 import type { Worker } from '@/types/worker';
 import { combineSubscriptions } from '@/utils/emitter';
 
+import { createBackupService, type BackupService } from './backup/backup.service';
 import { type CaptureService, createCaptureService } from './captures/capture.service';
 import { createDraftService, type DraftService } from './captures/draft.service';
 import { createIntakeService, type IntakeService } from './captures/intake.service';
@@ -25,8 +14,14 @@ import {
   createMemoryReturnService,
   type MemoryReturnService,
 } from './memories/memoryReturn.service';
+import { createAudioAdoptionWorker } from './outbox/audioAdoption.worker';
+import { createOutboxWorker, type OutboxWorker } from './outbox/outbox.worker';
+import { createParkingService, type ParkingService } from './parking/parking.service';
+import { createShadeWorker } from './quickAccess/shade.worker';
 import { createRecordingService, type RecordingService } from './recording/recording.service';
 import { createRelatedService, type RelatedService } from './related/related.service';
+import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
+import { createReminderService, type ReminderService } from './reminders/reminder.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
 import { createAiService, type AiService } from './sorting/ai.service';
@@ -36,6 +31,11 @@ import { createSortingService, type SortingService } from './sorting/sorting.ser
 import { createSuggestionService, type SuggestionService } from './suggestions/suggestion.service';
 import { createTagService, type TagService } from './tags/tag.service';
 import { createTaskService, type TaskService } from './tasks/task.service';
+import {
+  createTranscriptionService,
+  type TranscriptionService,
+} from './transcription/transcription.service';
+import { createTransferService, type TransferService } from './transfer/transfer.service';
 import { createTrashService, type TrashService } from './trash/trash.service';
 import { createTrashWorker } from './trash/trash.worker';
 import { createTriageService, type TriageService } from './triage/triage.service';
@@ -70,7 +70,7 @@ export interface Services extends CoreServices {
    * has rendered; headless tasks await it.
    */
   processPendingWork(): Promise<void>;
-  /** Unsubscribes the workers and closes the database. */
+  /** Unsubscribes the workers and closes the database. A running job ends at its next query. */
   dispose(): Promise<void>;
 }
 

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/types/system';
 import { createSerialQueue } from '@/utils/concurrency';
 import { createEmitter } from '@/utils/emitter';
 
+import { DatabaseClosedError } from './databaseErrors';
 import { migrateDatabase } from './migrations';
 import { runInTransaction } from './sql';
 
@@ -44,6 +45,7 @@ export interface Database {
   /** Publishes an `isReplaced` event after `SqlConnection.replaceFromFile`. */
   notifyReplaced(): void;
   addChangeListener(listener: (event: DatabaseEvent) => void): Unsubscribe;
+  /** Waits for the queued jobs. Later jobs reject with `DatabaseClosedError`. */
   close(): Promise<void>;
 }
 
@@ -88,18 +90,23 @@ export async function openDatabase(
 
   const enqueue = createSerialQueue();
   const emitter = createEmitter<DatabaseEvent>();
+  let isClosed = false;
+
+  function enqueueWhileOpen<Result>(job: () => Promise<Result>): Promise<Result> {
+    return isClosed ? Promise.reject(new DatabaseClosedError()) : enqueue(job);
+  }
 
   return {
-    runRead: (job) => enqueue(() => job(connection)),
+    runRead: (job) => enqueueWhileOpen(() => job(connection)),
     runTransaction: (job, options) =>
-      enqueue(async () => {
+      enqueueWhileOpen(async () => {
         const { result, itemChanges } = await executeTransaction(connection, job);
         if (!options?.isSilent) {
           emitter.emitEvent({ itemChanges, isReplaced: false, isImport: options?.isImport });
         }
         return result;
       }),
-    runExclusive: (job) => enqueue(() => job(connection)),
+    runExclusive: (job) => enqueueWhileOpen(() => job(connection)),
     notifyReplaced: () => emitter.emitEvent({ itemChanges: [], isReplaced: true }),
     addChangeListener: (listener) =>
       emitter.addListener((event) => {
@@ -110,6 +117,9 @@ export async function openDatabase(
           onListenerError(error);
         }
       }),
-    close: () => enqueue(() => connection.close()),
+    close() {
+      isClosed = true;
+      return enqueue(() => connection.close());
+    },
   };
 }

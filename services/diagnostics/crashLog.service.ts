@@ -1,3 +1,4 @@
+import { DatabaseClosedError } from '@/services/database/databaseErrors';
 import type { SettingsService } from '@/services/settings/settings.service';
 import type { Platform } from '@/types/platform';
 import { createSerialQueue } from '@/utils/concurrency';
@@ -48,6 +49,7 @@ export function createCrashLogService(
   }
 
   async function reportError(operation: string, error: unknown): Promise<void> {
+    if (error instanceof DatabaseClosedError) return;
     const description = `${operation}: ${describeError(error)}`;
     console.warn(description);
     if (!settings.getSettings().crashReports) return;

@@ -35,11 +35,9 @@ export function createReminderWorker(
   let scheduledNotifications: ScheduledNotification[] = [];
   let latestReconcile: Promise<void> | null = null;
   let wasPermitted = false;
-  let isStopped = false;
 
   function reportError(error: unknown): void {
-    // The database closes under a reconcile that is running when the services are disposed.
-    if (!isStopped) void crashLog.reportError('reminders.reconcile', error);
+    void crashLog.reportError('reminders.reconcile', error);
   }
 
   async function checkPermission(): Promise<boolean> {
@@ -91,7 +89,7 @@ export function createReminderWorker(
   }
 
   function startReconcile(): void {
-    if (!isStopped) processPendingWork().catch(reportError);
+    processPendingWork().catch(reportError);
   }
 
   function handleRestore(): void {
@@ -118,9 +116,6 @@ export function createReminderWorker(
         notifier.addDeliveryListener(() => {
           clock.startTimer(startReconcile, DELIVERY_SETTLE_DELAY_MS);
         }),
-        () => {
-          isStopped = true;
-        },
       ]),
   };
 }

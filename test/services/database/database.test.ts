@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 
 import { createServices } from '@/services/createServices';
+import { DatabaseClosedError } from '@/services/database/databaseErrors';
 import { getSchemaVersion, MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
 import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
 import { createNodePlatform } from '@/test/support/nodePlatform';
@@ -58,4 +59,14 @@ test('a throwing change listener does not fail the committed write', async () =>
     throw new Error('injected failure');
   });
   await expect(app.addTextCapture('milk')).resolves.toMatchObject({ text: 'milk' });
+});
+
+test('a job that is queued after dispose does not run', async () => {
+  const app = await createTestApp();
+  const { database } = app.services;
+  const job = vi.fn();
+  await app.restartApp();
+
+  await expect(database.runRead(job)).rejects.toBeInstanceOf(DatabaseClosedError);
+  expect(job).not.toHaveBeenCalled();
 });

@@ -39,3 +39,14 @@ test('clearLog empties the log', async () => {
   await crashLog.clearLog();
   expect(await crashLog.readLog()).toBe('');
 });
+
+test('workers that run after dispose log nothing', async () => {
+  const app = await createTestApp();
+  await app.services.settings.updateSettings({ crashReports: true });
+  const disposedServices = app.services;
+  await app.restartApp();
+
+  await disposedServices.processPendingWork();
+
+  expect(await app.services.crashLog.readLog()).toBe('');
+});
