@@ -10,7 +10,7 @@ import {
   SNOOZE_DURATIONS_MIN,
 } from '@/constants/reminders';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { describeNudgeInterval, formatMinutes } from '@/services/reminders/reminderContent';
+import { describeNudgeInterval, formatMinutes } from '@/services/reminders/reminderLabels';
 
 export function ReminderSettingsScreen(): ReactNode {
   const settings = useSettings();

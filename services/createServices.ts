@@ -2,6 +2,7 @@ import type { Platform } from '@/types/platform';
 import type { Worker } from '@/types/worker';
 import { combineSubscriptions } from '@/utils/emitter';
 
+import { createAiService, type AiService } from './ai/ai.service';
 import { createBackupService, type BackupService } from './backup/backup.service';
 import { type CaptureService, createCaptureService } from './captures/capture.service';
 import { createDraftService, type DraftService } from './captures/draft.service';
@@ -24,7 +25,6 @@ import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
 import { createReminderService, type ReminderService } from './reminders/reminder.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
-import { createAiService, type AiService } from './sorting/ai.service';
 import { createReviewService, type ReviewService } from './sorting/review.service';
 import { createSortWorker } from './sorting/sort.worker';
 import { createSortingService, type SortingService } from './sorting/sorting.service';
@@ -86,7 +86,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const memories = createMemoryService(core);
   const trash = createTrashService(core);
   const search = createSearchService(core);
-  const suggestions = createSuggestionService(core);
+  const suggestions = createSuggestionService(core, captures);
   const recording = createRecordingService(core, intake, platform.recorder);
   const duplicates = createDuplicateService(core, suggestions);
   const triage = createTriageService(core);

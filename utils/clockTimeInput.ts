@@ -1,5 +1,5 @@
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
+
 const HOURS_PER_PERIOD = 12;
 const DIGITS_PATTERN = /^\d{1,2}$/;
 

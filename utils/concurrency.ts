@@ -16,10 +16,10 @@ export function createSerialQueue(): Enqueue {
  * Each call resolves after a run that started later than the call.
  */
 export function coalesceCalls(job: () => Promise<void>): () => Promise<void> {
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   let queuedRun: Promise<void> | null = null;
   return () => {
-    queuedRun ??= enqueue(() => {
+    queuedRun ??= enqueueJob(() => {
       queuedRun = null;
       return job();
     });

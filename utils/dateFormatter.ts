@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
+import { DAYS_PER_WEEK, MINUTES_PER_HOUR } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import type { LocalePreferences } from '@/types/system';
 
@@ -49,8 +50,6 @@ const DAY_NAMES_BY_OFFSET: Record<number, string> = {
   0: 'Today',
   1: 'Tomorrow',
 };
-const MINUTES_PER_HOUR = 60;
-const DAYS_PER_WEEK = 7;
 /** A date without a daylight saving transition, so that every clock time exists on it. */
 const CLOCK_TIME_REFERENCE_DATE = '2020-01-15';
 

@@ -36,5 +36,6 @@ export function formatConversionMessage(
     mergedCount > 0 && `Merged ${mergedCount} into your Tasks`,
     skippedCount > 0 && `${skippedCount} had no suggestion`,
   ].filter(Boolean);
-  return sentences.length > 1 ? `${sentences.join('. ')}.` : sentences.join();
+  const message = sentences.join('. ');
+  return sentences.length > 1 ? `${message}.` : message;
 }

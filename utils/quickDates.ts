@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
+import { DAYS_PER_WEEK, MONDAY, SATURDAY } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 
 import { getDueKind, isAllDay, parseDueAt, serializeDueAt } from './dueAt';
@@ -14,12 +15,9 @@ export const QUICK_DATE_LABELS: Record<QuickDate, string> = {
   nextWeek: 'Next week',
 };
 
-const MONDAY = 1;
-const SATURDAY = 6;
-
 /** The first `weekday` strictly after `day`. */
 function getNextWeekday(day: Dayjs, weekday: number): Dayjs {
-  return day.add((weekday - day.day() + 7) % 7 || 7, 'day');
+  return day.add((weekday - day.day() + DAYS_PER_WEEK) % DAYS_PER_WEEK || DAYS_PER_WEEK, 'day');
 }
 
 export function resolveQuickDate(quickDate: QuickDate, now: Date): Dayjs {

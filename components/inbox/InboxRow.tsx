@@ -17,7 +17,7 @@ import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
-import { describeScheduledReminder } from '@/services/reminders/reminderContent';
+import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
 import type { Capture } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { NUDGE_INTERVALS_MIN } from '@/constants/reminders';
 import { useReminderHealth } from '@/hooks/useReminderHealth';
-import { describeNudgeInterval } from '@/services/reminders/reminderContent';
+import { describeNudgeInterval } from '@/services/reminders/reminderLabels';
 import type { Task } from '@/types/items';
 
 import { ChoiceRow } from './ChoiceRow';

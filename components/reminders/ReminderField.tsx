@@ -8,7 +8,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useReminderHealth } from '@/hooks/useReminderHealth';
 import { useSettings } from '@/hooks/useSettings';
 import { type Alert, type AlertFields, findNextAlert } from '@/services/reminders/alerts';
-import { describeReminderOffset } from '@/services/reminders/reminderContent';
+import { describeReminderOffset } from '@/services/reminders/reminderLabels';
 import type { SchedulePatch } from '@/services/repeats/taskSchedule';
 import type { Task } from '@/types/items';
 

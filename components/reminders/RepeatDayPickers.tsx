@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, Touchable, StyledText } from '@/components/ui';
+import { DAYS_PER_WEEK } from '@/constants/time';
 import { useLocale } from '@/hooks/useClock';
-import { DAYS_PER_WEEK } from '@/services/repeats/calendar';
 import { describeRuleDays, formatWeekday } from '@/services/repeats/describeRepeat';
 import {
   getSelectedWeekdays,

@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { Banner, Button, Card, GroupHeading, TextField } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAiConnectionForm } from '@/hooks/sorting/useAiConnectionForm';
-import type { AiConnectionInput } from '@/services/sorting/connectionInput';
+import type { AiConnectionInput } from '@/services/ai/connectionInput';
 
 import { useStyles } from './AiConnectionCard.styles';
 import { AiErrorBanner } from './AiErrorBanner';

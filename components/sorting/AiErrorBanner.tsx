@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
-import { AiRequestError } from '@/services/sorting/aiErrors';
+import { AiRequestError } from '@/services/ai/aiErrors';
 import { getUserMessage } from '@/utils/errors';
 import { joinParagraphs } from '@/utils/text';
 

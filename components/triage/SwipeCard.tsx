@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, StyledText } from '@/components/ui';
 import { playHaptic } from '@/hooks/haptics';
-import { getSwipeChoice, type TriageChoice } from '@/services/triage/triageRules';
+import { getSwipeChoice, type TriageChoice } from '@/services/triage/swipeChoice';
 
 import { useStyles } from './SwipeCard.styles';
 import { TRIAGE_CHOICES } from './triageChoices';

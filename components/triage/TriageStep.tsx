@@ -12,7 +12,7 @@ import type { TriageDecision, TriageRound } from '@/hooks/capture/useTriageRound
 import { useDateFormatter } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToastClearance } from '@/hooks/useToastClearance';
-import type { TriageChoice } from '@/services/triage/triageRules';
+import type { TriageChoice } from '@/services/triage/swipeChoice';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { formatConversionMessage } from '@/utils/itemSummary';
 

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
-import type { TriageChoice } from '@/services/triage/triageRules';
+import type { TriageChoice } from '@/services/triage/swipeChoice';
 
 export const TRIAGE_CHOICES: Record<TriageChoice, { name: string; icon: IconName }> = {
   memory: ITEM_TYPE_DISPLAY.memory,

@@ -1,10 +1,8 @@
 import appConfig from '@/app.json';
+import { DAYS_PER_WEEK, MONDAY } from '@/constants/time';
 import type { DeviceInfo, LocalePreferences } from '@/types/system';
 
 type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
-
-const DAYS_PER_WEEK = 7;
-const MONDAY = 1;
 
 function readLocalePreferences(): LocalePreferences {
   const { locale: languageTag, hour12 } = new Intl.DateTimeFormat(undefined, {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { MICROPHONE_EXPLAINER_URL } from '@/modules/ohalso/constants';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import { validateText } from '@/services/items/itemValidation';
 import type { Capture, CaptureSource } from '@/types/items';
 import type { RecordingSession } from '@/types/recorder';

@@ -3,11 +3,8 @@ import {
   OUTBOX_ENTRY_EXTENSION,
   OUTBOX_FORMAT_VERSION,
 } from '@/modules/ohalso/constants';
-import {
-  type CaptureInput,
-  getCaptureTime,
-  type TextCaptureInput,
-} from '@/services/captures/captureInput';
+import type { CaptureInput, TextCaptureInput } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { FileStore } from '@/types/files';
 import type { CaptureSource } from '@/types/items';
 import type { Outbox } from '@/types/quickAccess';

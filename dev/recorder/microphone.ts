@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { UserFacingError } from '@/utils/errors';
 
-export const MAX_SAMPLE_VALUE = 32767;
+const MAX_SAMPLE_VALUE = 32767;
 
 const PROCESSOR_NAME = 'sample-forwarder';
 const PROCESSOR_SOURCE = `

@@ -1,4 +1,5 @@
-import { type CaptureInput, getCaptureTime } from '@/services/captures/captureInput';
+import type { CaptureInput } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { Services } from '@/services/createServices';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { CaptureSource } from '@/types/items';

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@/constants/time';
-import { AiRequestError } from '@/services/sorting/aiErrors';
-import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
-import { createHttpAiClient } from '@/services/sorting/httpAiClient';
-import { parseSortAnswer } from '@/services/sorting/sortPrompt';
-import { parseStepsAnswer } from '@/services/sorting/stepsPrompt';
+import { AiRequestError } from '@/services/ai/aiErrors';
+import { AI_TIMEOUT_MS } from '@/services/ai/aiTimeout';
+import { createHttpAiClient } from '@/services/ai/httpAiClient';
+import { parseSortAnswer } from '@/services/ai/sortPrompt';
+import { parseStepsAnswer } from '@/services/ai/stepsPrompt';
 import type { Platform } from '@/types/platform';
 import type { AiClient, AiClientFactory } from '@/types/sorting';
 import type { StoreApi } from 'zustand';

@@ -6,7 +6,7 @@ import { playHaptic } from '@/hooks/haptics';
 import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
-import { describeScheduledReminder } from '@/services/reminders/reminderContent';
+import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
 import type { ItemChange } from '@/types/items';
 
 const SAVED_MESSAGE = 'Saved';

@@ -8,7 +8,7 @@ import {
   type AiConnectionErrors,
   type AiConnectionInput,
   getConnectionErrors,
-} from '@/services/sorting/connectionInput';
+} from '@/services/ai/connectionInput';
 
 export interface AiConnectionForm {
   input: AiConnectionInput;

@@ -1,4 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
+import { applyPendingSettings } from '@/services/settings/pendingSettings';
 import type { StoredBackup } from '@/types/backup';
 import type { PickedFile } from '@/types/files';
 import type { Worker } from '@/types/worker';
@@ -10,7 +11,6 @@ import { assertConnected, runDriveBackup } from './backupRun';
 import { connectAccount, disconnectAccount } from './driveAccount';
 import type { BackupMode, BackupOutcome } from './driveBackup';
 import { createOperationRunner, type OperationKind, type OperationRunner } from './operationRunner';
-import { applyPendingSettings } from './restore/pendingSettings';
 import type { RestoreSource } from './restore/restoreArchive';
 import { type SafetyCopy, selectSafetyCopies } from './restore/safetyCopy.repository';
 

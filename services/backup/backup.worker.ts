@@ -1,15 +1,16 @@
-import { deleteExpiredSharedFiles } from '@/services/archive/sharedFiles';
 import type { CoreServices } from '@/services/coreServices';
+import { applyPendingSettings } from '@/services/settings/pendingSettings';
+import { deleteExpiredSharedFiles } from '@/services/sharing/sharedFiles';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import { BackupError } from './backupErrors';
 import { SHARED_ARCHIVE_DIRECTORY } from './backupPaths';
 import { isAutomaticBackupDue } from './backupRules';
 import { runDriveBackup } from './backupRun';
 import type { Operation, OperationRunner } from './operationRunner';
-import { applyPendingSettings } from './restore/pendingSettings';
 
 /** Expires safety copies and runs the daily backup on Wi-Fi. */
 export function createBackupWorker(core: CoreServices, runner: OperationRunner): Worker {
@@ -51,9 +52,7 @@ export function createBackupWorker(core: CoreServices, runner: OperationRunner):
     processPendingWork,
     subscribeToEvents: () =>
       combineSubscriptions([
-        lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startProcessing();
-        }),
+        addForegroundListener(lifecycle, startProcessing),
         network.addChangeListener(({ isWifi }) => {
           if (isWifi && settings.getSettings().backupEnabled) startProcessing();
         }),

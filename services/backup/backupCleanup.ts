@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/constants/time';
-import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
+import { releaseAudio, selectHolders } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 
-import { releaseAudio, selectHolders } from './audioHolds.repository';
 import { getSafetyCopyPath, SAFETY_COPY_DIRECTORY, WORK_DIRECTORY } from './backupPaths';
 import { UNDO_PERIOD_DAYS } from './backupRules';
 import { deleteSafetyCopies, selectSafetyCopies } from './restore/safetyCopy.repository';
@@ -42,7 +42,7 @@ async function releaseObsoleteHolds(core: CoreServices, safetyCopyIds: string[])
 }
 
 /**
- * Deletes whatever finished, failed or killed operations left behind. The live database alone says
+ * Deletes whatever finished, failed or killed operations left behind. Only the live database determines
  * what is still needed, so this is correct on either side of a swap. No operation may be running.
  */
 export async function deleteObsoleteFiles(core: CoreServices): Promise<void> {

@@ -34,7 +34,7 @@ export function getPauseReason(
   return sumCounts(counts) < sumCounts(newestBackup.counts) / 2 ? 'fewerItems' : null;
 }
 
-/** What Home has to say about backup; null when nothing. */
+/** The backup warning that Home shows; null when there is none. */
 export function getBackupWarning(settings: Settings, now: Date): PauseReason | 'overdue' | null {
   const hasWeekElapsed = (since: string | null): boolean =>
     hasElapsed(since, WARNING_INTERVAL_MS, now);

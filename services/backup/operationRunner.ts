@@ -60,7 +60,7 @@ export interface OperationRunner {
 }
 
 export function createOperationRunner(core: CoreServices): OperationRunner {
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   const emitter = createEmitter();
   let activity: BackupActivity | null = null;
   let controller: AbortController | null = null;
@@ -106,7 +106,7 @@ export function createOperationRunner(core: CoreServices): OperationRunner {
 
   return {
     runOperation: (kind, job) =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         controller = new AbortController();
         const operation = createOperation(kind, controller.signal);
         try {
@@ -120,7 +120,7 @@ export function createOperationRunner(core: CoreServices): OperationRunner {
           setActivity(null);
         }
       }),
-    runCleanup: () => enqueue(cleanUpFiles),
+    runCleanup: () => enqueueJob(cleanUpFiles),
     cancelOperation: () => controller?.abort(),
     getActivity: () => activity,
     addActivityListener: emitter.addListener,

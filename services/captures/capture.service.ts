@@ -5,6 +5,7 @@ import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRea
 import { validateText } from '@/services/items/itemValidation';
 import { deleteItems, insertItems, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import type { SqlExecutor } from '@/types/database';
 import type { Capture, Memory, Page, PageCursor, Task, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
 
@@ -27,10 +28,13 @@ export interface CaptureService {
     text: string,
     replacedPartIds?: readonly string[],
   ): Promise<Capture[]>;
-  /** Turns each capture into the items that `buildInputs` returns for it, in one transaction. */
+  /**
+   * Turns each capture into the items that `buildInputs` returns for it, in one transaction. A
+   * capture without inputs stays in the Inbox.
+   */
   convertCaptures(
     ids: string[],
-    buildInputs: (capture: Capture) => ItemInput[],
+    buildInputs: (capture: Capture, reader: SqlExecutor) => ItemInput[] | Promise<ItemInput[]>,
   ): Promise<Undoable & { result: (Task | Memory)[] }>;
 }
 
@@ -66,9 +70,15 @@ export function createCaptureService(core: CoreServices): CaptureService {
 
     convertCaptures: (ids, buildInputs) =>
       runUndoable(database, async (transaction) => {
-        const items: (Task | Memory)[] = [];
+        // All inputs are built first, so that a new item cannot alter a suggestion the user saw.
+        const inputsByCapture = new Map<Capture, ItemInput[]>();
         for (const capture of await findItemsOfType(transaction, 'capture', ids)) {
-          items.push(...(await convertCapture(core, transaction, capture, buildInputs(capture))));
+          const inputs = await buildInputs(capture, transaction);
+          if (inputs.length > 0) inputsByCapture.set(capture, inputs);
+        }
+        const items: (Task | Memory)[] = [];
+        for (const [capture, inputs] of inputsByCapture) {
+          items.push(...(await convertCapture(core, transaction, capture, inputs)));
         }
         return items;
       }),

@@ -1,7 +1,6 @@
 import type { Capture, CaptureSource } from '@/types/items';
-import type { Clock } from '@/types/system';
 
-export type CaptureTime = Pick<Capture, 'createdAt' | 'timeZone' | 'utcOffsetMin'>;
+import type { CaptureTime } from './captureTime';
 
 interface CaptureInputBase {
   /** Idempotency key and id of the capture. Generated when omitted. */
@@ -28,13 +27,3 @@ export interface VoiceCaptureInput extends CaptureInputBase {
 }
 
 export type CaptureInput = TextCaptureInput | VoiceCaptureInput;
-
-export function getCaptureTime(clock: Clock): CaptureTime {
-  const now = clock.getNow();
-  return {
-    createdAt: now.toISOString(),
-    timeZone: clock.getTimeZone(),
-    // Subtraction, because negating an offset of 0 gives -0.
-    utcOffsetMin: 0 - now.getTimezoneOffset(),
-  };
-}

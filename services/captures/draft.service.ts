@@ -2,7 +2,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { validateText } from '@/services/items/itemValidation';
 import { coalesceCalls } from '@/utils/concurrency';
 
-import { getCaptureTime } from './captureInput';
+import { getCaptureTime } from './captureTime';
 import { type Draft, selectDrafts, upsertDraft } from './draft.repository';
 import type { IntakeService } from './intake.service';
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { SECOND_MS } from '@/constants/time';
 import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
-import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
 import { findItemsOfType } from '@/services/items/itemRead.repository';
 import { validateText } from '@/services/items/itemValidation';
@@ -9,8 +9,9 @@ import { insertItems } from '@/services/items/itemWrite.repository';
 import type { Capture } from '@/types/items';
 import type { Platform } from '@/types/platform';
 
-import { type CaptureInput, getCaptureTime } from './captureInput';
+import type { CaptureInput } from './captureInput';
 import { splitTextCapture } from './captureParts';
+import { getCaptureTime } from './captureTime';
 import { deleteDrafts } from './draft.repository';
 
 export interface IntakeResult {

@@ -88,12 +88,12 @@ export async function openDatabase(
     throw error;
   }
 
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   const emitter = createEmitter<DatabaseEvent>();
   let isClosed = false;
 
   function enqueueWhileOpen<Result>(job: () => Promise<Result>): Promise<Result> {
-    return isClosed ? Promise.reject(new DatabaseClosedError()) : enqueue(job);
+    return isClosed ? Promise.reject(new DatabaseClosedError()) : enqueueJob(job);
   }
 
   return {
@@ -119,7 +119,7 @@ export async function openDatabase(
       }),
     close() {
       isClosed = true;
-      return enqueue(() => connection.close());
+      return enqueueJob(() => connection.close());
     },
   };
 }

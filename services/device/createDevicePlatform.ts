@@ -1,24 +1,26 @@
-import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
-import { createDeviceBackup } from './deviceBackup';
-import { createDeviceTranscriber } from './deviceTranscriber';
-import { createDeviceLinks } from './deviceQuickAccess';
-import { createDeviceQuickAccess } from './deviceQuickAccess';
-import { createDeviceOutbox } from './deviceQuickAccess';
 import { randomUUID } from 'expo-crypto';
 
-import { createHttpAiClient } from '@/services/sorting/httpAiClient';
+import { createHttpAiClient } from '@/services/ai/httpAiClient';
 import type { Platform } from '@/types/platform';
 
+import { createDeviceBackup } from './deviceBackup';
 import { createDeviceClock } from './deviceClock';
 import { createDeviceDatabaseDriver } from './deviceDatabaseDriver';
 import { createDeviceFileStore } from './deviceFileStore';
+import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
 import { createDeviceSecretStore, createDeviceSettingsStore } from './deviceKeyValueStores';
 import { createDeviceNetwork } from './deviceNetwork';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePermissions } from './devicePermissions';
+import {
+  createDeviceOutbox,
+  createDeviceQuickAccess,
+  createDeviceLinks,
+} from './deviceQuickAccess';
 import { createDeviceRecorder } from './deviceRecorder';
 import { createDeviceSharing } from './deviceSharing';
 import { createDeviceBackButton, createDeviceInfo, createDeviceLifecycle } from './deviceSystem';
+import { createDeviceTranscriber } from './deviceTranscriber';
 
 export function createDevicePlatform(): Platform {
   const files = createDeviceFileStore();

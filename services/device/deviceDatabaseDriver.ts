@@ -20,7 +20,7 @@ function openFile(file: File): Promise<SQLiteDatabase> {
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
   // A prepared statement has one cursor, so calls must not overlap.
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   // In order of last use. A cache hit saves the native prepare and finalize calls.
   const statements = new Map<string, SQLiteStatement>();
 
@@ -36,7 +36,7 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
     sql: string,
     job: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
-    return enqueue(async () => {
+    return enqueueJob(async () => {
       await trimStatementCache(MAX_CACHED_STATEMENT_COUNT);
       const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
       statements.delete(sql);
@@ -53,7 +53,7 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
   }
 
   return {
-    executeScript: (sql) => enqueue(() => database.execAsync(sql)),
+    executeScript: (sql) => enqueueJob(() => database.execAsync(sql)),
     runStatement: (sql, parameters = []) =>
       runWithStatement(sql, async (statement) => {
         const result = await statement.executeAsync([...parameters]);
@@ -67,14 +67,14 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
         return result.getAllAsync();
       }),
     copyToFile: (filePath) =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         const destination = prepareDestination(filePath);
         if (destination.exists) destination.delete();
         const absolutePath = decodeURIComponent(new URL(destination.uri).pathname);
         await database.runAsync('VACUUM INTO ?', [absolutePath]);
       }),
     replaceFromFile: (filePath) =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         const source = resolveFile(filePath);
         // Opening a missing file would create an empty database and copy that.
         if (!source.exists) throw new Error(`filePath ${filePath} does not exist`);
@@ -86,7 +86,7 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
         }
       }),
     close: () =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         await trimStatementCache(0);
         await database.closeAsync();
       }),

@@ -24,7 +24,7 @@ export function decodeActionEvent(response: NotificationResponse): NotificationA
   return request && button ? { ...request, action: button.action } : null;
 }
 
-/** Handles Done, Snooze and Tomorrow while the app is not in front. Call it at module scope. */
+/** Handles Done, Snooze and Tomorrow in the background. Call it at module scope. */
 export function defineReminderActionTask(
   handleAction: (event: NotificationActionEvent) => Promise<void>,
 ): void {

@@ -36,7 +36,7 @@ export function createCrashLogService(
   { files, clock, device }: Platform,
   settings: SettingsService,
 ): CrashLogService {
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
 
   async function readLogFile(): Promise<string> {
     return (await files.getFileInfo(LOG_PATH)) ? files.readText(LOG_PATH) : '';
@@ -55,7 +55,7 @@ export function createCrashLogService(
     if (!settings.getSettings().crashReports) return;
     const header = `${clock.getNow().toISOString()} OhAlso ${device.appVersion} (${device.model})`;
     // A failure to write the log, as on a full disk, has nowhere else to be reported.
-    await enqueue(() => prependEntry(`${header}\n${description}`)).catch(() => undefined);
+    await enqueueJob(() => prependEntry(`${header}\n${description}`)).catch(() => undefined);
   }
 
   return {
@@ -63,7 +63,7 @@ export function createCrashLogService(
     runInBackground(operation, job) {
       job().catch((error: unknown) => reportError(operation, error));
     },
-    readLog: () => enqueue(readLogFile),
-    clearLog: () => enqueue(() => files.deleteFile(LOG_PATH)),
+    readLog: () => enqueueJob(readLogFile),
+    clearLog: () => enqueueJob(() => files.deleteFile(LOG_PATH)),
   };
 }

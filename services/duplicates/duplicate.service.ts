@@ -58,71 +58,68 @@ export function createDuplicateService(
     const targets = new Map<string, Task>();
     for (const capture of captures.filter(isSortable)) {
       if (await database.runRead((reader) => findProposal(reader, capture.id))) continue;
-      const match = await service.findDuplicate(
-        capture,
-        await suggestions.suggestForCapture(capture),
-      );
+      const match = await findDuplicate(capture, await suggestions.suggestForCapture(capture));
       if (match) targets.set(capture.id, match.task);
     }
     return targets;
   }
 
-  const service: DuplicateService = {
-    async findDuplicate(capture, [suggestion, ...otherSuggestions]) {
-      if (otherSuggestions.length > 0) return null;
-      const text = getCaptureText(capture);
-      const keywords = extractKeywords(suggestion?.title ?? text);
-      if (keywords.length === 0 || keywords.length > MAX_KEYWORD_COUNT) return null;
+  async function findDuplicate(
+    capture: Capture,
+    [suggestion, ...otherSuggestions]: Suggestion[],
+  ): Promise<DuplicateMatch | null> {
+    if (otherSuggestions.length > 0) return null;
+    const text = getCaptureText(capture);
+    const keywords = extractKeywords(suggestion?.title ?? text);
+    if (keywords.length === 0 || keywords.length > MAX_KEYWORD_COUNT) return null;
 
-      const keywordVariants = await database.runRead((reader) =>
-        selectKnownTerms(reader, keywords.map(expandKeyword)),
-      );
-      const tasks = await database.runRead((reader) =>
-        selectCandidateTasks(reader, keywordVariants),
-      );
-      const mergeableTasks = tasks.filter((task) => canMergeSchedule(task, suggestion));
-      const task = findClosestTask(keywordVariants, mergeableTasks);
-      if (!task) return null;
-      const { dueAt = null } = buildMergePatch(task, text, suggestion, clock.getNow());
-      return { task, newDueAt: dueAt };
-    },
+    const keywordVariants = await database.runRead((reader) =>
+      selectKnownTerms(reader, keywords.map(expandKeyword)),
+    );
+    const tasks = await database.runRead((reader) => selectCandidateTasks(reader, keywordVariants));
+    const mergeableTasks = tasks.filter((task) => canMergeSchedule(task, suggestion));
+    const task = findClosestTask(keywordVariants, mergeableTasks);
+    if (!task) return null;
+    const { dueAt = null } = buildMergePatch(task, text, suggestion, clock.getNow());
+    return { task, newDueAt: dueAt };
+  }
 
-    async mergeIntoTask(captureId, taskId) {
-      const [suggestion] = await suggestions.suggestForCapture(
-        await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
-      );
-      return runUndoable(database, async (transaction) => {
-        const capture = await requireItem(transaction, 'capture', captureId);
-        if (!isSortable(capture)) return;
-        const task = await requireItem(transaction, 'task', taskId);
-        if (task.doneAt || task.deletedAt) {
-          throw new UserFacingError(
-            `Task ${taskId} is done or in Trash`,
-            "That task isn't open any more.",
-          );
-        }
-        const now = clock.getNow();
-        const patch = buildMergePatch(task, getCaptureText(capture), suggestion, now);
-        await updateItem(transaction, task, { ...patch, updatedAt: now.toISOString() });
-        await markCaptureSorted(transaction, capture, task.id, now);
-      });
-    },
-
-    async acceptProposals(captureIds) {
-      const targets = await findMergeTargets(captureIds);
-      const conversion = await suggestions.acceptSuggestions(
-        captureIds.filter((id) => !targets.has(id)),
-      );
-      // Newest first, which is the order for undoing them.
-      const changes: Undoable[] = [conversion];
-      for (const [captureId, task] of targets) {
-        changes.unshift(await service.mergeIntoTask(captureId, task.id));
+  async function mergeIntoTask(captureId: string, taskId: string): Promise<Undoable> {
+    const [suggestion] = await suggestions.suggestForCapture(
+      await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
+    );
+    return runUndoable(database, async (transaction) => {
+      const capture = await requireItem(transaction, 'capture', captureId);
+      if (!isSortable(capture)) return;
+      const task = await requireItem(transaction, 'task', taskId);
+      if (task.doneAt || task.deletedAt) {
+        throw new UserFacingError(
+          `Task ${taskId} is done or in Trash`,
+          "That task isn't open any more.",
+        );
       }
-      async function undo(): Promise<void> {
-        for (const change of changes) await change.undo();
-      }
-      return { createdItems: conversion.result, mergedCount: targets.size, undo };
-    },
-  };
-  return service;
+      const now = clock.getNow();
+      const patch = buildMergePatch(task, getCaptureText(capture), suggestion, now);
+      await updateItem(transaction, task, { ...patch, updatedAt: now.toISOString() });
+      await markCaptureSorted(transaction, capture, task.id, now);
+    });
+  }
+
+  async function acceptProposals(captureIds: string[]): Promise<AcceptedProposals> {
+    const targets = await findMergeTargets(captureIds);
+    const conversion = await suggestions.acceptSuggestions(
+      captureIds.filter((id) => !targets.has(id)),
+    );
+    // Newest first, which is the order for undoing them.
+    const changes: Undoable[] = [conversion];
+    for (const [captureId, task] of targets) {
+      changes.unshift(await mergeIntoTask(captureId, task.id));
+    }
+    async function undo(): Promise<void> {
+      for (const change of changes) await change.undo();
+    }
+    return { createdItems: conversion.result, mergedCount: targets.size, undo };
+  }
+
+  return { findDuplicate, mergeIntoTask, acceptProposals };
 }

@@ -6,12 +6,13 @@ import type { Task } from '@/types/items';
 import { isAllDay, parseDueAt } from '@/utils/dueAt';
 import { joinParagraphs } from '@/utils/text';
 
-/** The shorter text must hold at least this share of the longer text's keywords. */
+/** The shorter text must hold at least this fraction of the longer text's keywords. */
 const MIN_SIMILARITY = 0.6;
 
 /** Shorter words that are one edit apart are usually different words: Maria and Mario. */
 const MIN_TYPO_KEYWORD_LENGTH = 6;
 
+// Verbs are keywords here, because "call Sam" and "pay Sam" are different tasks.
 const STOP_WORDS = new Set(
   `a about again also an and at for gotta have i in is it me must my need of oh on our please really
    remember remind should some still that the this to up with #`.split(/\s+/),

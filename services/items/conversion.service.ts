@@ -1,9 +1,9 @@
 import type { CoreServices } from '@/services/coreServices';
 import type { Memory, Task, Undoable } from '@/types/items';
-import { isAllDay, parseDueAt } from '@/utils/dueAt';
 import { joinParagraphs } from '@/utils/text';
 
 import { requireItem } from './itemRead.repository';
+import { describeSchedule, formatStepLines } from './itemText';
 import { applyItemChanges, insertItems } from './itemWrite.repository';
 import { runUndoable } from './undo';
 
@@ -13,11 +13,9 @@ export interface ConversionService {
   convertMemoryToTask(id: string): Promise<Undoable & { result: Task }>;
 }
 
-/** A memory has no steps or due date, so they are kept as text. */
-function buildMemoryBody({ notes, steps, dueAt }: Task): string {
-  const stepLines = steps.map((step) => `${step.done ? '☑' : '☐'} ${step.text}`).join('\n');
-  const dueFormat = dueAt && isAllDay(dueAt) ? 'ddd D MMM YYYY' : 'ddd D MMM YYYY, HH:mm';
-  return joinParagraphs([notes, stepLines, dueAt && `Due ${parseDueAt(dueAt).format(dueFormat)}`]);
+/** A memory has no steps, due date or repeat, so they are kept as text. */
+function buildMemoryBody(task: Task): string {
+  return joinParagraphs([task.notes, formatStepLines(task.steps), describeSchedule(task)]);
 }
 
 export function createConversionService({

@@ -6,10 +6,11 @@ import {
 } from '@/modules/ohalso/constants';
 import { selectOrphanedAudio } from '@/services/audio/audio.repository';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { IntakeService } from '@/services/captures/intake.service';
 import type { CoreServices } from '@/services/coreServices';
 import type { Worker } from '@/types/worker';
+import { splitIntoBatches } from '@/utils/batches';
 import { coalesceCalls } from '@/utils/concurrency';
 
 import type { OutboxWorker } from './outbox.worker';
@@ -63,8 +64,7 @@ export function createAudioAdoptionWorker(
     processPendingWork: coalesceCalls(async () => {
       if (hasScanned) return;
       const audioPaths = await files.listFileNames(AUDIO_DIRECTORY);
-      for (let start = 0; start < audioPaths.length; start += FILES_PER_BATCH) {
-        const batch = audioPaths.slice(start, start + FILES_PER_BATCH);
+      for (const batch of splitIntoBatches(audioPaths, FILES_PER_BATCH)) {
         await outbox.runWhilePaused(() => adoptOrphans(batch));
       }
       hasScanned = true;

@@ -3,6 +3,7 @@ import type { CoreServices } from '@/services/coreServices';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls, createSerialQueue } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import { drainOutbox } from './outboxIntake';
 
@@ -18,24 +19,22 @@ export interface OutboxWorker extends Worker {
 export function createOutboxWorker(core: CoreServices, intake: IntakeService): OutboxWorker {
   const { crashLog } = core;
   const { lifecycle, outbox } = core.platform;
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
 
   const processPendingWork = coalesceCalls(async () => {
     // A failed recovery must not delay the entries that are already published.
     await outbox.recoverCaptures().catch((error) => crashLog.reportError('outbox.recover', error));
-    await enqueue(() => drainOutbox(core, intake));
+    await enqueueJob(() => drainOutbox(core, intake));
   });
   const startDrain = (): void => crashLog.runInBackground('outbox.drain', processPendingWork);
 
   return {
     processPendingWork,
-    runWhilePaused: enqueue,
+    runWhilePaused: enqueueJob,
     subscribeToEvents: () =>
       combineSubscriptions([
         outbox.addChangeListener(startDrain),
-        lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startDrain();
-        }),
+        addForegroundListener(lifecycle, startDrain),
       ]),
   };
 }

@@ -2,11 +2,12 @@ import { OUTBOX_DIRECTORY, OUTBOX_ENTRY_EXTENSION } from '@/modules/ohalso/const
 import type { CaptureInput } from '@/services/captures/captureInput';
 import type { IntakeService } from '@/services/captures/intake.service';
 import type { CoreServices } from '@/services/coreServices';
+import { splitIntoBatches } from '@/utils/batches';
 
 import { parseOutboxEntry } from './outboxEntry';
 
-/** Entries that cannot be parsed are kept here, where they block nothing. */
-export const INVALID_ENTRY_DIRECTORY = `${OUTBOX_DIRECTORY}/invalid`;
+/** Entries that cannot be parsed are moved here, so that later drains skip them. */
+const INVALID_ENTRY_DIRECTORY = `${OUTBOX_DIRECTORY}/invalid`;
 
 const ENTRIES_PER_TRANSACTION = 50;
 
@@ -50,7 +51,7 @@ export async function drainOutbox(
   const entryNames = (await files.listFileNames(OUTBOX_DIRECTORY)).filter((fileName) =>
     fileName.endsWith(OUTBOX_ENTRY_EXTENSION),
   );
-  for (let start = 0; start < entryNames.length; start += ENTRIES_PER_TRANSACTION) {
-    await saveEntries(entryNames.slice(start, start + ENTRIES_PER_TRANSACTION));
+  for (const batch of splitIntoBatches(entryNames, ENTRIES_PER_TRANSACTION)) {
+    await saveEntries(batch);
   }
 }

@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
-import { findIdsWithReminderAhead } from '@/services/reminders/reminderAhead';
+import { findIdsWithFutureReminder } from '@/services/reminders/futureReminders';
 import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor, Undoable } from '@/types/items';
 import type { Worker } from '@/types/worker';
@@ -57,7 +57,12 @@ export function createParkingService(
   ): Promise<ParkableItem[]> {
     const now = clock.getNow();
     const items = await selectStaleItems(reader, getStaleCutoff(now, ageDays), rowLimit);
-    const remindingIds = await findIdsWithReminderAhead(reader, items, now, settings.getSettings());
+    const remindingIds = await findIdsWithFutureReminder(
+      reader,
+      items,
+      now,
+      settings.getSettings(),
+    );
     return items.filter((item) => !remindingIds.has(item.id));
   }
 

@@ -2,6 +2,7 @@ import type { CoreServices } from '@/services/coreServices';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 /** Keeps the capture notification consistent with the `persistentNotif` setting. */
 export function createShadeWorker({ platform, settings, crashLog }: CoreServices): Worker {
@@ -18,9 +19,7 @@ export function createShadeWorker({ platform, settings, crashLog }: CoreServices
           if (previous.persistentNotif !== current.persistentNotif) startUpdate();
         }),
         // Android drops a notification posted without permission, which may now be granted.
-        platform.lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startUpdate();
-        }),
+        addForegroundListener(platform.lifecycle, startUpdate),
       ]),
   };
 }

@@ -7,7 +7,7 @@ export function convertAmplitudeToLevel(amplitude: number): number {
   return Math.round(Math.min(1, Math.max(0, level)) * 100) / 100;
 }
 
-/** Returns `levelCount` levels, each the peak of its share of `levels`. Empty stays empty. */
+/** Returns `levelCount` levels, each the peak of its interval of `levels`. Empty stays empty. */
 export function resampleLevels(levels: readonly number[], levelCount: number): number[] {
   if (levels.length === 0) return [];
   return Array.from({ length: levelCount }, (_, index) => {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { IntakeService } from '@/services/captures/intake.service';
 import type { CoreServices } from '@/services/coreServices';
 import type { Recorder, RecordingRequest, RecordingSession } from '@/types/recorder';

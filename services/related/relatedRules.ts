@@ -10,7 +10,7 @@ const MAX_RELATED_COUNT = 3;
 /** A keyword with more matches than this is too common to relate two items. */
 export const MAX_KEYWORD_MATCH_COUNT = 30;
 
-// In a small library these words are rare by count, yet say nothing about the subject.
+// In a small library these words are rare by count, but do not identify a subject.
 const STOP_WORDS = new Set(
   `about after again all and any are ask back before book bring but buy call can check could day did
   does done dont email every find finish fix for friday from get give good has have her his how idea

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-import { getWallTime } from '@/services/repeats/calendar';
 import { generateRounds, isRoundOpen, type ScheduleFields } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
 import type { ReminderTarget } from '@/types/notifier';
+import { getWallTime } from '@/utils/calendar';
 import { isAllDay, parseDueAt } from '@/utils/dueAt';
 
 import { getClockTimeOnDay } from './clockTime';

@@ -7,11 +7,8 @@ import { combineSubscriptions } from '@/utils/emitter';
 import { getCaptureText } from '@/utils/items';
 
 import type { ReminderService } from './reminder.service';
-import {
-  buildTranscriptionNotice,
-  createPlatformDateFormatter,
-  describeScheduledReminder,
-} from './reminderContent';
+import { buildTranscriptionNotice } from './reminderContent';
+import { createPlatformDateFormatter, describeScheduledReminder } from './reminderLabels';
 
 /** Captures that were just typed, or that just received their transcript. */
 function listCapturesWithNewText(itemChanges: ItemChange[]): Capture[] {
@@ -61,7 +58,7 @@ export function createCaptureNoticeWorker(
       combineSubscriptions([
         database.addChangeListener(({ itemChanges, isImport }) => {
           if (isImport) return;
-          // In front, the app announces its own captures with a toast.
+          // In the foreground, the app announces its own captures with a toast.
           const captures = listCapturesWithNewText(itemChanges).filter(
             ({ source }) => source !== 'app' || !lifecycle.isForeground(),
           );

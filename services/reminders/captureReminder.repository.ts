@@ -3,7 +3,7 @@ import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
-export function selectQueuedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
+export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
   return selectItems(
     reader,
     'capture',

@@ -9,7 +9,7 @@ import { yieldToEventLoop } from '@/utils/concurrency';
 
 import {
   replaceCaptureReminders,
-  selectQueuedCaptures,
+  selectUnparsedCaptures,
   transferCaptureReminders,
 } from './captureReminder.repository';
 
@@ -36,7 +36,7 @@ export async function processCaptureQueue(
   }
 
   async function processBatch(): Promise<number> {
-    const captures = await database.runRead((reader) => selectQueuedCaptures(reader, BATCH_SIZE));
+    const captures = await database.runRead((reader) => selectUnparsedCaptures(reader, BATCH_SIZE));
     if (captures.length === 0) return 0;
     const datedTasksByCapture = new Map<Capture, Suggestion[]>();
     for (const capture of captures)

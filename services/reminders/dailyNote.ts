@@ -13,8 +13,8 @@ import { getItemTitle } from '@/utils/items';
 import { buildNotification } from '@/utils/notifications';
 
 import { getClockTimeOnDay, getNextClockTime } from './clockTime';
-import { listTitles } from './reminderContent';
-import { findStateValue, setStateValue } from './reminderIndex.repository';
+import { formatTitleList } from './reminderContent';
+import { findStateValue, setStateValue } from './reminderState.repository';
 
 interface NoteSection {
   label: string;
@@ -76,12 +76,12 @@ async function readNoteSections(reader: SqlExecutor, time: Date): Promise<NoteSe
   return sections.filter(({ items }) => items.length > 0);
 }
 
-/** Null when there is nothing to say. */
+/** Null when `sections` is empty. */
 function buildDailyNote(sections: NoteSection[], atMs: number): ScheduledNotification | null {
   if (!sections[0]) return null;
   const lines = sections.map(
     ({ label, items, totalCount }) =>
-      `${label}: ${listTitles(items.map(getItemTitle), totalCount)}`,
+      `${label}: ${formatTitleList(items.map(getItemTitle), totalCount)}`,
   );
   return buildNotification('daily-note', atMs, {
     channel: 'dailyNote',

@@ -6,19 +6,16 @@ import type { NotificationRequest } from '@/types/notifier';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
-import {
-  buildAlertNotification,
-  buildMissedNotification,
-  createPlatformDateFormatter,
-} from './reminderContent';
+import { buildAlertNotification, buildMissedNotification } from './reminderContent';
 import { isUnhandled, type UnhandledEntry } from './reminderEntry';
 import { clearMissedFlags, selectEntries } from './reminderIndex.repository';
+import { createPlatformDateFormatter } from './reminderLabels';
 
 /** An undelivered alert this recent is shown as an ordinary reminder, not as a missed one. */
 const LATE_ALERT_MS = 5 * MINUTE_MS;
 const MAX_LATE_ALERT_COUNT = 10;
 
-function buildCatchUpNotifications(
+function buildUndeliveredNotifications(
   entries: UnhandledEntry[],
   nowMs: number,
   dateFormatter: DateFormatter,
@@ -46,7 +43,7 @@ export async function presentMissedReminders(
   );
   if (entries.length === 0) return;
   const dateFormatter = createPlatformDateFormatter(platform);
-  for (const request of buildCatchUpNotifications(
+  for (const request of buildUndeliveredNotifications(
     entries.filter(isUnhandled),
     nowMs,
     dateFormatter,

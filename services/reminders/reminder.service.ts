@@ -34,7 +34,7 @@ export interface ReminderService extends Worker {
   findTargetItem(target: NotificationTarget): Promise<Item | null>;
   /** Uses a real alarm, `TEST_REMINDER_DELAY_SEC` ahead. */
   sendTestReminder(): Promise<void>;
-  /** True once the app has been in use long enough for the daily note to have something to say. */
+  /** True once the first capture is old enough for Home to offer the daily note. */
   isDailyNoteUseful(): Promise<boolean>;
 }
 

@@ -5,6 +5,7 @@ import type { ScheduledNotification } from '@/types/notifier';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import { processCaptureQueue } from './captureReminders';
 import { createPlanApplier } from './planApplier';
@@ -23,7 +24,7 @@ export interface ReminderWorker extends Worker {
 }
 
 /** Lets other alarms of the same instant arrive before a reconcile takes them for undelivered. */
-const DELIVERY_SETTLE_DELAY_MS = 5 * SECOND_MS;
+const DELIVERY_RECONCILE_DELAY_MS = 5 * SECOND_MS;
 
 export function createReminderWorker(
   core: CoreServices,
@@ -44,7 +45,7 @@ export function createReminderWorker(
     return (await permissions.getStatus('notifications')) === 'granted';
   }
 
-  async function reconcile(): Promise<void> {
+  async function reconcileReminders(): Promise<void> {
     await processCaptureQueue(core, suggestions).catch(reportError);
     const isPermitted = await checkPermission();
     wasPermitted = isPermitted;
@@ -70,10 +71,10 @@ export function createReminderWorker(
     if (isPermitted) await presentMissedReminders(core, now.getTime(), settings);
 
     // `Notifier.schedule` drops a time that passed while this reconcile was running.
-    if (plan[0] && plan[0].atISO <= clock.getNow().toISOString()) await reconcile();
+    if (plan[0] && plan[0].atISO <= clock.getNow().toISOString()) await reconcileReminders();
   }
 
-  const enqueueReconcile = coalesceCalls(reconcile);
+  const enqueueReconcile = coalesceCalls(reconcileReminders);
 
   function processPendingWork(): Promise<void> {
     latestReconcile = enqueueReconcile();
@@ -110,11 +111,9 @@ export function createReminderWorker(
         }),
         core.settings.addChangeListener(startReconcile),
         clock.addChangeListener(startReconcile),
-        lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startReconcile();
-        }),
+        addForegroundListener(lifecycle, startReconcile),
         notifier.addDeliveryListener(() => {
-          clock.startTimer(startReconcile, DELIVERY_SETTLE_DELAY_MS);
+          clock.startTimer(startReconcile, DELIVERY_RECONCILE_DELAY_MS);
         }),
       ]),
   };

@@ -1,8 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import type { ScheduledNotification } from '@/types/notifier';
-import type { Platform } from '@/types/platform';
-import { createDateFormatter, type DateFormatter } from '@/utils/dateFormatter';
+import type { DateFormatter } from '@/utils/dateFormatter';
 import { isAllDay } from '@/utils/dueAt';
 import { formatCount } from '@/utils/items';
 import { buildNotification } from '@/utils/notifications';
@@ -10,45 +9,13 @@ import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
 import type { Alert } from './alerts';
 import type { ActiveEntry, UnhandledEntry } from './reminderEntry';
+import { formatMinutes } from './reminderLabels';
 
 const MAX_QUOTED_LENGTH = 48;
 const MAX_MISSED_TITLE_COUNT = 5;
 
-/** "10 min", "1 hour" or "2 days". */
-export function formatMinutes(minutes: number): string {
-  const durationMs = minutes * MINUTE_MS;
-  if (durationMs % HOUR_MS !== 0) return `${minutes} min`;
-  const [unit, unitMs] = durationMs % DAY_MS === 0 ? ['day', DAY_MS] : ['hour', HOUR_MS];
-  return durationMs === unitMs ? `1 ${unit}` : `${durationMs / unitMs} ${unit}s`;
-}
-
-export function describeReminderOffset(offsetMin: number | null): string {
-  if (offsetMin === null) return 'None';
-  return offsetMin === 0 ? 'At time' : `${formatMinutes(offsetMin)} before`;
-}
-
-export function describeNudgeInterval(intervalMin: number | null): string {
-  return intervalMin ? `Every ${formatMinutes(intervalMin).replace(/^1 /, '')}` : 'Off';
-}
-
-export function createPlatformDateFormatter({ clock, device }: Platform): DateFormatter {
-  return createDateFormatter({
-    now: clock.getNow(),
-    timeZone: clock.getTimeZone(),
-    locale: device.getLocale(),
-  });
-}
-
-/** "Reminding you Thu 09:00". Holds no saved text, so it can show on the lock screen. */
-export function describeScheduledReminder(atISO: string, dateFormatter: DateFormatter): string {
-  const time = dateFormatter
-    .formatRelative(atISO)
-    .replace(/^(Today|Tomorrow),/, (_, day: string) => day.toLowerCase());
-  return `Reminding you ${time}`;
-}
-
 /** The first titles of `totalCount` items, such as "Call the vet, Bin bags and 3 more". */
-export function listTitles(titles: string[], totalCount: number): string {
+export function formatTitleList(titles: string[], totalCount: number): string {
   const list = titles
     .map((title) => abbreviateText(collapseWhitespace(title), MAX_QUOTED_LENGTH))
     .join(', ');
@@ -109,7 +76,7 @@ export function buildMissedNotification(
   return buildNotification(`missed-${nowMs}`, nowMs, {
     channel: 'reminders',
     title: `${formatCount(entries.length)} reminders couldn't ring earlier`,
-    body: listTitles(titles, entries.length),
+    body: formatTitleList(titles, entries.length),
     target: { type: 'tab', tab: hasTask ? 'Tasks' : 'Inbox' },
   });
 }

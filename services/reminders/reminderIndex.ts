@@ -5,13 +5,8 @@ import { yieldToEventLoop } from '@/utils/concurrency';
 import { parseNotificationId } from '@/utils/notifications';
 
 import { refreshEntry, type ReminderEntry } from './reminderEntry';
-import {
-  findStateValue,
-  invalidateEntries,
-  selectEntries,
-  setStateValue,
-  updateEntries,
-} from './reminderIndex.repository';
+import { invalidateEntries, selectEntries, updateEntries } from './reminderIndex.repository';
+import { findStateValue, setStateValue } from './reminderState.repository';
 
 function refreshEntries(
   entries: ReminderEntry[],

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
 
+import { DAYS_PER_WEEK } from '@/constants/time';
+import { serializeWallTime } from '@/utils/calendar';
 import type { DateFormatter } from '@/utils/dateFormatter';
 import { parseDueAt } from '@/utils/dueAt';
+import { formatQuantity } from '@/utils/quantity';
 
-import { DAYS_PER_WEEK, serializeWallTime } from './calendar';
 import { type Frequency, parseRepeatRule, parseUntil, type RepeatRule } from './repeatRule';
 import type { RepeatFields } from './taskSchedule';
 
@@ -30,7 +32,9 @@ const WEEKDAY_GROUP_NAMES: Record<string, string> = {
 };
 
 function joinWords(words: string[]): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join();
+  return words.length > 1
+    ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`
+    : (words[0] ?? '');
 }
 
 function formatNumericOrdinal(value: number): string {
@@ -104,10 +108,10 @@ function describePattern(
   formatter: RepeatFormatter,
 ): string {
   const unit = FREQUENCY_UNITS[rule.frequency];
-  const period = rule.interval === 1 ? unit : `${rule.interval} ${unit}s`;
+  const period = rule.interval === 1 ? unit : formatQuantity(rule.interval, unit);
   const ruleDays = describeRuleDays(rule);
   if (task.repeatFromDone && !ruleDays) {
-    return `${rule.interval === 1 ? `1 ${unit}` : period} after done`;
+    return `${formatQuantity(rule.interval, unit)} after done`;
   }
 
   const isWeeklyPattern = rule.frequency === 'WEEKLY' || rule.frequency === 'DAILY';

@@ -1,17 +1,15 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS, MONTHS_PER_YEAR } from '@/constants/time';
 import {
   type DayNumber,
-  DAYS_PER_WEEK,
   getDayNumber,
   getDayOfMonth,
   getFirstDayOfMonth,
   getMonthNumber,
   getMonthOfYear,
   getWeekday,
-  MONTHS_PER_YEAR,
   type WallTimeMs,
-} from './calendar';
+} from '@/utils/calendar';
+
 import { parseUntil, type RepeatRule } from './repeatRule';
 
 // RRULE libraries iterate from DTSTART, scan to year 9999 when a rule has no occurrence, and skip

@@ -1,7 +1,7 @@
+import { DAYS_PER_WEEK } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import { parseDueAt } from '@/utils/dueAt';
 
-import { DAYS_PER_WEEK } from './calendar';
 import { buildRepeatRule, type Frequency, parseRepeatRule, type RepeatRule } from './repeatRule';
 
 /** The parts of a rule that select days within a month. */

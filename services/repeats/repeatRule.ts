@@ -1,7 +1,6 @@
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, MONDAY } from '@/constants/time';
+import { getWallTime, type WallTimeMs } from '@/utils/calendar';
 import { UserFacingError } from '@/utils/errors';
-
-import { getWallTime, type WallTimeMs } from './calendar';
 
 const FREQUENCIES = ['HOURLY', 'DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -33,7 +32,6 @@ export const MAX_REPEAT_INTERVAL = 999;
 const MAX_REPEAT_COUNT = 9999;
 const MAX_RULE_LENGTH = 500;
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
-const MONDAY = 1;
 const UNTIL_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)(Z)?)?$/;
 
 export function buildRepeatRule(frequency: Frequency, parts: Partial<RepeatRule> = {}): RepeatRule {

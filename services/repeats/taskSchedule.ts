@@ -1,9 +1,11 @@
+import dayjs from 'dayjs';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { DueAt, Task } from '@/types/items';
+import { getDayNumber, getWallTime, serializeWallTime, type WallTimeMs } from '@/utils/calendar';
 import { isAllDay, parseDueAt, serializeDueAt } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
 
-import { getDayNumber, getWallTime, serializeWallTime, type WallTimeMs } from './calendar';
 import { generateOccurrences } from './occurrences';
 import { parseRepeatRule, type RepeatRule, serializeRepeatRule } from './repeatRule';
 
@@ -109,17 +111,17 @@ export function completeRound(task: RepeatFields, now: Date, round?: DueAt): Par
 export function skipRound(task: ScheduleFields, now: Date): SchedulePatch {
   // An all-day round that is due today is not late, so it is not skipped with the late ones.
   const isDateOnly = task.dueAt !== null && isAllDay(task.dueAt) && !task.repeatFromDone;
-  const cutoff = isDateOnly ? new Date(new Date(now).setHours(0, -1)) : now;
+  const cutoff = isDateOnly ? dayjs(now).startOf('day').subtract(1, 'minute').toDate() : now;
   const nextRound = findNextRound(task, cutoff);
   return nextRound ? { ...nextRound, snoozedUntil: null } : changeDueAt(task, null);
 }
 
-/** The rule with COUNT reduced by the occurrences before `dueAt`, for use with a new start. */
-function subtractElapsedCount(repeatRule: string, start: DueAt, dueAt: DueAt): string {
-  const rule = parseRepeatRule(repeatRule);
-  if (rule.count === null) return repeatRule;
-  const remaining = [...generateOccurrences(rule, getWallTime(start), getWallTime(dueAt))];
-  return serializeRepeatRule({ ...rule, count: Math.min(rule.count, remaining.length + 1) });
+/** The rule of `task` as if it started at `dueAt`: COUNT excludes the earlier rounds. */
+export function getRemainingRepeat(task: RepeatFields & { repeatRule: string }): RepeatRule {
+  const rule = parseRepeatRule(task.repeatRule);
+  if (rule.count === null || task.repeatFromDone) return rule;
+  const openRounds = [...generateRounds(task, -Infinity)];
+  return { ...rule, count: Math.min(rule.count, openRounds.length) };
 }
 
 /** An edit of the due date. A repeat restarts from a new date, and ends when `dueAt` is null. */
@@ -138,8 +140,8 @@ export function changeDueAt(task: ScheduleFields, newDueAt: DueAt | null): Sched
     // Keeps the anchor day: a new time on 28 February must not end "monthly on the 30th".
     return { dueAt, repeatStart: replaceDate(dueAt, start), snoozedUntil: null };
   }
-  const repeatRule = subtractElapsedCount(task.repeatRule, start, task.dueAt);
-  return { dueAt, repeatRule, repeatStart: dueAt, snoozedUntil: null };
+  const rule = getRemainingRepeat({ ...task, repeatRule: task.repeatRule });
+  return { dueAt, repeatRule: serializeRepeatRule(rule), repeatStart: dueAt, snoozedUntil: null };
 }
 
 /** Moves only the current round to the local date of `day`, keeping its time and the anchor. */

@@ -1,6 +1,7 @@
 import type { KeyValueStore, Unsubscribe } from '@/types/system';
 import { createSerialQueue } from '@/utils/concurrency';
 import { createEmitter } from '@/utils/emitter';
+import { parseJson } from '@/utils/json';
 
 import { type Settings, settingsSchema } from './settings.schema';
 
@@ -20,23 +21,20 @@ export interface SettingsService {
 }
 
 function parseStoredSettings(json: string | null): Settings {
-  try {
-    return settingsSchema.parse(JSON.parse(json ?? '{}'));
-  } catch {
-    // The user may have chosen "never", so unreadable settings must not start a purge.
-    return settingsSchema.parse({ trashRetentionDays: null });
-  }
+  const settings = parseJson(settingsSchema, json ?? '{}');
+  // The user may have chosen "never", so unreadable settings must not start a purge.
+  return settings ?? settingsSchema.parse({ trashRetentionDays: null });
 }
 
 export async function loadSettingsService(store: KeyValueStore): Promise<SettingsService> {
   let settings = parseStoredSettings(await store.getValue(SETTINGS_KEY));
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   const emitter = createEmitter<SettingsChange>();
 
   return {
     getSettings: () => settings,
     updateSettings: (patch) =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         const previous = settings;
         const current = settingsSchema.parse({ ...previous, ...patch });
         await store.setValue(SETTINGS_KEY, JSON.stringify(current));

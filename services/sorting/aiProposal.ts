@@ -1,19 +1,20 @@
 import { QueryClient } from '@tanstack/query-core';
 
+import { InvalidAnswerError } from '@/services/ai/aiErrors';
+import { formatCaptureTime } from '@/services/captures/captureTime';
 import type { CoreServices } from '@/services/coreServices';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture } from '@/types/items';
 import type { Proposal, Sorter, SortResult } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
 
-import { InvalidAnswerError } from './aiErrors';
 import {
   buildAiItem,
   buildFallbackItem,
-  type CapturePiece,
+  type CaptureSegment,
   type UnkeyedItem,
 } from './proposedItems';
-import { formatCaptureTime, resolveAnswerDate } from './sortDates';
+import { resolveAnswerDate } from './sortDates';
 import { isSortJobCurrent } from './sortQueue.repository';
 
 /**
@@ -30,7 +31,7 @@ export function createProposalRequester(
   // Separate from the screens' client, because headless tasks run without React.
   const queryClient = new QueryClient();
 
-  async function splitIntoPieces(capture: Capture): Promise<CapturePiece[]> {
+  async function splitIntoSegments(capture: Capture): Promise<CaptureSegment[]> {
     const suggestedItems = await suggestions.suggestForCapture(capture);
     if (suggestedItems.length > 1) {
       return suggestedItems.map((suggestion) => ({ text: suggestion.sourceText, suggestion }));
@@ -38,7 +39,7 @@ export function createProposalRequester(
     return [{ text: getCaptureText(capture), suggestion: suggestedItems[0] ?? null }];
   }
 
-  /** Cached, so that the retry of a ramble sends only the pieces that have no answer yet. */
+  /** Cached, so that the retry of a ramble sends only the segments that have no answer yet. */
   function fetchSortResult(capture: Capture, text: string): Promise<SortResult> {
     const { aiBaseUrl, aiModel } = settings.getSettings();
     return queryClient.query({
@@ -52,12 +53,15 @@ export function createProposalRequester(
   }
 
   /** Resolves to null for invalid JSON or a bad date. */
-  async function sortPiece(capture: Capture, piece: CapturePiece): Promise<UnkeyedItem | null> {
+  async function sortSegment(
+    capture: Capture,
+    segment: CaptureSegment,
+  ): Promise<UnkeyedItem | null> {
     try {
-      const result = await fetchSortResult(capture, piece.text);
+      const result = await fetchSortResult(capture, segment.text);
       const deviceTimeZone = platform.clock.getTimeZone();
       const dueAt = result.dueAt ? resolveAnswerDate(result.dueAt, capture, deviceTimeZone) : null;
-      return buildAiItem(capture, piece, result, dueAt);
+      return buildAiItem(capture, segment, result, dueAt);
     } catch (error) {
       if (error instanceof InvalidAnswerError) return null;
       throw error;
@@ -71,11 +75,11 @@ export function createProposalRequester(
   return async (capture) => {
     const items: UnkeyedItem[] = [];
     let hasUsableAnswer = false;
-    for (const piece of await splitIntoPieces(capture)) {
+    for (const segment of await splitIntoSegments(capture)) {
       if (!(await database.runRead((reader) => isSortJobCurrent(reader, capture)))) return null;
-      const item = await sortPiece(capture, piece);
+      const item = await sortSegment(capture, segment);
       if (item) hasUsableAnswer = true;
-      items.push(item ?? buildFallbackItem(capture, piece.text));
+      items.push(item ?? buildFallbackItem(capture, segment.text));
     }
     queryClient.removeQueries({ queryKey: [capture.id] });
     return hasUsableAnswer

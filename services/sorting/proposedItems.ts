@@ -60,7 +60,7 @@ export function buildFallbackItem(capture: Capture, text: string): UnkeyedItem {
 }
 
 /** One thought of a capture, with the offline engine's reading of it when there is one. */
-export interface CapturePiece {
+export interface CaptureSegment {
   text: string;
   suggestion: Suggestion | null;
 }
@@ -68,7 +68,7 @@ export interface CapturePiece {
 /** `dueAt` is `result.dueAt` in its stored form. */
 export function buildAiItem(
   capture: Capture,
-  { text, suggestion }: CapturePiece,
+  { text, suggestion }: CaptureSegment,
   result: SortResult,
   dueAt: DueAt | null,
 ): UnkeyedItem {

@@ -50,7 +50,7 @@ export function createReviewService(
   }
 
   function createItemSuggester(capture: Capture): SuggestItem {
-    return (text, type) => suggestions.suggestForPiece(capture, text, type);
+    return (text, type) => suggestions.suggestForSegment(capture, text, type);
   }
 
   async function suggestProposal(capture: Capture): Promise<Proposal> {

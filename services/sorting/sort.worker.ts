@@ -10,6 +10,7 @@ import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions, createEmitter } from '@/utils/emitter';
 import { getCaptureText } from '@/utils/items';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import { createProposalRequester } from './aiProposal';
 import { runSortJob } from './sortJob';
@@ -136,9 +137,7 @@ export function createSortWorker(
         network.addChangeListener(({ isOnline }) => {
           if (isOnline) startProcessing();
         }),
-        lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startProcessing();
-        }),
+        addForegroundListener(lifecycle, startProcessing),
         () => cancelResumeTimer?.(),
       ]),
   };

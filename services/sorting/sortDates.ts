@@ -1,27 +1,14 @@
 import { z } from 'zod/v3';
 
-import type { CaptureTime } from '@/services/captures/captureInput';
-import { getLocalCaptureTime, resolveInstant } from '@/services/suggestions/textOrigin';
+import { InvalidAnswerError } from '@/services/ai/aiErrors';
+import { type CaptureTime, resolveInstant } from '@/services/captures/captureTime';
 import type { DueAt } from '@/types/items';
-
-import { InvalidAnswerError } from './aiErrors';
 
 // Groups: date, optional time, optional UTC offset. Seconds are ignored.
 const ANSWER_DATE_PATTERN =
   /^((?:19|2\d)\d\d-\d\d-\d\d)(?:[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::[0-5]\d(?:\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)?)?$/;
 
 const calendarDateSchema = z.string().date();
-
-function formatUtcOffset(offsetMin: number): string {
-  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
-  return `${offsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
-}
-
-/** The `nowISO` argument of `Sorter.sort`, such as `2027-01-08T23:50:00-05:00`. */
-export function formatCaptureTime(time: CaptureTime): string {
-  return `${getLocalCaptureTime(time)}:00${formatUtcOffset(time.utcOffsetMin)}`;
-}
 
 /** Converts `SortResult.dueAt` to its stored form. Throws `InvalidAnswerError` for a bad date. */
 export function resolveAnswerDate(dueAt: string, time: CaptureTime, deviceTimeZone: string): DueAt {

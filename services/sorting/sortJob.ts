@@ -1,11 +1,11 @@
+import { AiRequestError } from '@/services/ai/aiErrors';
+import { AI_TIMEOUT_MS } from '@/services/ai/aiTimeout';
 import type { CoreServices } from '@/services/coreServices';
 import type { Capture } from '@/types/items';
 import type { Proposal } from '@/types/sorting';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
 
-import { AiRequestError } from './aiErrors';
 import type { RequestProposal } from './aiProposal';
-import { AI_TIMEOUT_MS } from './aiTimeout';
 import { upsertProposal } from './proposal.repository';
 import {
   findAttemptCount,

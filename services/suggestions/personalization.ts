@@ -12,12 +12,12 @@ import type { StoredExample } from './similarItems.repository';
 const MAX_KEYWORD_COUNT = 6;
 const MAX_LEARNED_TAG_COUNT = 2;
 
-/** A keyword implies a tag when at least this share of the items with the keyword have the tag. */
-const MIN_TAG_SHARE = 0.6;
+/** A keyword implies a tag when at least this fraction of the items with the keyword have the tag. */
+const MIN_TAGGED_FRACTION = 0.6;
 /** A single tagged item is enough when it is this similar. */
 const MIN_SINGLE_EXAMPLE_SIMILARITY = 0.5;
 const MIN_EXAMPLES_PER_NOUN = 2;
-/** A shared verb says less than a shared noun. */
+/** A shared verb is weaker evidence than a shared noun. */
 const MIN_EXAMPLES_PER_VERB = 3;
 
 const MIN_TYPE_SIMILARITY = 0.3;
@@ -52,7 +52,7 @@ function findTagsOfKeyword(keyword: string, items: SimilarItem[]): string[] {
   const matchingItems = items.filter((item) => item.keywords.includes(keyword));
   return [...new Set(matchingItems.flatMap((item) => item.tags))].filter((tag) => {
     const taggedItems = matchingItems.filter((item) => item.tags.includes(tag));
-    if (taggedItems.length < matchingItems.length * MIN_TAG_SHARE) return false;
+    if (taggedItems.length < matchingItems.length * MIN_TAGGED_FRACTION) return false;
     if (isVerb) return taggedItems.length >= MIN_EXAMPLES_PER_VERB;
     return (
       taggedItems.length >= MIN_EXAMPLES_PER_NOUN ||
@@ -70,22 +70,22 @@ export function inferTags(keywords: string[], items: SimilarItem[]): string[] {
   return [...new Set([...namedTags, ...impliedTags])].slice(0, MAX_LEARNED_TAG_COUNT);
 }
 
-/** True when the user has stored similar texts as the other type than the engine's `guessedType`. */
-export function isTypeOverruled(guessedType: ThoughtType, items: SimilarItem[]): boolean {
+/** True when the user has stored similar texts as the other type than the engine's `predictedType`. */
+export function isTypeOverridden(predictedType: ThoughtType, items: SimilarItem[]): boolean {
   // A dated task's title has lost the date that made it a task, so it is no evidence.
   const comparableItems = items.filter(
     (item) => item.similarity >= MIN_TYPE_SIMILARITY && !item.hasDueAt,
   );
   let correctionWeight = 0;
   for (const { type, title, similarity } of comparableItems) {
-    if (type === guessedType) correctionWeight -= similarity;
-    else if (classifyTitle(title) === guessedType) correctionWeight += similarity;
+    if (type === predictedType) correctionWeight -= similarity;
+    else if (classifyTitle(title) === predictedType) correctionWeight += similarity;
   }
   const sameTextItems = comparableItems.filter((item) => item.similarity === 1);
   const isSameTextCorrected =
     sameTextItems.length > 0 &&
     sameTextItems.every(
-      ({ type, title }) => type !== guessedType && classifyTitle(title) === guessedType,
+      ({ type, title }) => type !== predictedType && classifyTitle(title) === predictedType,
     );
   return isSameTextCorrected || correctionWeight >= MIN_CORRECTION_WEIGHT;
 }

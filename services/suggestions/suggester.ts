@@ -1,13 +1,14 @@
+import { getLocalCaptureTime } from '@/services/captures/captureTime';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { SqlExecutor } from '@/types/database';
 import type { Platform } from '@/types/platform';
 
 import { analyzeText, analyzeThought } from './engine';
 import type { AnalysisContext, Thought, ThoughtType } from './engine/types';
-import { extractKeywords, inferTags, isTypeOverruled, measureSimilarity } from './personalization';
+import { extractKeywords, inferTags, isTypeOverridden, measureSimilarity } from './personalization';
 import { selectExamples } from './similarItems.repository';
 import type { Suggestion } from './suggestion';
-import { getLocalCaptureTime, isDayFirstLocale, resolveDueAt, type TextOrigin } from './textOrigin';
+import { isDayFirstLocale, resolveDueAt, type TextOrigin } from './textOrigin';
 
 /** Bounds the queries for one text, during which a save would have to wait. */
 const MAX_PERSONALIZED_COUNT = 20;
@@ -51,9 +52,9 @@ export function createSuggester({ clock, device }: Platform): Suggester {
     const similarItems = examples.map((example) => measureSimilarity(keywords, example));
     const tags = normalizeTags([...thought.tags, ...inferTags(keywords, similarItems)]);
 
-    // A dated task keeps its type, so that a correction can never cost a reminder.
+    // A dated task keeps its type, so that a correction never removes a reminder.
     const keepsType = isTypeFixed || context.hasTaskHint || thought.due !== null;
-    if (keepsType || !isTypeOverruled(thought.type, similarItems)) return { ...thought, tags };
+    if (keepsType || !isTypeOverridden(thought.type, similarItems)) return { ...thought, tags };
     const otherType = thought.type === 'task' ? 'memory' : 'task';
     return { ...analyzeThought(thought.sourceText, context, otherType), tags, isClearTask: false };
   }

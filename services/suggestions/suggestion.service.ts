@@ -1,13 +1,12 @@
-import { buildVerbatimInput, convertCapture } from '@/services/captures/captureConversion';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import type { CaptureService } from '@/services/captures/capture.service';
+import { buildVerbatimInput } from '@/services/captures/captureConversion';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { CoreServices } from '@/services/coreServices';
-import type { ItemInput } from '@/services/items/itemFactory';
-import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
+import { requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
 import { convertToItemInput } from '@/services/sorting/proposedItems';
-import type { SqlExecutor } from '@/types/database';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
@@ -26,7 +25,7 @@ export interface SuggestionService {
    */
   suggestForCapture(capture: Capture): Promise<Suggestion[]>;
   /** Reads the non-blank `text`, a part of `capture`, as exactly one item, of `type` when given. */
-  suggestForPiece(capture: Capture, text: string, type?: Suggestion['type']): Promise<Suggestion>;
+  suggestForSegment(capture: Capture, text: string, type?: Suggestion['type']): Promise<Suggestion>;
   /**
    * The suggestions that are clearly tasks and have a `dueAt`, which may be in the past. Depends
    * only on `capture` and the locale, and does not use the database.
@@ -47,9 +46,10 @@ function getSuggestibleText(capture: Capture): string {
   return capture.suggestionRejected ? '' : getCaptureText(capture).trim();
 }
 
-export function createSuggestionService(core: CoreServices): SuggestionService {
-  const { database, platform } = core;
-
+export function createSuggestionService(
+  { database, platform }: CoreServices,
+  captures: CaptureService,
+): SuggestionService {
   /** Keeps chrono-node and the word lists out of start-up. */
   async function loadSuggester(): Promise<Suggester> {
     const { createSuggester } = await import('./suggester');
@@ -62,32 +62,13 @@ export function createSuggestionService(core: CoreServices): SuggestionService {
     return database.runRead((reader) => suggester.suggestItems(reader, text, origin));
   }
 
-  function convertCaptures(
-    captureIds: string[],
-    buildInputs: (reader: SqlExecutor, capture: Capture) => Promise<ItemInput[]>,
-  ): Promise<Conversion> {
-    return runUndoable(database, async (transaction) => {
-      // All inputs are built first, so that a new item cannot alter a suggestion the user saw.
-      const inputsByCapture = new Map<Capture, ItemInput[]>();
-      for (const capture of await findItemsOfType(transaction, 'capture', captureIds)) {
-        const inputs = await buildInputs(transaction, capture);
-        if (inputs.length > 0) inputsByCapture.set(capture, inputs);
-      }
-      const items: (Task | Memory)[] = [];
-      for (const [capture, inputs] of inputsByCapture) {
-        items.push(...(await convertCapture(core, transaction, capture, inputs)));
-      }
-      return items;
-    });
-  }
-
   return {
     suggestForText: (text, hint = 'none') =>
       suggestItems(text.trim(), { ...getCaptureTime(platform.clock), hint }),
 
     suggestForCapture: (capture) => suggestItems(getSuggestibleText(capture), capture),
 
-    async suggestForPiece(capture, text, type) {
+    async suggestForSegment(capture, text, type) {
       const suggester = await loadSuggester();
       return database.runRead((reader) => suggester.suggestSingleItem(reader, text, capture, type));
     },
@@ -99,7 +80,7 @@ export function createSuggestionService(core: CoreServices): SuggestionService {
 
     async acceptSuggestions(captureIds) {
       const suggester = await loadSuggester();
-      return convertCaptures(captureIds, async (reader, capture) => {
+      return captures.convertCaptures(captureIds, async (capture, reader) => {
         const proposal = await findProposal(reader, capture.id);
         if (proposal) return proposal.items.map(convertToItemInput);
         const text = getSuggestibleText(capture);
@@ -109,7 +90,7 @@ export function createSuggestionService(core: CoreServices): SuggestionService {
 
     async convertCapturesToType(captureIds, type) {
       const suggester = await loadSuggester();
-      return convertCaptures(captureIds, async (reader, capture) => {
+      return captures.convertCaptures(captureIds, async (capture, reader) => {
         const text = getSuggestibleText(capture);
         if (!text) return [buildVerbatimInput(capture, type)];
         return [buildItemInput(await suggester.suggestSingleItem(reader, text, capture, type))];

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/types/system';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions, createEmitter } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import {
   countJobs,
@@ -43,7 +44,7 @@ export function createTranscriptionService(core: CoreServices): TranscriptionSer
   const { lifecycle, permissions, transcriber } = core.platform;
   const activeCaptureEmitter = createEmitter();
   const deferredListeners = new Set<DeferredListener>();
-  // Skipped until the app next enters the foreground, so that one outage costs one attempt.
+  // Skipped until the app next enters the foreground, so that one outage uses one attempt.
   const recentlyFailedIds = new Set<string>();
   let activeCaptureId: string | null = null;
 
@@ -103,9 +104,7 @@ export function createTranscriptionService(core: CoreServices): TranscriptionSer
         settings.addChangeListener(({ previous, current }) => {
           if (current.transcribe && !previous.transcribe) restartProcessing();
         }),
-        lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) restartProcessing();
-        }),
+        addForegroundListener(lifecycle, restartProcessing),
       ]),
     countRecordings: () => database.runRead((reader) => countJobs(reader, [...recentlyFailedIds])),
     getActiveCaptureId: () => activeCaptureId,

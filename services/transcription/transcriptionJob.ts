@@ -61,7 +61,7 @@ export async function runTranscriptionJob(
     if (transcript || platform.lifecycle.isForeground()) {
       await storeTranscript(core, job.captureId, transcript);
     } else {
-      // A refusal in the background can look like silence, so the foreground checks again.
+      // A refusal in the background can give an empty transcript, so the foreground retries.
       await setAttemptCount(BACKGROUND_ATTEMPT_LIMIT);
     }
     return 'completed';

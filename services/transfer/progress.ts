@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/utils/batches';
 import { yieldToEventLoop } from '@/utils/concurrency';
 
 /** `fraction` is from 0 to 1. Throws `CancelledError` once the operation has been cancelled. */
@@ -21,17 +22,28 @@ export function scaleToStep(
   return scaleProgress(report, index / stepCount, (index + 1) / stepCount);
 }
 
-/** Like `forEach`, but lets input and rendering run between chunks. */
-export async function forEachInChunks<Value>(
+/** Reports progress, and lets input and rendering run, between batches. */
+export async function forEachBatch<Value>(
+  values: readonly Value[],
+  batchSize: number,
+  reportProgress: ReportProgress,
+  callback: (batch: Value[], startIndex: number) => Promise<void> | void,
+): Promise<void> {
+  for (const [batchIndex, batch] of splitIntoBatches(values, batchSize).entries()) {
+    if (batchIndex > 0) await yieldToEventLoop();
+    const startIndex = batchIndex * batchSize;
+    reportProgress(startIndex / values.length);
+    await callback(batch, startIndex);
+  }
+}
+
+/** `forEachBatch` with a callback for each value. */
+export function forEachInChunks<Value>(
   values: readonly Value[],
   reportProgress: ReportProgress,
   callback: (value: Value, index: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < values.length; start += VALUES_PER_CHUNK) {
-    if (start > 0) await yieldToEventLoop();
-    reportProgress(start / values.length);
-    values
-      .slice(start, start + VALUES_PER_CHUNK)
-      .forEach((value, index) => callback(value, start + index));
-  }
+  return forEachBatch(values, VALUES_PER_CHUNK, reportProgress, (batch, startIndex) =>
+    batch.forEach((value, index) => callback(value, startIndex + index)),
+  );
 }

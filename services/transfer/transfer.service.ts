@@ -1,6 +1,7 @@
-import { deleteExpiredSharedFiles } from '@/services/archive/sharedFiles';
 import type { CoreServices } from '@/services/coreServices';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
+import { formatItemText } from '@/services/items/itemText';
+import { deleteExpiredSharedFiles } from '@/services/sharing/sharedFiles';
 import type { PickedFile } from '@/types/files';
 import type {
   ExportFormat,
@@ -15,7 +16,6 @@ import { UserFacingError } from '@/utils/errors';
 
 import { selectRecentRuns, selectUndoingRunIds } from './importing/import.repository';
 import { assertWithinLimit } from './importLimits';
-import { formatItemText } from './itemText';
 import { EXPORT_DIRECTORY, IMPORT_DIRECTORY, IMPORT_SOURCE_PATH } from './transferPaths';
 import { createTransferStore, type TransferStore } from './transferState';
 
@@ -113,7 +113,7 @@ export function createTransferService(core: CoreServices): TransferService {
         const { fileName, options } = requirePreview();
         return readSourceFile(fileName, { ...options, ...patch });
       }),
-    discardPreview: () => store.enqueue(clearPreview),
+    discardPreview: () => store.enqueueJob(clearPreview),
     runImport: (options) => store.runOperation(() => importPreview(options)),
     undoImport: (runId) => store.runOperation(() => undoRun(runId)),
     listRecentImports: () => database.runRead(selectRecentRuns),

@@ -23,7 +23,7 @@ export interface TransferStore {
   addStateListener(listener: () => void): Unsubscribe;
   setPreview(preview: ImportPreview | null): void;
   /** Operations share work directories, so they and their clean-up run one at a time. */
-  enqueue: Enqueue;
+  enqueueJob: Enqueue;
   /** Enqueues `job`. Resolves to null when it is cancelled. */
   runOperation<Result>(job: () => Promise<Result>): Promise<Result | null>;
   /** Call inside `runOperation`. Returns the phase's progress callback. */
@@ -32,7 +32,7 @@ export interface TransferStore {
 }
 
 export function createTransferStore(): TransferStore {
-  const enqueue = createSerialQueue();
+  const enqueueJob = createSerialQueue();
   const emitter = createEmitter();
   let state: TransferState = { activity: null, preview: null };
   let isCancelled = false;
@@ -46,9 +46,9 @@ export function createTransferStore(): TransferStore {
     getState: () => state,
     addStateListener: emitter.addListener,
     setPreview: (preview) => updateState({ preview }),
-    enqueue,
+    enqueueJob,
     runOperation: (job) =>
-      enqueue(async () => {
+      enqueueJob(async () => {
         isCancelled = false;
         try {
           return await job();

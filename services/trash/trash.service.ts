@@ -1,12 +1,12 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
-import { deleteQueuedAudio } from '@/services/audio/audioFiles';
-import { findPendingSettings } from '@/services/backup/restore/pendingSettings';
+import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { findPendingSettings } from '@/services/settings/pendingSettings';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
 import { yieldToEventLoop } from '@/utils/concurrency';
 

@@ -3,6 +3,7 @@ import type { CoreServices } from '@/services/coreServices';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
 import { combineSubscriptions } from '@/utils/emitter';
+import { addForegroundListener } from '@/utils/lifecycle';
 import { startInterval } from '@/utils/timers';
 
 import type { TrashService } from './trash.service';
@@ -19,9 +20,7 @@ export function createTrashWorker(
     subscribeToEvents: () =>
       combineSubscriptions([
         startInterval(platform.clock, startPurge, DAY_MS),
-        platform.lifecycle.addChangeListener((isForeground) => {
-          if (isForeground) startPurge();
-        }),
+        addForegroundListener(platform.lifecycle, startPurge),
         settings.addChangeListener(({ previous, current }) => {
           if (previous.trashRetentionDays !== current.trashRetentionDays) startPurge();
         }),

@@ -1,6 +1,6 @@
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 
-import { selectItemAudio } from '@/services/backup/audioHolds.repository';
+import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import { findContentProblem } from '@/services/backup/format/databaseChecks';
 import { createServices, type Services } from '@/services/createServices';
 import { listAudioFiles } from '@/test/support/libraryState';

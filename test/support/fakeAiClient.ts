@@ -1,4 +1,4 @@
-import { parseSortAnswer } from '@/services/sorting/sortPrompt';
+import { parseSortAnswer } from '@/services/ai/sortPrompt';
 import type { SortResult } from '@/types/sorting';
 
 interface SortCall {

@@ -33,7 +33,7 @@ function getFilePath(id: string): string {
   return `/drive/v3/files/${encodeURIComponent(id)}`;
 }
 
-/** Requests one range at a time, so memory stays flat and a dropped connection costs one chunk. */
+/** Requests one range at a time, so memory use is constant and a retry repeats one chunk. */
 async function downloadRanges(
   connection: DriveConnection,
   id: string,

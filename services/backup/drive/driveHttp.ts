@@ -124,15 +124,15 @@ function waitForDelay(
   });
 }
 
-/** Repeats `attempt` after a transient failure, with exponential back-off and jitter. */
+/** Repeats `runAttempt` after a transient failure, with exponential back-off and jitter. */
 export async function retryWithBackoff<Result>(
   connection: DriveConnection,
   signal: AbortSignal | undefined,
-  attempt: (isRetry: boolean) => Promise<Result>,
+  runAttempt: (isRetry: boolean) => Promise<Result>,
 ): Promise<Result> {
   for (let retryCount = 0; ; retryCount++) {
     try {
-      return await attempt(retryCount > 0);
+      return await runAttempt(retryCount > 0);
     } catch (error) {
       const isTransient = isBackupError(error, 'network', 'unavailable');
       if (!isTransient || retryCount === MAX_RETRY_COUNT) throw error;

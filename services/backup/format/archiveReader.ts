@@ -1,6 +1,7 @@
 import type { ZipEntry } from '@/services/archive/zipDirectory';
 import { ZipError, type ZipErrorKind } from '@/services/archive/zipErrors';
 import { readZip, type ZipReader } from '@/services/archive/zipReader';
+import { getAudioEntryName } from '@/services/audio/audioFiles';
 import { migrateDatabase } from '@/services/database/migrations';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DatabaseDriver } from '@/types/database';
@@ -15,13 +16,7 @@ import {
   runOnDatabaseFile,
   verifySchema,
 } from './databaseChecks';
-import {
-  getAudioEntryName,
-  type Manifest,
-  MANIFEST_ENTRY_NAME,
-  parseManifest,
-  SETTINGS_ENTRY_NAME,
-} from './manifest';
+import { type Manifest, MANIFEST_ENTRY_NAME, parseManifest, SETTINGS_ENTRY_NAME } from './manifest';
 
 export const MAX_CONTENT_BYTES = 8 * 1024 ** 3;
 

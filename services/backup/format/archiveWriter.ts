@@ -1,12 +1,16 @@
 import { ZipError } from '@/services/archive/zipErrors';
 import { writeZip, type ZipWriter } from '@/services/archive/zipWriter';
-import { getAudioFilePath } from '@/services/audio/audioFiles';
+import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
+import {
+  holdAudio,
+  OPERATION_HOLDER,
+  selectItemAudio,
+} from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { BackupSummary, ItemCounts } from '@/types/backup';
 import type { DatabaseDriver } from '@/types/database';
 import type { FileStore } from '@/types/files';
 
-import { holdAudio, OPERATION_HOLDER, selectItemAudio } from '../audioHolds.repository';
 import { clearInstallState, countItems } from '../backup.repository';
 import { BackupError } from '../backupErrors';
 import { WORK_ARCHIVE_PATH, WORK_DATABASE_PATH } from '../backupPaths';
@@ -16,7 +20,6 @@ import { findContentProblem, runOnDatabaseFile } from './databaseChecks';
 import {
   ARCHIVE_FORMAT_VERSION,
   DATABASE_ENTRY_NAME,
-  getAudioEntryName,
   type Manifest,
   MANIFEST_ENTRY_NAME,
   SETTINGS_ENTRY_NAME,
@@ -35,7 +38,7 @@ function createSnapshot({ database }: CoreServices): Promise<string[]> {
 function prepareSnapshot(driver: DatabaseDriver): Promise<ItemCounts> {
   return runOnDatabaseFile(driver, WORK_DATABASE_PATH, async (snapshot) => {
     await clearInstallState(snapshot);
-    // An archive that a restore would refuse must not take the place of a good one.
+    // An archive that a restore would refuse must not replace a valid one.
     const problem = await findContentProblem(snapshot);
     if (problem) throw new BackupError('libraryDamaged', problem);
     return countItems(snapshot);
@@ -49,7 +52,7 @@ async function addLibraryEntries(
   audioPaths: string[],
   reportProgress: (fraction: number) => void,
 ): Promise<{ audioFiles: string[]; sizeBytes: number }> {
-  const databaseShare = audioPaths.length > 0 ? 0.5 : 1;
+  const databaseFraction = audioPaths.length > 0 ? 0.5 : 1;
   const database = await files.openForReading(WORK_DATABASE_PATH);
   const audioFiles: string[] = [];
   let sizeBytes = 0;
@@ -58,7 +61,7 @@ async function addLibraryEntries(
     isCompressed: true,
     onChunk(byteCount) {
       sizeBytes += byteCount;
-      reportProgress((databaseShare * sizeBytes) / database.sizeBytes);
+      reportProgress((databaseFraction * sizeBytes) / database.sizeBytes);
     },
   });
   for (const [index, audioPath] of audioPaths.entries()) {
@@ -67,7 +70,7 @@ async function addLibraryEntries(
     await writer.addFile(getAudioEntryName(audioPath), audio, { isCompressed: false });
     audioFiles.push(audioPath);
     sizeBytes += audio.sizeBytes;
-    reportProgress(databaseShare + ((1 - databaseShare) * (index + 1)) / audioPaths.length);
+    reportProgress(databaseFraction + ((1 - databaseFraction) * (index + 1)) / audioPaths.length);
   }
   return { audioFiles, sizeBytes };
 }

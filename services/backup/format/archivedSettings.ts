@@ -49,7 +49,7 @@ export function buildRestorePatch(
   return {
     ...pickSettings(archived, PREFERENCE_KEYS),
     ...(includesAiSettings && pickSettings(archived, AI_KEYS)),
-    // Only Settings turns purging on, because it first shows how many items would go.
+    // Only Settings turns purging on, because it first shows the number of expired items.
     ...(current.trashRetentionDays === null && { trashRetentionDays: null }),
   };
 }

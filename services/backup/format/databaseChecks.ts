@@ -1,12 +1,12 @@
+import { PLAIN_FILE_NAME_PATTERN } from '@/services/audio/audioFiles';
+import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import { getSchemaVersion, MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
 import { runInTransaction } from '@/services/database/sql';
 import { ITEM_TABLES } from '@/services/items/itemTables';
 import type { DatabaseDriver, SqlExecutor } from '@/types/database';
 
-import { selectItemAudio } from '../audioHolds.repository';
 import { BackupError } from '../backupErrors';
 import { WORK_DIRECTORY } from '../backupPaths';
-import { PLAIN_FILE_NAME_PATTERN } from './manifest';
 
 const REFERENCE_DATABASE_PATH = `${WORK_DIRECTORY}/reference.db`;
 const CORRUPTION_MESSAGE_PATTERN = /malformed|not a database|corrupt|unsupported file format/i;

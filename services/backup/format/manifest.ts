@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { PLAIN_FILE_NAME_PATTERN } from '@/services/audio/audioFiles';
 import { parseJson } from '@/utils/json';
 
 import { BackupError } from '../backupErrors';
@@ -9,9 +10,6 @@ export const ARCHIVE_FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
 export const SETTINGS_ENTRY_NAME = 'settings.json';
 export const DATABASE_ENTRY_NAME = 'ohalso.db';
-
-/** A file name that cannot leave its directory. */
-export const PLAIN_FILE_NAME_PATTERN = /^[\w-][\w.-]{0,199}$/;
 
 const plainFileName = z.string().regex(PLAIN_FILE_NAME_PATTERN);
 
@@ -29,10 +27,6 @@ const manifestSchema = z.object({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-
-export function getAudioEntryName(audioPath: string): string {
-  return `audio/${audioPath}`;
-}
 
 export function parseManifest(json: string): Manifest {
   const header = parseJson(z.object(headerFields), json);

@@ -1,16 +1,16 @@
 import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
-import { deleteQueuedAudio } from '@/services/audio/audioFiles';
+import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
+import { selectTrackedAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import { executeTransaction, type Transaction } from '@/services/database/database.service';
 import { clearMissedFlags, discardNextAlerts } from '@/services/reminders/reminderIndex.repository';
+import { applyPendingSettings, setPendingSettings } from '@/services/settings/pendingSettings';
 import type { Settings } from '@/services/settings/settings.schema';
 import { cancelAllSortJobs } from '@/services/sorting/sortTransitions';
 import type { SqlConnection, SqlExecutor } from '@/types/database';
 
-import { selectTrackedAudio } from '../audioHolds.repository';
 import { WORK_DATABASE_PATH } from '../backupPaths';
-import { copyRows } from './carryOver';
-import { applyPendingSettings, setPendingSettings } from './pendingSettings';
+import { copyRows } from './rowCopying';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 
 async function transferInstallState(live: SqlExecutor, incoming: SqlExecutor): Promise<void> {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/time';
+import { holdAudio, selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import { executeTransaction, type Transaction } from '@/services/database/database.service';
 import { updateItems } from '@/services/items/itemWrite.repository';
@@ -9,17 +10,16 @@ import type { SqlExecutor } from '@/types/database';
 import type { PickedFile } from '@/types/files';
 import type { Platform } from '@/types/platform';
 
-import { holdAudio, selectItemAudio } from '../audioHolds.repository';
 import { clearInstallState } from '../backup.repository';
 import { BackupError } from '../backupErrors';
 import { getSafetyCopyPath, WORK_ARCHIVE_PATH, WORK_DATABASE_PATH } from '../backupPaths';
+import { swapDatabase } from './databaseSwap';
+import { applyInstalledNames, installAudio, type InstalledNames } from './restoredAudio';
 import { buildRestorePatch, buildUndoPatch, getAiPreview } from '../format/archivedSettings';
 import { MAX_CONTENT_BYTES, unpackArchive } from '../format/archiveReader';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 import type { Operation } from '../operationRunner';
-import { carryOverItems, copyRows } from './carryOver';
-import { swapDatabase } from './databaseSwap';
-import { applyInstalledNames, installAudio, type InstalledNames } from './restoredAudio';
+import { copyItems, copyRows } from './rowCopying';
 import { insertSafetyCopy, markAllItemsRestored } from './safetyCopy.repository';
 
 const TRASH_BATCH_SIZE = 200;
@@ -106,7 +106,7 @@ function swapWithSafetyCopy(
     await copyRows(live, incoming, 'audio_holds');
     await insertSafetyCopy(incoming, safetyCopy);
     await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-    await carryOverItems(live, incoming, getAddedItemIds(), core.platform.generateId);
+    await copyItems(live, incoming, getAddedItemIds(), core.platform.generateId);
   });
 }
 

@@ -3,10 +3,10 @@ import { migrateDatabase } from '@/services/database/migrations';
 
 import { BackupError } from '../backupErrors';
 import { getSafetyCopyPath, WORK_DATABASE_PATH } from '../backupPaths';
+import { swapDatabase } from './databaseSwap';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 import type { Operation } from '../operationRunner';
-import { carryOverItems } from './carryOver';
-import { swapDatabase } from './databaseSwap';
+import { copyItems } from './rowCopying';
 import { selectItemIdsAddedSinceRestore, selectSafetyCopies } from './safetyCopy.repository';
 
 /** Undoes the latest restore, and keeps the items that were created or reworded since. */
@@ -22,6 +22,6 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
   // The app may have been updated since the restore.
   await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, migrateDatabase);
   await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>
-    carryOverItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId),
+    copyItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId),
   );
 }

@@ -1,4 +1,5 @@
 import { getAudioFilePath } from '@/services/audio/audioFiles';
+import { holdAudio, OPERATION_HOLDER } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database.service';
 import { selectItems } from '@/services/items/itemRead.repository';
@@ -6,7 +7,6 @@ import { ITEM_TYPES } from '@/services/items/itemTables';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import type { Platform } from '@/types/platform';
 
-import { holdAudio, OPERATION_HOLDER } from '../audioHolds.repository';
 import { WORK_AUDIO_DIRECTORY } from '../backupPaths';
 
 /** Maps a name in the archive to the name under which that recording is installed. */

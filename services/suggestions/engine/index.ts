@@ -47,9 +47,9 @@ function buildThought(
   };
 }
 
-/** The Task hint says that a capture holds a task, not that every piece of a ramble is one. */
-function classifyPieces(pieces: Token[][], hasTaskHint: boolean): Classification[] {
-  const classifications = pieces.map(classifyThought);
+/** The Task hint says that a capture holds a task, not that every segment of a ramble is one. */
+function classifySegments(segments: Token[][], hasTaskHint: boolean): Classification[] {
+  const classifications = segments.map(classifyThought);
   if (!hasTaskHint) return classifications;
   const hasTask = classifications.some((classification) => classification !== 'memory');
   if (!hasTask) return ['clearTask', ...classifications.slice(1)];
@@ -62,19 +62,19 @@ function classifyPieces(pieces: Token[][], hasTaskHint: boolean): Classification
 export function analyzeText(text: string, context: AnalysisContext): Thought[] {
   const tokens = readTokens(text, context);
   if (!isReadableEnglish(tokens)) return [];
-  const pieces = splitIntoThoughts(tokens);
-  const classifications = classifyPieces(pieces, context.hasTaskHint);
-  const dueDates = findDueDates(pieces, context.now);
-  return pieces.map((piece, index) =>
-    buildThought(text, piece, classifications[index] ?? 'memory', dueDates[index] ?? null),
+  const segments = splitIntoThoughts(tokens);
+  const classifications = classifySegments(segments, context.hasTaskHint);
+  const dueDates = findDueDates(segments, context.now);
+  return segments.map((segment, index) =>
+    buildThought(text, segment, classifications[index] ?? 'memory', dueDates[index] ?? null),
   );
 }
 
-/** The first date of a task among `pieces`; when there is no task, the first date. */
-function findFirstDueDate(pieces: Token[][], now: string): DueDate | null {
-  const taskPieces = pieces.filter((piece) => classifyThought(piece) !== 'memory');
-  const candidates = taskPieces.length > 0 ? taskPieces : pieces;
-  return candidates.map((piece) => findDueDate(piece, now)).find(Boolean) ?? null;
+/** The first date of a task among `segments`; when there is no task, the first date. */
+function findFirstDueDate(segments: Token[][], now: string): DueDate | null {
+  const taskSegments = segments.filter((segment) => classifyThought(segment) !== 'memory');
+  const candidates = taskSegments.length > 0 ? taskSegments : segments;
+  return candidates.map((segment) => findDueDate(segment, now)).find(Boolean) ?? null;
 }
 
 /** Reads the non-blank `text` as exactly one thought, of `type` when given. */

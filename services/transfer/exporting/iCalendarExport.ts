@@ -2,17 +2,17 @@ import ICAL from 'ical.js';
 
 import { SECOND_MS } from '@/constants/time';
 import type { CoreServices } from '@/services/coreServices';
+import { formatStepLines } from '@/services/items/itemText';
 import { type AlertSettings, getAlertTime } from '@/services/reminders/alerts';
 import { serializeRepeatRule } from '@/services/repeats/repeatRule';
+import { getRemainingRepeat } from '@/services/repeats/taskSchedule';
 import type { DueAt, Task } from '@/types/items';
 import { getDueKind, isAllDay, parseDueAt } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
 import { joinParagraphs } from '@/utils/text';
 
 import { REPEAT_FROM_DONE_PROPERTY } from '../exportFormat';
-import { formatStepLines } from '../itemText';
 import type { ReportProgress } from '../progress';
-import { getRemainingRepeat } from '../remainingRepeat';
 import { forEachItemPage, type ItemQuery, type WriteText } from './itemPages';
 
 const DATED_TASKS: ItemQuery<'task'> = {
@@ -21,7 +21,7 @@ const DATED_TASKS: ItemQuery<'task'> = {
 };
 
 /** RFC 5545 forbids control characters in text, and ical.js escapes only the line feed. */
-function cleanText(text: string): string {
+function removeControlCharacters(text: string): string {
   return text.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(/[^\t\n -~\u0080-\uFFFF]/g, '');
 }
 
@@ -52,9 +52,11 @@ function buildAlarm(title: string, delayMs: number): ICAL.Component {
 
 function buildTodo(task: Task, dueAt: DueAt, settings: AlertSettings): ICAL.Component {
   const todo = new ICAL.Component('vtodo');
-  const title = cleanText(task.title);
-  const description = cleanText(joinParagraphs([task.notes, formatStepLines(task.steps)]));
-  todo.addPropertyWithValue('uid', cleanText(task.id));
+  const title = removeControlCharacters(task.title);
+  const description = removeControlCharacters(
+    joinParagraphs([task.notes, formatStepLines(task.steps)]),
+  );
+  todo.addPropertyWithValue('uid', removeControlCharacters(task.id));
   todo.addPropertyWithValue('dtstamp', convertTime(task.updatedAt));
   todo.addPropertyWithValue('created', convertTime(task.createdAt));
   todo.addPropertyWithValue('summary', title);
@@ -62,7 +64,8 @@ function buildTodo(task: Task, dueAt: DueAt, settings: AlertSettings): ICAL.Comp
   todo.addPropertyWithValue('status', task.doneAt ? 'COMPLETED' : 'NEEDS-ACTION');
   if (description) todo.addPropertyWithValue('description', description);
   if (task.doneAt) todo.addPropertyWithValue('completed', convertTime(task.doneAt));
-  for (const tag of task.tags) todo.addPropertyWithValue('categories', cleanText(tag));
+  for (const tag of task.tags)
+    todo.addPropertyWithValue('categories', removeControlCharacters(tag));
   if (task.repeatRule) {
     todo.addPropertyWithValue('dtstart', convertTime(dueAt));
     todo.addPropertyWithValue('rrule', convertRepeat(task, dueAt, task.repeatRule));

@@ -2,9 +2,8 @@ import type { Database } from '@/services/database/database.service';
 import { selectItems } from '@/services/items/itemRead.repository';
 import { ITEM_TABLES } from '@/services/items/itemTables';
 import type { ItemOfType, ItemType } from '@/types/items';
-import { yieldToEventLoop } from '@/utils/concurrency';
 
-import type { ReportProgress } from '../progress';
+import { forEachBatch, type ReportProgress } from '../progress';
 
 export interface ItemQuery<Type extends ItemType = ItemType> {
   type: Type;
@@ -30,15 +29,13 @@ export async function forEachItemPage<Type extends ItemType>(
       `SELECT id FROM ${ITEM_TABLES[type].name} WHERE ${condition} ${order}`,
     ),
   );
-  for (let start = 0; start < rows.length; start += ITEMS_PER_PAGE) {
-    await yieldToEventLoop();
-    reportProgress(start / rows.length);
-    const ids = rows.slice(start, start + ITEMS_PER_PAGE).map((row) => row.id);
+  await forEachBatch(rows, ITEMS_PER_PAGE, reportProgress, async (batch) => {
+    const ids = batch.map((row) => row.id);
     const items = await database.runRead((reader) =>
       selectItems(reader, type, `WHERE id IN (SELECT value FROM json_each(?)) ${order}`, [
         JSON.stringify(ids),
       ]),
     );
     if (items.length > 0) await callback(items);
-  }
+  });
 }

@@ -1,15 +1,15 @@
 import { strToU8 } from 'fflate';
 
 import { writeZip, type ZipWriter } from '@/services/archive/zipWriter';
-import { getAudioFilePath } from '@/services/audio/audioFiles';
-import { selectItemAudio } from '@/services/backup/audioHolds.repository';
+import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
+import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import { findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { ITEM_TYPES } from '@/services/items/itemTables';
 import type { Item } from '@/types/items';
 import { getSourceCaptureId } from '@/utils/items';
 
-import { EXPORT_JSON_ENTRY_NAME, getAudioEntryName } from '../exportFormat';
+import { EXPORT_JSON_ENTRY_NAME } from '../exportFormat';
 import { type ReportProgress, scaleProgress, scaleToStep } from '../progress';
 import { forEachItemPage, type ItemQuery, type WriteText } from './itemPages';
 import { writeJsonExport } from './jsonExport';

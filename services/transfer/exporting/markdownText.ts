@@ -1,9 +1,8 @@
+import { getAudioEntryName } from '@/services/audio/audioFiles';
+import { describeSchedule, formatFullDate } from '@/services/items/itemText';
 import type { Capture, Item } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 import { collapseWhitespace, joinParagraphs } from '@/utils/text';
-
-import { getAudioEntryName } from '../exportFormat';
-import { describeSchedule, formatFullDate } from '../itemText';
 
 /** Escapes only what could be read as markup, so that the file stays readable as plain text. */
 export function escapeMarkdown(text: string): string {

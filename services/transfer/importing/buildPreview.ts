@@ -1,18 +1,17 @@
 import { AUDIO_DIRECTORY } from '@/constants/storage';
-import { selectItemAudio } from '@/services/backup/audioHolds.repository';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { selectItemAudio } from '@/services/audio/audioHolds.repository';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { CoreServices } from '@/services/coreServices';
 import type { FingerprintedRecord, ImportPreview, ReadOptions } from '@/types/transfer';
-import { yieldToEventLoop } from '@/utils/concurrency';
 
-import { type ReportProgress, scaleProgress } from '../progress';
+import { forEachBatch, type ReportProgress, scaleProgress } from '../progress';
 import { readImportFile } from '../reading/readImportFile';
 import { IMPORT_SOURCE_PATH } from '../transferPaths';
 import { selectNewRecords } from './import.repository';
 import { createLateTaskFilter } from './recordItems';
 
 const RECORDS_PER_QUERY = 1000;
-const READING_SHARE = 0.9;
+const READING_FRACTION = 0.9;
 
 async function findMissingRecordings(
   { database, platform: { files } }: CoreServices,
@@ -45,17 +44,14 @@ export async function buildPreview(
     fileName,
     options,
     time: getCaptureTime(clock),
-    reportProgress: scaleProgress(reportProgress, 0, READING_SHARE),
+    reportProgress: scaleProgress(reportProgress, 0, READING_FRACTION),
   });
 
-  const reportQueryProgress = scaleProgress(reportProgress, READING_SHARE, 1);
+  const reportQueryProgress = scaleProgress(reportProgress, READING_FRACTION, 1);
   const records: FingerprintedRecord[] = [];
-  for (let start = 0; start < result.records.length; start += RECORDS_PER_QUERY) {
-    await yieldToEventLoop();
-    reportQueryProgress(start / result.records.length);
-    const batch = result.records.slice(start, start + RECORDS_PER_QUERY);
+  await forEachBatch(result.records, RECORDS_PER_QUERY, reportQueryProgress, async (batch) => {
     records.push(...(await database.runRead((reader) => selectNewRecords(reader, batch))));
-  }
+  });
 
   const missingRecordings = await findMissingRecordings(core, result.records);
   const audioEntryNames = new Set([

@@ -1,6 +1,6 @@
 import type { ZipReader } from '@/services/archive/zipReader';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
-import { holdAudio, releaseAudio } from '@/services/backup/audioHolds.repository';
+import { holdAudio, releaseAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { SqlExecutor } from '@/types/database';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import { buildCaptures } from '@/services/captures/intake.service';
 import type { CoreServices } from '@/services/coreServices';
 import { getPartCreatedAt } from '@/services/items/itemFactory';

@@ -1,5 +1,5 @@
-import { deleteQueuedAudio } from '@/services/audio/audioFiles';
-import { releaseAudio } from '@/services/backup/audioHolds.repository';
+import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
+import { releaseAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database.service';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';

@@ -1,7 +1,8 @@
 import { forEachInChunks } from '../progress';
 import type { CsvTable } from '../reading/csvTable';
 import { createDateReader } from '../reading/dateReader';
-import { type ReadContext, type RecordDraft, splitTagList } from '../reading/readContext';
+import { splitTagList } from '../reading/fieldText';
+import type { ReadContext, RecordDraft } from '../reading/readContext';
 
 /** The column names of each field, in order of preference. */
 const COLUMN_NAMES = {

@@ -67,7 +67,7 @@ function buildEndPart(endCondition: unknown): string | null {
 }
 
 /** Null when the schedule has details that are not understood; Google does not document them. */
-function buildRepeatRule(recurrence: Recurrence | undefined): string | null {
+function convertRecurrence(recurrence: Recurrence | undefined): string | null {
   const interval = recurrence?.schedule?.interval;
   const frequency = FREQUENCIES.find((name) => interval?.[name]);
   const endPart = buildEndPart(recurrence?.schedule?.end_condition);
@@ -103,7 +103,7 @@ function collapseOccurrences(
 ): RecordDraft[] {
   const current = selectCurrentOccurrence(occurrences);
   if (!current) return [];
-  current.repeatRule = buildRepeatRule(recurrence);
+  current.repeatRule = convertRecurrence(recurrence);
   if (!current.repeatRule) {
     context.addNotice('unsupportedRepeat', current.title);
     const schedule = recurrence?.schedule;

@@ -1,13 +1,13 @@
 import ICAL from 'ical.js';
 
 import { SECOND_MS } from '@/constants/time';
+import { splitStepLines } from '@/services/items/itemText';
 import { normalizeRepeatRule, serializeRepeatRule } from '@/services/repeats/repeatRule';
-import { completeRound } from '@/services/repeats/taskSchedule';
+import { completeRound, getRemainingRepeat } from '@/services/repeats/taskSchedule';
 import type { DueAt } from '@/types/items';
 import { parseDueAt } from '@/utils/dueAt';
 
 import { REPEAT_FROM_DONE_PROPERTY } from '../exportFormat';
-import { splitStepLines } from '../itemText';
 import { forEachInChunks } from '../progress';
 import {
   buildDamagedCalendarError,
@@ -17,7 +17,6 @@ import {
 import { createDateReader } from '../reading/dateReader';
 import type { ReadContext, RecordDraft } from '../reading/readContext';
 import { convertToInstant, formatNoteDate, getReminderOffset } from '../reading/timestamps';
-import { getRemainingRepeat } from '../remainingRepeat';
 
 type ReadDate = (component: ICAL.Component, propertyName: string) => DueAt | null;
 

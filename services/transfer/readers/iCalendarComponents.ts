@@ -1,9 +1,9 @@
 import ICAL from 'ical.js';
 
 import { SECOND_MS } from '@/constants/time';
-import type { CaptureTime } from '@/services/captures/captureInput';
-import { getWallTime } from '@/services/repeats/calendar';
+import type { CaptureTime } from '@/services/captures/captureTime';
 import type { DueAt } from '@/types/items';
+import { getWallTime } from '@/utils/calendar';
 import { getDueKind } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
 

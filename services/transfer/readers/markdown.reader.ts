@@ -5,8 +5,9 @@ import { forEachInChunks } from '../progress';
 import { type FrontMatter, readFrontMatter } from './frontMatter';
 import { DATE_FIELD_PATTERN, readMarkdownTask } from './markdownTask';
 import { createDateReader } from '../reading/dateReader';
+import { removeExtension } from '../reading/fieldText';
 import { createOutline } from '../reading/outline';
-import { type ReadContext, type RecordDraft, removeExtension } from '../reading/readContext';
+import type { ReadContext, RecordDraft } from '../reading/readContext';
 
 const CHECKBOX_PATTERN = /^(?:> ?)*(?:(?:[-*+]|\d+[.)])\s+)?\[([ xX/>!?-]?)\](?:\s+(.*))?$/;
 const LIST_MARKER_PATTERN = /^(?:[-*+•]|\d+[.)])\s+(?:\[ \]\s+)?/;

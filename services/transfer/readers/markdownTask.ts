@@ -1,5 +1,6 @@
 import type { DateReader } from '../reading/dateReader';
-import { extractTags, type RecordDraft } from '../reading/readContext';
+import { extractTags } from '../reading/fieldText';
+import type { RecordDraft } from '../reading/readContext';
 
 // The emoji fields of the Obsidian Tasks plugin.
 export const DATE_FIELD_PATTERN =

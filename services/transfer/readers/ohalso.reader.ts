@@ -1,16 +1,16 @@
 import { z } from 'zod/v3';
 
 import { LIMITS } from '@/constants/limits';
-import { PLAIN_FILE_NAME_PATTERN } from '@/services/backup/format/manifest';
-import { getWallTime, serializeWallTime } from '@/services/repeats/calendar';
+import { getAudioEntryName, PLAIN_FILE_NAME_PATTERN } from '@/services/audio/audioFiles';
 import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
 import { getTagKey } from '@/services/tags/tagNames';
 import type { Item } from '@/types/items';
+import { getWallTime, serializeWallTime } from '@/utils/calendar';
 import { getDueKind } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
 import { getItemTitle } from '@/utils/items';
 
-import { EXPORT_HEADER, getAudioEntryName } from '../exportFormat';
+import { EXPORT_HEADER } from '../exportFormat';
 import { forEachInChunks } from '../progress';
 import { parseElement } from '../reading/jsonValues';
 import type { ReadContext, RecordDraft } from '../reading/readContext';

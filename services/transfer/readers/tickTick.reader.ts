@@ -7,7 +7,8 @@ import { getDueKind } from '@/utils/dueAt';
 import { forEachInChunks } from '../progress';
 import { type CsvTable, normalizeCode } from '../reading/csvTable';
 import { createDateReader } from '../reading/dateReader';
-import { type ReadContext, type RecordDraft, splitTagList } from '../reading/readContext';
+import { splitTagList } from '../reading/fieldText';
+import type { ReadContext, RecordDraft } from '../reading/readContext';
 import { formatNoteDate, getDateOfMidnight, getReminderOffset } from '../reading/timestamps';
 
 const DATE_COLUMNS = ['startdate', 'duedate', 'createdtime', 'completedtime'];

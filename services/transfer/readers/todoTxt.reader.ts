@@ -1,12 +1,8 @@
 import { assertWithinLimit } from '../importLimits';
 import { forEachInChunks } from '../progress';
 import { createDateReader, type DateReader } from '../reading/dateReader';
-import {
-  type ExtraField,
-  extractTags,
-  type ReadContext,
-  type RecordDraft,
-} from '../reading/readContext';
+import { extractTags } from '../reading/fieldText';
+import type { ExtraField, ReadContext, RecordDraft } from '../reading/readContext';
 
 const PREFIX_PATTERN =
   /^(?:(x) +(?:\(([A-Z])\) +)?(?:(\d{4}-\d\d-\d\d) +)?)?(?:\(([A-Z])\) +)?(?:(\d{4}-\d\d-\d\d) +)?/;

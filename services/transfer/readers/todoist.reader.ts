@@ -6,14 +6,10 @@ import { joinParagraphs } from '@/utils/text';
 import { forEachInChunks } from '../progress';
 import { type CsvRow, type CsvTable, normalizeCode } from '../reading/csvTable';
 import { createDateReader, type DateReader } from '../reading/dateReader';
+import { extractTags, removeExtension } from '../reading/fieldText';
 import { optionalString } from '../reading/jsonValues';
 import { createOutline } from '../reading/outline';
-import {
-  extractTags,
-  type ReadContext,
-  type RecordDraft,
-  removeExtension,
-} from '../reading/readContext';
+import type { ReadContext, RecordDraft } from '../reading/readContext';
 import { applyTimeZone } from '../reading/timestamps';
 
 const LABEL_PATTERN = /(?:^|\s)@(\S+)/g;

@@ -1,8 +1,8 @@
 import { casual } from 'chrono-node/en';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
-import { serializeWallTime } from '@/services/repeats/calendar';
 import type { DueAt } from '@/types/items';
+import { serializeWallTime } from '@/utils/calendar';
 import { serializeDueAt } from '@/utils/dueAt';
 
 import { convertEpochMs } from './timestamps';

@@ -18,7 +18,7 @@ const NO_SCHEDULE: RecordSchedule = { dueAt: null, repeatRule: null, repeatFromD
 const CHECKLIST_TITLE_LENGTH = 60;
 
 /** JSON escapes can produce NUL and lone surrogates, which SQLite cannot store. */
-function cleanText(text: string): string {
+function sanitizeText(text: string): string {
   return text
     .replaceAll('\0', '')
     .replace(/[\uD800-\uDFFF]/gu, '\uFFFD')
@@ -58,8 +58,8 @@ function deriveTitle(
   draft: RecordDraft,
   steps: ImportRecord['steps'],
 ): { title: string; details: string } {
-  const title = cleanText(draft.title);
-  const details = cleanText(draft.notes ?? '');
+  const title = sanitizeText(draft.title);
+  const details = sanitizeText(draft.notes ?? '');
   if (draft.type === 'capture') return { title, details };
   if (title) return fitTitle(collapseWhitespace(title), details);
   if (details) return splitTitleFromText(details);
@@ -72,14 +72,14 @@ function deriveTitle(
 /** Fits `draft` to OhAlso's fields and moves the rest to the notes. Null when it has no content. */
 export function normalizeDraft(draft: RecordDraft, context: ReadContext): ImportRecord | null {
   const steps = (draft.steps ?? [])
-    .map(({ text, done }) => ({ text: collapseWhitespace(cleanText(text)), done }))
+    .map(({ text, done }) => ({ text: collapseWhitespace(sanitizeText(text)), done }))
     .filter((step) => step.text);
   const { title, details } = deriveTitle(draft, steps);
   if (!title && !draft.exportedItem) return null;
 
   const distinctTags = [...new Set(draft.tags)];
   assertWithinLimit('tagCount', distinctTags.length);
-  const tagNames = distinctTags.map((name) => cleanTagName(cleanText(name)));
+  const tagNames = distinctTags.map((name) => cleanTagName(sanitizeText(name)));
   const longTagNames = tagNames.filter((name) => name.length > LIMITS.maxTagLength);
   const schedule = normalizeSchedule(draft, context);
   const extraLines = formatExtraFields([
@@ -87,7 +87,7 @@ export function normalizeDraft(draft: RecordDraft, context: ReadContext): Import
     ...(schedule.extraFields ?? []),
     ['Tags', longTagNames.join(', ')],
   ]);
-  const notes = joinParagraphs([details, cleanText(extraLines)]);
+  const notes = joinParagraphs([details, sanitizeText(extraLines)]);
   const stepsLength = steps.reduce((length, step) => length + step.text.length, 0);
   assertWithinLimit('recordLength', Math.max(title.length, notes.length, stepsLength));
 

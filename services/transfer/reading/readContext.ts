@@ -1,4 +1,4 @@
-import type { CaptureTime } from '@/services/captures/captureInput';
+import type { CaptureTime } from '@/services/captures/captureTime';
 import type { ImportRecord, NoticeKind, ReadOptions } from '@/types/transfer';
 
 import type { ReportProgress } from '../progress';
@@ -33,19 +33,4 @@ export interface ReadContext {
   reportAmbiguousDate(text: string): void;
   /** Marks the zip entry at `relativePath` as handled and returns its name; null if absent. */
   claimAttachment(relativePath: string): string | null;
-}
-
-export function removeExtension(fileName: string): string {
-  return fileName.replace(/\.\w+$/, '');
-}
-
-/** Splits a list of tags at commas, semicolons and spaces before `#`. */
-export function splitTagList(text: string): string[] {
-  return text.split(/[,;]|\s(?=#)/);
-}
-
-/** Removes the matches of the global `pattern`, whose first group is the tag name. */
-export function extractTags(text: string, pattern: RegExp): { title: string; tags: string[] } {
-  const tags = Array.from(text.matchAll(pattern), ([, name = '']) => name);
-  return { title: text.replace(pattern, '').trim() || text, tags };
 }

@@ -1,5 +1,6 @@
 import type { ImportFormat } from '@/types/transfer';
 import { UserFacingError } from '@/utils/errors';
+import { tryParseJson } from '@/utils/json';
 
 import { assertWithinLimit, IMPORT_LIMITS } from '../importLimits';
 import { scaleProgress } from '../progress';
@@ -23,20 +24,14 @@ export interface FileDrafts {
 
 const JSON_START_PATTERN = /^\s*(?:\{\s*["}]|\[\s*[{"]|\[\]\s*$)/;
 
-function parseJsonText(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    // The SyntaxError is not kept as the cause, because its message quotes the file.
+async function readJson(text: string, context: ReadContext): Promise<FileDrafts> {
+  const json = tryParseJson(text);
+  if (json === undefined) {
     throw new UserFacingError(
       'text is not valid JSON',
       'This JSON file is damaged or cut short. Export it again and try the new file.',
     );
   }
-}
-
-async function readJson(text: string, context: ReadContext): Promise<FileDrafts> {
-  const json = parseJsonText(text);
   if (isKeepNote(json)) return { format: 'googleKeep', drafts: readKeepNote(json, context) };
 
   const ownExport = exportFileSchema.safeParse(json).data;

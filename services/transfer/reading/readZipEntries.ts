@@ -4,10 +4,10 @@ import { DATABASE_ENTRY_NAME } from '@/services/backup/format/manifest';
 import { yieldToEventLoop } from '@/utils/concurrency';
 import { UserFacingError } from '@/utils/errors';
 
+import { removeExtension } from './fieldText';
 import { EXPORT_JSON_ENTRY_NAME } from '../exportFormat';
 import { assertWithinLimit, ImportLimitError } from '../importLimits';
 import { type ReportProgress, scaleToStep } from '../progress';
-import { removeExtension } from './readContext';
 import type { RecordCollector } from './recordCollector';
 
 const JSON_NAME_PATTERN = /\.json$/i;

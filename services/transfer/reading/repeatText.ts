@@ -1,6 +1,5 @@
-import type { CaptureTime } from '@/services/captures/captureInput';
+import { type CaptureTime, getLocalCaptureTime } from '@/services/captures/captureTime';
 import { analyzeThought } from '@/services/suggestions/engine';
-import { getLocalCaptureTime } from '@/services/suggestions/textOrigin';
 import type { DueAt } from '@/types/items';
 
 export interface ParsedRepeat {

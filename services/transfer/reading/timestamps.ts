@@ -1,13 +1,11 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-import type { CaptureTime } from '@/services/captures/captureInput';
-import { serializeWallTime } from '@/services/repeats/calendar';
-import { resolveInstant } from '@/services/suggestions/textOrigin';
+import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from '@/constants/time';
+import { type CaptureTime, resolveInstant } from '@/services/captures/captureTime';
 import type { DueAt } from '@/types/items';
+import { serializeWallTime } from '@/utils/calendar';
 import { getDueKind, isAllDay, parseDueAt } from '@/utils/dueAt';
 
 const MAX_EPOCH_MS = Date.UTC(9999, 0);
 const MAX_UTC_OFFSET_MS = 13 * HOUR_MS;
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 const MAX_REMINDER_OFFSET_MIN = 366 * MINUTES_PER_DAY;
 
 /** Null when `epochMs` is unset, 0 or out of range. */

@@ -15,6 +15,13 @@ test('a task keeps its steps and due date as text in the memory', async () => {
   expect(result.body).toBe('by post\n\n☑ photos\n\nDue Mon 1 Feb 2027');
 });
 
+test('a task keeps its repeat as text in the memory', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('bins', { dueAt: '2027-02-01', repeatRule: 'FREQ=WEEKLY' });
+  const { result } = await app.services.conversion.convertTaskToMemory(id);
+  expect(result.body).toBe('Due Mon 1 Feb 2027 · Every Monday');
+});
+
 test('undo of a conversion restores the exact task', async () => {
   const app = await createTestApp();
   const task = await app.addTask('passport', TASK_FIELDS);

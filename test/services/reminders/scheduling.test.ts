@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { MINUTE_MS } from '@/constants/time';
 import { insertItems } from '@/services/items/itemWrite.repository';
-import { findIdsWithReminderAhead } from '@/services/reminders/reminderAhead';
+import { findIdsWithFutureReminder } from '@/services/reminders/futureReminders';
 import { MAX_NEXT_ALERT_COUNT } from '@/services/reminders/reminderPlan';
 
 import { createReminderApp } from './reminderApp';
@@ -225,9 +225,9 @@ test('the test reminder rings through a real alarm', async () => {
   expect(app.listShadeTitles()).toEqual(['Test reminder']);
 });
 
-test('findIdsWithReminderAhead finds reminders, repeats, snoozes and dated captures', async () => {
+test('findIdsWithFutureReminder finds reminders, repeats, snoozes and dated captures', async () => {
   const app = await createReminderApp();
-  const itemsAhead = [
+  const itemsWithFutureReminder = [
     await app.addTask('Future', { dueAt: NOON }),
     await app.addTask('Repeating', { dueAt: '2026-10-01', repeatRule: 'FREQ=WEEKLY' }),
     await app.addTask('Snoozed', { dueAt: '2026-10-01', snoozedUntil: NOON }),
@@ -240,12 +240,12 @@ test('findIdsWithReminderAhead finds reminders, repeats, snoozes and dated captu
   ];
   await app.reconcileReminders();
   const ids = await app.services.database.runRead((reader) =>
-    findIdsWithReminderAhead(
+    findIdsWithFutureReminder(
       reader,
-      [...itemsAhead, ...otherItems],
+      [...itemsWithFutureReminder, ...otherItems],
       app.platform.clock.getNow(),
       app.services.settings.getSettings(),
     ),
   );
-  expect(ids).toEqual(new Set(itemsAhead.map(({ id }) => id)));
+  expect(ids).toEqual(new Set(itemsWithFutureReminder.map(({ id }) => id)));
 });

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 
-import { getWallTime, serializeWallTime } from '@/services/repeats/calendar';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { generateOccurrences } from '@/services/repeats/occurrences';
 import { normalizeRepeatRule, parseRepeatRule } from '@/services/repeats/repeatRule';
+import { getWallTime, serializeWallTime } from '@/utils/calendar';
 import { createDateFormatter } from '@/utils/dateFormatter';
 import { getDueKind } from '@/utils/dueAt';
 

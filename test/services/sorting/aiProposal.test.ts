@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
-import { AiRequestError } from '@/services/sorting/aiErrors';
+import { AiRequestError } from '@/services/ai/aiErrors';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
 
 import { captureAndSort, createAutoSortApp, loadReview, OFFLINE, ONLINE, RAMBLE } from './support';
@@ -118,7 +118,7 @@ describe('limits', () => {
 });
 
 describe('with the offline engine', () => {
-  test('each piece of a ramble goes to the Sorter', async () => {
+  test('each segment of a ramble goes to the Sorter', async () => {
     const app = await createAutoSortApp();
     app.platform.aiClient.getAnswer = async (text) => buildSortAnswer({ title: `AI: ${text}` });
     const { proposal } = await captureAndSort(app, RAMBLE);
@@ -129,7 +129,7 @@ describe('with the offline engine', () => {
     ]);
   });
 
-  test('Retry sends only the pieces that have no answer', async () => {
+  test('Retry sends only the segments that have no answer', async () => {
     const app = await createAutoSortApp();
     const { aiClient } = app.platform;
     aiClient.getAnswer = async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { MINUTE_MS } from '@/constants/time';
-import { AiRequestError } from '@/services/sorting/aiErrors';
-import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
+import { AiRequestError } from '@/services/ai/aiErrors';
+import { AI_TIMEOUT_MS } from '@/services/ai/aiTimeout';
 import { MAX_CONCURRENT_SORT_COUNT } from '@/services/sorting/sort.worker';
 import { MAX_SORT_ATTEMPT_COUNT } from '@/services/sorting/sortJob';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
@@ -256,7 +256,7 @@ describe('an answer is dropped', () => {
     expect(await app.services.sorting.getSortStatus(capture.id)).toBe('idle');
   });
 
-  test("and a deleted ramble's remaining pieces are not sent", async () => {
+  test("and a deleted ramble's remaining segments are not sent", async () => {
     const { app, capture, finishRequest } = await startSortRequest(RAMBLE);
     await app.services.trash.moveToTrash([capture.id]);
     await finishRequest();

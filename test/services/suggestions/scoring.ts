@@ -18,26 +18,26 @@ export function parseExamples(jsonLines: string): LabelledExample[] {
 }
 
 /** Maps each measure that the example is labelled for to whether the engine is correct. */
-function judgeExample({ text, now, type, due, repeat, items }: LabelledExample) {
+function evaluateExample({ text, now, type, due, repeat, items }: LabelledExample) {
   const thoughts = analyzeText(text, { now, isDayFirst: false, hasTaskHint: false });
   const actualDue = thoughts.find((thought) => thought.due)?.due ?? null;
   const actualRepeat = thoughts.find((thought) => thought.repeat)?.repeat ?? null;
 
-  const verdicts: Record<string, boolean> = {};
-  if (type) verdicts.type = thoughts[0]?.type === type;
-  if (due) verdicts.dueExact = [due].flat().includes(actualDue);
-  if (due === null) verdicts.noFalseDate = actualDue === null;
-  if (repeat) verdicts.repeat = [repeat].flat().includes(actualRepeat ?? '');
-  if (repeat === null) verdicts.noFalseRepeat = actualRepeat === null;
-  if (items === 1) verdicts.keptWhole = thoughts.length <= 1;
-  else if (items) verdicts.rambleCount = thoughts.length === items;
-  return verdicts;
+  const isCorrectByMeasure: Record<string, boolean> = {};
+  if (type) isCorrectByMeasure.type = thoughts[0]?.type === type;
+  if (due) isCorrectByMeasure.dueExact = [due].flat().includes(actualDue);
+  if (due === null) isCorrectByMeasure.noFalseDate = actualDue === null;
+  if (repeat) isCorrectByMeasure.repeat = [repeat].flat().includes(actualRepeat ?? '');
+  if (repeat === null) isCorrectByMeasure.noFalseRepeat = actualRepeat === null;
+  if (items === 1) isCorrectByMeasure.keptWhole = thoughts.length <= 1;
+  else if (items) isCorrectByMeasure.rambleCount = thoughts.length === items;
+  return isCorrectByMeasure;
 }
 
 export function scoreExamples(examples: LabelledExample[]) {
   const scores: Record<string, { totalCount: number; missedTexts: string[] }> = {};
   for (const example of examples) {
-    for (const [measure, isCorrect] of Object.entries(judgeExample(example))) {
+    for (const [measure, isCorrect] of Object.entries(evaluateExample(example))) {
       const score = (scores[measure] ??= { totalCount: 0, missedTexts: [] });
       score.totalCount += 1;
       if (!isCorrect) score.missedTexts.push(example.text);

@@ -5,7 +5,7 @@ import { createTestApp, type TestApp } from '@/test/support/testApp';
 
 type Content = string | Uint8Array;
 
-export function buildPickedFile(app: TestApp, name: string, content: Content) {
+function buildPickedFile(app: TestApp, name: string, content: Content) {
   const bytes = Buffer.from(content);
   return {
     name,

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { DAY_MS } from '@/constants/time';
-import { setPendingSettings } from '@/services/backup/restore/pendingSettings';
+import { setPendingSettings } from '@/services/settings/pendingSettings';
 import { getDaysLeft } from '@/services/trash/trash.service';
 import { createTestApp } from '@/test/support/testApp';
 

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
-import { getSwipeChoice, selectRoundIds } from '@/services/triage/triageRules';
+import { getSwipeChoice } from '@/services/triage/swipeChoice';
+import { selectRoundIds } from '@/services/triage/triageRules';
 import { createTestApp } from '@/test/support/testApp';
 
 async function createAppWithCaptures(texts) {

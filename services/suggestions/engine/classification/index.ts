@@ -40,7 +40,7 @@ function isPastReport(tokens: Token[]): boolean {
 }
 
 /** True for "an alarm that needs a sum solved", whose other words only describe the idea. */
-function isProductPitch(tokens: Token[]): boolean {
+function isProductIdea(tokens: Token[]): boolean {
   const hasRelativeClause = tokens.slice(2, 6).some(({ word }) => RELATIVE_PRONOUNS.has(word));
   return (
     ['a', 'an'].includes(getWord(tokens, 0)) &&
@@ -58,7 +58,7 @@ export function classifyThought(allTokens: Token[]): Classification {
   const tokens = allTokens.slice(contentStart, contentStart + MAX_TOKEN_COUNT);
   if (kind === 'imperative' && isPastReport(tokens)) return 'memory';
   if (kind !== 'other') return 'clearTask';
-  if (isProductPitch(tokens)) return 'memory';
+  if (isProductIdea(tokens)) return 'memory';
   if (hasLaterInstruction(tokens)) return 'clearTask';
   if (statesCancellation(tokens)) return statesObligation(tokens) ? 'likelyTask' : 'memory';
   if (statesObligation(tokens)) return 'clearTask';

@@ -1,8 +1,6 @@
 // Zoneless calendar arithmetic, so that results do not depend on the device's current zone.
 import { DAY_MS } from '@/constants/time';
-import { type DayNumber, getWeekday } from '@/services/repeats/calendar';
-
-export const MINUTES_PER_DAY = 24 * 60;
+import { type DayNumber, getWeekday } from '@/utils/calendar';
 
 /** Index 0 is Sunday, as in `Date`. */
 export const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
@@ -17,7 +15,7 @@ export const WEEKDAYS = { sunday: 0, monday: 1, wednesday: 3, thursday: 4, frida
 export const LAST = -1;
 
 /** `month` starts at 1. A `month` or `dayOfMonth` out of range carries over. */
-export function toDayNumber(year: number, month: number, dayOfMonth: number): DayNumber {
+export function computeDayNumber(year: number, month: number, dayOfMonth: number): DayNumber {
   return Date.UTC(year, month - 1, dayOfMonth) / DAY_MS;
 }
 
@@ -51,7 +49,9 @@ export function findNthWeekday(
   ordinal: number,
 ): DayNumber {
   const earliestDay =
-    ordinal === LAST ? toDayNumber(year, month + 1, -6) : toDayNumber(year, month, ordinal * 7 - 6);
+    ordinal === LAST
+      ? computeDayNumber(year, month + 1, -6)
+      : computeDayNumber(year, month, ordinal * 7 - 6);
   return findWeekdayOnOrAfter(earliestDay, weekday);
 }
 
@@ -59,8 +59,8 @@ export function findNthWeekday(
 export function addMonths(day: DayNumber, monthCount: number): DayNumber {
   const { year, month, dayOfMonth } = getCalendarDate(day);
   return Math.min(
-    toDayNumber(year, month + monthCount, dayOfMonth),
-    toDayNumber(year, month + monthCount + 1, 0),
+    computeDayNumber(year, month + monthCount, dayOfMonth),
+    computeDayNumber(year, month + monthCount + 1, 0),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { DayNumber } from '@/services/repeats/calendar';
+import type { DayNumber } from '@/utils/calendar';
 
 export interface ClockTime {
   /** 24 is the word "midnight". */

@@ -1,6 +1,6 @@
 import type { Parser } from 'chrono-node/en';
 
-import { getWeekday } from '@/services/repeats/calendar';
+import { getWeekday } from '@/utils/calendar';
 
 import {
   findWeekdayOnOrAfter,

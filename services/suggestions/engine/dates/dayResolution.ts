@@ -1,4 +1,4 @@
-import { type DayNumber, getWeekday } from '@/services/repeats/calendar';
+import { type DayNumber, getWeekday } from '@/utils/calendar';
 
 import {
   addMonths,
@@ -7,7 +7,7 @@ import {
   findWeekdayOnOrAfter,
   getCalendarDate,
   LAST,
-  toDayNumber,
+  computeDayNumber,
   WEEKDAYS,
 } from './calendar';
 import type { DateParts } from './dateParts';
@@ -23,9 +23,9 @@ function findDayInMonth(parts: DateParts, year: number, month: number): DayNumbe
   if (weekday !== undefined && weekdayOrdinal !== undefined) {
     return findNthWeekday(year, month, weekday, weekdayOrdinal);
   }
-  const lastDay = toDayNumber(year, month + 1, 0);
+  const lastDay = computeDayNumber(year, month + 1, 0);
   if (dayOfMonth === LAST) return lastDay;
-  const day = toDayNumber(year, month, dayOfMonth);
+  const day = computeDayNumber(year, month, dayOfMonth);
   return dayOfMonth >= 1 && day <= lastDay ? day : null;
 }
 
@@ -44,7 +44,7 @@ function resolveCalendarDay(parts: DateParts, today: DayNumber): DayNumber | nul
   const isWholeMonth = parts.dayOfMonth === undefined && parts.weekdayOrdinal === undefined;
   const isCurrentMonth =
     parts.monthOffset === 0 || (parts.month === month && (parts.year ?? year) === year);
-  if (isWholeMonth && isCurrentMonth) return toDayNumber(year, month + 1, 0);
+  if (isWholeMonth && isCurrentMonth) return computeDayNumber(year, month + 1, 0);
 
   const days = listCandidateMonths(parts, today)
     .flatMap((candidate) => findDayInMonth(parts, ...candidate) ?? [])

@@ -1,4 +1,4 @@
-import { getDayNumber, getWallTime } from '@/services/repeats/calendar';
+import { getDayNumber, getWallTime } from '@/utils/calendar';
 
 import { TOPIC_MARKERS } from '../language/fillers';
 import { createPhraseSet, matchPhrase } from '../language/phrases';

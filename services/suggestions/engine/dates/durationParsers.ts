@@ -1,8 +1,9 @@
 import type { Parser } from 'chrono-node/en';
 
-import type { DayNumber } from '@/services/repeats/calendar';
+import { MINUTES_PER_DAY } from '@/constants/time';
+import type { DayNumber } from '@/utils/calendar';
 
-import { addBusinessDays, addMonths, MINUTES_PER_DAY } from './calendar';
+import { addBusinessDays, addMonths } from './calendar';
 import type { DateParts } from './dateParts';
 import { createPartParser, WEEKDAY_PATTERN } from './partParser';
 

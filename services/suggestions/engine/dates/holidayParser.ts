@@ -1,6 +1,6 @@
-import type { DayNumber } from '@/services/repeats/calendar';
+import type { DayNumber } from '@/utils/calendar';
 
-import { findNthWeekday, getCalendarDate, toDayNumber, WEEKDAYS } from './calendar';
+import { findNthWeekday, getCalendarDate, computeDayNumber, WEEKDAYS } from './calendar';
 import { createPartParser } from './partParser';
 
 /** Gauss's Easter algorithm, with the constants for 1900 to 2099. */
@@ -8,24 +8,24 @@ function findEasterSunday(year: number): DayNumber {
   const fullMoonOffset = (19 * (year % 19) + 24) % 30;
   const sundayOffset = (2 * (year % 4) + 4 * (year % 7) + 6 * fullMoonOffset + 5) % 7;
   const isWeekLate = sundayOffset === 6 && fullMoonOffset >= 28;
-  return toDayNumber(year, 3, 22 + fullMoonOffset + sundayOffset - (isWeekLate ? 7 : 0));
+  return computeDayNumber(year, 3, 22 + fullMoonOffset + sundayOffset - (isWeekLate ? 7 : 0));
 }
 
 /** Holidays whose date differs between English-speaking countries (Mother's Day) are left out. */
 const HOLIDAYS: [pattern: string, findDay: (year: number) => DayNumber][] = [
-  ['christmas eve', (year) => toDayNumber(year, 12, 24)],
-  ['christmas(?: day)?', (year) => toDayNumber(year, 12, 25)],
-  ['boxing day', (year) => toDayNumber(year, 12, 26)],
-  ['new years? eve', (year) => toDayNumber(year, 12, 31)],
-  ['new years?(?: day)?', (year) => toDayNumber(year, 1, 1)],
-  ['valentines(?: day)?', (year) => toDayNumber(year, 2, 14)],
-  ['(?:st|saint) patricks?(?: day)?', (year) => toDayNumber(year, 3, 17)],
-  ['halloween', (year) => toDayNumber(year, 10, 31)],
-  ['bonfire night', (year) => toDayNumber(year, 11, 5)],
-  ['independence day', (year) => toDayNumber(year, 7, 4)],
-  ['veterans day', (year) => toDayNumber(year, 11, 11)],
-  ['earth day', (year) => toDayNumber(year, 4, 22)],
-  ['juneteenth', (year) => toDayNumber(year, 6, 19)],
+  ['christmas eve', (year) => computeDayNumber(year, 12, 24)],
+  ['christmas(?: day)?', (year) => computeDayNumber(year, 12, 25)],
+  ['boxing day', (year) => computeDayNumber(year, 12, 26)],
+  ['new years? eve', (year) => computeDayNumber(year, 12, 31)],
+  ['new years?(?: day)?', (year) => computeDayNumber(year, 1, 1)],
+  ['valentines(?: day)?', (year) => computeDayNumber(year, 2, 14)],
+  ['(?:st|saint) patricks?(?: day)?', (year) => computeDayNumber(year, 3, 17)],
+  ['halloween', (year) => computeDayNumber(year, 10, 31)],
+  ['bonfire night', (year) => computeDayNumber(year, 11, 5)],
+  ['independence day', (year) => computeDayNumber(year, 7, 4)],
+  ['veterans day', (year) => computeDayNumber(year, 11, 11)],
+  ['earth day', (year) => computeDayNumber(year, 4, 22)],
+  ['juneteenth', (year) => computeDayNumber(year, 6, 19)],
   ['good friday', (year) => findEasterSunday(year) - 2],
   ['easter monday', (year) => findEasterSunday(year) + 1],
   ['easter(?: sunday| day)?', findEasterSunday],

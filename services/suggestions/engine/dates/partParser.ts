@@ -1,8 +1,8 @@
 import { type Parser, ParsingResult, type ReferenceWithTimezone } from 'chrono-node/en';
 
-import type { DayNumber } from '@/services/repeats/calendar';
+import type { DayNumber } from '@/utils/calendar';
 
-import { MONTH_NAMES, toDayNumber, WEEKDAY_NAMES } from './calendar';
+import { MONTH_NAMES, computeDayNumber, WEEKDAY_NAMES } from './calendar';
 import type { DateParts } from './dateParts';
 
 export const WEEKDAY_PATTERN = `(?:${WEEKDAY_NAMES.join('|')})`;
@@ -43,7 +43,11 @@ export function createPartParser(
       const index = (match.index ?? 0) + matchedText.length - text.length;
       // After a rejected match chrono resumes inside the term, where `^` matches too.
       if (index > 0 && fullText[index - 1] !== ' ') return null;
-      const today = toDayNumber(refDate.getFullYear(), refDate.getMonth() + 1, refDate.getDate());
+      const today = computeDayNumber(
+        refDate.getFullYear(),
+        refDate.getMonth() + 1,
+        refDate.getDate(),
+      );
       const parts = extractParts(groups, today);
       return parts && new PartsResult(reference, { index, text }, parts, isWeak);
     },

@@ -1,13 +1,8 @@
-import { MINUTE_MS } from '@/constants/time';
-import {
-  type DayNumber,
-  getDayNumber,
-  getWallTime,
-  serializeWallTime,
-} from '@/services/repeats/calendar';
+import { MINUTE_MS, MINUTES_PER_DAY } from '@/constants/time';
+import { type DayNumber, getDayNumber, getWallTime, serializeWallTime } from '@/utils/calendar';
 
 import type { Thought } from '../types';
-import { findWeekdayOnOrAfter, MINUTES_PER_DAY } from './calendar';
+import { findWeekdayOnOrAfter } from './calendar';
 import { type DateParts, hasDayParts, type Repeat } from './dateParts';
 import { resolveDay } from './dayResolution';
 import {

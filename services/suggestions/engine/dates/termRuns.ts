@@ -15,7 +15,7 @@ const RUN_OVERHEAD = 3;
 /** Anchors that are frequent ordinary words and never a date on their own. */
 const DEPENDENT_ANCHORS = createWordSet('work school thing good new day week lunch dinner bed');
 
-function isWorthParsing(run: DateTerm[]): boolean {
+function shouldParseRun(run: DateTerm[]): boolean {
   if (run.length === 1 && run.every((term) => DEPENDENT_ANCHORS.has(term.text))) return false;
   return run.some((term) => isAnchor(term.text));
 }
@@ -39,7 +39,7 @@ export function findDateTermRuns(tokens: Token[]): DateTerm[][] {
   const textLength = tokens.at(-1)?.end ?? 0;
   let remainingBudget = TERM_BUDGET * Math.ceil(textLength / BUDGET_TEXT_LENGTH);
   const runs: DateTerm[][] = [];
-  for (const run of splitIntoRuns(buildDateTerms(tokens)).filter(isWorthParsing)) {
+  for (const run of splitIntoRuns(buildDateTerms(tokens)).filter(shouldParseRun)) {
     remainingBudget -= run.length + RUN_OVERHEAD;
     if (remainingBudget < 0) break;
     runs.push(run);

@@ -1,5 +1,6 @@
 // Times are minutes from the start of a day. A value of 24 hours or more falls on the next day.
-import { MINUTES_PER_DAY } from './calendar';
+import { MINUTES_PER_DAY } from '@/constants/time';
+
 import type { ClockTime, DateParts, DayPeriod } from './dateParts';
 
 export type Meridiem = 'am' | 'pm';

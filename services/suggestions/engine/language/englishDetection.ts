@@ -3,7 +3,7 @@ import { FOREIGN_WORDS } from './functionWords';
 import { TASK_VERBS } from './vocabulary';
 
 /** English captures hold many names and brands, so most of the words may be unknown. */
-const MIN_KNOWN_WORD_SHARE = 0.4;
+const MIN_KNOWN_WORD_FRACTION = 0.4;
 
 /** Shorter words occur in too many languages to count as evidence. */
 const MIN_WORD_LENGTH = 3;
@@ -23,7 +23,7 @@ export function isReadableEnglish(tokens: Token[]): boolean {
   ).length;
   const hasEnglishGrammar = words.some((token) => DISTINCTIVE_WORDS.includes(token.word));
   const score = knownCount + Number(hasEnglishGrammar) - foreignCount;
-  if (score >= Math.max(1, evidence.length * MIN_KNOWN_WORD_SHARE)) return true;
+  if (score >= Math.max(1, evidence.length * MIN_KNOWN_WORD_FRACTION)) return true;
   if (foreignCount > 0) return false;
   if (words.length === 0 && tokens.some((token) => token.mention)) return true;
 

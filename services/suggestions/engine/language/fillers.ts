@@ -37,7 +37,7 @@ const AMBIGUOUS_FILLERS = createWordSet(
   'right well like now first second third next wait god shoot sorry finally later',
 );
 
-/** Spares most tokens the phrase lookups. */
+/** Lets most tokens skip the phrase lookups. */
 const FILLER_FIRST_WORDS = new Set([
   ...TOPIC_MARKERS.keys(),
   ...ASIDE_MARKERS.keys(),

@@ -18,7 +18,7 @@ export const PREPOSITIONS = createWordSet(`
 
 export const PARTICLES = createWordSet('up out off in on back down away over round through');
 
-export const CONJUNCTIONS = createWordSet('and or but so then plus nor n & +');
+const CONJUNCTIONS = createWordSet('and or but so then plus nor n & +');
 
 export const QUESTION_WORDS = createWordSet('what when where which who whom whose why how');
 

@@ -34,7 +34,7 @@ const TASK_LEAD_IN_PATTERN = new RegExp(
   `^(?:(?:${POLITE_REQUEST})?(?:${REMINDER_REQUEST})|${POLITE_REQUEST}(?!believe|imagine)|${OBLIGATION})`,
 );
 
-/** Every word with which `TASK_LEAD_IN_PATTERN` can start. Spares most tokens the pattern. */
+/** Every word with which `TASK_LEAD_IN_PATTERN` can start. Other tokens skip the pattern. */
 const TASK_LEAD_IN_FIRST_WORDS = createWordSet(`
   can could will would i id im ive we we'd we're weve remind alert notify set create add make give
   send new reminder dont do mustnt must cant remember be todo to-do to task really still just

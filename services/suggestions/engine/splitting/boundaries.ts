@@ -1,4 +1,4 @@
-// Decides whether a joint separates two thoughts. A wrong split is worse than a missed one.
+// Decides whether a separator separates two thoughts. A wrong split is worse than a missed one.
 import { statesIntention, statesObligation } from '../classification/cues';
 import {
   COPULAS,
@@ -22,7 +22,7 @@ import {
   statesFact,
   statesPurpose,
 } from './cohesion';
-import { isConjunction, type Joint, type JointKind } from './joints';
+import { isConjunction, type Separator, type SeparatorKind } from './separators';
 import {
   canEndThought,
   isUnmarkedBoundary,
@@ -40,19 +40,23 @@ const ADMIN_VERBS = createWordSet('book cancel renew submit schedule');
 /** Verbs that are a whole task without an object, unless "and" ties them to another verb. */
 const ACTIVITY_VERBS = createWordSet('pack cook tidy stretch eat iron dust');
 
-function isBoundaryBeforeInstruction(left: Clause, right: Clause, jointKind: JointKind): boolean {
+function isBoundaryBeforeInstruction(
+  left: Clause,
+  right: Clause,
+  separatorKind: SeparatorKind,
+): boolean {
   if (left.hasDate && right.hasDate && left.kind !== 'statement') return true;
   if (lacksObject(right)) {
     const isActivity = ACTIVITY_VERBS.has(getWord(right.content, 0));
-    return isActivity && jointKind !== 'and' && isInstruction(left);
+    return isActivity && separatorKind !== 'and' && isInstruction(left);
   }
   if (continuesList(left, right)) return false;
-  if (statesPurpose(left, right, jointKind)) return false;
-  if (jointKind === 'and' && right.kind === 'imperative' && delegatesTask(left)) return false;
+  if (statesPurpose(left, right, separatorKind)) return false;
+  if (separatorKind === 'and' && right.kind === 'imperative' && delegatesTask(left)) return false;
   if (isInstruction(left) || statesFact(left)) return true;
   // "If it rains, bring the washing in".
   const isCondition = left.content.slice(0, 3).some(({ word }) => CONDITION_WORDS.has(word));
-  if (isCondition && jointKind === 'comma') return false;
+  if (isCondition && separatorKind === 'comma') return false;
   // "Dentist at 3, bring the forms" and "the tap leaks, call the plumber" are one thought.
   if (left.kind === 'fragment') {
     if (PREPOSITIONS.has(getWord(left.content, 0))) return false;
@@ -64,9 +68,9 @@ function isBoundaryBeforeInstruction(left: Clause, right: Clause, jointKind: Joi
   const hasPronounSubject = left.content.some(
     ({ word }) => SUBJECT_PRONOUNS.has(word) || word === 'to' || word === 'that',
   );
-  if (isConjunction(jointKind)) return right.kind === 'request' || !hasPronounSubject;
+  if (isConjunction(separatorKind)) return right.kind === 'request' || !hasPronounSubject;
   if (left.kind === 'note') return right.kind === 'request';
-  return jointKind !== 'comma' && !describesProblem(left) && !left.hasDate;
+  return separatorKind !== 'comma' && !describesProblem(left) && !left.hasDate;
 }
 
 /** True for "I haven't paid Jo and I haven't called the bank". */
@@ -78,10 +82,14 @@ function areParallelTasks(left: Clause, right: Clause): boolean {
   );
 }
 
-function isBoundaryBeforeStatement(left: Clause, right: Clause, jointKind: JointKind): boolean {
+function isBoundaryBeforeStatement(
+  left: Clause,
+  right: Clause,
+  separatorKind: SeparatorKind,
+): boolean {
   if (statesFact(right)) return left.kind !== 'note';
-  if (left.hasDate && right.hasDate) return jointKind !== 'comma' || !isInstruction(left);
-  if (jointKind === 'comma') return false;
+  if (left.hasDate && right.hasDate) return separatorKind !== 'comma' || !isInstruction(left);
+  if (separatorKind === 'comma') return false;
   const needsAction = right.content.some(({ lemma }) => lemma === 'need');
   if (isInstruction(left)) {
     // In "buy nappies and wipes call the nurse", the apparent subject ends the list.
@@ -89,16 +97,17 @@ function isBoundaryBeforeStatement(left: Clause, right: Clause, jointKind: Joint
     if (hasBareVerb && isErrandNoun(getToken(right.content, 0))) return false;
     // In "call the landlord. The boiler needs a part", the statement is what the call is about.
     const isBareCall = CONTACT_VERBS.has(getWord(left.content, 0)) && left.content.length <= 3;
-    if (isBareCall && jointKind === 'sentence' && getWord(right.content, 0) === 'the') return false;
+    if (isBareCall && separatorKind === 'sentence' && getWord(right.content, 0) === 'the')
+      return false;
     const hasOpenClause = expectsClause(left) || left.content.some(({ word }) => COPULAS.has(word));
     return (
       !hasOpenClause &&
-      (isConjunction(jointKind) ||
+      (isConjunction(separatorKind) ||
         needsAction ||
-        (jointKind === 'pause' && !describesProblem(right)))
+        (separatorKind === 'pause' && !describesProblem(right)))
     );
   }
-  if (!isConjunction(jointKind) || left.kind === 'note') return false;
+  if (!isConjunction(separatorKind) || left.kind === 'note') return false;
   return statesFact(left) || needsAction || areParallelTasks(left, right);
 }
 
@@ -110,13 +119,13 @@ function namesActivity({ content }: Clause): boolean {
 function isBoundaryBeforeFragment(
   left: Clause,
   right: Clause,
-  jointKind: JointKind,
+  separatorKind: SeparatorKind,
   followsSplit: boolean,
 ): boolean {
   const [first] = right.content;
   if (!first || (first.wordClass === 'function' && !DETERMINERS.has(first.word))) return false;
   if (right.hasDate) {
-    return left.hasDate || (isInstruction(left) && jointKind !== 'pause' && isEventNoun(first));
+    return left.hasDate || (isInstruction(left) && separatorKind !== 'pause' && isEventNoun(first));
   }
   // "Call the vet, bin bags": goods cannot be a further object of these verbs.
   const leftVerb = getWord(left.content, 0);
@@ -124,12 +133,12 @@ function isBoundaryBeforeFragment(
     isInstruction(left) && (CONTACT_VERBS.has(leftVerb) || ADMIN_VERBS.has(leftVerb));
   const headNoun = getToken(right.content, right.content.length - 1);
   const isShopping = right.content.length <= 3 && (headNoun.isGoods || isChoreNoun(headNoun));
-  if (jointKind === 'sentence') {
+  if (separatorKind === 'sentence') {
     return isShopping && isInstruction(left) && !LIST_VERBS.has(leftVerb);
   }
-  if (namesActivity(left) && namesActivity(right)) return jointKind !== 'and';
-  if (jointKind !== 'comma')
-    return jointKind === 'sequence' && isInstruction(left) && namesActivity(right);
+  if (namesActivity(left) && namesActivity(right)) return separatorKind !== 'and';
+  if (separatorKind !== 'comma')
+    return separatorKind === 'sequence' && isInstruction(left) && namesActivity(right);
   const hasOpenList = left.content.some(({ word }) => ['about', 'for', 're'].includes(word));
   const takesNoList = isInstruction(left) && !LIST_VERBS.has(leftVerb);
   const isListEntry =
@@ -151,13 +160,13 @@ function isLineBoundary(left: Clause, right: Clause): boolean {
   return !(LIST_VERBS.has(getWord(left.content, 0)) && right.kind === 'fragment');
 }
 
-/** `thoughtStart` is the index at which the thought before `joint` starts. */
-export function isBoundary(tokens: Token[], thoughtStart: number, joint: Joint): boolean {
-  const { kind, start, end } = joint;
+/** `thoughtStart` is the index at which the thought before `separator` starts. */
+export function isBoundary(tokens: Token[], thoughtStart: number, separator: Separator): boolean {
+  const { kind, start, end } = separator;
   if (kind === 'dependent' || end >= tokens.length) return false;
-  const isStrongJoint = kind === 'marker' || kind === 'line';
+  const isStrongSeparator = kind === 'marker' || kind === 'line';
   const isInProse =
-    start - thoughtStart > MAX_THOUGHT_LENGTH && !isStrongJoint && kind !== 'sentence';
+    start - thoughtStart > MAX_THOUGHT_LENGTH && !isStrongSeparator && kind !== 'sentence';
   if (isInProse && !startsRequest(tokens, end)) return false;
   if (kind === 'none' || kind === 'pause') {
     if (startsAgendaEntry(tokens, thoughtStart, end)) return true;
@@ -179,7 +188,7 @@ export function isBoundary(tokens: Token[], thoughtStart: number, joint: Joint):
   if (!right.content.some(isContentToken)) return false;
   const canStandAlone =
     right.kind !== 'fragment' || right.hasDate || right.content.some(isErrandNoun);
-  if (!isStrongJoint && !canStandAlone) return false;
+  if (!isStrongSeparator && !canStandAlone) return false;
   const left = readClause(tokens, thoughtStart, start);
   if (!left.content.some(isContentToken)) return false;
 

@@ -15,8 +15,8 @@ export interface Clause {
   hasDate: boolean;
 }
 
-/** Bounds the work per joint, which keeps splitting linear in the length of the text. */
-export const MAX_CLAUSE_LENGTH = 24;
+/** Bounds the work per separator, which keeps splitting linear in the length of the text. */
+const MAX_CLAUSE_LENGTH = 24;
 
 export function isInstruction({ kind }: Clause): boolean {
   return kind === 'request' || kind === 'imperative';

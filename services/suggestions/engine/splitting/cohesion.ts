@@ -12,7 +12,7 @@ import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, isContentToken } from '../tokens';
 import { type Clause, isInstruction } from './clauses';
 import { isUsualObject } from './collocations';
-import type { JointKind } from './joints';
+import type { SeparatorKind } from './separators';
 
 const BACK_REFERENCES = createWordSet(`
   it its itll them em they theyre theyve theyll their he hes he'll him his she shes she'll her`);
@@ -68,7 +68,7 @@ export function lacksObject(clause: Clause): boolean {
 }
 
 /** True for "call the bank and ask about the fee" and "go to the shop and get milk". */
-export function statesPurpose(left: Clause, right: Clause, jointKind: JointKind): boolean {
+export function statesPurpose(left: Clause, right: Clause, separatorKind: SeparatorKind): boolean {
   if (!isInstruction(left) || right.kind !== 'imperative') return false;
   const leftVerb = getWord(left.content, 0);
   const rightVerb = getWord(right.content, 0);
@@ -85,8 +85,8 @@ export function statesPurpose(left: Clause, right: Clause, jointKind: JointKind)
   // "Find a plumber and get a quote".
   const isResult = right.content.length === 3 && RESULT_NOUNS.has(getWord(right.content, 2));
   if (isResult && rightVerb === 'get') return true;
-  if (jointKind === 'sequence' || REMOTE_CONTACT_VERBS.has(rightVerb)) return false;
-  if (leftVerb === 'open') return jointKind === 'and' && getWord(left.content, 1) === 'the';
+  if (separatorKind === 'sequence' || REMOTE_CONTACT_VERBS.has(rightVerb)) return false;
+  if (leftVerb === 'open') return separatorKind === 'and' && getWord(left.content, 1) === 'the';
   if (MOTION_VERBS.has(leftVerb)) {
     // The gym or the dentist is a purpose in itself.
     if (left.content.some(isEventNoun) && !LIST_VERBS.has(rightVerb)) return false;

@@ -1,7 +1,7 @@
 import { readOpening } from '../opening';
 import { getWord, type Token } from '../tokens';
 import { isBoundary } from './boundaries';
-import { findCutIndex, readJoint } from './joints';
+import { findSplitIndex, readSeparator } from './separators';
 
 /** More than a five-minute recording holds. Any further text stays in the last thought. */
 const MAX_THOUGHT_COUNT = 150;
@@ -20,13 +20,13 @@ export function splitIntoThoughts(tokens: Token[]): Token[][] {
   const thoughts: Token[][] = [];
   let thoughtStart = 0;
   for (let index = 1; index < tokens.length && thoughts.length < MAX_THOUGHT_COUNT - 1;) {
-    const joint = readJoint(tokens, index);
-    if (isBoundary(tokens, thoughtStart, joint)) {
-      const cutIndex = findCutIndex(tokens, joint);
+    const separator = readSeparator(tokens, index);
+    if (isBoundary(tokens, thoughtStart, separator)) {
+      const cutIndex = findSplitIndex(tokens, separator);
       thoughts.push(tokens.slice(thoughtStart, cutIndex));
       thoughtStart = cutIndex;
     }
-    index = joint.end + 1;
+    index = separator.end + 1;
   }
   return [...thoughts, tokens.slice(thoughtStart)];
 }

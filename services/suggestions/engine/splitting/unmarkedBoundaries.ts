@@ -64,7 +64,7 @@ export function startsAgendaEntry(tokens: Token[], thoughtStart: number, index: 
   return isContentToken(getToken(tokens, dateEnd));
 }
 
-/** True at the joint, from `start` to `end`, before "dentist" in "haircut Monday dentist Friday". */
+/** True at the separator, from `start` to `end`, before "dentist" in "haircut Monday dentist Friday". */
 export function startsDatedEvent(tokens: Token[], start: number, end: number): boolean {
   const { mention } = getToken(tokens, start - 1);
   if (!isDueDay(mention) || !isEventNoun(getToken(tokens, end))) return false;

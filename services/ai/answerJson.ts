@@ -1,18 +1,11 @@
 import type { z } from 'zod/v3';
 
+import { tryParseJson } from '@/utils/json';
+
 import { InvalidAnswerError } from './aiErrors';
 
 const THINK_START_TAG = '<think>';
 const THINK_END_TAG = '</think>';
-
-/** Returns undefined when `text` is not JSON. */
-export function tryParseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /**
  * Removes leading reasoning, whose start tag some chat templates omit. Tags inside the JSON are

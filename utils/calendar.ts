@@ -1,15 +1,13 @@
-import { DAY_MS, MINUTE_MS } from '@/constants/time';
+import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS, MONTHS_PER_YEAR } from '@/constants/time';
 import type { DueAt } from '@/types/items';
-import { getDueKind } from '@/utils/dueAt';
+
+import { getDueKind } from './dueAt';
 
 /** A local date and time encoded as if it were UTC, so that every day has 24 hours. */
 export type WallTimeMs = number;
 
 /** Days since 1970-01-01. */
 export type DayNumber = number;
-
-export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
 
 // 1970-01-01 was a Thursday.
 const EPOCH_WEEKDAY = 4;

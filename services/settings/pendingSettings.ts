@@ -1,6 +1,7 @@
 import type { CoreServices } from '@/services/coreServices';
-import type { Settings } from '@/services/settings/settings.schema';
 import type { SqlExecutor } from '@/types/database';
+
+import type { Settings } from './settings.schema';
 
 /** Settings live outside the database, so their patch is committed with it and applied afterwards. */
 export async function setPendingSettings(

@@ -45,7 +45,7 @@ function isTextLost(item: Item, replacement: Item): boolean {
  * Copies the items with `itemIds`, the captures they were made from, and any AI proposals. An item
  * in `destination` whose text would be overwritten is kept under a new id.
  */
-export async function carryOverItems(
+export async function copyItems(
   source: SqlExecutor,
   destination: Transaction,
   itemIds: string[],

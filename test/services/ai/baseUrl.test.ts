@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { normalizeBaseUrl } from '@/services/sorting/baseUrl';
+import { normalizeBaseUrl } from '@/services/ai/baseUrl';
 
 describe('normalizeBaseUrl', () => {
   test.each([

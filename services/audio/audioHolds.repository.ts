@@ -1,5 +1,6 @@
-import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
 import type { SqlExecutor } from '@/types/database';
+
+import { queueUnreferencedAudio } from './audio.repository';
 
 /** The holder for the backup or restore that is running. */
 export const OPERATION_HOLDER = 'operation';

@@ -2,9 +2,9 @@ import { z } from 'zod/v3';
 
 import type { AiConnection } from '@/types/sorting';
 import type { Clock } from '@/types/system';
+import { tryParseJson } from '@/utils/json';
 
 import { AiRequestError } from './aiErrors';
-import { tryParseJson } from './answerJson';
 import { assertSuccessfulResponse } from './responseErrors';
 
 const MEBIBYTE = 1024 * 1024;

@@ -2,9 +2,14 @@ import { once } from 'node:events';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
+import { AI_TIMEOUT_MS } from '@/services/ai/aiTimeout';
+import { createHttpAiClient } from '@/services/ai/httpAiClient';
 import { SETTINGS_KEY } from '@/services/settings/settings.service';
-import { AI_TIMEOUT_MS } from '@/services/sorting/aiTimeout';
-import { createHttpAiClient } from '@/services/sorting/httpAiClient';
+import {
+  captureAndSort,
+  createAutoSortApp,
+  expectProposalReady,
+} from '@/test/services/sorting/support';
 import {
   type ChatHandler,
   respondWithAnswer,
@@ -12,8 +17,6 @@ import {
   startChatServer,
 } from '@/test/support/chatServer';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
-
-import { captureAndSort, createAutoSortApp, expectProposalReady } from './support';
 
 const TEXT = 'pay "internet" bill – 30 € 🔑';
 const API_KEY = crypto.randomUUID();

@@ -1,15 +1,14 @@
 import { z } from 'zod/v3';
 
-import { getCaptureTime } from '@/services/captures/captureInput';
+import { formatCaptureTime, getCaptureTime } from '@/services/captures/captureTime';
 import type { CoreServices } from '@/services/coreServices';
 import type { AiClient, AiClientFactory, AiConnection } from '@/types/sorting';
 import { UserFacingError } from '@/utils/errors';
+import { parseJson } from '@/utils/json';
 
 import { runWithTimeout } from './aiTimeout';
-import { tryParseJson } from './answerJson';
 import { normalizeBaseUrl } from './baseUrl';
 import { type AiConnectionInput, parseApiKey, parseBaseUrl } from './connectionInput';
-import { formatCaptureTime } from './sortDates';
 
 const CREDENTIAL_STORE_KEY = 'aiCredential';
 const CONNECTION_TEST_TEXT = 'Buy milk tomorrow';
@@ -35,7 +34,7 @@ export function createAiService(
 
   async function findApiKey(baseUrl: string): Promise<string | null> {
     const json = await secretStore.getValue(CREDENTIAL_STORE_KEY);
-    const credential = credentialSchema.safeParse(tryParseJson(json ?? '')).data;
+    const credential = parseJson(credentialSchema, json ?? '');
     return credential?.baseUrl === baseUrl ? credential.apiKey : null;
   }
 
@@ -47,11 +46,11 @@ export function createAiService(
 
   const client = createClient(getConnection);
 
-  async function runRequest<Result>(send: () => Promise<Result>): Promise<Result> {
+  async function runRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
     if (!settings.getSettings().aiEnabled) {
       throw new UserFacingError('aiEnabled is false', 'AI is off. Turn it on in Settings.');
     }
-    return runWithTimeout(platform, send);
+    return runWithTimeout(platform, sendRequest);
   }
 
   return {

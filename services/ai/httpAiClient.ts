@@ -10,9 +10,11 @@ export function createHttpAiClient(
   platform: TimeoutPlatform,
   getConnection: () => Promise<AiConnection>,
 ): AiClient {
-  function runRequest<Result>(send: (context: RequestContext) => Promise<Result>): Promise<Result> {
+  function runRequest<Result>(
+    sendRequest: (context: RequestContext) => Promise<Result>,
+  ): Promise<Result> {
     return runWithTimeout(platform, async (signal) =>
-      send({ connection: await getConnection(), clock: platform.clock, signal }),
+      sendRequest({ connection: await getConnection(), clock: platform.clock, signal }),
     );
   }
 

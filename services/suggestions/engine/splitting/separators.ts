@@ -20,7 +20,7 @@ import { getToken, getWord, type Token } from '../tokens';
  * - `dependent`: "so", "but", a colon or a dash, which tie two clauses together.
  * - `marker`: "oh also", "another thing".
  */
-const JOINT_KINDS = [
+const SEPARATOR_KINDS = [
   'none',
   'pause',
   'comma',
@@ -31,11 +31,11 @@ const JOINT_KINDS = [
   'line',
   'marker',
 ] as const;
-export type JointKind = (typeof JOINT_KINDS)[number];
+export type SeparatorKind = (typeof SEPARATOR_KINDS)[number];
 
 /** The run of connectives, filler and punctuation between two words. It may be empty. */
-export interface Joint {
-  kind: JointKind;
+export interface Separator {
+  kind: SeparatorKind;
   /** Token range; `end` is exclusive. */
   start: number;
   end: number;
@@ -60,7 +60,7 @@ function isAdverbialAlso(tokens: Token[], index: number): boolean {
   );
 }
 
-export function isConjunction(kind: JointKind): boolean {
+export function isConjunction(kind: SeparatorKind): boolean {
   return kind === 'and' || kind === 'sequence';
 }
 
@@ -68,7 +68,7 @@ function isPause(word: string): boolean {
   return HESITATIONS.has(word) || INTERJECTIONS.has(word);
 }
 
-function getFillerKind(tokens: Token[], index: number): JointKind {
+function getFillerKind(tokens: Token[], index: number): SeparatorKind {
   const word = getWord(tokens, index);
   if (word === '\n') return 'line';
   if (matchPhrase(TOPIC_MARKERS, tokens, index) || matchPhrase(ASIDE_MARKERS, tokens, index)) {
@@ -91,12 +91,12 @@ function getFillerKind(tokens: Token[], index: number): JointKind {
   return isPause(word) ? 'pause' : 'none';
 }
 
-function selectStrongerKind(a: JointKind, b: JointKind): JointKind {
-  return JOINT_KINDS.indexOf(b) > JOINT_KINDS.indexOf(a) ? b : a;
+function selectStrongerKind(a: SeparatorKind, b: SeparatorKind): SeparatorKind {
+  return SEPARATOR_KINDS.indexOf(b) > SEPARATOR_KINDS.indexOf(a) ? b : a;
 }
 
-export function readJoint(tokens: Token[], start: number): Joint {
-  let kind: JointKind = 'none';
+export function readSeparator(tokens: Token[], start: number): Separator {
+  let kind: SeparatorKind = 'none';
   let end = start;
   for (let length = matchFiller(tokens, end); length > 0; length = matchFiller(tokens, end)) {
     kind = selectStrongerKind(kind, getFillerKind(tokens, end));
@@ -109,8 +109,8 @@ export function readJoint(tokens: Token[], start: number): Joint {
   return { kind, start, end };
 }
 
-/** Closing punctuation and a trailing "by the way" stay with the thought before the joint. */
-export function findCutIndex(tokens: Token[], { start, end }: Joint): number {
+/** Closing punctuation and a trailing "by the way" stay with the thought before the separator. */
+export function findSplitIndex(tokens: Token[], { start, end }: Separator): number {
   const asideLength = matchPhrase(ASIDE_MARKERS, tokens, start);
   let index = start + asideLength < end ? start + asideLength : start;
   while (index < end && /^[,.;:!?…)\]]$/.test(getWord(tokens, index))) index += 1;

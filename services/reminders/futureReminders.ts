@@ -8,7 +8,7 @@ import { selectEntries, type SourceSettings } from './reminderIndex.repository';
  * The ids of the `items` with a reminder, a snooze or a repeat later than `now`. Nudges do not
  * count. Independent of the notification permission and of the alarm budget.
  */
-export async function findIdsWithReminderAhead(
+export async function findIdsWithFutureReminder(
   reader: SqlExecutor,
   items: (Task | Capture)[],
   now: Date,
