@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { OUTBOX_DIRECTORY } from '@/modules/ohalso/constants';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
@@ -28,7 +28,7 @@ async function captureWithKotlin(scenario: Scenario, text = '') {
 }
 
 describe('outbox files written by Kotlin', () => {
-  it.each([
+  test.each([
     ['quotes and backslashes', `say "hi" to mum's C:\\new\\u0041 \\"`],
     ['line breaks and tabs', 'one\ntwo\r\n\tthree\u2028four'],
     ['emoji', '🔑 👩‍👩‍👧 🇬🇧'],
@@ -38,7 +38,7 @@ describe('outbox files written by Kotlin', () => {
     expect(capture?.text).toBe(text);
   });
 
-  it('keep the time, zone, source and hint', async () => {
+  test('keep the time, zone, source and hint', async () => {
     const { capture } = await captureWithKotlin('reply', 'call dentist');
     expect(capture).toMatchObject({
       createdAt: '2027-01-08T19:21:04.005Z',
@@ -49,24 +49,24 @@ describe('outbox files written by Kotlin', () => {
     });
   });
 
-  it('are deleted after the commit', async () => {
+  test('are deleted after the commit', async () => {
     const { app } = await captureWithKotlin('reply', 'call dentist');
     expect(await app.platform.files.listFileNames(OUTBOX_DIRECTORY)).toEqual([]);
   });
 
-  it('give a voice capture with its audio file, duration and levels', async () => {
+  test('give a voice capture with its audio file, duration and levels', async () => {
     const { app, id, capture } = await captureWithKotlin('recording');
     const audioPath = `${id}.m4a`;
     expect(capture).toMatchObject({ audioPath, durationSec: 10, audioLevels: [0, 0.5, 1] });
     expect(await app.platform.files.getFileInfo(getAudioFilePath(audioPath))).not.toBeNull();
   });
 
-  it('restore a killed in-app recording', async () => {
+  test('restore a killed in-app recording', async () => {
     const { capture } = await captureWithKotlin('killedRecording');
     expect(capture).toMatchObject({ kind: 'voice', source: 'app', durationSec: 40 });
   });
 
-  it('restore the draft of a killed text sheet', async () => {
+  test('restore the draft of a killed text sheet', async () => {
     const text = 'ask about\nthe "deposit" 🔑';
     const { capture } = await captureWithKotlin('killedDraft', text);
     expect(capture).toMatchObject({ source: 'widget', text });

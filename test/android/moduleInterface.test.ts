@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { AUDIO_DIRECTORY } from '@/constants/storage';
 import * as constants from '@/modules/ohalso/constants';
@@ -30,13 +30,13 @@ function extractNames(source: string, blockPattern: RegExp, namePattern: RegExp)
 }
 
 describe('the TypeScript interface and the Kotlin module', () => {
-  it('have the same name', () => {
+  test('have the same name', () => {
     expect(extractMatches(kotlin, / Name\("(\w+)"\)/g)).toEqual(
       extractMatches(typescript, /requireNativeModule<\w+>\('(\w+)'\)/g),
     );
   });
 
-  it('have the same functions, parameter names and parameter types', () => {
+  test('have the same functions, parameter names and parameter types', () => {
     const expected = extractMatches(typescript, /^ {2}(\w+)\((.*)\): Promise</gm).map((signature) =>
       signature.replace(/: ([^,]+)/g, (_match, type: string) => `: ${KOTLIN_TYPES[type]}`),
     );
@@ -44,7 +44,7 @@ describe('the TypeScript interface and the Kotlin module', () => {
     expect(actual.sort()).toEqual(expected.sort());
   });
 
-  it.each([
+  test.each([
     ['declare', extractNames(kotlin, / Events\((.+?)\)/gs, /"(\w+)"/g)],
     ['send', extractMatches(kotlin, /sendEvent\("(\w+)"/g).sort()],
   ])('%s the same events', (_verb, kotlinEvents) => {
@@ -53,13 +53,13 @@ describe('the TypeScript interface and the Kotlin module', () => {
     );
   });
 
-  it('have the same event payload keys', () => {
+  test('have the same event payload keys', () => {
     expect(extractMatches(kotlin, /sendEvent\("(\w+)", mapOf\("(\w+)"/g).sort()).toEqual(
       extractMatches(typescript, /(\w+)\(event: \{ (\w+):/g).sort(),
     );
   });
 
-  it.each([
+  test.each([
     ['RecordedAudio', /fun toMap\(\)(.+?)\n\}/gs],
     ['QuickAccessState', /fun getQuickAccessState\((.+?)\n\)/gs],
   ])('have the same %s fields', (interfaceName, kotlinPattern) => {
@@ -69,7 +69,7 @@ describe('the TypeScript interface and the Kotlin module', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['source', 'CaptureSource'],
     ['hint', 'CaptureHint'],
     ['reason', 'WakeReason'],
@@ -80,21 +80,24 @@ describe('the TypeScript interface and the Kotlin module', () => {
     );
   });
 
-  it.each(Object.entries({ ...constants, AUDIO_DIRECTORY }))('have the same %s', (name, value) => {
-    const pattern = new RegExp(`^const val ${name} = (.+)$`, 'gm');
-    expect(extractMatches(kotlin, pattern)).toEqual([JSON.stringify(value)]);
-  });
+  test.each(Object.entries({ ...constants, AUDIO_DIRECTORY }))(
+    'have the same %s',
+    (name, value) => {
+      const pattern = new RegExp(`^const val ${name} = (.+)$`, 'gm');
+      expect(extractMatches(kotlin, pattern)).toEqual([JSON.stringify(value)]);
+    },
+  );
 });
 
 describe('the Kotlin sources', () => {
   const moduleNames = new Set([...kotlinDeclarations, 'com.ohalso.capture.R']);
 
-  it('import only declarations that exist in the module', () => {
+  test('import only declarations that exist in the module', () => {
     const imports = extractMatches(kotlin, /^import (com\.ohalso\.\S+)$/gm);
     expect(imports.filter((name) => !moduleNames.has(name))).toEqual([]);
   });
 
-  it('import every name that another file imports and that they use', () => {
+  test('import every name that another file imports and that they use', () => {
     const importPattern = /^import .*\b(\w+)$/gm;
     const importedNames = new Set(extractMatches(kotlin, importPattern));
     const missingImports = kotlinSources.flatMap((source) => {

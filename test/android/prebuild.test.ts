@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { basename, dirname, join, parse } from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { LIMITS } from '@/constants/limits';
 import colors from '@/design/colors.json';
@@ -121,12 +121,12 @@ beforeAll(async () => {
 afterAll(() => rmSync(temporaryProject, { recursive: true, force: true }));
 
 describe('the manifests', () => {
-  it('name only Kotlin classes that exist', () => {
+  test('name only Kotlin classes that exist', () => {
     const classNames = listComponents(moduleManifest).map((component) => component['android:name']);
     expect(kotlinDeclarations).toEqual(expect.arrayContaining(classNames));
   });
 
-  it('declare every Kotlin component', () => {
+  test('declare every Kotlin component', () => {
     const pattern =
       /^class (\w+) :\s+(?:Activity|Service|TileService|BroadcastReceiver|AppWidgetProvider|NotificationsService)\(/gm;
     expect(listComponents(moduleManifest).map(getSimpleName).sort()).toEqual(
@@ -134,7 +134,7 @@ describe('the manifests', () => {
     );
   });
 
-  it('request exactly the permissions that the app needs', () => {
+  test('request exactly the permissions that the app needs', () => {
     const permissions = [appManifest, moduleManifest]
       .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
       .filter((permission) => permission.$['tools:node'] !== 'remove')
@@ -152,7 +152,7 @@ describe('the manifests', () => {
     ]);
   });
 
-  it('declare only microphone foreground services', () => {
+  test('declare only microphone foreground services', () => {
     const serviceTypes = listComponents(appManifest, moduleManifest)
       .filter((component) => 'android:foregroundServiceType' in component)
       .map((component) => [getSimpleName(component), component['android:foregroundServiceType']]);
@@ -162,7 +162,7 @@ describe('the manifests', () => {
     });
   });
 
-  it('export only the launcher activity, the share target and the tile', () => {
+  test('export only the launcher activity, the share target and the tile', () => {
     const exportedComponents = listComponents(appManifest, moduleManifest).filter(
       (component) => component['android:exported'] !== 'false',
     );
@@ -173,49 +173,49 @@ describe('the manifests', () => {
     ]);
   });
 
-  it('let only the system bind the tile', () => {
+  test('let only the system bind the tile', () => {
     expect(
       listComponentNames('android:permission', 'android.permission.BIND_QUICK_SETTINGS_TILE'),
     ).toEqual(['RecordTileService']);
   });
 
-  it('show only the recording overlay over the lock screen', () => {
+  test('show only the recording overlay over the lock screen', () => {
     expect(listComponentNames('android:showWhenLocked', 'true')).toEqual(['RecordActivity']);
   });
 
-  it('disable system backup', () => {
+  test('disable system backup', () => {
     expect(getApplication(appManifest).$['android:allowBackup']).toBe('false');
   });
 
-  it('use the data extraction rules of the module', () => {
+  test('use the data extraction rules of the module', () => {
     const rules = [appManifest, moduleManifest].map(
       (manifest) => getApplication(manifest).$['android:dataExtractionRules'],
     );
     expect(rules).toEqual([undefined, '@xml/ohalso_data_extraction_rules']);
   });
 
-  it('allow cleartext traffic, for a model on the local network', () => {
+  test('allow cleartext traffic, for a model on the local network', () => {
     expect(getApplication(appManifest).$['android:usesCleartextTraffic']).toBe('true');
   });
 
-  it('register only the ohalso scheme', () => {
+  test('register only the ohalso scheme', () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(appManifest)).toEqual(['ohalso']);
   });
 });
 
 describe('the resources', () => {
-  it('are well-formed XML', async () => {
+  test('are well-formed XML', async () => {
     for (const path of listModuleResourcePaths().filter((file) => file.endsWith('.xml'))) {
       await expect(XML.parseXMLAsync(readText(path)), path).resolves.toBeTruthy();
     }
   });
 
-  it('define every resource and view id that Kotlin refers to', () => {
+  test('define every resource and view id that Kotlin refers to', () => {
     const references = extractMatches(kotlinSources.join('\n'), /\bR\.(\w+)\.(\w+)/g);
     expect(findUndefinedResources(references)).toEqual([]);
   });
 
-  it('define every resource that XML refers to', () => {
+  test('define every resource that XML refers to', () => {
     const xml = [moduleManifestPath, shortcutsPath, ...listModuleResourcePaths()]
       .filter((path) => path.endsWith('.xml'))
       .map((path) => readText(path));
@@ -223,13 +223,16 @@ describe('the resources', () => {
     expect(findUndefinedResources(references)).toEqual([]);
   });
 
-  it.each(['small', 'wide'])('build the %s widget from views that RemoteViews supports', (kind) => {
-    const layout = readText(MODULE_SOURCE_DIRECTORY, `res/layout/ohalso_widget_${kind}.xml`);
-    const supportedViews = ['FrameLayout', 'LinearLayout', 'ImageButton', 'TextView'];
-    expect(supportedViews).toEqual(expect.arrayContaining(extractMatches(layout, /<([\w.]+)/g)));
-  });
+  test.each(['small', 'wide'])(
+    'build the %s widget from views that RemoteViews supports',
+    (kind) => {
+      const layout = readText(MODULE_SOURCE_DIRECTORY, `res/layout/ohalso_widget_${kind}.xml`);
+      const supportedViews = ['FrameLayout', 'LinearLayout', 'ImageButton', 'TextView'];
+      expect(supportedViews).toEqual(expect.arrayContaining(extractMatches(layout, /<([\w.]+)/g)));
+    },
+  );
 
-  it.each([
+  test.each([
     ['light', 'values'],
     ['dark', 'values-night'],
   ] as const)('have the colours of the %s theme', (theme, directory) => {
@@ -241,7 +244,7 @@ describe('the resources', () => {
     );
   });
 
-  it('have the limits of the TypeScript', () => {
+  test('have the limits of the TypeScript', () => {
     expect(readText(generatedResourceDirectory, 'values/limits.xml')).toContain(
       `"ohalso_max_recording_ms">${LIMITS.maxRecordingMs}<`,
     );
@@ -249,7 +252,7 @@ describe('the resources', () => {
 });
 
 describe('the launcher shortcuts', () => {
-  it('are attached to the launcher activity', () => {
+  test('are attached to the launcher activity', () => {
     expect(AndroidConfig.Manifest.getMainActivityOrThrow(appManifest)).toMatchObject({
       'meta-data': [
         {
@@ -262,13 +265,13 @@ describe('the launcher shortcuts', () => {
     });
   });
 
-  it('target declared activities', () => {
+  test('target declared activities', () => {
     const targets = extractMatches(readText(shortcutsPath), /targetClass="(.+?)"/g);
     const classNames = listComponents(moduleManifest).map((component) => component['android:name']);
     expect(classNames).toEqual(expect.arrayContaining(targets));
   });
 
-  it('use the action that Kotlin maps to the shortcut source', () => {
+  test('use the action that Kotlin maps to the shortcut source', () => {
     const [prefix] = extractMatches(kotlinSources.join('\n'), /ACTION_PREFIX = "(.+)"/g);
     const actions = extractMatches(readText(shortcutsPath), /android:action="(.+?)"/g);
     expect(actions).toEqual([`${prefix}SHORTCUT`, `${prefix}SHORTCUT`]);
@@ -276,7 +279,7 @@ describe('the launcher shortcuts', () => {
 });
 
 describe('the main activity', () => {
-  it('passes key events to a function that the module declares', () => {
+  test('passes key events to a function that the module declares', () => {
     const source = readText(appSourceDirectory, 'java/com/ohalso/app/MainActivity.kt');
     const [call] = extractMatches(source, /fun dispatchKeyEvent\(.+ =\s+([\w.]+)\.(\w+)\(/g);
     const [objectName, functionName] = call!.split('/');
@@ -288,13 +291,13 @@ describe('the main activity', () => {
 });
 
 describe('the Gradle project', () => {
-  it('autolinks the module class', () => {
+  test('autolinks the module class', () => {
     const output = runExpoScript('autolinking', ['resolve', '--platform', 'android', '--json']);
     const [className] = extractMatches(output, /"(com\.ohalso\.[\w.]+)"/g);
     expect(kotlinDeclarations).toContain(className);
   });
 
-  it.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
+  test.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
     'keeps the constructor of each %s, which WorkManager calls by reflection',
     (className) => {
       expect(readText(MODULE_DIRECTORY, 'android/proguard-rules.pro')).toContain(
@@ -303,7 +306,7 @@ describe('the Gradle project', () => {
     },
   );
 
-  it('is configured to remove debug logging, which holds transcripts, from a release', () => {
+  test('is configured to remove debug logging, which holds transcripts, from a release', () => {
     expect(readText(androidDirectory, 'gradle.properties')).toContain(
       'android.enableMinifyInReleaseBuilds=true',
     );

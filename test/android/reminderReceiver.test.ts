@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   extractMatches,
@@ -32,7 +32,7 @@ function getEventPriority(sourceDirectory: string) {
 }
 
 describe('ReminderReceiver', () => {
-  it('overrides only functions that the installed expo-notifications leaves open', () => {
+  test('overrides only functions that the installed expo-notifications leaves open', () => {
     const librarySignatures = ['NotificationsService.kt', 'delegates/ExpoPresentationDelegate.kt']
       .map((file) => readText(libraryDirectory, 'java/expo/modules/notifications/service', file))
       .flatMap(listOverridableSignatures);
@@ -41,7 +41,7 @@ describe('ReminderReceiver', () => {
     );
   });
 
-  it('has a higher priority than the receiver of expo-notifications', () => {
+  test('has a higher priority than the receiver of expo-notifications', () => {
     expect(getEventPriority(MODULE_SOURCE_DIRECTORY)).toBeGreaterThan(
       getEventPriority(libraryDirectory),
     );

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { resolveColors, TONES } from '@/design/colors';
 
@@ -33,7 +33,7 @@ function computeContrast(...hexColors) {
 }
 
 describe('theme colours', () => {
-  it.each(['light', 'dark'] as const)('meet WCAG AA for text in the %s theme', (scheme) => {
+  test.each(['light', 'dark'] as const)('meet WCAG AA for text in the %s theme', (scheme) => {
     const colors = resolveColors(scheme);
     const failingPairs = COLOR_PAIRS.filter(
       ({ foreground, background }) =>

@@ -57,8 +57,12 @@ export function createFakeKeyValueStore(): KeyValueStore {
   };
 }
 
+export const OFFLINE: NetworkState = { isOnline: false, isWifi: false };
+export const MOBILE_DATA: NetworkState = { isOnline: true, isWifi: false };
+export const WIFI: NetworkState = { isOnline: true, isWifi: true };
+
 export function createFakeNetwork() {
-  let state: NetworkState = { isOnline: true, isWifi: true };
+  let state = WIFI;
   const emitter = createEmitter<NetworkState>();
   return {
     getState: async () => state,

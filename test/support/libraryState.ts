@@ -3,7 +3,7 @@ import { getAudioFilePath } from '@/services/audio/audioFiles';
 import type { Services } from '@/services/createServices';
 import { selectItems } from '@/services/items/itemRead.repository';
 import { ITEM_TYPES } from '@/services/items/itemTables';
-import type { Item } from '@/types/items';
+import type { Item, Page } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 
 interface App {
@@ -33,4 +33,29 @@ export async function readLibrary(app: App) {
     audioHashes[name] = await app.services.platform.files.computeMd5(getAudioFilePath(name));
   }
   return { items: await readItems(app), audioHashes };
+}
+
+export async function readAllPages<Row, Cursor>(
+  readPage: (cursor: Cursor | null) => Promise<Page<Row, Cursor>>,
+) {
+  const rows: Row[] = [];
+  let cursor: Cursor | null = null;
+  do {
+    const page = await readPage(cursor);
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return rows;
+}
+
+export function listInbox({ services }: App) {
+  return readAllPages(services.captures.listInbox);
+}
+
+export async function listInboxIds(app: App) {
+  return (await listInbox(app)).map((capture) => capture.id);
+}
+
+export async function listInboxTexts(app: App) {
+  return (await listInbox(app)).map(getItemTitle);
 }

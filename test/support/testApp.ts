@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { createServices } from '@/services/createServices';
@@ -80,6 +80,8 @@ export async function createTestApp({ now, timeZone, configurePlatform }: TestAp
 
   onTestFinished(async () => {
     await app.services.dispose();
+    // A worker can still be loading a module, which fails once Vitest ends the test file.
+    await vi.dynamicImportSettled();
     process.env.TZ = originalTimeZone;
   });
   return app;

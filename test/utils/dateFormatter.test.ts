@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createDateFormatter } from '@/utils/dateFormatter';
 
@@ -14,16 +14,16 @@ function createFormatter(localeOverrides = {}, now = '2027-01-08T10:00:30') {
 }
 
 describe('formatTime', () => {
-  it('uses the 24-hour setting in a 12-hour locale', () => {
+  test('uses the 24-hour setting in a 12-hour locale', () => {
     expect(createFormatter({ languageTag: 'en-US' }).formatTime('2027-01-08T00:05')).toBe('00:05');
   });
 
-  it('uses the 12-hour setting in a 24-hour locale', () => {
+  test('uses the 12-hour setting in a 24-hour locale', () => {
     const formatter = createFormatter({ uses24HourClock: false });
     expect(formatter.formatTime('2027-01-08T12:05')).toMatch(/^12:05\spm$/);
   });
 
-  it('formats a stored clock time', () => {
+  test('formats a stored clock time', () => {
     expect(createFormatter({ uses24HourClock: false }).formatClockTime('22:00')).toMatch(
       /^10:00\spm$/,
     );
@@ -31,17 +31,17 @@ describe('formatTime', () => {
 });
 
 describe('formatDate', () => {
-  it('follows the order of the locale', () => {
+  test('follows the order of the locale', () => {
     expect(createFormatter({ languageTag: 'en-US' }).formatDate('2027-01-14')).toBe('Thu, Jan 14');
   });
 
-  it('includes the year of a date in another year', () => {
+  test('includes the year of a date in another year', () => {
     expect(createFormatter().formatDate('2028-01-14')).toContain('14 Jan 2028');
   });
 });
 
 describe('formatDueAt', () => {
-  it.each([
+  test.each([
     ['2027-01-07', 'Yesterday'],
     ['2027-01-08', 'Today'],
     ['2027-01-09T00:10', 'Tomorrow, 00:10'],
@@ -50,13 +50,13 @@ describe('formatDueAt', () => {
     expect(createFormatter().formatDueAt(dueAt)).toBe(expected);
   });
 
-  it('names the weekday of tomorrow in formatDueAtWithWeekday', () => {
+  test('names the weekday of tomorrow in formatDueAtWithWeekday', () => {
     expect(createFormatter().formatDueAtWithWeekday('2027-01-09T14:00')).toBe('Sat 9 Jan, 14:00');
   });
 });
 
 describe('formatTimestamp', () => {
-  it.each([
+  test.each([
     ['2027-01-08T09:15', '09:15'],
     ['2027-01-07T23:59', 'Yesterday'],
     ['2027-01-06T09:15', '6 Jan'],
@@ -67,7 +67,7 @@ describe('formatTimestamp', () => {
 });
 
 describe('formatRelative', () => {
-  it.each([
+  test.each([
     ['2027-01-08T10:00', 'now'],
     ['2027-01-08T10:25', 'in 25 min'],
     ['2027-01-08T09:55', '5 min ago'],
@@ -78,7 +78,7 @@ describe('formatRelative', () => {
     expect(createFormatter().formatRelative(time)).toBe(expected);
   });
 
-  it('does not count minutes to an all-day date', () => {
+  test('does not count minutes to an all-day date', () => {
     expect(createFormatter({}, '2027-01-08T23:45').formatRelative('2027-01-09')).toBe('Tomorrow');
   });
 });

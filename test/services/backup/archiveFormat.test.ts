@@ -6,18 +6,12 @@ import { expect, test } from 'vitest';
 
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
+import { advanceDays, purgeItem } from '@/test/support/appActions';
 import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
 import { runSqlInArchive, writeTemporaryFile } from './archiveEditing';
-import {
-  advanceDays,
-  createAppWithItems,
-  listBackupFiles,
-  purgeItem,
-  restoreFile,
-  saveArchive,
-} from './support';
+import { createAppWithItems, listBackupFiles, restoreFile, saveArchive } from './support';
 
 const FIXTURE_DIRECTORY = join(import.meta.dirname, '../../fixtures');
 

@@ -3,20 +3,13 @@ import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { BackupError } from '@/services/backup/backupErrors';
 import { getBackupWarning } from '@/services/backup/backupRules';
+import { advanceDays } from '@/test/support/appActions';
 import { TEST_ACCOUNT } from '@/test/support/fakeDrive';
+import { MOBILE_DATA, WIFI } from '@/test/support/fakeSystem';
 import { readItems } from '@/test/support/libraryState';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
-import {
-  advanceDays,
-  createConnectedApp,
-  listBackupFiles,
-  restoreNewestBackup,
-  waitForPhase,
-} from './support';
-
-const MOBILE_DATA = { isOnline: true, isWifi: false };
-const WIFI = { isOnline: true, isWifi: true };
+import { createConnectedApp, listBackupFiles, restoreNewestBackup, waitForPhase } from './support';
 
 const getSettings = (app: TestApp) => app.services.settings.getSettings();
 const getWarning = (app: TestApp) =>
@@ -41,15 +34,20 @@ async function purgeTasks(app: TestApp, taskCount: number) {
 }
 
 describe('account', () => {
-  test('connecting stores the account and makes the first backup', async () => {
+  test('connecting stores the account', async () => {
+    const app = await createConnectedApp();
+
+    expect(getSettings(app)).toMatchObject({ backupEnabled: true, driveAccount: TEST_ACCOUNT });
+  });
+
+  test('connecting starts the first backup', async () => {
     const app = await createTestApp();
     await app.addTask('First');
 
     await app.services.backup.connectDrive();
 
-    await expect.poll(() => getSettings(app).lastBackupAt, { timeout: 20_000 }).not.toBeNull();
-    expect(getSettings(app)).toMatchObject({ backupEnabled: true, driveAccount: TEST_ACCOUNT });
-    await app.services.processPendingWork();
+    await expect.poll(() => getSettings(app).lastBackupAt).not.toBeNull();
+    await expect.poll(app.services.backup.getActivity).toBeNull();
   });
 
   test('a cancelled sign-in leaves backup off', async () => {

@@ -1,11 +1,12 @@
 import { cpSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { SETTINGS_KEY } from '@/services/settings/settings.service';
 import { readLibrary } from '@/test/support/libraryState';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
 import { type FaultMode, installFaultInjector } from './faultInjection';
 import { createConnectedApp, listBackupFiles, restoreNewestBackup } from './support';
@@ -13,10 +14,7 @@ import { createConnectedApp, listBackupFiles, restoreNewestBackup } from './supp
 const MIN_EXPECTED_STEP_COUNT = 20;
 const TEST_TIMEOUT_MS = 240_000;
 
-beforeEach(() => {
-  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
-  return () => warn.mockRestore();
-});
+beforeEach(silenceWarnings);
 
 async function readState(app: TestApp) {
   return { ...(await readLibrary(app)), snoozeMin: app.services.settings.getSettings().snoozeMin };

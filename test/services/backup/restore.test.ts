@@ -2,11 +2,11 @@ import { describe, expect, test } from 'vitest';
 
 import { HOUR_MS } from '@/constants/time';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
+import { advanceDays } from '@/test/support/appActions';
 import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
 import {
-  advanceDays,
   createAppWithItems,
   createConnectedApp,
   listBackupFiles,
@@ -164,7 +164,7 @@ describe('reminders', () => {
     await restoreFile(app, archivePath);
 
     const listAlarmTimes = () => app.platform.notifier.getState().alarms.map(({ atISO }) => atISO);
-    await expect.poll(listAlarmTimes, { timeout: 20_000 }).toEqual([DUE_AT]);
+    await expect.poll(listAlarmTimes).toEqual([DUE_AT]);
   });
 
   test('one that rang after the backup is neither missed nor rung again', async () => {

@@ -4,10 +4,11 @@ import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import type { Settings } from '@/services/settings/settings.schema';
+import { advanceDays } from '@/test/support/appActions';
 import { readTitles } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
-import { advanceDays, restoreFile, saveArchive } from './support';
+import { restoreFile, saveArchive } from './support';
 
 const AI_SETTINGS = { aiEnabled: true, aiBaseUrl: 'https://ai.example/v1', aiModel: 'small' };
 const TWO_MONTHS_LATER = '2027-03-08T10:00:00.000Z';

@@ -9,7 +9,7 @@ import { restoreFile, saveArchive } from './support';
 
 const text = fc.string({ unit: 'grapheme', maxLength: 20 }).map((value) => `a${value}`);
 
-const itemRecipe = fc.record({
+const itemInput = fc.record({
   text,
   details: text,
   tags: fc.subarray(['home', 'pä ß 🔑', '银行', "mum's"]),
@@ -19,9 +19,9 @@ const itemRecipe = fc.record({
   isTrashed: fc.boolean(),
 });
 
-type ItemRecipe = typeof itemRecipe extends fc.Arbitrary<infer Value> ? Value : never;
+type ItemInput = typeof itemInput extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function addCapture(app: TestApp, { audio, text }: ItemRecipe) {
+async function addCapture(app: TestApp, { audio, text }: ItemInput) {
   if (!audio) return app.addTextCapture(text);
   const capture = await app.addVoiceCapture();
   const file = await app.platform.files.openForWriting(getAudioFilePath(capture.audioPath!));
@@ -30,9 +30,9 @@ async function addCapture(app: TestApp, { audio, text }: ItemRecipe) {
   return capture;
 }
 
-async function addItem(app: TestApp, recipe: ItemRecipe) {
-  const { text: title, details, tags, dueAt, sortedAs } = recipe;
-  let { id } = await addCapture(app, recipe);
+async function addItem(app: TestApp, input: ItemInput) {
+  const { text: title, details, tags, dueAt, sortedAs } = input;
+  let { id } = await addCapture(app, input);
   if (sortedAs) {
     const { result } = await app.services.captures.convertCaptures([id], () => [
       sortedAs === 'task'
@@ -41,16 +41,16 @@ async function addItem(app: TestApp, recipe: ItemRecipe) {
     ]);
     id = result[0]!.id;
   }
-  if (recipe.isTrashed) await app.services.trash.moveToTrash([id]);
+  if (input.isTrashed) await app.services.trash.moveToTrash([id]);
 }
 
 test('any library round-trips unchanged, over any other library', async () => {
   // Each run restores over the library of the run before.
   const app = await createTestApp();
   await fc.assert(
-    fc.asyncProperty(fc.array(itemRecipe, { maxLength: 12 }), async (recipes) => {
+    fc.asyncProperty(fc.array(itemInput, { maxLength: 12 }), async (inputs) => {
       const source = await createTestApp();
-      for (const recipe of recipes) await addItem(source, recipe);
+      for (const input of inputs) await addItem(source, input);
 
       await restoreFile(app, await saveArchive(source));
       await app.services.backup.deleteSafetyCopies();

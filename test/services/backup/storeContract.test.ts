@@ -49,15 +49,20 @@ describe.each([
     expect(await store.list()).toEqual([third, second, first]);
   });
 
-  test('delete removes only the given backup and is idempotent', async () => {
+  test('delete removes only the given backup', async () => {
     const { store, uploadArchive } = await createFixture();
     const deleted = await uploadArchive();
     const kept = await uploadArchive();
 
     await store.delete(deleted.id);
-    await store.delete(deleted.id);
 
     expect(await store.list()).toEqual([kept]);
+  });
+
+  test('deleting an unknown id succeeds', async () => {
+    const { store } = await createFixture();
+
+    await expect(store.delete('unknown')).resolves.toBeUndefined();
   });
 
   test('downloading an unknown id fails with notFound', async () => {

@@ -1,7 +1,6 @@
 import { copyFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { DAY_MS } from '@/constants/time';
 import type { OperationPhase } from '@/services/backup/operationRunner';
 import {
   type ConfirmOptions,
@@ -23,11 +22,6 @@ export async function createConnectedApp(otherApp?: TestApp) {
   await app.services.backup.connectDrive();
   await app.services.processPendingWork();
   return app;
-}
-
-export async function advanceDays(app: TestApp, dayCount: number) {
-  app.platform.clock.advanceBy(dayCount * DAY_MS);
-  await app.services.processPendingWork();
 }
 
 /** Work files, safety copies and shared archives. */
@@ -62,11 +56,6 @@ export async function createAppWithItems(title: string) {
   await app.addTask(title);
   await app.addVoiceCapture();
   return app;
-}
-
-export async function purgeItem({ services: { trash } }: TestApp, id: string) {
-  await trash.moveToTrash([id]);
-  await trash.deleteForever([id]);
 }
 
 export function waitForPhase({ services: { backup } }: TestApp, phase: OperationPhase) {

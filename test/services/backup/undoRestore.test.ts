@@ -1,16 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { advanceDays, purgeItem } from '@/test/support/appActions';
 import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
-import {
-  advanceDays,
-  createAppWithItems,
-  listBackupFiles,
-  purgeItem,
-  restoreFile,
-  saveArchive,
-} from './support';
+import { createAppWithItems, listBackupFiles, restoreFile, saveArchive } from './support';
 
 async function createRestoredApp() {
   const source = await createAppWithItems('Restored');

@@ -2,9 +2,8 @@ import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '@/constants/limits';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
+import { listInboxTexts } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
-
-import { listInboxTexts } from './inboxTexts';
 
 const convertVerbatim = (app, capture, type) =>
   app.services.captures.convertCaptures([capture.id], (stored) => [

@@ -3,9 +3,8 @@ import { expect, test } from 'vitest';
 import { MINUTE_MS } from '@/constants/time';
 import { simulateFullDisk } from '@/test/support/diskFull';
 import { DEFAULT_TEST_TIME } from '@/test/support/fakeSystem';
+import { listInboxTexts } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
-
-import { listInboxTexts } from './inboxTexts';
 
 const buildDraft = (text, fields = {}) => ({
   kind: 'text',

@@ -4,18 +4,22 @@ import { describe, expect, test } from 'vitest';
 import { LIMITS } from '@/constants/limits';
 import { AUDIO_DIRECTORY } from '@/constants/storage';
 import { simulateFullDisk } from '@/test/support/diskFull';
+import { listInboxTexts } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 import { getUserMessage } from '@/utils/errors';
-
-import { listInboxTexts } from './inboxTexts';
 
 const saveText = (app, text, fields = {}) =>
   app.services.intake.saveCapture({ kind: 'text', source: 'app', text, ...fields });
 
 describe('text', () => {
-  test('is trimmed and stored with the time and zone of the capture', async () => {
+  test('is trimmed', async () => {
+    const app = await createTestApp();
+    expect(await app.addTextCapture('  buy milk\n')).toMatchObject({ text: 'buy milk' });
+  });
+
+  test('is stored with the time and zone of the capture', async () => {
     const app = await createTestApp({ now: '2027-07-20T13:00:00Z', timeZone: 'America/New_York' });
-    const { id } = await app.addTextCapture('  buy milk\n');
+    const { id } = await app.addTextCapture('buy milk');
     expect(await app.services.captures.getCapture(id)).toMatchObject({
       text: 'buy milk',
       state: 'inbox',

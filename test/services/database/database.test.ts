@@ -6,6 +6,7 @@ import { getSchemaVersion, MIGRATIONS, SCHEMA_VERSION } from '@/services/databas
 import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
 import { createNodePlatform } from '@/test/support/nodePlatform';
 import { createTemporaryDirectory, createTestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
 async function prepareDatabase(platform, sql) {
   const connection = await platform.databaseDriver.openMainDatabase();
@@ -13,8 +14,16 @@ async function prepareDatabase(platform, sql) {
   await connection.close();
 }
 
+async function runFailingDeletion({ services }) {
+  const transaction = services.database.runTransaction(async (writer) => {
+    await writer.runStatement('DELETE FROM memories');
+    throw new Error('injected failure');
+  });
+  await expect(transaction).rejects.toThrow('injected failure');
+}
+
 test('a corrupt database file is reported and left unchanged', async () => {
-  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
   const platform = createNodePlatform(createTemporaryDirectory());
   const content = 'not a database '.repeat(100);
   await platform.files.writeText(MAIN_DATABASE_PATH, content);
@@ -23,7 +32,7 @@ test('a corrupt database file is reported and left unchanged', async () => {
 });
 
 test('a database from a newer release is refused', async () => {
-  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
   const platform = createNodePlatform(createTemporaryDirectory());
   await prepareDatabase(platform, `PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
   await expect(createServices(platform)).rejects.toThrow('exceeds SCHEMA_VERSION');
@@ -37,23 +46,27 @@ test('an older database receives only its pending migrations', async () => {
   expect(await app.services.database.runRead(getSchemaVersion)).toBe(SCHEMA_VERSION);
 });
 
-test('a failed transaction is rolled back and publishes no event', async () => {
+test('a failed transaction is rolled back', async () => {
   const app = await createTestApp();
   await app.addMemory('kept');
-  const listener = vi.fn();
-  await app.services.processPendingWork();
-  app.services.database.addChangeListener(listener);
-  const transaction = app.services.database.runTransaction(async (writer) => {
-    await writer.runStatement('DELETE FROM memories');
-    throw new Error('injected failure');
-  });
-  await expect(transaction).rejects.toThrow('injected failure');
+
+  await runFailingDeletion(app);
+
   expect(await app.services.memories.countMemories()).toBe(1);
+});
+
+test('a failed transaction publishes no event', async () => {
+  const app = await createTestApp();
+  const listener = vi.fn();
+  app.services.database.addChangeListener(listener);
+
+  await runFailingDeletion(app);
+
   expect(listener).not.toHaveBeenCalled();
 });
 
 test('a throwing change listener does not fail the committed write', async () => {
-  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
   const app = await createTestApp();
   app.services.database.addChangeListener(() => {
     throw new Error('injected failure');

@@ -1,10 +1,9 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { createTestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
-beforeEach(() => {
-  vi.spyOn(console, 'warn').mockImplementation(() => {});
-});
+beforeEach(silenceWarnings);
 
 async function createCrashLog({ isEnabled }) {
   const { services } = await createTestApp();

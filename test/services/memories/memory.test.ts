@@ -2,17 +2,11 @@ import { describe, expect, test } from 'vitest';
 
 import { AUDIO_DIRECTORY } from '@/constants/storage';
 import { MINUTE_MS } from '@/constants/time';
+import { readAllPages } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
-async function listMemories(app, tag = null, pageSize = 2) {
-  const memories = [];
-  let cursor = null;
-  do {
-    const page = await app.services.memories.listMemories(tag, cursor, pageSize);
-    memories.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return memories;
+function listMemories(app, tag = null, pageSize = 2) {
+  return readAllPages((cursor) => app.services.memories.listMemories(tag, cursor, pageSize));
 }
 
 const listTitles = async (app, tag) => (await listMemories(app, tag)).map(({ title }) => title);

@@ -4,8 +4,10 @@ import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
 import { createAudioAdoptionWorker } from '@/services/outbox/audioAdoption.worker';
+import { listInbox, listInboxIds } from '@/test/support/libraryState';
+import { silenceWarnings } from '@/test/support/warnings';
 
-import { listInbox, listInboxIds, writeVoiceEntry } from './outboxFiles';
+import { writeVoiceEntry } from './outboxFiles';
 import { createTestApp } from '../../support/testApp';
 
 test('an audio file without a row becomes one capture, dated by the file', async () => {
@@ -23,6 +25,7 @@ test('an audio file without a row becomes one capture, dated by the file', async
 });
 
 test('the audio of an invalid entry is adopted', async () => {
+  silenceWarnings();
   const app = await createTestApp();
   await app.platform.files.writeText('audio/voice.m4a', 'audio');
   await app.platform.files.writeText('outbox/voice.json', '{"version":1,"id":"voi');
@@ -43,6 +46,7 @@ test('a file that is still being recorded is not adopted', async () => {
 });
 
 test('a file whose entry waits in the outbox is not adopted', async () => {
+  silenceWarnings();
   const app = await createTestApp();
   await writeVoiceEntry(app, 'waiting', 5000);
   vi.spyOn(app.platform.files, 'readText').mockRejectedValue(new Error('EIO'));
@@ -63,6 +67,7 @@ test('empty files and files of other types are not adopted', async () => {
 });
 
 test('audio that a purge failed to delete is not adopted', async () => {
+  silenceWarnings();
   const app = await createTestApp();
   const capture = await app.addVoiceCapture();
   await app.services.trash.moveToTrash([capture.id]);

@@ -1,13 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
-import {
-  ENTRY_TIME,
-  formatEntry,
-  listInbox,
-  listInboxIds,
-  writeEntry,
-  writeVoiceEntry,
-} from './outboxFiles';
+import { listInbox, listInboxIds } from '@/test/support/libraryState';
+import { silenceWarnings } from '@/test/support/warnings';
+
+import { ENTRY_TIME, formatEntry, writeEntry, writeVoiceEntry } from './outboxFiles';
 import { simulateFullDisk } from '../../support/diskFull';
 import { createTestApp } from '../../support/testApp';
 
@@ -49,7 +45,7 @@ test('the outbox event starts a drain', async () => {
 
   app.platform.outbox.emitChange();
 
-  await expect.poll(() => listInboxIds(app), { timeout: 10_000 }).toEqual(['entry']);
+  await expect.poll(() => listInboxIds(app)).toEqual(['entry']);
 });
 
 test('entering the foreground starts a drain', async () => {
@@ -58,7 +54,7 @@ test('entering the foreground starts a drain', async () => {
 
   app.platform.lifecycle.setForeground(true);
 
-  await expect.poll(() => listInboxIds(app), { timeout: 10_000 }).toEqual(['entry']);
+  await expect.poll(() => listInboxIds(app)).toEqual(['entry']);
 });
 
 test('an entry published by recovery is saved in the same run', async () => {
@@ -71,6 +67,7 @@ test('an entry published by recovery is saved in the same run', async () => {
 });
 
 test('a failed recovery does not block published entries', async () => {
+  silenceWarnings();
   const app = await createTestApp();
   app.platform.outbox.recoverCaptures = () => Promise.reject(new Error('recovery failed'));
   await writeEntry(app, 'entry');
@@ -119,19 +116,24 @@ test.each([
       audioLevels: [],
     }),
   ],
-])('a file that is %s is kept apart and blocks nothing', async (_description, content) => {
-  const app = await createTestApp();
-  await app.platform.files.writeText('outbox/invalid.json', content);
-  await writeEntry(app, 'valid');
+])(
+  'a file that is %s is moved to outbox/invalid and blocks no other entry',
+  async (_description, content) => {
+    silenceWarnings();
+    const app = await createTestApp();
+    await app.platform.files.writeText('outbox/invalid.json', content);
+    await writeEntry(app, 'valid');
 
-  await app.restartApp();
+    await app.restartApp();
 
-  expect(await listInboxIds(app)).toEqual(['valid']);
-  expect(await app.platform.files.listFileNames('outbox')).toEqual([]);
-  expect(await app.platform.files.readText('outbox/invalid/invalid.json')).toBe(content);
-});
+    expect(await listInboxIds(app)).toEqual(['valid']);
+    expect(await app.platform.files.listFileNames('outbox')).toEqual([]);
+    expect(await app.platform.files.readText('outbox/invalid/invalid.json')).toBe(content);
+  },
+);
 
 test('an entry that cannot be read is retried by the next drain', async () => {
+  silenceWarnings();
   const app = await createTestApp();
   await writeEntry(app, 'entry');
   vi.spyOn(app.platform.files, 'readText').mockRejectedValueOnce(new Error('EIO'));

@@ -26,11 +26,3 @@ export async function writeVoiceEntry(app: TestApp, id: string, durationMs: numb
     audioLevels: [0.5],
   });
 }
-
-export async function listInbox(app: TestApp) {
-  return (await app.services.captures.listInbox(null, 2000)).items;
-}
-
-export async function listInboxIds(app: TestApp) {
-  return (await listInbox(app)).map((capture) => capture.id);
-}

@@ -1,14 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAY_MS } from '@/constants/time';
 import { addThreeWeeksAwaySample } from '@/dev/sampleData/threeWeeksAway';
+import { advanceDays } from '@/test/support/appActions';
+import { readAllPages } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
-
-/** Lets the workers finish, as they would before the user next opens the app. */
-async function advanceDays(app, dayCount) {
-  app.platform.clock.advanceBy(dayCount * DAY_MS);
-  await app.services.processPendingWork();
-}
 
 async function createAppWithCaptures(captureCount, ageDays) {
   const app = await createTestApp();
@@ -110,13 +105,7 @@ test('the parked list pages through every capture and task once', async () => {
   const { parking } = (await createAppWithSample()).services;
   const { result: parkedCount } = await parking.parkStaleItems();
 
-  const ids = [];
-  let cursor = null;
-  do {
-    const page = await parking.listParkedItems(cursor, 7);
-    ids.push(...getIds(page.items));
-    cursor = page.nextCursor;
-  } while (cursor);
+  const ids = getIds(await readAllPages((cursor) => parking.listParkedItems(cursor, 7)));
 
   expect([ids.length, new Set(ids).size]).toEqual([parkedCount, parkedCount]);
 });

@@ -5,9 +5,8 @@ import { AUDIO_DIRECTORY } from '@/constants/storage';
 import { convertAmplitudeToLevel, resampleLevels } from '@/services/recording/audioLevels';
 import { createRecorderBusyError } from '@/services/recording/recordingErrors';
 import { DEFAULT_TEST_TIME } from '@/test/support/fakeSystem';
+import { listInboxTexts } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
-
-import { listInboxTexts } from '../captures/inboxTexts';
 
 async function startTestRecording() {
   const app = await createTestApp();

@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { createReminderApp } from './reminderApp';
+import { createReminderApp, NOON } from './reminderApp';
 
-const NOON = '2027-01-08T12:00:00.000Z';
 const DAILY = { dueAt: '2027-01-08T11:00', repeatRule: 'FREQ=DAILY' };
 
 async function createAppWithReminder(fields, time) {

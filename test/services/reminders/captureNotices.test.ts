@@ -1,4 +1,6 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
+
+import { silenceWarnings } from '@/test/support/warnings';
 
 import { createReminderApp } from './reminderApp';
 
@@ -51,7 +53,7 @@ describe('shade status', () => {
 describe('a recording that cannot be transcribed in the background', () => {
   async function createAppWithDeferredRecording(settings?) {
     const app = await createBackgroundApp(settings);
-    vi.spyOn(app.services.crashLog, 'reportError').mockResolvedValue();
+    silenceWarnings();
     app.platform.transcriber.recognizeSpeech = () => Promise.reject(new Error('not-allowed'));
     await app.addVoiceCapture();
     await app.services.processPendingWork();

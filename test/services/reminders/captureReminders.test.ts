@@ -2,10 +2,11 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { findItemsByCaptureIds } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
+import { RAMBLE } from '@/test/support/sampleText';
+import { silenceWarnings } from '@/test/support/warnings';
 
 import { createReminderApp } from './reminderApp';
 
-const RAMBLE = 'call the vet tomorrow at nine, oh also bin bags, and the gate code is 4417';
 const NINE_TOMORROW = '2027-01-09T09:00:00.000Z';
 
 async function createAppWithCapture(text = RAMBLE, settings = {}) {
@@ -176,7 +177,7 @@ describe('getScheduledReminder', () => {
 
   test('gives null when the alarm cannot be registered', async () => {
     const app = await createReminderApp();
-    vi.spyOn(app.services.crashLog, 'reportError').mockResolvedValue();
+    silenceWarnings();
     vi.spyOn(app.platform.notifier, 'schedule').mockRejectedValue(new Error('Binder died'));
     vi.spyOn(app.platform.notifier, 'rescheduleAll').mockRejectedValue(new Error('Binder died'));
     const capture = await app.addTextCapture(RAMBLE);

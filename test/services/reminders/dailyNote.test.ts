@@ -36,7 +36,7 @@ test('it is silent on the days with nothing to say', async () => {
   expect(app.listDeliveryTimes()).toEqual(['01-11 08:30']);
 });
 
-test('it is cancelled when the last thing to say is dealt with', async () => {
+test('it is cancelled when its last item is deleted', async () => {
   const app = await createAppWithDailyNote();
   const capture = await app.addTextCapture('bin bags');
   await app.reconcileReminders();

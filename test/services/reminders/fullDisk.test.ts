@@ -1,11 +1,12 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { HOUR_MS } from '@/constants/time';
+import { silenceWarnings } from '@/test/support/warnings';
 
 import { createReminderApp } from './reminderApp';
 
 test('alarms lost to a force-stop are registered again while every write fails', async () => {
-  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceWarnings();
   const app = await createReminderApp();
   const { clock, databaseDriver, notifier } = app.platform;
   await app.addTask('Pills', { dueAt: '2027-01-08T11:00', repeatRule: 'FREQ=DAILY' });

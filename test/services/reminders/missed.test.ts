@@ -1,8 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { createReminderApp } from './reminderApp';
-
-const NOON = '2027-01-08T12:00:00.000Z';
+import { createReminderApp, NOON } from './reminderApp';
 
 describe('missed reminders', () => {
   test('those due while the phone was off are shown once, together', async () => {

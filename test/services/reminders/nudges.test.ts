@@ -1,8 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { createReminderApp } from './reminderApp';
-
-const NOON = '2027-01-08T12:00:00.000Z';
+import { createReminderApp, NOON } from './reminderApp';
 
 describe('keep nudging', () => {
   test('rings again at each interval with no process running', async () => {

@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import { createServices } from '@/services/createServices';
 import { createTestApp } from '@/test/support/testApp';
 
+export const NOON = '2027-01-08T12:00:00.000Z';
+
 const formatLocalTime = (time) => dayjs(time).format('MM-DD HH:mm');
 
 /** A test app that starts on Friday 2027-01-08 at 10:00. Times are local unless they end in Z. */

@@ -5,9 +5,7 @@ import { insertItems } from '@/services/items/itemWrite.repository';
 import { findIdsWithFutureReminder } from '@/services/reminders/futureReminders';
 import { MAX_NEXT_ALERT_COUNT } from '@/services/reminders/reminderPlan';
 
-import { createReminderApp } from './reminderApp';
-
-const NOON = '2027-01-08T12:00:00.000Z';
+import { createReminderApp, NOON } from './reminderApp';
 
 describe('offsets', () => {
   test.each([
@@ -209,7 +207,7 @@ describe('alarm budget', () => {
     expect(await app.listAlarmTimes()).toContain('12-01 09:00');
   });
 
-  test('tasks beyond the budget ring as earlier alarms make room', async () => {
+  test('tasks beyond the budget are scheduled after earlier alarms fire', async () => {
     const app = await createReminderApp();
     await addTasksOneMinuteApart(app, 200);
     await app.advanceTo('2027-01-08T14:00');

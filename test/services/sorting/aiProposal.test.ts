@@ -5,8 +5,10 @@ import { LIMITS } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
 import { AiRequestError } from '@/services/ai/aiErrors';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
+import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
+import { RAMBLE } from '@/test/support/sampleText';
 
-import { captureAndSort, createAutoSortApp, loadReview, OFFLINE, ONLINE, RAMBLE } from './support';
+import { captureAndSort, createAutoSortApp, loadReview } from './support';
 
 async function createAppWithAnswer(answer: string) {
   const app = await createAutoSortApp({ now: '2027-01-08T23:50', timeZone: 'America/New_York' });
@@ -26,7 +28,7 @@ describe('dates', () => {
     const { capture } = await captureAndSort(app, 'pay internet bill tomorrow');
 
     clock.advanceBy(2 * DAY_MS);
-    network.setState(ONLINE);
+    network.setState(WIFI);
     await app.services.processPendingWork();
 
     const { proposal } = await loadReview(app, capture.id);
@@ -38,7 +40,7 @@ describe('dates', () => {
     app.platform.network.setState(OFFLINE);
     const { capture } = await captureAndSort(app, 'dentist');
     app.platform.clock.setTimeZone('Asia/Tokyo');
-    app.platform.network.setState(ONLINE);
+    app.platform.network.setState(WIFI);
     await app.services.processPendingWork();
 
     const { proposal } = await loadReview(app, capture.id);

@@ -1,12 +1,11 @@
-import { join } from 'node:path';
-
 import { expect, test } from 'vitest';
 
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
-import { createPickedFile } from '@/test/support/backupActions';
+import { exportFile, importFile } from '@/test/services/transfer/support';
+import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
-import { createAutoSortApp, deferAnswers, OFFLINE, ONLINE } from './support';
+import { createAutoSortApp, deferAnswers } from './support';
 
 async function listSentTexts(app: TestApp) {
   await app.services.processPendingWork();
@@ -31,7 +30,7 @@ test('a recording made with auto-sort on is sent when it is transcribed after a 
 
   await app.services.captures.editCaptureText(id, 'milk');
 
-  await expect.poll(() => app.platform.aiClient.sortCalls, { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => app.platform.aiClient.sortCalls).toHaveLength(1);
 });
 
 test('a recording that auto-sort has queued shows no badge without a transcript', async () => {
@@ -49,7 +48,7 @@ test('turning auto-sort off cancels the captures that it has queued', async () =
   await app.services.processPendingWork();
 
   await app.services.settings.updateSettings({ autoSort: false });
-  app.platform.network.setState(ONLINE);
+  app.platform.network.setState(WIFI);
 
   expect(await listSentTexts(app)).toEqual([]);
 });
@@ -62,7 +61,7 @@ test('turning auto-sort off keeps a sort that the user requested', async () => {
   await app.services.sorting.requestSort([id]);
 
   await app.services.settings.updateSettings({ autoSort: false });
-  app.platform.network.setState(ONLINE);
+  app.platform.network.setState(WIFI);
 
   expect(await listSentTexts(app)).toEqual(['milk']);
 });
@@ -94,11 +93,8 @@ test('a restore does not send the captures that were being sorted in the backup'
 test('a recording imported from an OhAlso export is not sent when it is transcribed', async () => {
   const source = await createTestApp();
   const { id } = await source.addVoiceCapture();
-  const { filePath } = (await source.services.transfer.exportItems('json'))!;
   const app = await createAutoSortApp();
-  const file = createPickedFile(join(source.rootDirectory, filePath), app.rootDirectory);
-  await app.services.transfer.previewImport(file);
-  await app.services.transfer.runImport({ parksLateTasks: false });
+  await importFile(app, 'export.json', await exportFile(source, 'json'));
 
   await app.services.captures.editCaptureText(id, 'private');
 

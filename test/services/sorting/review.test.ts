@@ -2,10 +2,11 @@ import { describe, expect, test } from 'vitest';
 
 import { editItem, listSplitWords } from '@/services/sorting/proposalEditing';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
+import { RAMBLE } from '@/test/support/sampleText';
 import { createTestApp } from '@/test/support/testApp';
 import type { Proposal, ProposedItem } from '@/types/sorting';
 
-import { captureAndSort, createAutoSortApp, deferAnswers, loadReview, RAMBLE } from './support';
+import { captureAndSort, createAutoSortApp, deferAnswers, loadReview } from './support';
 
 async function openReview(text: string) {
   const app = await createTestApp();

@@ -6,17 +6,11 @@ import { AI_TIMEOUT_MS } from '@/services/ai/aiTimeout';
 import { MAX_CONCURRENT_SORT_COUNT } from '@/services/sorting/sort.worker';
 import { MAX_SORT_ATTEMPT_COUNT } from '@/services/sorting/sortJob';
 import { buildSortAnswer } from '@/test/support/fakeAiClient';
+import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
+import { RAMBLE } from '@/test/support/sampleText';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
-import {
-  captureAndSort,
-  createAutoSortApp,
-  deferAnswers,
-  expectProposalReady,
-  OFFLINE,
-  ONLINE,
-  RAMBLE,
-} from './support';
+import { captureAndSort, createAutoSortApp, deferAnswers, expectProposalReady } from './support';
 
 async function getState(app: TestApp, captureId: string) {
   return (await app.services.captures.getCapture(captureId))?.state;
@@ -176,7 +170,7 @@ describe('a backlog', () => {
     const answers = deferAnswers(app);
     await queueOfflineBacklog(app, 8);
 
-    app.platform.network.setState(ONLINE);
+    app.platform.network.setState(WIFI);
     for (let answeredCount = 0; answeredCount < 8; answeredCount += 1) {
       const request = await answers.waitForRequest(answeredCount);
       const inFlightCount = app.platform.aiClient.sortCalls.length - answeredCount;
@@ -192,7 +186,7 @@ describe('a backlog', () => {
     const listener = vi.fn();
     app.services.sorting.addProposalListener(listener);
     await queueOfflineBacklog(app, 8);
-    app.platform.network.setState(ONLINE);
+    app.platform.network.setState(WIFI);
     await app.services.processPendingWork();
     expect(listener).toHaveBeenCalledOnce();
   });
@@ -201,7 +195,7 @@ describe('a backlog', () => {
     const app = await createAutoSortApp();
     await queueOfflineBacklog(app, 8);
     failRequests(app, new AiRequestError('rateLimited', { retryAfterMs: 10 * MINUTE_MS }));
-    app.platform.network.setState(ONLINE);
+    app.platform.network.setState(WIFI);
     await app.services.processPendingWork();
     answerRequests(app);
     await app.restartApp();
@@ -226,7 +220,7 @@ describe('a backlog', () => {
     await app.services.settings.updateSettings({ aiEnabled: false });
     await app.services.processPendingWork();
     await app.services.settings.updateSettings({ aiEnabled: true });
-    app.platform.network.setState(ONLINE);
+    app.platform.network.setState(WIFI);
     await app.services.processPendingWork();
     expect(app.platform.aiClient.sortCalls).toEqual([]);
   });

@@ -4,11 +4,6 @@ import { createTestApp, type TestApp } from '@/test/support/testApp';
 
 const POLL_OPTIONS = { timeout: 20_000, interval: 5 };
 
-export const OFFLINE = { isOnline: false, isWifi: false };
-export const ONLINE = { isOnline: true, isWifi: true };
-
-export const RAMBLE = 'call the vet tomorrow at nine, oh also bin bags, and the gate code is 4417';
-
 export async function createAutoSortApp(options?: Parameters<typeof createTestApp>[0]) {
   const app = await createTestApp(options);
   await app.services.settings.updateSettings({ aiEnabled: true, autoSort: true });

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const VALID_LINE = '{"text":"pay rent by 4/5 #home","now":"2027-03-03T14:05"}';
 
@@ -9,7 +9,7 @@ function runSuggest(input: string) {
 }
 
 describe('npm run suggest', () => {
-  it('prints one line for each line of a file saved on Windows', () => {
+  test('prints one line for each line of a file saved on Windows', () => {
     const expectedLine =
       '{"items":[{"type":"task","title":"Pay rent","due":"2027-04-05","repeat":null,"tags":["home"]}]}\n';
     expect(runSuggest(`\uFEFF${VALID_LINE}\r\n${VALID_LINE}\r\n\r\n`)).toMatchObject({
@@ -18,7 +18,7 @@ describe('npm run suggest', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['buy milk', 'invalid JSON'],
     ['{"now":"2027-03-03T14:05"}', '"text" must be a string'],
     ['{"text":"milk","now":"2027-02-30T14:05"}', '"now" must be a local time'],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeCapture } from './engineSupport';
 
@@ -7,7 +7,7 @@ function expectDue(text: string, due: string | null) {
 }
 
 describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
-  it.each([
+  test.each([
     ['send the report tmrw', '2027-03-04'],
     ['water the plants 2day', '2027-03-03'],
     ['timesheet by eod', '2027-03-03T17:00'],
@@ -25,13 +25,13 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['lock up at 2100 hrs', '2027-03-03T21:00'],
   ])('reads the shorthand in "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['ring the bank wendesday', '2027-03-10'],
     ['send invoices firday', '2027-03-05'],
     ['call the vet tommorow', '2027-03-04'],
   ])('reads the misspelling in "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['move the van in twenty five minutes', '2027-03-03T14:30'],
     ['take the bread out in an hour and a half', '2027-03-03T15:35'],
     ['physio tomorrow nine fifteen', '2027-03-04T09:15'],
@@ -45,7 +45,7 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['leave at a quarter till six', '2027-03-03T17:45'],
   ])('reads the spoken number in "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['hand it in next friday', '2027-03-12'],
     ['return the keys a week on friday', '2027-03-12'],
     ['chase the refund next week', '2027-03-08'],
@@ -72,7 +72,7 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['book the hall on friday for 3 in the afternoon', '2027-03-05T15:00'],
   ])('resolves the day in "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['call the school at 4', '2027-03-03T16:00'],
     ['dentist at 11', '2027-03-04T11:00'],
     ['call the vet tomorrow at nine', '2027-03-04T09:00'],
@@ -85,51 +85,51 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['get up at 5 tomorrow', '2027-03-04T05:00'],
   ])('chooses am or pm for "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['collect the cake friday no wait saturday', '2027-03-06'],
     ['dentist friday at 3 sorry i mean thursday', '2027-03-04T15:00'],
     ['call Sam tomorrow at 7pm actually make that 8', '2027-03-04T20:00'],
     ['not today but tomorrow ring the roofer', '2027-03-04'],
   ])('follows the correction in "%s"', expectDue);
 
-  it.each([
+  test.each([
     ['remind me a day before the party on friday', '2027-03-04'],
     ['meeting at 4 remind me 15 minutes before', '2027-03-03T15:45'],
   ])('subtracts the notice that "%s" asks for', expectDue);
 
-  it('keeps the stated time when the requested notice has passed', () => {
+  test('keeps the stated time when the requested notice has passed', () => {
     expectDue('meeting at 3 remind me an hour before', '2027-03-03T15:00');
   });
 
-  it('joins a day and a time that stand apart', () => {
+  test('joins a day and a time that stand apart', () => {
     expectDue('on friday ring the dentist at three', '2027-03-05T15:00');
   });
 
-  it('prefers the date of the action to the date of its topic', () => {
+  test('prefers the date of the action to the date of its topic', () => {
     expectDue("about friday's party, text Jo tomorrow", '2027-03-04');
   });
 
-  it('moves "tonight" to the next hour once its default time has passed', () => {
+  test('moves "tonight" to the next hour once its default time has passed', () => {
     expect(analyzeCapture('bins out tonight', { now: '2027-03-03T21:40' })).toMatchObject([
       { due: '2027-03-03T22:00' },
     ]);
   });
 
-  it.each([
+  test.each([
     [true, '2027-05-04'],
     [false, '2027-04-05'],
   ])('reads 4/5 with isDayFirst %s as %s', (isDayFirst, due) => {
     expect(analyzeCapture('pay the fee by 4/5', { isDayFirst })).toMatchObject([{ due }]);
   });
 
-  it('finds a date at the end of a very long transcript', () => {
+  test('finds a date at the end of a very long transcript', () => {
     const text = `${'the walk was long and we got there at 4. '.repeat(400)}oh also call Jo tomorrow`;
     expect(analyzeCapture(text).at(-1)).toMatchObject({ title: 'Call Jo', due: '2027-03-04' });
   });
 });
 
 describe('text that is not a date', () => {
-  it.each([
+  test.each([
     'Sell the monitor',
     'Decide on marble',
     'Sun cream',
@@ -157,7 +157,7 @@ describe('text that is not a date', () => {
     expect(analyzeCapture(text)).toMatchObject([{ title: text, due: null, repeat: null }]);
   });
 
-  it.each([
+  test.each([
     'paid the plumber two weeks ago',
     'the interview was on thursday',
     'return the shoes i bought on monday',
@@ -167,7 +167,7 @@ describe('text that is not a date', () => {
 });
 
 describe('repeats', () => {
-  it.each([
+  test.each([
     ['pills every morning at 8', 'FREQ=DAILY', '2027-03-04T08:00'],
     ['water the fern every 3 days', 'FREQ=DAILY;INTERVAL=3', '2027-03-03'],
     ['swim every mon and thurs', 'FREQ=WEEKLY;BYDAY=MO,TH', '2027-03-04'],

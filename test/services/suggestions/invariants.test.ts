@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { validateTitle } from '@/services/items/itemValidation';
 import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
@@ -39,7 +39,7 @@ function assertForRandomTexts(assertThoughts: (thoughts: Thought[], text: string
 }
 
 describe('for any text', () => {
-  it('loses no character in a split', () => {
+  test('loses no character in a split', () => {
     assertForRandomTexts((thoughts, text) => {
       fc.pre(thoughts.length > 0);
       const joinedText = thoughts.map((thought) => thought.sourceText).join('');
@@ -47,20 +47,20 @@ describe('for any text', () => {
     });
   });
 
-  it('gives titles that can be stored', () => {
+  test('gives titles that can be stored', () => {
     assertForRandomTexts((thoughts) => {
       for (const { title } of thoughts) expect(validateTitle(title)).toBe(title);
     });
   });
 
-  it('gives no past day unless the text states a year', () => {
+  test('gives no past day unless the text states a year', () => {
     assertForRandomTexts((thoughts, text) => {
       fc.pre(!/\d{4}/.test(text));
       expect(thoughts.filter(({ due }) => due !== null && due < NOW.slice(0, 10))).toEqual([]);
     });
   });
 
-  it('gives repeat rules that the scheduler accepts', () => {
+  test('gives repeat rules that the scheduler accepts', () => {
     assertForRandomTexts((thoughts) => {
       expect(thoughts.filter(({ repeat }) => repeat && !normalizeRepeatRule(repeat))).toEqual([]);
     });
@@ -70,7 +70,7 @@ describe('for any text', () => {
 describe('on the tuning examples', () => {
   const scores = scoreExamples(examples);
 
-  it.each([
+  test.each([
     ['type', 0.95],
     ['dueExact', 0.95],
     ['noFalseDate', 0.98],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
@@ -13,39 +13,39 @@ async function captureAsMemory(app: TestApp, text: string) {
 }
 
 describe('learned tags', () => {
-  it('takes the tag of a similar item', async () => {
+  test('takes the tag of a similar item', async () => {
     const app = await createTestApp();
     await app.addTask('Book the vet', { tags: ['Pets'] });
     expect((await suggestItem(app, 'call the vet tomorrow')).tags).toEqual(['Pets']);
   });
 
-  it('takes no tag from one item that shares only its verb', async () => {
+  test('takes no tag from one item that shares only its verb', async () => {
     const app = await createTestApp();
     await app.addTask('Call the vet', { tags: ['Pets'] });
     expect((await suggestItem(app, 'call the bank')).tags).toEqual([]);
   });
 
-  it('takes the tag that the user always gives to a verb', async () => {
+  test('takes the tag that the user always gives to a verb', async () => {
     const app = await createTestApp();
     for (const title of ['Buy milk', 'Buy eggs', 'Buy soap'])
       await app.addTask(title, { tags: ['shop'] });
     expect((await suggestItem(app, 'buy stamps')).tags).toEqual(['shop']);
   });
 
-  it('takes no tag that most similar items lack', async () => {
+  test('takes no tag that most similar items lack', async () => {
     const app = await createTestApp();
     await app.addTask('Book the vet', { tags: ['urgent'] });
     await app.addTask('Pay the vet');
     expect((await suggestItem(app, 'call the vet')).tags).toEqual([]);
   });
 
-  it('takes a tag that the text names', async () => {
+  test('takes a tag that the text names', async () => {
     const app = await createTestApp();
     await app.addTask('Order compost', { tags: ['garden'] });
     expect((await suggestItem(app, 'fix the garden gate')).tags).toEqual(['garden']);
   });
 
-  it('ignores items in Trash', async () => {
+  test('ignores items in Trash', async () => {
     const app = await createTestApp();
     const task = await app.addTask('Book the vet', { tags: ['Pets'] });
     await app.services.trash.moveToTrash([task.id]);
@@ -54,40 +54,40 @@ describe('learned tags', () => {
 });
 
 describe('learned type', () => {
-  it('follows one correction of the same text', async () => {
+  test('follows one correction of the same text', async () => {
     const app = await createTestApp();
     await captureAsMemory(app, 'watch Dune');
     expect((await suggestItem(app, 'watch Dune')).type).toBe('memory');
   });
 
-  it('does not generalise from one correction', async () => {
+  test('does not generalise from one correction', async () => {
     const app = await createTestApp();
     await captureAsMemory(app, 'watch Dune');
     expect((await suggestItem(app, 'watch Alien')).type).toBe('task');
   });
 
-  it('generalises from two corrections', async () => {
+  test('generalises from two corrections', async () => {
     const app = await createTestApp();
     await captureAsMemory(app, 'watch Dune');
     await captureAsMemory(app, 'watch Past Lives');
     expect((await suggestItem(app, 'watch Alien')).type).toBe('memory');
   });
 
-  it('learns from a memory that became a task', async () => {
+  test('learns from a memory that became a task', async () => {
     const app = await createTestApp();
     const { result } = await captureAsMemory(app, 'the kitchen tap is leaking');
     await app.services.conversion.convertMemoryToTask(result[0]!.id);
     expect((await suggestItem(app, 'the bathroom tap is leaking')).type).toBe('task');
   });
 
-  it('unlearns a correction on Undo', async () => {
+  test('unlearns a correction on Undo', async () => {
     const app = await createTestApp();
     const { undo } = await captureAsMemory(app, 'watch Dune');
     await undo();
     expect((await suggestItem(app, 'watch Dune')).type).toBe('task');
   });
 
-  it('never turns a dated task into a memory', async () => {
+  test('never turns a dated task into a memory', async () => {
     const app = await createTestApp();
     await captureAsMemory(app, 'watch Dune');
     expect((await suggestItem(app, 'watch Dune tomorrow')).type).toBe('task');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeCapture } from './engineSupport';
 
@@ -7,7 +7,7 @@ function listTitles(text: string) {
 }
 
 describe('splitting', () => {
-  it.each([
+  test.each([
     [
       'call the vet tomorrow at nine oh also bin bags and the gate code is 4417',
       ['Call the vet', 'Bin bags', 'The gate code is 4417'],
@@ -21,7 +21,7 @@ describe('splitting', () => {
     expect(listTitles(text)).toEqual(titles);
   });
 
-  it.each([
+  test.each([
     'gin and tonic',
     'buy milk, eggs and bread',
     'print and sign the waiver',
@@ -36,14 +36,14 @@ describe('splitting', () => {
     expect(analyzeCapture(text)).toHaveLength(1);
   });
 
-  it('shares a leading day until the topic changes', () => {
+  test('shares a leading day until the topic changes', () => {
     const thoughts = analyzeCapture('tomorrow call the bank and post the letter oh also buy milk');
     expect(thoughts.map((thought) => thought.due)).toEqual(['2027-03-04', '2027-03-04', null]);
   });
 });
 
 describe('a boundary between thoughts', () => {
-  it.each([
+  test.each([
     [
       '"then" after a journey',
       'go to the market then buy paint',
@@ -104,7 +104,7 @@ describe('a boundary between thoughts', () => {
     expect(listTitles(text)).toEqual(titles);
   });
 
-  it.each([
+  test.each([
     ['a delegated task', 'remind Dan to book the van and pay the deposit'],
     ['a compound that starts with a verb', 'ask the recruiter about salary and start date'],
     ['a compound with a verb inside', 'get the wedding invite list from mum'],
@@ -125,11 +125,11 @@ describe('a boundary between thoughts', () => {
 describe('long prose', () => {
   const prose = `describe ${'the long path by the old mill '.repeat(12)}`;
 
-  it('does not end at "and"', () => {
+  test('does not end at "and"', () => {
     expect(analyzeCapture(`${prose}and paint the view`)).toHaveLength(1);
   });
 
-  it('ends at a request', () => {
+  test('ends at a request', () => {
     expect(listTitles(`${prose}and I need to call Jo`).at(-1)).toBe('Call Jo');
   });
 });

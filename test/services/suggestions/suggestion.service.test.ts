@@ -1,12 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '@/constants/time';
 import { isDayFirstLocale } from '@/services/suggestions/textOrigin';
+import { RAMBLE } from '@/test/support/sampleText';
 import { createTestApp } from '@/test/support/testApp';
 
 import { NOW } from './engineSupport';
-
-const RAMBLE = 'call the vet tomorrow at nine, oh also bin bags, and the gate code is 4417';
 
 async function createAppWithCapture(text: string, now = NOW) {
   const app = await createTestApp({ now, timeZone: 'Europe/London' });
@@ -15,13 +14,13 @@ async function createAppWithCapture(text: string, now = NOW) {
 }
 
 describe('suggestForCapture', () => {
-  it('reads dates against the time of the capture, however late it runs', async () => {
+  test('reads dates against the time of the capture, however late it runs', async () => {
     const { app, capture, suggestions } = await createAppWithCapture('pay the bill tomorrow');
     app.platform.clock.advanceBy(10 * DAY_MS);
     expect(await suggestions.suggestForCapture(capture)).toMatchObject([{ dueAt: '2027-03-04' }]);
   });
 
-  it("reads a time in the capture's zone, across that zone's change to DST", async () => {
+  test("reads a time in the capture's zone, across that zone's change to DST", async () => {
     const { capture, suggestions } = await createAppWithCapture('call Jo tomorrow at 9am');
     const time = {
       createdAt: '2027-03-14T03:00:00.000Z',
@@ -33,7 +32,7 @@ describe('suggestForCapture', () => {
     ]);
   });
 
-  it("uses the capture's offset when its zone is unknown", async () => {
+  test("uses the capture's offset when its zone is unknown", async () => {
     const { capture, suggestions } = await createAppWithCapture('call Jo tomorrow at 9am');
     const zone = { timeZone: 'Unknown/Zone', utcOffsetMin: 120 };
     expect(await suggestions.suggestForCapture({ ...capture, ...zone })).toMatchObject([
@@ -41,7 +40,7 @@ describe('suggestForCapture', () => {
     ]);
   });
 
-  it('counts a duration in elapsed time when the clocks change', async () => {
+  test('counts a duration in elapsed time when the clocks change', async () => {
     const { capture, suggestions } = await createAppWithCapture(
       'pills in 3 hours',
       '2027-03-27T23:30',
@@ -51,7 +50,7 @@ describe('suggestForCapture', () => {
     ]);
   });
 
-  it('suggests nothing for a recording without a transcript', async () => {
+  test('suggests nothing for a recording without a transcript', async () => {
     const app = await createTestApp();
     expect(await app.services.suggestions.suggestForCapture(await app.addVoiceCapture())).toEqual(
       [],
@@ -60,7 +59,7 @@ describe('suggestForCapture', () => {
 });
 
 describe('day and month order', () => {
-  it("follows the device's locale", async () => {
+  test("follows the device's locale", async () => {
     const app = await createTestApp({ now: NOW });
     const locale = app.platform.device.getLocale();
     app.platform.device.getLocale = () => ({ ...locale, languageTag: 'en-US' });
@@ -69,7 +68,7 @@ describe('day and month order', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['en-GB', true],
     ['de-DE', true],
     ['en-GB-u-ca-gregory', true],
@@ -81,14 +80,14 @@ describe('day and month order', () => {
 });
 
 describe('findDatedTasks', () => {
-  it('returns only the clear, dated tasks of a ramble', async () => {
+  test('returns only the clear, dated tasks of a ramble', async () => {
     const { capture, suggestions } = await createAppWithCapture(RAMBLE);
     expect(await suggestions.findDatedTasks(capture)).toMatchObject([{ title: 'Call the vet' }]);
   });
 });
 
 describe('acceptSuggestions', () => {
-  it('turns a ramble into two tasks and a memory', async () => {
+  test('turns a ramble into two tasks and a memory', async () => {
     const { capture, suggestions } = await createAppWithCapture(RAMBLE);
     expect((await suggestions.acceptSuggestions([capture.id])).result).toMatchObject([
       {
@@ -102,21 +101,21 @@ describe('acceptSuggestions', () => {
     ]);
   });
 
-  it('stores a repeating time as a local clock time with its start', async () => {
+  test('stores a repeating time as a local clock time with its start', async () => {
     const { capture, suggestions } = await createAppWithCapture('pills every day at 8am');
     expect((await suggestions.acceptSuggestions([capture.id])).result).toMatchObject([
       { dueAt: '2027-03-04T08:00', repeatStart: '2027-03-04T08:00', repeatRule: 'FREQ=DAILY' },
     ]);
   });
 
-  it('leaves a capture without a suggestion in the Inbox', async () => {
+  test('leaves a capture without a suggestion in the Inbox', async () => {
     const { app, capture, suggestions } = await createAppWithCapture('buy milk');
     const unreadableCapture = await app.addTextCapture('明天去银行取钱');
     await suggestions.acceptSuggestions([capture.id, unreadableCapture.id]);
     expect((await app.services.captures.listInbox()).items).toEqual([unreadableCapture]);
   });
 
-  it('returns a whole selection to the Inbox on Undo', async () => {
+  test('returns a whole selection to the Inbox on Undo', async () => {
     const { app, capture, suggestions } = await createAppWithCapture(RAMBLE);
     const otherCapture = await app.addTextCapture('buy milk');
     const { undo } = await suggestions.acceptSuggestions([capture.id, otherCapture.id]);
@@ -124,7 +123,7 @@ describe('acceptSuggestions', () => {
     expect(await app.services.captures.countInbox()).toBe(2);
   });
 
-  it('creates nothing on a second tap', async () => {
+  test('creates nothing on a second tap', async () => {
     const { capture, suggestions } = await createAppWithCapture(RAMBLE);
     await suggestions.acceptSuggestions([capture.id]);
     expect((await suggestions.acceptSuggestions([capture.id])).result).toEqual([]);
@@ -132,7 +131,7 @@ describe('acceptSuggestions', () => {
 });
 
 describe('convertCapturesToType', () => {
-  it('makes one task of a ramble, with the suggested date and every other word', async () => {
+  test('makes one task of a ramble, with the suggested date and every other word', async () => {
     const { capture, suggestions } = await createAppWithCapture(RAMBLE);
     expect((await suggestions.convertCapturesToType([capture.id], 'task')).result).toMatchObject([
       {
@@ -142,14 +141,14 @@ describe('convertCapturesToType', () => {
     ]);
   });
 
-  it('keeps the date words in a memory', async () => {
+  test('keeps the date words in a memory', async () => {
     const { capture, suggestions } = await createAppWithCapture('call the vet tomorrow');
     expect((await suggestions.convertCapturesToType([capture.id], 'memory')).result).toMatchObject([
       { type: 'memory', title: 'Call the vet tomorrow' },
     ]);
   });
 
-  it('leaves text that it cannot read untouched', async () => {
+  test('leaves text that it cannot read untouched', async () => {
     const { capture, suggestions } = await createAppWithCapture('also er kommt um acht zur Arbeit');
     expect((await suggestions.convertCapturesToType([capture.id], 'task')).result).toMatchObject([
       { title: 'also er kommt um acht zur Arbeit' },
@@ -165,17 +164,17 @@ describe('rejectSuggestion', () => {
     return { ...app.services, capture: (await app.services.captures.getCapture(capture.id))! };
   }
 
-  it('lasts across a restart', async () => {
+  test('lasts across a restart', async () => {
     const { capture, suggestions } = await createAppWithRejectedCapture();
     expect(await suggestions.suggestForCapture(capture)).toEqual([]);
   });
 
-  it('leaves nothing to remind about', async () => {
+  test('leaves nothing to remind about', async () => {
     const { capture, suggestions } = await createAppWithRejectedCapture();
     expect(await suggestions.findDatedTasks(capture)).toEqual([]);
   });
 
-  it('makes Make Task keep all words and set no date', async () => {
+  test('makes Make Task keep all words and set no date', async () => {
     const { capture, suggestions } = await createAppWithRejectedCapture();
     expect((await suggestions.convertCapturesToType([capture.id], 'task')).result).toMatchObject([
       { title: 'shred bills March 9', dueAt: null },

@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeCapture } from './engineSupport';
 
 describe('type', () => {
-  it.each([
+  test.each([
     'fix the loose handle',
     'bin bags',
     'dentist friday 3pm',
@@ -26,7 +26,7 @@ describe('type', () => {
     expect(analyzeCapture(text)).toMatchObject([{ type: 'task' }]);
   });
 
-  it.each([
+  test.each([
     'the gate code is 4417',
     'bike lock 7731',
     'call with Ana went well',
@@ -55,7 +55,7 @@ describe('type', () => {
     expect(analyzeCapture(text)).toMatchObject([{ type: 'memory', due: null }]);
   });
 
-  it.each([
+  test.each([
     'shoudl email the tutor',
     'remeber to lock up',
     'pik up parcel',
@@ -64,22 +64,22 @@ describe('type', () => {
     expect(analyzeCapture(text)).toMatchObject([{ isClearTask: true }]);
   });
 
-  it('does not call a dated remark a clear task', () => {
+  test('does not call a dated remark a clear task', () => {
     expect(analyzeCapture('Jo is away on friday')).toMatchObject([{ isClearTask: false }]);
   });
 
-  it('makes a hinted remark a clear task', () => {
+  test('makes a hinted remark a clear task', () => {
     expect(analyzeCapture('the pharmacy closes at 6', { hasTaskHint: true })).toMatchObject([
       { type: 'task', isClearTask: true, due: '2027-03-03T18:00' },
     ]);
   });
 
-  it('keeps the memory in a hinted ramble', () => {
+  test('keeps the memory in a hinted ramble', () => {
     const thoughts = analyzeCapture('call Jo and the gate code is 4417', { hasTaskHint: true });
     expect(thoughts.map((thought) => thought.type)).toEqual(['task', 'memory']);
   });
 
-  it.each([
+  test.each([
     '',
     '🔑',
     'asdfgh qwerty',
@@ -92,7 +92,7 @@ describe('type', () => {
 });
 
 describe('title', () => {
-  it.each([
+  test.each([
     ['remind me to call the vet tomorrow at nine', 'Call the vet'],
     ['um so I need to, uh, renew my passport please', 'Renew my passport'],
     ['monday: submit the form', 'Submit the form'],
@@ -120,24 +120,24 @@ describe('title', () => {
     expect(analyzeCapture(text)).toMatchObject([{ title, details: '' }]);
   });
 
-  it('keeps the whole of a long thought in the details', () => {
+  test('keeps the whole of a long thought in the details', () => {
     const text = `The walk was lovely. ${'It went on and on past the old mill. '.repeat(9)}`.trim();
     expect(analyzeCapture(text)).toMatchObject([{ title: 'The walk was lovely', details: text }]);
   });
 });
 
 describe('hashtags', () => {
-  it('moves hashtags from the title to the tags', () => {
+  test('moves hashtags from the title to the tags', () => {
     expect(analyzeCapture('#Work send the deck #urgent #work')).toMatchObject([
       { title: 'Send the deck', tags: ['Work', 'urgent'] },
     ]);
   });
 
-  it('keeps a hashtag that the sentence needs in the title', () => {
+  test('keeps a hashtag that the sentence needs in the title', () => {
     expect(analyzeCapture('call #mum')).toMatchObject([{ title: 'Call #mum', tags: ['mum'] }]);
   });
 
-  it.each([
+  test.each([
     'Chase order #4417',
     'Try #ff8800',
     'Read https://example.com/#intro',

@@ -27,8 +27,14 @@ test('memory tag counts exclude tasks and Trash', async () => {
   expect(await app.services.tags.listMemoryTags()).toEqual([{ name: 'home', count: 1 }]);
 });
 
-test('completions put prefix matches first and omit tags already chosen', async () => {
+test('completions put prefix matches first', async () => {
   const app = await createTestApp();
-  await app.addTask('task', { tags: ['homework', 'Work', 'workout', 'cat'] });
-  expect(await app.services.tags.listCompletions('WOR', ['workout'])).toEqual(['Work', 'homework']);
+  await app.addTask('task', { tags: ['homework', 'Work', 'cat'] });
+  expect(await app.services.tags.listCompletions('WOR', [])).toEqual(['Work', 'homework']);
+});
+
+test('completions omit the tags already chosen', async () => {
+  const app = await createTestApp();
+  await app.addTask('task', { tags: ['Work', 'workout'] });
+  expect(await app.services.tags.listCompletions('wor', ['workout'])).toEqual(['Work']);
 });

@@ -1,17 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { MINUTE_MS } from '@/constants/time';
+import { readAllPages } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
 async function listTitles(app, section, pageSize = 40) {
-  const titles = [];
-  let cursor = null;
-  do {
-    const page = await app.services.tasks.listSection(section, cursor, pageSize);
-    titles.push(...page.items.map((task) => task.title));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return titles;
+  const tasks = await readAllPages((cursor) =>
+    app.services.tasks.listSection(section, cursor, pageSize),
+  );
+  return tasks.map((task) => task.title);
 }
 
 test.each([

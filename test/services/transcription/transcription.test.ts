@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 
-import { createTestApp, type TestApp } from '../../support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
-const POLL_OPTIONS = { timeout: 10_000 };
+import { createTestApp, type TestApp } from '../../support/testApp';
 
 const rejectRecognition = () => Promise.reject(new Error('recognition failed'));
 
@@ -46,7 +46,7 @@ test('a new recording gets a searchable transcript', async () => {
 
   const { id } = await app.addVoiceCapture();
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('buy milk');
+  await expect.poll(() => getTranscript(app, id)).toBe('buy milk');
   expect((await app.services.search.searchItems('milk')).results).toHaveLength(1);
 });
 
@@ -57,7 +57,7 @@ test('turning the setting on transcribes a recording from before a restart', asy
 
   await app.services.settings.updateSettings({ transcribe: true });
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('buy milk');
+  await expect.poll(() => getTranscript(app, id)).toBe('buy milk');
 });
 
 test('the newest recording is transcribed first', async () => {
@@ -134,7 +134,7 @@ test('a recording in Trash is transcribed only after it is restored', async () =
 
   await deletion.undo();
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('buy milk');
+  await expect.poll(() => getTranscript(app, id)).toBe('buy milk');
 });
 
 test('a recording without speech stays a voice note and is not retried', async () => {
@@ -149,6 +149,7 @@ test('a recording without speech stays a voice note and is not retried', async (
 });
 
 test('a failure leaves the capture and its audio unchanged', async () => {
+  silenceWarnings();
   const app = await createTranscribingApp();
   app.platform.transcriber.recognizeSpeech = rejectRecognition;
 
@@ -156,6 +157,15 @@ test('a failure leaves the capture and its audio unchanged', async () => {
 
   expect(await app.services.captures.getCapture(capture.id)).toEqual(capture);
   expect(await app.platform.files.listFileNames('audio')).toEqual([capture.audioPath]);
+});
+
+test('a failure is counted for Settings', async () => {
+  silenceWarnings();
+  const app = await createTranscribingApp();
+  app.platform.transcriber.recognizeSpeech = rejectRecognition;
+
+  await addProcessedRecording(app);
+
   expect(await app.services.transcription.countRecordings()).toEqual({
     waitingCount: 0,
     failedCount: 1,
@@ -163,6 +173,7 @@ test('a failure leaves the capture and its audio unchanged', async () => {
 });
 
 test('a recording that failed twice runs again only on request', async () => {
+  silenceWarnings();
   const app = await createTranscribingApp();
   app.platform.transcriber.recognizeSpeech = rejectRecognition;
   const { id } = await addProcessedRecording(app);
@@ -173,7 +184,7 @@ test('a recording that failed twice runs again only on request', async () => {
 
   await app.services.transcription.retryFailedRecordings();
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('third attempt');
+  await expect.poll(() => getTranscript(app, id)).toBe('third attempt');
 });
 
 test('a file that ends the process is attempted only twice', async () => {
@@ -191,6 +202,7 @@ test('a file that ends the process is attempted only twice', async () => {
 });
 
 test('a recognition that never ends times out, and the next recording runs', async () => {
+  silenceWarnings();
   const app = await createTranscribingApp();
   const recognition = interceptRecognition(app);
   await app.addVoiceCapture(10_000);
@@ -200,10 +212,11 @@ test('a recognition that never ends times out, and the next recording runs', asy
 
   app.platform.clock.advanceBy(40_000);
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('second recording');
+  await expect.poll(() => getTranscript(app, id)).toBe('second recording');
 });
 
 test('a background failure notifies deferred listeners once', async () => {
+  silenceWarnings();
   const app = await createTranscribingApp();
   const listener = vi.fn();
   app.services.transcription.addDeferredListener(listener);
@@ -220,6 +233,7 @@ test.each([
   ['a failure', rejectRecognition],
   ['an empty result', async () => ''],
 ])('%s in the background is retried in the foreground', async (_description, recognizeSpeech) => {
+  silenceWarnings();
   const app = await createTranscribingApp();
   app.platform.lifecycle.setForeground(false);
   app.platform.transcriber.recognizeSpeech = recognizeSpeech;
@@ -229,7 +243,7 @@ test.each([
 
   app.platform.lifecycle.setForeground(true);
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('foreground attempt');
+  await expect.poll(() => getTranscript(app, id)).toBe('foreground attempt');
 });
 
 test('recordings wait for the language download without using an attempt', async () => {
@@ -241,7 +255,7 @@ test('recordings wait for the language download without using an attempt', async
 
   await app.services.transcription.downloadLanguage();
 
-  await expect.poll(() => getTranscript(app, id), POLL_OPTIONS).toBe('buy milk');
+  await expect.poll(() => getTranscript(app, id)).toBe('buy milk');
 });
 
 test('recordings wait while the microphone permission is missing', async () => {

@@ -18,7 +18,7 @@ const editItem = (app, item, patch) =>
   app.services.database.runTransaction((transaction) => updateItem(transaction, item, patch));
 
 /** Makes the next call of `object[methodName]` hang, as in a killed process, and resolves then. */
-function haltAtNextCall(object, methodName) {
+function blockNextCall(object, methodName) {
   return new Promise<void>((resolve) => {
     vi.spyOn(object, methodName).mockImplementationOnce(() => new Promise(() => resolve()));
   });
@@ -27,7 +27,7 @@ function haltAtNextCall(object, methodName) {
 async function killDuringPhase(app, phase, startOperation) {
   await new Promise((resolve) => {
     interceptPhase(app, phase, () =>
-      resolve(haltAtNextCall(app.services.database, 'runTransaction')),
+      resolve(blockNextCall(app.services.database, 'runTransaction')),
     );
     void startOperation();
   });
@@ -235,7 +235,7 @@ describe('an import that does not finish', () => {
     await new Promise((resolve) => {
       vi.spyOn(files, 'moveFile').mockImplementationOnce(async (...paths) => {
         await moveFile(...paths);
-        resolve(haltAtNextCall(app.services.database, 'runTransaction'));
+        resolve(blockNextCall(app.services.database, 'runTransaction'));
         throw new Error('Killed');
       });
       void importFile(app, 'takeout.zip', buildKeepZip());

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { purgeItems } from '@/services/trash/purge';
-import { purgeItem } from '@/test/services/backup/support';
 import { createAutoSortApp } from '@/test/services/sorting/support';
+import { purgeItem } from '@/test/support/appActions';
 import type { TestApp } from '@/test/support/testApp';
 
 const SECRET_WORD = 'zqxjkvwsecret';

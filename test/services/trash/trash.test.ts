@@ -3,17 +3,13 @@ import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS } from '@/constants/time';
 import { setPendingSettings } from '@/services/settings/pendingSettings';
 import { getDaysLeft } from '@/services/trash/trash.service';
+import { purgeItem } from '@/test/support/appActions';
+import { listAudioFiles } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
 const getTimeDaysAgo = (app, dayCount) =>
   new Date(app.platform.clock.getNow().getTime() - dayCount * DAY_MS).toISOString();
-
-const listAudioFiles = (app) => app.platform.files.listFileNames('audio');
-
-async function purgeItem(app, id) {
-  await app.services.trash.moveToTrash([id]);
-  await app.services.trash.deleteForever([id]);
-}
 
 async function addVoiceCaptureWithTwoItems(app) {
   const capture = await app.addVoiceCapture();
@@ -124,6 +120,7 @@ describe('purge', () => {
   });
 
   test('a purge interrupted before the file deletion is finished at the next start', async () => {
+    silenceWarnings();
     const app = await createTestApp();
     const capture = await app.addVoiceCapture();
     vi.spyOn(app.platform.files, 'deleteFile').mockRejectedValueOnce(new Error('process killed'));
@@ -134,6 +131,7 @@ describe('purge', () => {
   });
 
   test('a file that cannot be deleted does not block later purges', async () => {
+    silenceWarnings();
     const app = await createTestApp();
     const { files } = app.platform;
     const blocked = await app.addVoiceCapture();
