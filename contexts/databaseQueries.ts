@@ -1,6 +1,6 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
-import type { DatabaseEvent } from '@/services/database/database.service';
+import type { DatabaseEvent } from '@/services/database/database';
 import type { ItemChange, ItemType } from '@/types/items';
 
 /** First element of the key of every query that is reread after a commit. */

@@ -1,6 +1,6 @@
 import type { Platform } from '@/types/platform';
 
-import { type Database, openDatabase } from './database/database.service';
+import { type Database, openDatabase } from './database/database';
 import { type CrashLogService, createCrashLogService } from './diagnostics/crashLog.service';
 import { createItemFactory, type ItemFactory } from './items/itemFactory';
 import { loadSettingsService, type SettingsService } from './settings/settings.service';

@@ -10,7 +10,7 @@ import type { Clock, Unsubscribe } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
 import { parseNotificationId } from '@/utils/notifications';
 
-/** What Android keeps while the app's process is dead. */
+/** What Android keeps while the app has no process. */
 export interface NotifierState {
   /** Earliest first. */
   alarms: ScheduledNotification[];

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { RecordingOverlay } from './RecordingOverlay';
-import { TextOverlay } from './TextOverlay';
+import { TextSheet } from './TextSheet';
 import type { PhoneProps } from '../phone/phone';
 
 /** What the Kotlin module draws over other apps on a phone. */
@@ -25,7 +25,7 @@ export function OutsideOverlays({ phone }: PhoneProps): ReactElement {
   return (
     <>
       {session && <RecordingOverlay phone={phone} session={session} />}
-      {draft && <TextOverlay phone={phone} draft={draft} />}
+      {draft && <TextSheet phone={phone} draft={draft} />}
       {toastMessage && (
         <div className="overlay-toast" role="status">
           {toastMessage}

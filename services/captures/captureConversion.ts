@@ -1,5 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { type ItemInput, splitTitleFromText } from '@/services/items/itemFactory';
 import { insertItems, updateItem } from '@/services/items/itemWrite.repository';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';

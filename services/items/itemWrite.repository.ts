@@ -1,4 +1,4 @@
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { updateSearchIndex } from '@/services/search/searchIndex.repository';
 import { updateTagIndex } from '@/services/tags/tag.repository';
 import type { Item, ItemChange } from '@/types/items';

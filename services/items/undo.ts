@@ -1,4 +1,4 @@
-import type { Database, Transaction } from '@/services/database/database.service';
+import type { Database, Transaction } from '@/services/database/database';
 import type { Item, ItemChange, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
 

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import { isSortable, markCaptureSorted } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import {
   deleteItems,

@@ -26,7 +26,7 @@ export function editItem(item: ProposedItem, patch: Partial<ProposedItem>): Prop
 
 /**
  * Removes `removedItems` by key and inserts `addedItems` at `index`. Changes nothing when one of
- * `removedItems` is already gone, as after a double tap.
+ * `removedItems` is not in `items`, as after a double tap.
  */
 export function replaceItems(
   items: ProposedItem[],

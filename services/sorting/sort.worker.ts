@@ -1,6 +1,6 @@
 import { isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
-import type { DatabaseEvent } from '@/services/database/database.service';
+import type { DatabaseEvent } from '@/services/database/database';
 import type { SettingsChange } from '@/services/settings/settings.service';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture, ItemChange } from '@/types/items';

@@ -1,5 +1,5 @@
 import { isSortable } from '@/services/captures/captureConversion';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { findItem, findItemsOfType } from '@/services/items/itemRead.repository';
 import { updateItem, updateItems } from '@/services/items/itemWrite.repository';
 import type { Capture } from '@/types/items';

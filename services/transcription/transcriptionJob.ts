@@ -37,7 +37,7 @@ function storeTranscript(
   transcript: string,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    // The job is gone when the user typed a transcript or purged the capture meanwhile.
+    // The job was deleted if the user typed a transcript or purged the capture meanwhile.
     const wasQueued = await deleteJob(transaction, captureId);
     if (!wasQueued || !transcript) return;
     const capture = await requireItem(transaction, 'capture', captureId);

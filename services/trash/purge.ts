@@ -1,5 +1,5 @@
 import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { findItemsByCaptureIds, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { deleteItems } from '@/services/items/itemWrite.repository';
 import { insertCompactionRequest } from '@/services/search/compaction.repository';

@@ -1,14 +1,10 @@
+import { interceptMethods, type MethodCall } from '@/test/support/methodInterception';
 import type { NodePlatform } from '@/test/support/nodePlatform';
 
 import type { WriteKind } from './protocol';
 
-export interface WriteCall {
+export interface WriteCall extends MethodCall {
   kind: WriteKind;
-  methodName: string;
-  parameters: unknown[];
-  /** The unwrapped store, connection or file handle. */
-  target: object;
-  invokeMethod(...parameters: unknown[]): Promise<unknown>;
 }
 
 const WRITE_KIND_BY_METHOD: Record<string, WriteKind> = {
@@ -30,21 +26,12 @@ export function interceptWrites(
   platform: NodePlatform,
   runWrite: (call: WriteCall) => Promise<unknown>,
 ) {
-  function wrapMethods<Target extends object>(target: Target): Target {
-    const entries = Object.entries(target).map(([methodName, invokeMethod]) => {
-      if (typeof invokeMethod !== 'function') return [methodName, invokeMethod];
-      const callMethod = async (...parameters: unknown[]) => {
-        const kind = parameters[0] === 'COMMIT' ? 'commit' : WRITE_KIND_BY_METHOD[methodName];
-        if (kind) return runWrite({ kind, methodName, parameters, target, invokeMethod });
-        const result = await invokeMethod(...parameters);
-        return methodName.startsWith('open') ? wrapMethods(result) : result;
-      };
-      return [methodName, callMethod];
-    });
-    return Object.fromEntries(entries);
+  function runCall(call: MethodCall) {
+    const kind = call.parameters[0] === 'COMMIT' ? 'commit' : WRITE_KIND_BY_METHOD[call.methodName];
+    return kind ? runWrite({ ...call, kind }) : call.invokeMethod(...call.parameters);
   }
 
-  platform.files = wrapMethods(platform.files);
-  platform.databaseDriver = wrapMethods(platform.databaseDriver);
-  platform.settingsStore = wrapMethods(platform.settingsStore);
+  platform.files = interceptMethods(platform.files, runCall);
+  platform.databaseDriver = interceptMethods(platform.databaseDriver, runCall);
+  platform.settingsStore = interceptMethods(platform.settingsStore, runCall);
 }

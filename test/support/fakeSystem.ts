@@ -1,4 +1,3 @@
-import type { PickedFile } from '@/types/files';
 import type { KeyValueStore, NetworkState, PermissionName, PermissionStatus } from '@/types/system';
 import { createEmitter } from '@/utils/emitter';
 
@@ -104,19 +103,13 @@ export function createFakePermissions() {
 }
 
 export function createFakeSharing() {
-  const pickerResults: PickedFile[] = [];
   const sharedFiles: { filePath: string; mimeType: string }[] = [];
-  const sharedTexts: string[] = [];
-  const copiedTexts: string[] = [];
   return {
-    pickerResults,
     sharedFiles,
-    sharedTexts,
-    copiedTexts,
-    pickFile: async () => pickerResults.shift() ?? null,
+    pickFile: async () => null,
     shareFile: async (filePath: string, mimeType: string) =>
       void sharedFiles.push({ filePath, mimeType }),
-    shareText: async (text: string) => void sharedTexts.push(text),
-    copyText: async (text: string) => void copiedTexts.push(text),
+    shareText: async () => {},
+    copyText: async () => {},
   };
 }

@@ -2,7 +2,7 @@ import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import { selectTrackedAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
-import { executeTransaction, type Transaction } from '@/services/database/database.service';
+import { executeTransaction, type Transaction } from '@/services/database/database';
 import { clearMissedFlags, discardNextAlerts } from '@/services/reminders/reminderIndex.repository';
 import { applyPendingSettings, setPendingSettings } from '@/services/settings/pendingSettings';
 import type { Settings } from '@/services/settings/settings.schema';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 import { holdAudio, selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
-import { executeTransaction, type Transaction } from '@/services/database/database.service';
+import { executeTransaction, type Transaction } from '@/services/database/database';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import type { Settings } from '@/services/settings/settings.schema';
 import { selectTrashPage } from '@/services/trash/trash.repository';

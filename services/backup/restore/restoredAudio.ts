@@ -1,7 +1,7 @@
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { holdAudio, OPERATION_HOLDER } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { selectItems } from '@/services/items/itemRead.repository';
 import { ITEM_TYPES } from '@/services/items/itemTables';
 import { updateItems } from '@/services/items/itemWrite.repository';

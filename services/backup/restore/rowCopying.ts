@@ -1,4 +1,4 @@
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { findItems } from '@/services/items/itemRead.repository';
 import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
 import { getSearchableText } from '@/services/search/searchableText';

@@ -1,4 +1,4 @@
-import type { Database } from '@/services/database/database.service';
+import type { Database } from '@/services/database/database';
 import { selectItems } from '@/services/items/itemRead.repository';
 import { ITEM_TABLES } from '@/services/items/itemTables';
 import type { ItemOfType, ItemType } from '@/types/items';

@@ -1,7 +1,7 @@
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import { releaseAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
-import type { Transaction } from '@/services/database/database.service';
+import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { encodeItem } from '@/services/items/itemTables';
 import { purgeItems } from '@/services/trash/purge';

@@ -1,3 +1,4 @@
+import { interceptMethods, type MethodCall } from '@/test/support/methodInterception';
 import type { NodePlatform } from '@/test/support/nodePlatform';
 
 /** `error` fails one step. `kill` also fails every later step, so no clean-up can run. */
@@ -19,24 +20,16 @@ export function installFaultInjector(platform: NodePlatform) {
     }
   }
 
-  function wrapMethods<Target extends object>(target: Target): Target {
-    const entries = Object.entries(target).map(([name, value]) => {
-      if (typeof value !== 'function') return [name, value];
-      const callMethod = async (...parameters: unknown[]) => {
-        // SQLite also rolls back the open transaction of a killed process.
-        if (parameters[0] !== 'ROLLBACK') runStep(name);
-        const result = await value(...parameters);
-        return name.startsWith('open') ? wrapMethods(result) : result;
-      };
-      return [name, callMethod];
-    });
-    return Object.fromEntries(entries);
+  function runCall({ methodName, parameters, invokeMethod }: MethodCall) {
+    // SQLite also rolls back the open transaction of a killed process.
+    if (parameters[0] !== 'ROLLBACK') runStep(methodName);
+    return invokeMethod(...parameters);
   }
 
-  platform.files = wrapMethods(platform.files);
-  platform.databaseDriver = wrapMethods(platform.databaseDriver);
-  platform.settingsStore = wrapMethods(platform.settingsStore);
-  platform.backupStore = wrapMethods(platform.backupStore);
+  platform.files = interceptMethods(platform.files, runCall);
+  platform.databaseDriver = interceptMethods(platform.databaseDriver, runCall);
+  platform.settingsStore = interceptMethods(platform.settingsStore, runCall);
+  platform.backupStore = interceptMethods(platform.backupStore, runCall);
 
   return async function runWithFault(
     stepIndex: number,

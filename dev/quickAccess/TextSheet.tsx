@@ -4,7 +4,7 @@ import type { TextDraft } from './simulatedOutbox';
 import { PanelIcon } from '../panel/controls';
 import type { PhoneProps } from '../phone/phone';
 
-export function TextOverlay({ phone, draft }: PhoneProps & { draft: TextDraft }): ReactElement {
+export function TextSheet({ phone, draft }: PhoneProps & { draft: TextDraft }): ReactElement {
   const { closeTextSheet, editDraft, startRecording } = phone.outsideCapture;
   const hasText = draft.text.trim() !== '';
 
