@@ -1,14 +1,9 @@
-import { createBrowserHardwareKeyboard } from './browserHardwareKeyboard';
-import { createSimulatedDrive } from '../backup/simulatedDrive';
-import { createSimulatedTranscriber } from '../transcription/simulatedTranscriber';
-import { createSimulatedLinks } from '../quickAccess/simulatedLinks';
-import { createSimulatedQuickAccess } from '../quickAccess/simulatedQuickAccess';
-import { createSimulatedAi } from '../sorting/simulatedAi';
 import type { Platform } from '@/types/platform';
 
 import { createBrowserDatabaseDriver } from './browserDatabaseDriver';
 import { createBrowserDeviceInfo } from './browserDeviceInfo';
 import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserHardwareKeyboard } from './browserHardwareKeyboard';
 import { createBrowserKeyValueStore } from './browserKeyValueStore';
 import { createBrowserPermissions } from './browserPermissions';
 import { createBrowserSharing } from './browserSharing';
@@ -18,9 +13,14 @@ import { createSimulatedClock } from './simulatedClock';
 import { createSimulatedDisk } from './simulatedDisk';
 import { createSimulatedLifecycle } from './simulatedLifecycle';
 import { createSimulatedNetwork } from './simulatedNetwork';
+import { createSimulatedDrive } from '../backup/simulatedDrive';
 import { createBrowserNotifier } from '../notifier/browserNotifier';
+import { createSimulatedLinks } from '../quickAccess/simulatedLinks';
 import { createSimulatedOutbox } from '../quickAccess/simulatedOutbox';
+import { createSimulatedQuickAccess } from '../quickAccess/simulatedQuickAccess';
 import { createBrowserRecorder } from '../recorder/browserRecorder';
+import { createSimulatedAi } from '../sorting/simulatedAi';
+import { createSimulatedTranscriber } from '../transcription/simulatedTranscriber';
 
 /** A `Platform` whose members also expose the controls that the phone panel uses. */
 export type BrowserPlatform = ReturnType<typeof createBrowserPlatform>;

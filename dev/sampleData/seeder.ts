@@ -1,6 +1,6 @@
-import { getCaptureTime } from '@/services/captures/captureTime';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import type { CaptureInput } from '@/services/captures/captureInput';
+import { getCaptureTime } from '@/services/captures/captureTime';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { LoadServices } from '@/services/servicesLoader';

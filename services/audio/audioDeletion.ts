@@ -1,8 +1,8 @@
-import { getAudioFilePath } from './audioFiles';
 import type { CoreServices } from '@/services/coreServices';
 import type { SqlExecutor } from '@/types/database';
 
 import { clearAudioDeletions, selectPendingAudioDeletions } from './audio.repository';
+import { getAudioFilePath } from './audioFiles';
 
 const DELETION_BATCH_SIZE = 50;
 

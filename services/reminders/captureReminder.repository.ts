@@ -4,11 +4,11 @@ import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
 export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
+  // Runs after every save. A literal LIMIT measures faster than a bound one.
   return selectItems(
     reader,
     'capture',
-    'WHERE id IN (SELECT capture_id FROM capture_reminder_queue LIMIT ?)',
-    [limit],
+    `WHERE id IN (SELECT capture_id FROM capture_reminder_queue LIMIT ${limit})`,
   );
 }
 

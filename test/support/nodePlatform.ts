@@ -1,16 +1,13 @@
-import { join } from 'node:path';
-import { createFakeDrive } from './fakeDrive';
-import { createFakeTranscriber } from './fakeTranscriber';
-import { createFakeLinks } from './fakeQuickAccess';
-import { createFakeQuickAccess } from './fakeQuickAccess';
-import { createFakeOutbox } from './fakeQuickAccess';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 
 import type { Platform } from '@/types/platform';
 import type { AiClientFactory } from '@/types/sorting';
 
 import { createFakeAiClient } from './fakeAiClient';
+import { createFakeDrive } from './fakeDrive';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakeOutbox, createFakeQuickAccess, createFakeLinks } from './fakeQuickAccess';
 import { createFakeRecorder } from './fakeRecorder';
 import {
   createFakeClock,
@@ -20,6 +17,7 @@ import {
   createFakePermissions,
   createFakeSharing,
 } from './fakeSystem';
+import { createFakeTranscriber } from './fakeTranscriber';
 import { createNodeDatabaseDriver } from './nodeDatabaseDriver';
 import { createNodeFileStore } from './nodeFileStore';
 
