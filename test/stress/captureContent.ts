@@ -2,7 +2,9 @@ import { LIMITS } from '@/constants/limits';
 
 // A capture's content is a function of its id, so the checker needs no copy of it.
 
-export type ContentKind = 'text' | 'voice' | 'long';
+/** Prefixes of capture ids. A `long` text is split into several captures. */
+export const CONTENT_KINDS = ['text', 'voice', 'long'] as const;
+export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 export function hasContentKind(id: string, kind: ContentKind) {
   return id.startsWith(kind);

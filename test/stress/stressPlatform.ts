@@ -3,7 +3,7 @@ import type { FileStore } from '@/types/files';
 import type { KeyValueStore } from '@/types/system';
 
 /** Writes under a temporary name and renames, as the Kotlin module does. */
-async function writeAtomically(files: FileStore, filePath: string, text: string) {
+export async function writeAtomically(files: FileStore, filePath: string, text: string) {
   const temporaryPath = `temporary/${filePath}`;
   await files.writeText(temporaryPath, text);
   await files.moveFile(temporaryPath, filePath);
