@@ -4,7 +4,6 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-
 import { PanelButton, PanelNote, PanelRow, PanelSection, PanelSwitch } from '../panel/controls';
 import type { PhoneProps } from '../phone/phone';
 

@@ -1,4 +1,3 @@
-
 import { REMINDER_ACTIONS } from '@/constants/reminders';
 import type { NotificationActionEvent, NotificationRequest } from '@/types/notifier';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
