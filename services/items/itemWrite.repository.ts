@@ -2,6 +2,7 @@ import type { Transaction } from '@/services/database/database';
 import { updateSearchIndex } from '@/services/search/searchIndex.repository';
 import { updateTagIndex } from '@/services/tags/tag.repository';
 import type { Item, ItemChange } from '@/types/items';
+import { splitIntoBatches } from '@/utils/batches';
 
 import { encodeItem, ITEM_TABLES, ITEM_TYPES } from './itemTables';
 
@@ -19,12 +20,8 @@ function* generateBatches(items: Item[]): Generator<RowBatch> {
   for (const type of ITEM_TYPES) {
     const { name, columns } = ITEM_TABLES[type];
     const itemsOfType = items.filter((item) => item.type === type);
-    for (let start = 0; start < itemsOfType.length; start += MAX_ROWS_PER_STATEMENT) {
-      yield {
-        tableName: name,
-        columnNames: columns.map((column) => column.name),
-        items: itemsOfType.slice(start, start + MAX_ROWS_PER_STATEMENT),
-      };
+    for (const batch of splitIntoBatches(itemsOfType, MAX_ROWS_PER_STATEMENT)) {
+      yield { tableName: name, columnNames: columns.map((column) => column.name), items: batch };
     }
   }
 }
