@@ -14,7 +14,8 @@ const ALPHABETS = [
 export function generateTypoVariants(term: string): string[] {
   if (term.length < MIN_TYPO_LENGTH || term.length > MAX_TYPO_LENGTH) return [];
   if (/^\d+$/.test(term)) return [];
-  const alphabet = ALPHABETS.find((letters) => [...term].some((letter) => letters.includes(letter))) ?? term;
+  const alphabet =
+    ALPHABETS.find((letters) => [...term].some((letter) => letters.includes(letter))) ?? term;
 
   const variants: string[] = [];
   for (let index = 0; index <= term.length; index += 1) {
