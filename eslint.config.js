@@ -102,6 +102,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // dev/cli.ts copies sqlite-wasm to vendor/, so a fresh clone does not have it yet.
+    files: ['dev/public/database.worker.mjs'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }] },
+  },
+  {
     files: ['components/ui/StyledText.tsx', 'components/ui/TextField.tsx'],
     rules: { 'no-restricted-imports': 'off' },
   },

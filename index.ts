@@ -1,10 +1,10 @@
-import { defineReminderActionTask } from '@/services/device/notificationResponses';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { registerBackgroundTasks } from '@/services/device/backgroundTasks';
 import { createDevicePlatform } from '@/services/device/createDevicePlatform';
+import { defineReminderActionTask } from '@/services/device/notificationResponses';
 import { registerUncaughtErrorHandler } from '@/services/device/uncaughtErrors';
 import { createServicesLoader } from '@/services/servicesLoader';
 

@@ -1,13 +1,9 @@
-import type { HardwareKeyboard } from './hardwareKeyboard';
-import type { BackupAccount } from './backup';
-import type { BackupStore } from './backup';
-import type { Transcriber } from './transcriber';
-import type { Links } from './quickAccess';
-import type { QuickAccess } from './quickAccess';
-import type { Outbox } from './quickAccess';
+import type { BackupAccount, BackupStore } from './backup';
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
+import type { HardwareKeyboard } from './hardwareKeyboard';
 import type { Notifier } from './notifier';
+import type { Outbox, QuickAccess, Links } from './quickAccess';
 import type { Recorder } from './recorder';
 import type { AiClientFactory } from './sorting';
 import type {
@@ -19,6 +15,7 @@ import type {
   Network,
   Permissions,
 } from './system';
+import type { Transcriber } from './transcriber';
 
 /** Everything outside the app. Each entry point builds one and passes it to `createServices`. */
 export interface Platform {
