@@ -1,16 +1,16 @@
-import { TRANSFER_MIGRATION } from './transfer.migration';
-import { BACKUP_MIGRATION } from './backup.migration';
-import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
-import { REMINDERS_MIGRATION } from './reminders.migration';
+import { BACKUP_MIGRATION } from './backup.migration';
 import { RETURNS_MIGRATION } from './returns.migration';
 import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
+import { REMINDERS_MIGRATION } from './reminders.migration';
 import { SEARCH_MIGRATION } from './search.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
+import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
+import { TRANSFER_MIGRATION } from './transfer.migration';
 
 /** Migration N is at index N - 1. Append only: a released migration is never edited. */
 export const MIGRATIONS: readonly string[] = [
