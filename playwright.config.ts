@@ -29,6 +29,10 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        // Tabs share one renderer process, and with it the compiled bundle.
+        '--process-per-site',
+        // A page lives for seconds, which is too short to repay V8's optimising compilers.
+        '--js-flags=--max-optimized-bytecode-size=0 --no-maglev --liftoff-only --no-flush-bytecode --min-semi-space-size=32',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-audio-capture=${writeMicrophoneInput()}`,

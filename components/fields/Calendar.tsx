@@ -5,12 +5,11 @@ import { View } from 'react-native';
 
 import { IconButton, type IconName, Touchable, StyledText } from '@/components/ui';
 import { getToggleStateProps } from '@/components/ui/toggleState';
+import { MONDAY } from '@/constants/time';
 import { useDateFormatter, useLocale, useToday } from '@/hooks/useClock';
 import { serializeDueAt } from '@/utils/dueAt';
 
 import { useStyles } from './Calendar.styles';
-
-const MONDAY = 1;
 
 interface CalendarProps {
   /** `YYYY-MM-DD`. */

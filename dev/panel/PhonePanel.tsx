@@ -1,10 +1,3 @@
-import { DriveSection } from '../backup/DriveSection';
-import { SpeechSection } from '../transcription/SpeechSection';
-import { QuickAccessSection } from '../quickAccess/QuickAccessSection';
-import { CaptureNotification } from '../quickAccess/CaptureNotification';
-import { AiSection } from '../sorting/AiSection';
-import { AlarmsSection } from '../notifier/AlarmsSection';
-import { ReminderNotifications } from '../notifier/ReminderNotifications';
 import type { ReactElement } from 'react';
 
 import { AppSection } from './AppSection';
@@ -12,7 +5,14 @@ import { ClockSection } from './ClockSection';
 import { PermissionsSection } from './PermissionsSection';
 import { ShadeSection } from './ShadeSection';
 import { SystemSection } from './SystemSection';
+import { DriveSection } from '../backup/DriveSection';
+import { AlarmsSection } from '../notifier/AlarmsSection';
+import { ReminderNotifications } from '../notifier/ReminderNotifications';
 import type { PhoneProps } from '../phone/phone';
+import { CaptureNotification } from '../quickAccess/CaptureNotification';
+import { QuickAccessSection } from '../quickAccess/QuickAccessSection';
+import { AiSection } from '../sorting/AiSection';
+import { SpeechSection } from '../transcription/SpeechSection';
 
 export function PhonePanel({ phone }: PhoneProps): ReactElement {
   return (

@@ -1,5 +1,6 @@
 import { useServices } from '@/contexts/ServicesContext';
 import { useDateFormatter } from '@/hooks/useClock';
+import { useMoveToTrash } from '@/hooks/useMoveToTrash';
 import { useRunAction } from '@/hooks/useRunAction';
 import { formatConversionMessage } from '@/utils/itemSummary';
 
@@ -15,8 +16,9 @@ interface CaptureActions {
 }
 
 export function useCaptureActions(): CaptureActions {
-  const { duplicates, suggestions, trash } = useServices();
+  const { duplicates, suggestions } = useServices();
   const formatter = useDateFormatter();
+  const moveToTrash = useMoveToTrash();
   const runAction = useRunAction();
 
   return {
@@ -51,7 +53,6 @@ export function useCaptureActions(): CaptureActions {
       void runAction(() => suggestions.rejectSuggestion(captureId), 'Suggestion removed'),
     mergeIntoTask: (captureId, taskId) =>
       void runAction(() => duplicates.mergeIntoTask(captureId, taskId), 'Merged into your Task'),
-    deleteCaptures: (captureIds) =>
-      void runAction(() => trash.moveToTrash(captureIds), 'Moved to Trash'),
+    deleteCaptures: (captureIds) => void moveToTrash(captureIds),
   };
 }

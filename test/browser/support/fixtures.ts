@@ -2,6 +2,9 @@ import { test as baseTest, type BrowserContext, expect, type Locator } from '@pl
 
 import { type AppDriver, createAppDriver } from './appDriver';
 
+/** Chromium shows it as text, so opening it does not start the app. */
+const STATIC_FILE_PATH = '/database.worker.mjs';
+
 interface TestFixtures {
   app: AppDriver;
   /** The phone's screen. */
@@ -13,32 +16,33 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  /** Keyed by the serialised context options. */
+  /** Keyed by locale and time zone, which cannot change within a context. */
   contextCache: Map<string, BrowserContext>;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   contextCache: [
-    async ({ browser }, provide) => {
-      await provide(new Map());
-      for (const context of browser.contexts()) await context.close();
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const contexts = new Map<string, BrowserContext>();
+      await provide(contexts);
+      for (const context of contexts.values()) await context.close();
     },
     { scope: 'worker' },
   ],
 
-  // A new context opens a Chromium window, which costs more CPU time than most tests. Each test
-  // gets a new tab and empty storage in a cached context instead.
-  context: async (
-    { browser, contextCache, baseURL, colorScheme, locale, reducedMotion, timezoneId, viewport },
-    provide,
-  ) => {
-    const options = { colorScheme, locale, reducedMotion, timezoneId, viewport };
-    const cacheKey = JSON.stringify(options);
-    const context = contextCache.get(cacheKey) ?? (await browser.newContext(options));
+  // A new context opens a window and compiles the bundle, which costs more CPU time than most
+  // tests. Each test gets a new tab and empty storage in a cached context instead.
+  context: async ({ playwright, contextCache, baseURL, locale, timezoneId }, provide) => {
+    const cacheKey = `${locale} ${timezoneId}`;
+    const context =
+      contextCache.get(cacheKey) ?? (await playwright.chromium.launchPersistentContext(''));
     contextCache.set(cacheKey, context);
-    // This blank tab keeps the window open between tests.
-    const blankPage = context.pages()[0] ?? (await context.newPage());
-    const session = await context.newCDPSession(blankPage);
+
+    // An idle tab on the app's origin keeps the renderer process and its compiled code alive.
+    const idlePage = context.pages()[0] ?? (await context.newPage());
+    if (idlePage.url() === 'about:blank') await idlePage.goto(STATIC_FILE_PATH);
+    const session = await context.newCDPSession(idlePage);
     await session.send('Storage.clearDataForOrigin', {
       origin: String(baseURL),
       storageTypes: 'all',
@@ -48,6 +52,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await provide(context);
 
     for (const page of context.pages().slice(1)) await page.close();
+  },
+
+  page: async ({ page, colorScheme, viewport }, provide) => {
+    await page.emulateMedia({ colorScheme });
+    if (viewport) await page.setViewportSize(viewport);
+    await provide(page);
   },
 
   app: ({ page }, provide) => provide(createAppDriver(page)),
