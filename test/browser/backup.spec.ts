@@ -56,6 +56,9 @@ test('an empty Drive shows "No backup found"', async ({ app, phone }) => {
   await app.launchApp();
   await openBackupScreen(phone);
   await getButton(phone, 'Connect Drive').click();
+  await expect(phone.getByText('No backup from this phone yet')).toBeVisible();
+  // Connecting starts an automatic run, which disables the row until it ends.
+  await app.runWithServices((services) => services.backup.processPendingWork());
 
   await getButton(phone, 'Restore from Drive').click();
 
