@@ -12,8 +12,17 @@ function getIndexedTags(item: Item | null): string[] {
   return item && item.type !== 'capture' && !item.deletedAt ? item.tags : [];
 }
 
+/** The fields that an item's rows in `item_tags` are derived from. */
+function serializeIndexedFields(item: Item | null): string {
+  const sortFields = item?.type === 'memory' ? [item.pinnedAt, item.createdAt] : [];
+  return JSON.stringify([item?.type, getIndexedTags(item), sortFields]);
+}
+
 /** Must run after the item rows are written, because it reads `memories.sort_key`. */
-export async function updateTagIndex(writer: SqlExecutor, changes: ItemChange[]): Promise<void> {
+export async function updateTagIndex(writer: SqlExecutor, allChanges: ItemChange[]): Promise<void> {
+  const changes = allChanges.filter(
+    ({ previous, current }) => serializeIndexedFields(previous) !== serializeIndexedFields(current),
+  );
   const staleItemIds = changes.flatMap(({ previous }) =>
     previous && getIndexedTags(previous).length > 0 ? previous.id : [],
   );
