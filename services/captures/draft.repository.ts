@@ -7,8 +7,9 @@ export type Draft = TextCaptureInput & { id: string };
 export async function upsertDraft(writer: SqlExecutor, draft: Draft): Promise<void> {
   // The NOT EXISTS drops a draft write that was queued behind the save of the same capture.
   await writer.runStatement(
-    `INSERT OR REPLACE INTO drafts (id, capture_input)
-     SELECT ?, ? WHERE NOT EXISTS (SELECT 1 FROM captures WHERE id = ?)`,
+    `INSERT INTO drafts (id, capture_input)
+     SELECT ?, ? WHERE NOT EXISTS (SELECT 1 FROM captures WHERE id = ?)
+     ON CONFLICT (id) DO UPDATE SET capture_input = excluded.capture_input`,
     [draft.id, JSON.stringify(draft), draft.id],
   );
 }

@@ -22,15 +22,13 @@ export function createDraftService(
 ): DraftService {
   const unwrittenDrafts = new Map<string, Draft>();
 
+  // A lone statement commits durably by itself; BEGIN and COMMIT would triple the round trips.
   const writeDrafts = coalesceCalls(() =>
-    database.runTransaction(
-      async (transaction) => {
-        const drafts = [...unwrittenDrafts.values()];
-        unwrittenDrafts.clear();
-        for (const draft of drafts) await upsertDraft(transaction, draft);
-      },
-      { isSilent: true },
-    ),
+    database.runExclusive(async (connection) => {
+      const drafts = [...unwrittenDrafts.values()];
+      unwrittenDrafts.clear();
+      for (const draft of drafts) await upsertDraft(connection, draft);
+    }),
   );
 
   return {

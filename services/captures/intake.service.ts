@@ -86,11 +86,12 @@ export function createIntakeService(core: CoreServices): IntakeService {
         else if (input.kind === 'voice') discardedAudioPaths.push(input.audioPath);
         results.push({ status: captures.length > 0 ? 'saved' : 'discarded', captures });
       }
-      await deleteDrafts(transaction, inputIds);
-      await insertItems(
-        transaction,
-        results.flatMap((result) => result.captures),
-      );
+      const newCaptures = results.flatMap((result) => result.captures);
+      await insertItems(transaction, newCaptures);
+      // A trigger has deleted the drafts of the inserted captures.
+      const savedIds = new Set(newCaptures.map((capture) => capture.id));
+      const unsavedIds = inputIds.filter((id) => !savedIds.has(id));
+      await deleteDrafts(transaction, unsavedIds);
       await queueUnreferencedAudio(transaction, discardedAudioPaths);
     });
 

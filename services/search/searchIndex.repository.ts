@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@/constants/time';
 import {
   findItems,
   findItemsByCaptureIds,
@@ -9,24 +8,14 @@ import type { Item, ItemChange } from '@/types/items';
 import { getCaptureText, getSourceCaptureId } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
 
-import { getIndexTable, INDEX_TABLES, type IndexTable } from './search.repository';
-import { getFullText, getSearchableText, getTypeScopeTerm } from './searchableText';
+import { INDEX_TABLES, type IndexTable } from './search.repository';
+import { getFullText } from './searchableText';
+import { buildSearchDocument, getItemIndexTable } from './searchDocument';
 import { extractTerms } from './tokenizer';
-
-// A document id is the item's creation second times this value, plus a sequence number.
-const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
 
 /** A sorted capture has no document: its text is the `original` column of its items. */
 function isIndexed(item: Item): boolean {
   return item.type !== 'capture' || item.state !== 'sorted';
-}
-
-function getItemIndexTable(item: Item): IndexTable {
-  return getIndexTable(item.deletedAt !== null);
-}
-
-function filterByTable(items: Item[], table: IndexTable): Item[] {
-  return items.filter((item) => getItemIndexTable(item) === table);
 }
 
 function hasTextChanged({ previous, current }: ItemChange): boolean {
@@ -83,53 +72,24 @@ async function findDependentItems(reader: SqlExecutor, changedItems: Item[]): Pr
 
 async function insertDocuments(
   writer: SqlExecutor,
-  table: IndexTable,
   items: Item[],
+  reindexedIds: ReadonlySet<string>,
 ): Promise<void> {
   if (items.length === 0) return;
   const originalTexts = await loadOriginalTexts(writer, items);
-  const vocabulary = new Set<string>();
-  function foldColumn(text: string): string {
-    const terms = extractTerms(text);
-    for (const term of terms) vocabulary.add(term);
-    return terms.join(' ');
-  }
-
-  const documents = items.map((item) => {
-    const { title, tags, body } = getSearchableText(item);
-    const original = originalTexts.get(item.id) ?? '';
-    return {
-      id: item.id,
-      firstId: Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND,
-      title: foldColumn(`${title} ${tags}`),
-      body: foldColumn(body),
-      original: original === title ? '' : foldColumn(original),
-      scope: getTypeScopeTerm(item.type),
-    };
-  });
+  const documents = items.map((item) =>
+    buildSearchDocument(item, originalTexts.get(item.id) ?? '', !reindexedIds.has(item.id)),
+  );
   // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
-  const documentsJson = JSON.stringify(documents.sort((a, b) => a.firstId - b.firstId));
-
+  documents.sort((a, b) => a.minId - b.minId);
   await writer.runStatement(
-    `INSERT INTO search_documents (item_id, id)
-     SELECT item_id, row_number() OVER (PARTITION BY first_id ORDER BY key) + coalesce(
-       (SELECT max(id) FROM search_documents
-        WHERE id >= first_id AND id < first_id + ${DOCUMENT_IDS_PER_SECOND}),
-       first_id - 1
-     )
-     FROM (SELECT key, value ->> 'id' AS item_id, value ->> 'firstId' AS first_id FROM json_each(?))`,
-    [documentsJson],
-  );
-  await writer.runStatement(
-    'INSERT OR IGNORE INTO search_terms (term) SELECT value FROM json_each(?)',
-    [JSON.stringify([...vocabulary])],
-  );
-  await writer.runStatement(
-    `INSERT INTO ${table} (rowid, title, body, original, scope)
-     SELECT (SELECT id FROM search_documents WHERE item_id = value ->> 'id'),
-            value ->> 'title', value ->> 'body', value ->> 'original', value ->> 'scope'
+    `INSERT INTO search_input
+     SELECT value ->> 'itemId', value ->> 'itemType', value ->> 'indexTable',
+            value ->> 'textLength', value ->> 'minId', value ->> 'maxId',
+            value ->> 'title', value ->> 'body', value ->> 'original', value ->> 'scope',
+            value -> 'terms', value -> 'sampledTerms', value -> 'keywordCandidates'
      FROM json_each(?)`,
-    [documentsJson],
+    [JSON.stringify(documents)],
   );
 }
 
@@ -182,10 +142,11 @@ export async function updateSearchIndex(
 
   const staleItems = [...previousItems, ...dependentItems];
   const indexedItems = [...currentItems.filter(isIndexed), ...dependentItems];
-  for (const table of INDEX_TABLES)
-    await deleteDocuments(writer, table, filterByTable(staleItems, table));
-  for (const table of INDEX_TABLES)
-    await insertDocuments(writer, table, filterByTable(indexedItems, table));
+  for (const table of INDEX_TABLES) {
+    const tableItems = staleItems.filter((item) => getItemIndexTable(item) === table);
+    await deleteDocuments(writer, table, tableItems);
+  }
+  await insertDocuments(writer, indexedItems, new Set(staleItems.map((item) => item.id)));
   await deleteUnusedTerms(writer, textChanges);
 }
 

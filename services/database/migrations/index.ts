@@ -2,12 +2,14 @@ import type { SqlExecutor } from '@/types/database';
 import { UserFacingError } from '@/utils/errors';
 
 import { BACKUP_MIGRATION } from './backup.migration';
+import { DRAFTS_MIGRATION } from './drafts.migration';
 import { RETURNS_MIGRATION } from './returns.migration';
 import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
 import { REMINDERS_MIGRATION } from './reminders.migration';
 import { SEARCH_MIGRATION } from './search.migration';
+import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import { TRANSFER_MIGRATION } from './transfer.migration';
@@ -23,6 +25,8 @@ export const MIGRATIONS: readonly string[] = [
   TRANSCRIPTION_MIGRATION,
   BACKUP_MIGRATION,
   TRANSFER_MIGRATION,
+  DRAFTS_MIGRATION,
+  SEARCH_RANKING_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
