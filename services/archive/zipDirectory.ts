@@ -21,6 +21,9 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
+export const STORED_METHOD = 0;
+export const DEFLATE_METHOD = 8;
+
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };

@@ -1,13 +1,19 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
 import type { FileReadHandle, FileStore } from '@/types/files';
 
-import { readContentOffset, readDirectory, readRange, type ZipEntry } from './zipDirectory';
+import { updateCrc32 } from './crc32';
+import {
+  DEFLATE_METHOD,
+  readContentOffset,
+  readDirectory,
+  readRange,
+  STORED_METHOD,
+  type ZipEntry,
+} from './zipDirectory';
 import { ZipError } from './zipErrors';
 
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
-const STORED_CHUNK_BYTES = 128 * 1024;
+const STORED_CHUNK_BYTES = 256 * 1024;
 // Deflate expands at most 1,032 times, so one chunk inflates to 8 MiB at most.
 const DEFLATED_CHUNK_BYTES = 8 * 1024;
 
@@ -52,10 +58,8 @@ async function streamEntry(
   const chunkBytes = entry.method === STORED_METHOD ? STORED_CHUNK_BYTES : DEFLATED_CHUNK_BYTES;
   const start = await readContentOffset(file, entry);
   const end = start + entry.compressedSizeBytes;
-  // fflate exposes CRC-32 only through its entry streams.
-  const checksum = new ZipPassThrough('');
-  checksum.ondata = () => undefined;
 
+  let crc32 = 0;
   let sizeBytes = 0;
   for (let offset = start; offset < end; offset += chunkBytes) {
     const bytes = await readRange(file, offset, Math.min(chunkBytes, end - offset));
@@ -63,13 +67,12 @@ async function streamEntry(
       if (sizeBytes + chunk.length > entry.sizeBytes) {
         throw new ZipError('tooLarge', `Entry exceeds its declared size ${entry.sizeBytes}`);
       }
-      checksum.push(chunk);
+      crc32 = updateCrc32(crc32, chunk);
       await writeChunk(chunk, sizeBytes);
       sizeBytes += chunk.length;
     }
   }
-  checksum.push(new Uint8Array(), true);
-  if (sizeBytes !== entry.sizeBytes || checksum.crc >>> 0 !== entry.crc32) {
+  if (sizeBytes !== entry.sizeBytes || crc32 !== entry.crc32) {
     throw new ZipError('damaged', `Size or CRC-32 mismatch in entry at ${entry.headerOffset}`);
   }
 }

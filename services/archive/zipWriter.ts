@@ -1,7 +1,9 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Deflate, strToU8, Zip, type ZipInputFile } from 'fflate';
 
 import type { FileReadHandle, FileStore, FileWriteHandle } from '@/types/files';
 
+import { updateCrc32 } from './crc32';
+import { DEFLATE_METHOD, STORED_METHOD } from './zipDirectory';
 import { ZipError } from './zipErrors';
 
 // The limits of the format without the Zip64 extension, which fflate does not write.
@@ -9,9 +11,15 @@ const MAX_ZIP_ENTRY_COUNT = 0xfffe;
 const MAX_ZIP_SIZE_BYTES = 0xfffffffe;
 
 // Each chunk is processed without interruption, and deflate costs far more per byte than CRC-32.
-const STORED_CHUNK_BYTES = 128 * 1024;
+const STORED_CHUNK_BYTES = 256 * 1024;
 const DEFLATED_CHUNK_BYTES = 16 * 1024;
 const DEFLATE_LEVEL = 1;
+
+/**
+ * A larger library is archived uncompressed. Without a JIT, deflate takes 40 times as long as
+ * storing: minutes at 100,000 items, of the ten that Android gives a background run.
+ */
+export const MAX_COMPRESSED_DATABASE_BYTES = 16 * 1024 ** 2;
 
 export interface ZipEntryOptions {
   /** False for data that is already compressed, such as audio. */
@@ -29,6 +37,35 @@ export interface ZipWriter {
   openEntry(name: string, options: ZipEntryOptions): FileWriteHandle;
 }
 
+function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
+  if (chunks[0] && chunks.length === 1) return chunks[0];
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+type PushChunk = (chunk: Uint8Array, isLast: boolean) => void;
+
+/** Adds an entry to `zip`, and returns the function that receives its content. */
+function startEntry(zip: Zip, filename: string, mtime: Date, isCompressed: boolean): PushChunk {
+  const compression = isCompressed ? DEFLATE_METHOD : STORED_METHOD;
+  const entry: ZipInputFile = { filename, mtime, compression, size: 0, crc: 0 };
+  zip.add(entry);
+  const emitChunk: PushChunk = (chunk, isLast) =>
+    entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isLast);
+  const deflate = isCompressed ? new Deflate({ level: DEFLATE_LEVEL }, emitChunk) : null;
+  return (chunk, isLast) => {
+    entry.size += chunk.length;
+    entry.crc = updateCrc32(entry.crc, chunk);
+    if (deflate) deflate.push(chunk, isLast);
+    else emitChunk(chunk, isLast);
+  };
+}
+
 function createZipWriter(
   output: FileWriteHandle,
   modifiedAt: Date,
@@ -43,38 +80,31 @@ function createZipWriter(
 
   /** Awaiting each write keeps memory flat and lets input and rendering run between chunks. */
   async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) {
-      sizeBytes += chunk.length;
-      if (sizeBytes > MAX_ZIP_SIZE_BYTES) {
-        throw new ZipError('tooLarge', `Zip size exceeds ${MAX_ZIP_SIZE_BYTES} bytes`);
-      }
-      await output.appendBytes(chunk);
+    const bytes = concatenateChunks(pendingChunks.splice(0));
+    sizeBytes += bytes.length;
+    if (sizeBytes > MAX_ZIP_SIZE_BYTES) {
+      throw new ZipError('tooLarge', `Zip size exceeds ${MAX_ZIP_SIZE_BYTES} bytes`);
     }
+    if (bytes.length > 0) await output.appendBytes(bytes);
   }
 
   function openEntry(name: string, { isCompressed, onChunk }: ZipEntryOptions): FileWriteHandle {
     if (++entryCount > MAX_ZIP_ENTRY_COUNT) {
       throw new ZipError('tooLarge', `Zip entry count exceeds ${MAX_ZIP_ENTRY_COUNT}`);
     }
-    const entry = isCompressed
-      ? new ZipDeflate(name, { level: DEFLATE_LEVEL })
-      : new ZipPassThrough(name);
+    const pushChunk = startEntry(zip, name, modifiedAt, isCompressed);
     const chunkBytes = isCompressed ? DEFLATED_CHUNK_BYTES : STORED_CHUNK_BYTES;
-    entry.mtime = modifiedAt;
-    zip.add(entry);
     return {
       async appendBytes(bytes) {
         for (let offset = 0; offset < bytes.length; offset += chunkBytes) {
           const chunk = bytes.subarray(offset, offset + chunkBytes);
-          entry.push(chunk);
+          pushChunk(chunk, false);
           await flushChunks();
           onChunk?.(chunk.length);
         }
       },
-      async close() {
-        entry.push(new Uint8Array(), true);
-        await flushChunks();
-      },
+      // The next flush writes the entry's end, which saves a native call per entry.
+      close: async () => pushChunk(new Uint8Array(), true),
     };
   }
 
@@ -89,7 +119,8 @@ function createZipWriter(
       try {
         const entry = openEntry(name, options);
         for (let offset = 0; offset < source.sizeBytes; offset += STORED_CHUNK_BYTES) {
-          await entry.appendBytes(await source.readBytes(offset, STORED_CHUNK_BYTES));
+          const length = Math.min(STORED_CHUNK_BYTES, source.sizeBytes - offset);
+          await entry.appendBytes(await source.readBytes(offset, length));
         }
         await entry.close();
       } finally {
