@@ -20,6 +20,8 @@ export interface SqlConnection extends SqlExecutor {
 export interface DatabaseDriver {
   /** Opens the app's database, creating it only when no file exists. */
   openMainDatabase(): Promise<SqlConnection>;
+  /** Opens a second connection to the open main database. It sees only committed data. */
+  openSecondaryConnection(): Promise<SqlConnection>;
   /** Opens a database file in the `FileStore`. Writes are in that file once `close` resolves. */
   openDatabaseFile(filePath: string): Promise<SqlConnection>;
 }

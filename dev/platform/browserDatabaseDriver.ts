@@ -39,7 +39,7 @@ export function createBrowserDatabaseDriver(
 ): DatabaseDriver {
   const callWorker = startDatabaseWorker();
 
-  function createConnection(connectionId: number): Omit<SqlConnection, 'replaceFromFile'> {
+  function createConnection(connectionId: number): SqlConnection {
     return {
       executeScript: (sql) => callWorker('executeScript', { connectionId, sql }),
       async runStatement(sql, parameters) {
@@ -50,6 +50,9 @@ export function createBrowserDatabaseDriver(
       async copyToFile(filePath) {
         const bytes = await callWorker<Uint8Array<ArrayBuffer>>('exportBytes', { connectionId });
         await files.writeBlob(filePath, new Blob([bytes]));
+      },
+      async replaceFromFile() {
+        throw new Error(`replaceFromFile requires the main connection, not ${connectionId}`);
       },
       close: () => callWorker('close', { connectionId }),
     };
@@ -67,6 +70,9 @@ export function createBrowserDatabaseDriver(
       };
     },
 
+    openSecondaryConnection: async () =>
+      createConnection(await callWorker<number>('openSecondary', {})),
+
     /** The file is loaded into memory and written back by `close`. */
     async openDatabaseFile(filePath) {
       const fileInfo = await files.getFileInfo(filePath);
@@ -74,9 +80,6 @@ export function createBrowserDatabaseDriver(
       const connection = createConnection(await callWorker<number>('openBytes', { bytes }));
       return {
         ...connection,
-        async replaceFromFile() {
-          throw new Error(`replaceFromFile requires the main database, received ${filePath}`);
-        },
         close: () => connection.copyToFile(filePath).finally(connection.close),
       };
     },

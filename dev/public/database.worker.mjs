@@ -5,10 +5,13 @@ import initializeSqlite from './vendor/sqlite/index.mjs';
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'synchronous'];
 const HANDLE_RETRY_DELAY_MS = 50;
 const MAX_HANDLE_RETRY_COUNT = 200;
+// The pool has no file locks, so the secondary connection is the main one between its transactions.
+const SECONDARY_CONNECTION_ID = 0;
 
 const sqliteReady = initializeSqlite();
 const connections = new Map();
 let nextConnectionId = 1;
+let mainConnectionId;
 let sqlite;
 let pool;
 
@@ -61,10 +64,22 @@ function addConnection(database) {
   return nextConnectionId++;
 }
 
+async function waitForAutocommit(database) {
+  while (!sqlite.capi.sqlite3_get_autocommit(database)) {
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+}
+
 const handlers = {
   async openMain({ directoryName }) {
     pool ??= await installPool(directoryName);
-    return addConnection(openLatestGeneration());
+    mainConnectionId = addConnection(openLatestGeneration());
+    return mainConnectionId;
+  },
+
+  openSecondary() {
+    connections.set(SECONDARY_CONNECTION_ID, connections.get(mainConnectionId));
+    return SECONDARY_CONNECTION_ID;
   },
 
   openBytes({ bytes }) {
@@ -108,7 +123,7 @@ const handlers = {
   },
 
   close({ connectionId }) {
-    connections.get(connectionId).close();
+    if (connectionId !== SECONDARY_CONNECTION_ID) connections.get(connectionId).close();
     connections.delete(connectionId);
   },
 };
@@ -116,6 +131,9 @@ const handlers = {
 self.onmessage = async ({ data: { requestId, method, payload } }) => {
   try {
     sqlite = await sqliteReady;
+    if (payload.connectionId === SECONDARY_CONNECTION_ID) {
+      await waitForAutocommit(connections.get(mainConnectionId));
+    }
     self.postMessage({ requestId, result: await handlers[method](payload) });
   } catch (error) {
     self.postMessage({ requestId, errorMessage: error.message });

@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '@/types/database';
+import type { SqlExecutor, SqlValue } from '@/types/database';
 
 import { queueUnreferencedAudio } from './audio.repository';
 
@@ -13,7 +13,7 @@ const ITEM_AUDIO_QUERY = `
 async function selectAudioPaths(
   reader: SqlExecutor,
   sql: string,
-  parameters: string[] = [],
+  parameters: SqlValue[] = [],
 ): Promise<string[]> {
   const rows = await reader.queryRows<{ audio_path: string }>(sql, parameters);
   return rows.map((row) => row.audio_path);
@@ -51,8 +51,22 @@ export async function selectHolders(reader: SqlExecutor): Promise<string[]> {
   return rows.map((row) => row.holder);
 }
 
-/** Queues the files that only `holder` kept. Call `deleteQueuedAudio` after the commit. */
-export async function releaseAudio(writer: SqlExecutor, holder: string): Promise<void> {
-  const sql = 'DELETE FROM audio_holds WHERE holder = ? RETURNING audio_path';
-  await queueUnreferencedAudio(writer, await selectAudioPaths(writer, sql, [holder]));
+/**
+ * Deletes up to `maxCount` holds and resolves to their number. Queues the files that only `holder`
+ * kept: call `deleteQueuedAudio` after the commit.
+ */
+export async function releaseAudio(
+  writer: SqlExecutor,
+  holder: string,
+  maxCount = Number.MAX_SAFE_INTEGER,
+): Promise<number> {
+  const audioPaths = await selectAudioPaths(
+    writer,
+    `DELETE FROM audio_holds
+     WHERE holder = ? AND audio_path IN (SELECT audio_path FROM audio_holds WHERE holder = ? LIMIT ?)
+     RETURNING audio_path`,
+    [holder, holder, maxCount],
+  );
+  await queueUnreferencedAudio(writer, audioPaths);
+  return audioPaths.length;
 }

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/constants/time';
-import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
-import { releaseAudio, selectHolders } from '@/services/audio/audioHolds.repository';
+import { selectHolders } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 
+import { releaseHolderAudio } from './audioHolding';
 import { getSafetyCopyPath, SAFETY_COPY_DIRECTORY, WORK_DIRECTORY } from './backupPaths';
 import { UNDO_PERIOD_DAYS } from './backupRules';
 import { deleteSafetyCopies, selectSafetyCopies } from './restore/safetyCopy.repository';
@@ -33,11 +33,7 @@ async function pruneSafetyCopies({ database, platform }: CoreServices): Promise<
 
 async function releaseObsoleteHolds(core: CoreServices, safetyCopyIds: string[]): Promise<void> {
   for (const holder of await core.database.runRead(selectHolders)) {
-    if (safetyCopyIds.includes(holder)) continue;
-    await core.database.runTransaction((writer) => releaseAudio(writer, holder), {
-      isSilent: true,
-    });
-    await deleteQueuedAudio(core);
+    if (!safetyCopyIds.includes(holder)) await releaseHolderAudio(core, holder);
   }
 }
 

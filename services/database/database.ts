@@ -30,8 +30,8 @@ export interface TransactionOptions {
 }
 
 /**
- * All functions share one queue, so a read never sees uncommitted rows. A job must use only the
- * executor that it receives: calling back into `Database` from a job deadlocks.
+ * Jobs on the main connection share one queue, so a read never sees uncommitted rows. Such a job
+ * must use only the executor that it receives: calling back into `Database` deadlocks.
  */
 export interface Database {
   runRead<Result>(job: (reader: SqlExecutor) => Promise<Result>): Promise<Result>;
@@ -40,12 +40,17 @@ export interface Database {
     job: (transaction: Transaction) => Promise<Result>,
     options?: TransactionOptions,
   ): Promise<Result>;
-  /** Gives `job` the connection outside a transaction, for snapshots and restores. */
+  /** Gives `job` the main connection outside a transaction, while no other connection is open. */
   runExclusive<Result>(job: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /**
+   * Gives a slow `job` a second connection, on which it must change no row. Reads and transactions
+   * run meanwhile, and `job` may start them. Exclusive and other concurrent jobs wait for it.
+   */
+  runConcurrent<Result>(job: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   /** Publishes an `isReplaced` event after `SqlConnection.replaceFromFile`. */
   notifyReplaced(): void;
   addChangeListener(listener: (event: DatabaseEvent) => void): Unsubscribe;
-  /** Waits for the queued jobs. Later jobs reject with `DatabaseClosedError`. */
+  /** Waits for running jobs and queued reads and transactions. Others reject with `DatabaseClosedError`. */
   close(): Promise<void>;
 }
 
@@ -89,6 +94,8 @@ export async function openDatabase(
   }
 
   const enqueueJob = createSerialQueue();
+  // An exclusive job waits here for a concurrent one, where it does not hold up the main queue.
+  const enqueueExclusiveOrConcurrent = createSerialQueue();
   const emitter = createEmitter<DatabaseEvent>();
   let isClosed = false;
 
@@ -106,7 +113,18 @@ export async function openDatabase(
         }
         return result;
       }),
-    runExclusive: (job) => enqueueWhileOpen(() => job(connection)),
+    runExclusive: (job) =>
+      enqueueExclusiveOrConcurrent(() => enqueueWhileOpen(() => job(connection))),
+    runConcurrent: (job) =>
+      enqueueExclusiveOrConcurrent(async () => {
+        if (isClosed) throw new DatabaseClosedError();
+        const secondaryConnection = await driver.openSecondaryConnection();
+        try {
+          return await job(secondaryConnection);
+        } finally {
+          await secondaryConnection.close();
+        }
+      }),
     notifyReplaced: () => emitter.emitEvent({ itemChanges: [], isReplaced: true }),
     addChangeListener: (listener) =>
       emitter.addListener((event) => {
@@ -119,7 +137,7 @@ export async function openDatabase(
       }),
     close() {
       isClosed = true;
-      return enqueueJob(() => connection.close());
+      return enqueueExclusiveOrConcurrent(() => enqueueJob(() => connection.close()));
     },
   };
 }

@@ -97,5 +97,7 @@ export function createDeviceDatabaseDriver(): DatabaseDriver {
   async function openDatabaseFile(filePath: string): Promise<SqlConnection> {
     return createConnection(await openFile(resolveFile(filePath)));
   }
-  return { openDatabaseFile, openMainDatabase: () => openDatabaseFile(MAIN_DATABASE_PATH) };
+  const openMainDatabase = (): Promise<SqlConnection> => openDatabaseFile(MAIN_DATABASE_PATH);
+  // expo-sqlite runs each call on `Dispatchers.IO`, so two connections work in parallel.
+  return { openDatabaseFile, openMainDatabase, openSecondaryConnection: openMainDatabase };
 }

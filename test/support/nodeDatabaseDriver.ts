@@ -49,6 +49,7 @@ function openConnection(rootDirectory: string, filePath: string): SqlConnection 
 export function createNodeDatabaseDriver(rootDirectory: string): DatabaseDriver {
   return {
     openMainDatabase: async () => openConnection(rootDirectory, MAIN_DATABASE_PATH),
+    openSecondaryConnection: async () => openConnection(rootDirectory, MAIN_DATABASE_PATH),
     openDatabaseFile: async (filePath) => openConnection(rootDirectory, filePath),
   };
 }

@@ -1,16 +1,17 @@
 import { ZipError } from '@/services/archive/zipErrors';
-import { writeZip, type ZipWriter } from '@/services/archive/zipWriter';
-import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
 import {
-  holdAudio,
-  OPERATION_HOLDER,
-  selectItemAudio,
-} from '@/services/audio/audioHolds.repository';
+  MAX_COMPRESSED_DATABASE_BYTES,
+  writeZip,
+  type ZipWriter,
+} from '@/services/archive/zipWriter';
+import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
+import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { BackupSummary, ItemCounts } from '@/types/backup';
 import type { DatabaseDriver } from '@/types/database';
 import type { FileStore } from '@/types/files';
 
+import { holdOperationAudio } from '../audioHolding';
 import { clearInstallState, countItems } from '../backup.repository';
 import { BackupError } from '../backupErrors';
 import { WORK_ARCHIVE_PATH, WORK_DATABASE_PATH } from '../backupPaths';
@@ -25,12 +26,18 @@ import {
   SETTINGS_ENTRY_NAME,
 } from './manifest';
 
-/** Resolves to the snapshot's audio paths, which a purge cannot delete until the operation ends. */
-function createSnapshot({ database }: CoreServices): Promise<string[]> {
-  return database.runExclusive(async (connection) => {
+/**
+ * Resolves to the snapshot's audio paths, which a purge cannot delete until the operation ends.
+ * Deleting audio is an exclusive job, so none runs between the snapshot and the holds.
+ */
+function createSnapshot(core: CoreServices): Promise<string[]> {
+  const { databaseDriver } = core.platform;
+  return core.database.runConcurrent(async (connection) => {
+    // The copy inherits this. It is temporary, and syncing it would delay the fsync of a save.
+    await connection.executeScript('PRAGMA synchronous = OFF');
     await connection.copyToFile(WORK_DATABASE_PATH);
-    const audioPaths = await selectItemAudio(connection);
-    await holdAudio(connection, OPERATION_HOLDER, audioPaths);
+    const audioPaths = await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, selectItemAudio);
+    await holdOperationAudio(core, audioPaths);
     return audioPaths;
   });
 }
@@ -58,7 +65,7 @@ async function addLibraryEntries(
   let sizeBytes = 0;
 
   await writer.addFile(DATABASE_ENTRY_NAME, database, {
-    isCompressed: true,
+    isCompressed: database.sizeBytes <= MAX_COMPRESSED_DATABASE_BYTES,
     onChunk(byteCount) {
       sizeBytes += byteCount;
       reportProgress((databaseFraction * sizeBytes) / database.sizeBytes);

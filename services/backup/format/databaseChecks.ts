@@ -10,12 +10,19 @@ import { WORK_DIRECTORY } from '../backupPaths';
 
 const REFERENCE_DATABASE_PATH = `${WORK_DIRECTORY}/reference.db`;
 const CORRUPTION_MESSAGE_PATTERN = /malformed|not a database|corrupt|unsupported file format/i;
+// A work database is deleted after a crash, so its commits need no fsync.
+const WORK_DATABASE_PRAGMAS = `
+  PRAGMA synchronous = OFF;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -16000;
+`;
 
 export function isCorruptionError(error: unknown): boolean {
   return error instanceof Error && CORRUPTION_MESSAGE_PATTERN.test(error.message);
 }
 
-/** Opens the database at `filePath` for the duration of `job`. */
+/** Opens the work database at `filePath` for the duration of `job`. */
 export async function runOnDatabaseFile<Result>(
   driver: DatabaseDriver,
   filePath: string,
@@ -23,7 +30,7 @@ export async function runOnDatabaseFile<Result>(
 ): Promise<Result> {
   const connection = await driver.openDatabaseFile(filePath);
   try {
-    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    await connection.executeScript(WORK_DATABASE_PRAGMAS);
     return await job(connection);
   } finally {
     await connection.close();

@@ -13,14 +13,44 @@ import { WORK_DATABASE_PATH } from '../backupPaths';
 import { copyRows } from './rowCopying';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 
+const DEFAULT_CHECKPOINT_PAGE_COUNT = 1000;
+
 async function transferInstallState(live: SqlExecutor, incoming: SqlExecutor): Promise<void> {
   await incoming.executeScript('DELETE FROM drafts; DELETE FROM backup_baseline;');
   await copyRows(live, incoming, 'drafts');
   // Otherwise a file that only the outgoing database knows would be adopted as a new capture.
   await queueUnreferencedAudio(incoming, await selectTrackedAudio(live));
+}
+
+async function discardPendingWork(incoming: Transaction): Promise<void> {
+  // The copy's jobs were requested under other AI settings, possibly for another server.
+  await cancelAllSortJobs(incoming);
   // The alerts that have elapsed since the copy was made have already rung.
   await discardNextAlerts(incoming);
   await clearMissedFlags(incoming);
+}
+
+async function updateIncoming(
+  { platform }: CoreServices,
+  job: (incoming: Transaction) => Promise<void>,
+): Promise<void> {
+  await runOnDatabaseFile(platform.databaseDriver, WORK_DATABASE_PATH, (connection) =>
+    executeTransaction(connection, job),
+  );
+}
+
+/** Never rejects, because the outcome of the swap is already final. */
+async function resumeCheckpoints({ database, crashLog }: CoreServices): Promise<void> {
+  const reportFailure = (error: unknown): Promise<void> =>
+    crashLog.reportError('restore.checkpoint', error);
+  await database
+    .runConcurrent((connection) => connection.executeScript('PRAGMA wal_checkpoint(PASSIVE)'))
+    .catch(reportFailure);
+  await database
+    .runExclusive((live) =>
+      live.executeScript(`PRAGMA wal_autocheckpoint = ${DEFAULT_CHECKPOINT_PAGE_COUNT}`),
+    )
+    .catch(reportFailure);
 }
 
 /**
@@ -33,20 +63,23 @@ export async function swapDatabase(
   settingsPatch: Partial<Settings>,
   prepareIncoming: (live: SqlConnection, incoming: Transaction) => Promise<void>,
 ): Promise<void> {
-  const { database, platform } = core;
-  await database.runExclusive(async (live) => {
-    await runOnDatabaseFile(platform.databaseDriver, WORK_DATABASE_PATH, (connection) =>
-      executeTransaction(connection, async (incoming) => {
-        // The copy's jobs were requested under other AI settings, possibly for another server.
-        await cancelAllSortJobs(incoming);
+  const { database } = core;
+  await updateIncoming(core, discardPendingWork);
+  try {
+    await database.runExclusive(async (live) => {
+      await updateIncoming(core, async (incoming) => {
         await prepareIncoming(live, incoming);
         await transferInstallState(live, incoming);
         await setPendingSettings(incoming, settingsPatch);
-      }),
-    );
-    await live.replaceFromFile(WORK_DATABASE_PATH);
-  });
-  await applyPendingSettings(core);
-  database.notifyReplaced();
-  await deleteQueuedAudio(core);
+      });
+      // The replacement goes to the write-ahead log. The next save must not be the one to copy it.
+      await live.executeScript('PRAGMA wal_autocheckpoint = 0');
+      await live.replaceFromFile(WORK_DATABASE_PATH);
+    });
+    await applyPendingSettings(core);
+    database.notifyReplaced();
+    await deleteQueuedAudio(core);
+  } finally {
+    await resumeCheckpoints(core);
+  }
 }

@@ -1,7 +1,15 @@
 import { DAY_MS } from '@/constants/time';
-import { holdAudio, selectItemAudio } from '@/services/audio/audioHolds.repository';
+import {
+  holdAudio,
+  OPERATION_HOLDER,
+  selectItemAudio,
+} from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
-import { executeTransaction, type Transaction } from '@/services/database/database';
+import {
+  type DatabaseEvent,
+  executeTransaction,
+  type Transaction,
+} from '@/services/database/database';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import type { Settings } from '@/services/settings/settings.schema';
 import { selectTrashPage } from '@/services/trash/trash.repository';
@@ -89,25 +97,44 @@ async function prepareExtractedDatabase(
   });
 }
 
-function swapWithSafetyCopy(
+/** An undo keeps new captures whether or not the safety copy has them. */
+function isCaptureSave({ itemChanges, isImport }: DatabaseEvent): boolean {
+  if (isImport || itemChanges.length === 0) return false;
+  return itemChanges.every(({ previous, current }) => !previous && current?.type === 'capture');
+}
+
+/** The copy is made before the database is locked, and again under the lock if it is stale. */
+async function swapWithSafetyCopy(
   core: CoreServices,
   settingsPatch: Partial<Settings>,
   getAddedItemIds: () => string[],
 ): Promise<void> {
+  const { database, platform } = core;
   const safetyCopy = {
-    id: core.platform.generateId(),
-    createdAt: core.platform.clock.getNow().toISOString(),
+    id: platform.generateId(),
+    createdAt: platform.clock.getNow().toISOString(),
     previousSettings: buildUndoPatch(core.settings.getSettings(), settingsPatch),
   };
-  return swapDatabase(core, settingsPatch, async (live, incoming) => {
-    await live.copyToFile(getSafetyCopyPath(safetyCopy.id));
-    // Earlier copies stay, so that trying one backup after another cannot lose the original data.
-    await copyRows(live, incoming, 'safety_copies');
-    await copyRows(live, incoming, 'audio_holds');
-    await insertSafetyCopy(incoming, safetyCopy);
-    await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-    await copyItems(live, incoming, getAddedItemIds(), core.platform.generateId);
+  const copyPath = getSafetyCopyPath(safetyCopy.id);
+  let isCopyStale = false;
+  const unsubscribe = database.addChangeListener((event) => {
+    if (!isCaptureSave(event)) isCopyStale = true;
   });
+
+  try {
+    await database.runConcurrent((connection) => connection.copyToFile(copyPath));
+    await swapDatabase(core, settingsPatch, async (live, incoming) => {
+      if (isCopyStale) await live.copyToFile(copyPath);
+      // Earlier copies stay, so that trying one backup after another cannot lose the original data.
+      await copyRows(live, incoming, 'safety_copies');
+      await copyRows(live, incoming, 'audio_holds', 'WHERE holder <> ?', [OPERATION_HOLDER]);
+      await insertSafetyCopy(incoming, safetyCopy);
+      await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
+      await copyItems(live, incoming, getAddedItemIds(), platform.generateId);
+    });
+  } finally {
+    unsubscribe();
+  }
 }
 
 /**

@@ -1,5 +1,4 @@
 import { getAudioFilePath } from '@/services/audio/audioFiles';
-import { holdAudio, OPERATION_HOLDER } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database';
 import { selectItems } from '@/services/items/itemRead.repository';
@@ -7,6 +6,7 @@ import { ITEM_TYPES } from '@/services/items/itemTables';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import type { Platform } from '@/types/platform';
 
+import { holdOperationAudio } from '../audioHolding';
 import { WORK_AUDIO_DIRECTORY } from '../backupPaths';
 
 /** Maps a name in the archive to the name under which that recording is installed. */
@@ -16,9 +16,11 @@ export type InstalledNames = Map<string, string>;
 async function chooseInstalledName({ files, generateId }: Platform, name: string): Promise<string> {
   const localPath = getAudioFilePath(name);
   if (!(await files.getFileInfo(localPath))) return name;
-  const archivedMd5 = await files.computeMd5(`${WORK_AUDIO_DIRECTORY}/${name}`);
-  const isIdentical = archivedMd5 === (await files.computeMd5(localPath));
-  return isIdentical ? name : name.replace(/^[^.]+/, generateId());
+  const [archivedMd5, localMd5] = await Promise.all([
+    files.computeMd5(`${WORK_AUDIO_DIRECTORY}/${name}`),
+    files.computeMd5(localPath),
+  ]);
+  return archivedMd5 === localMd5 ? name : name.replace(/^[^.]+/, generateId());
 }
 
 /**
@@ -26,21 +28,18 @@ async function chooseInstalledName({ files, generateId }: Platform, name: string
  * The live database holds each one first, so after a kill it is deleted and not adopted.
  */
 export async function installAudio(core: CoreServices, names: string[]): Promise<InstalledNames> {
-  const { database, platform } = core;
-  const holdFiles = (audioPaths: string[]): Promise<void> =>
-    database.runTransaction((writer) => holdAudio(writer, OPERATION_HOLDER, audioPaths), {
-      isSilent: true,
-    });
-
-  await holdFiles(names);
+  const { platform } = core;
+  await holdOperationAudio(core, names);
   const installedNames: InstalledNames = new Map();
   for (const name of new Set(names)) {
     const installedName = await chooseInstalledName(platform, name);
     const installedPath = getAudioFilePath(installedName);
-    if (installedName !== name) await holdFiles([installedName]);
-    if (!(await platform.files.getFileInfo(installedPath))) {
-      await platform.files.moveFile(`${WORK_AUDIO_DIRECTORY}/${name}`, installedPath);
-    }
+    if (installedName !== name) await holdOperationAudio(core, [installedName]);
+    const extractedPath = `${WORK_AUDIO_DIRECTORY}/${name}`;
+    // Deleting all duplicates with their directory would be one long synchronous call on Android.
+    if (await platform.files.getFileInfo(installedPath))
+      await platform.files.deleteFile(extractedPath);
+    else await platform.files.moveFile(extractedPath, installedPath);
     installedNames.set(name, installedName);
   }
   return installedNames;

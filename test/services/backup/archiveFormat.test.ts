@@ -4,9 +4,12 @@ import { join } from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
+import { DEFLATE_METHOD, STORED_METHOD } from '@/services/archive/zipDirectory';
+import { MAX_COMPRESSED_DATABASE_BYTES } from '@/services/archive/zipWriter';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
 import { advanceDays, purgeItem } from '@/test/support/appActions';
+import { padDatabase } from '@/test/support/databasePadding';
 import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
@@ -32,6 +35,24 @@ test('the manifest describes the archive', async () => {
     dbFile: 'ohalso.db',
     audioFiles: await listAudioFiles(app),
   });
+});
+
+test.each([
+  ['small', 0, DEFLATE_METHOD],
+  ['large', MAX_COMPRESSED_DATABASE_BYTES, STORED_METHOD],
+])('a %s database is archived by its own method and restores', async (_, paddingLength, method) => {
+  const source = await createAppWithItems('Task');
+  await padDatabase(source, paddingLength);
+  const app = await createTestApp();
+
+  const archivePath = await saveArchive(source);
+  await restoreFile(app, archivePath);
+
+  const entries = unzipSync(readFileSync(archivePath), {
+    filter: (entry) => entry.compression === method,
+  });
+  expect(Object.keys(entries)).toContain('ohalso.db');
+  expect(await readLibrary(app)).toEqual(await readLibrary(source));
 });
 
 test('the version 1 fixture restores', async () => {

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createServices } from '@/services/createServices';
 import { DatabaseClosedError } from '@/services/database/databaseErrors';
@@ -82,4 +82,48 @@ test('a job that is queued after dispose does not run', async () => {
 
   await expect(database.runRead(job)).rejects.toBeInstanceOf(DatabaseClosedError);
   expect(job).not.toHaveBeenCalled();
+});
+
+describe('a concurrent job', () => {
+  test('does not block a save', async () => {
+    const app = await createTestApp();
+
+    const capture = await app.services.database.runConcurrent(async (connection) => {
+      await connection.executeScript('BEGIN; SELECT count(*) FROM captures');
+      return app.addTextCapture('milk').finally(() => connection.executeScript('COMMIT'));
+    });
+
+    expect(capture).toMatchObject({ text: 'milk' });
+  });
+
+  test('does not see an uncommitted change', async () => {
+    const app = await createTestApp();
+    const { database } = app.services;
+    await app.addMemory('committed');
+
+    const rows = await database.runConcurrent((connection) =>
+      database.runTransaction(async (writer) => {
+        await writer.runStatement("UPDATE memories SET title = 'uncommitted'");
+        return connection.queryRows('SELECT title FROM memories');
+      }),
+    );
+
+    expect(rows).toEqual([{ title: 'committed' }]);
+  });
+
+  test('delays an exclusive job, but not the save that is requested after it', async () => {
+    const app = await createTestApp();
+    const { database } = app.services;
+    const finishedJobs = [];
+    let exclusiveJob;
+
+    await database.runConcurrent(async () => {
+      exclusiveJob = database.runExclusive(async () => finishedJobs.push('exclusive'));
+      await app.addTextCapture('milk');
+      finishedJobs.push('save');
+    });
+    await exclusiveJob;
+
+    expect(finishedJobs).toEqual(['save', 'exclusive']);
+  });
 });
