@@ -24,7 +24,7 @@ export function createDraftService(
 
   // A lone statement commits durably by itself; BEGIN and COMMIT would triple the round trips.
   const writeDrafts = coalesceCalls(() =>
-    database.runExclusive(async (connection) => {
+    database.runAutocommit(async (connection) => {
       const drafts = [...unwrittenDrafts.values()];
       unwrittenDrafts.clear();
       for (const draft of drafts) await upsertDraft(connection, draft);

@@ -40,6 +40,8 @@ export interface Database {
     job: (transaction: Transaction) => Promise<Result>,
     options?: TransactionOptions,
   ): Promise<Result>;
+  /** Each statement of `job` commits durably by itself. Publishes no change event. */
+  runAutocommit<Result>(job: (writer: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Gives `job` the main connection outside a transaction, while no other connection is open. */
   runExclusive<Result>(job: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   /**
@@ -113,6 +115,7 @@ export async function openDatabase(
         }
         return result;
       }),
+    runAutocommit: (job) => enqueueWhileOpen(() => job(connection)),
     runExclusive: (job) =>
       enqueueExclusiveOrConcurrent(() => enqueueWhileOpen(() => job(connection))),
     runConcurrent: (job) =>

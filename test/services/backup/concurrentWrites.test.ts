@@ -52,6 +52,18 @@ describe("during a backup's snapshot", () => {
     expect(await readTitles(app)).toEqual(['milk']);
   });
 
+  test('a draft is stored', async () => {
+    const { app, onCopy } = await createAppWithCopyHook();
+    onCopy.mockImplementationOnce(() =>
+      app.services.drafts.saveDraft({ id: 'draft', kind: 'text', source: 'app', text: 'Typing' }),
+    );
+
+    await saveArchive(app);
+    await app.restartApp();
+
+    expect(await readTitles(app)).toEqual(['Typing']);
+  });
+
   test('a purged recording is archived with its row, and deleted afterwards', async () => {
     const { app, onCopy } = await createAppWithCopyHook();
     const capture = await app.addVoiceCapture();
