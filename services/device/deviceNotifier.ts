@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 
 import { REMINDER_ACTIONS } from '@/constants/reminders';
@@ -59,12 +57,7 @@ async function listRestrictions(): Promise<NotifierRestriction[]> {
 async function openRestrictionSettings(restriction: NotifierRestriction): Promise<void> {
   if (restriction === 'exactAlarms') return OhAlso.openExactAlarmSettings();
   if (restriction === 'battery') return OhAlso.openBatterySettings();
-  await startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, {
-    extra: {
-      'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package,
-      'android.provider.extra.CHANNEL_ID': REMINDER_CHANNEL_ID,
-    },
-  });
+  return OhAlso.openReminderChannelSettings();
 }
 
 export function createDeviceNotifier(): Notifier {
