@@ -27,3 +27,23 @@ export function formatCount(count: number): string {
 export function getSourceCaptureId(item: Item): string | null {
   return item.type === 'capture' ? null : item.captureId;
 }
+
+/** The `captures` that each item was made from or extended with, in order, keyed by item id. */
+export function groupCapturesByItem(items: Item[], captures: Capture[]): Map<string, Capture[]> {
+  const itemIdsByCaptureId = new Map<string, string[]>();
+  for (const item of items) {
+    const captureId = getSourceCaptureId(item);
+    if (!captureId) continue;
+    itemIdsByCaptureId.set(captureId, [...(itemIdsByCaptureId.get(captureId) ?? []), item.id]);
+  }
+
+  const capturesByItemId = new Map<string, Capture[]>();
+  for (const capture of captures) {
+    const itemIds = new Set(itemIdsByCaptureId.get(capture.id));
+    if (capture.resultId) itemIds.add(capture.resultId);
+    for (const itemId of itemIds) {
+      capturesByItemId.set(itemId, [...(capturesByItemId.get(itemId) ?? []), capture]);
+    }
+  }
+  return capturesByItemId;
+}

@@ -1,4 +1,5 @@
-import type { SqlExecutor, SqlValue } from '@/types/database';
+import { selectColumn } from '@/services/database/sql';
+import type { SqlExecutor } from '@/types/database';
 
 import { queueUnreferencedAudio } from './audio.repository';
 
@@ -10,24 +11,16 @@ const ITEM_AUDIO_QUERY = `
   UNION SELECT audio_path FROM tasks WHERE audio_path IS NOT NULL
   UNION SELECT audio_path FROM memories WHERE audio_path IS NOT NULL`;
 
-async function selectAudioPaths(
-  reader: SqlExecutor,
-  sql: string,
-  parameters: SqlValue[] = [],
-): Promise<string[]> {
-  const rows = await reader.queryRows<{ audio_path: string }>(sql, parameters);
-  return rows.map((row) => row.audio_path);
-}
-
 /** The audio files that items refer to, including items in Trash. */
 export function selectItemAudio(reader: SqlExecutor): Promise<string[]> {
-  return selectAudioPaths(reader, ITEM_AUDIO_QUERY);
+  return selectColumn(reader, 'audio_path', ITEM_AUDIO_QUERY);
 }
 
 /** The audio files that are referenced, held or queued for deletion. */
 export function selectTrackedAudio(reader: SqlExecutor): Promise<string[]> {
-  return selectAudioPaths(
+  return selectColumn(
     reader,
+    'audio_path',
     `${ITEM_AUDIO_QUERY}
      UNION SELECT audio_path FROM audio_holds UNION SELECT audio_path FROM pending_audio_deletions`,
   );
@@ -60,13 +53,15 @@ export async function releaseAudio(
   holder: string,
   maxCount = Number.MAX_SAFE_INTEGER,
 ): Promise<number> {
-  const audioPaths = await selectAudioPaths(
-    writer,
+  const rows = await writer.queryRows<{ audio_path: string }>(
     `DELETE FROM audio_holds
      WHERE holder = ? AND audio_path IN (SELECT audio_path FROM audio_holds WHERE holder = ? LIMIT ?)
      RETURNING audio_path`,
     [holder, holder, maxCount],
   );
-  await queueUnreferencedAudio(writer, audioPaths);
-  return audioPaths.length;
+  await queueUnreferencedAudio(
+    writer,
+    rows.map((row) => row.audio_path),
+  );
+  return rows.length;
 }

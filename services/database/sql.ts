@@ -31,6 +31,23 @@ export async function countRowsCapped(
   return row?.rowCount ?? 0;
 }
 
+/**
+ * The values of a text column of the query `sql`, in its order. They cross the native bridge as one
+ * string, because converting thousands of rows would block the JavaScript thread.
+ */
+export async function selectColumn(
+  reader: SqlExecutor,
+  columnName: string,
+  sql: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<string[]> {
+  const [row] = await reader.queryRows<{ json: string }>(
+    `SELECT json_group_array(${columnName}) AS json FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(row?.json ?? '[]');
+}
+
 /** Sorts after every timestamp and sort key. */
 export const MAX_SORT_KEY = '\uFFFD';
 

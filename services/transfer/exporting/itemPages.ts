@@ -1,5 +1,5 @@
 import type { Database } from '@/services/database/database';
-import { selectItems } from '@/services/items/itemRead.repository';
+import { selectColumn } from '@/services/database/sql';
 import { ITEM_TABLES } from '@/services/items/itemTables';
 import type { ItemOfType, ItemType } from '@/types/items';
 
@@ -14,28 +14,55 @@ export interface ItemQuery<Type extends ItemType = ItemType> {
 export type WriteText = (text: string) => Promise<void>;
 
 const ITEMS_PER_PAGE = 200;
+const ITEM_ORDER = 'ORDER BY created_at DESC, id';
 
-/** Visits the matching items, newest first. Other reads and writes run between pages. */
-export async function forEachItemPage<Type extends ItemType>(
+/** An SQL expression for the JSON of what `decodeItem` makes of a row. */
+function buildItemJsonSql(type: ItemType): string {
+  const members = ITEM_TABLES[type].columns.map(({ name, field, encoding }) => {
+    const valueByEncoding = {
+      scalar: name,
+      json: `json(${name})`,
+      boolean: `json(iif(${name} = 1, 'true', 'false'))`,
+    };
+    return `'${field}', ${valueByEncoding[encoding]}`;
+  });
+  return `json_object('type', '${type}', ${members.join(', ')})`;
+}
+
+/**
+ * Visits the matching items, newest first, as comma-separated lines of JSON. SQLite builds the text,
+ * off the JavaScript thread. Other reads and writes run between pages.
+ */
+export async function forEachJsonPage(
   database: Database,
-  { type, condition }: ItemQuery<Type>,
+  { type, condition }: ItemQuery,
+  reportProgress: ReportProgress,
+  callback: (jsonLines: string) => Promise<void>,
+): Promise<void> {
+  const tableName = ITEM_TABLES[type].name;
+  // No index covers this order, so the ids are sorted once instead of once per page.
+  const ids = await database.runConcurrent((reader) =>
+    selectColumn(reader, 'id', `SELECT id FROM ${tableName} WHERE ${condition} ${ITEM_ORDER}`),
+  );
+  const pageSql = `
+    SELECT group_concat(${buildItemJsonSql(type)}, ',' || char(10) ${ITEM_ORDER}) AS jsonLines
+    FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`;
+  await forEachBatch(ids, ITEMS_PER_PAGE, reportProgress, async (batch) => {
+    const [row] = await database.runRead((reader) =>
+      reader.queryRows<{ jsonLines: string | null }>(pageSql, [JSON.stringify(batch)]),
+    );
+    if (row?.jsonLines) await callback(row.jsonLines);
+  });
+}
+
+/** `forEachJsonPage` with parsed items. */
+export function forEachItemPage<Type extends ItemType>(
+  database: Database,
+  query: ItemQuery<Type>,
   reportProgress: ReportProgress,
   callback: (items: ItemOfType<Type>[]) => Promise<void>,
 ): Promise<void> {
-  const order = 'ORDER BY created_at DESC, id';
-  // No index covers this order, so the ids are sorted once instead of once per page.
-  const rows = await database.runRead((reader) =>
-    reader.queryRows<{ id: string }>(
-      `SELECT id FROM ${ITEM_TABLES[type].name} WHERE ${condition} ${order}`,
-    ),
+  return forEachJsonPage(database, query, reportProgress, (jsonLines) =>
+    callback(JSON.parse(`[${jsonLines}]`)),
   );
-  await forEachBatch(rows, ITEMS_PER_PAGE, reportProgress, async (batch) => {
-    const ids = batch.map((row) => row.id);
-    const items = await database.runRead((reader) =>
-      selectItems(reader, type, `WHERE id IN (SELECT value FROM json_each(?)) ${order}`, [
-        JSON.stringify(ids),
-      ]),
-    );
-    if (items.length > 0) await callback(items);
-  });
 }

@@ -3,7 +3,7 @@ import type { ItemType } from '@/types/items';
 
 import { EXPORT_HEADER } from '../exportFormat';
 import { type ReportProgress, scaleToStep } from '../progress';
-import { forEachItemPage, type WriteText } from './itemPages';
+import { forEachJsonPage, type WriteText } from './itemPages';
 
 // Captures come first: one that is sorted during the export is then never written without its item.
 const EXPORTED_TYPES: ItemType[] = ['capture', 'task', 'memory'];
@@ -23,8 +23,8 @@ export async function writeJsonExport(
   let separator = '\n';
   for (const [index, type] of EXPORTED_TYPES.entries()) {
     const report = scaleToStep(reportProgress, index, EXPORTED_TYPES.length);
-    await forEachItemPage(database, { type, condition: 'TRUE' }, report, async (items) => {
-      await writeText(separator + items.map((item) => JSON.stringify(item)).join(',\n'));
+    await forEachJsonPage(database, { type, condition: 'TRUE' }, report, async (jsonLines) => {
+      await writeText(separator + jsonLines);
       separator = ',\n';
     });
   }

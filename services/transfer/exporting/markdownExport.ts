@@ -1,13 +1,18 @@
 import { strToU8 } from 'fflate';
 
-import { writeZip, type ZipWriter } from '@/services/archive/zipWriter';
+import {
+  MAX_COMPRESSED_DATABASE_BYTES,
+  writeZip,
+  type ZipWriter,
+} from '@/services/archive/zipWriter';
 import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
 import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
 import { findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { ITEM_TYPES } from '@/services/items/itemTables';
+import type { SqlExecutor } from '@/types/database';
 import type { Item } from '@/types/items';
-import { getSourceCaptureId } from '@/utils/items';
+import { groupCapturesByItem } from '@/utils/items';
 
 import { EXPORT_JSON_ENTRY_NAME } from '../exportFormat';
 import { type ReportProgress, scaleProgress, scaleToStep } from '../progress';
@@ -24,26 +29,31 @@ const QUERIES_BY_DOCUMENT: Record<string, ItemQuery[]> = {
   Trash: ITEM_TYPES.map((type) => ({ type, condition: 'deleted_at IS NOT NULL' })),
 };
 
+async function getDatabaseSizeBytes(reader: SqlExecutor): Promise<number> {
+  const [row] = await reader.queryRows<{ sizeBytes: number }>(
+    'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
+  );
+  return row?.sizeBytes ?? 0;
+}
+
 async function writeTextEntry(
+  { database }: CoreServices,
   zip: ZipWriter,
   name: string,
   writeContent: (writeText: WriteText) => Promise<void>,
 ): Promise<void> {
-  const entry = zip.openEntry(name, { isCompressed: true });
+  const sizeBytes = await database.runRead(getDatabaseSizeBytes);
+  const entry = zip.openEntry(name, { isCompressed: sizeBytes <= MAX_COMPRESSED_DATABASE_BYTES });
   await writeContent((text) => entry.appendBytes(strToU8(text)));
   await entry.close();
 }
 
 async function formatPage({ database }: CoreServices, items: Item[]): Promise<string> {
   const captures = await database.runRead((reader) => findOriginalCaptures(reader, items));
-  const sections = items.map((item) => {
-    const sourceCaptureId = getSourceCaptureId(item);
-    const originalCaptures = captures.filter(
-      (capture) => capture.id === sourceCaptureId || capture.resultId === item.id,
-    );
-    return `\n${formatItemMarkdown(item, originalCaptures)}\n`;
-  });
-  return sections.join('');
+  const capturesByItemId = groupCapturesByItem(items, captures);
+  return items
+    .map((item) => `\n${formatItemMarkdown(item, capturesByItemId.get(item.id) ?? [])}\n`)
+    .join('');
 }
 
 async function writeDocuments(
@@ -54,7 +64,7 @@ async function writeDocuments(
   const documents = Object.entries(QUERIES_BY_DOCUMENT);
   for (const [documentIndex, [name, queries]] of documents.entries()) {
     const reportDocumentProgress = scaleToStep(reportProgress, documentIndex, documents.length);
-    await writeTextEntry(zip, `${name}.md`, async (writeText) => {
+    await writeTextEntry(core, zip, `${name}.md`, async (writeText) => {
       await writeText(`# ${name}\n`);
       for (const [queryIndex, query] of queries.entries()) {
         const report = scaleToStep(reportDocumentProgress, queryIndex, queries.length);
@@ -92,7 +102,7 @@ export function writeMarkdownZip(
   const { files, clock } = core.platform;
   return writeZip(files, filePath, clock.getNow(), async (zip) => {
     await writeDocuments(core, zip, scaleProgress(reportProgress, 0, 0.4));
-    await writeTextEntry(zip, EXPORT_JSON_ENTRY_NAME, (writeText) =>
+    await writeTextEntry(core, zip, EXPORT_JSON_ENTRY_NAME, (writeText) =>
       writeJsonExport(core, writeText, scaleProgress(reportProgress, 0.4, 0.7)),
     );
     await writeRecordings(core, zip, scaleProgress(reportProgress, 0.7, 1));

@@ -3,9 +3,11 @@ import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import { HOUR_MS } from '@/constants/time';
+import { MAX_COMPRESSED_DATABASE_BYTES } from '@/services/archive/zipWriter';
 import { escapeMarkdown } from '@/services/transfer/exporting/markdownText';
 import { EXPORT_DIRECTORY } from '@/services/transfer/transferPaths';
 import { createAutoSortApp } from '@/test/services/sorting/support';
+import { padDatabase } from '@/test/support/databasePadding';
 import { readItems, readLibrary } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
@@ -87,6 +89,17 @@ describe('JSON', () => {
     await fc.assert(roundTrip, { seed: 10, numRuns: 25 });
   });
 
+  test('has one item per line, newest first, across pages', async () => {
+    const app = await createTestApp();
+    const csv = buildCsv(450);
+    await importFile(app, 'tasks.csv', csv);
+
+    const lines = (await exportFile(app, 'json')).toString().split('\n').slice(1, -2);
+
+    const titles = lines.map((line) => JSON.parse(line.replace(/,$/, '')).title);
+    expect(titles).toEqual(csv.split('\n').slice(1));
+  });
+
   test('has nothing new for the phone that it came from', async () => {
     const app = await createAppWithSortedRecording();
     const preview = await previewFile(app, 'export.json', await exportFile(app, 'json'));
@@ -110,6 +123,36 @@ describe('Markdown zip', () => {
     const [source, destination] = [await createAppWithSortedRecording(), await createTestApp()];
     await importFile(destination, 'export.zip', await exportFile(source, 'markdown'));
     expect(await readLibrary(destination)).toEqual(await readLibrary(source));
+  });
+
+  test('of a large library is uncompressed and imports back', async () => {
+    const [source, destination] = [await createAppWithSortedRecording(), await createTestApp()];
+    await padDatabase(source, MAX_COMPRESSED_DATABASE_BYTES);
+
+    const zipBytes = await exportFile(source, 'markdown');
+    await importFile(destination, 'export.zip', zipBytes);
+
+    expect(zipBytes.includes('## Bins')).toBe(true);
+    expect(await readLibrary(destination)).toEqual(await readLibrary(source));
+  });
+
+  test('quotes a capture under each item that was made from it, and under no other', async () => {
+    const app = await createTestApp();
+    await app.addTask('Unrelated');
+    const { id } = await app.addTextCapture('bins and milk');
+    await app.services.captures.convertCaptures([id], () => [
+      { type: 'task', title: 'Bins' },
+      { type: 'task', title: 'Milk' },
+    ]);
+
+    const entries = unzipSync(await exportFile(app, 'markdown'));
+
+    const sections = strFromU8(entries['Tasks.md']).split('\n## ');
+    const quotingSections = sections.filter((section) => section.includes('> bins and milk'));
+    expect(quotingSections.map((section) => section.split('\n')[0]).sort()).toEqual([
+      'Bins',
+      'Milk',
+    ]);
   });
 
   test('adds the recordings that an import of the JSON lacked', async () => {
