@@ -1,16 +1,17 @@
 import { INBOX_CONDITION } from '@/services/captures/capture.repository';
-import { buildPage, countRowsCapped, getDescendingBounds } from '@/services/database/sql';
-import { findItems, selectItems } from '@/services/items/itemRead.repository';
-import { selectOverdueTasks } from '@/services/tasks/task.repository';
+import {
+  buildPage,
+  countRowsCapped,
+  getDescendingBounds,
+  selectColumn,
+} from '@/services/database/sql';
+import { findItems } from '@/services/items/itemRead.repository';
+import { getDueRange, OPEN_TASK_CONDITION } from '@/services/tasks/task.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor } from '@/types/items';
+import { DUE_KINDS } from '@/utils/dueAt';
 
-import {
-  DAILY_RETURN_COUNT,
-  isStale,
-  type ParkableItem,
-  type ParkedReturnCandidate,
-} from './parkingRules';
+import { DAILY_RETURN_COUNT, type ParkableItem, type ParkedReturnCandidate } from './parkingRules';
 
 /** Matches the partial indexes `captures_parked` and `tasks_parked`. */
 const PARKED_CONDITION = 'parked_at IS NOT NULL AND deleted_at IS NULL';
@@ -22,20 +23,35 @@ const PARKED_ROWS = `(
   SELECT id, created_at FROM tasks WHERE ${PARKED_CONDITION}
 )`;
 
-/** Reads at most `rowLimit` of the oldest rows from each index range. */
-export async function selectStaleItems(
+/** Captures created and tasks due before `cutoff`: the oldest `rowLimit` of each index range. */
+export async function selectWaitingIds(
   reader: SqlExecutor,
   cutoff: Date,
-  rowLimit: number,
+  rowLimit = Number.MAX_SAFE_INTEGER,
+): Promise<string[]> {
+  const selectIds = (source: string, parameters: string[]): Promise<string[]> =>
+    selectColumn(reader, 'id', `SELECT id FROM ${source} LIMIT ?`, [...parameters, rowLimit]);
+
+  const idsByRange = [
+    await selectIds(`captures WHERE ${INBOX_CONDITION} AND created_at < ? ORDER BY created_at`, [
+      cutoff.toISOString(),
+    ]),
+  ];
+  for (const kind of DUE_KINDS) {
+    const [, rangeEnd] = getDueRange('overdue', kind, cutoff);
+    const source = `tasks WHERE due_kind = ? AND due_at < ? AND ${OPEN_TASK_CONDITION} ORDER BY due_at`;
+    idsByRange.push(await selectIds(source, [kind, rangeEnd]));
+  }
+  return idsByRange.flat();
+}
+
+/** The captures and tasks among `ids`, in the order of `ids`. */
+export async function findParkableItems(
+  reader: SqlExecutor,
+  ids: readonly string[],
 ): Promise<ParkableItem[]> {
-  const captures = await selectItems(
-    reader,
-    'capture',
-    `WHERE ${INBOX_CONDITION} AND created_at < ? ORDER BY created_at LIMIT ?`,
-    [cutoff.toISOString(), rowLimit],
-  );
-  const tasks = await selectOverdueTasks(reader, cutoff, rowLimit);
-  return [...captures, ...tasks].filter((item) => isStale(item, cutoff));
+  const items = await findItems(reader, ids);
+  return items.filter((item) => item.type !== 'memory');
 }
 
 /** Those of `ids` that are parked and not in Trash, in the order of `ids`. */
@@ -43,10 +59,8 @@ export async function findParkedItems(
   reader: SqlExecutor,
   ids: readonly string[],
 ): Promise<ParkableItem[]> {
-  const items = await findItems(reader, ids);
-  return items
-    .filter((item) => item.type !== 'memory')
-    .filter((item) => item.parkedAt !== null && item.deletedAt === null);
+  const items = await findParkableItems(reader, ids);
+  return items.filter((item) => item.parkedAt !== null && item.deletedAt === null);
 }
 
 export async function selectParkedPage(

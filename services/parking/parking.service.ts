@@ -6,21 +6,24 @@ import { findIdsWithFutureReminder } from '@/services/reminders/futureReminders'
 import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor, Undoable } from '@/types/items';
 import type { Worker } from '@/types/worker';
+import { splitIntoBatches } from '@/utils/batches';
 import { serializeDueAt } from '@/utils/dueAt';
 
 import {
   countParkedRows,
+  findParkableItems,
   findParkedItems,
   recordIdsShown,
   selectIdsShownOn,
   selectParkedPage,
   selectReturnCandidates,
-  selectStaleItems,
+  selectWaitingIds,
 } from './parking.repository';
 import {
   chooseReturningIds,
   getStaleCutoff,
   isOfferInCooldown,
+  isStale,
   MIN_OFFER_ITEM_COUNT,
   OFFER_AGE_DAYS,
   type ParkableItem,
@@ -29,11 +32,13 @@ import {
 
 // Home checks for the offer after every commit, so it reads only the oldest rows.
 const OFFER_ROW_LIMIT = 4 * MIN_OFFER_ITEM_COUNT;
+// A capture that is saved during a fresh start waits for at most one batch.
+export const PARKING_BATCH_SIZE = 200;
 
 export interface ParkingService {
   shouldOfferFreshStart(): Promise<boolean>;
   dismissFreshStart(): Promise<void>;
-  /** `result` is the number of items parked. */
+  /** Parks in batches, which a failure undoes and a kill leaves. `result` is the item count. */
   parkStaleItems(): Promise<Undoable & { result: number }>;
   unparkItems(ids: string[]): Promise<Undoable>;
   /** Captures and tasks together, newest first. */
@@ -45,18 +50,18 @@ export interface ParkingService {
 }
 
 export function createParkingService(
-  { database, platform, settings }: CoreServices,
+  { crashLog, database, platform, settings }: CoreServices,
   reminderWorker: Worker,
 ): ParkingService {
   const { clock } = platform;
 
-  async function findParkableItems(
+  async function findItemsToPark(
     reader: SqlExecutor,
-    ageDays: number,
-    rowLimit = Number.MAX_SAFE_INTEGER,
+    ids: string[],
+    cutoff: Date,
   ): Promise<ParkableItem[]> {
     const now = clock.getNow();
-    const items = await selectStaleItems(reader, getStaleCutoff(now, ageDays), rowLimit);
+    const items = (await findParkableItems(reader, ids)).filter((item) => isStale(item, cutoff));
     const remindingIds = await findIdsWithFutureReminder(
       reader,
       items,
@@ -66,12 +71,48 @@ export function createParkingService(
     return items.filter((item) => !remindingIds.has(item.id));
   }
 
+  /** Leaves the items that have been brought back, or parked again, since `parkedAt`. */
+  async function undoParking(ids: string[], parkedAt: string): Promise<void> {
+    for (const batch of splitIntoBatches(ids, PARKING_BATCH_SIZE).reverse()) {
+      await database.runTransaction(async (transaction) => {
+        const items = await findParkableItems(transaction, batch);
+        const parkedItems = items.filter((item) => item.parkedAt === parkedAt);
+        await updateItems(transaction, parkedItems, { parkedAt: null });
+      });
+    }
+  }
+
+  async function parkStaleItems(): Promise<Undoable & { result: number }> {
+    // An old capture that has only just left the outbox has no reminder until it is parsed.
+    await reminderWorker.processPendingWork();
+    const parkedAt = clock.getNow().toISOString();
+    const cutoff = getStaleCutoff(clock.getNow(), PARKING_AGE_DAYS);
+    const waitingIds = await database.runRead((reader) => selectWaitingIds(reader, cutoff));
+    const parkedIds: string[] = [];
+    const undo = (): Promise<void> => undoParking(parkedIds, parkedAt);
+
+    try {
+      for (const batch of splitIntoBatches(waitingIds, PARKING_BATCH_SIZE)) {
+        await database.runTransaction(async (transaction) => {
+          const items = await findItemsToPark(transaction, batch, cutoff);
+          await updateItems(transaction, items, { parkedAt });
+          parkedIds.push(...items.map((item) => item.id));
+        });
+      }
+    } catch (error) {
+      await undo().catch((undoError) => crashLog.reportError('parking.undo', undoError));
+      throw error;
+    }
+    return { result: parkedIds.length, undo };
+  }
+
   return {
     async shouldOfferFreshStart() {
       const { freshStartDismissedAt } = settings.getSettings();
       if (isOfferInCooldown(freshStartDismissedAt, clock.getNow())) return false;
-      const items = await database.runRead((reader) =>
-        findParkableItems(reader, OFFER_AGE_DAYS, OFFER_ROW_LIMIT),
+      const cutoff = getStaleCutoff(clock.getNow(), OFFER_AGE_DAYS);
+      const items = await database.runRead(async (reader) =>
+        findItemsToPark(reader, await selectWaitingIds(reader, cutoff, OFFER_ROW_LIMIT), cutoff),
       );
       return items.length >= MIN_OFFER_ITEM_COUNT;
     },
@@ -79,15 +120,7 @@ export function createParkingService(
     dismissFreshStart: () =>
       settings.updateSettings({ freshStartDismissedAt: clock.getNow().toISOString() }),
 
-    async parkStaleItems() {
-      // An old capture that has only just left the outbox has no reminder until it is parsed.
-      await reminderWorker.processPendingWork();
-      return runUndoable(database, async (transaction) => {
-        const items = await findParkableItems(transaction, PARKING_AGE_DAYS);
-        await updateItems(transaction, items, { parkedAt: clock.getNow().toISOString() });
-        return items.length;
-      });
-    },
+    parkStaleItems,
 
     unparkItems: (ids) =>
       runUndoable(database, async (transaction) => {

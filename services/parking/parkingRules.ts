@@ -18,11 +18,12 @@ export function getStaleCutoff(now: Date, ageDays: number): Date {
   return dayjs(now).subtract(ageDays, 'day').startOf('day').toDate();
 }
 
-/** True for a capture created, or a task due, before `cutoff` and not edited since `cutoff`. */
+/** True for an Inbox capture created, or an open task due, before `cutoff` and not edited since. */
 export function isStale(item: ParkableItem, cutoff: Date): boolean {
-  if (!dayjs(item.updatedAt).isBefore(cutoff)) return false;
-  if (item.type === 'capture') return dayjs(item.createdAt).isBefore(cutoff);
-  return item.dueAt !== null && parseDueAt(item.dueAt).isBefore(cutoff);
+  const isBeforeCutoff = (timestamp: string): boolean => Date.parse(timestamp) < cutoff.getTime();
+  if (item.deletedAt || item.parkedAt || !isBeforeCutoff(item.updatedAt)) return false;
+  if (item.type === 'capture') return item.state !== 'sorted' && isBeforeCutoff(item.createdAt);
+  return !item.doneAt && item.dueAt !== null && parseDueAt(item.dueAt).isBefore(cutoff);
 }
 
 export function isOfferInCooldown(dismissedAt: string | null, now: Date): boolean {

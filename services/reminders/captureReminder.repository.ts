@@ -3,6 +3,11 @@ import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
+export interface ParsedCapture {
+  capture: Capture;
+  datedTasks: Suggestion[];
+}
+
 export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
   // Runs after every save. A literal LIMIT measures faster than a bound one.
   return selectItems(
@@ -12,18 +17,25 @@ export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Prom
   );
 }
 
-/** Stores `datedTasks` as the capture's reminders and removes the capture from the queue. */
+/** Stores each capture's dated tasks as its reminders and removes the captures from the queue. */
 export async function replaceCaptureReminders(
   writer: SqlExecutor,
-  captureId: string,
-  datedTasks: Suggestion[],
+  parsedCaptures: ParsedCapture[],
 ): Promise<void> {
-  const reminders = datedTasks.map((task, index) => ({ ...task, id: `${captureId}:${index}` }));
-  await writer.runStatement(
-    'DELETE FROM capture_reminders WHERE capture_id = ? AND id NOT IN (SELECT value FROM json_each(?))',
-    [captureId, JSON.stringify(reminders.map((reminder) => reminder.id))],
+  const captureIdsJson = JSON.stringify(parsedCaptures.map(({ capture }) => capture.id));
+  const reminders = parsedCaptures.flatMap(({ capture, datedTasks }) =>
+    datedTasks.map((task, index) => ({
+      ...task,
+      id: `${capture.id}:${index}`,
+      captureId: capture.id,
+    })),
   );
-  for (const { id, title, dueAt, repeatRule } of reminders) {
+  await writer.runStatement(
+    `DELETE FROM capture_reminders WHERE capture_id IN (SELECT value FROM json_each(?))
+     AND id NOT IN (SELECT value FROM json_each(?))`,
+    [captureIdsJson, JSON.stringify(reminders.map((reminder) => reminder.id))],
+  );
+  for (const { id, captureId, title, dueAt, repeatRule } of reminders) {
     await writer.runStatement(
       `INSERT INTO capture_reminders VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
        SET title = excluded.title, due_at = excluded.due_at, repeat_rule = excluded.repeat_rule`,
@@ -35,7 +47,10 @@ export async function replaceCaptureReminders(
       [id],
     );
   }
-  await writer.runStatement('DELETE FROM capture_reminder_queue WHERE capture_id = ?', [captureId]);
+  await writer.runStatement(
+    'DELETE FROM capture_reminder_queue WHERE capture_id IN (SELECT value FROM json_each(?))',
+    [captureIdsJson],
+  );
 }
 
 /**
