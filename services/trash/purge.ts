@@ -5,6 +5,9 @@ import { deleteItems } from '@/services/items/itemWrite.repository';
 import { insertCompactionRequest } from '@/services/search/compaction.repository';
 import type { Item } from '@/types/items';
 
+// Small enough that a capture queued behind one batch is not noticeably delayed.
+export const PURGE_BATCH_SIZE = 25;
+
 /**
  * Deletes `items` and each sorted capture that has no item left. Audio that nothing refers to any
  * more is queued; call `deleteQueuedAudio` after the commit.

@@ -10,11 +10,8 @@ import { findPendingSettings } from '@/services/settings/pendingSettings';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
 import { yieldToEventLoop } from '@/utils/concurrency';
 
-import { purgeItems } from './purge';
+import { PURGE_BATCH_SIZE, purgeItems } from './purge';
 import { countRowsDeletedBefore, selectTrashPage } from './trash.repository';
-
-// Small enough that a capture queued behind one batch is not noticeably delayed.
-const PURGE_BATCH_SIZE = 100;
 
 export interface TrashService {
   listTrash(cursor?: PageCursor | null, pageSize?: number): Promise<Page<Item>>;

@@ -10,6 +10,7 @@ import { isAllDay, serializeDueAt } from '@/utils/dueAt';
 import { abbreviateText, splitText } from '@/utils/text';
 
 interface ItemDefaults {
+  id: string;
   /** Used when the record has no creation time. */
   createdAt: string;
   parkedAt: string | null;
@@ -42,9 +43,10 @@ export function buildRecordItems(
   const createdAt = record.createdAt ?? defaults.createdAt;
   if (record.type === 'capture') {
     const time = { ...getCaptureTime(platform.clock), createdAt };
-    return splitText(record.title, LIMITS.maxInputLength).flatMap((text) =>
-      buildCaptures({ kind: 'text', source: 'import', text, time }, platform),
-    );
+    return splitText(record.title, LIMITS.maxInputLength).flatMap((text, index) => {
+      const id = index === 0 ? defaults.id : undefined;
+      return buildCaptures({ id, kind: 'text', source: 'import', text, time }, platform);
+    });
   }
 
   const { title, tags, audioEntryName } = record;
@@ -60,7 +62,7 @@ export function buildRecordItems(
     }),
   );
   const audioPath = audioEntryName && generateAudioPath(audioEntryName, platform.generateId());
-  const fields = { title, tags, createdAt, updatedAt, audioPath };
+  const fields = { id: defaults.id, title, tags, createdAt, updatedAt, audioPath };
   if (record.type === 'memory') {
     const pinnedAt = record.isPinned ? updatedAt : null;
     const memories = itemFactory.buildMemories({ ...fields, type: 'memory', body: text, pinnedAt });

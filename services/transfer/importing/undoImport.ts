@@ -4,7 +4,7 @@ import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { encodeItem } from '@/services/items/itemTables';
-import { purgeItems } from '@/services/trash/purge';
+import { PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
 import type { Item } from '@/types/items';
 import type { UndoResult } from '@/types/transfer';
 import { yieldToEventLoop } from '@/utils/concurrency';
@@ -21,7 +21,6 @@ import {
 } from './import.repository';
 import { IMPORT_AUDIO_HOLDER } from './importAudio';
 
-const RECORDS_PER_BATCH = 100;
 const IGNORED_FIELDS = { updatedAt: '', deletedAt: null, parkedAt: null };
 
 /** Changes with any edit of `item`. Parking it or moving it to Trash is not an edit. */
@@ -44,7 +43,7 @@ async function findItemIdsWithNewCaptures(
 }
 
 async function undoBatch(transaction: Transaction, runId: string): Promise<UndoResult> {
-  const records = await selectImportedRecords(transaction, runId, RECORDS_PER_BATCH);
+  const records = await selectImportedRecords(transaction, runId, PURGE_BATCH_SIZE);
   const itemIds = records.flatMap((record) => Object.keys(record.itemHashes));
   const storedItems = await findItems(transaction, itemIds);
   const itemsById = new Map(storedItems.map((item) => [item.id, item]));
@@ -86,7 +85,7 @@ export async function undoImport(
   const recordCount = await database.runRead((reader) => countImportedRecords(reader, runId));
 
   const total: UndoResult = { removedCount: 0, keptCount: 0 };
-  for (let start = 0; start < recordCount; start += RECORDS_PER_BATCH) {
+  for (let start = 0; start < recordCount; start += PURGE_BATCH_SIZE) {
     reportProgress(start / recordCount);
     const result = await database.runTransaction((transaction) => undoBatch(transaction, runId));
     total.removedCount += result.removedCount;

@@ -22,6 +22,16 @@ interface WriteRequest extends ImportOptions {
 // A capture that is saved during an import waits for at most one batch.
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_TEXT_LENGTH = 50_000;
+const SHARED_ID_PREFIX_LENGTH = 8;
+
+/**
+ * Generates UUIDs that share their first group, so that a batch changes a few adjacent pages of each
+ * index on item ids. With unrelated ids, every row would change a page of its own in each.
+ */
+function createClusteredIdGenerator(generateId: () => string): () => string {
+  const prefix = generateId().slice(0, SHARED_ID_PREFIX_LENGTH);
+  return () => prefix + generateId().slice(SHARED_ID_PREFIX_LENGTH);
+}
 
 function* generateBatches(records: FingerprintedRecord[]): Generator<FingerprintedRecord[]> {
   let batch: FingerprintedRecord[] = [];
@@ -58,9 +68,11 @@ async function writeBatches(
 
   for (const batch of generateBatches(records)) {
     updateProgress();
+    const generateId = createClusteredIdGenerator(core.platform.generateId);
     const entries = batch.map((record, index) => ({
       record,
       items: buildRecordItems(core, record, {
+        id: generateId(),
         // Newest-first lists then show undated records in the order of the file.
         createdAt: getPartCreatedAt(startedAt, writtenCount + index),
         parkedAt: parksLateTasks && isLateTask(record) ? startedAt : null,
