@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -17,6 +17,7 @@ import { CaptureProvider } from '@/contexts/CaptureContext';
 import { ClockProvider } from '@/contexts/ClockContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { UiProvider } from '@/contexts/UiContext';
+import { ThemeContext, THEMES } from '@/design';
 import { FONT_ASSETS } from '@/design/fonts';
 import { useLoadServices } from '@/hooks/useLoadServices';
 import type { Services } from '@/services/createServices';
@@ -31,7 +32,7 @@ interface AppProps {
   loadServices: () => Promise<Services>;
 }
 
-export function App({ loadServices }: AppProps): ReactNode {
+function AppRoot({ loadServices }: AppProps): ReactNode {
   const styles = useStyles();
   const startup = useLoadServices(loadServices);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -69,5 +70,14 @@ export function App({ loadServices }: AppProps): ReactNode {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({ loadServices }: AppProps): ReactNode {
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return (
+    <ThemeContext value={theme}>
+      <AppRoot loadServices={loadServices} />
+    </ThemeContext>
   );
 }

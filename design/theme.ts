@@ -1,13 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import {
-  Appearance,
-  type ImageStyle,
-  StyleSheet,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
-
-import { createEmitter } from '@/utils/emitter';
+import { createContext, use } from 'react';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { type ColorScheme, resolveColors, type ThemeColors } from './colors';
 
@@ -16,32 +8,15 @@ export interface Theme {
   colors: ThemeColors;
 }
 
-const THEMES: Record<ColorScheme, Theme> = {
+export const THEMES: Record<ColorScheme, Theme> = {
   light: { scheme: 'light', colors: resolveColors('light') },
   dark: { scheme: 'dark', colors: resolveColors('dark') },
 };
 
-function getSystemTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
-}
+export const ThemeContext = createContext(THEMES.light);
 
-// Updated only on a change event, so a render just before the event cannot mix the two themes.
-let currentTheme = getSystemTheme();
-
-// One system listener for all components: one each would slow down the mounting of every row.
-const appearanceChanges = createEmitter();
-Appearance.addChangeListener(() => {
-  currentTheme = getSystemTheme();
-  appearanceChanges.emitEvent();
-});
-
-function getCurrentTheme(): Theme {
-  return currentTheme;
-}
-
-/** An external store, so that every mounted component switches theme in the same render. */
 export function useTheme(): Theme {
-  return useSyncExternalStore(appearanceChanges.addListener, getCurrentTheme);
+  return use(ThemeContext);
 }
 
 /** Returns a hook for the styles of the current theme. `buildStyles` runs once per theme. */

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from '@/design';
+import type { ColorToken, TextVariant } from '@/design';
+
+import { useColorStyles, useStyles } from './StyledText.styles';
 
 interface StyledTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,7 +21,8 @@ export function StyledText({
   style,
   ...textProps
 }: StyledTextProps): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const colorStyles = useColorStyles();
   const isLiveRegion = textProps['aria-live'] === 'polite' || textProps.role === 'alert';
   return (
     <Text
@@ -27,7 +30,7 @@ export function StyledText({
       aria-level={headingLevel}
       // On Android, `Text` ignores `aria-live`, and the alert role announces nothing.
       accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], align && styles[align], style]}
       {...textProps}
     />
   );
