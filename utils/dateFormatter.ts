@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
-import { DAYS_PER_WEEK, MINUTES_PER_HOUR } from '@/constants/time';
+import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_HOUR } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import type { LocalePreferences } from '@/types/system';
 
@@ -17,6 +17,8 @@ export interface DateContext {
 
 /** The examples are for `en-GB` with a 24-hour clock. The year appears when it is not this year. */
 export interface DateFormatter {
+  /** Calendar days from today: 0 for today, -1 for yesterday. */
+  getDayOffset(date: DateInput): number;
   /** "14:00" */
   formatTime(date: DateInput): string;
   /** Formats a stored `HH:mm` value like `formatTime`. */
@@ -53,39 +55,60 @@ const DAY_NAMES_BY_OFFSET: Record<number, string> = {
 /** A date without a daylight saving transition, so that every clock time exists on it. */
 const CLOCK_TIME_REFERENCE_DATE = '2020-01-15';
 
+const INTL_FORMATS = {
+  time24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  time12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  shortDate: { day: 'numeric', month: 'short' },
+  shortDateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  date: { weekday: 'short', day: 'numeric', month: 'short' },
+  dateWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  month: { month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
 // Constructing an Intl.DateTimeFormat costs far more than formatting with one.
 const intlFormatCache = new Map<string, Intl.DateTimeFormat>();
 
+/** The number of days from 1970-01-01 to the local date of `date`. */
+function getEpochDay(date: DateInput): number {
+  const time = dayjs(date);
+  return Date.UTC(time.year(), time.month(), time.date()) / DAY_MS;
+}
+
+function getEpochMinute(date: DateInput): number {
+  return Math.floor(dayjs(date).valueOf() / MINUTE_MS);
+}
+
 export function createDateFormatter({ now, timeZone, locale }: DateContext): DateFormatter {
-  function formatWithOptions(date: DateInput, options: Intl.DateTimeFormatOptions): string {
+  const currentEpochDay = getEpochDay(now);
+
+  function formatAs(formatName: keyof typeof INTL_FORMATS, date: DateInput): string {
     // An instance keeps the zone that was current at its construction.
-    const cacheKey = JSON.stringify([locale.languageTag, timeZone, options]);
+    const cacheKey = `${locale.languageTag} ${timeZone} ${formatName}`;
     const intlFormat =
-      intlFormatCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale.languageTag, options);
+      intlFormatCache.get(cacheKey) ??
+      new Intl.DateTimeFormat(locale.languageTag, INTL_FORMATS[formatName]);
     intlFormatCache.set(cacheKey, intlFormat);
-    return intlFormat.format(dayjs(date).toDate());
+    return intlFormat.format(dayjs(date).valueOf());
   }
 
   function getDayOffset(date: DateInput): number {
-    return Math.round(dayjs(date).startOf('day').diff(dayjs(now).startOf('day'), 'day', true));
+    return getEpochDay(date) - currentEpochDay;
   }
 
-  function getDateOptions(date: DateInput): Intl.DateTimeFormatOptions {
-    const isThisYear = dayjs(date).isSame(now, 'year');
-    return { day: 'numeric', month: 'short', ...(!isThisYear && { year: 'numeric' }) };
+  function isThisYear(date: DateInput): boolean {
+    return dayjs(date).year() === now.getFullYear();
   }
 
   function formatTime(date: DateInput): string {
-    return formatWithOptions(
-      date,
-      locale.uses24HourClock
-        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-    );
+    return formatAs(locale.uses24HourClock ? 'time24' : 'time12', date);
   }
 
   function formatDate(date: DateInput): string {
-    return formatWithOptions(date, { weekday: 'short', ...getDateOptions(date) });
+    return formatAs(isThisYear(date) ? 'date' : 'dateWithYear', date);
   }
 
   function formatDay(date: DateInput): string {
@@ -97,36 +120,37 @@ export function createDateFormatter({ now, timeZone, locale }: DateContext): Dat
   }
 
   return {
+    getDayOffset,
     formatTime,
     formatDate,
     formatDay,
     formatDateTime,
-    formatFullDate: (date) =>
-      formatWithOptions(date, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
-    formatDayAndMonth: (date) => formatWithOptions(date, { day: 'numeric', month: 'long' }),
-    formatMonth: (date) => formatWithOptions(date, { month: 'short', year: 'numeric' }),
-    formatWeekdayInitial: (date) => formatWithOptions(date, { weekday: 'narrow' }),
+    formatFullDate: (date) => formatAs('fullDate', date),
+    formatDayAndMonth: (date) => formatAs('dayAndMonth', date),
+    formatMonth: (date) => formatAs('month', date),
+    formatWeekdayInitial: (date) => formatAs('weekdayInitial', date),
     formatClockTime: (clockTime) => formatTime(`${CLOCK_TIME_REFERENCE_DATE}T${clockTime}`),
     formatTimestamp(date) {
       const dayOffset = getDayOffset(date);
       if (dayOffset === 0) return formatTime(date);
-      return DAY_NAMES_BY_OFFSET[dayOffset] ?? formatWithOptions(date, getDateOptions(date));
+      return (
+        DAY_NAMES_BY_OFFSET[dayOffset] ??
+        formatAs(isThisYear(date) ? 'shortDate' : 'shortDateWithYear', date)
+      );
     },
     formatDueAt: (dueAt) => (isAllDay(dueAt) ? formatDay(dueAt) : formatDateTime(dueAt)),
     formatDueAtWithWeekday: (dueAt) =>
       isAllDay(dueAt) ? formatDate(dueAt) : `${formatDate(dueAt)}, ${formatTime(dueAt)}`,
     formatRelative(date) {
       if (typeof date === 'string' && isAllDay(date)) return formatDay(date);
-      const minuteOffset = dayjs(date)
-        .startOf('minute')
-        .diff(dayjs(now).startOf('minute'), 'minute');
+      const minuteOffset = getEpochMinute(date) - getEpochMinute(now);
       if (minuteOffset === 0) return 'now';
       if (Math.abs(minuteOffset) < MINUTES_PER_HOUR) {
         return minuteOffset > 0 ? `in ${minuteOffset} min` : `${-minuteOffset} min ago`;
       }
       const dayOffset = getDayOffset(date);
       if (dayOffset <= 1 || dayOffset >= DAYS_PER_WEEK) return formatDateTime(date);
-      return `${formatWithOptions(date, { weekday: 'short' })} ${formatTime(date)}`;
+      return `${formatAs('weekday', date)} ${formatTime(date)}`;
     },
   };
 }

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName, StyledText } from '@/components/ui';
-import { useDateFormatter, useToday } from '@/hooks/useClock';
+import { useDateFormatter } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { countDoneSteps } from '@/services/tasks/taskSteps';
 import type { Task } from '@/types/items';
-import { parseDueAt } from '@/utils/dueAt';
 import { formatTagList } from '@/utils/tagList';
 
 import { useStyles } from './TaskSummary.styles';
@@ -33,7 +32,6 @@ function SummaryLabel({ icon, text, isHighlighted }: SummaryLabelProps): ReactNo
 /** The due time, repeat, last completion, step progress and tags of a task. */
 export function TaskSummary({ task }: { task: Task }): ReactNode {
   const styles = useStyles();
-  const today = useToday();
   const formatter = useDateFormatter();
   const { formatRelative, formatTimestamp } = formatter;
   const { dueAt, doneAt, lastDoneAt, repeatRule, steps, tags } = task;
@@ -45,7 +43,7 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
     labels.push({
       icon: task.reminderOffsetMin === null ? 'calendar-clear-outline' : 'notifications-outline',
       text: formatRelative(dueAt),
-      isHighlighted: parseDueAt(dueAt).isSame(today, 'day'),
+      isHighlighted: formatter.getDayOffset(dueAt) === 0,
     });
   }
   if (repeatRule) labels.push({ icon: 'repeat', text: describeRepeat(task, formatter) });
@@ -60,8 +58,9 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
 
   return (
     <View style={styles.summary}>
-      {labels.map((label) => (
-        <SummaryLabel key={label.icon ?? 'tags'} {...label} />
+      {/* Keyed by index, so that a recycled row updates its labels and does not recreate them. */}
+      {labels.map((label, index) => (
+        <SummaryLabel key={index} {...label} />
       ))}
     </View>
   );
