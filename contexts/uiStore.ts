@@ -37,6 +37,8 @@ export interface UiState {
   toastClearance: number;
   /** Bottom to top. */
   sheets: StackedSheet[];
+  /** The `key` of the next sheet that opens. */
+  nextSheetKey: number;
   /** Replaces the header of the focused screen. */
   selectionBar: ReactNode;
   homePromptRequests: HomePromptRequest[];
@@ -66,27 +68,32 @@ export function selectActiveHomePromptId({ homePromptRequests }: UiState): strin
 }
 
 export function createUiStore(): StoreApi<UiState> {
-  let nextKey = 0;
+  let nextToastKey = 0;
 
   return createStore<UiState>((set) => ({
     toast: null,
     toastClearance: 0,
     sheets: [],
+    nextSheetKey: 0,
     selectionBar: null,
     homePromptRequests: [],
     isHomeFocused: false,
 
-    showToast: (options) => set({ toast: { ...options, key: nextKey++ } }),
+    showToast: (options) => set({ toast: { ...options, key: nextToastKey++ } }),
     dismissToast: () => set({ toast: null }),
     setToastClearance: (toastClearance) => set({ toastClearance }),
 
     upsertSheet: (entry) =>
-      set(({ sheets }) => {
+      set(({ sheets, nextSheetKey }) => {
         const openSheet = sheets.find((sheet) => sheet.id === entry.id && !sheet.isClosing);
+        if (openSheet) {
+          return {
+            sheets: sheets.map((sheet) => (sheet === openSheet ? { ...sheet, ...entry } : sheet)),
+          };
+        }
         return {
-          sheets: openSheet
-            ? sheets.map((sheet) => (sheet === openSheet ? { ...sheet, ...entry } : sheet))
-            : [...sheets, { ...entry, key: nextKey++, isClosing: false }],
+          sheets: [...sheets, { ...entry, key: nextSheetKey, isClosing: false }],
+          nextSheetKey: nextSheetKey + 1,
         };
       }),
     markSheetClosing: (id) =>

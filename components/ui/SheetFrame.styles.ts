@@ -4,6 +4,7 @@ export const HANDLE_AREA_HEIGHT = 24;
 
 export const useStyles = defineStyles((colors) => ({
   fill: { position: 'absolute', inset: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   dismissArea: { outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { backgroundColor: BACKDROP_COLOR },
   // Fills the gap under the sheet while the keyboard slides in or out.

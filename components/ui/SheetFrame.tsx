@@ -1,6 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AccessibilityInfo, Pressable, View, type ViewInstance } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  AccessibilityInfo,
+  Pressable,
+  type StyleProp,
+  View,
+  type ViewInstance,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,6 +15,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { useUiState } from '@/contexts/UiContext';
 import type { StackedSheet } from '@/contexts/uiStore';
@@ -28,7 +36,9 @@ const REOPEN_DELAY_MS = 400;
 const MIN_TOP_GAP = SPACING.lg;
 
 interface SheetFrameProps {
-  sheet: StackedSheet;
+  sheetKey: number;
+  /** Undefined while the frame is mounted in advance, hidden and empty. */
+  sheet: StackedSheet | undefined;
   isTopmost: boolean;
   hostHeight: number;
   keyboardHeight: number;
@@ -48,19 +58,28 @@ function SheetHandle(): ReactNode {
   );
 }
 
+interface SheetContentProps {
+  sheetKey: number;
+  style: StyleProp<ViewStyle>;
+}
+
 /** Reads the store itself, so that new content does not render BottomSheet again. */
-function SheetContent({ sheetKey }: { sheetKey: number }): ReactNode {
-  return useUiState(({ sheets }) => sheets.find(({ key }) => key === sheetKey)?.content);
+function SheetContent({ sheetKey, style }: SheetContentProps): ReactNode {
+  const content = useUiState(({ sheets }) => sheets.find(({ key }) => key === sheetKey)?.content);
+  // BottomSheet starts to open when BottomSheetView first reports its height.
+  return content ? <BottomSheetView style={style}>{content}</BottomSheetView> : null;
 }
 
 /** The backdrop, animation, gestures and focus handling of one sheet. */
 export function SheetFrame({
+  sheetKey,
   sheet,
   isTopmost,
   hostHeight,
   keyboardHeight,
 }: SheetFrameProps): ReactNode {
-  const { key, label, isClosing, isDismissible, onClose } = sheet;
+  const { label, isClosing = false, isDismissible = true } = sheet ?? {};
+  const isPresented = sheet !== undefined;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const removeSheet = useUiState((state) => state.removeSheet);
@@ -69,21 +88,32 @@ export function SheetFrame({
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
 
-  useBackButton(isTopmost, onClose);
+  // Stable, so that a render of the sheet's owner does not render the backdrop or BottomSheet.
+  const requestClose = useLatestCallback(() => {
+    if (!isClosing) sheet?.onClose();
+  });
+
+  function handleSwipeDown(): void {
+    setSwipeCount((count) => count + 1);
+    requestClose();
+  }
+
+  useBackButton(isTopmost, requestClose);
 
   // Android has no dialog role, so TalkBack would not say that a sheet has opened.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
+    if (label) AccessibilityInfo.announceForAccessibility(label);
   }, [label]);
 
   useEffect(() => {
+    if (!isPresented) return;
     backdropOpacity.set(withTiming(isClosing ? 0 : 1, ANIMATION_CONFIG));
     if (!isClosing) return;
     bottomSheetRef.current?.forceClose();
     // A timer, because BottomSheet reports no close for a sheet that had not finished opening.
-    const timer = setTimeout(() => removeSheet(key), ANIMATION_CONFIG.duration);
+    const timer = setTimeout(() => removeSheet(sheetKey), ANIMATION_CONFIG.duration);
     return () => clearTimeout(timer);
-  }, [isClosing, key, removeSheet, backdropOpacity]);
+  }, [isPresented, isClosing, sheetKey, removeSheet, backdropOpacity]);
 
   useEffect(() => {
     if (swipeCount === 0 || isClosing) return;
@@ -91,30 +121,34 @@ export function SheetFrame({
     return () => clearTimeout(timer);
   }, [swipeCount, isClosing]);
 
-  // Through state, so that BottomSheet's `onClose` keeps its identity when the owner renders.
-  const requestClose = useEffectEvent(() => {
-    if (!isClosing) onClose();
-  });
-  useEffect(() => {
-    if (swipeCount > 0) requestClose();
-  }, [swipeCount]);
-
   const contentBounds = {
     maxHeight: hostHeight - insets.top - MIN_TOP_GAP - keyboardHeight - HANDLE_AREA_HEIGHT,
     paddingBottom: SPACING.md + (keyboardHeight > 0 ? 0 : insets.bottom),
   };
 
   return (
-    <FocusScope isActive={isTopmost} style={styles.fill}>
-      <View role="dialog" aria-modal aria-label={label} style={styles.fill}>
+    <FocusScope
+      isActive={isTopmost || !isPresented}
+      style={[styles.fill, !isPresented && styles.hidden]}
+    >
+      <View
+        collapsable={false}
+        role={isPresented ? 'dialog' : undefined}
+        aria-modal={isPresented}
+        aria-hidden={!isPresented}
+        aria-label={label}
+        style={styles.fill}
+      >
         <Animated.View style={[styles.fill, styles.backdrop, backdropStyle]}>
-          <Pressable
-            ref={focusOnMount}
-            accessible={false}
-            tabIndex={-1}
-            onPress={isDismissible ? () => onClose() : undefined}
-            style={[styles.fill, styles.dismissArea]}
-          />
+          {isPresented && (
+            <Pressable
+              ref={focusOnMount}
+              accessible={false}
+              tabIndex={-1}
+              onPress={isDismissible ? requestClose : undefined}
+              style={[styles.fill, styles.dismissArea]}
+            />
+          )}
           <View style={[styles.keyboardUnderlay, { height: keyboardHeight }]} />
         </Animated.View>
         <BottomSheet
@@ -134,13 +168,11 @@ export function SheetFrame({
           handleComponent={SheetHandle}
           backgroundComponent={null}
           style={styles.sheet}
-          onClose={() => setSwipeCount((count) => count + 1)}
+          onClose={handleSwipeDown}
         >
-          <BottomSheetView style={[styles.content, contentBounds]}>
-            <SheetContent sheetKey={key} />
-          </BottomSheetView>
+          <SheetContent sheetKey={sheetKey} style={[styles.content, contentBounds]} />
         </BottomSheet>
-        <DoubleTapGuard />
+        {isPresented && <DoubleTapGuard />}
       </View>
     </FocusScope>
   );
