@@ -34,6 +34,11 @@ export function getDueRange(section: DatedSection, kind: DueKind, now: Date): [s
   return section === 'today' ? [currentMinute, nextMidnight] : [nextMidnight, MAX_SORT_KEY];
 }
 
+/** One compound statement with a copy of `selectSql` per `DueKind`. */
+function repeatForEachKind(selectSql: string): string {
+  return DUE_KINDS.map(() => selectSql).join(' UNION ALL ');
+}
+
 async function selectDatedPage(
   reader: SqlExecutor,
   section: DatedSection,
@@ -46,21 +51,20 @@ async function selectDatedPage(
   const rangeClauses = isDescending
     ? '(due_at, id) < (?, ?) AND due_at >= ? ORDER BY due_at DESC, id DESC'
     : '(due_at, id) > (?, ?) AND due_at < ? ORDER BY due_at, id';
+  const rangeSql = `SELECT * FROM (
+    SELECT id, due_kind AS kind, due_at AS dueAt FROM tasks
+    WHERE due_kind = ? AND ${OPEN_TASK_CONDITION} AND ${rangeClauses} LIMIT ?)`;
   // Only the keys are merged, so the rows that do not make the page are never decoded.
-  const entries: { id: string; kind: DueKind; dueAt: string; dueMs: number }[] = [];
-  for (const kind of DUE_KINDS) {
-    const range = getDueRange(section, kind, now);
-    const [rangeStart, rangeEnd] = isDescending ? [range[1], range[0]] : range;
-    const start = cursor[kind] ?? { sortKey: rangeStart, id: '' };
-    const rows = await reader.queryRows<{ id: string; dueAt: string }>(
-      `SELECT id, due_at AS dueAt FROM tasks
-       WHERE due_kind = ? AND ${OPEN_TASK_CONDITION} AND ${rangeClauses} LIMIT ?`,
-      [kind, start.sortKey, start.id, rangeEnd, pageSize + 1],
-    );
-    for (const { id, dueAt } of rows) {
-      entries.push({ id, kind, dueAt, dueMs: parseDueAt(dueAt).valueOf() });
-    }
-  }
+  const keys = await reader.queryRows<{ id: string; kind: DueKind; dueAt: string }>(
+    repeatForEachKind(rangeSql),
+    DUE_KINDS.flatMap((kind) => {
+      const range = getDueRange(section, kind, now);
+      const [rangeStart, rangeEnd] = isDescending ? [range[1], range[0]] : range;
+      const start = cursor[kind] ?? { sortKey: rangeStart, id: '' };
+      return [kind, start.sortKey, start.id, rangeEnd, pageSize + 1];
+    }),
+  );
+  const entries = keys.map((key) => ({ ...key, dueMs: parseDueAt(key.dueAt).valueOf() }));
   entries.sort((a, b) => (isDescending ? b.dueMs - a.dueMs : a.dueMs - b.dueMs));
   const pageEntries = entries.slice(0, pageSize);
   const nextCursor = { ...cursor };
@@ -105,15 +109,13 @@ export async function countSectionRows(
   if (section === 'noDate' || section === 'done') {
     return countRowsCapped(reader, `tasks WHERE ${NEWEST_FIRST_SECTIONS[section].condition}`);
   }
-  let rowCount = 0;
-  for (const kind of DUE_KINDS) {
-    rowCount += await countRowsCapped(
-      reader,
-      `tasks WHERE due_kind = ? AND due_at >= ? AND due_at < ? AND ${OPEN_TASK_CONDITION}`,
-      [kind, ...getDueRange(section, kind, now)],
-    );
-  }
-  return rowCount;
+  const rangeSql = `SELECT 1 FROM tasks
+    WHERE due_kind = ? AND due_at >= ? AND due_at < ? AND ${OPEN_TASK_CONDITION}`;
+  return countRowsCapped(
+    reader,
+    `(${repeatForEachKind(rangeSql)})`,
+    DUE_KINDS.flatMap((kind) => [kind, ...getDueRange(section, kind, now)]),
+  );
 }
 
 /** The open tasks that are overdue at `time`: the earliest `limitPerKind` of each `DueKind`. */
