@@ -10,6 +10,7 @@ import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
+import { useCaptureReminders } from '@/hooks/capture/useCaptureReminders';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSelection } from '@/hooks/useSelection';
@@ -25,6 +26,7 @@ export function InboxScreen(): ReactNode {
     (cursor) => captures.listInbox(cursor),
     matchItemTypes('capture'),
   );
+  const reminderTimes = useCaptureReminders(list.items.length > 0);
   const selection = useSelection(list.items);
   const [menuCapture, setMenuCapture] = useState<Capture | null>(null);
 
@@ -77,6 +79,7 @@ export function InboxScreen(): ReactNode {
         renderItem={({ item }) => (
           <InboxRow
             capture={item}
+            remindAt={reminderTimes?.[item.id]}
             onOpenMenu={setMenuCapture}
             {...selection.getRowProps(item.id, () =>
               navigation.navigate('CaptureDetail', { id: item.id }),

@@ -13,19 +13,23 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useSelection } from '@/hooks/useSelection';
 
+const isMemoryChange = matchItemTypes('memory');
+
 export function MemoriesScreen(): ReactNode {
   const { memories, tags } = useServices();
   const navigation = useNavigation();
   const runAction = useRunAction();
   const moveToTrash = useMoveToTrash();
-  const { data: tagCounts = [] } = useDatabaseQuery(['memoryTags'], tags.listMemoryTags);
+  const { data: tagCounts = [] } = useDatabaseQuery(['memoryTags'], tags.listMemoryTags, {
+    isAffectedBy: isMemoryChange,
+  });
   const [chosenTag, setChosenTag] = useState<string | null>(null);
   // Falls back to "All" when the last memory with the chosen tag is gone.
   const activeTag = tagCounts.some(({ name }) => name === chosenTag) ? chosenTag : null;
   const list = usePagedList(
     ['memories', activeTag],
     (cursor) => memories.listMemories(activeTag, cursor),
-    matchItemTypes('memory'),
+    isMemoryChange,
   );
 
   const selection = useSelection(list.items);

@@ -2,11 +2,13 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 
 import type { Services } from '@/services/createServices';
+import { createIdleQueue, type EnqueueIdleJob } from '@/utils/idleQueue';
 
 import { refetchAffectedQueries } from './databaseQueries';
 import { useRequiredContext } from './useRequiredContext';
 
 const ServicesContext = createContext<Services | null>(null);
+const IdleQueueContext = createContext<EnqueueIdleJob | null>(null);
 
 function createQueryClient({ crashLog }: Services): QueryClient {
   return new QueryClient({
@@ -27,6 +29,7 @@ interface ServicesProviderProps {
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactNode {
   const [queryClient] = useState(() => createQueryClient(services));
+  const [enqueueIdleJob] = useState(createIdleQueue);
 
   useEffect(
     () =>
@@ -38,11 +41,17 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
 
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <IdleQueueContext value={enqueueIdleJob}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </IdleQueueContext>
     </ServicesContext>
   );
 }
 
 export function useServices(): Services {
   return useRequiredContext(ServicesContext, 'ServicesProvider');
+}
+
+export function useIdleQueue(): EnqueueIdleJob {
+  return useRequiredContext(IdleQueueContext, 'ServicesProvider');
 }

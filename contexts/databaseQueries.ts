@@ -15,6 +15,11 @@ export function matchItemTypes(...types: ItemType[]): ChangeFilter {
     types.some((type) => previous?.type === type || current?.type === type);
 }
 
+/** The filter of a query that reads only parked items. */
+export function isParkedItemChange({ previous, current }: ItemChange): boolean {
+  return [previous, current].some((item) => item && item.type !== 'memory' && item.parkedAt);
+}
+
 /** A restore, and a commit that changed only other tables, affect every query. */
 function isQueryAffected({ meta, state }: Query, { itemChanges }: DatabaseEvent): boolean {
   const isAffectedBy = meta?.isAffectedBy as ChangeFilter | undefined;

@@ -16,7 +16,6 @@ import { SeekBar } from './SeekBar';
 const PLAYBACK_RATES = [1, 1.5, 2];
 
 interface AudioPlayerProps {
-  /** Must not change while the player is mounted. */
   audioPath: string;
   /** Null when unknown; it is then read from the file on the first play. */
   durationSec: number | null;
@@ -28,18 +27,29 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
   const styles = useStyles();
   const { files } = useServices().platform;
   const showToast = useToast();
-  const playerId = useId();
+  const playerId = `${useId()}:${audioPath}`;
   const isActive = useCaptureState((state) => state.activePlayerId === playerId);
   const setActivePlayerId = useCaptureState((state) => state.setActivePlayerId);
   const playbackRate = useCaptureState((state) => state.playbackRate);
   const setPlaybackRate = useCaptureState((state) => state.setPlaybackRate);
-  const [uri, setUri] = useState<string | null>(null);
+  const [source, setSource] = useState<{ audioPath: string; uri: string } | null>(null);
   const [isPaused, setIsPaused] = useState(true);
   const [positionSec, setPositionSec] = useState(0);
   const [seekRequest, setSeekRequest] = useState({ positionSec: 0 });
   const [fileDurationSec, setFileDurationSec] = useState(0);
+  const uri = source?.audioPath === audioPath ? source.uri : null;
   const totalSec = durationSec ?? fileDurationSec;
   const isPlaying = isActive && !isPaused;
+
+  // A list recycles the player for another recording. A `key` would also recreate its gestures.
+  const [previousAudioPath, setPreviousAudioPath] = useState(audioPath);
+  if (audioPath !== previousAudioPath) {
+    setPreviousAudioPath(audioPath);
+    setSource(null);
+    setIsPaused(true);
+    setPositionSec(0);
+    setFileDurationSec(0);
+  }
 
   useScreenBlur(() => setIsPaused(true));
 
@@ -54,7 +64,11 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
   }
 
   function startPlayback(): void {
-    if (!uri) files.getFileUri(getAudioFilePath(audioPath)).then(setUri, handleError);
+    if (!uri) {
+      files
+        .getFileUri(getAudioFilePath(audioPath))
+        .then((fileUri) => setSource({ audioPath, uri: fileUri }), handleError);
+    }
     if (!isActive) seekTo(positionSec);
     setActivePlayerId(playerId);
     setIsPaused(false);

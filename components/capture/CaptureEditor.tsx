@@ -89,7 +89,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
           onChange={(text) => autosave.updateValue({ text })}
         />
       </Card>
-      <SortStatusBadge capture={capture} />
+      <SortStatusBadge capture={capture} status={analysis.sortStatus} />
       <ProposalCard
         analysis={analysis}
         onAccept={() => runAfterSave(() => actions.acceptSuggestion(id))}

@@ -31,15 +31,7 @@ export function CaptureSourceLine({ capture }: { capture: Capture }): ReactNode 
 export function CaptureAudio({ capture }: { capture: Capture }): ReactNode {
   const { audioPath, durationSec, audioLevels } = capture;
   if (!audioPath) return null;
-  // The key resets playback when a list recycles the row for another capture.
-  return (
-    <AudioPlayer
-      key={audioPath}
-      audioPath={audioPath}
-      durationSec={durationSec}
-      levels={audioLevels}
-    />
-  );
+  return <AudioPlayer audioPath={audioPath} durationSec={durationSec} levels={audioLevels} />;
 }
 
 interface OriginalCaptureCardProps {
@@ -86,7 +78,7 @@ export function OriginalCaptureCard({
 export function RecordingCard({ audioPath }: { audioPath: string }): ReactNode {
   return (
     <Card variant="sand">
-      <AudioPlayer key={audioPath} audioPath={audioPath} durationSec={null} levels={[]} />
+      <AudioPlayer audioPath={audioPath} durationSec={null} levels={[]} />
     </Card>
   );
 }

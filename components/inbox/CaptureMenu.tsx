@@ -23,9 +23,9 @@ export function CaptureMenu({ capture, onClose }: CaptureMenuProps): ReactNode {
   const actions = useCaptureActions();
   const runAction = useRunAction();
   const sortWithAi = useSortWithAi();
-  const { suggestions, isStoredProposal } = useCaptureAnalysis(capture);
+  const { suggestions, sortStatus } = useCaptureAnalysis(capture);
   const [isChoosingMemory, setIsChoosingMemory] = useState(false);
-  const hasSuggestion = suggestions.length > 0 && !isStoredProposal;
+  const hasSuggestion = suggestions.length > 0 && sortStatus !== 'ready';
   const text = getCaptureText(capture);
 
   function renderAction(icon: IconName, title: string, action: () => void): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
@@ -12,9 +12,8 @@ import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
 import { IconButton, ListRow, StyledText } from '@/components/ui';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
-import { useScheduledReminder } from '@/hooks/capture/useScheduledReminder';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
-import { useDateFormatter } from '@/hooks/useClock';
+import { useDateFormatter, useNow } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
 import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
@@ -30,18 +29,27 @@ const MAX_TASK_TITLE_LENGTH = 40;
 
 interface InboxRowProps extends SelectableRowProps {
   capture: Capture;
+  /** The ISO time of the capture's scheduled reminder. */
+  remindAt: string | undefined;
   onOpenMenu(capture: Capture): void;
 }
 
-export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowProps): ReactNode {
+export function InboxRow({
+  capture,
+  remindAt,
+  onOpenMenu,
+  ...selectionProps
+}: InboxRowProps): ReactNode {
   const formatter = useDateFormatter();
+  const now = useNow();
   const { aiEnabled } = useSettings();
   const sortWithAi = useSortWithAi();
-  const analysis = useCaptureAnalysis(capture);
+  const analysis = useCaptureAnalysis(capture, { isLowPriority: true });
   const { duplicate, suggestions } = analysis;
-  const hasSuggestedDate = suggestions.some((suggestion) => suggestion.dueAt);
-  const remindAt = useScheduledReminder(capture.id, hasSuggestedDate);
   const isSelecting = selectionProps.isSelected !== undefined;
+  // Stable handlers, so that recycling the row for another capture does not render its buttons.
+  const sortCapture = useLatestCallback(() => sortWithAi([capture.id]));
+  const openMenu = useLatestCallback(() => onOpenMenu(capture));
 
   /** At most one note, and none that repeats the proposed action's label. */
   function getNote(): string | null {
@@ -49,7 +57,7 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
       const taskTitle = abbreviateText(duplicate.task.title, MAX_TASK_TITLE_LENGTH);
       return formatDuplicateNote(duplicate, formatter, taskTitle);
     }
-    if (remindAt) {
+    if (remindAt && new Date(remindAt) > now) {
       return suggestions.length > 1
         ? describeScheduledReminder(remindAt, formatter)
         : 'Reminder set';
@@ -67,48 +75,47 @@ export function InboxRow({ capture, onOpenMenu, ...selectionProps }: InboxRowPro
   ]);
 
   return (
-    <View role="group" aria-label={title}>
-      <ListRow
-        icon={source.icon}
-        iconTone="neutral"
-        title={title}
-        titleLineCount={3}
-        subtitle={
-          <StyledText variant="caption" color="textSecondary">
-            {subtitle}
-          </StyledText>
-        }
-        label={`${title}, ${subtitle}, ${source.label}`}
-        trailing={
-          <>
-            {aiEnabled && (
-              <IconButton
-                icon="sparkles-outline"
-                iconSize="md"
-                label="Sort with AI"
-                isDisabled={isSelecting}
-                onPress={() => sortWithAi([capture.id])}
-              />
-            )}
+    <ListRow
+      icon={source.icon}
+      iconTone="neutral"
+      title={title}
+      groupLabel={title}
+      titleLineCount={3}
+      subtitle={
+        <StyledText variant="caption" color="textSecondary">
+          {subtitle}
+        </StyledText>
+      }
+      label={`${title}, ${subtitle}, ${source.label}`}
+      trailing={
+        <>
+          {aiEnabled && (
             <IconButton
-              icon="ellipsis-vertical"
+              icon="sparkles-outline"
               iconSize="md"
-              label="More actions"
+              label="Sort with AI"
               isDisabled={isSelecting}
-              onPress={() => onOpenMenu(capture)}
+              onPress={sortCapture}
             />
-          </>
-        }
-        footer={
-          <>
-            <CaptureAudio capture={capture} />
-            {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
-            <SortStatusBadge capture={capture} />
-            <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
-          </>
-        }
-        {...selectionProps}
-      />
-    </View>
+          )}
+          <IconButton
+            icon="ellipsis-vertical"
+            iconSize="md"
+            label="More actions"
+            isDisabled={isSelecting}
+            onPress={openMenu}
+          />
+        </>
+      }
+      footer={
+        <>
+          <CaptureAudio capture={capture} />
+          {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
+          <SortStatusBadge capture={capture} status={analysis.sortStatus} />
+          <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
+        </>
+      }
+      {...selectionProps}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { formatTypeAndDate } from '@/components/capture/suggestionSummary';
 import { Button, IconButton, type IconName } from '@/components/ui';
@@ -14,14 +15,39 @@ import { formatItemCounts } from '@/utils/itemSummary';
 import { useStyles } from './InboxRowActions.styles';
 
 const ITEM_TYPES = ['task', 'memory'] as const;
+type SortedType = (typeof ITEM_TYPES)[number];
 
 interface ProposedAction {
   label: string;
   accessibleName?: string;
   icon?: IconName;
   /** Set when the action is Make Task or Make Memory, which then needs no icon button. */
-  itemType?: (typeof ITEM_TYPES)[number];
+  itemType?: SortedType;
   onPress(): void;
+}
+
+interface ConvertButtonProps {
+  type: SortedType;
+  hasLabel: boolean;
+  isDisabled: boolean;
+  onConvert(type: SortedType): void;
+}
+
+function ConvertButton({ type, hasLabel, isDisabled, onConvert }: ConvertButtonProps): ReactNode {
+  const styles = useStyles();
+  const { name, icon } = ITEM_TYPE_DISPLAY[type];
+  const buttonProps = { icon, isDisabled, onPress: () => onConvert(type) };
+  if (!hasLabel) return <IconButton iconSize="md" label={`Make ${name}`} {...buttonProps} />;
+  return (
+    <Button
+      size="small"
+      variant="neutral"
+      label={name}
+      aria-label={`Make ${name}`}
+      style={styles.typeButton}
+      {...buttonProps}
+    />
+  );
 }
 
 interface InboxRowActionsProps {
@@ -43,8 +69,8 @@ export function InboxRowActions({
   const { id } = capture;
 
   function getProposedAction(): ProposedAction | null {
-    const { duplicate, isStoredProposal, suggestions } = analysis;
-    if (isStoredProposal) {
+    const { duplicate, sortStatus, suggestions } = analysis;
+    if (sortStatus === 'ready') {
       const onPress = (): void => navigation.navigate('SortReview', { captureId: id });
       return { label: 'Ready to review', icon: 'sparkles', onPress };
     }
@@ -76,15 +102,28 @@ export function InboxRowActions({
 
   const proposedAction = getProposedAction();
   const hasTypeLabels = !proposedAction && !analysis.isLoading;
-  const typeActions = ITEM_TYPES.filter((type) => type !== proposedAction?.itemType).map(
-    (type) => ({
-      ...ITEM_TYPE_DISPLAY[type],
-      onPress: () => actions.convertCaptures([id], type),
-    }),
+  // Stable handlers, so that recycling the row for another capture does not render its buttons.
+  const runProposedAction = useLatestCallback(() => proposedAction?.onPress());
+  const convertCapture = useLatestCallback((type: SortedType) =>
+    actions.convertCaptures([id], type),
+  );
+  const deleteCapture = useLatestCallback(() => actions.deleteCaptures([id]));
+
+  const convertButtons = ITEM_TYPES.filter((type) => type !== proposedAction?.itemType).map(
+    (type) => (
+      <ConvertButton
+        key={type}
+        type={type}
+        hasLabel={hasTypeLabels}
+        isDisabled={isDisabled}
+        onConvert={convertCapture}
+      />
+    ),
   );
 
   return (
     <View style={styles.line}>
+      <View style={styles.indent} />
       {proposedAction && (
         <Button
           size="small"
@@ -93,41 +132,18 @@ export function InboxRowActions({
           label={proposedAction.label}
           aria-label={proposedAction.accessibleName ?? proposedAction.label}
           isDisabled={isDisabled}
-          onPress={proposedAction.onPress}
+          onPress={runProposedAction}
         />
       )}
-      {hasTypeLabels &&
-        typeActions.map(({ name, icon, onPress }) => (
-          <Button
-            key={name}
-            size="small"
-            variant="neutral"
-            icon={icon}
-            label={name}
-            aria-label={`Make ${name}`}
-            isDisabled={isDisabled}
-            onPress={onPress}
-            style={styles.typeButton}
-          />
-        ))}
+      {hasTypeLabels && convertButtons}
       <View style={styles.icons}>
-        {!hasTypeLabels &&
-          typeActions.map(({ name, icon, onPress }) => (
-            <IconButton
-              key={name}
-              icon={icon}
-              iconSize="md"
-              label={`Make ${name}`}
-              isDisabled={isDisabled}
-              onPress={onPress}
-            />
-          ))}
+        {!hasTypeLabels && convertButtons}
         <IconButton
           icon="trash-outline"
           iconSize="md"
           label="Delete"
           isDisabled={isDisabled}
-          onPress={() => actions.deleteCaptures([id])}
+          onPress={deleteCapture}
         />
       </View>
     </View>

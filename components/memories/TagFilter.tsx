@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import type { LayoutRectangle } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
+import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { TagCount } from '@/services/tags/tag.repository';
@@ -20,7 +21,9 @@ interface TagFilterProps {
 export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): ReactNode {
   const styles = useStyles();
   const { memories } = useServices();
-  const { data: memoryCount } = useDatabaseQuery(['memoryCount'], memories.countMemories);
+  const { data: memoryCount } = useDatabaseQuery(['memoryCount'], memories.countMemories, {
+    isAffectedBy: matchItemTypes('memory'),
+  });
   // The chips that start off screen render later, so that they do not delay the list.
   const renderedCount = Math.max(useDeferredValue(tags.length), INITIAL_CHIP_COUNT);
   const [chipCenters, setChipCenters] = useState(() => new Map<string | null, number>());

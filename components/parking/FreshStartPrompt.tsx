@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToday } from '@/hooks/useClock';
+import { useDateFormatter, useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useHomePromptSlot } from '@/hooks/useHomePromptSlot';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -12,11 +12,17 @@ export function FreshStartPrompt(): ReactNode {
   const { parking } = useServices();
   const runAction = useRunAction();
   const today = useToday();
+  const { getDayOffset } = useDateFormatter();
   const { freshStartDismissedAt } = useSettings();
   const [isParking, setIsParking] = useState(false);
   const { data: shouldOffer = false } = useDatabaseQuery(
     ['freshStartOffer', today, freshStartDismissedAt],
     parking.shouldOfferFreshStart,
+    {
+      // A capture from today is not stale, so a save does not repeat the check.
+      isAffectedBy: ({ previous, current }) =>
+        previous !== null || current?.type !== 'capture' || getDayOffset(current.createdAt) < 0,
+    },
   );
   const isVisible = useHomePromptSlot('catchUp', shouldOffer);
   if (!isVisible) return null;

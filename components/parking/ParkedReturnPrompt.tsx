@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Card, Touchable, StyledText } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
+import { isParkedItemChange } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -24,6 +25,7 @@ export function ParkedReturnPrompt(): ReactNode {
   const { data: items = [] } = useDatabaseQuery(
     ['parkedReturns', today],
     parking.loadReturningItems,
+    { isAffectedBy: isParkedItemChange },
   );
   const [item] = items;
   const isVisible = useHomePromptSlot('catchUp', item !== undefined && dismissedOn !== today);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ShortcutRow } from '@/components/home/ShortcutRow';
+import { isParkedItemChange } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -9,7 +10,9 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 export function ParkedRow(): ReactNode {
   const { parking } = useServices();
   const navigation = useNavigation();
-  const { data: parkedCount } = useDatabaseQuery(['parkedCount'], parking.countParkedItems);
+  const { data: parkedCount } = useDatabaseQuery(['parkedCount'], parking.countParkedItems, {
+    isAffectedBy: isParkedItemChange,
+  });
   if (!parkedCount) return null;
 
   return (

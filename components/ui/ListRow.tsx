@@ -19,6 +19,8 @@ interface ListRowProps {
   meta?: string;
   /** The accessible name. Defaults to the row's text. */
   label?: string;
+  /** Names the row as a group, which gives context to controls with generic labels. */
+  groupLabel?: string;
   icon?: IconName;
   iconTone?: Tone;
   /** Undefined outside multi-select. */
@@ -39,6 +41,7 @@ export function ListRow({
   subtitle,
   meta,
   label,
+  groupLabel,
   icon,
   iconTone,
   isSelected,
@@ -51,9 +54,21 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const titleText =
+    typeof title === 'string' ? (
+      <StyledText variant="bodyStrong" numberOfLines={titleLineCount}>
+        {title}
+      </StyledText>
+    ) : (
+      title
+    );
 
   return (
-    <View style={[styles.row, isPressed && styles.pressedRow, isSelected && styles.selectedRow]}>
+    <View
+      role={groupLabel ? 'group' : undefined}
+      aria-label={groupLabel}
+      style={[styles.row, isPressed && styles.pressedRow, isSelected && styles.selectedRow]}
+    >
       <View style={styles.mainLine}>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <Touchable
@@ -72,27 +87,16 @@ export function ListRow({
         >
           {icon && <RoundIcon name={icon} tone={iconTone} isSelected={isSelected} />}
           <View style={styles.textColumn}>
-            <View style={styles.titleLine}>
-              <View style={styles.title}>
-                {typeof title === 'string' ? (
-                  <StyledText variant="bodyStrong" numberOfLines={titleLineCount}>
-                    {title}
-                  </StyledText>
-                ) : (
-                  title
-                )}
-              </View>
-              {meta ? (
-                <StyledText
-                  variant="caption"
-                  color="textSecondary"
-
-                  style={styles.meta}
-                >
+            {meta ? (
+              <View style={styles.titleLine}>
+                <View style={styles.title}>{titleText}</View>
+                <StyledText variant="caption" color="textSecondary" style={styles.meta}>
                   {meta}
                 </StyledText>
-              ) : null}
-            </View>
+              </View>
+            ) : (
+              titleText
+            )}
             {typeof subtitle === 'string'
               ? subtitle !== '' && (
                   <StyledText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -1,9 +1,12 @@
+import { useEffect } from 'react';
+
 import { useServices } from '@/contexts/ServicesContext';
-import { useSortStatus } from '@/hooks/sorting/useSortStatus';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSettings } from '@/hooks/useSettings';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { Capture, Item, ItemChange } from '@/types/items';
+import type { SortStatus } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
 
 export type SuggestedItem = Pick<Suggestion, 'type' | 'title' | 'dueAt' | 'repeatRule' | 'tags'>;
@@ -11,15 +14,15 @@ export type SuggestedItem = Pick<Suggestion, 'type' | 'title' | 'dueAt' | 'repea
 export interface CaptureAnalysis {
   /** The items that accepting creates. */
   suggestions: SuggestedItem[];
-  /** True when `suggestions` come from the AI or from edits in Sort Review. */
-  isStoredProposal: boolean;
+  /** With `ready`, `suggestions` come from the AI or from edits in Sort Review. */
+  sortStatus: SortStatus;
   duplicate: DuplicateMatch | null;
   isLoading?: boolean;
 }
 
 const EMPTY_ANALYSIS: CaptureAnalysis = {
   suggestions: [],
-  isStoredProposal: false,
+  sortStatus: 'idle',
   duplicate: null,
   isLoading: true,
 };
@@ -37,37 +40,44 @@ function canChangeMatches({ previous, current }: ItemChange): boolean {
 }
 
 /** Empty until it has loaded, so a capture is never kept off the screen for its analysis. */
-export function useCaptureAnalysis(capture: Capture): CaptureAnalysis {
+export function useCaptureAnalysis(
+  capture: Capture,
+  { isLowPriority }: { isLowPriority?: boolean } = {},
+): CaptureAnalysis {
   const services = useServices();
-  const isStoredProposal = useSortStatus(capture) === 'ready';
+  const { aiEnabled } = useSettings();
 
   async function analyzeCapture(): Promise<CaptureAnalysis> {
-    if (isStoredProposal) {
+    const sortStatus = await services.sorting.getSortStatus(capture.id);
+    if (sortStatus === 'ready') {
       const review = await services.review.loadReview(capture.id);
-      return { suggestions: review?.proposal.items ?? [], isStoredProposal, duplicate: null };
+      return { suggestions: review?.proposal.items ?? [], sortStatus, duplicate: null };
     }
     const suggestions = await services.suggestions.suggestForCapture(capture);
     const duplicate = await services.duplicates.findDuplicate(capture, suggestions);
-    return { suggestions, isStoredProposal, duplicate };
+    return { suggestions, sortStatus, duplicate };
   }
 
-  const { data } = useDatabaseQuery(
-    [
-      'captureAnalysis',
-      capture.id,
-      capture.suggestionRejected,
-      isStoredProposal,
-      getCaptureText(capture),
-    ],
+  const { data, refetch } = useDatabaseQuery(
+    ['captureAnalysis', capture.id, capture.suggestionRejected, getCaptureText(capture), aiEnabled],
     async () => ({ captureId: capture.id, analysis: await analyzeCapture() }),
     {
-      isLowPriority: true,
+      isLowPriority,
       keepsPreviousData: true,
       isAffectedBy: (change, result) =>
         canChangeMatches(change) ||
+        // With AI on, one transaction can queue this capture and change only another one's row.
+        (aiEnabled && change.previous?.type === 'capture') ||
         [capture.id, result?.analysis.duplicate?.task.id].includes(change.previous?.id ?? ''),
     },
   );
   // A recycled list row would otherwise show the analysis of its previous capture.
-  return data?.captureId === capture.id ? data.analysis : EMPTY_ANALYSIS;
+  const analysis = data?.captureId === capture.id ? data.analysis : EMPTY_ANALYSIS;
+
+  const dependsOnNetwork = analysis.sortStatus === 'queued' || analysis.sortStatus === 'offline';
+  useEffect(() => {
+    if (dependsOnNetwork) return services.platform.network.addChangeListener(() => void refetch());
+  }, [dependsOnNetwork, services, refetch]);
+
+  return analysis;
 }

@@ -4,7 +4,7 @@ import { findItems, findItemsByCaptureIds } from '@/services/items/itemRead.repo
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { SqlExecutor } from '@/types/database';
 import type { Item } from '@/types/items';
-import type { NotificationActionEvent, NotificationTarget } from '@/types/notifier';
+import type { NotificationActionEvent, NotificationTarget, ReminderTarget } from '@/types/notifier';
 import type { Worker } from '@/types/worker';
 import { combineSubscriptions } from '@/utils/emitter';
 import { isReminderTarget } from '@/utils/notifications';
@@ -26,6 +26,8 @@ export interface ReminderService extends Worker {
    * a reconcile. Null when it holds none. Never rejects.
    */
   getScheduledReminder(itemId: string): Promise<string | null>;
+  /** The result of `getScheduledReminder` for every capture that has one, by capture id. */
+  getScheduledCaptureReminders(): Promise<Record<string, string>>;
   /** The alert that the task has raised for its current round; null when there is none. */
   findUnhandledAlert(taskId: string): Promise<Alert | null>;
   /** Idempotent. Resolves after the change is stored and the alarms match it. */
@@ -69,6 +71,22 @@ export function createReminderService(
     await worker.processPendingWork();
   }
 
+  /** Earliest first. Empty when no reminder can ring. */
+  async function listScheduledReminders(): Promise<{ target: ReminderTarget; atISO: string }[]> {
+    try {
+      await worker.waitUntilReconciled();
+      if ((await notifier.listRestrictions()).includes('channel')) return [];
+    } catch (error) {
+      await crashLog.reportError('reminders.reconcile', error);
+      return [];
+    }
+    return worker
+      .getScheduledNotifications()
+      .flatMap(({ atISO, payload: { target } }) =>
+        isReminderTarget(target) ? { target, atISO } : [],
+      );
+  }
+
   return {
     processPendingWork: worker.processPendingWork,
     subscribeToEvents: () =>
@@ -81,17 +99,16 @@ export function createReminderService(
     handleAction,
 
     async getScheduledReminder(itemId) {
-      try {
-        await worker.waitUntilReconciled();
-        if ((await notifier.listRestrictions()).includes('channel')) return null;
-      } catch (error) {
-        await crashLog.reportError('reminders.reconcile', error);
-        return null;
+      const reminders = await listScheduledReminders();
+      return reminders.find(({ target }) => target.itemId === itemId)?.atISO ?? null;
+    },
+
+    async getScheduledCaptureReminders() {
+      const timesByCaptureId: Record<string, string> = {};
+      for (const { target, atISO } of await listScheduledReminders()) {
+        if (target.type === 'capture') timesByCaptureId[target.itemId] ??= atISO;
       }
-      const notification = worker
-        .getScheduledNotifications()
-        .find(({ payload: { target } }) => isReminderTarget(target) && target.itemId === itemId);
-      return notification?.atISO ?? null;
+      return timesByCaptureId;
     },
 
     async findUnhandledAlert(taskId) {

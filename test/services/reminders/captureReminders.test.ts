@@ -157,6 +157,22 @@ describe('actions', () => {
   });
 });
 
+describe('getScheduledCaptureReminders', () => {
+  test('gives the time of each reminding capture by id', async () => {
+    const { app, capture } = await createAppWithCapture();
+    await app.addTextCapture('the gate code is 4417');
+    expect(await app.services.reminders.getScheduledCaptureReminders()).toEqual({
+      [capture.id]: NINE_TOMORROW,
+    });
+  });
+
+  test('omits a reminder that was handed over to a task', async () => {
+    const { app, capture } = await createAppWithCapture();
+    await app.services.suggestions.acceptSuggestions([capture.id]);
+    expect(await app.services.reminders.getScheduledCaptureReminders()).toEqual({});
+  });
+});
+
 describe('getScheduledReminder', () => {
   test('gives the time of a reminder that is set', async () => {
     const { app, capture } = await createAppWithCapture();
