@@ -1,0 +1,55 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { getInboxRow } from './support/inboxPage';
+
+const ROW_COUNT = 16;
+
+test.beforeEach(({ app }) => app.launchApp());
+
+async function scrollToOldestRow(page: Page, phone: Locator) {
+  const oldestRow = getInboxRow(phone, /^note 0$/);
+  await phone.getByRole('tabpanel', { name: 'Inbox' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(oldestRow).toBeInViewport({ ratio: 0.9, timeout: 250 });
+  }).toPass();
+  return oldestRow;
+}
+
+test('the buttons of a recycled row act on the capture that it shows', async ({
+  app,
+  page,
+  phone,
+}) => {
+  for (let index = 0; index < ROW_COUNT; index++) await app.addTextCapture(`note ${index}`);
+  await app.restartApp();
+
+  await getButton(await scrollToOldestRow(page, phone), 'Make Memory').click();
+
+  await expect(phone.getByRole('status')).toContainText('Made a Memory');
+  const { items } = await app.runWithServices(({ memories }) => memories.listMemories(null));
+  expect(items).toMatchObject([{ title: 'Note 0' }]);
+});
+
+test('a recycled row does not keep the playback of its previous recording', async ({
+  app,
+  page,
+  phone,
+}) => {
+  for (let index = 0; index < ROW_COUNT; index++) {
+    await app.addVoiceCapture(index === ROW_COUNT - 1 ? 60_000 : 1000, {
+      transcript: `note ${index}`,
+    });
+  }
+  const newestRow = getInboxRow(phone, `note ${ROW_COUNT - 1}`);
+  await newestRow.getByRole('slider').click();
+  await getButton(newestRow, 'Play').click();
+  await expect(getButton(newestRow, 'Pause')).toBeVisible();
+
+  await scrollToOldestRow(page, phone);
+
+  await expect(getButton(phone, 'Pause')).toHaveCount(0);
+  await expect(phone.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
+});
