@@ -1,7 +1,15 @@
 // What the runner and its child process exchange.
 
 /** `migration` is first, so that each new library begins with an interrupted first launch. */
-export const OPERATION_NAMES = ['migration', 'save', 'outbox', 'sort', 'purge', 'restore'] as const;
+export const OPERATION_NAMES = [
+  'migration',
+  'save',
+  'outbox',
+  'sort',
+  'purge',
+  'backup',
+  'restore',
+] as const;
 export type OperationName = (typeof OPERATION_NAMES)[number];
 
 /** `copy` is a copy or a replacement of the whole database. */

@@ -11,7 +11,7 @@ test('a kill inside each operation loses nothing', async () => {
 
   expect(results.flatMap((result) => result.problems)).toEqual([]);
   expect(results.flatMap((result) => result.operation ?? [])).toEqual(OPERATION_NAMES);
-  expect(formatReport(results)).toMatch(/\n6 kills, 0 lost$/);
+  expect(formatReport(results)).toMatch(/\n7 kills, 0 lost$/);
 });
 
 test('a full disk during each operation loses nothing', async () => {

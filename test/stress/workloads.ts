@@ -112,6 +112,29 @@ async function purgeTrash(session: ChildSession) {
   await session.runOperation(getPurgeChanges(session), trash.emptyTrash);
 }
 
+/** Saves a capture while the second connection takes the snapshot. */
+async function backUpWhileSaving(session: ChildSession) {
+  const { backup, intake } = await session.openServices();
+  const { databaseDriver } = session.platform;
+  const { openSecondaryConnection } = databaseDriver;
+  await addCapture(session, ['voice']);
+  const id = generateCaptureId(session, ['text']);
+  databaseDriver.openSecondaryConnection = async () => {
+    databaseDriver.openSecondaryConnection = openSecondaryConnection;
+    const connection = await openSecondaryConnection();
+    return {
+      ...connection,
+      async copyToFile(filePath) {
+        await Promise.all([
+          intake.saveCapture({ ...buildCaptureFields(id), source: 'app' }),
+          connection.copyToFile(filePath),
+        ]);
+      },
+    };
+  };
+  await session.runOperation({ [id]: 'inbox' }, backup.saveBackupFile);
+}
+
 function changeSetting(session: ChildSession) {
   const value = session.random.drawInteger(1, 10_000);
   return session.runPreparation({ [SETTING_KEY]: String(value) }, async () => {
@@ -156,5 +179,6 @@ export const WORKLOADS: Record<OperationName, Workload> = {
   outbox: { runIteration: drainOutbox, writeCount: 40 },
   sort: { runIteration: sortCapture, writeCount: 60 },
   purge: { runIteration: purgeTrash, writeCount: 40 },
+  backup: { runIteration: backUpWhileSaving, writeCount: 80 },
   restore: { runIteration: restoreBackup, writeCount: 180 },
 };
