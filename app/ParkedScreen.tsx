@@ -32,12 +32,13 @@ export function ParkedScreen({ navigation }: RootScreenProps<'Parked'>): ReactNo
 
   function renderRow(item: ParkableItem): ReactElement {
     const { id, type } = item;
+    const { name, icon } = ITEM_TYPE_DISPLAY[type];
     const title = getItemTitle(item);
     return (
       <ListRow
         title={title}
-        meta={formatTimestamp(item.createdAt)}
-        icon={ITEM_TYPE_DISPLAY[type].icon}
+        subtitle={`${name} · ${formatTimestamp(item.createdAt)}`}
+        icon={icon}
         iconTone="neutral"
         footer={
           !selection.isSelecting && (

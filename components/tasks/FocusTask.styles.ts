@@ -5,7 +5,6 @@ export const useStyles = defineStyles(() => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
   },
   heading: { gap: SPACING.sm },
   stepRow: { flexDirection: 'row', alignItems: 'center', marginStart: -SPACING.md - SPACING.xxs },

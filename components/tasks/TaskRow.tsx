@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ListRow, StyledText } from '@/components/ui';
 import type { SelectableRowProps } from '@/hooks/useSelection';
@@ -43,12 +42,10 @@ export function TaskRow({ task, isOverdue, ...selectableProps }: TaskRowProps): 
       footer={
         isOverdue &&
         !isSelecting && (
-          <View style={styles.rescheduleChips}>
-            <RescheduleChips
-              subject={task.title}
-              onSelect={(target) => void rescheduleTasks([task.id], target)}
-            />
-          </View>
+          <RescheduleChips
+            subject={task.title}
+            onSelect={(target) => void rescheduleTasks([task.id], target)}
+          />
         )
       }
       {...selectableProps}

@@ -10,7 +10,8 @@ export const useStyles = defineStyles((colors) => ({
   },
   pressedRow: { backgroundColor: colors.surfaceMuted },
   selectedRow: { backgroundColor: colors.brandSoft },
-  mainLine: { flexDirection: 'row', alignItems: 'center' },
+  // `leading` and `trailing` keep their position however many lines the text has.
+  mainLine: { flexDirection: 'row', alignItems: 'flex-start' },
   pressable: {
     flex: 1,
     minHeight: SIZE.touchTarget + SPACING.sm,
@@ -20,11 +21,12 @@ export const useStyles = defineStyles((colors) => ({
     paddingVertical: SPACING.md,
     outlineOffset: -2,
   },
-  afterLeading: { paddingStart: SPACING.xs },
+  afterLeading: { minHeight: SIZE.touchTarget, paddingStart: SPACING.sm },
   beforeTrailing: { paddingEnd: SPACING.xs },
   aboveFooter: { paddingBottom: SPACING.xxs },
-  leading: { paddingStart: SPACING.xs },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
+  // Centres a 48 px control on the column of round icons.
+  leading: { paddingStart: SPACING.md },
+  trailing: { flexDirection: 'row', paddingTop: SPACING.sm, paddingEnd: SPACING.xs },
   textColumn: { flex: 1, justifyContent: 'center', gap: SPACING.xxs },
   // With large text, `meta` moves under the title.
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
