@@ -16,7 +16,10 @@ export function HomePrompts(): ReactNode {
   const hasPrompt = useUiState((state) => state.homePromptRequests.length > 0);
 
   return (
-    <ScrollArea style={styles.container} contentContainerStyle={hasPrompt && styles.content}>
+    <ScrollArea
+      style={[styles.container, hasPrompt && styles.divider]}
+      contentContainerStyle={hasPrompt && styles.content}
+    >
       <BackupPrompt />
       <FreshStartPrompt />
       <ParkedReturnPrompt />

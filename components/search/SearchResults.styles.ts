@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { defineStyles, SIZE, SPACING } from '@/design';
 
-export const useStyles = defineStyles(() => ({
+export const useStyles = defineStyles((colors) => ({
   summary: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
@@ -9,6 +11,8 @@ export const useStyles = defineStyles(() => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
   },
   summaryText: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 }));

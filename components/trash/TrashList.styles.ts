@@ -1,5 +1,12 @@
+import { StyleSheet } from 'react-native';
+
 import { defineStyles, SPACING } from '@/design';
 
-export const useStyles = defineStyles(() => ({
-  note: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+export const useStyles = defineStyles((colors) => ({
+  note: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
 }));

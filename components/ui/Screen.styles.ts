@@ -7,12 +7,12 @@ export const useStyles = defineStyles((colors) => ({
   titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexShrink: 1, marginHorizontal: SPACING.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
-  body: { flex: 1 },
+  body: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.lg,
   },
   footer: {
     gap: SPACING.sm,

@@ -12,6 +12,6 @@ export const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
-  // Every row draws a divider above itself; this offset clips the first one.
-  rows: { marginTop: -StyleSheet.hairlineWidth },
+  // Every row draws its own divider; this offset clips those along the card's border.
+  rows: { marginVertical: -StyleSheet.hairlineWidth },
 }));
