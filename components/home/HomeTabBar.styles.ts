@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { defineStyles, RADIUS, SIZE, SPACING } from '@/design';
 
-export const INDICATOR_WIDTH = 76;
+/** The indicator's width before it is scaled to a tab. */
+export const INDICATOR_WIDTH = 88;
+export const INDICATOR_MARGIN = SPACING.md;
 
 export const useStyles = defineStyles((colors) => ({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },

@@ -5,27 +5,39 @@ import { Animated, type LayoutRectangle, View } from 'react-native';
 import { Icon, Touchable, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
 
-import { INDICATOR_WIDTH, useStyles } from './HomeTabBar.styles';
+import { INDICATOR_MARGIN, INDICATOR_WIDTH, useStyles } from './HomeTabBar.styles';
 
 const TAB_ICONS = new Map(
   Object.values(ITEM_TYPE_DISPLAY).map(({ listName, icon }) => [listName as string, icon]),
 );
 
+interface TabIndicatorProps extends Pick<MaterialTopTabBarProps, 'position'> {
+  tabLayouts: LayoutRectangle[];
+}
+
+/** Sized with `scaleX`, because the native driver cannot animate `width`. */
+function TabIndicator({ position, tabLayouts }: TabIndicatorProps): ReactNode {
+  const styles = useStyles();
+  const inputRange = tabLayouts.map((_, index) => index);
+  const translateX = position.interpolate({
+    inputRange,
+    outputRange: tabLayouts.map(({ x, width }) => x + (width - INDICATOR_WIDTH) / 2),
+  });
+  const scaleX = position.interpolate({
+    inputRange,
+    outputRange: tabLayouts.map(({ width }) => (width - 2 * INDICATOR_MARGIN) / INDICATOR_WIDTH),
+  });
+  return <Animated.View style={[styles.indicator, { transform: [{ translateX }, { scaleX }] }]} />;
+}
+
 /** Tabs are sized by their labels, so that large text wraps under the icon and is never cut. */
 export function HomeTabBar({ state, navigation, position }: MaterialTopTabBarProps): ReactNode {
   const styles = useStyles();
-  const [indicatorOffsets, setIndicatorOffsets] = useState<Record<string, number>>({});
-  const isMeasured = state.routes.every((route) => route.key in indicatorOffsets);
-  const translateX = position.interpolate({
-    inputRange: state.routes.map((_, index) => index),
-    outputRange: state.routes.map((route) => indicatorOffsets[route.key] ?? 0),
-  });
+  const [tabLayouts, setTabLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const measuredLayouts = state.routes.flatMap((route) => tabLayouts[route.key] ?? []);
 
-  function handleTabLayout(routeKey: string, { x, width }: LayoutRectangle): void {
-    setIndicatorOffsets((offsets) => ({
-      ...offsets,
-      [routeKey]: x + (width - INDICATOR_WIDTH) / 2,
-    }));
+  function handleTabLayout(routeKey: string, layout: LayoutRectangle): void {
+    setTabLayouts((layouts) => ({ ...layouts, [routeKey]: layout }));
   }
 
   return (
@@ -53,7 +65,9 @@ export function HomeTabBar({ state, navigation, position }: MaterialTopTabBarPro
           );
         })}
       </View>
-      {isMeasured && <Animated.View style={[styles.indicator, { transform: [{ translateX }] }]} />}
+      {measuredLayouts.length === state.routes.length && (
+        <TabIndicator position={position} tabLayouts={measuredLayouts} />
+      )}
     </View>
   );
 }
