@@ -88,9 +88,10 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
-        variant="tonal"
+        variant="primary"
         iconSize="md"
         diameter={PLAY_BUTTON_SIZE}
+        style={styles.playButton}
         onPress={isPlaying ? () => setIsPaused(true) : startPlayback}
       />
       <View style={styles.seekBar}>

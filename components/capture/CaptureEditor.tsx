@@ -92,6 +92,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
       <SortStatusBadge capture={capture} status={analysis.sortStatus} />
       <ProposalCard
         analysis={analysis}
+        isPrimary
         onAccept={() => runAfterSave(() => actions.acceptSuggestion(id))}
         onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
         onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}

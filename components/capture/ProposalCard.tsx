@@ -11,6 +11,8 @@ import { formatDuplicateNote, formatSuggestion } from './suggestionSummary';
 
 interface ProposalCardProps {
   analysis: CaptureAnalysis;
+  /** Draws Accept or Merge as the screen's main action. */
+  isPrimary?: boolean;
   onAccept(): void;
   onMerge(taskId: string): void;
   onReview?(): void;
@@ -19,6 +21,7 @@ interface ProposalCardProps {
 /** The task that a capture repeats, or else each item that is suggested for it. */
 export function ProposalCard({
   analysis,
+  isPrimary = false,
   onAccept,
   onMerge,
   onReview,
@@ -54,7 +57,7 @@ export function ProposalCard({
         <Button
           label={duplicate ? 'Merge' : 'Accept'}
           size="small"
-          variant="tonal"
+          variant={isPrimary ? 'primary' : 'tonal'}
           onPress={duplicate ? () => onMerge(duplicate.task.id) : onAccept}
         />
       </View>

@@ -60,7 +60,7 @@ export function ParkedReturnPrompt(): ReactNode {
           />
           <Button
             label="Keep"
-            variant="tonal"
+
             size="small"
             onPress={() => unparkItems([item.id])}
           />

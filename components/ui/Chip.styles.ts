@@ -26,6 +26,7 @@ export const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.surface,
   },
+  togglePill: { borderColor: colors.brandBorder },
   selectedPill: { borderColor: colors.brand, backgroundColor: colors.brand },
   label: { flexShrink: 1, minWidth: 0 },
   wrappingRow: {

@@ -30,6 +30,8 @@ export function Chip({
   ...touchableProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isToggle = isSelected !== undefined;
+  const labelColor = isToggle ? 'brandText' : 'text';
   const detailColor = isSelected ? 'onBrand' : 'textSecondary';
   const countText = count === undefined ? null : formatCount(count);
 
@@ -40,11 +42,11 @@ export function Chip({
       {...getToggleStateProps(isSelected)}
       {...touchableProps}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View style={[styles.pill, isToggle && styles.togglePill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size="sm" color={isSelected ? 'onBrand' : 'brandText'} />}
         <StyledText
           variant="captionStrong"
-          color={isSelected ? 'onBrand' : 'text'}
+          color={isSelected ? 'onBrand' : labelColor}
           style={styles.label}
         >
           {label}
