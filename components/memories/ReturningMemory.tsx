@@ -39,7 +39,7 @@ function ReturningMemoryCard({ memory }: { memory: Memory }): ReactNode {
     <View role="group" aria-label="Remember this?" style={styles.cell}>
       <Card style={styles.card}>
         <View style={styles.heading}>
-          <Icon name="sparkles" size="sm" color="brandText" />
+          <Icon name="time-outline" size="sm" color="brandText" />
           <StyledText variant="captionStrong" color="brandText" style={styles.headingText}>
             Remember this?
           </StyledText>

@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button, Icon, type IconName, SettingsRow, Sheet, StyledText } from '@/components/ui';
 import { type QuickAccessControl, useQuickAccess } from '@/hooks/useQuickAccess';
 import { useRunAction } from '@/hooks/useRunAction';
+
+import { useStyles } from './QuickAccessRow.styles';
 
 interface ControlDisplay {
   icon: IconName;
@@ -46,6 +49,7 @@ const CONTROL_DISPLAYS: Record<QuickAccessControl, ControlDisplay> = {
 
 /** Adds the tile or a widget in one tap, or shows how where Android has no prompt for it. */
 export function QuickAccessRow({ control }: { control: QuickAccessControl }): ReactNode {
+  const styles = useStyles();
   const { manualSteps, ...rowContent } = CONTROL_DISPLAYS[control];
   const { isAdded, showAddPrompt } = useQuickAccess(control);
   const runAction = useRunAction();
@@ -77,7 +81,12 @@ export function QuickAccessRow({ control }: { control: QuickAccessControl }): Re
         onClose={closeSteps}
       >
         {manualSteps.map((step, index) => (
-          <StyledText key={step}>{`${index + 1}. ${step}`}</StyledText>
+          <View key={step} style={styles.step}>
+            <StyledText variant="bodyStrong" color="brandText" style={styles.stepNumber}>
+              {index + 1}
+            </StyledText>
+            <StyledText style={styles.stepText}>{step}</StyledText>
+          </View>
         ))}
       </Sheet>
     </>

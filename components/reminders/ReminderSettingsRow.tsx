@@ -13,7 +13,7 @@ export function ReminderSettingsRow(): ReactNode {
       icon={hasProblem ? 'alert-circle-outline' : 'notifications-outline'}
       title="Reminders"
       value={hasProblem ? 'Needs a look' : undefined}
-      description="Nudges, quiet hours, daily note"
+      description={hasProblem ? undefined : 'Nudges, quiet hours, daily note'}
       onPress={() => navigation.navigate('ReminderSettings')}
     />
   );

@@ -82,6 +82,8 @@ export function AiConnectionCard(): ReactNode {
               onPress={() => void form.deleteStoredKey()}
             />
           )}
+        </View>
+        <View>
           <TextField label="Model" placeholder="Model name" {...getFieldProps('model')} />
           <Button
             label="List models"

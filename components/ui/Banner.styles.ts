@@ -9,7 +9,7 @@ export const useStyles = defineStyles(() => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: SPACING.xs,
-    marginTop: -SPACING.md,
+    marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.xs,
   },

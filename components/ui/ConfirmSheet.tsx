@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from './Button';
+import { useStyles } from './ConfirmSheet.styles';
 import { Sheet } from './Sheet';
 import { StyledText } from './StyledText';
 
@@ -26,6 +27,8 @@ export function ConfirmSheet({
   isDestructive = false,
   onConfirm,
 }: ConfirmSheetProps): ReactNode {
+  const styles = useStyles();
+
   function handleConfirm(): void {
     onConfirm();
     onClose();
@@ -48,7 +51,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <StyledText variant="headline" headingLevel={1}>
+      <StyledText variant="title" headingLevel={1} style={styles.title}>
         {title}
       </StyledText>
       <StyledText color="textSecondary">{message}</StyledText>
