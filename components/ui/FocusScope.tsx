@@ -1,33 +1,31 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type FocusEvent, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
 
 interface FocusScopeProps extends ViewProps {
   isActive: boolean;
+  /** False for a page of a pager, where focus stays on the control that changed the page. */
+  restoresFocus?: boolean;
 }
 
 /**
  * While inactive, hides its content from screen readers and from keyboard focus. On becoming active
  * again, it returns focus to the control that last had it.
  */
-export function FocusScope({ isActive, ...viewProps }: FocusScopeProps): ReactNode {
-  const lastFocusedRef = useRef<FocusEvent['target'] | null>(null);
-  const wasActiveRef = useRef(isActive);
-
-  useEffect(() => {
-    const lastFocused = lastFocusedRef.current;
-    const isReactivated = isActive && !wasActiveRef.current;
-    wasActiveRef.current = isActive;
-    if (isReactivated && typeof lastFocused === 'object') lastFocused?.focus();
-  }, [isActive]);
-
+export function FocusScope({
+  isActive,
+  restoresFocus = true,
+  children,
+  ...viewProps
+}: FocusScopeProps): ReactNode {
+  const { FocusGuard } = useServices().platform.hardwareKeyboard;
   return (
-    <View
-      onFocus={(event) => {
-        lastFocusedRef.current = event.target;
-      }}
-      {...getInertProps(!isActive)}
-      {...viewProps}
-    />
+    // Not collapsable, so that on Android this view is the parent of the guard and the children.
+    <View aria-hidden={!isActive} collapsable={false} {...viewProps}>
+      <FocusGuard isActive={isActive} restoresFocus={restoresFocus} />
+      {children}
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   type GestureResponderEvent,
-  type KeyDownEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -45,20 +44,12 @@ export function Touchable({
     else onPress?.();
   }
 
-  // `Pressable` handles Space only for the button role.
-  function handleKeyDown(event: KeyDownEvent): void {
-    if (role === 'button' || isDisabled || event.nativeEvent.key !== ' ') return;
-    event.preventDefault();
-    onPress?.();
-  }
-
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
       onPress={handlePress}
       onLongPress={onLongPress && (() => onLongPress())}
-      onKeyDown={handleKeyDown}
       accessibilityActions={onLongPress && [{ name: 'longpress' }]}
       onAccessibilityAction={onLongPress && (() => onLongPress())}
       unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}

@@ -1,6 +1,24 @@
 import type { HardwareKeyboard } from '@/types/hardwareKeyboard';
 
+import { BrowserFocusGuard } from './BrowserFocusGuard';
+
+const NON_BUTTON_SELECTOR = ['checkbox', 'link', 'radio', 'switch', 'tab']
+  .map((role) => `div[role="${role}"]`)
+  .join();
+
+/** On Android, Space presses any control. In React Native for Web, it presses only buttons. */
+function pressControlOnSpace(event: KeyboardEvent): void {
+  const { key, repeat, target } = event;
+  if (key !== ' ' || !(target instanceof HTMLElement) || !target.matches(NON_BUTTON_SELECTOR)) {
+    return;
+  }
+  event.preventDefault();
+  if (!repeat) target.click();
+}
+
 export function createBrowserHardwareKeyboard(): HardwareKeyboard {
+  window.addEventListener('keydown', pressControlOnSpace, { capture: true });
+
   return {
     addSubmitListener(listener) {
       function handleKeyDown(event: KeyboardEvent): void {
@@ -13,5 +31,6 @@ export function createBrowserHardwareKeyboard(): HardwareKeyboard {
       window.addEventListener('keydown', handleKeyDown, { capture: true });
       return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
     },
+    FocusGuard: BrowserFocusGuard,
   };
 }

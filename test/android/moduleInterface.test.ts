@@ -8,6 +8,7 @@ import {
   kotlinDeclarations,
   kotlinSources,
   MODULE_DIRECTORY,
+  PROJECT_DIRECTORY,
   readText,
 } from './nativeSources';
 
@@ -50,6 +51,13 @@ describe('the TypeScript interface and the Kotlin module', () => {
   ])('%s the same events', (_verb, kotlinEvents) => {
     expect(kotlinEvents).toEqual(
       extractNames(typescript, /type OhAlsoEvents = \{(.+?)\n\};/gs, /(\w+)\(/g),
+    );
+  });
+
+  test('have the same view props', () => {
+    const types = readText(PROJECT_DIRECTORY, 'types/hardwareKeyboard.ts');
+    expect(extractMatches(kotlin, / Prop\("(\w+)"\)/g).sort()).toEqual(
+      extractNames(types, /interface FocusGuardProps \{(.+?)\}/gs, /(\w+): boolean/g),
     );
   });
 
@@ -102,7 +110,8 @@ describe('the Kotlin sources', () => {
     const missingImports = kotlinSources.flatMap((source) => {
       const [packageName] = extractMatches(source, /^package (.+)$/gm);
       const code = source.replace(/\/\*\*.*?\*\/|"(?:\\.|[^"\\\n])*"|\/\/[^\n]*/gs, '');
-      return extractMatches(code, /(?<![.\w])(\w+)/g)
+      // `View(Name::class)` is a function of the module definition, not Android's class.
+      return extractMatches(code, /(?<![.\w])(?!View\(\w+::class)(\w+)/g)
         .filter((name) => importedNames.has(name) && !moduleNames.has(`${packageName}.${name}`))
         .filter((name) => !new RegExp(`^import .*\\b${name}$`, 'm').test(source));
     });

@@ -279,14 +279,22 @@ describe('the launcher shortcuts', () => {
 });
 
 describe('the main activity', () => {
+  const readMainActivity = () =>
+    readText(appSourceDirectory, 'java/com/ohalso/app/MainActivity.kt');
+
   test('passes key events to a function that the module declares', () => {
-    const source = readText(appSourceDirectory, 'java/com/ohalso/app/MainActivity.kt');
-    const [call] = extractMatches(source, /fun dispatchKeyEvent\(.+ =\s+([\w.]+)\.(\w+)\(/g);
-    const [objectName, functionName] = call!.split('/');
+    const pattern = /fun dispatchKeyEvent\(.+ =\s+([\w.]+)\.(\w+)\(this, event\)/g;
+    const [objectName, functionName] = extractMatches(readMainActivity(), pattern)[0]!.split('/');
     const objectPath = `java/${objectName!.replaceAll('.', '/')}.kt`;
     expect(readText(MODULE_SOURCE_DIRECTORY, objectPath)).toContain(
-      `fun ${functionName}(event: KeyEvent): Boolean`,
+      `fun ${functionName}(activity: Activity, event: KeyEvent): Boolean`,
     );
+  });
+
+  test('installs the focus ring with a function that the module declares', () => {
+    const pattern = /super\.onAttachedToWindow\(\)\s+([\w.]+)\(this\)/g;
+    const [functionName] = extractMatches(readMainActivity(), pattern);
+    expect(kotlinDeclarations).toContain(functionName);
   });
 });
 

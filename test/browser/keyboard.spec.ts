@@ -98,6 +98,18 @@ test('Sort one at a time keeps the focus from card to card', async ({ app, page,
   await expect(phone.getByText('Inbox clear')).toBeVisible();
 });
 
+test('Tab reaches no control behind a sheet', async ({ app, page, phone }) => {
+  await app.launchApp();
+  await activateByKeyboard(getButton(phone, 'Settings'));
+  await activateByKeyboard(getButton(phone, /^Trash retention/));
+  await expect(getButton(phone, /^Trash retention/)).toHaveCount(0);
+  await getButton(phone, 'Close').focus();
+
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(phone.locator(':focus')).toHaveCount(0);
+});
+
 test('a setting is chosen by keyboard', async ({ app, phone }) => {
   await app.launchApp();
   await activateByKeyboard(getButton(phone, 'Settings'));

@@ -39,7 +39,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     permissions,
     lifecycle: createFakeLifecycle(),
     backButton: { addListener: () => () => {} },
-    hardwareKeyboard: { addSubmitListener: () => () => {} },
+    hardwareKeyboard: { addSubmitListener: () => () => {}, FocusGuard: () => null },
     device: {
       model: 'Test phone',
       appVersion: '1.0.0',
