@@ -18,6 +18,7 @@ export function publishOutboxEntry(fields: Partial<OutboxEntry>) {
 }
 
 export const ohAlsoModule = createNativeModule({
+  resetTimeZoneCache() {},
   recoverCaptures: async () => {},
   beginRecording: async (_id) => true,
   signalRecordingStarted: async () => {},
