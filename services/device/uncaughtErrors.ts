@@ -13,3 +13,25 @@ export function registerUncaughtErrorHandler(loadServices: LoadServices): void {
     ]).then(callDefaultHandler, callDefaultHandler);
   });
 }
+
+interface RejectionTracking {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+}
+
+/** Writes unhandled promise rejections to the crash log. The app keeps running. */
+export function registerRejectionHandler(loadServices: LoadServices): void {
+  // Hermes has one tracker, which React Native gives to LogBox in a development build.
+  if (__DEV__) return;
+  (HermesInternal as RejectionTracking).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled(_id, reason) {
+      loadServices()
+        .then(({ crashLog }) => crashLog.reportError('unhandledRejection', reason))
+        // `loadServices` logs its own failure. Left unhandled, it would call this function again.
+        .catch(() => undefined);
+    },
+  });
+}
