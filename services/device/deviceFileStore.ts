@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { OhAlso } from '@/modules/ohalso';
 import type { FileStore } from '@/types/files';
 
 /** `Paths.document` is Android's `filesDir`, which the Kotlin module also uses. */
@@ -54,14 +55,9 @@ export function createDeviceFileStore(): FileStore {
       resolveFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
     copyFile: async (sourcePath, destinationPath) =>
       resolveFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
-    async deleteFile(filePath) {
-      const file = resolveFile(filePath);
-      if (file.exists) file.delete();
-    },
-    async deleteDirectory(directoryPath) {
-      const directory = new Directory(Paths.document, directoryPath);
-      if (directory.exists) directory.delete();
-    },
+    // expo-file-system deletes synchronously, which would block the JavaScript thread.
+    deleteFile: (filePath) => OhAlso.deleteFile(filePath),
+    deleteDirectory: (directoryPath) => OhAlso.deleteDirectory(directoryPath),
     computeMd5: async (filePath) => resolveFile(filePath).digest('MD5'),
     getFileUri: async (filePath) => resolveFile(filePath).uri,
   };

@@ -1,10 +1,12 @@
 // The app's own Kotlin module.
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import type { OhAlso, OutboxEntry } from '@/modules/ohalso';
 import { OUTBOX_DIRECTORY, OUTBOX_ENTRY_EXTENSION } from '@/modules/ohalso/constants';
 
-import { writeNativeFile } from './fileSystem';
+import { filesDirectory, writeNativeFile } from './fileSystem';
 import { createNativeModule } from './nativeModule';
 
 export const RECORDING_DURATION_SEC = 42;
@@ -19,6 +21,8 @@ export function publishOutboxEntry(fields: Partial<OutboxEntry>) {
 
 export const ohAlsoModule = createNativeModule({
   resetTimeZoneCache() {},
+  deleteFile: (path) => rm(join(filesDirectory, path), { force: true }),
+  deleteDirectory: (path) => rm(join(filesDirectory, path), { recursive: true, force: true }),
   recoverCaptures: async () => {},
   beginRecording: async (_id) => true,
   signalRecordingStarted: async () => {},
