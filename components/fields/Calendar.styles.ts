@@ -7,9 +7,11 @@ export const useStyles = defineStyles((colors) => ({
   // As tall as the longest month, so the header's buttons stay under the finger between months.
   calendar: {
     minHeight: SIZE.touchTarget + WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * SIZE.touchTarget,
-    marginHorizontal: -SPACING.md,
+    // Cancels the sheet's padding.
+    marginHorizontal: -SPACING.lg,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
+  header: { paddingHorizontal: SPACING.xs },
   weekdays: { minHeight: WEEKDAYS_HEIGHT },
   label: { flex: 1 },
   cell: { flex: 1, minHeight: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
