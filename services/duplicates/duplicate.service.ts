@@ -3,7 +3,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
-import { selectKnownTerms } from '@/services/search/search.repository';
+import { selectKnownTerms } from '@/services/search/vocabulary.repository';
 import { findProposal } from '@/services/sorting/proposal.repository';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';

@@ -61,6 +61,19 @@ export async function findItems(reader: SqlExecutor, ids: readonly string[]): Pr
   return [...new Set(ids)].flatMap((id) => itemsById.get(id) ?? []);
 }
 
+/** As `findItems`, but reads only the tables that `references` name. */
+export async function findReferencedItems(
+  reader: SqlExecutor,
+  references: readonly Pick<Item, 'id' | 'type'>[],
+): Promise<Item[]> {
+  const itemsById = new Map<string, Item>();
+  for (const type of ITEM_TYPES) {
+    const ids = references.flatMap((reference) => (reference.type === type ? reference.id : []));
+    for (const item of await findItemsOfType(reader, type, ids)) itemsById.set(item.id, item);
+  }
+  return references.flatMap(({ id }) => itemsById.get(id) ?? []);
+}
+
 /** Tasks and memories created from the given captures, including those in Trash. */
 export async function findItemsByCaptureIds(
   reader: SqlExecutor,

@@ -1,36 +1,20 @@
 import type { SqlExecutor } from '@/types/database';
 
-import {
-  MAX_EXPANSION_COUNT,
-  selectKnownTerms,
-  selectTermsContaining,
-  selectTermsWithPrefix,
-} from './search.repository';
-import { generateInflections, generateTypoVariants } from './termVariants';
 import { containsCjk, extractTerms } from './tokenizer';
+import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
 
 const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
 /** Matches the `prefix` option of `search_index`. */
 const MAX_INDEXED_PREFIX_LENGTH = 3;
 
-/** One word or phrase of the query, with its FTS5 expressions. */
-export interface QueryClause {
+/** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
+export interface QueryClause extends WordUsage {
   /** Adjacent terms. The last one also matches as a prefix. */
   terms: string[];
   exactExpression: string;
   prefixExpression: string;
 }
-
-/** Vocabulary terms that stand in for a one-term clause. */
-export interface ClauseVariants {
-  inflections: string[];
-  corrections: string[];
-  /** Terms that contain the clause. */
-  superstrings: string[];
-}
-
-export const NO_VARIANTS: ClauseVariants = { inflections: [], corrections: [], superstrings: [] };
 
 /** Terms contain no quotes, so a quoted term is never FTS5 syntax. */
 export function quoteTerm(term: string): string {
@@ -57,49 +41,41 @@ function splitQuery(query: string): string[][] {
     .slice(0, MAX_CLAUSE_COUNT);
 }
 
-async function buildPrefixExpression(reader: SqlExecutor, terms: string[]): Promise<string> {
-  const nativeExpression = `${quoteTerm(terms.join(' '))}*`;
-  const lastTerm = terms.at(-1) ?? '';
-  if (lastTerm.length <= MAX_INDEXED_PREFIX_LENGTH) return nativeExpression;
+function getLastTerm(terms: string[]): string {
+  return terms.at(-1) ?? '';
+}
 
+export function hasAllCompletions({ completions }: Pick<WordUsage, 'completions'>): boolean {
+  return completions.length < MAX_EXPANSION_COUNT;
+}
+
+function buildClausePrefixExpression(terms: string[], completions: string[]): string {
+  const lastTerm = getLastTerm(terms);
+  if (lastTerm.length <= MAX_INDEXED_PREFIX_LENGTH || !hasAllCompletions({ completions })) {
+    return `${quoteTerm(terms.join(' '))}*`;
+  }
   // FTS5 reads every match of an unindexed prefix, whereas an OR of terms stops at the LIMIT.
-  const completions = await selectTermsWithPrefix(reader, lastTerm);
-  if (completions.length === MAX_EXPANSION_COUNT) return nativeExpression;
-  const phrases = [lastTerm, ...completions].map((term) => [...terms.slice(0, -1), term].join(' '));
+  const lastTerms = completions.length > 0 ? completions : [lastTerm];
+  const phrases = lastTerms.map((term) => [...terms.slice(0, -1), term].join(' '));
   return joinExpressions(phrases.map(quoteTerm), 'OR');
 }
 
 export async function parseQuery(reader: SqlExecutor, query: string): Promise<QueryClause[]> {
-  const clauses: QueryClause[] = [];
-  for (const terms of splitQuery(query)) {
-    clauses.push({
+  const phrases = splitQuery(query);
+  const usageByWord = await selectWordUsage(reader, phrases.map(getLastTerm));
+  return phrases.map((terms) => {
+    const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
+    return {
       terms,
+      completions,
+      sampleCount,
       exactExpression: quoteTerm(terms.join(' ')),
-      prefixExpression: await buildPrefixExpression(reader, terms),
-    });
-  }
-  return clauses;
+      prefixExpression: buildClausePrefixExpression(terms, completions),
+    };
+  });
 }
 
-export async function loadClauseVariants(
-  reader: SqlExecutor,
-  { terms }: QueryClause,
-): Promise<ClauseVariants> {
-  const [queryTerm] = terms;
-  if (!queryTerm || terms.length > 1) return NO_VARIANTS;
-
-  const [inflections = [], corrections = []] = await selectKnownTerms(reader, [
-    generateInflections(queryTerm),
-    generateTypoVariants(queryTerm),
-  ]);
-  const isPrefixMatch = (term: string): boolean => term.startsWith(queryTerm);
-  return {
-    inflections: inflections.filter((term) => !isPrefixMatch(term)),
-    corrections: corrections.filter((term) => !isPrefixMatch(term) && !inflections.includes(term)),
-    superstrings: await selectTermsContaining(reader, queryTerm),
-  };
-}
-
-export function listVariants({ inflections, corrections, superstrings }: ClauseVariants): string[] {
-  return [...inflections, ...corrections, ...superstrings];
+/** The clause's term, or null for a phrase. */
+export function getClauseWord({ terms }: QueryClause): string | null {
+  return terms.length === 1 ? getLastTerm(terms) : null;
 }

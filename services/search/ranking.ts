@@ -1,121 +1,76 @@
-import type { SqlExecutor } from '@/types/database';
-
+import type { ExpandedClause } from './clauseVariants';
+import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
-  type ClauseVariants,
-  joinExpressions,
-  listVariants,
-  type QueryClause,
-  quoteTerm,
-} from './queryClauses';
-import { countMatches, type IndexTable } from './search.repository';
-import { containsCjk } from './tokenizer';
+  buildApproximateStages,
+  buildExactExpression,
+  buildPrefixExpression,
+  restrictToTitle,
+} from './matchExpressions';
+import { mergeMatches, type RankedMatch, runStages } from './matchLists';
+import { getClauseWord, hasAllCompletions, type QueryClause } from './queryClauses';
+import type { SearchScope } from './search.repository';
 
-const MAX_SUBSET_COUNT = 20;
-/** Matches are counted up to this value to tell rare words from common ones. */
-const MAX_COUNTED_MATCHES = 20;
-/** A correction in few items identifies them, so it ranks first. Each bound is one stage. */
-const CORRECTION_MATCH_BOUNDS = [4, 10, MAX_COUNTED_MATCHES];
-
-export type ExpandedClause = QueryClause & ClauseVariants;
-
-function matchEveryClause<Clause>(
-  clauses: Clause[],
-  getExpression: (clause: Clause) => string,
-): string {
-  return joinExpressions(clauses.map(getExpression), 'AND');
+/** The clause of a query that is one word. */
+function getOnlyWordClause<Clause extends QueryClause>(clauses: Clause[]): Clause | null {
+  const [clause] = clauses;
+  return clause && clauses.length === 1 && getClauseWord(clause) ? clause : null;
 }
 
-function matchPrefixOrVariants(clause: QueryClause, variants: string[]): string {
-  return joinExpressions([clause.prefixExpression, ...variants.map(quoteTerm)], 'OR');
+/** The last of `stages` must match all that the others do, and all of `rankedMatches`. */
+async function appendNestedStages(
+  scope: SearchScope,
+  rankedMatches: RankedMatch[],
+  stages: string[],
+  limit: number,
+): Promise<RankedMatch[]> {
+  // Several words rarely occur together, and one new match needs no ranking.
+  const probeLimit = rankedMatches.length + 2;
+  const probedMatches = await runStages(scope, stages.slice(-1), probeLimit);
+  const needsRanking = probedMatches.length === probeLimit;
+  return mergeMatches(
+    rankedMatches,
+    needsRanking ? await runStages(scope, stages, limit) : probedMatches,
+  );
 }
 
-function matchApproximately(clause: ExpandedClause): string {
-  const alternatives = [matchPrefixOrVariants(clause, listVariants(clause))];
-  if (containsCjk(clause.exactExpression)) {
-    // A CJK run can hold several words, which may be in another order in the item.
-    alternatives.push(joinExpressions(clause.terms.map(quoteTerm), 'AND'));
-  }
-  return joinExpressions(alternatives, 'OR');
-}
-
-/** The FTS5 expression for items in which every clause starts a word. */
-export function buildLiteralExpression(clauses: QueryClause[]): string {
-  return matchEveryClause(clauses, (clause) => clause.prefixExpression);
-}
-
-/** Subsets of the literal matches, best rank first. */
-export function buildLiteralStages(clauses: QueryClause[]): string[] {
-  const exact = matchEveryClause(clauses, (clause) => clause.exactExpression);
-  return [
-    `title : (${exact})`,
+/** Items in which every clause starts a word: whole words first, and titles first among each. */
+export async function findLiteralMatches(
+  scope: SearchScope,
+  clauses: QueryClause[],
+  limit: number,
+): Promise<RankedMatch[]> {
+  const exact = buildExactExpression(clauses);
+  const prefix = buildPrefixExpression(clauses);
+  const stages = [
+    restrictToTitle(exact),
     `{title body} : (${exact})`,
-    `title : (${buildLiteralExpression(clauses)})`,
+    restrictToTitle(prefix),
+    prefix,
   ];
+  if (clauses.length > 1) return appendNestedStages(scope, [], stages, limit);
+
+  let matches = await runStages(scope, stages, limit);
+  const clause = getOnlyWordClause(clauses);
+  if (!clause) return matches;
+  matches = await promoteKeywordMatches(scope, matches, restrictToTitle(exact), clause.terms);
+  if (prefix === exact || !hasAllCompletions(clause)) return matches;
+  return promoteKeywordMatches(scope, matches, restrictToTitle(prefix), clause.completions);
 }
 
-/** The FTS5 expression for items that match every clause, literally or by a variant. */
-export function buildApproximateExpression(clauses: ExpandedClause[]): string {
-  return matchEveryClause(clauses, matchApproximately);
-}
-
-/** Subsets of the approximate matches: inflections, then corrections by rarity; titles first. */
-export async function loadApproximateStages(
-  reader: SqlExecutor,
+/** Appends the items that need another ending, a correction or a longer word to match. */
+export async function appendApproximateMatches(
+  scope: SearchScope,
+  literalMatches: RankedMatch[],
   clauses: ExpandedClause[],
-  table: IndexTable,
-): Promise<string[]> {
-  const corrections = clauses.flatMap((clause) => clause.corrections);
-  const matchCounts = await countMatches(
-    reader,
-    corrections.map(quoteTerm),
-    MAX_COUNTED_MATCHES,
-    table,
-  );
-  const getMatchCount = (term: string): number => matchCounts[corrections.indexOf(term)] ?? 0;
-  const stages = [0, ...CORRECTION_MATCH_BOUNDS].map((bound) =>
-    matchEveryClause(clauses, (clause) => {
-      const rareCorrections = clause.corrections.filter((term) => getMatchCount(term) < bound);
-      return matchPrefixOrVariants(clause, [...clause.inflections, ...rareCorrections]);
-    }),
-  );
-  return [...stages, buildApproximateExpression(clauses)].flatMap((stage) => [
-    `title : (${stage})`,
-    stage,
-  ]);
-}
+  limit: number,
+): Promise<RankedMatch[]> {
+  const clause = getOnlyWordClause(clauses);
+  if (!clause)
+    return appendNestedStages(scope, literalMatches, buildApproximateStages(clauses), limit);
 
-/** The first `limit` subsets of `size` elements, in lexicographic order. */
-function listSubsets(elements: string[], size: number, limit: number): string[][] {
-  if (size === 0) return [[]];
-  const subsets: string[][] = [];
-  for (const [index, element] of elements.entries()) {
-    if (subsets.length >= limit) break;
-    const remainders = listSubsets(elements.slice(index + 1), size - 1, limit - subsets.length);
-    subsets.push(...remainders.map((remainder) => [element, ...remainder]));
-  }
-  return subsets;
-}
-
-/** FTS5 expressions for items that match at least half of the clauses, most clauses first. */
-export async function loadPartialStages(
-  reader: SqlExecutor,
-  clauses: ExpandedClause[],
-  table: IndexTable,
-): Promise<string[]> {
-  const clauseExpressions = clauses.map(matchApproximately);
-  const matchCounts = await countMatches(reader, clauseExpressions, MAX_COUNTED_MATCHES, table);
-  const matchingClauses = clauseExpressions
-    .map((expression, index) => ({ expression, matchCount: matchCounts[index] ?? 0 }))
-    .filter((clause) => clause.matchCount > 0);
-  // Rarest first, so the subsets that fit under `MAX_SUBSET_COUNT` are the most selective.
-  const expressions = matchingClauses
-    .sort((a, b) => a.matchCount - b.matchCount)
-    .map((clause) => clause.expression);
-
-  const stages: string[] = [];
-  for (let size = clauses.length - 1; size >= clauses.length / 2; size -= 1) {
-    const subsets = listSubsets(expressions, size, MAX_SUBSET_COUNT);
-    stages.push(...subsets.map((subset) => joinExpressions(subset, 'AND')));
-  }
-  return stages;
+  const distinctive = await findDistinctiveMatches(scope, clause.variants);
+  const matches = mergeMatches(literalMatches, distinctive.matches);
+  if (matches.length >= limit) return matches;
+  const stages = buildApproximateStages([{ ...clause, variants: distinctive.commonVariants }]);
+  return mergeMatches(matches, await runStages(scope, stages, limit));
 }

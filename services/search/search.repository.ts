@@ -1,12 +1,37 @@
 import type { SqlExecutor } from '@/types/database';
+import type { ItemType } from '@/types/items';
 
-/** Upper bound on the vocabulary terms that one query word expands to, per kind of match. */
-export const MAX_EXPANSION_COUNT = 32;
-
-const TRIGRAM_LENGTH = 3;
+import { getTypeScopeTerm } from './searchableText';
 
 export const INDEX_TABLES = ['search_index', 'search_trash_index'] as const;
 export type IndexTable = (typeof INDEX_TABLES)[number];
+
+/** The part of the library that a search reads. */
+export interface SearchScope {
+  reader: SqlExecutor;
+  table: IndexTable;
+  /** Null is every type. */
+  type: ItemType | null;
+}
+
+export interface DocumentMatch {
+  id: string;
+  type: ItemType;
+  textLength: number;
+  /** The most distinctive word of the title and tags. */
+  keyword: string | null;
+}
+
+interface KeywordMatch extends DocumentMatch {
+  keyword: string;
+}
+
+interface StageMatch extends DocumentMatch {
+  /** The first stage that the item matches. */
+  stageIndex: number;
+}
+
+const DOCUMENT_COLUMNS = 'item_id AS id, item_type AS type, text_length AS textLength, keyword';
 
 export function getIndexTable(isInTrash: boolean): IndexTable {
   return isInTrash ? 'search_trash_index' : 'search_index';
@@ -27,71 +52,76 @@ export async function selectMatchingItemIds(
   return rows.map((row) => row.itemId);
 }
 
+function serializeExpressions({ type }: SearchScope, expressions: string[]): string {
+  const typeFilter = type ? ` AND ${getTypeScopeTerm(type)}` : '';
+  return JSON.stringify(expressions.map((expression) => `(${expression})${typeFilter}`));
+}
+
 /** The number of matches of each of `expressions`, counted up to `limit`. */
 export async function countMatches(
-  reader: SqlExecutor,
+  scope: SearchScope,
   expressions: string[],
   limit: number,
-  table: IndexTable,
 ): Promise<number[]> {
+  const { reader, table } = scope;
+  if (expressions.length === 0) return [];
   const rows = await reader.queryRows<{ matchCount: number }>(
     `SELECT (
        SELECT count(*) FROM (SELECT 1 FROM ${table} WHERE ${table} MATCH value LIMIT ${limit})
      ) AS matchCount FROM json_each(?)`,
-    [JSON.stringify(expressions)],
+    [serializeExpressions(scope, expressions)],
   );
   return rows.map((row) => row.matchCount);
 }
 
-async function selectTerms(
-  reader: SqlExecutor,
-  sql: string,
-  parameters: string[],
-): Promise<string[]> {
-  const rows = await reader.queryRows<{ term: string }>(sql, parameters);
-  return rows.map((row) => row.term);
-}
-
-export function selectTermsWithPrefix(reader: SqlExecutor, prefix: string): Promise<string[]> {
-  return selectTerms(
-    reader,
-    `SELECT term FROM search_terms WHERE term >= ? AND term < ? LIMIT ${MAX_EXPANSION_COUNT}`,
-    [prefix, `${prefix}\u{10FFFF}`],
+/**
+ * The newest `limit` matches of each FTS5 expression in `stages`, by stage and then newest first.
+ * Stages after one that reaches the limit are not run. An item is listed once.
+ */
+export async function selectStageMatches(
+  scope: SearchScope,
+  stages: string[],
+  limit: number,
+): Promise<StageMatch[]> {
+  const { reader, table } = scope;
+  if (stages.length === 0) return [];
+  return reader.queryRows<StageMatch>(
+    `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
+       SELECT -1, ?, '[]'
+       UNION ALL
+       SELECT stage_index + 1, expressions, (
+         SELECT json_group_array(rowid) FROM (
+           SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
+           ORDER BY rowid DESC LIMIT ${limit}
+         )
+       ) FROM stage
+       WHERE stage_index + 1 < json_array_length(expressions)
+         AND json_array_length(document_ids) < ${limit}
+     )
+     SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
+       SELECT value AS document_id, min(stage_index) AS stageIndex
+       FROM stage, json_each(document_ids) GROUP BY value
+     ) CROSS JOIN search_documents ON search_documents.id = document_id
+     ORDER BY stageIndex, document_id DESC`,
+    [serializeExpressions(scope, stages)],
   );
 }
 
-/** Finds nothing for a `fragment` under three characters. */
-export async function selectTermsContaining(
-  reader: SqlExecutor,
-  fragment: string,
-): Promise<string[]> {
-  const characters = [...fragment];
-  if (characters.length < TRIGRAM_LENGTH) return [];
-  // Two trigrams leave few candidates for `instr`. Inner ones are rarer than prefixes and endings.
-  const margin = Math.floor((characters.length - TRIGRAM_LENGTH) / 3);
-  const core = characters.slice(margin, characters.length - margin);
-  const trigrams = [core.slice(0, TRIGRAM_LENGTH), core.slice(-TRIGRAM_LENGTH)];
-  return selectTerms(
-    reader,
-    `SELECT term FROM search_term_trigrams WHERE search_term_trigrams MATCH ? AND instr(term, ?) > 1
-     LIMIT ${MAX_EXPANSION_COUNT}`,
-    [trigrams.map((trigram) => `"${trigram.join('')}"`).join(' AND '), fragment],
-  );
-}
-
-/** For each group of candidates, those that occur in some document, each once. */
-export async function selectKnownTerms(
-  reader: SqlExecutor,
-  groups: string[][],
-): Promise<string[][]> {
-  // A join, because IN would first sort the several hundred candidates of a group.
-  const rows = await reader.queryRows<{ groupIndex: number; term: string }>(
-    `SELECT DISTINCT candidates.key AS groupIndex, term FROM json_each(?) AS candidates
-     CROSS JOIN json_each(candidates.value) AS candidate
-     CROSS JOIN search_terms ON term = candidate.value`,
-    [JSON.stringify(groups)],
-  );
-  return groups.map((_, index) =>
-    rows.filter((row) => row.groupIndex === index).map((row) => row.term),
+/** Of the newest `candidateLimit` items of each of `keywords`, the `limit` shortest. */
+export async function selectKeywordMatches(
+  { reader, table, type }: SearchScope,
+  keywords: string[],
+  candidateLimit: number,
+  limit: number,
+): Promise<KeywordMatch[]> {
+  if (keywords.length === 0) return [];
+  return reader.queryRows<KeywordMatch>(
+    `SELECT ${DOCUMENT_COLUMNS} FROM json_each(?) CROSS JOIN search_documents AS document
+     ON document.id IN (
+       SELECT id FROM search_documents WHERE keyword = value ORDER BY id DESC LIMIT ${candidateLimit}
+     )
+     WHERE index_table = ? AND item_type = coalesce(?, item_type)
+     ORDER BY text_length, document.id DESC LIMIT ${limit}`,
+    [JSON.stringify(keywords), table, type],
   );
 }

@@ -1,21 +1,15 @@
 import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
-import { findItems } from '@/services/items/itemRead.repository';
+import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
 
-import { createMatchCollector } from './matchCollector';
-import { listVariants, loadClauseVariants, NO_VARIANTS, parseQuery } from './queryClauses';
-import {
-  buildApproximateExpression,
-  buildLiteralExpression,
-  buildLiteralStages,
-  type ExpandedClause,
-  loadApproximateStages,
-  loadPartialStages,
-} from './ranking';
-import { countMatches, getIndexTable, selectMatchingItemIds } from './search.repository';
-import { getTypeScopeTerm } from './searchableText';
+import { expandClauses, listVariantTerms, NO_VARIANTS } from './clauseVariants';
+import { buildApproximateExpression, buildPartialStages } from './matchExpressions';
+import { isTitleMatch, runStages } from './matchLists';
+import { parseQuery } from './queryClauses';
+import { appendApproximateMatches, findLiteralMatches } from './ranking';
+import { countMatches, getIndexTable } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 
@@ -31,7 +25,7 @@ export interface SearchOptions {
 }
 
 export interface SearchResponse {
-  /** Best rank first; newest first within a rank. Render each with `buildSearchPreview`. */
+  /** Best first, in an order that `limit` does not change. Render each with `buildSearchPreview`. */
   results: SearchResult[];
   /** True when a higher `limit` finds more. */
   hasMore: boolean;
@@ -45,52 +39,43 @@ export interface SearchService {
   searchItems(query: string, options?: SearchOptions): Promise<SearchResponse>;
 }
 
-function filterByType(expression: string, type: ItemType | null): string {
-  return type ? `(${expression}) AND ${getTypeScopeTerm(type)}` : expression;
-}
-
 async function runSearch(
   reader: SqlExecutor,
   query: string,
   { type = null, isInTrash = false, limit = SEARCH_PAGE_SIZE }: SearchOptions,
 ): Promise<SearchResponse> {
-  const clauses: ExpandedClause[] = (await parseQuery(reader, query)).map((clause) => ({
-    ...clause,
-    ...NO_VARIANTS,
-  }));
+  let clauses = (await parseQuery(reader, query)).map((clause) => ({ ...clause, ...NO_VARIANTS }));
   if (clauses.length === 0) {
     return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0 };
   }
 
-  const table = getIndexTable(isInTrash);
-  const matches = createMatchCollector(
-    (expression) => selectMatchingItemIds(reader, filterByType(expression, type), limit + 1, table),
-    limit,
-  );
-  let broadestExpression = buildLiteralExpression(clauses);
-  await matches.addRankedMatches(broadestExpression, async () => buildLiteralStages(clauses));
-  if (!matches.isFull()) {
-    for (const clause of clauses) Object.assign(clause, await loadClauseVariants(reader, clause));
-    broadestExpression = buildApproximateExpression(clauses);
-    await matches.addRankedMatches(broadestExpression, () =>
-      loadApproximateStages(reader, clauses, table),
-    );
+  const scope = { reader, table: getIndexTable(isInTrash), type };
+  // The extra match tells whether there are more.
+  const matchLimit = limit + 1;
+  let matches = await findLiteralMatches(scope, clauses, matchLimit);
+  if (matches.length < matchLimit) {
+    clauses = await expandClauses(reader, clauses);
+    matches = await appendApproximateMatches(scope, matches, clauses, matchLimit);
   }
-  const isPartialMatch = matches.itemIds.size === 0 && clauses.length > 1;
-  if (isPartialMatch) await matches.addStages(await loadPartialStages(reader, clauses, table));
+  const isPartialMatch = matches.length === 0 && clauses.length > 1;
+  if (isPartialMatch) matches = await runStages(scope, buildPartialStages(clauses), matchLimit);
 
   const [trashCount = 0] = await countMatches(
-    reader,
-    [filterByType(broadestExpression, type)],
+    { ...scope, table: 'search_trash_index' },
+    [buildApproximateExpression(clauses)],
     MAX_DISPLAYED_COUNT + 1,
-    'search_trash_index',
   );
 
-  const items = await findItems(reader, [...matches.itemIds].slice(0, limit));
-  const originalTexts = await loadOriginalTexts(reader, items);
+  const pageMatches = matches.slice(0, limit);
+  const items = await findReferencedItems(reader, pageMatches);
+  const titleMatchIds = new Set(pageMatches.filter(isTitleMatch).map((match) => match.id));
+  const originalTexts = await loadOriginalTexts(
+    reader,
+    items.filter((item) => !titleMatchIds.has(item.id)),
+  );
   const matchers = clauses.map((clause) => ({
     terms: clause.terms,
-    variants: new Set(listVariants(clause)),
+    variants: new Set(listVariantTerms(clause)),
   }));
   const results = items.map((item) => ({
     item,
@@ -99,7 +84,7 @@ async function runSearch(
   }));
   return {
     results: deduplicateResults(results),
-    hasMore: matches.isFull(),
+    hasMore: matches.length > limit,
     isPartialMatch: isPartialMatch && results.length > 0,
     trashCount,
   };

@@ -10,7 +10,7 @@ const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
 /** Shorter words are mostly function words and verbs such as "buy" and "call". */
 const KEYWORD_CANDIDATE_PATTERN = /^\D.{4}/u;
 /** Counting a term rewrites a page, so only about one new item in this many is counted. */
-export const TERM_SAMPLING_INTERVAL = 8;
+const TERM_SAMPLING_INTERVAL = 8;
 
 /** A row of the `search_input` view. */
 export interface SearchDocument {
@@ -29,9 +29,8 @@ export interface SearchDocument {
   keywordCandidates: string[];
 }
 
-/** The lowest document id of an item that was created at `timeMs` or later. */
-export function getMinDocumentId(timeMs: number): number {
-  return Math.floor(timeMs / SECOND_MS) * DOCUMENT_IDS_PER_SECOND;
+function listKeywordCandidates(terms: string[]): string[] {
+  return [...new Set(terms)].filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
 }
 
 export function getItemIndexTable(item: Item): IndexTable {
@@ -48,10 +47,10 @@ export function buildSearchDocument(
   const titleTerms = extractTerms(`${title} ${tags}`);
   const bodyTerms = extractTerms(body);
   const originalTerms = originalText === title ? [] : extractTerms(originalText);
-  const ownTerms = [...new Set([...titleTerms, ...bodyTerms])];
-  const keywordCandidates = ownTerms.filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
+  const ownTerms = [...titleTerms, ...bodyTerms];
   const textLength = title.length + body.length;
-  const minId = getMinDocumentId(Date.parse(item.createdAt));
+  const isSampled = isNew && textLength % TERM_SAMPLING_INTERVAL === 0;
+  const minId = Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND;
   return {
     itemId: item.id,
     itemType: item.type,
@@ -64,7 +63,7 @@ export function buildSearchDocument(
     original: originalTerms.join(' '),
     scope: getTypeScopeTerm(item.type),
     terms: [...new Set([...ownTerms, ...originalTerms])],
-    sampledTerms: isNew && textLength % TERM_SAMPLING_INTERVAL === 0 ? keywordCandidates : [],
-    keywordCandidates,
+    sampledTerms: isSampled ? [...new Set(ownTerms)] : [],
+    keywordCandidates: listKeywordCandidates(titleTerms),
   };
 }

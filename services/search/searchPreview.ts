@@ -11,7 +11,7 @@ import { getFullText, getSearchableText } from './searchableText';
 
 export interface SearchResult {
   item: Item;
-  /** Text of the item's source capture; empty when it has none. */
+  /** Text of the item's source capture; empty when it has none. Not loaded for a title match. */
   originalText: string;
   matchers: ClauseMatcher[];
 }

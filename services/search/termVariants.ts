@@ -10,20 +10,49 @@ const ALPHABETS = [
   'ابتثجحخدذرزسشصضطظعغفقكلمنهويةىء',
 ];
 
-/** Strings one insertion, deletion, substitution or transposition away. Numbers have none. */
-export function generateTypoVariants(term: string): string[] {
-  if (term.length < MIN_TYPO_LENGTH || term.length > MAX_TYPO_LENGTH) return [];
-  if (/^\d+$/.test(term)) return [];
+export type TypoKind = 'omission' | 'transposition' | 'insertion' | 'substitution';
+
+/** Numbers and very short words are never corrected. */
+export function isCorrectable(term: string): boolean {
+  return term.length >= MIN_TYPO_LENGTH && term.length <= MAX_TYPO_LENGTH && !/^\d+$/.test(term);
+}
+
+/** The one edit that turns `intended` into `typed`; null when it takes none or several. */
+export function classifyTypo(typed: string, intended: string): TypoKind | null {
+  if (typed === intended) return null;
+  let index = 0;
+  while (typed[index] === intended[index]) index += 1;
+  const typedRest = typed.slice(index + 1);
+  const intendedRest = intended.slice(index + 1);
+  if (typed.length < intended.length)
+    return typed.slice(index) === intendedRest ? 'omission' : null;
+  if (typed.length > intended.length)
+    return typedRest === intended.slice(index) ? 'insertion' : null;
+  if (typedRest === intendedRest) return 'substitution';
+  return transposeLetters(intended, index) === typed ? 'transposition' : null;
+}
+
+function transposeLetters(term: string, index: number): string {
+  return term.slice(0, index) + term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2);
+}
+
+export function generateTranspositions(term: string): string[] {
+  if (!isCorrectable(term)) return [];
+  return Array.from({ length: term.length - 1 }, (_, index) => transposeLetters(term, index));
+}
+
+/** Strings one insertion, deletion, substitution or transposition away, up to `lastEditIndex`. */
+export function generateTypoVariants(term: string, lastEditIndex = term.length): string[] {
+  if (!isCorrectable(term)) return [];
   const alphabet =
     ALPHABETS.find((letters) => [...term].some((letter) => letters.includes(letter))) ?? term;
 
   const variants: string[] = [];
-  for (let index = 0; index <= term.length; index += 1) {
+  for (let index = 0; index <= lastEditIndex; index += 1) {
     const prefix = term.slice(0, index);
     const suffix = term.slice(index);
     const nextSuffix = suffix.slice(1);
-    variants.push(prefix + nextSuffix);
-    variants.push(prefix + suffix.charAt(1) + suffix.charAt(0) + suffix.slice(2));
+    variants.push(prefix + nextSuffix, transposeLetters(term, index));
     for (const letter of alphabet) {
       variants.push(prefix + letter + suffix, prefix + letter + nextSuffix);
     }

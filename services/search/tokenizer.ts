@@ -16,6 +16,9 @@ const SYMBOL = '[#%@&+\\p{Sc}\\p{So}\\p{Extended_Pictographic}]';
 const TOKEN_PATTERN = new RegExp(`${WORD}|[${CJK_RANGES}]|${SYMBOL}\\uFE0F?`, 'gu');
 const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`, 'u');
 const PLAIN_ASCII_PATTERN = /^[a-z0-9]+$/;
+// ASCII without apostrophes needs no folding, and one `match` splits it several times faster.
+const SIMPLE_TEXT_PATTERN = /^[^'\u0080-\uFFFF]*$/;
+const SIMPLE_TERM_PATTERN = /[a-z0-9]+|[$#%@&+]/g;
 
 // Latin, Greek and Cyrillic accents; Hebrew and Arabic vowel points; the emoji variation selector.
 const DIACRITIC_PATTERN = /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F\uFE0F]/g;
@@ -61,6 +64,7 @@ export function tokenizeText(text: string): Token[] {
 }
 
 export function extractTerms(text: string): string[] {
+  if (SIMPLE_TEXT_PATTERN.test(text)) return text.toLowerCase().match(SIMPLE_TERM_PATTERN) ?? [];
   return tokenizeText(text).map((token) => token.term);
 }
 

@@ -1,5 +1,5 @@
 const TERM_COUNTS = `
-  -- How many of a sample of the items contained each keyword candidate when they were created.
+  -- How many of a sample of the items contained each term when they were created.
   CREATE TABLE search_term_counts (
     term TEXT PRIMARY KEY REFERENCES search_terms (term) ON DELETE CASCADE,
     sample_count INTEGER NOT NULL
@@ -7,8 +7,7 @@ const TERM_COUNTS = `
 
   CREATE VIRTUAL TABLE indexed_terms USING fts5vocab (search_index, row);
   INSERT INTO search_term_counts
-  SELECT term, doc / 8 FROM indexed_terms CROSS JOIN search_terms USING (term)
-  WHERE doc >= 8 AND term GLOB '[^0-9]????*';
+  SELECT term, doc / 8 FROM indexed_terms CROSS JOIN search_terms USING (term) WHERE doc >= 8;
   DROP TABLE indexed_terms;
 `;
 
@@ -21,7 +20,7 @@ const KEYWORD_BACKFILLS = INDEX_TABLES.map(
     UPDATE search_documents SET keyword = term FROM (
       SELECT doc, term, min(coalesce(sample_count, 0) + 1.0 / length(term))
       FROM term_instances LEFT JOIN search_term_counts USING (term)
-      WHERE col IN ('title', 'body') AND term GLOB '[^0-9]????*' GROUP BY doc
+      WHERE col = 'title' AND term GLOB '[^0-9]????*' GROUP BY doc
     ) WHERE id = doc;
     DROP TABLE term_instances;`,
 );
@@ -30,7 +29,7 @@ const DOCUMENTS = `
   ALTER TABLE search_documents RENAME TO previous_search_documents;
 
   -- id is the rowid in index_table, and increases with the item's created_at.
-  -- keyword is the item's keyword candidate with the lowest sample_count; then the longest one.
+  -- keyword is the title's keyword candidate with the lowest sample_count; then the longest one.
   CREATE TABLE search_documents (
     id INTEGER PRIMARY KEY,
     item_id TEXT NOT NULL UNIQUE,

@@ -3,12 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import { buildSearchPreview } from '@/services/search/searchPreview';
 import { createTestApp } from '@/test/support/testApp';
-import { getItemTitle } from '@/utils/items';
 
-async function searchTitles(app, query, options) {
-  const { results } = await app.services.search.searchItems(query, options);
-  return results.map((result) => getItemTitle(result.item));
-}
+import { searchTitles } from './support';
 
 async function getFirstPreview(app, query) {
   const { results } = await app.services.search.searchItems(query);

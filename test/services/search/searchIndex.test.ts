@@ -47,8 +47,32 @@ async function selectColumn(app, sql, parameters = []) {
   return rows.map((row) => Object.values(row)[0]).sort();
 }
 
+function buildExpectedDocument(item) {
+  const title = item.text ?? item.title;
+  const titleWords = WORDS.filter((word) => [title, item.tags].join().includes(word));
+  return {
+    id: expect.any(Number),
+    item_id: item.id,
+    item_type: item.type,
+    index_table: item.deletedAt ? 'search_trash_index' : 'search_index',
+    text_length: title.length + (item.notes ?? item.body ?? '').length,
+    keyword: expect.toBeOneOf(titleWords),
+  };
+}
+
+async function expectDocumentsToMatchItems(app, items) {
+  const documents = await app.services.database.runRead((reader) =>
+    reader.queryRows('SELECT * FROM search_documents ORDER BY item_id'),
+  );
+  const indexedItems = items
+    .filter((item) => item.state !== 'sorted')
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  expect(documents).toEqual(indexedItems.map(buildExpectedDocument));
+}
+
 async function expectIndexToMatchTables(app) {
   const items = await listAllItems(app);
+  await expectDocumentsToMatchItems(app, items);
   function containsWord(item, word) {
     const original = items.find((capture) => capture.id === item.captureId)?.text;
     return [item.text, item.title, item.notes, item.body, item.tags, original]
@@ -105,7 +129,8 @@ test('the index agrees with the tables after any edits, purges and restores', as
 test('a purged word is absent from the bytes of a database snapshot', async () => {
   const app = await createTestApp();
   await app.addMemory('kept');
-  const { id } = await app.addMemory('xylophonist');
+  // A text of this length is sampled, so its words are in `search_term_counts` too.
+  const { id } = await app.addMemory('tall xylophonist');
   await app.services.trash.moveToTrash([id]);
   await app.services.trash.emptyTrash();
   await app.services.processPendingWork();

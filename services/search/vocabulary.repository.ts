@@ -1,0 +1,130 @@
+import type { SqlExecutor } from '@/types/database';
+
+/** Upper bound on the vocabulary terms that start with, or contain, one query word. */
+export const MAX_EXPANSION_COUNT = 32;
+
+const TRIGRAM_LENGTH = 3;
+const MAX_CODE_POINT = 0x10ffff;
+
+export interface WordUsage {
+  /** Terms that start with the word. */
+  completions: string[];
+  /** The sampled items that contained the word. */
+  sampleCount: number;
+}
+
+export interface VariantLookup {
+  word: string;
+  /** Strings to test for being terms. */
+  candidates: string[];
+  /** Selects the terms with this prefix whose length is within one of the word's. */
+  neighborPrefix: string | null;
+  includesSuperstrings: boolean;
+}
+
+export interface VariantTerms {
+  knownCandidates: string[];
+  neighbors: string[];
+  /** Terms that contain the word after their first character. */
+  superstrings: string[];
+}
+
+function buildPrefixCondition(prefixSql: string): string {
+  return `term >= ${prefixSql} AND term < ${prefixSql} || char(${MAX_CODE_POINT})`;
+}
+
+/** Terms contain no commas. One string crosses the native boundary faster than many rows. */
+function splitTerms(list: string | null): string[] {
+  return list?.split(',') ?? [];
+}
+
+export async function selectWordUsage(
+  reader: SqlExecutor,
+  words: string[],
+): Promise<Map<string, WordUsage>> {
+  if (words.length === 0) return new Map();
+  const rows = await reader.queryRows<{ word: string; terms: string | null; sampleCount: number }>(
+    `SELECT value AS word, coalesce(sample_count, 0) AS sampleCount, (
+       SELECT group_concat(term) FROM (
+         SELECT term FROM search_terms WHERE ${buildPrefixCondition('value')}
+         LIMIT ${MAX_EXPANSION_COUNT}
+       )
+     ) AS terms FROM json_each(?) LEFT JOIN search_term_counts ON term = value`,
+    [JSON.stringify(words)],
+  );
+  return new Map(
+    rows.map(({ word, terms, sampleCount }) => [
+      word,
+      { completions: splitTerms(terms), sampleCount },
+    ]),
+  );
+}
+
+/** Matches nothing for a `word` under three characters. */
+function buildTrigramExpression(word: string): string {
+  const characters = [...word];
+  // Two trigrams leave few candidates for `instr`. A long word's last one is a common ending.
+  const core = characters.length > 2 * TRIGRAM_LENGTH ? characters.slice(0, -1) : characters;
+  const trigrams = [core.slice(0, TRIGRAM_LENGTH), core.slice(-TRIGRAM_LENGTH)];
+  return trigrams.map((trigram) => `"${trigram.join('')}"`).join(' AND ');
+}
+
+function buildKnownTermsQuery(candidatesSql: string): string {
+  // A join, because IN would first sort the candidates.
+  return `SELECT group_concat(term) FROM json_each(${candidatesSql}) AS candidate
+          CROSS JOIN search_terms ON term = candidate.value`;
+}
+
+export async function selectVariantTerms(
+  reader: SqlExecutor,
+  lookups: VariantLookup[],
+): Promise<Map<string, VariantTerms>> {
+  if (lookups.length === 0) return new Map();
+  const parameters = lookups.map(({ word, candidates, neighborPrefix, includesSuperstrings }) => ({
+    word,
+    neighborPrefix,
+    trigrams: includesSuperstrings ? buildTrigramExpression(word) : null,
+    candidates,
+  }));
+  const rows = await reader.queryRows<{ word: string } & Record<keyof VariantTerms, string | null>>(
+    `WITH lookup (word, word_length, prefix, trigrams, candidates) AS MATERIALIZED (
+       SELECT value ->> 'word', length(value ->> 'word'), value ->> 'neighborPrefix',
+              value ->> 'trigrams', value -> 'candidates'
+       FROM json_each(?)
+     )
+     SELECT word, (${buildKnownTermsQuery('candidates')}) AS knownCandidates, (
+       SELECT group_concat(term) FROM search_terms WHERE ${buildPrefixCondition('prefix')}
+       AND length(term) BETWEEN word_length - 1 AND word_length + 1
+     ) AS neighbors, (
+       SELECT group_concat(term) FROM (
+         SELECT term FROM search_term_trigrams
+         WHERE trigrams IS NOT NULL AND search_term_trigrams MATCH trigrams
+           AND instr(term, word) > 1
+         LIMIT ${MAX_EXPANSION_COUNT}
+       )
+     ) AS superstrings FROM lookup`,
+    [JSON.stringify(parameters)],
+  );
+  return new Map(
+    rows.map((row) => [
+      row.word,
+      {
+        knownCandidates: splitTerms(row.knownCandidates),
+        neighbors: splitTerms(row.neighbors),
+        superstrings: splitTerms(row.superstrings),
+      },
+    ]),
+  );
+}
+
+/** For each group of candidates, those that occur in some document, each once. */
+export async function selectKnownTerms(
+  reader: SqlExecutor,
+  groups: string[][],
+): Promise<string[][]> {
+  const rows = await reader.queryRows<{ terms: string | null }>(
+    `SELECT (${buildKnownTermsQuery('candidates.value')}) AS terms FROM json_each(?) AS candidates`,
+    [JSON.stringify(groups)],
+  );
+  return rows.map((row) => [...new Set(splitTerms(row.terms))]);
+}

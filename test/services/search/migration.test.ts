@@ -1,0 +1,83 @@
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { MIGRATIONS } from '@/services/database/migrations';
+import { restoreFile } from '@/test/services/backup/support';
+import { createTestApp } from '@/test/support/testApp';
+
+import { searchTitles } from './support';
+
+const TIMES = "'2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'";
+
+const VERSION_9_DATABASE = `
+  BEGIN;
+  ${MIGRATIONS.slice(0, 9).join('')}
+  PRAGMA user_version = 9;
+  INSERT INTO captures (id, created_at, updated_at, source, kind, hint, state, suggestion_rejected,
+    time_zone, utc_offset_min, audio_levels, text)
+  VALUES ('c', ${TIMES}, 'app', 'text', 'none', 'inbox', 0, 'UTC', 0, '[]', 'gate 884417');
+  INSERT INTO tasks (id, created_at, updated_at, repeat_from_done, title, tags, steps, notes)
+  VALUES ('t', ${TIMES}, 0, 'phone dentist', '[]', '[{"id":"s","text":"dial","done":false}]', 'soon');
+  INSERT INTO memories (id, created_at, updated_at, deleted_at, title, tags, body)
+  VALUES ('m', ${TIMES}, '2027-01-07T00:00:00.000Z', 'locker', '[]', 'downstairs');
+
+  INSERT INTO search_documents VALUES (1, 'c'), (2, 't'), (3, 'm');
+  INSERT INTO search_index (rowid, title, body, scope)
+  VALUES (1, 'gate 884417', '', '_capture'), (2, 'phone dentist', 'soon dial', '_task');
+  INSERT INTO search_trash_index (rowid, title, body, scope)
+  VALUES (3, 'locker', 'downstairs', '_memory');
+  INSERT INTO search_terms (term)
+  VALUES ('gate'), ('884417'), ('phone'), ('dentist'), ('soon'), ('dial'), ('locker'), ('downstairs');
+  COMMIT;
+`;
+
+function createUpgradedApp() {
+  return createTestApp({
+    async configurePlatform(platform) {
+      const connection = await platform.databaseDriver.openMainDatabase();
+      await connection.executeScript(VERSION_9_DATABASE);
+      await connection.close();
+    },
+  });
+}
+
+const queryRows = (app, sql) => app.services.database.runRead((reader) => reader.queryRows(sql));
+
+test('the documents of a version 9 database get their ranking fields', async () => {
+  const rows = await queryRows(await createUpgradedApp(), 'SELECT * FROM search_documents');
+  expect(rows.map(Object.values)).toEqual([
+    [1, 'c', 'capture', 'search_index', 11, null],
+    [2, 't', 'task', 'search_index', 22, 'dentist'],
+    [3, 'm', 'memory', 'search_trash_index', 16, 'locker'],
+  ]);
+});
+
+test.each([
+  ['gaet', {}, 'gate 884417'],
+  ['dentsit', { type: 'task' }, 'phone dentist'],
+  ['stairs', { isInTrash: true }, 'locker'],
+])('"%s" finds an item of a version 9 database', async (query, options, expectedTitle) => {
+  expect(await searchTitles(await createUpgradedApp(), query, options)).toEqual([expectedTitle]);
+});
+
+test('an edit removes the old words of an item of a version 9 database', async () => {
+  const app = await createUpgradedApp();
+  await app.services.tasks.updateTask('t', { title: 'phone plumber' });
+  expect(await searchTitles(app, 'dentist')).toEqual([]);
+});
+
+test('every task and memory of the version 1 backup is found by its title', async () => {
+  const app = await createTestApp();
+  await restoreFile(app, join(__dirname, '../../fixtures/backup-v1.zip'));
+  const rows = await queryRows(
+    app,
+    'SELECT title, deleted_at FROM tasks UNION ALL SELECT title, deleted_at FROM memories',
+  );
+
+  expect(rows.length).toBeGreaterThan(0);
+  for (const row of rows) {
+    const options = { isInTrash: row.deleted_at !== null };
+    expect(await searchTitles(app, row.title, options)).toContain(row.title);
+  }
+});

@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { insertItems } from '@/services/items/itemWrite.repository';
+import { createTestApp } from '@/test/support/testApp';
+
+import { searchTitles } from './support';
+
+/** Each entry is a title or a `[title, body]` pair. Later entries are newer. */
+async function createLibrary(entries) {
+  const app = await createTestApp();
+  const memories = entries.flatMap((entry) => {
+    const [title, body] = [entry].flat();
+    return app.services.itemFactory.buildMemories({ type: 'memory', title, body });
+  });
+  await app.services.database.runTransaction((writer) => insertItems(writer, memories));
+  return app;
+}
+
+/** Titles of varied length that contain `word` beside a more distinctive word. */
+function buildMentions(word, count) {
+  return Array.from(
+    { length: count },
+    (_, index) => `${word} reference${'0'.repeat(index % 8)}${index}`,
+  );
+}
+
+describe('keywords', () => {
+  test.each(['dentist', 'denti'])(
+    '"%s" ranks an old item about the word after the three newest mentions',
+    async (query) => {
+      const mentions = buildMentions('dentist', 60);
+      const app = await createLibrary(['call the dentist', ...mentions]);
+      expect((await searchTitles(app, query)).slice(0, 4)).toEqual([
+        ...mentions.slice(-3).reverse(),
+        'call the dentist',
+      ]);
+    },
+  );
+
+  test('a typo of a common word ranks an old item about the word first', async () => {
+    const app = await createLibrary(['call the dentist', ...buildMentions('dentist', 60)]);
+    expect((await searchTitles(app, 'dentsit'))[0]).toBe('call the dentist');
+  });
+
+  test('the keyword is the rarer word, even when it is the shorter one', async () => {
+    const app = await createLibrary([
+      ...buildMentions('remember', 30),
+      'remember chalk',
+      ...buildMentions('chalk', 5),
+    ]);
+    expect((await searchTitles(app, 'chalk'))[3]).toBe('remember chalk');
+  });
+
+  test('a promoted item obeys the type filter', async () => {
+    const app = await createLibrary(buildMentions('dentist', 5));
+    await app.addTask('dentist');
+    expect(await searchTitles(app, 'dentist', { type: 'memory' })).not.toContain('dentist');
+  });
+
+  test('an item in Trash is not promoted', async () => {
+    const app = await createLibrary(buildMentions('dentist', 5));
+    await app.services.trash.moveToTrash([(await app.addTask('dentist')).id]);
+    expect(await searchTitles(app, 'dentist')).not.toContain('dentist');
+  });
+});
+
+describe('corrections', () => {
+  test.each([
+    ['swapped letters', 'gaet', 'gate', 'gait'],
+    ['a missing letter', 'plnt', 'plant', 'pint'],
+    ['another ending', 'codes', 'code', 'cones'],
+  ])('%s ranks above a wrong letter', async (_, query, likelyTitle, unlikelyTitle) => {
+    const app = await createLibrary([likelyTitle, unlikelyTitle]);
+    expect(await searchTitles(app, query)).toEqual([likelyTitle, unlikelyTitle]);
+  });
+
+  test('swapped letters rank above an extra letter among several words', async () => {
+    const app = await createLibrary(['gate code', 'get code']);
+    expect(await searchTitles(app, 'gaet code')).toEqual(['gate code', 'get code']);
+  });
+
+  test('a short item ranks above a newer, long one', async () => {
+    const app = await createLibrary([
+      ['short', 'dentist'],
+      ['long', `dentist ${'filler '.repeat(20)}`],
+    ]);
+    expect(await searchTitles(app, 'dentsit')).toEqual(['short', 'long']);
+  });
+
+  test('a title match ranks above a shorter body match of the same word', async () => {
+    const app = await createLibrary([
+      ['dentist', 'filler '.repeat(50)],
+      ['note', 'dentist'],
+    ]);
+    expect(await searchTitles(app, 'dentsit')).toEqual(['dentist', 'note']);
+  });
+
+  test('a correction obeys the type filter', async () => {
+    const app = await createLibrary(['dentist memory']);
+    await app.addTask('dentist task');
+    expect(await searchTitles(app, 'dentsit', { type: 'task' })).toEqual(['dentist task']);
+  });
+
+  test('every match of a common correction can be paged to', async () => {
+    const app = await createLibrary(buildMentions('dentist', 60));
+    expect(await searchTitles(app, 'dentsit', { limit: 100 })).toHaveLength(60);
+  });
+
+  test('a mistyped item is found beside the correctly typed one', async () => {
+    const app = await createLibrary(['call dentist', 'call dentust']);
+    expect(await searchTitles(app, 'call dentist')).toEqual(['call dentist', 'call dentust']);
+  });
+});
+
+describe('a common word among several', () => {
+  test('is corrected for swapped letters', async () => {
+    const app = await createLibrary(['tax form', 'tax bill', ...buildMentions('from', 60)]);
+    expect(await searchTitles(app, 'tax from')).toEqual(['tax form']);
+  });
+
+  test('does not match inside other words', async () => {
+    const app = await createLibrary(['the key', 'other key', ...buildMentions('the', 60)]);
+    expect(await searchTitles(app, 'the key')).toEqual(['the key']);
+  });
+
+  test('counts for less than a rare word in a partial match', async () => {
+    const app = await createLibrary(['kiln', ...buildMentions('remember', 60)]);
+    expect((await searchTitles(app, 'remember kiln'))[0]).toBe('kiln');
+  });
+});
+
+test('a higher limit only appends results, each once', async () => {
+  const words = ['plant', 'plants', 'planet', 'paint', 'plan', 'eggplant', 'slant', 'garden'];
+  const phrase = fc
+    .array(fc.constantFrom(...words), { minLength: 1, maxLength: 2 })
+    .map((terms) => terms.join(' '));
+  const app = await createLibrary(fc.sample(fc.tuple(phrase, phrase), { seed: 1, numRuns: 120 }));
+  const query = fc.oneof(
+    phrase,
+    fc.constantFrom('plnat', 'plat', 'lant', 'plane', 'gard', 'paint slant zzz'),
+  );
+  const searchIds = async (text, limit) =>
+    (await app.services.search.searchItems(text, { limit })).results.map(({ item }) => item.id);
+
+  await fc.assert(
+    fc.asyncProperty(query, fc.integer({ min: 1, max: 100 }), async (text, limit) => {
+      const allIds = [...new Set(await searchIds(text, 200))];
+      expect(await searchIds(text, limit)).toEqual(allIds.slice(0, limit));
+    }),
+    { seed: 20270108, numRuns: 150 },
+  );
+});
