@@ -1,13 +1,11 @@
 import type { Transaction } from '@/services/database/database';
+import { buildValuesClause, MAX_ROWS_PER_STATEMENT } from '@/services/database/valuesClause';
 import { updateSearchIndex } from '@/services/search/searchIndex.repository';
 import { updateTagIndex } from '@/services/tags/tag.repository';
 import type { Item, ItemChange } from '@/types/items';
 import { splitIntoBatches } from '@/utils/batches';
 
 import { encodeItem, ITEM_TABLES, ITEM_TYPES } from './itemTables';
-
-// Keeps a statement far below SQLite's limit of 32,766 parameters.
-const MAX_ROWS_PER_STATEMENT = 200;
 
 interface RowBatch {
   tableName: string;
@@ -16,25 +14,28 @@ interface RowBatch {
 }
 
 /** One statement writes a whole batch, because each is a round trip to the native module. */
-function* generateBatches(items: Item[]): Generator<RowBatch> {
+function listBatches(items: Item[]): RowBatch[] {
+  const batches: RowBatch[] = [];
   for (const type of ITEM_TYPES) {
     const { name, columns } = ITEM_TABLES[type];
     const itemsOfType = items.filter((item) => item.type === type);
     for (const batch of splitIntoBatches(itemsOfType, MAX_ROWS_PER_STATEMENT)) {
-      yield { tableName: name, columnNames: columns.map((column) => column.name), items: batch };
+      batches.push({
+        tableName: name,
+        columnNames: columns.map((column) => column.name),
+        items: batch,
+      });
     }
   }
-}
-
-function buildValuesClause({ columnNames, items }: RowBatch): string {
-  const rowPlaceholders = `(${columnNames.map(() => '?').join(', ')})`;
-  return `VALUES ${items.map(() => rowPlaceholders).join(', ')}`;
+  return batches;
 }
 
 async function insertRows(transaction: Transaction, batch: RowBatch): Promise<void> {
+  const { tableName, columnNames, items } = batch;
   await transaction.runStatement(
-    `INSERT INTO ${batch.tableName} (${batch.columnNames.join(', ')}) ${buildValuesClause(batch)}`,
-    batch.items.flatMap(encodeItem),
+    `INSERT INTO ${tableName} (${columnNames.join(', ')})
+     ${buildValuesClause(items.length, columnNames.length)}`,
+    items.flatMap(encodeItem),
   );
 }
 
@@ -44,7 +45,7 @@ async function updateRows(transaction: Transaction, batch: RowBatch): Promise<vo
     .filter((name) => name !== 'id')
     .map((name) => `${name} = updated.${name}`);
   await transaction.runStatement(
-    `WITH updated (${columnNames.join(', ')}) AS (${buildValuesClause(batch)})
+    `WITH updated (${columnNames.join(', ')}) AS (${buildValuesClause(items.length, columnNames.length)})
      UPDATE ${tableName} SET ${assignments.join(', ')} FROM updated WHERE ${tableName}.id = updated.id`,
     items.flatMap(encodeItem),
   );
@@ -79,9 +80,9 @@ export async function applyItemChanges(
     }
     transaction.itemChanges.push(change);
   }
-  for (const batch of generateBatches(updatedItems)) await updateRows(transaction, batch);
-  for (const batch of generateBatches(deletedItems)) await deleteRows(transaction, batch);
-  for (const batch of generateBatches(insertedItems)) await insertRows(transaction, batch);
+  for (const batch of listBatches(updatedItems)) await updateRows(transaction, batch);
+  for (const batch of listBatches(deletedItems)) await deleteRows(transaction, batch);
+  for (const batch of listBatches(insertedItems)) await insertRows(transaction, batch);
   await updateTagIndex(transaction, changes);
   await updateSearchIndex(transaction, changes);
 }

@@ -1,5 +1,5 @@
 import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
-import { joinExpressions, type QueryClause, quoteTerm } from './queryClauses';
+import { getClauseWord, joinExpressions, type QueryClause, quoteTerm } from './queryClauses';
 import { containsCjk } from './tokenizer';
 
 const MAX_SUBSET_COUNT = 20;
@@ -66,7 +66,7 @@ export function buildApproximateStages(clauses: ExpandedClause[]): string[] {
 
 /** Leaving a word out is already a guess, so a word that is in use is not also corrected. */
 function matchPartialClause(clause: ExpandedClause): string {
-  return clause.completions.length > 0
+  return getClauseWord(clause) && clause.completions.length > 0
     ? matchUpToCost(clause, VARIANT_COSTS.inflection)
     : matchApproximately(clause);
 }

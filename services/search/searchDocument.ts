@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
-import type { Item, ItemType } from '@/types/items';
+import type { SqlValue } from '@/types/database';
+import type { Item } from '@/types/items';
 
 import { getIndexTable, type IndexTable } from './search.repository';
 import { getSearchableText, getTypeScopeTerm } from './searchableText';
@@ -12,26 +13,26 @@ const KEYWORD_CANDIDATE_PATTERN = /^\D.{4}/u;
 /** Counting a term rewrites a page, so only about one new item in this many is counted. */
 const TERM_SAMPLING_INTERVAL = 8;
 
-/** A row of the `search_input` view. */
-export interface SearchDocument {
-  itemId: string;
-  itemType: ItemType;
-  indexTable: IndexTable;
-  textLength: number;
-  minId: number;
-  maxId: number;
-  title: string;
-  body: string;
-  original: string;
-  scope: string;
-  terms: string[];
-  sampledTerms: string[];
-  keywordCandidates: string[];
-}
+export const SEARCH_INPUT_COLUMNS = [
+  'item_id',
+  'item_type',
+  'index_table',
+  'text_length',
+  'min_id',
+  'max_id',
+  'title',
+  'body',
+  'original',
+  'scope',
+  'is_sampled',
+  'terms',
+  'keyword_candidates',
+] as const;
 
-function listKeywordCandidates(terms: string[]): string[] {
-  return [...new Set(terms)].filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
-}
+/** A row of the `search_input` view. */
+export type SearchDocument = Record<(typeof SEARCH_INPUT_COLUMNS)[number], SqlValue> & {
+  min_id: number;
+};
 
 export function getItemIndexTable(item: Item): IndexTable {
   return getIndexTable(item.deletedAt !== null);
@@ -47,23 +48,23 @@ export function buildSearchDocument(
   const titleTerms = extractTerms(`${title} ${tags}`);
   const bodyTerms = extractTerms(body);
   const originalTerms = originalText === title ? [] : extractTerms(originalText);
-  const ownTerms = [...titleTerms, ...bodyTerms];
+  const terms = new Set(titleTerms.concat(bodyTerms, originalTerms));
+  const keywordCandidates = titleTerms.filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
   const textLength = title.length + body.length;
-  const isSampled = isNew && textLength % TERM_SAMPLING_INTERVAL === 0;
   const minId = Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND;
   return {
-    itemId: item.id,
-    itemType: item.type,
-    indexTable: getItemIndexTable(item),
-    textLength,
-    minId,
-    maxId: minId + DOCUMENT_IDS_PER_SECOND - 1,
+    item_id: item.id,
+    item_type: item.type,
+    index_table: getItemIndexTable(item),
+    text_length: textLength,
+    min_id: minId,
+    max_id: minId + DOCUMENT_IDS_PER_SECOND - 1,
     title: titleTerms.join(' '),
     body: bodyTerms.join(' '),
     original: originalTerms.join(' '),
     scope: getTypeScopeTerm(item.type),
-    terms: [...new Set([...ownTerms, ...originalTerms])],
-    sampledTerms: isSampled ? [...new Set(ownTerms)] : [],
-    keywordCandidates: listKeywordCandidates(titleTerms),
+    is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
+    terms: JSON.stringify([...terms]),
+    keyword_candidates: JSON.stringify(keywordCandidates),
   };
 }

@@ -1,3 +1,4 @@
+import { buildValuesClause, MAX_ROWS_PER_STATEMENT } from '@/services/database/valuesClause';
 import {
   findItems,
   findItemsByCaptureIds,
@@ -5,12 +6,13 @@ import {
 } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemChange } from '@/types/items';
-import { getCaptureText, getSourceCaptureId } from '@/utils/items';
+import { splitIntoBatches } from '@/utils/batches';
+import { getCaptureText, getSourceCaptureId, groupCapturesByItem } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
 
-import { INDEX_TABLES, type IndexTable } from './search.repository';
+import { INDEX_TABLES } from './search.repository';
 import { getFullText } from './searchableText';
-import { buildSearchDocument, getItemIndexTable } from './searchDocument';
+import { buildSearchDocument, getItemIndexTable, SEARCH_INPUT_COLUMNS } from './searchDocument';
 import { extractTerms } from './tokenizer';
 
 /** A sorted capture has no document: its text is the `original` column of its items. */
@@ -39,20 +41,10 @@ export async function loadOriginalTexts(
   reader: SqlExecutor,
   items: Item[],
 ): Promise<Map<string, string>> {
-  const itemIdsByCaptureId = new Map<string, string[]>();
-  for (const item of items) {
-    const captureId = getSourceCaptureId(item);
-    if (!captureId) continue;
-    itemIdsByCaptureId.set(captureId, [...(itemIdsByCaptureId.get(captureId) ?? []), item.id]);
-  }
-
+  const captures = await findOriginalCaptures(reader, items);
   const texts = new Map<string, string>();
-  for (const capture of await findOriginalCaptures(reader, items)) {
-    const itemIds = new Set(itemIdsByCaptureId.get(capture.id));
-    if (capture.resultId) itemIds.add(capture.resultId);
-    for (const itemId of itemIds) {
-      texts.set(itemId, joinParagraphs([texts.get(itemId) ?? null, getCaptureText(capture)]));
-    }
+  for (const [itemId, itemCaptures] of groupCapturesByItem(items, captures)) {
+    texts.set(itemId, joinParagraphs(itemCaptures.map(getCaptureText)));
   }
   return texts;
 }
@@ -62,6 +54,7 @@ async function findDependentItems(reader: SqlExecutor, changedItems: Item[]): Pr
   const captures = changedItems
     .filter((item) => item.type === 'capture')
     .filter((capture) => !isIndexed(capture));
+  if (captures.length === 0) return [];
   const createdItems = await findItemsByCaptureIds(
     reader,
     captures.map((capture) => capture.id),
@@ -81,30 +74,25 @@ async function insertDocuments(
     buildSearchDocument(item, originalTexts.get(item.id) ?? '', !reindexedIds.has(item.id)),
   );
   // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
-  documents.sort((a, b) => a.minId - b.minId);
-  await writer.runStatement(
-    `INSERT INTO search_input
-     SELECT value ->> 'itemId', value ->> 'itemType', value ->> 'indexTable',
-            value ->> 'textLength', value ->> 'minId', value ->> 'maxId',
-            value ->> 'title', value ->> 'body', value ->> 'original', value ->> 'scope',
-            value -> 'terms', value -> 'sampledTerms', value -> 'keywordCandidates'
-     FROM json_each(?)`,
-    [JSON.stringify(documents)],
-  );
+  documents.sort((a, b) => a.min_id - b.min_id);
+  for (const batch of splitIntoBatches(documents, MAX_ROWS_PER_STATEMENT)) {
+    await writer.runStatement(
+      `INSERT INTO search_input ${buildValuesClause(batch.length, SEARCH_INPUT_COLUMNS.length)}`,
+      batch.flatMap((document) => SEARCH_INPUT_COLUMNS.map((column) => document[column])),
+    );
+  }
 }
 
-async function deleteDocuments(
-  writer: SqlExecutor,
-  table: IndexTable,
-  items: Item[],
-): Promise<void> {
+async function deleteDocuments(writer: SqlExecutor, items: Item[]): Promise<void> {
   if (items.length === 0) return;
   const source = 'search_documents WHERE item_id IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(items.map((item) => item.id))];
-  await writer.runStatement(
-    `DELETE FROM ${table} WHERE rowid IN (SELECT id FROM ${source})`,
-    parameters,
-  );
+  for (const table of new Set(items.map(getItemIndexTable))) {
+    await writer.runStatement(
+      `DELETE FROM ${table} WHERE rowid IN (SELECT id FROM ${source} AND index_table = '${table}')`,
+      parameters,
+    );
+  }
   await writer.runStatement(`DELETE FROM ${source}`, parameters);
 }
 
@@ -131,6 +119,7 @@ export async function updateSearchIndex(
   allChanges: ItemChange[],
 ): Promise<void> {
   const changes = allChanges.filter(needsReindexing);
+  if (changes.length === 0) return;
   const textChanges = changes.filter(hasTextChanged);
   const previousItems = changes.flatMap((change) => change.previous ?? []);
   const currentItems = changes.flatMap((change) => change.current ?? []);
@@ -142,10 +131,7 @@ export async function updateSearchIndex(
 
   const staleItems = [...previousItems, ...dependentItems];
   const indexedItems = [...currentItems.filter(isIndexed), ...dependentItems];
-  for (const table of INDEX_TABLES) {
-    const tableItems = staleItems.filter((item) => getItemIndexTable(item) === table);
-    await deleteDocuments(writer, table, tableItems);
-  }
+  await deleteDocuments(writer, staleItems);
   await insertDocuments(writer, indexedItems, new Set(staleItems.map((item) => item.id)));
   await deleteUnusedTerms(writer, textChanges);
 }

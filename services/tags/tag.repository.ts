@@ -14,6 +14,7 @@ function getIndexedTags(item: Item | null): string[] {
 
 /** The fields that an item's rows in `item_tags` are derived from. */
 function serializeIndexedFields(item: Item | null): string {
+  if (getIndexedTags(item).length === 0) return '';
   const sortFields = item?.type === 'memory' ? [item.pinnedAt, item.createdAt] : [];
   return JSON.stringify([item?.type, getIndexedTags(item), sortFields]);
 }
@@ -23,6 +24,7 @@ export async function updateTagIndex(writer: SqlExecutor, allChanges: ItemChange
   const changes = allChanges.filter(
     ({ previous, current }) => serializeIndexedFields(previous) !== serializeIndexedFields(current),
   );
+  if (changes.length === 0) return;
   const staleItemIds = changes.flatMap(({ previous }) =>
     previous && getIndexedTags(previous).length > 0 ? previous.id : [],
   );
