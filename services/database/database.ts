@@ -123,6 +123,8 @@ export async function openDatabase(
         if (isClosed) throw new DatabaseClosedError();
         const secondaryConnection = await driver.openSecondaryConnection();
         try {
+          // A checkpoint and a copy are only as durable as their connection's setting.
+          await secondaryConnection.executeScript('PRAGMA synchronous = FULL');
           return await job(secondaryConnection);
         } finally {
           await secondaryConnection.close();

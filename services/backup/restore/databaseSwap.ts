@@ -2,6 +2,7 @@ import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import { selectTrackedAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
+import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import { executeTransaction, type Transaction } from '@/services/database/database';
 import { clearMissedFlags, discardNextAlerts } from '@/services/reminders/reminderIndex.repository';
 import { applyPendingSettings, setPendingSettings } from '@/services/settings/pendingSettings';
@@ -12,8 +13,6 @@ import type { SqlConnection, SqlExecutor } from '@/types/database';
 import { WORK_DATABASE_PATH } from '../backupPaths';
 import { copyRows } from './rowCopying';
 import { runOnDatabaseFile } from '../format/databaseChecks';
-
-const DEFAULT_CHECKPOINT_PAGE_COUNT = 1000;
 
 async function transferInstallState(live: SqlExecutor, incoming: SqlExecutor): Promise<void> {
   await incoming.executeScript('DELETE FROM drafts; DELETE FROM backup_baseline;');
@@ -39,20 +38,6 @@ async function updateIncoming(
   );
 }
 
-/** Never rejects, because the outcome of the swap is already final. */
-async function resumeCheckpoints({ database, crashLog }: CoreServices): Promise<void> {
-  const reportFailure = (error: unknown): Promise<void> =>
-    crashLog.reportError('restore.checkpoint', error);
-  await database
-    .runConcurrent((connection) => connection.executeScript('PRAGMA wal_checkpoint(PASSIVE)'))
-    .catch(reportFailure);
-  await database
-    .runExclusive((live) =>
-      live.executeScript(`PRAGMA wal_autocheckpoint = ${DEFAULT_CHECKPOINT_PAGE_COUNT}`),
-    )
-    .catch(reportFailure);
-}
-
 /**
  * Replaces the live database with the one at `WORK_DATABASE_PATH`. That atomic replacement is the
  * only commit point: everything else that must follow it is first written to the incoming database.
@@ -65,21 +50,18 @@ export async function swapDatabase(
 ): Promise<void> {
   const { database } = core;
   await updateIncoming(core, discardPendingWork);
-  try {
+  // The whole replacement goes through the write-ahead log.
+  await runWithManualCheckpoints(core, async () => {
     await database.runExclusive(async (live) => {
       await updateIncoming(core, async (incoming) => {
         await prepareIncoming(live, incoming);
         await transferInstallState(live, incoming);
         await setPendingSettings(incoming, settingsPatch);
       });
-      // The replacement goes to the write-ahead log. The next save must not be the one to copy it.
-      await live.executeScript('PRAGMA wal_autocheckpoint = 0');
       await live.replaceFromFile(WORK_DATABASE_PATH);
     });
     await applyPendingSettings(core);
     database.notifyReplaced();
     await deleteQueuedAudio(core);
-  } finally {
-    await resumeCheckpoints(core);
-  }
+  });
 }

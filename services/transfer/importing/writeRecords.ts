@@ -1,5 +1,6 @@
 import { readZip } from '@/services/archive/zipReader';
 import type { CoreServices } from '@/services/coreServices';
+import { runCheckpoint, runWithManualCheckpoints } from '@/services/database/checkpoints';
 import { getPartCreatedAt } from '@/services/items/itemFactory';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { FingerprintedRecord, ImportOptions, ImportPreview } from '@/types/transfer';
@@ -20,8 +21,9 @@ interface WriteRequest extends ImportOptions {
 }
 
 // A capture that is saved during an import waits for at most one batch.
-const MAX_BATCH_RECORD_COUNT = 200;
-const MAX_BATCH_TEXT_LENGTH = 50_000;
+const MAX_BATCH_RECORD_COUNT = 100;
+const MAX_BATCH_TEXT_LENGTH = 25_000;
+const BATCHES_PER_CHECKPOINT = 10;
 const SHARED_ID_PREFIX_LENGTH = 8;
 
 /**
@@ -58,6 +60,7 @@ async function writeBatches(
   const run = { id: runId, fileName, startedAt, totalCount: records.length };
   const isLateTask = createLateTaskFilter(now);
   let writtenCount = 0;
+  let batchCount = 0;
   const updateProgress = (): void => reportProgress(writtenCount / records.length);
 
   for (const { entryName, audioPath } of missingRecordings) {
@@ -100,6 +103,7 @@ async function writeBatches(
       { isImport: true },
     );
     writtenCount += batch.length;
+    if (++batchCount % BATCHES_PER_CHECKPOINT === 0) await runCheckpoint(core);
     await yieldToEventLoop();
   }
   updateProgress();
@@ -107,8 +111,10 @@ async function writeBatches(
 
 /** Stores the records of a preview. Batches that were committed before a failure stay stored. */
 export function writeRecords(core: CoreServices, request: WriteRequest): Promise<void> {
-  if (request.preview.audioCount === 0) return writeBatches(core, request, null);
-  return readZip(core.platform.files, IMPORT_SOURCE_PATH, (zip) =>
-    writeBatches(core, request, createAudioInstaller(core, zip)),
-  ).catch(rethrowZipError);
+  return runWithManualCheckpoints(core, () => {
+    if (request.preview.audioCount === 0) return writeBatches(core, request, null);
+    return readZip(core.platform.files, IMPORT_SOURCE_PATH, (zip) =>
+      writeBatches(core, request, createAudioInstaller(core, zip)),
+    ).catch(rethrowZipError);
+  });
 }
