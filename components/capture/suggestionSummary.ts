@@ -18,7 +18,8 @@ export function formatTypeAndDate(
 ): string {
   return joinDetails([
     ITEM_TYPE_DISPLAY[type].name,
-    dueAt && formatter.formatDueAtWithWeekday(dueAt),
+    // A no-break space keeps AM or PM on the line of its time.
+    dueAt && formatter.formatDueAtWithWeekday(dueAt).replace(/(:\d\d) /, '$1\u00A0'),
   ]);
 }
 
