@@ -1,16 +1,10 @@
-import { defineStyles, SIZE, SPACING } from '@/design';
-
-const ICON_COLUMN_WIDTH = SIZE.roundIcon + SPACING.md;
+import { defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles(() => ({
-  // Short of room, the line first gives up its indent, and then the icons take their own line.
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginStart: -ICON_COLUMN_WIDTH,
-  },
-  indent: { flexGrow: 1, maxWidth: ICON_COLUMN_WIDTH },
+  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xxs },
+  // Beside two icons, a long label wraps inside its button. More controls leave it too little room.
+  wrappingLine: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  proposedButton: { flexShrink: 1 },
   typeButton: { marginEnd: SPACING.sm },
   icons: { flexDirection: 'row', marginStart: 'auto' },
 }));

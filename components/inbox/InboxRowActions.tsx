@@ -72,7 +72,7 @@ export function InboxRowActions({
     const { duplicate, sortStatus, suggestions } = analysis;
     if (sortStatus === 'ready') {
       const onPress = (): void => navigation.navigate('SortReview', { captureId: id });
-      return { label: 'Ready to review', icon: 'sparkles', onPress };
+      return { label: 'Ready to review', onPress };
     }
     if (duplicate) {
       const onPress = (): void => actions.mergeIntoTask(id, duplicate.task.id);
@@ -83,7 +83,6 @@ export function InboxRowActions({
       return {
         label,
         accessibleName: `${label}: ${formatItemCounts(suggestions)}`,
-        icon: 'layers-outline',
         onPress: () => actions.acceptSuggestion(id),
       };
     }
@@ -122,8 +121,7 @@ export function InboxRowActions({
   );
 
   return (
-    <View style={styles.line}>
-      <View style={styles.indent} />
+    <View style={[styles.line, !proposedAction?.itemType && styles.wrappingLine]}>
       {proposedAction && (
         <Button
           size="small"
@@ -133,6 +131,7 @@ export function InboxRowActions({
           aria-label={proposedAction.accessibleName ?? proposedAction.label}
           isDisabled={isDisabled}
           onPress={runProposedAction}
+          style={styles.proposedButton}
         />
       )}
       {hasTypeLabels && convertButtons}

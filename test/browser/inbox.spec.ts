@@ -96,3 +96,12 @@ test('a dated suggestion and the other actions share one line at 320 px', async 
   const deleteBox = await getButton(phone, 'Delete').boundingBox();
   expect(deleteBox.y).toBe(suggestionBox.y);
 });
+
+test('a long suggestion keeps the indent of the title at 320 px', async ({ app, page, phone }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.addTextCapture('call the vet on wednesday at nine');
+
+  const suggestionBox = await getButton(phone, 'Make Task · Wed 13 Jan, 09:00').boundingBox();
+  const titleBox = await phone.getByText('call the vet on wednesday at nine').boundingBox();
+  expect(suggestionBox.x).toBe(titleBox.x);
+});
