@@ -6,6 +6,6 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: 'generateScreenshots.ts',
-  use: { ...baseConfig.use, viewport: { width: 390, height: 800 }, deviceScaleFactor: 1.5 },
+  use: { ...baseConfig.use, viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 },
   webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
 });
