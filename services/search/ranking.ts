@@ -39,6 +39,7 @@ export async function findLiteralMatches(
   clauses: QueryClause[],
   limit: number,
 ): Promise<RankedMatch[]> {
+  if (clauses.some((clause) => clause.completions.length === 0)) return [];
   const exact = buildExactExpression(clauses);
   const prefix = buildPrefixExpression(clauses);
   const stages = [
