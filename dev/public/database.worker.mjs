@@ -12,6 +12,7 @@ const sqliteReady = initializeSqlite();
 const connections = new Map();
 let nextConnectionId = 1;
 let mainConnectionId;
+let mainPragmas;
 let sqlite;
 let pool;
 
@@ -64,6 +65,13 @@ function addConnection(database) {
   return nextConnectionId++;
 }
 
+/** A script that reapplies the connection's current settings. */
+function serializePragmas(database) {
+  return CONNECTION_PRAGMAS.map(
+    (name) => `PRAGMA ${name} = ${database.selectValue(`PRAGMA ${name}`)};`,
+  ).join('');
+}
+
 async function waitForAutocommit(database) {
   while (!sqlite.capi.sqlite3_get_autocommit(database)) {
     await new Promise((resolve) => setTimeout(resolve));
@@ -78,7 +86,9 @@ const handlers = {
   },
 
   openSecondary() {
-    connections.set(SECONDARY_CONNECTION_ID, connections.get(mainConnectionId));
+    const database = connections.get(mainConnectionId);
+    mainPragmas = serializePragmas(database);
+    connections.set(SECONDARY_CONNECTION_ID, database);
     return SECONDARY_CONNECTION_ID;
   },
 
@@ -114,16 +124,16 @@ const handlers = {
 
   replaceMain({ connectionId, bytes }) {
     const previous = connections.get(connectionId);
-    const pragmas = CONNECTION_PRAGMAS.map(
-      (name) => `PRAGMA ${name} = ${previous.selectValue(`PRAGMA ${name}`)};`,
-    );
+    const pragmas = serializePragmas(previous);
     pool.importDb(getFileName(getLatestGeneration() + 1), bytes);
     previous.close();
-    connections.set(connectionId, openLatestGeneration().exec(pragmas.join('')));
+    connections.set(connectionId, openLatestGeneration().exec(pragmas));
   },
 
   close({ connectionId }) {
-    if (connectionId !== SECONDARY_CONNECTION_ID) connections.get(connectionId).close();
+    const database = connections.get(connectionId);
+    if (connectionId === SECONDARY_CONNECTION_ID) database.exec(mainPragmas);
+    else database.close();
     connections.delete(connectionId);
   },
 };
