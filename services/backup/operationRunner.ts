@@ -1,5 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
-import type { BackupSummary } from '@/types/backup';
+import type { BackupSummary, ItemCounts } from '@/types/backup';
 import type { Unsubscribe } from '@/types/system';
 import { createSerialQueue } from '@/utils/concurrency';
 import { createEmitter } from '@/utils/emitter';
@@ -17,6 +17,8 @@ export type OperationPhase =
 export interface RestorePreview extends BackupSummary {
   /** The AI set-up that the archive had turned on, when it differs from this phone's. */
   ai: { baseUrl: string } | null;
+  /** What is on this phone now. */
+  replacedCounts: ItemCounts;
 }
 
 export interface RestoreOptions {

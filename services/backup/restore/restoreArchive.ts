@@ -18,7 +18,7 @@ import type { SqlExecutor } from '@/types/database';
 import type { PickedFile } from '@/types/files';
 import type { Platform } from '@/types/platform';
 
-import { clearInstallState } from '../backup.repository';
+import { clearInstallState, countItems } from '../backup.repository';
 import { BackupError } from '../backupErrors';
 import { getSafetyCopyPath, WORK_ARCHIVE_PATH, WORK_DATABASE_PATH } from '../backupPaths';
 import { swapDatabase } from './databaseSwap';
@@ -152,7 +152,14 @@ export async function restoreArchive(
   const archive = await unpackArchive(platform, operation.startPhase('verifying'));
   const { createdAt, deviceModel, counts, audioFiles } = archive.manifest;
   const ai = getAiPreview(settings.getSettings(), archive.settings);
-  const options = await operation.waitForConfirmation({ createdAt, deviceModel, counts, ai });
+  const replacedCounts = await core.database.runRead(countItems);
+  const options = await operation.waitForConfirmation({
+    createdAt,
+    deviceModel,
+    counts,
+    ai,
+    replacedCounts,
+  });
 
   operation.startPhase('replacing');
   const currentSettings = settings.getSettings();

@@ -52,9 +52,11 @@ test('a replaced recording is not adopted as a new capture', async () => {
 test('the preview gives the date, device and counts', async () => {
   const source = await createAppWithItems('Restored');
   await source.services.trash.moveToTrash([(await source.addMemory('Trashed')).id]);
+  const app = await createTestApp();
+  await app.addTextCapture('Replaced');
   const previews: unknown[] = [];
 
-  await restoreFile(await createTestApp(), await saveArchive(source), {
+  await restoreFile(app, await saveArchive(source), {
     onPreview: (preview) => previews.push(preview),
   });
 
@@ -64,6 +66,7 @@ test('the preview gives the date, device and counts', async () => {
       deviceModel: 'Test phone',
       counts: { tasks: 1, memories: 0, captures: 1 },
       ai: null,
+      replacedCounts: { tasks: 0, memories: 0, captures: 1 },
     },
   ]);
 });
