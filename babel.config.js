@@ -1,36 +1,14 @@
-// Metro's module transform defines a getter function for most exports. Babel's assigns them, which
-// gives smaller bytecode.
 const path = require('node:path');
 
 const PROJECT_ROOT = path.dirname(require.resolve('./package.json'));
 
-/** The React Compiler needs Metro's transform, and has nothing to compile in these directories. */
+/** The React Compiler needs Metro's module transform, and has nothing to compile in these. */
 const COMMONJS_DIRECTORIES = ['constants', 'node_modules', 'services', 'utils'];
 
-/** Packages with many re-exports, none of them in an import cycle. */
-const CONSTANT_REEXPORT_PACKAGES = [
-  '@gorhom/bottom-sheet',
-  '@react-navigation/core',
-  '@react-navigation/elements',
-  '@react-navigation/native',
-  '@shopify/flash-list',
-  '@tanstack/query-core',
-  '@tanstack/react-query',
-  'expo-notifications',
-  'react-native-reanimated',
-  'react-native-screens',
-  'react-native-svg',
-];
-
-/**
- * A function, because Babel rejects path patterns when Metro loads this file without a file name.
- *
- * @param {string[]} directories
- * @returns {(filename: string | undefined) => boolean}
- */
-function matchDirectories(directories) {
-  const prefixes = directories.map((directory) => path.join(PROJECT_ROOT, directory, path.sep));
-  return (filename) => prefixes.some((prefix) => filename?.startsWith(prefix));
+/** @param {string | undefined} filename Undefined while Metro computes its cache key. */
+function usesCommonJsTransform(filename) {
+  const [directory] = path.relative(PROJECT_ROOT, filename ?? PROJECT_ROOT).split(path.sep);
+  return COMMONJS_DIRECTORIES.includes(directory);
 }
 
 /** @type {import('@babel/core').TransformOptions} */
@@ -38,13 +16,10 @@ module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [
     {
-      test: matchDirectories(COMMONJS_DIRECTORIES),
+      // Babel assigns exports, where Metro defines a getter for each, so the bytecode is smaller.
+      test: usesCommonJsTransform,
       presets: [['babel-preset-expo', { disableImportExportTransform: false, lazyImports: false }]],
       assumptions: { enumerableModuleMeta: true },
-    },
-    {
-      test: matchDirectories(CONSTANT_REEXPORT_PACKAGES.map((name) => `node_modules/${name}`)),
-      assumptions: { constantReexports: true },
     },
   ],
 };
