@@ -11,7 +11,11 @@ export const useStyles = defineStyles((colors) => ({
     marginHorizontal: -SPACING.lg,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  header: { paddingHorizontal: SPACING.xs },
+  header: {
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.brandSoft,
+  },
   weekdays: { minHeight: WEEKDAYS_HEIGHT },
   label: { flex: 1 },
   cell: { flex: 1, minHeight: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },

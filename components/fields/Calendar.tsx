@@ -87,6 +87,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
       <IconButton
         icon={icon}
         iconSize="md"
+        variant="text"
         label={label}
         onPress={() => setVisibleDate(targetDate)}
       />

@@ -1,10 +1,11 @@
-import { defineStyles, RADIUS } from '@/design';
+import { defineStyles, RADIUS, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: RADIUS.xl,
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.lg,
     backgroundColor: colors.surfaceMuted,
   },
   label: { flex: 1 },

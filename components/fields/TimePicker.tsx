@@ -53,6 +53,7 @@ export function TimePicker({ initialValue, onChange }: TimePickerProps): ReactNo
       <View style={styles.controls}>
         <View style={styles.stepper}>
           <IconButton
+            variant="tonal"
             icon="remove"
             label={`${STEP_MIN} minutes earlier`}
             onPress={() => selectTime(stepClockTime(clockTime ?? initialValue, -STEP_MIN))}
@@ -77,6 +78,7 @@ export function TimePicker({ initialValue, onChange }: TimePickerProps): ReactNo
             {...DIGIT_FIELD_PROPS}
           />
           <IconButton
+            variant="tonal"
             icon="add"
             label={`${STEP_MIN} minutes later`}
             onPress={() => selectTime(stepClockTime(clockTime ?? initialValue, STEP_MIN))}
