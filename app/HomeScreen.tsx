@@ -8,10 +8,13 @@ import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomePrompts } from '@/components/home/HomePrompts';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
-import { getInertProps } from '@/components/ui';
+import { DoubleTapGuard, getInertProps } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
+import { useToday } from '@/hooks/useClock';
 import { useStyles } from '@/styles/home.styles';
 import type { HomeTabParamList } from '@/types/navigation';
+import { addForegroundListener } from '@/utils/lifecycle';
 
 import { InboxScreen } from './InboxScreen';
 import { MemoriesScreen } from './MemoriesScreen';
@@ -30,11 +33,26 @@ function TabPanel({ name, children }: { name: string; children: ReactNode }): Re
   );
 }
 
+/** A closing prompt moves the list under the finger. */
+function ClosedPromptTapGuard(): ReactNode {
+  const closedId = useUiState((state) => state.closedHomePromptId);
+  return closedId === null ? null : <DoubleTapGuard />;
+}
+
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const setHomeFocused = useUiState((state) => state.setHomeFocused);
+  const resetClosedHomePrompt = useUiState((state) => state.resetClosedHomePrompt);
+  const { lifecycle } = useServices().platform;
+  const today = useToday();
+
+  // A visit starts on a return to the foreground and on a new day.
+  useEffect(() => {
+    resetClosedHomePrompt();
+    return addForegroundListener(lifecycle, resetClosedHomePrompt);
+  }, [lifecycle, today, resetClosedHomePrompt]);
 
   useEffect(() => {
     setHomeFocused(isFocused);
@@ -60,6 +78,7 @@ export function HomeScreen(): ReactNode {
         <Tabs.Screen name="Memories" component={MemoriesScreen} />
       </Tabs.Navigator>
       <CaptureButton />
+      <ClosedPromptTapGuard />
     </View>
   );
 }

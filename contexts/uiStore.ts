@@ -42,6 +42,8 @@ export interface UiState {
   /** Replaces the header of the focused screen. */
   selectionBar: ReactNode;
   homePromptRequests: HomePromptRequest[];
+  /** The first prompt that closed during this visit to the app. */
+  closedHomePromptId: string | null;
   isHomeFocused: boolean;
   showToast(options: ToastOptions): void;
   dismissToast(): void;
@@ -52,6 +54,7 @@ export interface UiState {
   setSelectionBar(selectionBar: ReactNode): void;
   addHomePromptRequest(request: HomePromptRequest): void;
   removeHomePromptRequest(id: string): void;
+  resetClosedHomePrompt(): void;
   setHomeFocused(isHomeFocused: boolean): void;
 }
 
@@ -77,6 +80,7 @@ export function createUiStore(): StoreApi<UiState> {
     nextSheetKey: 0,
     selectionBar: null,
     homePromptRequests: [],
+    closedHomePromptId: null,
     isHomeFocused: false,
 
     showToast: (options) => set({ toast: { ...options, key: nextToastKey++ } }),
@@ -108,9 +112,14 @@ export function createUiStore(): StoreApi<UiState> {
     addHomePromptRequest: (request) =>
       set(({ homePromptRequests }) => ({ homePromptRequests: [...homePromptRequests, request] })),
     removeHomePromptRequest: (id) =>
-      set(({ homePromptRequests }) => ({
-        homePromptRequests: homePromptRequests.filter((request) => request.id !== id),
-      })),
+      set((state) => {
+        const wasVisible = selectActiveHomePromptId(state) === id;
+        return {
+          homePromptRequests: state.homePromptRequests.filter((request) => request.id !== id),
+          closedHomePromptId: state.closedHomePromptId ?? (wasVisible ? id : null),
+        };
+      }),
+    resetClosedHomePrompt: () => set({ closedHomePromptId: null }),
     setHomeFocused: (isHomeFocused) => set({ isHomeFocused }),
   }));
 }

@@ -3,7 +3,10 @@ import { useEffect, useId } from 'react';
 import { useUiState } from '@/contexts/UiContext';
 import { type HomePromptRequest, selectActiveHomePromptId } from '@/contexts/uiStore';
 
-/** Requests Home's single prompt slot while `isEligible`, and returns whether the caller holds it. */
+/**
+ * Requests Home's single prompt slot while `isEligible`, and returns whether the caller holds it.
+ * Once a prompt has closed, every other one except a warning is deferred to the next visit.
+ */
 export function useHomePromptSlot(
   priority: HomePromptRequest['priority'],
   isEligible: boolean,
@@ -12,12 +15,15 @@ export function useHomePromptSlot(
   const addRequest = useUiState((state) => state.addHomePromptRequest);
   const removeRequest = useUiState((state) => state.removeHomePromptRequest);
   const activeId = useUiState(selectActiveHomePromptId);
+  const closedId = useUiState((state) => state.closedHomePromptId);
+  const isDeferred = priority !== 'warning' && closedId !== null && closedId !== id;
+  const isRequesting = isEligible && !isDeferred;
 
   useEffect(() => {
-    if (!isEligible) return;
+    if (!isRequesting) return;
     addRequest({ id, priority });
     return () => removeRequest(id);
-  }, [id, priority, isEligible, addRequest, removeRequest]);
+  }, [id, priority, isRequesting, addRequest, removeRequest]);
 
-  return isEligible && activeId === id;
+  return isRequesting && activeId === id;
 }
