@@ -51,6 +51,8 @@ export interface UiState {
   upsertSheet(entry: SheetEntry): void;
   markSheetClosing(id: string): void;
   removeSheet(key: number): void;
+  /** Has the effect of a tap on the backdrop of every open sheet. */
+  dismissSheets(): void;
   setSelectionBar(selectionBar: ReactNode): void;
   addHomePromptRequest(request: HomePromptRequest): void;
   removeHomePromptRequest(id: string): void;
@@ -73,7 +75,7 @@ export function selectActiveHomePromptId({ homePromptRequests }: UiState): strin
 export function createUiStore(): StoreApi<UiState> {
   let nextToastKey = 0;
 
-  return createStore<UiState>((set) => ({
+  return createStore<UiState>((set, get) => ({
     toast: null,
     toastClearance: 0,
     sheets: [],
@@ -106,6 +108,11 @@ export function createUiStore(): StoreApi<UiState> {
       })),
     removeSheet: (key) =>
       set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
+    dismissSheets() {
+      for (const sheet of get().sheets) {
+        if (sheet.isDismissible && !sheet.isClosing) sheet.onClose();
+      }
+    },
 
     setSelectionBar: (selectionBar) => set({ selectionBar }),
 

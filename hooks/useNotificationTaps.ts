@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useServices } from '@/contexts/ServicesContext';
+import { useUiState } from '@/contexts/UiContext';
 import type { NotificationTarget } from '@/types/notifier';
 
 import { useRunAction } from './useRunAction';
@@ -15,8 +16,10 @@ export function useNotificationTaps(): void {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const showToast = useToast();
+  const dismissSheets = useUiState((state) => state.dismissSheets);
 
   async function openTarget(target: NotificationTarget): Promise<void> {
+    dismissSheets();
     if (target.type === 'tab') {
       navigation.dispatch(StackActions.popTo('Home', { screen: target.tab }));
       return;
