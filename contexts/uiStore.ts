@@ -47,6 +47,8 @@ export interface UiState {
   isHomeFocused: boolean;
   showToast(options: ToastOptions): void;
   dismissToast(): void;
+  /** Does nothing when the visible toast has another message. */
+  dismissToastWithMessage(message: string): void;
   setToastClearance(toastClearance: number): void;
   upsertSheet(entry: SheetEntry): void;
   markSheetClosing(id: string): void;
@@ -87,6 +89,9 @@ export function createUiStore(): StoreApi<UiState> {
 
     showToast: (options) => set({ toast: { ...options, key: nextToastKey++ } }),
     dismissToast: () => set({ toast: null }),
+    dismissToastWithMessage(message) {
+      if (get().toast?.message === message) set({ toast: null });
+    },
     setToastClearance: (toastClearance) => set({ toastClearance }),
 
     upsertSheet: (entry) =>

@@ -1,4 +1,7 @@
+import { useRef } from 'react';
+
 import { useServices } from '@/contexts/ServicesContext';
+import { useUiState } from '@/contexts/UiContext';
 import type { Undoable } from '@/types/items';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
 
@@ -18,20 +21,36 @@ function isUndoable(result: unknown): result is Undoable {
   return typeof result === 'object' && result !== null && 'undo' in result;
 }
 
-/** The returned function shows `error` as a toast, and logs it unless it is a `UserFacingError`. */
-export function useShowError(): (error: unknown) => void {
+interface ErrorToast {
+  /** Shows `error` as a toast, and logs it unless it is a `UserFacingError`. */
+  showError(error: unknown): void;
+  /** Removes this caller's last error toast, which would otherwise outlive a successful retry. */
+  dismissError(): void;
+}
+
+export function useErrorToast(): ErrorToast {
   const { crashLog } = useServices();
   const showToast = useToast();
-  return (error) => {
-    if (!(error instanceof UserFacingError)) void crashLog.reportError('action', error);
-    playHaptic('error');
-    showToast({ message: getUserMessage(error), isError: true });
+  const dismissToastWithMessage = useUiState((state) => state.dismissToastWithMessage);
+  const messageRef = useRef<string | null>(null);
+
+  return {
+    showError(error) {
+      if (!(error instanceof UserFacingError)) void crashLog.reportError('action', error);
+      messageRef.current = getUserMessage(error);
+      playHaptic('error');
+      showToast({ message: messageRef.current, isError: true });
+    },
+    dismissError() {
+      if (messageRef.current !== null) dismissToastWithMessage(messageRef.current);
+      messageRef.current = null;
+    },
   };
 }
 
 export function useRunAction(): RunAction {
   const showToast = useToast();
-  const showError = useShowError();
+  const { showError, dismissError } = useErrorToast();
 
   function showSuccess(message: string, result: unknown): void {
     const action = isUndoable(result)
@@ -42,6 +61,7 @@ export function useRunAction(): RunAction {
   }
 
   return async (action, successMessage) => {
+    dismissError();
     let result;
     try {
       result = await action();

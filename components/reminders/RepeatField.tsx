@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Button, ChoiceSheet, SettingsRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDateFormatter, useToday } from '@/hooks/useClock';
-import { useShowError } from '@/hooks/useRunAction';
+import { useErrorToast } from '@/hooks/useRunAction';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { REPEAT_PRESETS } from '@/services/repeats/repeatDraft';
 import {
@@ -25,7 +25,7 @@ export function RepeatField({ value, onChange }: RepeatFieldProps): ReactNode {
   const { clock } = useServices().platform;
   const today = useToday();
   const formatter = useDateFormatter();
-  const showError = useShowError();
+  const { showError } = useErrorToast();
   const [openSheet, setOpenSheet] = useState<'presets' | 'custom' | null>(null);
 
   const start = value.dueAt ?? today;

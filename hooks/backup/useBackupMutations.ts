@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { isBackupError } from '@/services/backup/backupErrors';
 
 import { playHaptic } from '../haptics';
-import { useShowError } from '../useRunAction';
+import { useErrorToast } from '../useRunAction';
 import { useToast } from '../useToast';
 
 /** A failure other than a cancellation is shown as a toast, also after the screen has closed. */
@@ -12,9 +12,10 @@ export function useBackupMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
   onSuccess?: (result: Result) => void,
 ): UseMutationResult<Result, Error, Variables> {
-  const showError = useShowError();
+  const { showError, dismissError } = useErrorToast();
   return useMutation({
     mutationFn: (variables: Variables) => mutationFn(variables),
+    onMutate: dismissError,
     onSuccess: (result) => onSuccess?.(result),
     onError(error) {
       if (!isBackupError(error, 'cancelled')) showError(error);
