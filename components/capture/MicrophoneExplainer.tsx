@@ -20,6 +20,10 @@ export function MicrophoneExplainer({ onClose }: { onClose(): void }): ReactNode
     void startRecording();
   }
 
+  async function allowAndRecord(): Promise<void> {
+    if ((await requestPermission()) === 'granted') handleStartRecording();
+  }
+
   function handleTypeInstead(): void {
     onClose();
     openCaptureSheet();
@@ -28,7 +32,7 @@ export function MicrophoneExplainer({ onClose }: { onClose(): void }): ReactNode
   const permissionButtons = (
     <>
       {canRequest && (
-        <Button label="Allow microphone" icon="mic" onPress={() => runAction(requestPermission)} />
+        <Button label="Allow and record" icon="mic" onPress={() => runAction(allowAndRecord)} />
       )}
       <Button
         label="Open settings"
