@@ -42,6 +42,7 @@ export function createOutsideCapture(platform: BrowserPlatform): OutsideCapture 
     toastMessage: null,
   }));
   let toastTimeoutId: number | undefined;
+  let isStartingSession = false;
 
   function showToast(toastMessage: string): void {
     store.setState({ toastMessage });
@@ -90,6 +91,20 @@ export function createOutsideCapture(platform: BrowserPlatform): OutsideCapture 
     });
   }
 
+  async function startSession(source: CaptureSource): Promise<void> {
+    if ((await permissions.getStatus('microphone')) !== 'granted') {
+      links.openUrl(MICROPHONE_EXPLAINER_URL);
+      return;
+    }
+    const session = await recorder.startRecording({
+      id: platform.generateId(),
+      source,
+      time: getCaptureTime(clock),
+      onEnded: () => void stopRecording(),
+    });
+    store.setState({ session });
+  }
+
   return {
     store,
     saveText: (text, source, hint = 'none') =>
@@ -105,20 +120,10 @@ export function createOutsideCapture(platform: BrowserPlatform): OutsideCapture 
     closeTextSheet,
     async startRecording(source) {
       await closeTextSheet();
-      if (store.getState().session) return;
-      if ((await permissions.getStatus('microphone')) !== 'granted') {
-        links.openUrl(MICROPHONE_EXPLAINER_URL);
-        return;
-      }
-      await runWithErrorToast(async () => {
-        const session = await recorder.startRecording({
-          id: platform.generateId(),
-          source,
-          time: getCaptureTime(clock),
-          onEnded: () => void stopRecording(),
-        });
-        store.setState({ session });
-      });
+      if (isStartingSession || store.getState().session) return;
+      isStartingSession = true;
+      await runWithErrorToast(() => startSession(source));
+      isStartingSession = false;
     },
     stopRecording,
     cancelRecording: () =>
