@@ -14,6 +14,7 @@ import { selectHasOpenSheet } from '@/contexts/uiStore';
 import { useTheme } from '@/design';
 import { useMicrophoneLink } from '@/hooks/useMicrophoneLink';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useScreenChangeTapGuard } from '@/hooks/useScreenChangeTapGuard';
 import { useStyles } from '@/styles/app.styles';
 
 import { RootNavigator } from './RootNavigator';
@@ -23,6 +24,7 @@ function AppOverlays(): ReactNode {
   const services = useServices();
   useNotificationTaps();
   useMicrophoneLink();
+  useScreenChangeTapGuard();
 
   useEffect(() => {
     // Waiting a frame lets the first screen's reads enter the database queue first.

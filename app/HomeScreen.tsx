@@ -8,7 +8,7 @@ import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomePrompts } from '@/components/home/HomePrompts';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
-import { DoubleTapGuard, getInertProps } from '@/components/ui';
+import { getInertProps } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { useToday } from '@/hooks/useClock';
@@ -31,12 +31,6 @@ function TabPanel({ name, children }: { name: string; children: ReactNode }): Re
       {children}
     </View>
   );
-}
-
-/** A closing prompt moves the list under the finger. */
-function ClosedPromptTapGuard(): ReactNode {
-  const closedId = useUiState((state) => state.closedHomePromptId);
-  return closedId === null ? null : <DoubleTapGuard />;
 }
 
 export function HomeScreen(): ReactNode {
@@ -78,7 +72,6 @@ export function HomeScreen(): ReactNode {
         <Tabs.Screen name="Memories" component={MemoriesScreen} />
       </Tabs.Navigator>
       <CaptureButton />
-      <ClosedPromptTapGuard />
     </View>
   );
 }

@@ -45,6 +45,7 @@ export interface UiState {
   /** The first prompt that closed during this visit to the app. */
   closedHomePromptId: string | null;
   isHomeFocused: boolean;
+  tapGuardCount: number;
   showToast(options: ToastOptions): void;
   dismissToast(): void;
   /** Does nothing when the visible toast has another message. */
@@ -60,6 +61,8 @@ export interface UiState {
   removeHomePromptRequest(id: string): void;
   resetClosedHomePrompt(): void;
   setHomeFocused(isHomeFocused: boolean): void;
+  /** Mounts a new `DoubleTapGuard` over the screens and sheets. */
+  startTapGuard(): void;
 }
 
 export function selectHasOpenSheet(state: UiState): boolean {
@@ -86,6 +89,7 @@ export function createUiStore(): StoreApi<UiState> {
     homePromptRequests: [],
     closedHomePromptId: null,
     isHomeFocused: false,
+    tapGuardCount: 0,
 
     showToast: (options) => set({ toast: { ...options, key: nextToastKey++ } }),
     dismissToast: () => set({ toast: null }),
@@ -123,15 +127,17 @@ export function createUiStore(): StoreApi<UiState> {
 
     addHomePromptRequest: (request) =>
       set(({ homePromptRequests }) => ({ homePromptRequests: [...homePromptRequests, request] })),
-    removeHomePromptRequest: (id) =>
-      set((state) => {
-        const wasVisible = selectActiveHomePromptId(state) === id;
-        return {
-          homePromptRequests: state.homePromptRequests.filter((request) => request.id !== id),
-          closedHomePromptId: state.closedHomePromptId ?? (wasVisible ? id : null),
-        };
-      }),
+    removeHomePromptRequest(id) {
+      const state = get();
+      set({ homePromptRequests: state.homePromptRequests.filter((request) => request.id !== id) });
+      if (selectActiveHomePromptId(state) !== id) return;
+      set({ closedHomePromptId: state.closedHomePromptId ?? id });
+      // The list moves up into the position of the prompt.
+      state.startTapGuard();
+    },
     resetClosedHomePrompt: () => set({ closedHomePromptId: null }),
     setHomeFocused: (isHomeFocused) => set({ isHomeFocused }),
+
+    startTapGuard: () => set(({ tapGuardCount }) => ({ tapGuardCount: tapGuardCount + 1 })),
   }));
 }

@@ -51,6 +51,7 @@ export function useErrorToast(): ErrorToast {
 export function useRunAction(): RunAction {
   const showToast = useToast();
   const { showError, dismissError } = useErrorToast();
+  const startTapGuard = useUiState((state) => state.startTapGuard);
 
   function showSuccess(message: string, result: unknown): void {
     const action = isUndoable(result)
@@ -62,6 +63,8 @@ export function useRunAction(): RunAction {
 
   return async (action, successMessage) => {
     dismissError();
+    // A second tap before the commit would repeat the change, and its toast would replace the Undo.
+    if (successMessage) startTapGuard();
     let result;
     try {
       result = await action();

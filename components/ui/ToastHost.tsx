@@ -90,7 +90,8 @@ export function ToastHost(): ReactNode {
   const toast = useUiState((state) => state.toast);
   const toastClearance = useUiState((state) => state.toastClearance);
   const dismissToast = useUiState((state) => state.dismissToast);
-  const [buttonPressCount, setButtonPressCount] = useState(0);
+  const tapGuardCount = useUiState((state) => state.tapGuardCount);
+  const startTapGuard = useUiState((state) => state.startTapGuard);
   const hasOpenSheet = useUiState(selectHasOpenSheet);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const position = hasOpenSheet
@@ -98,7 +99,7 @@ export function ToastHost(): ReactNode {
     : { bottom: Math.max(insets.bottom, keyboardHeight + toastClearance) + SPACING.md };
 
   function handleButtonPress(): void {
-    setButtonPressCount(buttonPressCount + 1);
+    startTapGuard();
     dismissToast();
   }
 
@@ -106,7 +107,7 @@ export function ToastHost(): ReactNode {
     <>
       {/* An undoable action removes a row, and the next row takes its position. */}
       {toast?.action && <DoubleTapGuard key={`action-${toast.key}`} />}
-      {buttonPressCount > 0 && <DoubleTapGuard key={`button-${buttonPressCount}`} />}
+      {tapGuardCount > 0 && <DoubleTapGuard key={tapGuardCount} />}
       <LiveRegion role="status" style={[styles.host, position]}>
         {toast && <Toast key={toast.key} toast={toast} onButtonPress={handleButtonPress} />}
       </LiveRegion>

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
-import { getButton } from './support/controls';
+import { getButton, waitForDoubleTapGuard } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { getCheckbox, getItemButton, openTab } from './support/itemPages';
 
 /**
  * Taps `target`, and resolves to the test id of the element that a second tap would hit at the
@@ -29,6 +30,7 @@ for (const [title, openerName, buttonName, resultText] of [
   ['Capture neither closes the sheet nor records', null, 'Capture', 'New capture'],
   ['Delete does not reach the next row', null, 'Delete', 'Moved to Trash'],
   ['Later does not reach the next card', 'Sort one at a time', 'Later', 'Kept for later'],
+  ['a Settings row does not reach its screen', 'Settings', /^Reminders/, 'Reminder health'],
 ]) {
   test(`a double tap on ${title}`, async ({ app, phone }) => {
     await app.addTextCapture('buy milk');
@@ -40,3 +42,17 @@ for (const [title, openerName, buttonName, resultText] of [
     expect(testId).toBe('double-tap-guard');
   });
 }
+
+test('a double tap that beats the commit completes one round of a repeat', async ({
+  app,
+  phone,
+}) => {
+  await app.addTask('Pills', { dueAt: '2027-01-08T11:00', repeatRule: 'FREQ=DAILY' });
+  await openTab(phone, 'Tasks');
+
+  await getCheckbox(phone, 'Pills').dblclick();
+
+  await expect(phone.getByText('Done. Next: Tomorrow, 11:00')).toBeVisible();
+  await waitForDoubleTapGuard(phone);
+  await expect(getItemButton(phone, 'Pills')).toContainText('Tomorrow, 11:00');
+});
