@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ShortcutRow } from '@/components/home/ShortcutRow';
 import { ParkedRow } from '@/components/parking/ParkedRow';
+import { DueCapturesRow } from '@/components/tasks/DueCapturesRow';
 import { OverdueFooter } from '@/components/tasks/OverdueFooter';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TaskSectionHeader } from '@/components/tasks/TaskSectionHeader';
 import { TaskSelectionBar } from '@/components/tasks/TaskSelectionBar';
 import { Banner, Button, EmptyState, PagedListView } from '@/components/ui';
+import { useDueCaptureIds } from '@/hooks/capture/useDueCaptureIds';
 import { useSelection } from '@/hooks/useSelection';
 import { type TaskListEntry, useTaskSections } from '@/hooks/useTaskSections';
 import { useStyles } from '@/styles/tasks.styles';
@@ -19,6 +21,13 @@ export function TasksScreen(): ReactNode {
   const visibleTasks = list.items.flatMap((entry) => (entry.type === 'task' ? entry.task : []));
   const selection = useSelection(visibleTasks);
   const hasOpenTasks = list.items.some((entry) => entry.section !== 'done');
+  const dueCaptureIds = useDueCaptureIds();
+  const shortcutRows = (
+    <>
+      <ParkedRow />
+      <DueCapturesRow captureIds={dueCaptureIds} />
+    </>
+  );
 
   function renderEntry(entry: TaskListEntry): ReactElement {
     switch (entry.type) {
@@ -43,7 +52,7 @@ export function TasksScreen(): ReactNode {
 
   return (
     <>
-      {list.items.length === 0 && <ParkedRow />}
+      {list.items.length === 0 && shortcutRows}
       <PagedListView
         list={list}
         keyExtractor={(entry) => entry.id}
@@ -51,14 +60,15 @@ export function TasksScreen(): ReactNode {
         renderItem={({ item }) => renderEntry(item)}
         ListHeaderComponent={
           <>
-            <ParkedRow />
-            {hasOpenTasks ? (
+            {shortcutRows}
+            {hasOpenTasks && (
               <ShortcutRow
                 icon="locate-outline"
                 title="Just one thing"
                 onPress={() => navigation.navigate('JustOneThing')}
               />
-            ) : (
+            )}
+            {!hasOpenTasks && dueCaptureIds.length === 0 && (
               <Banner
                 tone="success"
                 icon="sunny-outline"

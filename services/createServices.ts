@@ -21,7 +21,12 @@ import { createParkingService, type ParkingService } from './parking/parking.ser
 import { createShadeWorker } from './quickAccess/shade.worker';
 import { createRecordingService, type RecordingService } from './recording/recording.service';
 import { createRelatedService, type RelatedService } from './related/related.service';
+import {
+  type BlockedReminderService,
+  createBlockedReminderService,
+} from './reminders/blockedReminder.service';
 import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
+import { createDueCaptureService, type DueCaptureService } from './reminders/dueCapture.service';
 import { createReminderService, type ReminderService } from './reminders/reminder.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
@@ -61,6 +66,8 @@ export interface Services extends CoreServices {
   review: ReviewService;
   parking: ParkingService;
   reminders: ReminderService;
+  blockedReminders: BlockedReminderService;
+  dueCaptures: DueCaptureService;
   outbox: OutboxWorker;
   transcription: TranscriptionService;
   backup: BackupService;
@@ -146,6 +153,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     review,
     parking,
     reminders,
+    blockedReminders: createBlockedReminderService(core, reminders),
+    dueCaptures: createDueCaptureService(core, suggestions, reminders),
     outbox,
     transcription,
     backup,

@@ -21,6 +21,7 @@ import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
 import { useStyles } from './CaptureEditor.styles';
+import { DueTaskButton } from './DueTaskButton';
 import { CaptureAudio, CaptureSourceLine } from './OriginalCaptureCard';
 import { ProposalCard } from './ProposalCard';
 
@@ -97,6 +98,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
         onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
         onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}
       />
+      <DueTaskButton captureId={id} flushChanges={autosave.flushChanges} />
       <View style={styles.buttons}>
         {(['task', 'memory'] as const).map((type) => (
           <Button

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { FreshStartPrompt } from '@/components/parking/FreshStartPrompt';
 import { ParkedReturnPrompt } from '@/components/parking/ParkedReturnPrompt';
+import { BlockedRemindersPrompt } from '@/components/reminders/BlockedRemindersPrompt';
 import { DailyNoteOffer } from '@/components/reminders/DailyNoteOffer';
 import { TranscriptionOffer } from '@/components/transcription/TranscriptionOffer';
 import { ScrollArea } from '@/components/ui';
@@ -21,6 +22,7 @@ export function HomePrompts(): ReactNode {
       contentContainerStyle={hasPrompt && styles.content}
     >
       <BackupPrompt />
+      <BlockedRemindersPrompt />
       <FreshStartPrompt />
       <ParkedReturnPrompt />
       <TranscriptionOffer />

@@ -9,11 +9,19 @@ interface ShortcutRowProps {
   icon: IconName;
   title: string;
   count?: number;
+  /** The default is for a row that opens another screen. */
+  trailingIcon?: IconName;
   onPress(): void;
 }
 
-/** A low-emphasis row above one of Home's lists that opens another screen. */
-export function ShortcutRow({ icon, title, count, onPress }: ShortcutRowProps): ReactNode {
+/** A low-emphasis row above one of Home's lists. */
+export function ShortcutRow({
+  icon,
+  title,
+  count,
+  trailingIcon = 'chevron-forward',
+  onPress,
+}: ShortcutRowProps): ReactNode {
   const styles = useStyles();
   const countText = count === undefined ? null : formatCount(count);
 
@@ -33,7 +41,7 @@ export function ShortcutRow({ icon, title, count, onPress }: ShortcutRowProps): 
           {countText}
         </StyledText>
       )}
-      <Icon name="chevron-forward" size="sm" color="outline" />
+      <Icon name={trailingIcon} size="sm" color="outline" />
     </Touchable>
   );
 }

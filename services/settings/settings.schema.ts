@@ -26,6 +26,7 @@ export const settingsSchema = z.object({
   remindUnsorted: z.boolean().catch(true),
   dailyNoteTime: clockTime.nullable().catch(null),
   dailyNoteOffered: z.boolean().catch(false),
+  reminderWarningDismissedAt: z.string().nullable().catch(null),
   freshStartDismissedAt: z.string().nullable().catch(null),
 
   // Missing means a new install (30 days). Invalid means unknown, and then nothing is purged.
