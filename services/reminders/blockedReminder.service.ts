@@ -27,7 +27,7 @@ export function createBlockedReminderService(
   return {
     async findTitleToWarnAbout() {
       if (isInCooldown()) return null;
-      await reminders.processPendingWork();
+      await reminders.waitUntilReconciled();
       const [entry] = await database.runRead((reader) =>
         selectEntries(reader, settings.getSettings(), 'upcoming', 1),
       );

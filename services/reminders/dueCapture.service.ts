@@ -37,7 +37,7 @@ export function createDueCaptureService(
   const { clock } = core.platform;
 
   async function findDueTask(captureId: string): Promise<DueCaptureTask | null> {
-    await reminders.processPendingWork();
+    await reminders.waitUntilReconciled();
     return database.runRead((reader) => selectEarliestDueTask(reader, captureId, clock.getNow()));
   }
 
@@ -45,7 +45,7 @@ export function createDueCaptureService(
     findDueTask,
 
     async listDueCaptureIds() {
-      await reminders.processPendingWork();
+      await reminders.waitUntilReconciled();
       return database.runRead((reader) => selectDueCaptureIds(reader, clock.getNow()));
     },
 

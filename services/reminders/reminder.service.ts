@@ -21,6 +21,8 @@ export const TEST_REMINDER_DELAY_SEC = 5;
 
 /** As a `Worker`, it reconciles the `Notifier` with the database and handles notification actions. */
 export interface ReminderService extends Worker {
+  /** Resolves once the reminder tables reflect every earlier commit. */
+  waitUntilReconciled(): Promise<void>;
   /**
    * The ISO time of the next notification that the `Notifier` holds for a task or capture, after
    * a reconcile. Null when it holds none. Never rejects.
@@ -89,6 +91,7 @@ export function createReminderService(
 
   return {
     processPendingWork: worker.processPendingWork,
+    waitUntilReconciled: worker.waitUntilReconciled,
     subscribeToEvents: () =>
       combineSubscriptions([
         worker.subscribeToEvents(),
@@ -125,10 +128,12 @@ export function createReminderService(
 
     findTargetItem: (target) => database.runRead((reader) => findTargetItem(reader, target)),
 
-    sendTestReminder() {
+    async sendTestReminder() {
+      // A reconcile after a change of the exact alarm permission replaces every pending alarm.
+      await worker.processPendingWork();
       const atMs = clock.getNow().getTime() + TEST_REMINDER_DELAY_SEC * SECOND_MS;
       const { id, atISO, payload } = buildTestNotification(atMs);
-      return notifier.schedule(id, atISO, payload);
+      await notifier.schedule(id, atISO, payload);
     },
   };
 }

@@ -7,7 +7,6 @@ import { findItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
-import { buildItemInput } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import { buildCompletionPatch } from '@/services/tasks/taskCompletion';
 import type { SqlExecutor } from '@/types/database';
@@ -20,6 +19,7 @@ import { getAlertTime } from './alerts';
 import { transferCaptureReminders } from './captureReminder.repository';
 import { type ActiveEntry, isActive } from './reminderEntry';
 import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
+import { buildSuggestedInputs } from './suggestedInputs';
 
 /** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. */
 function postponeToTomorrow(
@@ -56,12 +56,7 @@ async function sortCapture(
 ): Promise<void> {
   const capture = await core.database.runRead((reader) => findItem(reader, 'capture', captureId));
   if (!capture || !isSortable(capture)) return;
-  const datedTasks = await suggestions.findDatedTasks(capture);
-  // A learned correction can suggest a memory for a part that has just reminded as a task.
-  const inputs = (await suggestions.suggestForCapture(capture)).map((suggestion) => {
-    const datedTask = datedTasks.find(({ sourceText }) => sourceText === suggestion.sourceText);
-    return buildItemInput(datedTask ? { ...datedTask, tags: suggestion.tags } : suggestion);
-  });
+  const inputs = await buildSuggestedInputs(suggestions, capture);
   await core.database.runTransaction(async (transaction) => {
     const stored = await findItem(transaction, 'capture', captureId);
     const hasSameText = stored?.text === capture.text && stored.transcript === capture.transcript;

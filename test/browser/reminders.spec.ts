@@ -146,6 +146,7 @@ test('Reminder health fixes a problem and sends a test reminder', async ({ app, 
   await expect(phone.getByText('Allowed', { exact: true })).toBeVisible();
 
   await getButton(phone, 'Send a test reminder').click();
+  await expect(phone.getByText('It will ring in 5 seconds')).toBeVisible();
   await app.advanceClock(MINUTE_MS);
   await expect(getNotification(panel, 'Test reminder')).toBeVisible();
 });

@@ -223,6 +223,18 @@ test('the test reminder rings through a real alarm', async () => {
   expect(app.listShadeTitles()).toEqual(['Test reminder']);
 });
 
+test('the test reminder rings straight after exact alarms are allowed', async () => {
+  const app = await createReminderApp();
+  app.platform.notifier.setState({ restrictions: ['exactAlarms'] });
+  await app.reconcileReminders();
+  app.platform.notifier.setState({ restrictions: [] });
+
+  await app.services.reminders.sendTestReminder();
+
+  await app.advanceTo('2027-01-08T10:00:05');
+  expect(app.listShadeTitles()).toEqual(['Test reminder']);
+});
+
 test('findIdsWithFutureReminder finds reminders, repeats, snoozes and dated captures', async () => {
   const app = await createReminderApp();
   const itemsWithFutureReminder = [
