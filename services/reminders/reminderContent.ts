@@ -67,7 +67,8 @@ export function buildMissedNotification(
   const [onlyEntry] = entries;
   if (onlyEntry && entries.length === 1) {
     const { atMs, round } = onlyEntry.lastAlert;
-    const status = `Couldn't ring earlier · ${dateFormatter.formatDueAt(round)}`;
+    // The notification can stay in the shade for days, so the date is never "Today".
+    const status = `Couldn't ring earlier · ${dateFormatter.formatDueAtWithWeekday(round)}`;
     return buildReminder(onlyEntry, atMs, round, status);
   }
   const titles = entries.slice(0, MAX_MISSED_TITLE_COUNT).map(({ source }) => source.title);

@@ -29,7 +29,9 @@ describe('travel', () => {
     const app = await createNewYorkApp();
     await app.addTask('Pills', DAILY_PILLS);
     await app.changeTimeZone('Europe/London');
-    expect(app.findPresented('Pills').payload.body).toBe("Couldn't ring earlier · Today, 08:00");
+    expect(app.findPresented('Pills').payload.body).toBe(
+      "Couldn't ring earlier · Fri 8 Jan, 08:00",
+    );
   });
 
   test('a round that travel skips during a snooze rings once, with the snooze', async () => {
