@@ -6,8 +6,16 @@ import { useBackupActivity } from '@/hooks/backup/useBackupActivity';
 import { useRunAction } from '@/hooks/useRunAction';
 import { UNDO_PERIOD_DAYS } from '@/services/backup/backupRules';
 import type { RestoreConfirmation } from '@/services/backup/operationRunner';
+import type { ItemCounts } from '@/types/backup';
 
 import { BackupDetails } from './BackupDetails';
+import { describeCounts } from './backupText';
+
+function describeReplacement(counts: ItemCounts): string {
+  const hasItems = counts.tasks + counts.memories + counts.captures > 0;
+  const details = hasItems ? `: ${describeCounts(counts)}` : '';
+  return `It replaces what is in OhAlso on this phone${details}. You can undo that for ${UNDO_PERIOD_DAYS} days.`;
+}
 
 function ConfirmationSheet({ preview, confirmRestore }: RestoreConfirmation): ReactNode {
   const { backup } = useServices();
@@ -31,9 +39,7 @@ function ConfirmationSheet({ preview, confirmRestore }: RestoreConfirmation): Re
       <Card>
         <BackupDetails summary={preview} />
       </Card>
-      <StyledText color="textSecondary">
-        {`It replaces what is in OhAlso on this phone. You can undo that for ${UNDO_PERIOD_DAYS} days.`}
-      </StyledText>
+      <StyledText color="textSecondary">{describeReplacement(preview.replacedCounts)}</StyledText>
       {preview.ai && (
         <SettingsGroup>
           <SwitchRow

@@ -74,6 +74,7 @@ test('a restore from a file can be undone after a restart', async ({ app, phone 
 
   await pickBackupFile(phone, archive);
   await expect(phone.getByText('0 tasks, 0 memories, 1 capture')).toBeVisible();
+  await expect(phone.getByText('on this phone: 0 tasks, 0 memories, 2 captures')).toBeVisible();
   await confirmRestore(phone);
   await app.restartApp();
   await expect(phone.getByText('in the backup', { exact: true })).toBeVisible();
