@@ -8,7 +8,7 @@ import { CaptureButton } from '@/components/home/CaptureButton';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomePrompts } from '@/components/home/HomePrompts';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
-import { getInertProps } from '@/components/ui';
+import { FocusScope } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { useToday } from '@/hooks/useClock';
@@ -27,9 +27,15 @@ function TabPanel({ name, children }: { name: string; children: ReactNode }): Re
   const styles = useStyles();
   const isFocused = useIsFocused();
   return (
-    <View role="tabpanel" aria-label={name} style={styles.fill} {...getInertProps(!isFocused)}>
+    <FocusScope
+      role="tabpanel"
+      aria-label={name}
+      isActive={isFocused}
+      restoresFocus={false}
+      style={styles.fill}
+    >
       {children}
-    </View>
+    </FocusScope>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getInertProps, ScrollArea, StyledText } from '@/components/ui';
+import { FocusScope, ScrollArea, StyledText } from '@/components/ui';
 
 import { useStyles } from './OnboardingCard.styles';
 import type { OnboardingPage } from './onboardingPages';
@@ -15,7 +15,7 @@ interface OnboardingCardProps {
 export function OnboardingCard({ page, width, isCurrent }: OnboardingCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.page, { width }]} {...getInertProps(!isCurrent)}>
+    <FocusScope isActive={isCurrent} restoresFocus={false} style={[styles.page, { width }]}>
       <ScrollArea contentContainerStyle={styles.content}>
         <View style={styles.illustrationCard} aria-hidden>
           <View style={styles.illustration}>{page.illustration}</View>
@@ -26,6 +26,6 @@ export function OnboardingCard({ page, width, isCurrent }: OnboardingCardProps):
         <StyledText color="textSecondary">{page.message}</StyledText>
         {page.offer ? <View style={styles.offer}>{page.offer}</View> : null}
       </ScrollArea>
-    </View>
+    </FocusScope>
   );
 }

@@ -28,16 +28,3 @@ export function FocusScope({
     </View>
   );
 }
-
-interface InertProps {
-  /** Hides the subtree from screen readers. */
-  'aria-hidden': boolean;
-  /** Removes the subtree from the tab order. */
-  inert: boolean;
-  /** Keeps Android from reparenting the children whenever `aria-hidden` changes. */
-  collapsable: false;
-}
-
-export function getInertProps(isInert: boolean): InertProps {
-  return { 'aria-hidden': isInert, inert: isInert, collapsable: false };
-}

@@ -78,8 +78,6 @@ export function TextField({
           style,
         ]}
         onFocus={(event) => {
-          // Keeps `FocusScope` from restoring focus here, which would reopen the keyboard.
-          event.stopPropagation();
           setIsFocused(true);
           onFocus?.(event);
         }}

@@ -7,7 +7,7 @@ export { type Choice, ChoiceSheet } from './ChoiceSheet';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, ErrorState } from './EmptyState';
-export { FocusScope, getInertProps } from './FocusScope';
+export { FocusScope } from './FocusScope';
 export { HeaderBackButton, HeaderBar } from './HeaderBar';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -52,6 +52,18 @@ test('the screen can take focus again when its sheet has closed', async () => {
   await waitFor(() => expect(canTakeFocus(getButton('Settings'))).toBe(true));
 });
 
+test('a tab page that is off screen cannot take focus', async () => {
+  await addCapture('gate code 4417');
+  await addTask('Renew the lease');
+  await openHome();
+  await screen.findByRole('button', { name: /^gate code/ });
+
+  await pressTab('Tasks');
+
+  expect(canTakeFocus(await screen.findByRole('button', { name: /^Renew the lease/ }))).toBe(true);
+  expect(canTakeFocus(getButton(/^gate code/))).toBe(false);
+});
+
 test('Android keeps the parent view of every focus guard', async () => {
   await openHome();
 

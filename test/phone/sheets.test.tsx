@@ -27,7 +27,7 @@ describe('the Capture Sheet', () => {
   });
 
   test('Ctrl+Enter on a hardware keyboard stores the text', async () => {
-    await fireEvent(screen.getByLabelText('Your thought'), 'focus', { stopPropagation() {} });
+    await fireEvent(screen.getByLabelText('Your thought'), 'focus');
     await act(() => ohAlsoModule.emit('onSubmitShortcut'));
 
     await screen.findByText('Saved');
