@@ -11,7 +11,6 @@ function usesCommonJsTransform(filename) {
   return COMMONJS_DIRECTORIES.includes(directory);
 }
 
-/** @type {import('@babel/core').TransformOptions} */
 module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [
