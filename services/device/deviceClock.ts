@@ -2,22 +2,10 @@ import { getCalendars } from 'expo-localization';
 
 import { OhAlso } from '@/modules/ohalso';
 import type { Clock } from '@/types/system';
-import { createEmitter } from '@/utils/emitter';
-
-function readTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
-}
 
 export function createDeviceClock(): Clock {
-  const changes = createEmitter();
-  // Updated together with the cache in Hermes, so that it always agrees with `Date`.
-  let timeZone = readTimeZone();
-
-  OhAlso.addListener('onClockChanged', () => {
-    OhAlso.resetTimeZoneCache();
-    timeZone = readTimeZone();
-    changes.emitEvent();
-  });
+  // Constant, because Hermes keeps the zone it started in. WakeWorker restarts it after a change.
+  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
 
   return {
     getNow: () => new Date(),
@@ -26,6 +14,9 @@ export function createDeviceClock(): Clock {
       const timeoutId = setTimeout(callback, delayMs);
       return () => clearTimeout(timeoutId);
     },
-    addChangeListener: changes.addListener,
+    addChangeListener(listener) {
+      const subscription = OhAlso.addListener('onClockChanged', () => listener());
+      return () => subscription.remove();
+    },
   };
 }

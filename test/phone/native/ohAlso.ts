@@ -20,7 +20,6 @@ export function publishOutboxEntry(fields: Partial<OutboxEntry>) {
 }
 
 export const ohAlsoModule = createNativeModule({
-  resetTimeZoneCache() {},
   deleteFile: (path) => rm(join(filesDirectory, path), { force: true }),
   deleteDirectory: (path) => rm(join(filesDirectory, path), { recursive: true, force: true }),
   recoverCaptures: async () => {},
