@@ -3,10 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { playHaptic } from '@/hooks/haptics';
-import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
-import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
+import { describeNewReminder } from '@/services/reminders/reminderLabels';
 import type { ItemChange } from '@/types/items';
 
 const SAVED_MESSAGE = 'Saved';
@@ -31,8 +30,7 @@ function getNewlyTranscribedIds(itemChanges: ItemChange[]): string[] {
  * for one, or for a recording that got its transcript, the toast says when it will ring.
  */
 export function useSavedToast(): (options: SavedToastOptions) => void {
-  const { database, reminders, trash } = useServices();
-  const formatter = useDateFormatter();
+  const { database, platform, reminders, trash } = useServices();
   const runAction = useRunAction();
   const showToast = useToast();
   const visibleToast = useUiState((state) => state.toast);
@@ -45,7 +43,7 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
     // Any other toast is about a later action, and may hold its Undo.
     if (visibleToast && !isOwnToast) return;
     const prefix = isConfirmedCapture ? SAVED_MESSAGE : TRANSCRIBED_MESSAGE;
-    const message = `${prefix}. ${describeScheduledReminder(remindAt, formatter)}`;
+    const message = `${prefix}. ${describeNewReminder(remindAt, platform)}`;
     showToast({ message, action: visibleToast?.action });
   });
 

@@ -8,7 +8,7 @@ import { getCaptureText } from '@/utils/items';
 
 import type { ReminderService } from './reminder.service';
 import { buildTranscriptionNotice } from './reminderContent';
-import { createPlatformDateFormatter, describeScheduledReminder } from './reminderLabels';
+import { describeNewReminder } from './reminderLabels';
 
 /** Captures that were just typed, or that just received their transcript. */
 function listCapturesWithNewText(itemChanges: ItemChange[]): Capture[] {
@@ -35,8 +35,7 @@ export function createCaptureNoticeWorker(
     const times = await Promise.all(captures.map(({ id }) => reminders.getScheduledReminder(id)));
     const time = times.filter(Boolean).at(-1);
     if (!time) return;
-    const dateFormatter = createPlatformDateFormatter(platform);
-    await quickAccess.setShadeStatus(describeScheduledReminder(time, dateFormatter));
+    await quickAccess.setShadeStatus(describeNewReminder(time, platform));
   });
 
   async function presentTranscriptionNotice(): Promise<void> {

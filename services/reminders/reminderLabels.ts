@@ -20,9 +20,12 @@ export function describeNudgeInterval(intervalMin: number | null): string {
   return intervalMin ? `Every ${formatMinutes(intervalMin).replace(/^1 /, '')}` : 'Off';
 }
 
-export function createPlatformDateFormatter({ clock, device }: Platform): DateFormatter {
+export function createPlatformDateFormatter(
+  { clock, device }: Platform,
+  now: Date = clock.getNow(),
+): DateFormatter {
   return createDateFormatter({
-    now: clock.getNow(),
+    now,
     timeZone: clock.getTimeZone(),
     locale: device.getLocale(),
   });
@@ -34,4 +37,11 @@ export function describeScheduledReminder(atISO: string, dateFormatter: DateForm
     .formatRelative(atISO)
     .replace(/^(Today|Tomorrow),/, (_, day: string) => day.toLowerCase());
   return `Reminding you ${time}`;
+}
+
+/** Counts from the nearest minute, as `resolveDueAt` does, so "in 20 minutes" is confirmed as 20. */
+export function describeNewReminder(atISO: string, platform: Platform): string {
+  const nearestMinuteMs = Math.round(platform.clock.getNow().getTime() / MINUTE_MS) * MINUTE_MS;
+  const dateFormatter = createPlatformDateFormatter(platform, new Date(nearestMinuteMs));
+  return describeScheduledReminder(atISO, dateFormatter);
 }

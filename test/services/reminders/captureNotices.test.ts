@@ -29,6 +29,13 @@ describe('shade status', () => {
     expect(app.platform.quickAccess.shade.status).toBe('Reminding you Thu 09:00');
   });
 
+  test('repeats the stated duration late in a minute', async () => {
+    const app = await createBackgroundApp();
+    app.platform.clock.advanceBy(40_000);
+    await replyInShade(app, 'check the oven in 20 minutes');
+    expect(app.platform.quickAccess.shade.status).toBe('Reminding you in 20 min');
+  });
+
   test('promises nothing for a reply without a date', async () => {
     const app = await createBackgroundApp();
     await replyInShade(app, 'call the vet');
