@@ -25,7 +25,7 @@ export function TasksScreen(): ReactNode {
   const shortcutRows = (
     <>
       <ParkedRow />
-      <DueCapturesRow captureIds={dueCaptureIds} />
+      {dueCaptureIds && <DueCapturesRow captureIds={dueCaptureIds} />}
     </>
   );
 
@@ -68,7 +68,7 @@ export function TasksScreen(): ReactNode {
                 onPress={() => navigation.navigate('JustOneThing')}
               />
             )}
-            {!hasOpenTasks && dueCaptureIds.length === 0 && (
+            {!hasOpenTasks && dueCaptureIds?.length === 0 && (
               <Banner
                 tone="success"
                 icon="sunny-outline"

@@ -50,6 +50,8 @@ test('a recycled row does not keep the playback of its previous recording', asyn
 
   await scrollToOldestRow(page, phone);
 
-  await expect(getButton(phone, 'Pause')).toHaveCount(0);
-  await expect(phone.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
+  // The newest row itself can stay mounted off screen until its view is needed.
+  const olderRows = getInboxRow(phone, /^note/).filter({ hasNotText: `note ${ROW_COUNT - 1}` });
+  await expect(getButton(olderRows, 'Pause')).toHaveCount(0);
+  await expect(olderRows.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
 });

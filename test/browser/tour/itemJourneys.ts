@@ -88,6 +88,19 @@ export const ITEM_JOURNEYS: Journey[] = [
     ],
   },
   {
+    title: 'an unsorted reminder',
+    launchOptions: { ...WITHOUT_OFFERS, permissions: { notifications: 'undetermined' } },
+    views: [
+      defineState("can't ring", ({ app }) => app.addTextCapture('call the vet tomorrow at nine')),
+      defineState(
+        'Mark “Call the vet” done',
+        ({ app }) => app.advanceClock(DAY_MS),
+        /^call the vet/,
+      ),
+      defineState('Add 1 due from your Inbox', 'Back', pressControl('tab', 'Tasks')),
+    ],
+  },
+  {
     title: 'sorting one at a time',
     launchOptions: WITHOUT_OFFERS,
     views: [
