@@ -8,6 +8,8 @@ import { extractTerms } from './tokenizer';
 
 // A document id is the item's creation second times this value, plus a sequence number.
 const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
+/** In the year 2242. Later ids would be rounded, and the ranges of two seconds would overlap. */
+const MAX_DOCUMENT_SECOND = Math.floor(Number.MAX_SAFE_INTEGER / DOCUMENT_IDS_PER_SECOND);
 /** Shorter words are mostly function words and verbs such as "buy" and "call". */
 const KEYWORD_CANDIDATE_PATTERN = /^\D.{4}/u;
 /** Counting a term rewrites a page, so only about one new item in this many is counted. */
@@ -38,6 +40,12 @@ export function getItemIndexTable(item: Item): IndexTable {
   return getIndexTable(item.deletedAt !== null);
 }
 
+function getMinDocumentId(createdAt: string): number {
+  const second = Math.floor(Date.parse(createdAt) / SECOND_MS);
+  const clampedSecond = Math.max(-MAX_DOCUMENT_SECOND, Math.min(second, MAX_DOCUMENT_SECOND));
+  return clampedSecond * DOCUMENT_IDS_PER_SECOND;
+}
+
 /** Terms are sampled only when `isNew`, so that edits do not make an item's words look common. */
 export function buildSearchDocument(
   item: Item,
@@ -51,7 +59,7 @@ export function buildSearchDocument(
   const terms = new Set(titleTerms.concat(bodyTerms, originalTerms));
   const keywordCandidates = titleTerms.filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
   const textLength = title.length + body.length;
-  const minId = Math.floor(Date.parse(item.createdAt) / SECOND_MS) * DOCUMENT_IDS_PER_SECOND;
+  const minId = getMinDocumentId(item.createdAt);
   return {
     item_id: item.id,
     item_type: item.type,

@@ -138,3 +138,14 @@ test('a purged word is absent from the bytes of a database snapshot', async () =
   await app.services.database.runExclusive((connection) => connection.copyToFile('snapshot.db'));
   expect(readFileSync(join(app.rootDirectory, 'snapshot.db')).includes('phonist')).toBe(false);
 });
+
+test.each(['0001', '2569', '9998'])(
+  'items from adjacent seconds of the year %s are all indexed',
+  async (year) => {
+    const app = await createTestApp();
+    for (const second of ['01', '01', '00']) {
+      await app.addMemory('apple', { createdAt: `${year}-01-01T00:00:${second}.000Z` });
+    }
+    expect((await app.services.search.searchItems('apple')).results).toHaveLength(3);
+  },
+);
