@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { SqlExecutor } from '@/types/database';
 import type { DueAt } from '@/types/items';
-import { serializeDueAt } from '@/utils/dueAt';
+import { parseDueAt, serializeDueAt } from '@/utils/dueAt';
 
 export interface DueCaptureTask {
   title: string;
@@ -32,10 +32,11 @@ export async function selectEarliestDueTask(
   captureId: string,
   now: Date,
 ): Promise<DueCaptureTask | null> {
-  const [task] = await reader.queryRows<DueCaptureTask>(
+  const tasks = await reader.queryRows<DueCaptureTask>(
     `SELECT title, due_at AS dueAt FROM capture_reminders
-     WHERE capture_id = ? AND ${DUE_CONDITION} ORDER BY due_at LIMIT 1`,
+     WHERE capture_id = ? AND ${DUE_CONDITION} ORDER BY id`,
     [captureId, ...getDueParameters(now)],
   );
-  return task ?? null;
+  // A UTC instant and a local date do not compare as text.
+  return tasks.sort((a, b) => parseDueAt(a.dueAt).diff(parseDueAt(b.dueAt)))[0] ?? null;
 }

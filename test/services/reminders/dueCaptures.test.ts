@@ -55,6 +55,15 @@ describe('listDueCaptureIds', () => {
   });
 });
 
+test('findDueTask puts yesterday evening before an all-day task of today west of UTC', async () => {
+  const app = await createReminderApp({ timeZone: 'America/Los_Angeles' });
+  const capture = await app.addTextCapture('pay rent tomorrow, oh also call the vet today at 6pm');
+  await app.advanceTo('2027-01-09T08:00');
+  expect(await app.services.dueCaptures.findDueTask(capture.id)).toMatchObject({
+    title: 'Call the vet',
+  });
+});
+
 describe('completeDueTask', () => {
   test('completes the due task and keeps the other items of a ramble', async () => {
     const { capture, dueCaptures, listResults } = await createAppWithCapture(
