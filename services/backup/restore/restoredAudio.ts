@@ -35,11 +35,9 @@ export async function installAudio(core: CoreServices, names: string[]): Promise
     const installedName = await chooseInstalledName(platform, name);
     const installedPath = getAudioFilePath(installedName);
     if (installedName !== name) await holdOperationAudio(core, [installedName]);
-    const extractedPath = `${WORK_AUDIO_DIRECTORY}/${name}`;
-    // Deleting all duplicates with their directory would be one long synchronous call on Android.
-    if (await platform.files.getFileInfo(installedPath))
-      await platform.files.deleteFile(extractedPath);
-    else await platform.files.moveFile(extractedPath, installedPath);
+    if (!(await platform.files.getFileInfo(installedPath))) {
+      await platform.files.moveFile(`${WORK_AUDIO_DIRECTORY}/${name}`, installedPath);
+    }
     installedNames.set(name, installedName);
   }
   return installedNames;
