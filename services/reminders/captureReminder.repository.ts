@@ -3,6 +3,8 @@ import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 
+import { findMatchingTask } from './taskMatching';
+
 export interface ParsedCapture {
   capture: Capture;
   datedTasks: Suggestion[];
@@ -69,8 +71,7 @@ export async function transferCaptureReminders(
   const unclaimed = new Set(reminders);
   for (const item of await findItemsByCaptureIds(writer, [captureId])) {
     if (item.type !== 'task') continue;
-    const candidates = [...unclaimed].filter((reminder) => reminder.dueAt === item.dueAt);
-    const reminder = candidates.find(({ title }) => title === item.title) ?? candidates[0];
+    const reminder = findMatchingTask([...unclaimed], item);
     if (!reminder) continue;
     unclaimed.delete(reminder);
     await writer.runStatement(

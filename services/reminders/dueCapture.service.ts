@@ -15,6 +15,7 @@ import {
 } from './dueCapture.repository';
 import type { ReminderService } from './reminder.service';
 import { buildSuggestedInputs } from './suggestedInputs';
+import { findMatchingTask } from './taskMatching';
 
 /** Unsorted captures that clearly hold a task that is due today or earlier. */
 export interface DueCaptureService {
@@ -53,16 +54,14 @@ export function createDueCaptureService(
       const capture = await database.runRead((reader) => requireItem(reader, 'capture', captureId));
       const dueTask = await findDueTask(captureId);
       if (!dueTask) return null;
-      const inputs = await buildSuggestedInputs(suggestions, capture);
+      const inputs = await buildSuggestedInputs(core, suggestions, capture, dueTask);
 
       const completion = await runUndoable(database, async (transaction) => {
         const stored = await requireItem(transaction, 'capture', captureId);
         if (getCaptureText(stored) !== getCaptureText(capture)) return [];
         const items = await convertCapture(core, transaction, stored, inputs);
-        const candidates = items
-          .filter((item) => item.type === 'task')
-          .filter(({ dueAt }) => dueAt === dueTask.dueAt);
-        const task = candidates.find(({ title }) => title === dueTask.title) ?? candidates[0];
+        const tasks = items.filter((item) => item.type === 'task');
+        const task = findMatchingTask(tasks, dueTask);
         if (task) await updateItem(transaction, task, buildCompletionPatch(task, clock.getNow()));
         return items;
       });

@@ -15,7 +15,7 @@ import type { NotificationActionEvent, ReminderAction } from '@/types/notifier';
 import { parseDueAt } from '@/utils/dueAt';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
-import { getAlertTime } from './alerts';
+import { getAlertTime, type ReminderSource } from './alerts';
 import { transferCaptureReminders } from './captureReminder.repository';
 import { type ActiveEntry, isActive } from './reminderEntry';
 import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
@@ -52,11 +52,12 @@ function buildActionPatch(
 async function sortCapture(
   core: CoreServices,
   suggestions: SuggestionService,
-  captureId: string,
+  source: ReminderSource,
 ): Promise<void> {
+  const captureId = source.itemId;
   const capture = await core.database.runRead((reader) => findItem(reader, 'capture', captureId));
   if (!capture || !isSortable(capture)) return;
-  const inputs = await buildSuggestedInputs(suggestions, capture);
+  const inputs = await buildSuggestedInputs(core, suggestions, capture, source);
   await core.database.runTransaction(async (transaction) => {
     const stored = await findItem(transaction, 'capture', captureId);
     const hasSameText = stored?.text === capture.text && stored.transcript === capture.transcript;
@@ -84,7 +85,7 @@ export async function applyReminderAction(
   }
 
   const source = (await core.database.runRead(findActionableEntry))?.source;
-  if (source?.type === 'capture') await sortCapture(core, suggestions, source.itemId);
+  if (source?.type === 'capture') await sortCapture(core, suggestions, source);
 
   await core.database.runTransaction(async (transaction) => {
     const entry = await findActionableEntry(transaction);
