@@ -37,16 +37,14 @@ export function TasksScreen(): ReactNode {
         return <OverdueFooter {...entry} />;
       case 'loadMore':
         return <Button label="Show more" variant="text" size="small" onPress={entry.onPress} />;
-      case 'task': {
-        const { id } = entry.task;
+      case 'task':
         return (
           <TaskRow
             task={entry.task}
             isOverdue={entry.section === 'overdue'}
-            {...selection.getRowProps(id, () => navigation.navigate('TaskDetail', { id }))}
+            selection={selection}
           />
         );
-      }
     }
   }
 

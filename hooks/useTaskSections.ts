@@ -42,7 +42,7 @@ export function useTaskSections(): PagedList<TaskListEntry> {
     done: true,
   });
   const [isOverdueFolded, setIsOverdueFolded] = useState(true);
-  const counts = useDatabaseQuery([QUERY_KEY_PREFIX, 'counts'], tasks.countSections, {
+  const { data: counts } = useDatabaseQuery([QUERY_KEY_PREFIX, 'counts'], tasks.countSections, {
     isAffectedBy: isTaskChange,
   });
   const lists = {
@@ -57,7 +57,7 @@ export function useTaskSections(): PagedList<TaskListEntry> {
   function buildEntries(section: TaskSection): TaskListEntry[] {
     const { items, hasMore, loadMore } = lists[section];
     if (items.length === 0) return [];
-    const count = counts.data?.[section] ?? items.length;
+    const count = counts?.[section] ?? items.length;
     const isExpanded = !isCollapsed[section];
     const onToggle = (): void => setIsCollapsed({ ...isCollapsed, [section]: isExpanded });
     const entries: TaskListEntry[] = [

@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import { formatDuration } from '@/utils/items';
 
@@ -35,9 +36,10 @@ export function SeekBar({ levels, positionSec, durationSec, onSeek }: SeekBarPro
   const [width, setWidth] = useState(0);
   const progress = durationSec > 0 ? Math.min(1, positionSec / durationSec) : 0;
 
-  function seekToFraction(fraction: number): void {
+  // Stable, because each new callback sends the gestures' configuration to native code again.
+  const seekToFraction = useLatestCallback((fraction: number) => {
     onSeek(Math.min(1, Math.max(0, fraction)) * durationSec);
-  }
+  });
 
   /** `command` is the name of an accessibility action or of a key. */
   function seekByStep(command: string): void {
@@ -57,7 +59,7 @@ export function SeekBar({ levels, positionSec, durationSec, onSeek }: SeekBarPro
   const gesture = useCompetingGestures(panGesture, tapGesture);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="slider"

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow, StyledText } from '@/components/ui';
-import type { SelectableRowProps } from '@/hooks/useSelection';
+import type { Selection } from '@/hooks/useSelection';
 import { useTaskActions } from '@/hooks/useTaskActions';
 import { findNextStep } from '@/services/tasks/taskSteps';
 import type { Task } from '@/types/items';
@@ -11,15 +12,17 @@ import { TaskCheckbox } from './TaskCheckbox';
 import { useStyles } from './TaskRow.styles';
 import { TaskSummary } from './TaskSummary';
 
-interface TaskRowProps extends SelectableRowProps {
+interface TaskRowProps {
   task: Task;
   isOverdue: boolean;
+  selection: Selection;
 }
 
-export function TaskRow({ task, isOverdue, ...selectableProps }: TaskRowProps): ReactNode {
+export function TaskRow({ task, isOverdue, selection }: TaskRowProps): ReactNode {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { rescheduleTasks } = useTaskActions();
-  const isSelecting = selectableProps.isSelected !== undefined;
+  const { isSelecting } = selection;
   const isDone = task.doneAt !== null;
   const nextStep = isDone ? undefined : findNextStep(task.steps);
 
@@ -48,7 +51,7 @@ export function TaskRow({ task, isOverdue, ...selectableProps }: TaskRowProps): 
           />
         )
       }
-      {...selectableProps}
+      {...selection.getRowProps(task.id, () => navigation.navigate('TaskDetail', { id: task.id }))}
     >
       <TaskSummary task={task} />
     </ListRow>
