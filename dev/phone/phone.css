@@ -82,6 +82,11 @@ body,
   field-sizing: content;
 }
 
+/* On Android, a vertical drag on a slider scrolls the list. Gesture Handler sets `none` inline. */
+.phone-screen [role='slider'] {
+  touch-action: pan-y !important;
+}
+
 .status-bar {
   display: flex;
   flex: none;
