@@ -1,7 +1,7 @@
 import { type CalendarDayMetadata, useCalendar } from '@marceloterreiro/flash-calendar';
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton, type IconName, Touchable, StyledText } from '@/components/ui';
 import { getToggleStateProps } from '@/components/ui/toggleState';
@@ -57,7 +57,8 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
   const { firstWeekday } = useLocale();
   const { formatMonth, formatWeekdayInitial } = useDateFormatter();
   const [visibleDate, setVisibleDate] = useState(value);
-  const hasNarrowDays = useWindowDimensions().width < DAYS_PER_WEEK * SIZE.touchTarget;
+  const [width, setWidth] = useState(Infinity);
+  const hasNarrowDays = width < DAYS_PER_WEEK * SIZE.touchTarget;
   const { calendarRowMonth, weeksList } = useCalendar({
     calendarMonthId: visibleDate,
     getCalendarMonthFormat: formatMonth,
@@ -97,7 +98,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
   return (
     <View>
       {hasNarrowDays && <DayStepper date={value} onStep={stepDay} />}
-      <View style={styles.calendar}>
+      <View style={styles.calendar} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View style={[styles.row, styles.header]}>
           {renderStepButton('Previous year', 'play-back-outline', -12)}
           {renderStepButton('Previous month', 'chevron-back', -1)}
