@@ -25,7 +25,7 @@ export async function findItem<Type extends ItemType>(
   type: Type,
   id: string,
 ): Promise<ItemOfType<Type> | null> {
-  const [item] = await selectItems(reader, type, 'WHERE id = ?', [id]);
+  const [item] = await findItemsOfType(reader, type, [id]);
   return item ?? null;
 }
 
@@ -45,6 +45,8 @@ export async function findItemsOfType<Type extends ItemType>(
   ids: readonly string[],
 ): Promise<ItemOfType<Type>[]> {
   if (ids.length === 0) return [];
+  // The usual case, for which IN would build a temporary table.
+  if (ids.length === 1) return selectItems(reader, type, 'WHERE id = ?', ids);
   return selectItems(reader, type, 'WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ]);

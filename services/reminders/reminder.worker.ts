@@ -46,9 +46,10 @@ export function createReminderWorker(
   }
 
   async function reconcileReminders(): Promise<void> {
-    await processCaptureQueue(core, suggestions).catch(reportError);
+    // Before any query, so that after a commit the screens' reads enter the database queue first.
     const isPermitted = await checkPermission();
     wasPermitted = isPermitted;
+    await processCaptureQueue(core, suggestions).catch(reportError);
     const presented = await notifier.listPresented();
     const deliveredIds = await notifier.listDeliveredIds();
     const now = clock.getNow();
