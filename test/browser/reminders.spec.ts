@@ -103,7 +103,9 @@ test('the field is disabled until notifications are allowed', async ({ app, phon
   await app.addTask('Call the dentist', { dueAt: IN_30_MIN });
   await openTask(phone, 'Call the dentist');
   await expect(getButton(phone, /^Reminder, .*At time$/)).toBeDisabled();
-  await expect(phone.getByText('Enable notifications to get reminders')).toBeVisible();
+  await expect(
+    phone.getByText('Enable notifications to get reminders').filter({ visible: true }),
+  ).toBeVisible();
 
   await panel.getByRole('combobox', { name: 'Notifications' }).selectOption('granted');
   await expect(getButton(phone, /^Reminder, .*At time$/)).toBeEnabled();
