@@ -13,6 +13,9 @@ import { yieldToEventLoop } from '@/utils/concurrency';
 import { PURGE_BATCH_SIZE, purgeItems } from './purge';
 import { countRowsDeletedBefore, selectTrashPage } from './trash.repository';
 
+/** Up to this many items are purged in one transaction, so a kill purges all of them or none. */
+const MAX_ATOMIC_PURGE_COUNT = 100;
+
 export interface TrashService {
   listTrash(cursor?: PageCursor | null, pageSize?: number): Promise<Page<Item>>;
   /** Exact count, for the Empty Trash confirmation. */
@@ -71,9 +74,12 @@ export function createTrashService(core: CoreServices): TrashService {
 
   /** Pages from newest to oldest, so an item that is trashed during the purge survives it. */
   async function purgeItemsDeletedBefore(cutoff: string): Promise<void> {
+    const itemCount = await database.runRead((reader) => countRowsDeletedBefore(reader, cutoff));
+    if (itemCount === 0) return;
+    const batchSize = itemCount <= MAX_ATOMIC_PURGE_COUNT ? itemCount : PURGE_BATCH_SIZE;
     let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
     while (cursor) {
-      const page: Page<Item> = await listTrash(cursor, PURGE_BATCH_SIZE);
+      const page: Page<Item> = await listTrash(cursor, batchSize);
       if (page.items.length > 0) await deleteForever(page.items.map((item) => item.id));
       cursor = page.nextCursor;
       if (cursor) await yieldToEventLoop();

@@ -62,6 +62,17 @@ describe('purge', () => {
     expect(await app.services.tasks.getTask(task.id)).toEqual(task);
   });
 
+  test('emptyTrash removes 100 items in one commit', async () => {
+    const app = await createTestApp();
+    for (let index = 0; index < 100; index += 1) {
+      await app.addTask(`task ${index}`, { deletedAt: getTimeDaysAgo(app, 1) });
+    }
+    const changeCounts: number[] = [];
+    app.services.database.addChangeListener((event) => changeCounts.push(event.itemChanges.length));
+    await app.services.trash.emptyTrash();
+    expect(changeCounts).toEqual([100]);
+  });
+
   test('emptyTrash removes more than one batch', async () => {
     const app = await createTestApp();
     for (let index = 0; index < 130; index += 1) {
