@@ -2,7 +2,13 @@
 
 import initializeSqlite from './vendor/sqlite/index.mjs';
 
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'synchronous'];
+const CONNECTION_PRAGMAS = [
+  'journal_mode',
+  'cache_size',
+  'foreign_keys',
+  'secure_delete',
+  'synchronous',
+];
 const HANDLE_RETRY_DELAY_MS = 50;
 const MAX_HANDLE_RETRY_COUNT = 200;
 // The pool has no file locks, so the secondary connection is the main one between its transactions.
@@ -57,7 +63,8 @@ function openLatestGeneration() {
   for (const name of pool.getFileNames()) {
     if (!name.startsWith(fileName)) pool.unlink(name);
   }
-  return new pool.OpfsSAHPoolDb(fileName);
+  // The pool has no shared memory, so it supports WAL mode only with an exclusive lock.
+  return new pool.OpfsSAHPoolDb(fileName).exec('PRAGMA locking_mode = EXCLUSIVE');
 }
 
 function addConnection(database) {
