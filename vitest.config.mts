@@ -9,6 +9,8 @@ export default defineConfig({
     env: { TZ: 'Europe/London' },
     // The default reserves a core, which leaves a single worker on a two-core machine.
     maxWorkers: '100%',
+    // Files share a worker's modules, so the services are imported and compiled once.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

@@ -3,7 +3,13 @@ import { delimiter, dirname, join, resolve } from 'node:path';
 
 import { generateWavBytes } from '@/dev/sampleData/generatedAudio';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first, because it has no browser UI to draw.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const MICROPHONE_INPUT_MS = 20_000;
 
 export function findChromium() {

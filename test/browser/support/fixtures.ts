@@ -1,9 +1,16 @@
-import { test as baseTest, type BrowserContext, expect, type Locator } from '@playwright/test';
+import {
+  test as baseTest,
+  type BrowserContext,
+  expect,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import { type AppDriver, createAppDriver } from './appDriver';
 
 /** Chromium shows it as text, so opening it does not start the app. */
 const STATIC_FILE_PATH = '/database.worker.mjs';
+const SQLITE_WASM_PATH = '/vendor/sqlite/sqlite3.wasm';
 
 interface TestFixtures {
   app: AppDriver;
@@ -18,6 +25,12 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** Keyed by locale and time zone, which cannot change within a context. */
   contextCache: Map<string, BrowserContext>;
+}
+
+/** An idle tab on the app's origin keeps the renderer process and its compiled code alive. */
+async function openIdlePage(page: Page) {
+  await page.goto(STATIC_FILE_PATH);
+  await page.evaluateHandle((path) => WebAssembly.compileStreaming(fetch(path)), SQLITE_WASM_PATH);
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -39,9 +52,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       contextCache.get(cacheKey) ?? (await playwright.chromium.launchPersistentContext(''));
     contextCache.set(cacheKey, context);
 
-    // An idle tab on the app's origin keeps the renderer process and its compiled code alive.
     const idlePage = context.pages()[0] ?? (await context.newPage());
-    if (idlePage.url() === 'about:blank') await idlePage.goto(STATIC_FILE_PATH);
+    if (idlePage.url() === 'about:blank') await openIdlePage(idlePage);
     const session = await context.newCDPSession(idlePage);
     await session.send('Storage.clearDataForOrigin', {
       origin: String(baseURL),
