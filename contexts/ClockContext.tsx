@@ -1,5 +1,4 @@
-import { createContext, type ReactNode, useEffect, useState } from 'react';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createContext, type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { MINUTE_MS } from '@/constants/time';
 import type { Platform } from '@/types/platform';
@@ -9,14 +8,13 @@ import { serializeDueAt } from '@/utils/dueAt';
 import { combineSubscriptions } from '@/utils/emitter';
 
 import { useServices } from './ServicesContext';
-import { useRequiredContext } from './useRequiredContext';
 
 interface ClockState extends DateContext {
-  today: string;
   formatter: DateFormatter;
 }
 
-const ClockContext = createContext<StoreApi<ClockState> | null>(null);
+export const ClockContext = createContext<ClockState | null>(null);
+export const TodayContext = createContext<string | null>(null);
 
 function readClockState({ clock, device }: Platform): ClockState {
   const context = {
@@ -24,11 +22,7 @@ function readClockState({ clock, device }: Platform): ClockState {
     timeZone: clock.getTimeZone(),
     locale: device.getLocale(),
   };
-  return {
-    ...context,
-    today: serializeDueAt(context.now, 'date'),
-    formatter: createDateFormatter(context),
-  };
+  return { ...context, formatter: createDateFormatter(context) };
 }
 
 /** Fires at the start of each minute, when the clock is set, and on a foreground change. */
@@ -51,16 +45,18 @@ function subscribeToTicks({ clock, lifecycle }: Platform, listener: () => void):
 
 export function ClockProvider({ children }: { children: ReactNode }): ReactNode {
   const { platform } = useServices();
-  const [store] = useState(() => createStore(() => readClockState(platform)));
+  const [state, setState] = useState(() => readClockState(platform));
 
+  // A transition, because a tick renders every row and must not interrupt typing or scrolling.
   useEffect(
-    () => subscribeToTicks(platform, () => store.setState(readClockState(platform))),
-    [platform, store],
+    () =>
+      subscribeToTicks(platform, () => startTransition(() => setState(readClockState(platform)))),
+    [platform],
   );
 
-  return <ClockContext value={store}>{children}</ClockContext>;
-}
-
-export function useClockState<Value>(selectValue: (state: ClockState) => Value): Value {
-  return useStore(useRequiredContext(ClockContext, 'ClockProvider'), selectValue);
+  return (
+    <ClockContext value={state}>
+      <TodayContext value={serializeDueAt(state.now, 'date')}>{children}</TodayContext>
+    </ClockContext>
+  );
 }

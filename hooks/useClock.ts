@@ -1,21 +1,22 @@
-import { useClockState } from '@/contexts/ClockContext';
+import { ClockContext, TodayContext } from '@/contexts/ClockContext';
+import { useRequiredContext } from '@/contexts/useRequiredContext';
 import type { LocalePreferences } from '@/types/system';
 import type { DateFormatter } from '@/utils/dateFormatter';
 
 /** The time for rendering, updated each minute. Event handlers read `platform.clock` instead. */
 export function useNow(): Date {
-  return useClockState((state) => state.now);
+  return useRequiredContext(ClockContext, 'ClockProvider').now;
 }
 
 /** The local date as `YYYY-MM-DD`. Renders again only when the date changes. */
 export function useToday(): string {
-  return useClockState((state) => state.today);
+  return useRequiredContext(TodayContext, 'ClockProvider');
 }
 
 export function useDateFormatter(): DateFormatter {
-  return useClockState((state) => state.formatter);
+  return useRequiredContext(ClockContext, 'ClockProvider').formatter;
 }
 
 export function useLocale(): LocalePreferences {
-  return useClockState((state) => state.locale);
+  return useRequiredContext(ClockContext, 'ClockProvider').locale;
 }
