@@ -107,7 +107,7 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }] },
   },
   {
-    files: ['components/ui/StyledText.tsx', 'components/ui/TextField.tsx'],
+    files: ['components/ui/{Icon,StyledText,TextField}.tsx'],
     rules: { 'no-restricted-imports': 'off' },
   },
 ]);

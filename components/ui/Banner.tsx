@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { type Tone, TONES, useTheme } from '@/design';
+import { type Tone, TONES } from '@/design';
 
 import { useStyles } from './Banner.styles';
 import { Button, type ButtonAction } from './Button';
+import { useBackgroundColors } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { LiveRegion } from './LiveRegion';
 import { StyledText } from './StyledText';
@@ -31,11 +32,11 @@ export function Banner({
   style,
 }: BannerProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const backgroundColors = useBackgroundColors();
   const { background, foreground } = TONES[tone];
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.banner, backgroundColors[background], style]}>
       <View style={styles.content}>
         <Icon name={icon} color={foreground} />
         <LiveRegion style={styles.textColumn}>

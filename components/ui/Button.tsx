@@ -5,6 +5,7 @@ import { useTheme } from '@/design';
 
 import { useStyles } from './Button.styles';
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { useBackgroundColors } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { StyledText } from './StyledText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -35,6 +36,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const backgroundColors = useBackgroundColors();
   const { background, foreground } = BUTTON_VARIANTS[variant];
   const isSmall = size === 'small';
 
@@ -49,7 +51,7 @@ export function Button({
       <View
         // On Android, a flattened view that later gains a background loses its corner radius.
         collapsable={false}
-        style={[styles.pill, styles[size], background && { backgroundColor: colors[background] }]}
+        style={[styles.pill, styles[size], background && backgroundColors[background]]}
       >
         {isBusy && <ActivityIndicator size="small" color={colors[foreground]} aria-hidden />}
         {icon && !isBusy && <Icon name={icon} size={isSmall ? 'sm' : 'md'} color={foreground} />}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type ColorToken, type ICON_SIZE, SIZE, useTheme } from '@/design';
+import { type ColorToken, type ICON_SIZE, SIZE } from '@/design';
 
 import { BUTTON_VARIANTS, type ButtonVariant } from './buttonVariants';
+import { useBackgroundColors } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './IconButton.styles';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,8 +33,9 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const backgroundColors = useBackgroundColors();
   const { background, foreground } = BUTTON_VARIANTS[variant];
+  const glyph = <Icon name={icon} size={iconSize} color={color ?? foreground} />;
 
   return (
     <Touchable
@@ -41,16 +43,19 @@ export function IconButton({
       style={[styles.circle, styles.touchArea, style]}
       {...touchableProps}
     >
-      <View
-        collapsable={false}
-        style={[
-          styles.circle,
-          { width: diameter, height: diameter },
-          background && { backgroundColor: colors[background] },
-        ]}
-      >
-        <Icon name={icon} size={iconSize} color={color ?? foreground} />
-      </View>
+      {background ? (
+        <View
+          style={[
+            styles.circle,
+            backgroundColors[background],
+            { width: diameter, height: diameter },
+          ]}
+        >
+          {glyph}
+        </View>
+      ) : (
+        glyph
+      )}
     </Touchable>
   );
 }

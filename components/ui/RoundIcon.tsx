@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type Tone, TONES, useTheme } from '@/design';
+import { type Tone, TONES } from '@/design';
 
+import { useBackgroundColors } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './RoundIcon.styles';
 
@@ -15,10 +16,10 @@ interface RoundIconProps {
 
 export function RoundIcon({ name, tone = 'brand', isSelected }: RoundIconProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const backgroundColors = useBackgroundColors();
   const { background, foreground } = TONES[tone];
   return (
-    <View style={[styles.circle, { backgroundColor: colors[isSelected ? 'brand' : background] }]}>
+    <View style={[styles.circle, backgroundColors[isSelected ? 'brand' : background]]}>
       {isSelected ? (
         <Icon name="checkmark" color="onBrand" />
       ) : (

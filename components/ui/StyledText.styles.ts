@@ -6,8 +6,3 @@ export const useStyles = defineStyles(() => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));
-
-/** One style per colour token. */
-export const useColorStyles = defineStyles((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
-);

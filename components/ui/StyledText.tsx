@@ -3,7 +3,8 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken, TextVariant } from '@/design';
 
-import { useColorStyles, useStyles } from './StyledText.styles';
+import { useTextColors } from './colorStyles';
+import { useStyles } from './StyledText.styles';
 
 interface StyledTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +23,7 @@ export function StyledText({
   ...textProps
 }: StyledTextProps): ReactNode {
   const styles = useStyles();
-  const colorStyles = useColorStyles();
+  const textColors = useTextColors();
   const isLiveRegion = textProps['aria-live'] === 'polite' || textProps.role === 'alert';
   return (
     <Text
@@ -30,7 +31,7 @@ export function StyledText({
       aria-level={headingLevel}
       // On Android, `Text` ignores `aria-live`, and the alert role announces nothing.
       accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
-      style={[styles[variant], colorStyles[color], align && styles[align], style]}
+      style={[styles[variant], textColors[color], align && styles[align], style]}
       {...textProps}
     />
   );

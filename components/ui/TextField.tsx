@@ -8,10 +8,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { TEXT_STYLES, type TextVariant, useTheme } from '@/design';
+import { type TextVariant, useTheme } from '@/design';
 import { useSubmitShortcut } from '@/hooks/useSubmitShortcut';
 
 import { StyledText } from './StyledText';
+import { useStyles as useTextStyles } from './StyledText.styles';
 import { useStyles } from './TextField.styles';
 
 export type TextFieldHandle = TextInputInstance;
@@ -48,6 +49,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const textStyles = useTextStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isOutlined = variant === 'outlined';
@@ -69,7 +71,7 @@ export function TextField({
         selectionHandleColor={colors.brand}
         selectionColor={colors.highlight}
         style={[
-          TEXT_STYLES[textVariant],
+          textStyles[textVariant],
           styles.input,
           inputProps.multiline && styles.multiline,
           isOutlined && styles.outlined,
