@@ -9,6 +9,7 @@ const FLOATING_BUTTON_SIZE = 56;
 export const SIZE = {
   touchTarget: 48,
   chip: 30,
+  smallButton: 34,
   searchPill: 40,
   roundIcon: 40,
   header: 60,

@@ -11,7 +11,7 @@ import {
 import { SortStatusBadge } from '@/components/sorting/SortStatusBadge';
 import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadge';
 import { IconButton, ListRow, StyledText } from '@/components/ui';
-import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
+import { useRowAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
@@ -44,7 +44,7 @@ export function InboxRow({
   const now = useNow();
   const { aiEnabled } = useSettings();
   const sortWithAi = useSortWithAi();
-  const analysis = useCaptureAnalysis(capture, { isLowPriority: true });
+  const analysis = useRowAnalysis(capture);
   const { duplicate, suggestions } = analysis;
   const isSelecting = selectionProps.isSelected !== undefined;
   // Stable handlers, so that recycling the row for another capture does not render its buttons.

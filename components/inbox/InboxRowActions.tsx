@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { formatTypeAndDate } from '@/components/capture/suggestionSummary';
 import { Button, IconButton, type IconName } from '@/components/ui';
@@ -30,13 +29,13 @@ interface ConvertButtonProps {
   type: SortedType;
   hasLabel: boolean;
   isDisabled: boolean;
-  onConvert(type: SortedType): void;
+  onPress(): void;
 }
 
-function ConvertButton({ type, hasLabel, isDisabled, onConvert }: ConvertButtonProps): ReactNode {
+function ConvertButton({ type, hasLabel, isDisabled, onPress }: ConvertButtonProps): ReactNode {
   const styles = useStyles();
   const { name, icon } = ITEM_TYPE_DISPLAY[type];
-  const buttonProps = { icon, isDisabled, onPress: () => onConvert(type) };
+  const buttonProps = { icon, isDisabled, onPress };
   if (!hasLabel) return <IconButton iconSize="md" label={`Make ${name}`} {...buttonProps} />;
   return (
     <Button
@@ -56,12 +55,7 @@ interface InboxRowActionsProps {
   isDisabled: boolean;
 }
 
-/** One line: the proposed action as a labelled button, then the other actions as icons. */
-export function InboxRowActions({
-  capture,
-  analysis,
-  isDisabled,
-}: InboxRowActionsProps): ReactNode {
+function ActionButtons({ capture, analysis, isDisabled }: InboxRowActionsProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
@@ -100,13 +94,7 @@ export function InboxRowActions({
   }
 
   const proposedAction = getProposedAction();
-  const hasTypeLabels = !proposedAction && !analysis.isLoading;
-  // Stable handlers, so that recycling the row for another capture does not render its buttons.
-  const runProposedAction = useLatestCallback(() => proposedAction?.onPress());
-  const convertCapture = useLatestCallback((type: SortedType) =>
-    actions.convertCaptures([id], type),
-  );
-  const deleteCapture = useLatestCallback(() => actions.deleteCaptures([id]));
+  const hasTypeLabels = !proposedAction;
 
   const convertButtons = ITEM_TYPES.filter((type) => type !== proposedAction?.itemType).map(
     (type) => (
@@ -115,7 +103,7 @@ export function InboxRowActions({
         type={type}
         hasLabel={hasTypeLabels}
         isDisabled={isDisabled}
-        onConvert={convertCapture}
+        onPress={() => actions.convertCaptures([id], type)}
       />
     ),
   );
@@ -130,7 +118,7 @@ export function InboxRowActions({
           label={proposedAction.label}
           aria-label={proposedAction.accessibleName ?? proposedAction.label}
           isDisabled={isDisabled}
-          onPress={runProposedAction}
+          onPress={proposedAction.onPress}
           style={styles.proposedButton}
         />
       )}
@@ -142,9 +130,18 @@ export function InboxRowActions({
           iconSize="md"
           label="Delete"
           isDisabled={isDisabled}
-          onPress={deleteCapture}
+          onPress={() => actions.deleteCaptures([id])}
         />
       </View>
     </View>
   );
+}
+
+/**
+ * One line: the proposed action as a labelled button, then the other actions as icons. The buttons
+ * wait for the analysis, which decides their positions, so none moves under a finger.
+ */
+export function InboxRowActions(props: InboxRowActionsProps): ReactNode {
+  const styles = useStyles();
+  return props.analysis.isLoading ? <View style={styles.skeleton} /> : <ActionButtons {...props} />;
 }

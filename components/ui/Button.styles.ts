@@ -16,6 +16,6 @@ export const useStyles = defineStyles(() => ({
     borderRadius: RADIUS.xl,
   },
   regular: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.xl, gap: SPACING.sm },
-  small: { minHeight: 34, paddingHorizontal: SPACING.md, gap: SPACING.xs },
+  small: { minHeight: SIZE.smallButton, paddingHorizontal: SPACING.md, gap: SPACING.xs },
   label: { flexShrink: 1 },
 }));

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSettings } from '@/hooks/useSettings';
+import { useSettledRowItem } from '@/hooks/useSettledRowItem';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { Capture, Item, ItemChange } from '@/types/items';
@@ -20,12 +21,8 @@ export interface CaptureAnalysis {
   isLoading?: boolean;
 }
 
-const EMPTY_ANALYSIS: CaptureAnalysis = {
-  suggestions: [],
-  sortStatus: 'idle',
-  duplicate: null,
-  isLoading: true,
-};
+const EMPTY_ANALYSIS: CaptureAnalysis = { suggestions: [], sortStatus: 'idle', duplicate: null };
+const LOADING_ANALYSIS: CaptureAnalysis = { ...EMPTY_ANALYSIS, isLoading: true };
 
 /** The fields by which a task or memory can become an example for, or a duplicate of, a capture. */
 function getMatchKey(item: Item | null): string | null {
@@ -42,7 +39,7 @@ function canChangeMatches({ previous, current }: ItemChange): boolean {
 /** Empty until it has loaded, so a capture is never kept off the screen for its analysis. */
 export function useCaptureAnalysis(
   capture: Capture,
-  { isLowPriority }: { isLowPriority?: boolean } = {},
+  queryOptions: { isEnabled?: boolean; isLowPriority?: boolean } = {},
 ): CaptureAnalysis {
   const services = useServices();
   const { aiEnabled } = useSettings();
@@ -58,11 +55,11 @@ export function useCaptureAnalysis(
     return { suggestions, sortStatus, duplicate };
   }
 
-  const { data, refetch } = useDatabaseQuery(
+  const { data, isError, refetch } = useDatabaseQuery(
     ['captureAnalysis', capture.id, capture.suggestionRejected, getCaptureText(capture), aiEnabled],
     async () => ({ captureId: capture.id, analysis: await analyzeCapture() }),
     {
-      isLowPriority,
+      ...queryOptions,
       keepsPreviousData: true,
       isAffectedBy: (change, result) =>
         canChangeMatches(change) ||
@@ -71,8 +68,9 @@ export function useCaptureAnalysis(
         [capture.id, result?.analysis.duplicate?.task.id].includes(change.previous?.id ?? ''),
     },
   );
+  const fallback = isError ? EMPTY_ANALYSIS : LOADING_ANALYSIS;
   // A recycled list row would otherwise show the analysis of its previous capture.
-  const analysis = data?.captureId === capture.id ? data.analysis : EMPTY_ANALYSIS;
+  const analysis = data?.captureId === capture.id ? data.analysis : fallback;
 
   const dependsOnNetwork = analysis.sortStatus === 'queued' || analysis.sortStatus === 'offline';
   useEffect(() => {
@@ -80,4 +78,14 @@ export function useCaptureAnalysis(
   }, [dependsOnNetwork, services, refetch]);
 
   return analysis;
+}
+
+/** For a list row. Rendering goes first, and nothing is read for a row that a fast scroll passes. */
+export function useRowAnalysis(capture: Capture): CaptureAnalysis {
+  const settledCapture = useSettledRowItem(capture);
+  const analysis = useCaptureAnalysis(settledCapture ?? capture, {
+    isEnabled: settledCapture !== null,
+    isLowPriority: true,
+  });
+  return settledCapture?.id === capture.id ? analysis : LOADING_ANALYSIS;
 }
