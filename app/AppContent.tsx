@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { CaptureOverlays } from '@/components/capture/CaptureOverlays';
 import { SortingProvider } from '@/components/sorting/SortingProvider';
@@ -41,14 +41,21 @@ function AppOverlays(): ReactNode {
   );
 }
 
-export function AppContent(): ReactNode {
+function Screens(): ReactNode {
   const styles = useStyles();
+  const hasOpenSheet = useUiState(selectHasOpenSheet);
+  return (
+    <FocusScope isActive={!hasOpenSheet} style={styles.fill}>
+      <RootNavigator />
+    </FocusScope>
+  );
+}
+
+export function AppContent(): ReactNode {
   const { colors, scheme } = useTheme();
   const { backButton } = useServices().platform;
   const navigationRef = useNavigationContainerRef();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
-  // Deferred, because hiding or revealing the whole navigator would delay the sheet or the toast.
-  const hasOpenSheet = useDeferredValue(useUiState(selectHasOpenSheet));
 
   // The oldest listener, so it runs only when no sheet or selection has taken the press.
   useEffect(
@@ -75,9 +82,7 @@ export function AppContent(): ReactNode {
       onReady={() => setIsNavigatorReady(true)}
     >
       <SortingProvider>
-        <FocusScope isActive={!hasOpenSheet} style={styles.fill}>
-          <RootNavigator />
-        </FocusScope>
+        <Screens />
         {isNavigatorReady && <AppOverlays />}
       </SortingProvider>
     </NavigationContainer>

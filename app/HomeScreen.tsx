@@ -10,7 +10,7 @@ import { HomePrompts } from '@/components/home/HomePrompts';
 import { HomeTabBar } from '@/components/home/HomeTabBar';
 import { FocusScope } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import { useToday } from '@/hooks/useClock';
 import { useStyles } from '@/styles/home.styles';
 import type { HomeTabParamList } from '@/types/navigation';
@@ -43,8 +43,7 @@ export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const setHomeFocused = useUiState((state) => state.setHomeFocused);
-  const resetClosedHomePrompt = useUiState((state) => state.resetClosedHomePrompt);
+  const { setHomeFocused, resetClosedHomePrompt } = useUiActions();
   const { lifecycle } = useServices().platform;
   const today = useToday();
 

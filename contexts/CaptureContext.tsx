@@ -9,14 +9,19 @@ interface CaptureUiState {
   /** The only `AudioPlayer` that holds a native player. */
   activePlayerId: string | null;
   playbackRate: number;
+}
+
+interface CaptureSetters {
   setCaptureSheetOpen(isOpen: boolean): void;
   setExplainerOpen(isOpen: boolean): void;
   setActivePlayerId(playerId: string | null): void;
   setPlaybackRate(playbackRate: number): void;
 }
 
-function createCaptureStore(): StoreApi<CaptureUiState> {
-  return createStore<CaptureUiState>((set) => ({
+type CaptureStore = StoreApi<CaptureUiState & CaptureSetters>;
+
+function createCaptureStore(): CaptureStore {
+  return createStore<CaptureUiState & CaptureSetters>((set) => ({
     isCaptureSheetOpen: false,
     isExplainerOpen: false,
     activePlayerId: null,
@@ -28,7 +33,7 @@ function createCaptureStore(): StoreApi<CaptureUiState> {
   }));
 }
 
-const CaptureContext = createContext<StoreApi<CaptureUiState> | null>(null);
+const CaptureContext = createContext<CaptureStore | null>(null);
 
 export function CaptureProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(createCaptureStore);
@@ -37,4 +42,9 @@ export function CaptureProvider({ children }: { children: ReactNode }): ReactNod
 
 export function useCaptureState<Value>(selectValue: (state: CaptureUiState) => Value): Value {
   return useStore(useRequiredContext(CaptureContext, 'CaptureProvider'), selectValue);
+}
+
+/** The setters never change, so this adds no subscription. */
+export function useCaptureSetters(): CaptureSetters {
+  return useRequiredContext(CaptureContext, 'CaptureProvider').getInitialState();
 }

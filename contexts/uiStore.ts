@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
 
 export interface ToastOptions {
   message: string;
@@ -11,8 +12,8 @@ export interface SheetEntry {
   id: string;
   /** Accessible name of the dialog. */
   label: string;
-  content: ReactNode;
   isDismissible: boolean;
+  hasAutoFocusField?: boolean;
   onClose(): void;
 }
 
@@ -37,6 +38,8 @@ export interface UiState {
   toastClearance: number;
   /** Bottom to top. */
   sheets: StackedSheet[];
+  /** By sheet `key`. Apart from `sheets`, so that new content does not render the frames. */
+  sheetContents: Record<number, ReactNode>;
   /** The `key` of the next sheet that opens. */
   nextSheetKey: number;
   /** Replaces the header of the focused screen. */
@@ -46,12 +49,15 @@ export interface UiState {
   closedHomePromptId: string | null;
   isHomeFocused: boolean;
   tapGuardCount: number;
+}
+
+export interface UiActions {
   showToast(options: ToastOptions): void;
   dismissToast(): void;
   /** Does nothing when the visible toast has another message. */
   dismissToastWithMessage(message: string): void;
   setToastClearance(toastClearance: number): void;
-  upsertSheet(entry: SheetEntry): void;
+  upsertSheet(entry: SheetEntry, content: ReactNode): void;
   markSheetClosing(id: string): void;
   removeSheet(key: number): void;
   /** Has the effect of a tap on the backdrop of every open sheet. */
@@ -77,13 +83,14 @@ export function selectActiveHomePromptId({ homePromptRequests }: UiState): strin
   return activeRequest?.id;
 }
 
-export function createUiStore(): StoreApi<UiState> {
+export function createUiStore(): StoreApi<UiState & UiActions> {
   let nextToastKey = 0;
 
-  return createStore<UiState>((set, get) => ({
+  return createStore<UiState & UiActions>((set, get) => ({
     toast: null,
     toastClearance: 0,
     sheets: [],
+    sheetContents: {},
     nextSheetKey: 0,
     selectionBar: null,
     homePromptRequests: [],
@@ -98,17 +105,22 @@ export function createUiStore(): StoreApi<UiState> {
     },
     setToastClearance: (toastClearance) => set({ toastClearance }),
 
-    upsertSheet: (entry) =>
-      set(({ sheets, nextSheetKey }) => {
+    upsertSheet: (entry, content) =>
+      set(({ sheets, sheetContents, nextSheetKey }) => {
         const openSheet = sheets.find((sheet) => sheet.id === entry.id && !sheet.isClosing);
-        if (openSheet) {
+        if (!openSheet) {
           return {
-            sheets: sheets.map((sheet) => (sheet === openSheet ? { ...sheet, ...entry } : sheet)),
+            sheets: [...sheets, { ...entry, key: nextSheetKey, isClosing: false }],
+            sheetContents: { ...sheetContents, [nextSheetKey]: content },
+            nextSheetKey: nextSheetKey + 1,
           };
         }
+        const updatedSheet = { ...openSheet, ...entry };
         return {
-          sheets: [...sheets, { ...entry, key: nextSheetKey, isClosing: false }],
-          nextSheetKey: nextSheetKey + 1,
+          sheets: shallow(openSheet, updatedSheet)
+            ? sheets
+            : sheets.map((sheet) => (sheet === openSheet ? updatedSheet : sheet)),
+          sheetContents: { ...sheetContents, [openSheet.key]: content },
         };
       }),
     markSheetClosing: (id) =>
@@ -116,7 +128,10 @@ export function createUiStore(): StoreApi<UiState> {
         sheets: sheets.map((sheet) => (sheet.id === id ? { ...sheet, isClosing: true } : sheet)),
       })),
     removeSheet: (key) =>
-      set(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) })),
+      set(({ sheets, sheetContents: { [key]: _removedContent, ...sheetContents } }) => ({
+        sheets: sheets.filter((sheet) => sheet.key !== key),
+        sheetContents,
+      })),
     dismissSheets() {
       for (const sheet of get().sheets) {
         if (sheet.isDismissible && !sheet.isClosing) sheet.onClose();

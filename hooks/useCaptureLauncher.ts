@@ -1,4 +1,4 @@
-import { useCaptureState } from '@/contexts/CaptureContext';
+import { useCaptureSetters } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
 
 import { useRunAction } from './useRunAction';
@@ -16,9 +16,7 @@ interface CaptureLauncher {
 export function useCaptureLauncher(): CaptureLauncher {
   const { recording } = useServices();
   const runAction = useRunAction();
-  const setCaptureSheetOpen = useCaptureState((state) => state.setCaptureSheetOpen);
-  const setExplainerOpen = useCaptureState((state) => state.setExplainerOpen);
-  const setActivePlayerId = useCaptureState((state) => state.setActivePlayerId);
+  const { setCaptureSheetOpen, setExplainerOpen, setActivePlayerId } = useCaptureSetters();
 
   return {
     openCaptureSheet: () => setCaptureSheetOpen(true),

@@ -1,6 +1,6 @@
 import { useEffect, useId } from 'react';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions, useUiState } from '@/contexts/UiContext';
 import { type HomePromptRequest, selectActiveHomePromptId } from '@/contexts/uiStore';
 
 /**
@@ -12,8 +12,7 @@ export function useHomePromptSlot(
   isEligible: boolean,
 ): boolean {
   const id = useId();
-  const addRequest = useUiState((state) => state.addHomePromptRequest);
-  const removeRequest = useUiState((state) => state.removeHomePromptRequest);
+  const { addHomePromptRequest, removeHomePromptRequest } = useUiActions();
   const activeId = useUiState(selectActiveHomePromptId);
   const closedId = useUiState((state) => state.closedHomePromptId);
   const isDeferred = priority !== 'warning' && closedId !== null && closedId !== id;
@@ -21,9 +20,9 @@ export function useHomePromptSlot(
 
   useEffect(() => {
     if (!isRequesting) return;
-    addRequest({ id, priority });
-    return () => removeRequest(id);
-  }, [id, priority, isRequesting, addRequest, removeRequest]);
+    addHomePromptRequest({ id, priority });
+    return () => removeHomePromptRequest(id);
+  }, [id, priority, isRequesting, addHomePromptRequest, removeHomePromptRequest]);
 
   return isRequesting && activeId === id;
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useServices } from '@/contexts/ServicesContext';
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import type { NotificationTarget } from '@/types/notifier';
 
 import { useRunAction } from './useRunAction';
@@ -16,7 +16,7 @@ export function useNotificationTaps(): void {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const showToast = useToast();
-  const dismissSheets = useUiState((state) => state.dismissSheets);
+  const { dismissSheets } = useUiActions();
 
   async function openTarget(target: NotificationTarget): Promise<void> {
     dismissSheets();

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import type { Undoable } from '@/types/items';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
 
@@ -31,7 +31,7 @@ interface ErrorToast {
 export function useErrorToast(): ErrorToast {
   const { crashLog } = useServices();
   const showToast = useToast();
-  const dismissToastWithMessage = useUiState((state) => state.dismissToastWithMessage);
+  const { dismissToastWithMessage } = useUiActions();
   const messageRef = useRef<string | null>(null);
 
   return {
@@ -51,7 +51,7 @@ export function useErrorToast(): ErrorToast {
 export function useRunAction(): RunAction {
   const showToast = useToast();
   const { showError, dismissError } = useErrorToast();
-  const startTapGuard = useUiState((state) => state.startTapGuard);
+  const { startTapGuard } = useUiActions();
 
   function showSuccess(message: string, result: unknown): void {
     const action = isUndoable(result)

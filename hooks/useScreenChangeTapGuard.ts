@@ -1,12 +1,12 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 
 /** Opening or closing a screen puts the controls of another screen under the finger. */
 export function useScreenChangeTapGuard(): void {
   const container = use(NavigationContainerRefContext);
-  const startTapGuard = useUiState((state) => state.startTapGuard);
+  const { startTapGuard } = useUiActions();
 
   useEffect(() => {
     const getScreenKey = (): string | undefined => container?.getRootState()?.routes.at(-1)?.key;

@@ -1,7 +1,7 @@
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import type { ToastOptions } from '@/contexts/uiStore';
 
 /** Returns `showToast`. A new toast replaces the visible one. */
 export function useToast(): (options: ToastOptions) => void {
-  return useUiState((state) => state.showToast);
+  return useUiActions().showToast;
 }

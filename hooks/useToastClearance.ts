@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 
 /** While the screen is focused, keeps toasts off the bottom `height` pixels of the window. */
 export function useToastClearance(height: number): void {
   const isFocused = useIsFocused();
-  const setToastClearance = useUiState((state) => state.setToastClearance);
+  const { setToastClearance } = useUiActions();
 
   useEffect(() => {
     if (!isFocused) return;

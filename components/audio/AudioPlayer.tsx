@@ -1,8 +1,8 @@
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useDeferredValue, useId, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Touchable, StyledText } from '@/components/ui';
-import { useCaptureState } from '@/contexts/CaptureContext';
+import { useCaptureSetters, useCaptureState } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
 import { useToast } from '@/hooks/useToast';
@@ -29,9 +29,8 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
   const showToast = useToast();
   const playerId = `${useId()}:${audioPath}`;
   const isActive = useCaptureState((state) => state.activePlayerId === playerId);
-  const setActivePlayerId = useCaptureState((state) => state.setActivePlayerId);
+  const { setActivePlayerId, setPlaybackRate } = useCaptureSetters();
   const playbackRate = useCaptureState((state) => state.playbackRate);
-  const setPlaybackRate = useCaptureState((state) => state.setPlaybackRate);
   const [source, setSource] = useState<{ audioPath: string; uri: string } | null>(null);
   const [isPaused, setIsPaused] = useState(true);
   const [positionSec, setPositionSec] = useState(0);
@@ -83,6 +82,12 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
     setPlaybackRate(PLAYBACK_RATES.find((rate) => rate > playbackRate) ?? 1);
   }
 
+  // Deferred, because the gestures and the waveform are most of the cost of a recording's row.
+  const seekBar = useDeferredValue<ReactNode>(
+    <SeekBar levels={levels} positionSec={positionSec} durationSec={totalSec} onSeek={seekTo} />,
+    null,
+  );
+
   return (
     <View style={styles.player}>
       <IconButton
@@ -94,9 +99,7 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
         style={styles.playButton}
         onPress={isPlaying ? () => setIsPaused(true) : startPlayback}
       />
-      <View style={styles.seekBar}>
-        <SeekBar levels={levels} positionSec={positionSec} durationSec={totalSec} onSeek={seekTo} />
-      </View>
+      <View style={styles.seekBar}>{seekBar}</View>
       {totalSec > 0 && (
         <StyledText variant="caption" color="textSecondary" aria-hidden style={styles.time}>
           {formatDuration(isPlaying || positionSec > 0 ? positionSec : totalSec)}

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
-import { useCaptureState } from '@/contexts/CaptureContext';
+import { useCaptureSetters, useCaptureState } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSavedToast } from '@/hooks/capture/useSavedToast';
 import { useToast } from '@/hooks/useToast';
@@ -25,8 +25,7 @@ export function CaptureOverlays(): ReactNode {
   const showSavedToast = useSavedToast();
   const isCaptureSheetOpen = useCaptureState((state) => state.isCaptureSheetOpen);
   const isExplainerOpen = useCaptureState((state) => state.isExplainerOpen);
-  const setCaptureSheetOpen = useCaptureState((state) => state.setCaptureSheetOpen);
-  const setExplainerOpen = useCaptureState((state) => state.setExplainerOpen);
+  const { setCaptureSheetOpen, setExplainerOpen } = useCaptureSetters();
   const status = useSyncExternalStore(
     recording.addStateListener,
     () => recording.getState().status,

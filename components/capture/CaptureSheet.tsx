@@ -92,6 +92,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
     <Sheet
       isOpen
       title="New capture"
+      hasAutoFocusField
       onClose={() => saveAndClose({ hasUndo: true })}
       contentStyle={styles.content}
       footer={composer}

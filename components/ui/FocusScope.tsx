@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 
 interface FocusScopeProps extends ViewProps {
   isActive: boolean;
@@ -20,10 +21,12 @@ export function FocusScope({
   ...viewProps
 }: FocusScopeProps): ReactNode {
   const { FocusGuard } = useServices().platform.hardwareKeyboard;
+  // Blocking or unblocking a whole subtree is slow, so the response to the tap is painted first.
+  const isFocusable = useValueAfterFrame(isActive);
   return (
     // Not collapsable, so that on Android this view is the parent of the guard and the children.
-    <View aria-hidden={!isActive} collapsable={false} {...viewProps}>
-      <FocusGuard isActive={isActive} restoresFocus={restoresFocus} />
+    <View aria-hidden={!isActive || !isFocusable} collapsable={false} {...viewProps}>
+      <FocusGuard isActive={isFocusable} restoresFocus={restoresFocus} />
       {children}
     </View>
   );

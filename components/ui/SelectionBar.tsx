@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import type { Selection } from '@/hooks/useSelection';
 
 import type { IconName } from './Icon';
@@ -71,7 +71,7 @@ function SelectionToolbar({ selection, actions }: SelectionBarProps): ReactNode 
 
 /** Render it anywhere in a list screen. While rows are selected, it replaces the `HeaderBar`. */
 export function SelectionBar({ selection, actions }: SelectionBarProps): ReactNode {
-  const setSelectionBar = useUiState((state) => state.setSelectionBar);
+  const { setSelectionBar } = useUiActions();
 
   useLayoutEffect(() => {
     if (!selection.isSelecting) return;

@@ -1,7 +1,8 @@
 import { type ReactNode, useId, useLayoutEffect } from 'react';
 import { Keyboard, type StyleProp, View, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions } from '@/contexts/UiContext';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
 
 import { IconButton } from './IconButton';
@@ -19,6 +20,8 @@ interface SheetProps {
   isHeaderHidden?: boolean;
   /** When false, the backdrop and a swipe do nothing. Back and Close still call `onClose`. */
   isDismissible?: boolean;
+  /** Leaves the initial focus to a field in the content. */
+  hasAutoFocusField?: boolean;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -61,10 +64,11 @@ function SheetLayout({
  * renders the content, which therefore sees the app's contexts but not those of its screen.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen, onClose, title, isDismissible = true } = props;
+  const { isOpen, title, isDismissible = true, hasAutoFocusField } = props;
+  // Stable, so that a render of the sheet's owner renders neither the frame nor the header.
+  const onClose = useLatestCallback(() => props.onClose());
   const id = useId();
-  const upsertSheet = useUiState((state) => state.upsertSheet);
-  const markSheetClosing = useUiState((state) => state.markSheetClosing);
+  const { upsertSheet, markSheetClosing } = useUiActions();
 
   useLayoutEffect(() => {
     if (!isOpen) return;
@@ -79,7 +83,10 @@ export function Sheet(props: SheetProps): ReactNode {
   // A layout effect updates the host synchronously, which controlled text fields depend on.
   useLayoutEffect(() => {
     if (!isOpen) return;
-    upsertSheet({ id, label: title, isDismissible, onClose, content: <SheetLayout {...props} /> });
+    upsertSheet(
+      { id, label: title, isDismissible, hasAutoFocusField, onClose },
+      <SheetLayout {...props} onClose={onClose} />,
+    );
   });
 
   useScreenBlur(() => {

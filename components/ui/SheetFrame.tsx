@@ -17,7 +17,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions, useUiState } from '@/contexts/UiContext';
 import type { StackedSheet } from '@/contexts/uiStore';
 import { DURATION_MS, SPACING } from '@/design';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -44,7 +44,7 @@ interface SheetFrameProps {
   keyboardHeight: number;
 }
 
-/** Moves keyboard focus into the dialog. It runs before the `autoFocus` of a field in the content. */
+/** Moves keyboard focus into the dialog. */
 function focusOnMount(view: ViewInstance | null): void {
   view?.focus();
 }
@@ -65,7 +65,7 @@ interface SheetContentProps {
 
 /** Reads the store itself, so that new content does not render BottomSheet again. */
 function SheetContent({ sheetKey, style }: SheetContentProps): ReactNode {
-  const content = useUiState(({ sheets }) => sheets.find(({ key }) => key === sheetKey)?.content);
+  const content = useUiState((state) => state.sheetContents[sheetKey]);
   // BottomSheet starts to open when BottomSheetView first reports its height.
   return content ? <BottomSheetView style={style}>{content}</BottomSheetView> : null;
 }
@@ -82,13 +82,13 @@ export function SheetFrame({
   const isPresented = sheet !== undefined;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const removeSheet = useUiState((state) => state.removeSheet);
+  const { removeSheet } = useUiActions();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
 
-  // Stable, so that a render of the sheet's owner does not render the backdrop or BottomSheet.
+  // Stable, so that opening and closing do not render BottomSheet.
   const requestClose = useLatestCallback(() => {
     if (!isClosing) sheet?.onClose();
   });
@@ -142,7 +142,7 @@ export function SheetFrame({
         <Animated.View style={[styles.fill, styles.backdrop, backdropStyle]}>
           {isPresented && (
             <Pressable
-              ref={focusOnMount}
+              ref={sheet.hasAutoFocusField ? undefined : focusOnMount}
               accessible={false}
               tabIndex={-1}
               onPress={isDismissible ? requestClose : undefined}

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useUiState } from '@/contexts/UiContext';
+import { useUiActions, useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet, type ToastOptions } from '@/contexts/uiStore';
 import { SPACING } from '@/design';
 
@@ -35,7 +35,7 @@ interface ToastProps {
 
 function Toast({ toast: { message, isError, action }, onButtonPress }: ToastProps): ReactNode {
   const styles = useStyles();
-  const dismissToast = useUiState((state) => state.dismissToast);
+  const { dismissToast } = useUiActions();
   const [hasFocus, setHasFocus] = useState(false);
   const isLongLived = Boolean(action || isError);
   const timeoutMs = useRecommendedTimeout(isLongLived ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS);
@@ -89,9 +89,8 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const toast = useUiState((state) => state.toast);
   const toastClearance = useUiState((state) => state.toastClearance);
-  const dismissToast = useUiState((state) => state.dismissToast);
+  const { dismissToast, startTapGuard } = useUiActions();
   const tapGuardCount = useUiState((state) => state.tapGuardCount);
-  const startTapGuard = useUiState((state) => state.startTapGuard);
   const hasOpenSheet = useUiState(selectHasOpenSheet);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const position = hasOpenSheet
