@@ -2,10 +2,24 @@ import { getCalendars } from 'expo-localization';
 
 import { OhAlso } from '@/modules/ohalso';
 import type { Clock } from '@/types/system';
+import { createEmitter } from '@/utils/emitter';
+
+import { refreshHermesTimeZone } from './hermesTimeZone';
+
+function readTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
 
 export function createDeviceClock(): Clock {
-  // Constant, because Hermes keeps the zone it started in. WakeWorker restarts it after a change.
-  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+  const changes = createEmitter();
+  // Updated together with the cache in Hermes, so that it agrees with `Date`.
+  let timeZone = readTimeZone();
+
+  OhAlso.addListener('onClockChanged', () => {
+    refreshHermesTimeZone();
+    timeZone = readTimeZone();
+    changes.emitEvent();
+  });
 
   return {
     getNow: () => new Date(),
@@ -14,9 +28,6 @@ export function createDeviceClock(): Clock {
       const timeoutId = setTimeout(callback, delayMs);
       return () => clearTimeout(timeoutId);
     },
-    addChangeListener(listener) {
-      const subscription = OhAlso.addListener('onClockChanged', () => listener());
-      return () => subscription.remove();
-    },
+    addChangeListener: changes.addListener,
   };
 }
