@@ -183,6 +183,18 @@ describe('the manifests', () => {
     expect(listComponentNames('android:showWhenLocked', 'true')).toEqual(['RecordActivity']);
   });
 
+  test.each(['MainActivity', 'RecordActivity', 'TypeActivity'])(
+    'keep %s from being recreated when a keyboard connects',
+    (activityName) => {
+      const activity = listComponents(appManifest, moduleManifest).find(
+        (component) => getSimpleName(component) === activityName,
+      );
+      expect(activity?.['android:configChanges']?.split('|')).toEqual(
+        expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+      );
+    },
+  );
+
   test('disable system backup', () => {
     expect(getApplication(appManifest).$['android:allowBackup']).toBe('false');
   });
