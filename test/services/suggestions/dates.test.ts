@@ -97,6 +97,68 @@ describe('due dates, on Wednesday 3 March 2027 at 14:05', () => {
     ['meeting at 4 remind me 15 minutes before', '2027-03-03T15:45'],
   ])('subtracts the notice that "%s" asks for', expectDue);
 
+  test.each([
+    ['set alarm for 7 tomorrow', '2027-03-04T07:00'],
+    ['set alarm for 630 tomorrow', '2027-03-04T06:30'],
+    ['taxi booked for 9 tomorrow', '2027-03-04T09:00'],
+    ['appointment is 10 tomorrow', '2027-03-04T10:00'],
+    ['dentist 1430 friday', '2027-03-05T14:30'],
+    ['meeting moved to 4 today', '2027-03-03T16:00'],
+    ['move dentist from 3 to 4 tomorrow', '2027-03-04T16:00'],
+    ['move the car at ten to four tomorrow', '2027-03-04T15:50'],
+  ])('reads the time before the day in "%s"', expectDue);
+
+  test.each([
+    ['change dose to 2 tomorrow', '2027-03-04'],
+    ['change the booking to 6 tomorrow', '2027-03-04'],
+    ['flight 1430 friday', '2027-03-05'],
+    ['plumber 200 friday', '2027-03-05'],
+    ['the vet is one this month', '2027-03-31'],
+    ['Sam is 7 tomorrow', '2027-03-04'],
+    ['dinner booked for 4 tonight', '2027-03-03T20:00'],
+  ])('reads no time from the number in "%s"', expectDue);
+
+  test.each([
+    ['remind me in 5-10 minutes to check the rice', '2027-03-03T14:10'],
+    ['chase in 2-3 days', '2027-03-05'],
+    ['chase in 3 to 5 working days', '2027-03-08'],
+    ['chase in two or three weeks', '2027-03-17'],
+    ['conference 3rd-5th may', '2027-05-03'],
+    ['away from the 3rd to the 5th of may', '2027-05-03'],
+    ['conference from the 3rd to the 5th of may', '2027-05-03'],
+    ['away 28th to 2nd may', '2027-04-28'],
+    ['away 28th to 2nd jan', '2027-12-28'],
+    ['course on the 10th and 11th of april', '2027-04-10'],
+  ])('uses the start of the range in "%s"', expectDue);
+
+  test.each([
+    ['move the party from the 3rd to the 5th of may', '2027-05-05'],
+    ['rent moved from the first to the fifth of april', '2027-04-05'],
+  ])('uses the new date in "%s"', expectDue);
+
+  test.each([
+    ['call Mum late afternoon', '2027-03-03T16:00'],
+    ['call Mum early evening', '2027-03-03T18:00'],
+    ['call Mum tomorrow late morning', '2027-03-04T11:00'],
+    ['call Mum late evening', '2027-03-03T21:00'],
+    ['ring Nan this eve', '2027-03-03T19:00'],
+    ['email Sam by close of play', '2027-03-03T17:00'],
+    ['meet Ali around sixish', '2027-03-03T18:00'],
+  ])('reads the approximate time in "%s"', expectDue);
+
+  test('reads "this lunchtime" as noon', () => {
+    expect(analyzeCapture('call Mum this lunchtime', { now: '2027-03-03T09:30' })).toMatchObject([
+      { due: '2027-03-03T12:00' },
+    ]);
+  });
+
+  test.each([
+    ['parking runs out at 3:47', '2027-03-03T15:47'],
+    ['ticket expires at 4', '2027-03-03T16:00'],
+    ['offer ends at midnight', '2027-03-04T00:00'],
+    ['booked the cinema tonight', '2027-03-03T20:00'],
+  ])('dates the statement "%s"', expectDue);
+
   test('keeps the stated time when the requested notice has passed', () => {
     expectDue('meeting at 3 remind me an hour before', '2027-03-03T15:00');
   });
@@ -153,6 +215,8 @@ describe('text that is not a date', () => {
     'Call the vet 31 feb',
     'Bill them at 2 hours',
     'Defrost it the day before',
+    'Book early morning flight',
+    'Baby usually naps late morning',
   ])('leaves "%s" undated and untouched', (text) => {
     expect(analyzeCapture(text)).toMatchObject([{ title: text, due: null, repeat: null }]);
   });

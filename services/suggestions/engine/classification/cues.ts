@@ -38,6 +38,10 @@ const CANCELLATION_PATTERN = createCuePattern([
   'no need to|already (?:did|done|paid|sent|\\w+ed)|(?:is|was|been|got) (?:cancell?ed|called off)',
 ]);
 
+const EXPIRY_PATTERN = createCuePattern([
+  'expires|runs out|(?:parking|offer|sale|trial|auction) ends',
+]);
+
 const OPINION_WORDS = createWordSet(`
   good great best better nice lovely amazing brilliant beautiful awesome perfect delicious excellent
   bad worst worse awful terrible horrible overrated underrated cheaper cheapest funny weird cool
@@ -64,6 +68,11 @@ export function statesIntention(tokens: Token[]): boolean {
 
 export function statesCancellation(tokens: Token[]): boolean {
   return CANCELLATION_PATTERN.test(joinWords(tokens));
+}
+
+/** True for "the parking runs out at 4". */
+export function statesExpiry(tokens: Token[]): boolean {
+  return EXPIRY_PATTERN.test(joinWords(tokens));
 }
 
 /** True for "last dose 8am", "first train is 5:40" and "visiting hours 2 to 4". */

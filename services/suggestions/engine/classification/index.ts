@@ -1,3 +1,4 @@
+import { findFollowUp } from '../dates/followUps';
 import { listMentions } from '../dates/mentions';
 import { selectDueDate } from '../dates/mentionSelection';
 import { findFiniteVerb, isImperative } from '../language/grammar';
@@ -13,6 +14,7 @@ import {
   statesObligation,
 } from './cues';
 import { classifyFragment } from './fragments';
+import { isPastReport } from './pastReports';
 import { classifyStatement } from './statements';
 
 /** The type shows early in a thought, so the rest of a long one is not read. */
@@ -24,20 +26,6 @@ const WISHES = createPhraseSet(`
   id love to, would love to, was going to, i was going to`);
 
 const RELATIVE_PRONOUNS = createWordSet('that where which who');
-
-/** Verbs whose past tense looks like their imperative. */
-const UNINFLECTED_VERBS = createWordSet('put read cut set quit hit');
-
-/** True for "put the lights in the loft last night". */
-function isPastReport(tokens: Token[]): boolean {
-  if (!UNINFLECTED_VERBS.has(getWord(tokens, 0))) return false;
-  const dateIndex = tokens.findIndex((token) => token.mention);
-  const datesTheVerb = tokens
-    .slice(0, dateIndex + 1)
-    .every(({ word, inflection }) => word !== 'from' && inflection !== 'past');
-  const mentions = listMentions(tokens);
-  return mentions.length === 1 && mentions[0]?.role === 'past' && datesTheVerb && dateIndex > 1;
-}
 
 /** True for "an alarm that needs a sum solved", whose other words only describe the idea. */
 function isProductIdea(tokens: Token[]): boolean {
@@ -51,12 +39,14 @@ function isProductIdea(tokens: Token[]): boolean {
 
 /** The first rule that applies decides, from the most reliable to the least. */
 export function classifyThought(allTokens: Token[]): Classification {
-  const { kind, contentStart } = readOpening(allTokens, 0);
+  const opening = readOpening(allTokens, 0);
+  const { kind, contentStart } = opening;
   const isQuotation = ['"', '“'].includes(getWord(allTokens, 0));
   if (isQuotation || kind === 'note') return 'memory';
 
-  const tokens = allTokens.slice(contentStart, contentStart + MAX_TOKEN_COUNT);
-  if (kind === 'imperative' && isPastReport(tokens)) return 'memory';
+  const tokensWithOpening = allTokens.slice(0, contentStart + MAX_TOKEN_COUNT);
+  const tokens = tokensWithOpening.slice(contentStart);
+  if (kind !== 'request' && isPastReport(tokensWithOpening, opening)) return 'memory';
   if (kind !== 'other') return 'clearTask';
   if (isProductIdea(tokens)) return 'memory';
   if (hasLaterInstruction(tokens)) return 'clearTask';
@@ -64,7 +54,7 @@ export function classifyThought(allTokens: Token[]): Classification {
   if (statesObligation(tokens)) return 'clearTask';
   if (matchPhrase(SUBJECTLESS_OBLIGATIONS, tokens, 0) > 0) return 'likelyTask';
 
-  const mentions = listMentions(allTokens.slice(0, contentStart + MAX_TOKEN_COUNT));
+  const mentions = listMentions(tokensWithOpening);
   const date = selectDueDate(mentions)?.parts;
   const wishLength = matchPhrase(WISHES, tokens, 0);
   if (statesIntention(tokens) || (wishLength > 0 && isImperative(tokens, wishLength))) {
@@ -72,7 +62,11 @@ export function classifyThought(allTokens: Token[]): Classification {
   }
 
   const verbIndex = findFiniteVerb(tokens, 0);
-  if (verbIndex >= 0) return classifyStatement(tokens, verbIndex, date);
+  if (verbIndex >= 0) {
+    const classification = classifyStatement(tokens, verbIndex, date);
+    const hasFollowUp = classification === 'memory' && date && findFollowUp(tokens) >= 0;
+    return hasFollowUp ? 'likelyTask' : classification;
+  }
   if (!date && mentions.some((mention) => mention.role === 'past')) return 'memory';
   return classifyFragment(tokens, date);
 }

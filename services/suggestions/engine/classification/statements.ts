@@ -1,17 +1,14 @@
 import { type DateParts, hasDayParts } from '../dates/dateParts';
 import { COPULAS } from '../language/functionWords';
 import { isChoreNoun, isEventNoun } from '../language/grammar';
-import { ANNIVERSARY_WORDS } from '../language/vocabulary';
+import { ANNIVERSARY_WORDS, PLAN_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, isContentToken, type Token } from '../tokens';
-import { type Classification, labelsTime, statesOpinion } from './cues';
+import { type Classification, labelsTime, statesExpiry, statesOpinion } from './cues';
 
 const SCHEDULE_VERBS = createWordSet(`
   come arrive land start begin close end expire renew leave open visit meet go fly pick collect run
   happen deliver see`);
-const RESCHEDULING_VERBS = createWordSet(
-  'moved rescheduled booked pushed changed postponed scheduled confirmed arranged planned invited',
-);
 const ARRANGEMENT_WORDS = createWordSet(
   "will shall he'll she'll theyll itll available coming arriving arrives leaving meet",
 );
@@ -20,7 +17,7 @@ const PAST_AUXILIARIES = createWordSet('was were wasnt werent had did didnt');
 
 /** True for "they moved it to Friday" and "booked for the 3rd". */
 function namesNewDate(tokens: Token[]): boolean {
-  const verbIndex = tokens.findIndex(({ word }) => RESCHEDULING_VERBS.has(word));
+  const verbIndex = tokens.findIndex(({ word }) => PLAN_VERBS.has(word));
   return (
     verbIndex >= 0 &&
     tokens.some(
@@ -36,7 +33,7 @@ function reportsPastEvent(tokens: Token[], verbIndex: number, date: DateParts): 
   const { word, inflection } = getToken(tokens, verbIndex);
   if (namesNewDate(tokens)) return false;
   // "Booked the dentist Friday" is a plan, and "changed the sheets on Sunday" is a record.
-  if (RESCHEDULING_VERBS.has(word)) {
+  if (PLAN_VERBS.has(word)) {
     if (date.time) return false;
     return date.isToday === true || (date.day === undefined && !tokens.some(isEventNoun));
   }
@@ -58,7 +55,13 @@ export function classifyStatement(
   verbIndex: number,
   date: DateParts | undefined,
 ): Classification {
-  if (!date || reportsPastEvent(tokens, verbIndex, date)) return 'memory';
+  if (!date) return 'memory';
+  if (reportsPastEvent(tokens, verbIndex, date)) {
+    const isBookedTonight =
+      getToken(tokens, verbIndex).word === 'booked' &&
+      tokens.some(({ word }) => word === 'tonight');
+    return isBookedTonight ? 'likelyTask' : 'memory';
+  }
   if (tokens.slice(0, verbIndex + 2).some(({ word }) => HABIT_ADVERBS.has(word))) return 'memory';
   // "Today was lovely" is a diary entry, but "today at 3 is perfect" fixes a time.
   if (statesOpinion(tokens) && !(date.time && hasDayParts(date))) return 'memory';
@@ -85,7 +88,7 @@ export function classifyStatement(
   if (!hasDayParts(date)) {
     if (labelsTime(tokens)) return 'memory';
     const isAppointment = hasEvent || date.delayMin !== undefined || !tokens.some(isContentToken);
-    if (isAppointment) return 'clearTask';
+    if (isAppointment || statesExpiry(tokens)) return 'clearTask';
     // "They're ringing back at 2".
     const isArrangement =
       (isContentToken(complement) && complement.word.endsWith('ing')) ||

@@ -1,7 +1,7 @@
 // Words whose meaning as a date term depends on their neighbours.
 import { DETERMINERS, HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
 import { isEventNoun } from '../language/grammar';
-import { EVENT_NOUNS, TASK_VERBS } from '../language/vocabulary';
+import { ALERT_NOUNS, EVENT_NOUNS, RESCHEDULING_VERBS, TASK_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
 import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar';
@@ -24,6 +24,13 @@ const DETAIL_PREPOSITIONS = createWordSet('at with for between from before after
 const NUMBERED_EVENTS = createWordSet(
   'lesson class lecture exam test quiz session game workshop scan jab drink review',
 );
+/** After these, three or four digits are an identifier. */
+const CODED_EVENTS = createWordSet('flight train booking reservation delivery');
+/** After these, "for 4" and "to 6" can count people. */
+const GROUP_EVENTS = createWordSet('booking reservation dinner lunch brunch breakfast cinema');
+const COLONLESS_TIME_PATTERN = /^([01]?\d|2[0-3])(00|15|30|45)$/;
+const ORDINAL_PATTERN = /(?:st|nd|rd|th)$/;
+const MAX_VERB_DISTANCE = 8;
 const POSSESSIVE_PREFIXES = createWordSet('for about of from last next this');
 const DAY_WORDS = createWordSet(`today tonight tomorrow this ${WEEKDAY_NAMES.join(' ')}`);
 const ABBREVIATIONS = createWordSet(
@@ -48,15 +55,53 @@ function isHour(word: string): boolean {
   return /^(?:[1-9]|1[0-2])$/.test(readSpokenNumber([word], 0)?.text ?? word);
 }
 
-/** True for "eleven tomorrow" and "dentist 4 Friday", where the number can label nothing else. */
-function isHourBeforeDay(tokens: Token[], index: number): boolean {
-  const previousWord = getWord(tokens, index - 1);
-  const followsEvent = EVENT_NOUNS.has(previousWord) && !NUMBERED_EVENTS.has(previousWord);
-  if (index > 0 && previousWord !== 'back' && !followsEvent) return false;
-  const nextIndex = [',', 'on'].includes(getWord(tokens, index + 1)) ? index + 2 : index + 1;
+function isNonGroupEvent(token: Token): boolean {
+  return isEventNoun(token) && !GROUP_EVENTS.has(token.word);
+}
+
+/** True when the "to" at `index` introduces the new date of an event: "move the vet from 3 to 4". */
+function introducesNewDate(tokens: Token[], index: number): boolean {
+  const previous = getToken(tokens, index - 1);
+  const followsOldDate = [index - 2, index - 3].some((start) => getWord(tokens, start) === 'from');
+  if (!followsOldDate && !RESCHEDULING_VERBS.has(previous.lemma) && !isEventNoun(previous)) {
+    return false;
+  }
+  const precedingTokens = tokens.slice(Math.max(0, index - MAX_VERB_DISTANCE), index);
   return (
-    isHour(getWord(tokens, index)) && DAY_WORDS.has(expandShorthand(getWord(tokens, nextIndex)))
+    precedingTokens.some(({ lemma }) => RESCHEDULING_VERBS.has(lemma)) &&
+    (ORDINAL_PATTERN.test(previous.word) || precedingTokens.some(isNonGroupEvent))
   );
+}
+
+/** True when a number at `index` can label nothing but a time: "dentist 4", "alarm for 7". */
+function expectsTime(tokens: Token[], index: number): boolean {
+  const previousWord = getWord(tokens, index - 1);
+  const headWord = getWord(tokens, index - 2);
+  if (previousWord === 'to') return introducesNewDate(tokens, index - 1);
+  if (previousWord === 'is') return EVENT_NOUNS.has(headWord);
+  if (previousWord === 'for') {
+    const isBooking = headWord === 'booked' && isNonGroupEvent(getToken(tokens, index - 3));
+    return isBooking || headWord === 'scheduled' || ALERT_NOUNS.has(headWord);
+  }
+  const followsEvent = EVENT_NOUNS.has(previousWord) && !NUMBERED_EVENTS.has(previousWord);
+  return index === 0 || previousWord === 'back' || followsEvent;
+}
+
+/** The time in "eleven tomorrow", "dentist 4 Friday" and "dentist 1430 Friday", otherwise null. */
+function readTimeBeforeDay(tokens: Token[], index: number): string | null {
+  const nextWord = getWord(tokens, index + 1);
+  const dayWord = nextWord === ',' || nextWord === 'on' ? getWord(tokens, index + 2) : nextWord;
+  if (!DAY_WORDS.has(expandShorthand(dayWord)) || !expectsTime(tokens, index)) return null;
+  if (['week', 'month', 'year'].includes(getWord(tokens, index + 2)) && nextWord === 'this')
+    return null;
+  const word = getWord(tokens, index);
+  if (isHour(word)) return word;
+  const previousWord = getWord(tokens, index - 1);
+  // "The plumber is 200 on Friday" states a price.
+  const canBeTime = index > 0 && previousWord !== 'is' && !CODED_EVENTS.has(previousWord);
+  return canBeTime && COLONLESS_TIME_PATTERN.test(word) && !/^\d00$/.test(word)
+    ? word.replace(COLONLESS_TIME_PATTERN, '$1:$2')
+    : null;
 }
 
 /** True for "p m" and "p. m.". */
@@ -108,7 +153,10 @@ export function resolveAmbiguousWord(tokens: Token[], index: number): string[] |
     return startsSpacedMeridiem(tokens, letterIndex) ? [`${getWord(tokens, letterIndex)}m`] : null;
   }
   if (isPossessive && HOLIDAY_WORDS.includes(`${word}s`)) return [`${word}s`];
-  if (isHourBeforeDay(tokens, index)) return ['at', word];
+  // "Into" is no date word, so the old and the new date do not form a range.
+  if (word === 'to') return introducesNewDate(tokens, index) ? ['into'] : null;
+  const time = readTimeBeforeDay(tokens, index);
+  if (time) return ['at', time];
   if (previousWord === 'on' && /^\d\d?[.-]\d\d$/.test(word)) return [word.replace(/[.-]/, '/')];
 
   // "For Sundays lunch" lacks its apostrophe and is no repeat.

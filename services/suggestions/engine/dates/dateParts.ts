@@ -65,6 +65,17 @@ export interface DateMention {
    * - `past`: already happened.
    */
   role: 'due' | 'topic' | 'end' | 'correction' | 'negated' | 'past';
+  /** True for a time of today that is over: "this morning", said in the afternoon. */
+  isElapsed: boolean;
+}
+
+/** True for "yesterday", and for "today", "at 4" and "on Monday", which have no tense. */
+export function canBePast({ role, parts }: DateMention): boolean {
+  if (role !== 'due') return role === 'past';
+  return (
+    parts.isToday === true ||
+    Object.keys(parts).every((key) => ['weekday', 'time', 'period'].includes(key))
+  );
 }
 
 export function hasDayParts(parts: DateParts): boolean {

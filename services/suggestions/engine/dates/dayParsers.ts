@@ -140,6 +140,14 @@ const monthParsers = [
       dayOfMonth: Number(dayOfMonth),
     }),
   ),
+  // "The 3rd to the 5th of May" starts on 3 May, and "28th to 2nd May" on 28 April.
+  createPartParser(
+    `(\\d{1,2})th (?:-|to|until|and|or) (?:the )?(\\d{1,2})th (?:of )?(${MONTH_PATTERN})(?! 20\\d\\d)`,
+    ([firstDay, lastDay, name]) => {
+      const month = getMonthNumber(name) - (Number(firstDay) > Number(lastDay) ? 1 : 0);
+      return { month: month || 12, dayOfMonth: Number(firstDay) };
+    },
+  ),
   createPartParser(`(?:the )?(\\d{1,2})th day of (${MONTH_PATTERN})`, ([dayOfMonth, name]) => ({
     month: getMonthNumber(name),
     dayOfMonth: Number(dayOfMonth),

@@ -5,6 +5,7 @@ import { createPhraseSet, matchPhrase } from '../language/phrases';
 import { EVENING_WORDS, MORNING_WORDS } from '../language/vocabulary';
 import { isContentToken, type Token } from '../tokens';
 import { type DateMention, hasDayParts, isOffsetOnly } from './dateParts';
+import { findFollowUp } from './followUps';
 import { listMentions } from './mentions';
 import { selectDueDate } from './mentionSelection';
 import { resolveSchedule, type Schedule } from './schedule';
@@ -25,7 +26,8 @@ function inferMeridiem(tokens: Token[]): Meridiem | undefined {
 }
 
 /** The due date that one thought states, resolved against the local time `now`. */
-export function findDueDate(tokens: Token[], now: string): DueDate | null {
+export function findDueDate(thought: Token[], now: string): DueDate | null {
+  const tokens = thought.slice(Math.max(0, findFollowUp(thought)));
   const mentions = listMentions(tokens);
   const selection = selectDueDate(mentions);
   if (!selection) return null;

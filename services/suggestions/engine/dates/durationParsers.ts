@@ -30,6 +30,9 @@ const UNIT = `(?:${Object.keys(UNIT_SIZES).join('|')})`;
 const HALF = '(?: and a half)?';
 const QUANTITY = `${AMOUNT}${HALF} ${UNIT}${HALF}`;
 const DURATION = `${QUANTITY}(?: (?:and |, )?${QUANTITY}){0,2}`;
+/** The end of "5-10" and "2 or 3". A range of durations is due at its start. */
+const RANGE_END = '(?:-| (?:-|to|or) )\\d{1,3}';
+const RANGE_END_PATTERN = new RegExp(RANGE_END);
 const QUANTITY_PATTERN = new RegExp(`(${AMOUNT})${HALF} (${UNIT})${HALF}`, 'g');
 
 function parseAmount(amount: string): number {
@@ -61,8 +64,8 @@ function parseDelay([text = '']: (string | undefined)[], today: DayNumber): Date
 
 export const DURATION_PARSERS: Parser[] = [
   createPartParser(
-    `(?:in|within|after) (?:about |around |another |the next )?(${DURATION})(?: time| from now)?`,
-    parseDelay,
+    `(?:in|within|after) (?:about |around |another |the next )?(${DURATION}|\\d{1,3}${RANGE_END} ${UNIT})(?: time| from now| or so| or 2$)?`,
+    ([text = ''], today) => parseDelay([text.replace(RANGE_END_PATTERN, '')], today),
   ),
   createPartParser(
     `(?:in )?(${DURATION}|the (?:day|week))(?: (later|from now|ago|after|before|from)|(?= today| tomorrow| on ${WEEKDAY_PATTERN}))`,
@@ -81,9 +84,12 @@ export const DURATION_PARSERS: Parser[] = [
   createPartParser('in (\\d) hour ([0-5]\\d)', ([hours, minutes]) => ({
     delayMin: Number(hours) * 60 + Number(minutes),
   })),
-  createPartParser('(?:in|within) (\\d{1,2}) (?:business|working) day', ([dayCount], today) => ({
-    day: addBusinessDays(today, Number(dayCount)),
-  })),
+  createPartParser(
+    `(?:in|within) (\\d{1,2})(?:${RANGE_END})? (?:business|working) day`,
+    ([dayCount], today) => ({
+      day: addBusinessDays(today, Number(dayCount)),
+    }),
+  ),
   // "Every day for a week".
   createPartParser(
     `for (?:the next )?(${AMOUNT} (?:day|week|fortnight|month))`,

@@ -1,6 +1,7 @@
 import { HESITATIONS, SUBJECT_PRONOUNS } from '../language/functionWords';
 import { canEndNounPhrase, isImperative } from '../language/grammar';
 import { createPhraseSet, matchPhrase } from '../language/phrases';
+import { ALERT_NOUNS, RESCHEDULING_VERBS } from '../language/vocabulary';
 import { createWordSet } from '../language/wordSet';
 import { getToken, getWord, type Token } from '../tokens';
 import type { AnalysisContext } from '../types';
@@ -8,6 +9,7 @@ import { type DateMention, hasDayParts } from './dateParts';
 import { type DatePhrase, findDatePhrases } from './datePhrases';
 import { isAnchor } from './dateWords';
 import { DATE_PREPOSITIONS, isPlausibleDate, modifiesNextWord } from './plausibility';
+import { hasElapsedToday } from './schedule';
 import { expandShorthand } from './spelling';
 
 /** Words before a date that belong to it, and so leave the title with it. */
@@ -36,9 +38,8 @@ const CORRECTION_WORDS = new Set([
 const MAX_CORRECTION_LENGTH = 8;
 
 const TOPIC_WORDS = createWordSet('for about re regarding from');
-/** "An alarm for six" is due at six, unlike "a table for Friday". */
-const ALERT_NOUNS = createWordSet('reminder alarm alert timer notification');
-const RESCHEDULING_VERBS = createWordSet('move reschedule change push switch');
+/** "Tell Jo I can't do Friday". */
+const REFUSAL_PHRASES = createPhraseSet('cant do, cant make, cannot do, cannot make');
 const FUTURE_WORDS = createWordSet(`
   to till until for by before due will ill id would need needs must should gotta is are its im and
   but so`);
@@ -84,10 +85,11 @@ function datesOrigin(tokens: Token[], { parts, text }: DatePhrase, fromIndex: nu
 }
 
 /** True for "away from Monday to Friday", but not for "move it from Monday to Friday". */
-function startsRange(tokens: Token[], { start, end }: DatePhrase): boolean {
+function startsRange(tokens: Token[], { start, end, text }: DatePhrase): boolean {
   const hasEnd =
-    ['to', 'until', 'till'].includes(getWord(tokens, end)) &&
-    isAnchor(expandShorthand(getWord(tokens, end + 1)));
+    /\dth (?:to|until|-) /.test(text) ||
+    (['to', 'until', 'till'].includes(getWord(tokens, end)) &&
+      isAnchor(expandShorthand(getWord(tokens, end + 1))));
   const precedingTokens = tokens.slice(Math.max(0, start - MAX_VERB_DISTANCE), start);
   return hasEnd && !precedingTokens.some((token) => RESCHEDULING_VERBS.has(token.lemma));
 }
@@ -110,6 +112,7 @@ function getRole(tokens: Token[], phrase: DatePhrase, start: number): DateMentio
   const isTopic =
     TOPIC_WORDS.has(firstWord) ||
     TOPIC_WORDS.has(getWord(tokens, start - 1)) ||
+    matchPhrase(REFUSAL_PHRASES, tokens, start - 2) > 0 ||
     getToken(tokens, phrase.end - 1).isPossessive ||
     (firstWord === 'the' && start < phrase.start && modifiesNextWord(tokens, phrase));
   const isAdjective = phrase.text.endsWith('ly') && getToken(tokens, phrase.end).canBeNoun;
@@ -146,6 +149,7 @@ export function markDateMentions(tokens: Token[], context: AnalysisContext): voi
     const mention: DateMention = {
       parts: phrase.parts,
       role: isCorrection && role !== 'negated' ? 'correction' : role,
+      isElapsed: hasElapsedToday(phrase.parts, context.now),
     };
     for (const token of tokens.slice(isCorrection ? correctionStart : start, phrase.end)) {
       token.mention = mention;

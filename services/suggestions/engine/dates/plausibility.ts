@@ -38,6 +38,7 @@ const PUNCTUAL_WORDS = createWordSet('leave meet call collect fetch pick drop');
 const QUARTER_HOUR_PATTERN = /^\d+[. ](?:15|30|45)$/;
 const NUMBER_PAIR_PATTERN = /^\d+[/:]\d+$/;
 const BARE_HOUR_PATTERN = /^[a-z]+ [\d.]+$/;
+const QUALIFIED_PERIOD_PATTERN = /^(?:early|late) (?:morning|afternoon|evening)$/;
 const NAMED_DAY_PATTERN = /^(?:the )?(?!today)[a-z]+(?:day|end)(?: night| morning)?$/;
 
 /** True when the phrase describes the noun after it: "Sunday roast", "the 3rd floor". */
@@ -104,8 +105,8 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
   if (parts.day !== undefined) {
     return DATE_PREPOSITIONS.has(previous.word) || /\d|^this|next| (?:eve|day)$/.test(text);
   }
+  const nearbyTokens = tokens.slice(Math.max(0, start - MAX_SCHEDULING_DISTANCE), start);
   if (parts.time) {
-    const nearbyTokens = tokens.slice(Math.max(0, start - MAX_SCHEDULING_DISTANCE), start);
     if (
       QUARTER_HOUR_PATTERN.test(text) &&
       nearbyTokens.some(({ word }) => PUNCTUAL_WORDS.has(word))
@@ -116,6 +117,10 @@ function isPlausibleWeakPhrase(tokens: Token[], phrase: DatePhrase): boolean {
     return isSpokenTime
       ? followsEvent || previous.word === 'for'
       : followsEvent && /\.|^from/.test(text);
+  }
+  // "Call Mum early evening", but not "an early morning".
+  if (QUALIFIED_PERIOD_PATTERN.test(text) && isContentToken(previous)) {
+    return nearbyTokens.some((token) => TASK_VERBS.has(token.word) || isEventNoun(token));
   }
   return parts.period !== undefined && ['by', 'before'].includes(previous.word);
 }

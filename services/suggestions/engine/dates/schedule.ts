@@ -105,6 +105,14 @@ function resolveDue(
   );
 }
 
+/** True when `parts` names today and a time or a period that is over at the local time `now`. */
+export function hasElapsedToday(parts: DateParts, now: string): boolean {
+  if (!parts.isToday) return false;
+  const { nowMin } = parseLocalNow(now);
+  if (parts.time) return (resolveTimeToday(parts, nowMin) ?? nowMin) < nowMin;
+  return parts.period !== undefined && Math.floor(nowMin / 60) > parts.period.latestHour;
+}
+
 /** Keeps `due` when the earlier time has already passed. */
 function subtractLeadTime(due: string, { time, leadMin }: DateParts, now: string): string {
   if (!time || !leadMin) return due;

@@ -13,7 +13,9 @@ const TERM_BUDGET = 600;
 const RUN_OVERHEAD = 3;
 
 /** Anchors that are frequent ordinary words and never a date on their own. */
-const DEPENDENT_ANCHORS = createWordSet('work school thing good new day week lunch dinner bed');
+const DEPENDENT_ANCHORS = createWordSet(
+  'work school thing good new day week lunch dinner bed play',
+);
 
 function shouldParseRun(run: DateTerm[]): boolean {
   if (run.length === 1 && run.every((term) => DEPENDENT_ANCHORS.has(term.text))) return false;

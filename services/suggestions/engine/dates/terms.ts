@@ -31,7 +31,8 @@ function splitCompound(word: string, previousWord: string): string[] {
     return unit ?? expandShorthand(part);
   });
   if (!parts.every((part) => isDateWord(part) || readSpokenNumber([part], 0))) return [word];
-  const isRange = WEEKDAY_NAMES.includes(parts[0] ?? '') || /[ap]m-/.test(word);
+  const isRange =
+    WEEKDAY_NAMES.includes(parts[0] ?? '') || /[ap]m-|\d(?:st|nd|rd|th)-\d/.test(word);
   return isRange ? parts : parts.filter((part) => part !== '-' && part !== '/');
 }
 
@@ -41,6 +42,9 @@ function normalizeToken(tokens: Token[], index: number): string[] {
   if (expanded !== word) return expanded.split(' ');
   if (wordClass !== 'unknown' || word.length > MAX_COMPOUND_LENGTH) return [word];
   if (isAnchor(word)) return [word];
+  if (word.endsWith('ish') && readSpokenNumber([word.slice(0, -3)], 0)) {
+    return [word.slice(0, -3), 'ish'];
+  }
   if (/^[a-z]+$/.test(word)) return [correctSpelling(word) ?? word];
   const isCompound = (kind === 'word' || kind === 'number') && /^[a-z\d:./–-]+$/.test(word);
   return isCompound ? splitCompound(word, getWord(tokens, index - 1)) : [word];

@@ -18,8 +18,19 @@ const PERIODS = {
   bed: { defaultHour: 21, latestHour: 23 },
 } satisfies Record<string, DayPeriod>;
 
+const PERIODS_BY_ALIAS: Record<string, DayPeriod> = {
+  am: PERIODS.morning,
+  'late morning': { defaultHour: 11, latestHour: 11 },
+  'lunch time': PERIODS.lunch,
+  pm: PERIODS.afternoon,
+  'late afternoon': { defaultHour: 16, latestHour: 17 },
+  'early evening': { defaultHour: 18, latestHour: 19 },
+  eve: PERIODS.evening,
+  'late evening': PERIODS.bed,
+};
+
 export function getPeriod(name = ''): DayPeriod {
-  return PERIODS[name as keyof typeof PERIODS];
+  return PERIODS_BY_ALIAS[name] ?? PERIODS[name as keyof typeof PERIODS];
 }
 
 export const PERIOD_PATTERN = '(?:morning|afternoon|evening|night)';
@@ -127,11 +138,14 @@ const clockParsers = [
 ];
 
 const periodParsers = [
-  createPartParser(`${DEGREE}(?:tonight|this (?:(${PERIOD_PATTERN})|eve))`, ([name], today) => ({
-    day: today,
-    isToday: true,
-    period: getPeriod(name ?? 'night'),
-  })),
+  createPartParser(
+    `${DEGREE}(?:tonight|this (${PERIOD_PATTERN}|lunch time|eve))`,
+    ([name], today) => ({
+      day: today,
+      isToday: true,
+      period: getPeriod(name ?? 'night'),
+    }),
+  ),
   createPartParser('mid morning', () => ({ period: PERIODS.midMorning })),
   createPartParser('this pm', (_, today) => ({ day: today, period: PERIODS.afternoon })),
   createPartParser(`${DEGREE}(?:in the|at|mid) ${DEGREE}(${PERIOD_PATTERN})`, ([name]) => ({
@@ -153,11 +167,8 @@ const periodParsers = [
     () => ({ period: PERIODS.endOfDay }),
   ),
   createPartParser(
-    `${DEGREE}(${PERIOD_PATTERN}|lunch time|am|pm|eve)`,
-    ([name = '']) => {
-      const aliases = { 'lunch time': 'lunch', am: 'morning', pm: 'afternoon', eve: 'evening' };
-      return { period: getPeriod(aliases[name as keyof typeof aliases] ?? name) };
-    },
+    `(${Object.keys(PERIODS_BY_ALIAS).join('|')})|${DEGREE}(${PERIOD_PATTERN}|lunch time|am|pm|eve)`,
+    ([alias, name]) => ({ period: getPeriod(alias ?? name) }),
     { isWeak: true },
   ),
 ];

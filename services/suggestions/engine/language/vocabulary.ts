@@ -45,6 +45,16 @@ export const THIRD_PERSON_VERBS = createWordSet(`
   take go come say work open close shut start end finish expire renew arrive leave land use need
   make get keep help look wear eat recommend swear begin last do give turn happen charge sell`);
 
+export const RESCHEDULING_VERBS = createWordSet('move reschedule change push switch');
+
+/** Past forms that often report a plan: "booked the dentist Friday". */
+export const PLAN_VERBS = createWordSet(
+  'moved rescheduled booked pushed changed postponed scheduled confirmed arranged planned invited',
+);
+
+/** "An alarm for six" is due at six, unlike "a table for Friday". */
+export const ALERT_NOUNS = createWordSet('reminder alarm alert timer notification');
+
 /** Appointments and the people or places that stand for one. */
 export const EVENT_NOUNS = createWordSet(`
   appointment appt apt meeting mtg interview dentist doctor doc dr gp vet optician optometrist
