@@ -8,7 +8,6 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from './calendar';
 import { isAnchor, isDateWord } from './dateWords';
 import { HOLIDAY_WORDS } from './holidayParser';
 import { expandShorthand } from './spelling';
-import { readSpokenNumber } from './spokenNumbers';
 
 const AMBIGUOUS_WEEKDAYS = createWordSet('sat sun wed');
 const WEEKDAY_PREFIXES = createWordSet(
@@ -32,6 +31,9 @@ const COLONLESS_TIME_PATTERN = /^([01]?\d|2[0-3])(00|15|30|45)$/;
 const ORDINAL_PATTERN = /(?:st|nd|rd|th)$/;
 const MAX_VERB_DISTANCE = 8;
 const POSSESSIVE_PREFIXES = createWordSet('for about of from last next this');
+const HOUR_WORDS = createWordSet(
+  '1 2 3 4 5 6 7 8 9 10 11 12 one two three four five six seven eight nine ten eleven twelve',
+);
 const DAY_WORDS = createWordSet(`today tonight tomorrow this ${WEEKDAY_NAMES.join(' ')}`);
 const ABBREVIATIONS = createWordSet(
   'a.m p.m jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri',
@@ -48,11 +50,7 @@ function isUsedAsWeekday(tokens: Token[], index: number): boolean {
   if (getWord(tokens, index) === 'wed' && isEventNoun(next)) return true;
   if (isEventNoun(getToken(tokens, index - 1)) && next.wordClass === 'function') return true;
   const isMidSentence = index > 0 && DETAIL_PREPOSITIONS.has(next.word);
-  return isMidSentence || isAnchor(expandShorthand(next.word)) || isHour(next.word);
-}
-
-function isHour(word: string): boolean {
-  return /^(?:[1-9]|1[0-2])$/.test(readSpokenNumber([word], 0)?.text ?? word);
+  return isMidSentence || isAnchor(expandShorthand(next.word)) || HOUR_WORDS.has(next.word);
 }
 
 function isNonGroupEvent(token: Token): boolean {
@@ -95,7 +93,7 @@ function readTimeBeforeDay(tokens: Token[], index: number): string | null {
   if (['week', 'month', 'year'].includes(getWord(tokens, index + 2)) && nextWord === 'this')
     return null;
   const word = getWord(tokens, index);
-  if (isHour(word)) return word;
+  if (HOUR_WORDS.has(word)) return word;
   const previousWord = getWord(tokens, index - 1);
   // "The plumber is 200 on Friday" states a price.
   const canBeTime = index > 0 && previousWord !== 'is' && !CODED_EVENTS.has(previousWord);
@@ -144,7 +142,6 @@ export function resolveAmbiguousWord(tokens: Token[], index: number): string[] |
   const { word, kind, isPossessive } = getToken(tokens, index);
   if (kind === 'punctuation' && word !== '.') return null;
   const previousWord = getWord(tokens, index - 1);
-  const next = getToken(tokens, index + 1);
   if (isSkipped(tokens, index)) return [];
   if (AMBIGUOUS_WEEKDAYS.has(word)) return isUsedAsWeekday(tokens, index) ? null : [word];
   if (word === 'may' && previousWord === 'one') return ['might'];
@@ -155,11 +152,12 @@ export function resolveAmbiguousWord(tokens: Token[], index: number): string[] |
   if (isPossessive && HOLIDAY_WORDS.includes(`${word}s`)) return [`${word}s`];
   // "Into" is no date word, so the old and the new date do not form a range.
   if (word === 'to') return introducesNewDate(tokens, index) ? ['into'] : null;
-  const time = readTimeBeforeDay(tokens, index);
+  const time = kind === 'number' || HOUR_WORDS.has(word) ? readTimeBeforeDay(tokens, index) : null;
   if (time) return ['at', time];
   if (previousWord === 'on' && /^\d\d?[.-]\d\d$/.test(word)) return [word.replace(/[.-]/, '/')];
 
   // "For Sundays lunch" lacks its apostrophe and is no repeat.
-  const isBeforeNoun = POSSESSIVE_PREFIXES.has(previousWord) && next.canBeNoun;
+  const isBeforeNoun =
+    POSSESSIVE_PREFIXES.has(previousWord) && getToken(tokens, index + 1).canBeNoun;
   return isBeforeNoun && WEEKDAY_NAMES.includes(word.slice(0, -1)) ? [word.slice(0, -1)] : null;
 }

@@ -5,7 +5,7 @@ import { STREET_NOUNS, TASK_VERBS, UNITS } from '../language/vocabulary';
 import { getToken, getWord, type Token } from '../tokens';
 import type { AnalysisContext } from '../types';
 import type { DateParts } from './dateParts';
-import { DAY_PARSERS } from './dayParsers';
+import { DAY_PARSERS, MONTH_NAME_PARSERS } from './dayParsers';
 import { DURATION_PARSERS } from './durationParsers';
 import { HOLIDAY_PARSER } from './holidayParser';
 import { MONTH_PATTERN, type PartsResult } from './partParser';
@@ -26,11 +26,11 @@ export interface DatePhrase {
   end: number;
 }
 
-function createChrono(builtInParsers: Parser[]): Chrono {
+function createChrono(builtInParsers: Parser[], dayParsers = DAY_PARSERS): Chrono {
   return new Chrono({
     parsers: [
       ...REPEAT_PARSERS,
-      ...DAY_PARSERS,
+      ...dayParsers,
       ...builtInParsers,
       ...DURATION_PARSERS,
       ...TIME_PARSERS,
@@ -42,8 +42,11 @@ function createChrono(builtInParsers: Parser[]): Chrono {
 
 const MONTH_FIRST_CHRONO = createChrono(configuration.createConfiguration(true, false).parsers);
 const DAY_FIRST_CHRONO = createChrono(configuration.createConfiguration(true, true).parsers);
-/** Without the built-in parsers, which only calendar dates need. */
-const RELATIVE_CHRONO = createChrono([]);
+/** Without the parsers that only calendar dates need. */
+const RELATIVE_CHRONO = createChrono(
+  [],
+  DAY_PARSERS.filter((parser) => !MONTH_NAME_PARSERS.includes(parser)),
+);
 
 const CALENDAR_DATE_PATTERN = new RegExp(`${MONTH_PATTERN}|\\d/\\d|\\d[.-]\\d+[.-]\\d`);
 

@@ -115,6 +115,10 @@ const monthParsers = [
     weekday: WEEKDAY_NAMES.indexOf(name),
     weekdayOrdinal: Number(ordinal),
   })),
+];
+
+/** These match only text that names a month. */
+export const MONTH_NAME_PARSERS: Parser[] = [
   createPartParser(`(${MONTH_PATTERN})`, ([name]) => ({ month: getMonthNumber(name) }), {
     isWeak: true,
   }),
@@ -152,6 +156,9 @@ const monthParsers = [
     month: getMonthNumber(name),
     dayOfMonth: Number(dayOfMonth),
   })),
+];
+
+const dayOfMonthParsers = [
   createPartParser(
     'on (?:the )?(\\d{1,2})(?= (?:at|,) \\d)|on the (\\d{1,2})$|on (1[3-9]|2\\d|3[01])$',
     (groups) => ({ dayOfMonth: Number(groups.find(Boolean)) }),
@@ -185,5 +192,7 @@ export const DAY_PARSERS: Parser[] = [
   ...relativeDayParsers,
   ...weekParsers,
   ...monthParsers,
+  ...MONTH_NAME_PARSERS,
+  ...dayOfMonthParsers,
   ...yearParsers,
 ];
