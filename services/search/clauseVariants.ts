@@ -1,6 +1,8 @@
 import type { SqlExecutor } from '@/types/database';
 
 import { getClauseWord, type QueryClause } from './queryClauses';
+import { listJoinedSpellings, listParts, listSegmentations } from './spacingVariants';
+import { isFunctionWord } from './stopWords';
 import {
   classifyTypo,
   generateInflections,
@@ -15,13 +17,16 @@ import { selectVariantTerms, type VariantLookup, type VariantTerms } from './voc
 const NEIGHBOR_PREFIX_LENGTH = 3;
 /** A word with this `sampleCount` is in about 40 items. */
 const MIN_COMMON_SAMPLE_COUNT = 5;
+/** Words that one person writes both joined and split are short: wifi, email, pickup. */
+const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
 /**
  * How unlikely the query word is when a variant was meant. A slip leaves out or swaps letters in
  * one way only, whereas a wrong or extra letter could have been any of the alphabet.
  */
-export const VARIANT_COSTS: Record<TypoKind | 'inflection', number> = {
+export const VARIANT_COSTS: Record<TypoKind | 'inflection' | 'spacing', number> = {
   inflection: 1,
+  spacing: 2,
   omission: 2,
   transposition: 2,
   insertion: 20,
@@ -29,13 +34,14 @@ export const VARIANT_COSTS: Record<TypoKind | 'inflection', number> = {
 };
 
 export interface Variant {
+  /** One term, or adjacent terms separated by spaces. */
   term: string;
   cost: number;
 }
 
-/** Vocabulary terms that stand in for a one-word clause. None starts with the word. */
+/** Vocabulary terms that stand in for a clause. None starts with the clause's own text. */
 interface ClauseVariants {
-  /** Inflections and corrections, lowest cost first. */
+  /** Other spacings, inflections and corrections, lowest cost first. */
   variants: Variant[];
   /** Terms that contain the word. */
   superstrings: string[];
@@ -47,53 +53,107 @@ export const NO_VARIANTS: ClauseVariants = { variants: [], superstrings: [] };
 
 interface ClauseLookup extends VariantLookup {
   inflections: ReadonlySet<string>;
+  /** The clause's text without separators, to be split into known terms. */
+  spellings: string[];
+  /** The clause joined to the one before or after it. */
+  compounds: string[];
+}
+
+/** The word of `word` or `#word`; empty for any other phrase. */
+function getCorrectableWord(clause: QueryClause): string {
+  const isTag = clause.terms.length === 2 && clause.terms[0] === '#';
+  return (isTag ? clause.terms[1] : getClauseWord(clause)) ?? '';
+}
+
+/** Function words are not inflected: "thing" is no form of "the", nor "butter" of "but". */
+function listInflections(word: string): string[] {
+  if (isFunctionWord(word)) return [];
+  return generateInflections(word).filter(
+    (term) => !term.startsWith(word) && !isFunctionWord(term),
+  );
+}
+
+function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
+  if (!first || !second) return [];
+  // The singular of "car s" is only its first word.
+  return listJoinedSpellings([...first.terms, ...second.terms]).filter(
+    (term) => term !== getClauseWord(first),
+  );
 }
 
 /**
  * Among several words, one that is in use is probably meant, so its first letters can only be
  * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
  */
-function buildLookup(clause: QueryClause, hasOtherClauses: boolean): ClauseLookup | null {
-  const word = getClauseWord(clause);
-  if (!word) return null;
-  const isInUse = hasOtherClauses && clause.completions.includes(word);
+function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
+  const word = getCorrectableWord(clause);
+  const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
-  const inflections = new Set(generateInflections(word).filter((term) => !term.startsWith(word)));
-  const corrections = isInUse
-    ? generateTranspositions(word)
-    : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
+  const inflections = new Set(listInflections(word));
+  const transpositions =
+    isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
+  const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
+  const isKeptWhole = isCommon || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
+  const spellings = isKeptWhole ? [] : listJoinedSpellings(clause.terms);
+  const compounds = [
+    ...listCompounds(clauses[index - 1], clause),
+    ...listCompounds(clause, clauses[index + 1]),
+  ];
   const hasNeighbors = !isCommon && isCorrectable(word);
   return {
     word,
     inflections,
-    candidates: corrections.concat([...inflections]),
+    spellings,
+    compounds,
+    candidates: corrections.concat(
+      transpositions,
+      [...inflections],
+      compounds,
+      spellings.flatMap(listParts),
+    ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon,
+    includesSuperstrings: !isCommon && clause.terms.length === 1,
   };
 }
 
-function buildVariants({ word, inflections }: ClauseLookup, terms: VariantTerms): ClauseVariants {
-  const variants: Variant[] = [];
-  for (const term of new Set([...terms.knownCandidates, ...terms.neighbors])) {
-    const kind = inflections.has(term) ? 'inflection' : classifyTypo(word, term);
-    if (kind && !term.startsWith(word)) variants.push({ term, cost: VARIANT_COSTS[kind] });
+function buildVariants(
+  clause: QueryClause,
+  { word, inflections, spellings, compounds }: ClauseLookup,
+  { knownCandidates, neighbors, superstrings }: VariantTerms,
+): ClauseVariants {
+  const knownTerms = new Set([...knownCandidates, ...neighbors]);
+  const costsByTerm = new Map(
+    spellings
+      .flatMap((text) => listSegmentations(text, knownTerms))
+      .concat(compounds.filter((term) => knownTerms.has(term)))
+      .map((term) => [term, VARIANT_COSTS.spacing]),
+  );
+  for (const knownTerm of word ? knownTerms : []) {
+    const kind = inflections.has(knownTerm) ? 'inflection' : classifyTypo(word, knownTerm);
+    const isAllowed = kind === 'inflection' || kind === 'transposition' || isCorrectable(word);
+    if (!kind || !isAllowed || compounds.includes(knownTerm)) continue;
+    const term = [...clause.terms.slice(0, -1), knownTerm].join(' ');
+    costsByTerm.set(term, VARIANT_COSTS[kind]);
   }
-  return { variants: variants.sort((a, b) => a.cost - b.cost), superstrings: terms.superstrings };
+  const clauseText = clause.terms.join(' ');
+  return {
+    variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
+      .filter(({ term }) => !term.startsWith(clauseText))
+      .sort((a, b) => a.cost - b.cost),
+    superstrings,
+  };
 }
 
 export async function expandClauses(
   reader: SqlExecutor,
   clauses: QueryClause[],
 ): Promise<ExpandedClause[]> {
-  const lookups = clauses.map((clause) => buildLookup(clause, clauses.length > 1));
-  const termsByWord = await selectVariantTerms(
-    reader,
-    lookups.filter((lookup) => lookup !== null),
-  );
+  const lookups = clauses.map(buildLookup);
+  const variantTerms = await selectVariantTerms(reader, lookups);
   return clauses.map((clause, index) => {
     const lookup = lookups[index];
-    const terms = lookup && termsByWord.get(lookup.word);
-    return { ...clause, ...(terms ? buildVariants(lookup, terms) : NO_VARIANTS) };
+    const terms = variantTerms[index];
+    return { ...clause, ...(lookup && terms ? buildVariants(clause, lookup, terms) : NO_VARIANTS) };
   });
 }
 

@@ -86,10 +86,12 @@ export async function findDistinctiveMatches(
     variants.map(({ term }) => quoteTerm(term)),
     MAX_CANDIDATE_COUNT,
   );
-  const countedVariants = variants.map((variant, index) => ({
-    ...variant,
-    itemCount: itemCounts[index] ?? 0,
-  }));
+  const countedVariants = variants
+    .map((variant, index) => ({
+      ...variant,
+      itemCount: itemCounts[index] ?? 0,
+    }))
+    .filter(({ itemCount }) => itemCount > 0);
   const rareVariants = countedVariants.filter(({ itemCount }) => itemCount < MAX_CANDIDATE_COUNT);
   const commonVariants = countedVariants.filter((variant) => !rareVariants.includes(variant));
 

@@ -39,13 +39,21 @@ function matchApproximately(clause: ExpandedClause): string {
 }
 
 /** The FTS5 expression for items in which every clause is a whole word. */
-export function buildExactExpression(clauses: QueryClause[]): string {
+function buildExactExpression(clauses: QueryClause[]): string {
   return matchEveryClause(clauses, (clause) => clause.exactExpression);
 }
 
 /** The FTS5 expression for items in which every clause starts a word. */
-export function buildPrefixExpression(clauses: QueryClause[]): string {
+function buildPrefixExpression(clauses: QueryClause[]): string {
   return matchEveryClause(clauses, (clause) => clause.prefixExpression);
+}
+
+/** Whole words before starts of words; titles first among each. */
+export function buildLiteralStages(clauses: QueryClause[]): string[] {
+  if (clauses.some((clause) => clause.completions.length === 0)) return [];
+  const exact = buildExactExpression(clauses);
+  const prefix = buildPrefixExpression(clauses);
+  return [restrictToTitle(exact), `{title body} : (${exact})`, restrictToTitle(prefix), prefix];
 }
 
 /** The FTS5 expression for items that match every clause, literally or by a variant. */
@@ -72,9 +80,9 @@ function matchPartialClause(clause: ExpandedClause): string {
 }
 
 /** The first `limit` subsets of `size` elements, in lexicographic order. */
-function listSubsets(elements: string[], size: number, limit: number): string[][] {
+function listSubsets<Element>(elements: Element[], size: number, limit: number): Element[][] {
   if (size === 0) return [[]];
-  const subsets: string[][] = [];
+  const subsets: Element[][] = [];
   for (const [index, element] of elements.entries()) {
     if (subsets.length >= limit) break;
     const remainders = listSubsets(elements.slice(index + 1), size - 1, limit - subsets.length);
@@ -83,20 +91,24 @@ function listSubsets(elements: string[], size: number, limit: number): string[][
   return subsets;
 }
 
+/** One word alone has many matches, so its whole-word matches come first. */
+function buildSubsetStages(clauses: ExpandedClause[]): string[] {
+  const expression = matchEveryClause(clauses, matchPartialClause);
+  return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
+}
+
 /** FTS5 expressions for items that match at least half of the clauses, most clauses first. */
 export function buildPartialStages(clauses: ExpandedClause[]): string[] {
   // Rarest first, so that the most selective subsets rank first and fit under `MAX_SUBSET_COUNT`.
-  const expressions = clauses
+  const knownClauses = clauses
     .filter((clause) => clause.completions.length + listVariantTerms(clause).length > 0)
     .sort(
       (a, b) =>
         a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
-    )
-    .map(matchPartialClause);
-  const conjunctions: string[] = [];
+    );
+  const stages: string[] = [];
   for (let size = clauses.length - 1; size >= clauses.length / 2; size -= 1) {
-    const subsets = listSubsets(expressions, size, MAX_SUBSET_COUNT);
-    conjunctions.push(...subsets.map((subset) => joinExpressions(subset, 'AND')));
+    stages.push(...listSubsets(knownClauses, size, MAX_SUBSET_COUNT).flatMap(buildSubsetStages));
   }
-  return conjunctions;
+  return stages;
 }

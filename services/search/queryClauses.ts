@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
+import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk, extractTerms } from './tokenizer';
 import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
 
@@ -7,6 +8,8 @@ const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
 /** Matches the `prefix` option of `search_index`. */
 const MAX_INDEXED_PREFIX_LENGTH = 3;
+/** Whitespace, and punctuation that is not inside a number. */
+const CHUNK_SEPARATOR_PATTERN = /\s+|[,;:](?!\d)|(?<!\d)[,;:]/;
 
 /** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
 export interface QueryClause extends WordUsage {
@@ -29,16 +32,18 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
 
 /** `9:30`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
 function splitQuery(query: string): string[][] {
-  return query
+  const clauses = query
     .trim()
     .slice(0, MAX_QUERY_LENGTH)
-    .split(/\s+/)
+    .split(CHUNK_SEPARATOR_PATTERN)
     .flatMap((chunk) => {
       const terms = extractTerms(chunk);
       const isPhrase = containsCjk(chunk) || terms.some((term) => !/^\p{L}/u.test(term));
-      return isPhrase ? [terms] : terms.map((term) => [term]);
-    })
-    .slice(0, MAX_CLAUSE_COUNT);
+      return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
+    });
+  return (clauses.length > MAX_CLAUSE_COUNT ? removeStopWords(clauses) : clauses)
+    .slice(0, MAX_CLAUSE_COUNT)
+    .map((clause) => clause.terms);
 }
 
 function getLastTerm(terms: string[]): string {
@@ -63,14 +68,19 @@ function buildClausePrefixExpression(terms: string[], completions: string[]): st
 export async function parseQuery(reader: SqlExecutor, query: string): Promise<QueryClause[]> {
   const phrases = splitQuery(query);
   const usageByWord = await selectWordUsage(reader, phrases.map(getLastTerm));
-  return phrases.map((terms) => {
+  return phrases.map((terms, index) => {
     const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
+    const exactExpression = quoteTerm(terms.join(' '));
+    // A function word before another word is complete: "the key" does not match "theme key".
+    const isComplete = index < phrases.length - 1 && isFunctionWord(terms.join(' '));
     return {
       terms,
       completions,
       sampleCount,
-      exactExpression: quoteTerm(terms.join(' ')),
-      prefixExpression: buildClausePrefixExpression(terms, completions),
+      exactExpression,
+      prefixExpression: isComplete
+        ? exactExpression
+        : buildClausePrefixExpression(terms, completions),
     };
   });
 }

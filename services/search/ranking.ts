@@ -1,14 +1,22 @@
-import type { ExpandedClause } from './clauseVariants';
+import { expandClauses, type ExpandedClause, NO_VARIANTS } from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
   buildApproximateStages,
-  buildExactExpression,
-  buildPrefixExpression,
+  buildLiteralStages,
+  buildPartialStages,
   restrictToTitle,
 } from './matchExpressions';
 import { mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { getClauseWord, hasAllCompletions, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
+import { removeStopWords } from './stopWords';
+
+interface QueryMatches {
+  /** The clauses that were searched for. They have no variants when literal matches sufficed. */
+  clauses: ExpandedClause[];
+  /** Best first. */
+  matches: RankedMatch[];
+}
 
 /** The clause of a query that is one word. */
 function getOnlyWordClause<Clause extends QueryClause>(clauses: Clause[]): Clause | null {
@@ -16,62 +24,82 @@ function getOnlyWordClause<Clause extends QueryClause>(clauses: Clause[]): Claus
   return clause && clauses.length === 1 && getClauseWord(clause) ? clause : null;
 }
 
-/** The last of `stages` must match all that the others do, and all of `rankedMatches`. */
-async function appendNestedStages(
-  scope: SearchScope,
-  rankedMatches: RankedMatch[],
-  stages: string[],
-  limit: number,
-): Promise<RankedMatch[]> {
-  // Several words rarely occur together, and one new match needs no ranking.
-  const probeLimit = rankedMatches.length + 2;
-  const probedMatches = await runStages(scope, stages.slice(-1), probeLimit);
-  const needsRanking = probedMatches.length === probeLimit;
-  return mergeMatches(
-    rankedMatches,
-    needsRanking ? await runStages(scope, stages, limit) : probedMatches,
-  );
-}
-
-/** Items in which every clause starts a word: whole words first, and titles first among each. */
-export async function findLiteralMatches(
+/** Items in which every clause starts a word. */
+async function findLiteralMatches(
   scope: SearchScope,
   clauses: QueryClause[],
   limit: number,
 ): Promise<RankedMatch[]> {
-  if (clauses.some((clause) => clause.completions.length === 0)) return [];
-  const exact = buildExactExpression(clauses);
-  const prefix = buildPrefixExpression(clauses);
-  const stages = [
-    restrictToTitle(exact),
-    `{title body} : (${exact})`,
-    restrictToTitle(prefix),
-    prefix,
-  ];
-  if (clauses.length > 1) return appendNestedStages(scope, [], stages, limit);
-
-  let matches = await runStages(scope, stages, limit);
+  let matches = await runStages(scope, buildLiteralStages(clauses), limit);
   const clause = getOnlyWordClause(clauses);
   if (!clause) return matches;
+  const { exactExpression: exact, prefixExpression: prefix } = clause;
   matches = await promoteKeywordMatches(scope, matches, restrictToTitle(exact), clause.terms);
   if (prefix === exact || !hasAllCompletions(clause)) return matches;
   return promoteKeywordMatches(scope, matches, restrictToTitle(prefix), clause.completions);
 }
 
 /** Appends the items that need another ending, a correction or a longer word to match. */
-export async function appendApproximateMatches(
+async function appendApproximateMatches(
   scope: SearchScope,
   literalMatches: RankedMatch[],
   clauses: ExpandedClause[],
   limit: number,
 ): Promise<RankedMatch[]> {
   const clause = getOnlyWordClause(clauses);
-  if (!clause)
-    return appendNestedStages(scope, literalMatches, buildApproximateStages(clauses), limit);
+  if (!clause) {
+    const stages = buildApproximateStages(clauses);
+    return mergeMatches(literalMatches, await runStages(scope, stages, limit));
+  }
 
   const distinctive = await findDistinctiveMatches(scope, clause.variants);
   const matches = mergeMatches(literalMatches, distinctive.matches);
   if (matches.length >= limit) return matches;
   const stages = buildApproximateStages([{ ...clause, variants: distinctive.commonVariants }]);
   return mergeMatches(matches, await runStages(scope, stages, limit));
+}
+
+/** Literal matches often fill the page, so variants are looked up only when they do not. */
+async function runBroadQuery(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+): Promise<QueryMatches> {
+  const matches = await findLiteralMatches(scope, queryClauses, limit);
+  if (matches.length >= limit) {
+    return { clauses: queryClauses.map((clause) => ({ ...clause, ...NO_VARIANTS })), matches };
+  }
+  const clauses = await expandClauses(scope.reader, queryClauses);
+  return { clauses, matches: await appendApproximateMatches(scope, matches, clauses, limit) };
+}
+
+/** Several words rarely occur together, and a single match needs no ranking. */
+async function runNarrowQuery(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+): Promise<QueryMatches> {
+  const clauses = await expandClauses(scope.reader, queryClauses);
+  const stages = [...buildLiteralStages(clauses), ...buildApproximateStages(clauses)];
+  // The last stage matches all that the others do.
+  const matches = await runStages(scope, stages.slice(-1), 2);
+  return { clauses, matches: matches.length > 1 ? await runStages(scope, stages, limit) : matches };
+}
+
+/** Tries all of the clauses, then those that are not stop words, then at least half of those. */
+export async function findMatches(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+): Promise<QueryMatches & { isPartialMatch: boolean }> {
+  const contentClauses = removeStopWords(queryClauses);
+  const runQuery = contentClauses.length > 1 ? runNarrowQuery : runBroadQuery;
+  const { clauses, matches } = await runQuery(scope, queryClauses, limit);
+  if (matches.length > 0) return { clauses, matches, isPartialMatch: false };
+
+  if (contentClauses.length < clauses.length) {
+    return { ...(await findMatches(scope, contentClauses, limit)), isPartialMatch: true };
+  }
+  const partialMatches = await runStages(scope, buildPartialStages(clauses), limit);
+  return { clauses, matches: partialMatches, isPartialMatch: true };
 }

@@ -4,14 +4,16 @@ import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
 
-import { expandClauses, listVariantTerms, NO_VARIANTS } from './clauseVariants';
+import { type ExpandedClause, listVariantTerms } from './clauseVariants';
+import type { ClauseMatcher } from './highlighting';
 import { buildApproximateExpression, buildPartialStages } from './matchExpressions';
-import { isTitleMatch, runStages } from './matchLists';
-import { parseQuery } from './queryClauses';
-import { appendApproximateMatches, findLiteralMatches } from './ranking';
+import { isTitleMatch } from './matchLists';
+import { joinExpressions, parseQuery } from './queryClauses';
+import { findMatches } from './ranking';
 import { countMatches, getIndexTable } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
+import { containsCjk } from './tokenizer';
 
 /** Read on every keystroke. With under two screens of rows, the list would ask for more at once. */
 export const SEARCH_PAGE_SIZE = 25;
@@ -29,7 +31,7 @@ export interface SearchResponse {
   results: SearchResult[];
   /** True when a higher `limit` finds more. */
   hasMore: boolean;
-  /** True when no item has all the words, and `results` have at least half of them. */
+  /** True when no item has all the words, and `results` have some of them. */
   isPartialMatch: boolean;
   /** Capped count of the matches in Trash; display it with `formatCount`. */
   trashCount: number;
@@ -39,30 +41,30 @@ export interface SearchService {
   searchItems(query: string, options?: SearchOptions): Promise<SearchResponse>;
 }
 
+function buildMatcher(clause: ExpandedClause): ClauseMatcher {
+  const variants = listVariantTerms(clause).map((term) => term.split(' '));
+  return { terms: clause.terms, variants, isUnordered: containsCjk(clause.exactExpression) };
+}
+
 async function runSearch(
   reader: SqlExecutor,
   query: string,
   { type = null, isInTrash = false, limit = SEARCH_PAGE_SIZE }: SearchOptions,
 ): Promise<SearchResponse> {
-  let clauses = (await parseQuery(reader, query)).map((clause) => ({ ...clause, ...NO_VARIANTS }));
-  if (clauses.length === 0) {
+  const queryClauses = await parseQuery(reader, query);
+  if (queryClauses.length === 0) {
     return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0 };
   }
 
   const scope = { reader, table: getIndexTable(isInTrash), type };
   // The extra match tells whether there are more.
-  const matchLimit = limit + 1;
-  let matches = await findLiteralMatches(scope, clauses, matchLimit);
-  if (matches.length < matchLimit) {
-    clauses = await expandClauses(reader, clauses);
-    matches = await appendApproximateMatches(scope, matches, clauses, matchLimit);
-  }
-  const isPartialMatch = matches.length === 0 && clauses.length > 1;
-  if (isPartialMatch) matches = await runStages(scope, buildPartialStages(clauses), matchLimit);
+  const { clauses, matches, isPartialMatch } = await findMatches(scope, queryClauses, limit + 1);
 
+  // With nothing else to show, a partial match in Trash is worth a link.
+  const trashStages = matches.length === 0 ? buildPartialStages(clauses) : [];
   const [trashCount = 0] = await countMatches(
     { ...scope, table: 'search_trash_index' },
-    [buildApproximateExpression(clauses)],
+    [joinExpressions([buildApproximateExpression(clauses), ...trashStages], 'OR')],
     MAX_DISPLAYED_COUNT + 1,
   );
 
@@ -73,10 +75,7 @@ async function runSearch(
     reader,
     items.filter((item) => !titleMatchIds.has(item.id)),
   );
-  const matchers = clauses.map((clause) => ({
-    terms: clause.terms,
-    variants: new Set(listVariantTerms(clause)),
-  }));
+  const matchers = clauses.map(buildMatcher);
   const results = items.map((item) => ({
     item,
     originalText: originalTexts.get(item.id) ?? '',

@@ -39,13 +39,14 @@ export function buildSearchPreview({ item, originalText, matchers }: SearchResul
   };
 }
 
-function hasMatchInOwnText({ item, matchers }: SearchResult): boolean {
-  return findMatchRanges(getFullText(item), matchers).length > 0;
+function countClausesInOwnText({ item, matchers }: SearchResult): number {
+  const ranges = findMatchRanges(getFullText(item), matchers);
+  return new Set(ranges.map((range) => range.clauseIndex)).size;
 }
 
 /**
  * All items of one capture match its original text. Of such siblings, keeps those whose own text
- * matches, or the first one when none does.
+ * matches the most clauses, or the first one when none matches any.
  */
 export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const resultsByCaptureId = new Map<string, SearchResult[]>();
@@ -58,9 +59,12 @@ export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const duplicates = new Set<SearchResult>();
   for (const siblings of resultsByCaptureId.values()) {
     if (siblings.length === 1) continue;
-    const indirectMatches = siblings.filter((sibling) => !hasMatchInOwnText(sibling));
-    const keptCount = indirectMatches.length === siblings.length ? 1 : 0;
-    for (const duplicate of indirectMatches.slice(keptCount)) duplicates.add(duplicate);
+    const clauseCounts = siblings.map(countClausesInOwnText);
+    const maxCount = Math.max(...clauseCounts);
+    siblings.forEach((sibling, index) => {
+      const isKept = maxCount > 0 ? clauseCounts[index] === maxCount : index === 0;
+      if (!isKept) duplicates.add(sibling);
+    });
   }
   return results.filter((result) => !duplicates.has(result));
 }

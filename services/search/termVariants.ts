@@ -1,4 +1,5 @@
 const MIN_TYPO_LENGTH = 4;
+const MIN_TRANSPOSITION_LENGTH = 3;
 const MAX_TYPO_LENGTH = 30;
 const MIN_ROOT_LENGTH = 3;
 
@@ -13,8 +14,8 @@ const ALPHABETS = [
 export type TypoKind = 'omission' | 'transposition' | 'insertion' | 'substitution';
 
 /** Numbers and very short words are never corrected. */
-export function isCorrectable(term: string): boolean {
-  return term.length >= MIN_TYPO_LENGTH && term.length <= MAX_TYPO_LENGTH && !/^\d+$/.test(term);
+export function isCorrectable(term: string, minLength = MIN_TYPO_LENGTH): boolean {
+  return term.length >= minLength && term.length <= MAX_TYPO_LENGTH && !/^\d+$/.test(term);
 }
 
 /** The one edit that turns `intended` into `typed`; null when it takes none or several. */
@@ -37,7 +38,7 @@ function transposeLetters(term: string, index: number): string {
 }
 
 export function generateTranspositions(term: string): string[] {
-  if (!isCorrectable(term)) return [];
+  if (!isCorrectable(term, MIN_TRANSPOSITION_LENGTH)) return [];
   return Array.from({ length: term.length - 1 }, (_, index) => transposeLetters(term, index));
 }
 
@@ -70,23 +71,16 @@ const INFLECTION_RULES: [rootEnding: string, inflectedEnding: string][] = Object
 }).flatMap(([rootEnding, endings]) =>
   endings.map((ending): [string, string] => [rootEnding, ending]),
 );
-const CONSONANT_DOUBLING_ENDINGS = ['ed', 'ing', 'er', 'ers', 'est'];
-const DOUBLED_CONSONANT_PATTERN = /^(.+([^aeiou]))\2(?:ed|ing|ers?|est)$/;
+const CONSONANT_DOUBLING_ENDINGS = ['ed', 'ing', 'er', 'ers', 'est', 'ation'];
+const DOUBLED_CONSONANT_PATTERN = /^(.+([^aeiou]))\2(?:ed|ing|ers?|est|ation)$/;
 
-const IRREGULAR_FORMS = [
-  ['child', 'children'],
-  ['person', 'people'],
-  ['tooth', 'teeth'],
-  ['foot', 'feet'],
-  ['mouse', 'mice'],
-  ['man', 'men'],
-  ['woman', 'women'],
-  ['buy', 'bought'],
-  ['pay', 'paid'],
-  ['send', 'sent'],
-  ['lend', 'lent'],
-  ['leave', 'left'],
-];
+const IRREGULAR_FORMS = `child children, person people, tooth teeth, foot feet, mouse mice, man men,
+  woman women, break broke broken, bring brought, buy bought, find found, forget forgot forgotten,
+  give gave given, hide hid hidden, keep kept, leave left, lend lent, lose lost, make made, meet met,
+  pay paid, ring rang, say said, sell sold, send sent, speak spoke spoken, spend spent,
+  take took taken, tell told, think thought, write wrote written`
+  .split(/,\s+/)
+  .map((forms) => forms.split(' '));
 
 function findRoots(term: string): string[] {
   const roots = [term, term.replace(DOUBLED_CONSONANT_PATTERN, '$1')];

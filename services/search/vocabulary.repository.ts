@@ -17,7 +17,7 @@ export interface VariantLookup {
   word: string;
   /** Strings to test for being terms. */
   candidates: string[];
-  /** Selects the terms with this prefix whose length is within one of the word's. */
+  /** Selects the terms with this prefix, half of the word, and a length within one of the word's. */
   neighborPrefix: string | null;
   includesSuperstrings: boolean;
 }
@@ -69,32 +69,44 @@ function buildTrigramExpression(word: string): string {
   return trigrams.map((trigram) => `"${trigram.join('')}"`).join(' AND ');
 }
 
+/** The middle character is in neither part, so that a transposition changes only one of them. */
+function splitAroundMiddle(word: string): { head: string; tail: string } {
+  const characters = [...word];
+  const middleIndex = Math.floor(characters.length / 2);
+  return {
+    head: characters.slice(0, middleIndex).join(''),
+    tail: characters.slice(middleIndex + 1).join(''),
+  };
+}
+
 function buildKnownTermsQuery(candidatesSql: string): string {
   // A join, because IN would first sort the candidates.
   return `SELECT group_concat(term) FROM json_each(${candidatesSql}) AS candidate
           CROSS JOIN search_terms ON term = candidate.value`;
 }
 
+/** One result for each of `lookups`, in their order. */
 export async function selectVariantTerms(
   reader: SqlExecutor,
   lookups: VariantLookup[],
-): Promise<Map<string, VariantTerms>> {
-  if (lookups.length === 0) return new Map();
+): Promise<VariantTerms[]> {
   const parameters = lookups.map(({ word, candidates, neighborPrefix, includesSuperstrings }) => ({
     word,
+    ...splitAroundMiddle(word),
     neighborPrefix,
     trigrams: includesSuperstrings ? buildTrigramExpression(word) : null,
     candidates,
   }));
-  const rows = await reader.queryRows<{ word: string } & Record<keyof VariantTerms, string | null>>(
-    `WITH lookup (word, word_length, prefix, trigrams, candidates) AS MATERIALIZED (
-       SELECT value ->> 'word', length(value ->> 'word'), value ->> 'neighborPrefix',
-              value ->> 'trigrams', value -> 'candidates'
+  const rows = await reader.queryRows<Record<keyof VariantTerms, string | null>>(
+    `WITH lookup (word, word_length, head, tail, prefix, trigrams, candidates) AS MATERIALIZED (
+       SELECT value ->> 'word', length(value ->> 'word'), value ->> 'head', value ->> 'tail',
+              value ->> 'neighborPrefix', value ->> 'trigrams', value -> 'candidates'
        FROM json_each(?)
      )
-     SELECT word, (${buildKnownTermsQuery('candidates')}) AS knownCandidates, (
+     SELECT (${buildKnownTermsQuery('candidates')}) AS knownCandidates, (
        SELECT group_concat(term) FROM search_terms WHERE ${buildPrefixCondition('prefix')}
        AND length(term) BETWEEN word_length - 1 AND word_length + 1
+       AND (instr(term, head) OR instr(term, tail))
      ) AS neighbors, (
        SELECT group_concat(term) FROM (
          SELECT term FROM search_term_trigrams
@@ -105,16 +117,11 @@ export async function selectVariantTerms(
      ) AS superstrings FROM lookup`,
     [JSON.stringify(parameters)],
   );
-  return new Map(
-    rows.map((row) => [
-      row.word,
-      {
-        knownCandidates: splitTerms(row.knownCandidates),
-        neighbors: splitTerms(row.neighbors),
-        superstrings: splitTerms(row.superstrings),
-      },
-    ]),
-  );
+  return rows.map((row) => ({
+    knownCandidates: splitTerms(row.knownCandidates),
+    neighbors: splitTerms(row.neighbors),
+    superstrings: splitTerms(row.superstrings),
+  }));
 }
 
 /** For each group of candidates, those that occur in some document, each once. */

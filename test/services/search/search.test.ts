@@ -46,6 +46,32 @@ describe('matching', () => {
     ['straight apostrophe', SYMBOL_TEXT, "mum's", ['mum’s']],
     ['emoji', SYMBOL_TEXT, '🔑', ['🔑']],
     ['clock time', SYMBOL_TEXT, '9:30', ['9:30']],
+    ['three-letter transposition', 'car keys', 'cra', ['car']],
+    ['irregular verb', 'kept the receipt', 'keep', ['kept']],
+    ['doubled consonant before -ation', 'cancel Netflix', 'cancellation', ['cancel']],
+    ['joined words', 'buy tooth paste', 'toothpaste', ['tooth paste']],
+    ['joined words in the singular', 'light bulbs', 'lightbulb', ['light bulbs']],
+    ['joined words in the plural', 'light bulb', 'lightbulbs', ['light bulb']],
+    ['missing hyphen', 'Wi-Fi password', 'wifi password', ['Wi-Fi', 'password']],
+    ['extra hyphen', 'wifi password', 'wi-fi password', ['wifi', 'password']],
+    ['joined phone number', 'vet 020 7946 0958', '02079460958', ['020 7946 0958']],
+    ['phone number in pairs', 'Luc 06 12 34 56 78', '0612345678', ['06 12 34 56 78']],
+    ['regrouped phone number', 'vet 020 7946 0958', '0207-946-0958', ['020 7946 0958']],
+    ['joined postcode', 'SW1A 1AA', 'sw1a1aa', ['SW1A 1AA']],
+    ['hyphenated code', 'B12 vitamins', 'b-12', ['B12']],
+    ['missing thousands separator', 'rent £1,250', '£1250', ['£1,250']],
+    ['extra thousands separator', 'sofa 1499', '1,499', ['1499']],
+    ['currency sign last', SYMBOL_TEXT, '20$', ['$20']],
+    ['currency sign first', 'coffee 3,50 €', '€3.50', ['3,50 €']],
+    ['extra leading zero', SYMBOL_TEXT, '09:30', ['9:30']],
+    ['missing leading zero', 'flight 09:45', '9:45', ['09:45']],
+    ['extra "am"', SYMBOL_TEXT, '9:30am', ['9:30']],
+    ['joined unit', 'meeting at 4 pm', '4pm', ['4 pm']],
+    ['colon before a number', 'the code is 4417', 'code:4417', ['code', '4417']],
+    ['typo in a tag', 'paint #home', '#hoem', ['#home']],
+    ['reordered Chinese words', '去银行取钱', '取钱银行', ['银', '行', '取', '钱']],
+    ['emoji with a skin tone', '👍🏽 from Sam', '👍', ['👍🏽']],
+    ['part of an emoji sequence', '👨‍👩‍👧 photo', '👩', ['👨‍👩‍👧']],
     ['FTS5 keyword', 'salt AND pepper', 'AND', ['AND']],
   ])('%s: "%s" is found by "%s"', async (_, text, query, expectedHighlights) => {
     const app = await createTestApp();
@@ -96,6 +122,75 @@ describe('matching', () => {
     expect(response.results.map(({ item }) => item.title)).toEqual(['blue paint for the hall']);
     expect(response.isPartialMatch).toBe(true);
   });
+
+  test.each([
+    ['backup the laptop', 'back up'],
+    ['ibuprofen 400mg', '400 mg'],
+    ['pickup at 3pm', '3 pm'],
+  ])('"%s" is a full match for the split query "%s"', async (text, query) => {
+    const app = await createTestApp();
+    await app.addTask(text);
+    expect(await app.services.search.searchItems(query)).toMatchObject({
+      results: [{ item: { title: text } }],
+      isPartialMatch: false,
+    });
+  });
+
+  test.each([
+    ['wifi code', ['wifi code', 'Wi-Fi code']],
+    ['wi-fi code', ['Wi-Fi code', 'wifi code']],
+  ])('"%s" finds both spacings, its own first', async (query, expectedTitles) => {
+    const app = await createTestApp();
+    for (const title of expectedTitles) await app.addMemory(title);
+    expect(await searchTitles(app, query)).toEqual(expectedTitles);
+  });
+
+  test('a following "s" is the start of another word, not a plural ending', async () => {
+    const app = await createTestApp();
+    for (const title of ['car seat', 'car wash']) await app.addMemory(title);
+    expect(await searchTitles(app, 'car s')).toEqual(['car seat']);
+  });
+
+  test('a three-letter word that is in use is not corrected', async () => {
+    const app = await createTestApp();
+    for (const title of ['cat', 'act', 'car']) await app.addMemory(title);
+    expect(await searchTitles(app, 'cat')).toEqual(['cat']);
+  });
+});
+
+describe('stop words', () => {
+  test.each([
+    ['where did I put the car keys', ['car keys in blue bowl']],
+    ['what was the code for the gate', ['gate code 4417']],
+    ['where is my ID', ['ID card']],
+    ['so what was it that I was supposed to do about all of the keys', ['car keys in blue bowl']],
+    ['when is the zebra', []],
+    ['it is', ['it is in the shed, but not locked']],
+    ['thing', []],
+    ['butter', []],
+  ])('"%s" finds %j', async (query, expectedTitles) => {
+    const app = await createTestApp();
+    const titles = [
+      'car keys in blue bowl',
+      'gate code 4417',
+      'ID card',
+      'it is in the shed, but not locked',
+    ];
+    for (const title of titles) await app.addMemory(title);
+    expect(await searchTitles(app, query)).toEqual(expectedTitles);
+  });
+
+  test.each([
+    ['the park', ['the park']],
+    ['park the', ['the park', 'theme park']],
+  ])(
+    'a function word is a prefix only at the end of the query: "%s"',
+    async (query, expectedTitles) => {
+      const app = await createTestApp();
+      for (const title of ['the park', 'theme park']) await app.addMemory(title);
+      expect(await searchTitles(app, query)).toEqual(expectedTitles);
+    },
+  );
 });
 
 describe('ranking', () => {
@@ -137,6 +232,12 @@ describe('ranking', () => {
     expect(await searchTitles(app, 'milk')).toEqual(['milk new', 'milk old']);
   });
 
+  test('a whole word ranks above a newer prefix in a partial match', async () => {
+    const app = await createTestApp();
+    for (const title of ['owe $20', 'built in 2019']) await app.addMemory(title);
+    expect(await searchTitles(app, '20 dollars')).toEqual(['owe $20', 'built in 2019']);
+  });
+
   test('hasMore is true only when the limit cuts results off', async () => {
     const app = await createTestApp();
     for (const title of ['milk 1', 'milk 2', 'milk 3']) await app.addTask(title);
@@ -175,6 +276,12 @@ describe('scope', () => {
     });
   });
 
+  test('a partial match in Trash is counted when nothing else matches', async () => {
+    const app = await createTestApp();
+    await app.services.trash.moveToTrash([(await app.addTask('blue paint')).id]);
+    expect((await app.services.search.searchItems('blue kitchen paint')).trashCount).toBe(1);
+  });
+
   test('isInTrash lists only trashed items', async () => {
     const app = await createTestApp();
     await app.addTask('milk kept');
@@ -198,6 +305,16 @@ describe('scope', () => {
       { type: 'task', title: 'Bin bags' },
     ]);
     expect(await searchTitles(app, 'vet')).toEqual(['Call the vet']);
+  });
+
+  test('several words of a split capture find only the item with the most of them', async () => {
+    const app = await createTestApp();
+    const { id } = await app.addTextCapture('call the vet, oh also call mum');
+    await app.services.captures.convertCaptures([id], () => [
+      { type: 'task', title: 'Call the vet' },
+      { type: 'task', title: 'Call mum' },
+    ]);
+    expect(await searchTitles(app, 'call vet')).toEqual(['Call the vet']);
   });
 
   test('a transcript that arrives after sorting finds the item', async () => {

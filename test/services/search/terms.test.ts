@@ -28,10 +28,22 @@ test.each([
   expect(classifyTypo(typed, 'gate')).toBe(expectedKind);
 });
 
-test('every one-edit typo of a word finds it', async () => {
+test('every stored text is found by itself, whatever its characters', async () => {
   const app = await createTestApp();
-  await app.addTask('chalk');
-  for (const typo of new Set(generateTypoVariants('chalk'))) {
-    expect(await searchTitles(app, typo), typo).toEqual(['chalk']);
+  const unit = fc.constantFrom(...'abs019 -:,#$\'"é银𐐷ب🔑', 'the ');
+  const texts = fc
+    .sample(fc.string({ unit, maxLength: 20 }), { seed: 20270108, numRuns: 100 })
+    .filter((text) => extractTerms(text).length > 0);
+  for (const text of texts) {
+    const { title } = await app.addTask(text);
+    expect(await searchTitles(app, text, { limit: texts.length }), text).toContain(title);
+  }
+});
+
+test.each(['chalk', 'passport'])('every one-edit typo of "%s" finds it', async (word) => {
+  const app = await createTestApp();
+  await app.addTask(word);
+  for (const typo of new Set(generateTypoVariants(word))) {
+    expect(await searchTitles(app, typo), typo).toEqual([word]);
   }
 });
