@@ -8,15 +8,21 @@ export type EnqueueIdleJob = <Result>(
   signal: AbortSignal,
 ) => Promise<Result>;
 
+function waitUntilIdle(): Promise<unknown> {
+  return new Promise((resolve) => {
+    requestIdleCallback(resolve);
+    // Not the `timeout` option, to which React Native adds ten seconds.
+    setTimeout(resolve, MAX_IDLE_WAIT_MS);
+  });
+}
+
 /** Runs jobs one at a time, each when rendering is idle, so that a tap waits for one job at most. */
 export function createIdleQueue(): EnqueueIdleJob {
   const enqueueJob = createSerialQueue();
 
   return (job, signal) =>
     enqueueJob(async () => {
-      if (!signal.aborted) {
-        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: MAX_IDLE_WAIT_MS }));
-      }
+      if (!signal.aborted) await waitUntilIdle();
       if (signal.aborted) throw new Error('signal was aborted before the job started');
       return job();
     });
