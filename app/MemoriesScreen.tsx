@@ -57,8 +57,7 @@ export function MemoriesScreen(): ReactNode {
     <>
       <TagFilter tags={tagCounts} selectedTag={activeTag} onSelect={setChosenTag} />
       <PagedListView
-        // Resets the scroll position when the filter changes.
-        key={activeTag}
+        filterKey={activeTag}
         list={list}
         keyExtractor={(memory) => memory.id}
         renderItem={({ item: memory }) => (

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button, EmptyState, PagedListView, StyledText } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { type SearchRequest, useSearch } from '@/hooks/useSearch';
-import type { SearchResult } from '@/services/search/searchPreview';
 import type { Item } from '@/types/items';
 import { formatCount } from '@/utils/items';
 import { formatQuantity } from '@/utils/quantity';
@@ -17,14 +15,9 @@ import { useStyles } from './SearchResults.styles';
 export function SearchResults({ query, type }: SearchRequest): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<SearchResult>>(null);
   const search = useSearch({ query, type });
   const { items, hasMore, isPartialMatch, trashCount } = search;
   const countText = hasMore ? `${items.length}+ results` : formatQuantity(items.length, 'result');
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [query, type]);
 
   function openItem(item: Item): void {
     Keyboard.dismiss();
@@ -59,7 +52,7 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
         )}
       </View>
       <PagedListView
-        ref={listRef}
+        filterKey={`${type}:${query}`}
         list={search}
         keyExtractor={(result) => result.item.id}
         renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}

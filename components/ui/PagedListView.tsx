@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,23 +17,32 @@ interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data'> {
   keyExtractor(row: Row): string;
   /** Replaces the list, including its header, when there are no rows. */
   emptyState: ReactNode;
-  ref?: Ref<FlashListRef<Row>>;
+  /** Identifies the list's filter. A new value scrolls to the top, and keeps the rows for recycling. */
+  filterKey?: string | null;
 }
 
 /** A FlashList with loading, error and empty states. Its end scrolls clear of the floating button. */
 export function PagedListView<Row>({
   list,
   emptyState,
+  filterKey,
   contentContainerStyle,
   ...listProps
 }: PagedListViewProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Row>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey]);
+
   if (list.status === 'pending') return <LoadingState />;
   if (list.status === 'error') return <ErrorState onRetry={list.retryLoad} />;
   if (list.items.length === 0) return emptyState;
 
   return (
     <FlashList
+      ref={listRef}
       data={list.items}
       drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadMore}

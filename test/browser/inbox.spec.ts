@@ -105,3 +105,28 @@ test('a long suggestion keeps the indent of the title at 320 px', async ({ app, 
   const titleBox = await phone.getByText('call the vet on wednesday at nine').boundingBox();
   expect(suggestionBox.x).toBe(titleBox.x);
 });
+
+test('a row has no sorting buttons until its suggestion decides their positions', async ({
+  app,
+  phone,
+}) => {
+  await app.runWithServices(({ suggestions }) => {
+    suggestions.suggestForCapture = () => new Promise(() => {});
+  });
+  await app.addTextCapture('buy milk');
+
+  const row = getInboxRow(phone, 'buy milk');
+  await expect(getButton(row, 'More actions')).toBeVisible();
+  await expect(getButton(row, /^Make /)).toHaveCount(0);
+});
+
+test('a row can be sorted when its suggestion fails', async ({ app, phone }) => {
+  await app.runWithServices(({ suggestions }) => {
+    suggestions.suggestForCapture = () => Promise.reject(new Error('Injected failure'));
+  });
+  await app.addTextCapture('buy milk');
+
+  await getButton(getInboxRow(phone, 'buy milk'), 'Make Memory').click();
+
+  await expectEmptyInbox(phone);
+});

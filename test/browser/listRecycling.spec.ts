@@ -3,19 +3,18 @@ import type { Locator, Page } from '@playwright/test';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getInboxRow } from './support/inboxPage';
+import { getItemButton, openTab } from './support/itemPages';
 
 const ROW_COUNT = 16;
 
 test.beforeEach(({ app }) => app.launchApp());
 
-async function scrollToOldestRow(page: Page, phone: Locator) {
-  const oldestRow = getInboxRow(phone, /^note 0$/);
-  await phone.getByRole('tabpanel', { name: 'Inbox' }).hover();
+async function scrollToRow(page: Page, phone: Locator, row: Locator) {
+  await phone.getByRole('tabpanel').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(oldestRow).toBeInViewport({ ratio: 0.9, timeout: 250 });
+    await expect(row).toBeInViewport({ ratio: 0.9, timeout: 250 });
   }).toPass();
-  return oldestRow;
 }
 
 test('the buttons of a recycled row act on the capture that it shows', async ({
@@ -26,7 +25,9 @@ test('the buttons of a recycled row act on the capture that it shows', async ({
   for (let index = 0; index < ROW_COUNT; index++) await app.addTextCapture(`note ${index}`);
   await app.restartApp();
 
-  await getButton(await scrollToOldestRow(page, phone), 'Make Memory').click();
+  const oldestRow = getInboxRow(phone, 'note 0');
+  await scrollToRow(page, phone, oldestRow);
+  await getButton(oldestRow, 'Make Memory').click();
 
   await expect(phone.getByRole('status')).toContainText('Made a Memory');
   const { items } = await app.runWithServices(({ memories }) => memories.listMemories(null));
@@ -48,10 +49,27 @@ test('a recycled row does not keep the playback of its previous recording', asyn
   await getButton(newestRow, 'Play').click();
   await expect(getButton(newestRow, 'Pause')).toBeVisible();
 
-  await scrollToOldestRow(page, phone);
+  await scrollToRow(page, phone, getInboxRow(phone, 'note 0'));
 
   // The newest row itself can stay mounted off screen until its view is needed.
   const olderRows = getInboxRow(phone, /^note/).filter({ hasNotText: `note ${ROW_COUNT - 1}` });
   await expect(getButton(olderRows, 'Pause')).toHaveCount(0);
   await expect(olderRows.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
+});
+
+test('a tag chosen far down the list shows only its memories, from the top', async ({
+  app,
+  page,
+  phone,
+}) => {
+  for (let index = 0; index < 2 * ROW_COUNT; index++) {
+    await app.addMemory(`Note ${index};`, { tags: [index % 2 === 0 ? 'even' : 'odd'] });
+  }
+  await openTab(phone, 'Memories');
+  await scrollToRow(page, phone, getItemButton(phone, 'Note 0;'));
+
+  await getButton(phone, `even, ${ROW_COUNT}`).click();
+
+  await expect(getItemButton(phone, 'Note 30;')).toBeInViewport({ ratio: 1 });
+  await expect(getItemButton(phone, 'Note \\d*[13579];')).toHaveCount(0);
 });
