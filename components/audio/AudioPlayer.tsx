@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Touchable, StyledText } from '@/components/ui';
 import { useCaptureSetters, useCaptureState } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { usePlaybackState } from '@/hooks/usePlaybackState';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
 import { useToast } from '@/hooks/useToast';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
@@ -31,29 +32,17 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
   const isActive = useCaptureState((state) => state.activePlayerId === playerId);
   const { setActivePlayerId, setPlaybackRate } = useCaptureSetters();
   const playbackRate = useCaptureState((state) => state.playbackRate);
-  const [source, setSource] = useState<{ audioPath: string; uri: string } | null>(null);
-  const [isPaused, setIsPaused] = useState(true);
-  const [positionSec, setPositionSec] = useState(0);
+  const [{ uri, isPaused, positionSec, fileDurationSec }, updatePlayback] =
+    usePlaybackState(audioPath);
   const [seekRequest, setSeekRequest] = useState({ positionSec: 0 });
-  const [fileDurationSec, setFileDurationSec] = useState(0);
-  const uri = source?.audioPath === audioPath ? source.uri : null;
   const totalSec = durationSec ?? fileDurationSec;
   const isPlaying = isActive && !isPaused;
 
-  // A list recycles the player for another recording. A `key` would also recreate its gestures.
-  const [previousAudioPath, setPreviousAudioPath] = useState(audioPath);
-  if (audioPath !== previousAudioPath) {
-    setPreviousAudioPath(audioPath);
-    setSource(null);
-    setIsPaused(true);
-    setPositionSec(0);
-    setFileDurationSec(0);
-  }
-
-  useScreenBlur(() => setIsPaused(true));
+  const pausePlayback = (): void => updatePlayback({ isPaused: true });
+  useScreenBlur(pausePlayback);
 
   function seekTo(targetSec: number): void {
-    setPositionSec(targetSec);
+    updatePlayback({ positionSec: targetSec });
     setSeekRequest({ positionSec: targetSec });
   }
 
@@ -66,16 +55,16 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
     if (!uri) {
       files
         .getFileUri(getAudioFilePath(audioPath))
-        .then((fileUri) => setSource({ audioPath, uri: fileUri }), handleError);
+        .then((fileUri) => updatePlayback({ uri: fileUri }), handleError);
     }
     if (!isActive) seekTo(positionSec);
     setActivePlayerId(playerId);
-    setIsPaused(false);
+    updatePlayback({ isPaused: false });
   }
 
   function handleEnd(): void {
     setActivePlayerId(null);
-    setPositionSec(0);
+    updatePlayback({ positionSec: 0 });
   }
 
   function cyclePlaybackRate(): void {
@@ -97,7 +86,7 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
         iconSize="md"
         diameter={PLAY_BUTTON_SIZE}
         style={styles.playButton}
-        onPress={isPlaying ? () => setIsPaused(true) : startPlayback}
+        onPress={isPlaying ? pausePlayback : startPlayback}
       />
       <View style={styles.seekBar}>{seekBar}</View>
       {totalSec > 0 && (
@@ -123,9 +112,11 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
           isPlaying={isPlaying}
           playbackRate={playbackRate}
           seekRequest={seekRequest}
-          onLoad={(loadedSec) => setFileDurationSec(Number.isFinite(loadedSec) ? loadedSec : 0)}
-          onProgress={setPositionSec}
-          onPause={() => setIsPaused(true)}
+          onLoad={(loadedSec) =>
+            updatePlayback({ fileDurationSec: Number.isFinite(loadedSec) ? loadedSec : 0 })
+          }
+          onProgress={(currentSec) => updatePlayback({ positionSec: currentSec })}
+          onPause={pausePlayback}
           onEnd={handleEnd}
           onError={handleError}
         />
