@@ -16,6 +16,9 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useSelection } from '@/hooks/useSelection';
 import type { Capture } from '@/types/items';
 
+/** Loads the next page early enough that a fling does not reach the end of the list. */
+const PREFETCH_SCREEN_COUNT = 3;
+
 export function InboxScreen(): ReactNode {
   const navigation = useNavigation();
   const { captures } = useServices();
@@ -74,6 +77,7 @@ export function InboxScreen(): ReactNode {
         list={list}
         keyExtractor={(capture) => capture.id}
         getItemType={(capture) => capture.kind}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         ListHeaderComponent={header}
         emptyState={emptyState}
         renderItem={({ item }) => (
