@@ -5,9 +5,8 @@ import { TrashList } from '@/components/trash/TrashList';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePagedList } from '@/hooks/usePagedList';
-import { type SearchRequest, useSearch } from '@/hooks/useSearch';
 import { useSettings } from '@/hooks/useSettings';
-import type { Item } from '@/types/items';
+import type { Item, TrashFilter } from '@/types/items';
 import type { RootScreenProps } from '@/types/navigation';
 import { abbreviateText } from '@/utils/text';
 
@@ -39,15 +38,18 @@ function AllTrash(): ReactNode {
   );
 }
 
-function TrashMatches({
-  request,
-  onShowAll,
-}: {
-  request: SearchRequest;
+interface TrashMatchesProps {
+  query: string;
+  filter: TrashFilter;
   onShowAll(): void;
-}): ReactNode {
-  const search = useSearch({ ...request, isInTrash: true });
-  const quotedQuery = `“${abbreviateText(request.query, MAX_QUOTED_QUERY_LENGTH)}”`;
+}
+
+function TrashMatches({ query, filter, onShowAll }: TrashMatchesProps): ReactNode {
+  const { search } = useServices();
+  const list = usePagedList<Item, number>(['trashMatches', filter], (offset) =>
+    search.listTrashMatches(filter, offset),
+  );
+  const quotedQuery = `“${abbreviateText(query, MAX_QUOTED_QUERY_LENGTH)}”`;
 
   return (
     <Screen
@@ -56,7 +58,7 @@ function TrashMatches({
       actions={<Button variant="text" size="small" label="Show all" onPress={onShowAll} />}
     >
       <TrashList
-        list={{ ...search, items: search.items.map((result) => result.item) }}
+        list={list}
         note={`Deleted items that match ${quotedQuery}.`}
         emptyState={
           <EmptyState icon="search" title={`Nothing else in Trash matches ${quotedQuery}.`} />
@@ -68,5 +70,5 @@ function TrashMatches({
 
 export function TrashScreen({ route, navigation }: RootScreenProps<'Trash'>): ReactNode {
   if (!route.params) return <AllTrash />;
-  return <TrashMatches request={route.params} onShowAll={() => navigation.replace('Trash')} />;
+  return <TrashMatches {...route.params} onShowAll={() => navigation.replace('Trash')} />;
 }

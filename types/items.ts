@@ -109,3 +109,11 @@ export interface PageCursor {
   sortKey: string;
   id: string;
 }
+
+/** Selects the trashed items that a search counted. */
+export interface TrashFilter {
+  /** An FTS5 expression built by the search service. */
+  expression: string;
+  /** Null is every type. */
+  type: ItemType | null;
+}

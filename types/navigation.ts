@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ItemType } from './items';
+import type { TrashFilter } from './items';
 
 export type HomeTabParamList = {
   Inbox: undefined;
@@ -21,7 +21,7 @@ export type RootStackParamList = {
   Parked: undefined;
   Search: { query: string } | undefined;
   /** With parameters, lists only the trashed items that match the search. */
-  Trash: { query: string; type: ItemType | null } | undefined;
+  Trash: { query: string; filter: TrashFilter } | undefined;
   Settings: undefined;
   AiSettings: undefined;
   ReminderSettings: undefined;

@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { Button, EmptyState, PagedListView, StyledText } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { type SearchRequest, useSearch } from '@/hooks/useSearch';
-import type { Item } from '@/types/items';
+import type { Item, TrashFilter } from '@/types/items';
 import { formatCount } from '@/utils/items';
 import { formatQuantity } from '@/utils/quantity';
 
@@ -16,7 +16,7 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const search = useSearch({ query, type });
-  const { items, hasMore, isPartialMatch, trashCount } = search;
+  const { items, hasMore, isPartialMatch, trashCount, trashFilter } = search;
   const countText = hasMore ? `${items.length}+ results` : formatQuantity(items.length, 'result');
 
   function openItem(item: Item): void {
@@ -24,9 +24,9 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
     navigation.navigate(DETAIL_ROUTES[item.type], { id: item.id });
   }
 
-  function openTrashMatches(): void {
+  function openTrashMatches(filter: TrashFilter): void {
     Keyboard.dismiss();
-    navigation.navigate('Trash', { query, type });
+    navigation.navigate('Trash', { query, filter });
   }
 
   return (
@@ -41,13 +41,13 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
           {search.status === 'success' &&
             (isPartialMatch ? 'Nothing has all those words. These come close.' : countText)}
         </StyledText>
-        {trashCount > 0 && (
+        {trashFilter && (
           <Button
             variant="text"
             size="small"
             icon="trash-outline"
             label={`${formatCount(trashCount)} more in Trash`}
-            onPress={openTrashMatches}
+            onPress={() => openTrashMatches(trashFilter)}
           />
         )}
       </View>

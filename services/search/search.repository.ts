@@ -33,10 +33,6 @@ interface StageMatch extends DocumentMatch {
 
 const DOCUMENT_COLUMNS = 'item_id AS id, item_type AS type, text_length AS textLength, keyword';
 
-export function getIndexTable(isInTrash: boolean): IndexTable {
-  return isInTrash ? 'search_trash_index' : 'search_index';
-}
-
 /** Ids of the newest items that match an FTS5 `expression`. The default `table` excludes Trash. */
 export async function selectMatchingItemIds(
   reader: SqlExecutor,

@@ -1,8 +1,8 @@
-import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
+import { MAX_DISPLAYED_COUNT, PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
 import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
-import type { ItemType } from '@/types/items';
+import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 
 import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
@@ -10,7 +10,7 @@ import { buildApproximateExpression, buildPartialStages } from './matchExpressio
 import { isTitleMatch } from './matchLists';
 import { joinExpressions, parseQuery } from './queryClauses';
 import { findMatches } from './ranking';
-import { countMatches, getIndexTable } from './search.repository';
+import { countMatches, type SearchScope, selectStageMatches } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 import { containsCjk } from './tokenizer';
@@ -21,8 +21,6 @@ export const SEARCH_PAGE_SIZE = 25;
 export interface SearchOptions {
   /** Null searches all types. */
   type?: ItemType | null;
-  /** Searches Trash instead of everything else. */
-  isInTrash?: boolean;
   limit?: number;
 }
 
@@ -35,10 +33,14 @@ export interface SearchResponse {
   isPartialMatch: boolean;
   /** Capped count of the matches in Trash; display it with `formatCount`. */
   trashCount: number;
+  /** For `listTrashMatches`, which then lists exactly the counted items. Null when there are none. */
+  trashFilter: TrashFilter | null;
 }
 
 export interface SearchService {
   searchItems(query: string, options?: SearchOptions): Promise<SearchResponse>;
+  /** Newest first. `offset` is the `nextCursor` of the previous page. */
+  listTrashMatches(filter: TrashFilter, offset: number | null): Promise<Page<Item, number>>;
 }
 
 function buildMatcher(clause: ExpandedClause): ClauseMatcher {
@@ -49,22 +51,23 @@ function buildMatcher(clause: ExpandedClause): ClauseMatcher {
 async function runSearch(
   reader: SqlExecutor,
   query: string,
-  { type = null, isInTrash = false, limit = SEARCH_PAGE_SIZE }: SearchOptions,
+  { type = null, limit = SEARCH_PAGE_SIZE }: SearchOptions,
 ): Promise<SearchResponse> {
   const queryClauses = await parseQuery(reader, query);
   if (queryClauses.length === 0) {
-    return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0 };
+    return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0, trashFilter: null };
   }
 
-  const scope = { reader, table: getIndexTable(isInTrash), type };
+  const scope: SearchScope = { reader, table: 'search_index', type };
   // The extra match tells whether there are more.
   const { clauses, matches, isPartialMatch } = await findMatches(scope, queryClauses, limit + 1);
 
   // With nothing else to show, a partial match in Trash is worth a link.
   const trashStages = matches.length === 0 ? buildPartialStages(clauses) : [];
+  const expression = joinExpressions([buildApproximateExpression(clauses), ...trashStages], 'OR');
   const [trashCount = 0] = await countMatches(
     { ...scope, table: 'search_trash_index' },
-    [joinExpressions([buildApproximateExpression(clauses), ...trashStages], 'OR')],
+    [expression],
     MAX_DISPLAYED_COUNT + 1,
   );
 
@@ -86,6 +89,21 @@ async function runSearch(
     hasMore: matches.length > limit,
     isPartialMatch: isPartialMatch && results.length > 0,
     trashCount,
+    trashFilter: trashCount > 0 ? { expression, type } : null,
+  };
+}
+
+async function listTrashMatches(
+  reader: SqlExecutor,
+  { expression, type }: TrashFilter,
+  offset: number,
+): Promise<Page<Item, number>> {
+  const scope: SearchScope = { reader, table: 'search_trash_index', type };
+  const endOffset = offset + PAGE_SIZE;
+  const matches = await selectStageMatches(scope, [expression], endOffset + 1);
+  return {
+    items: await findReferencedItems(reader, matches.slice(offset, endOffset)),
+    nextCursor: matches.length > endOffset ? endOffset : null,
   };
 }
 
@@ -93,5 +111,7 @@ export function createSearchService({ database }: CoreServices): SearchService {
   return {
     searchItems: (query, options = {}) =>
       database.runRead((reader) => runSearch(reader, query, options)),
+    listTrashMatches: (filter, offset) =>
+      database.runRead((reader) => listTrashMatches(reader, filter, offset ?? 0)),
   };
 }

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@/constants/time';
 import type { SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 
-import { getIndexTable, type IndexTable } from './search.repository';
+import type { IndexTable } from './search.repository';
 import { getSearchableText, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
 
@@ -37,7 +37,7 @@ export type SearchDocument = Record<(typeof SEARCH_INPUT_COLUMNS)[number], SqlVa
 };
 
 export function getItemIndexTable(item: Item): IndexTable {
-  return getIndexTable(item.deletedAt !== null);
+  return item.deletedAt === null ? 'search_index' : 'search_trash_index';
 }
 
 function getMinDocumentId(createdAt: string): number {

@@ -6,7 +6,7 @@ import { MIGRATIONS } from '@/services/database/migrations';
 import { restoreFile } from '@/test/services/backup/support';
 import { createTestApp } from '@/test/support/testApp';
 
-import { searchTitles } from './support';
+import { searchTitles, searchTrashTitles } from './support';
 
 const TIMES = "'2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'";
 
@@ -56,9 +56,12 @@ test('the documents of a version 9 database get their ranking fields', async () 
 test.each([
   ['gaet', {}, 'gate 884417'],
   ['dentsit', { type: 'task' }, 'phone dentist'],
-  ['stairs', { isInTrash: true }, 'locker'],
 ])('"%s" finds an item of a version 9 database', async (query, options, expectedTitle) => {
   expect(await searchTitles(await createUpgradedApp(), query, options)).toEqual([expectedTitle]);
+});
+
+test('a trashed item of a version 9 database is found in Trash', async () => {
+  expect(await searchTrashTitles(await createUpgradedApp(), 'stairs')).toEqual(['locker']);
 });
 
 test('an edit removes the old words of an item of a version 9 database', async () => {
@@ -77,7 +80,7 @@ test('every task and memory of the version 1 backup is found by its title', asyn
 
   expect(rows.length).toBeGreaterThan(0);
   for (const row of rows) {
-    const options = { isInTrash: row.deleted_at !== null };
-    expect(await searchTitles(app, row.title, options)).toContain(row.title);
+    const findTitles = row.deleted_at === null ? searchTitles : searchTrashTitles;
+    expect(await findTitles(app, row.title)).toContain(row.title);
   }
 });

@@ -282,13 +282,6 @@ describe('scope', () => {
     expect((await app.services.search.searchItems('blue kitchen paint')).trashCount).toBe(1);
   });
 
-  test('isInTrash lists only trashed items', async () => {
-    const app = await createTestApp();
-    await app.addTask('milk kept');
-    await app.services.trash.moveToTrash([(await app.addTask('milk trashed')).id]);
-    expect(await searchTitles(app, 'milk', { isInTrash: true })).toEqual(['milk trashed']);
-  });
-
   test('a sorted capture appears once, as its item', async () => {
     const app = await createTestApp();
     const { id } = await app.addTextCapture('buy milk');

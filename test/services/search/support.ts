@@ -4,3 +4,10 @@ export async function searchTitles(app, query, options) {
   const { results } = await app.services.search.searchItems(query, options);
   return results.map((result) => getItemTitle(result.item));
 }
+
+/** The first page behind the "more in Trash" link. */
+export async function searchTrashTitles(app, query, options) {
+  const { trashFilter } = await app.services.search.searchItems(query, options);
+  const { items } = await app.services.search.listTrashMatches(trashFilter, null);
+  return items.map((item) => getItemTitle(item));
+}

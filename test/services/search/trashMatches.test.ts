@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+
+import { PAGE_SIZE } from '@/constants/limits';
+import { createTestApp } from '@/test/support/testApp';
+
+import { searchTrashTitles } from './support';
+
+async function addTrashedTask(app, title) {
+  await app.services.trash.moveToTrash([(await app.addTask(title)).id]);
+}
+
+async function expectCountedAndListed(app, query, options, expectedTitles) {
+  const { trashCount } = await app.services.search.searchItems(query, options);
+  expect(trashCount).toBe(expectedTitles.length);
+  expect((await searchTrashTitles(app, query, options)).sort()).toEqual(expectedTitles);
+}
+
+test('only trashed items of the chosen type are counted and listed', async () => {
+  const app = await createTestApp();
+  await app.addTask('milk kept');
+  await addTrashedTask(app, 'milk trashed');
+  await app.services.trash.moveToTrash([(await app.addMemory('milk memory')).id]);
+
+  await expectCountedAndListed(app, 'milk', { type: 'task' }, ['milk trashed']);
+});
+
+test('the list agrees with the count when literal matches fill the page', async () => {
+  const app = await createTestApp();
+  await app.addTask('oat milk');
+  await app.addTask('soy milk');
+  await addTrashedTask(app, 'milk trashed');
+  await addTrashedTask(app, 'buttermilk');
+
+  await expectCountedAndListed(app, 'milk', { limit: 1 }, ['milk trashed']);
+});
+
+test('the list agrees with the count for the items of a split capture', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTextCapture('call the vet, oh also bin bags');
+  const { result: items } = await app.services.captures.convertCaptures([id], () => [
+    { type: 'task', title: 'Call the vet' },
+    { type: 'task', title: 'Bin bags' },
+  ]);
+  await app.services.trash.moveToTrash(items.map((item) => item.id));
+
+  await expectCountedAndListed(app, 'vet', {}, ['Bin bags', 'Call the vet']);
+});
+
+test('the pages list every match once', async () => {
+  const app = await createTestApp();
+  const { search } = app.services;
+  for (let index = 0; index <= PAGE_SIZE; index++) await addTrashedTask(app, `milk ${index}`);
+  const { trashFilter } = await search.searchItems('milk');
+
+  const firstPage = await search.listTrashMatches(trashFilter, null);
+  const lastPage = await search.listTrashMatches(trashFilter, firstPage.nextCursor);
+
+  expect(lastPage).toMatchObject({ items: [{}], nextCursor: null });
+  expect(new Set([...firstPage.items, ...lastPage.items].map(({ id }) => id)).size).toBe(
+    PAGE_SIZE + 1,
+  );
+});
