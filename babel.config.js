@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const PROJECT_ROOT = path.dirname(require.resolve('./package.json'));
 
-/** The React Compiler needs Metro's module transform, and has nothing to compile in these. */
+/** Components and hooks keep Expo's default module transform. */
 const COMMONJS_DIRECTORIES = ['constants', 'node_modules', 'services', 'utils'];
 
 /** @param {string | undefined} filename Undefined while Metro computes its cache key. */
