@@ -76,7 +76,6 @@ export function InboxScreen(): ReactNode {
       <PagedListView
         list={list}
         keyExtractor={(capture) => capture.id}
-        getItemType={(capture) => capture.kind}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         ListHeaderComponent={header}
         emptyState={emptyState}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { IconButton, Touchable, StyledText } from '@/components/ui';
 import { useCaptureSetters, useCaptureState } from '@/contexts/CaptureContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePlaybackState } from '@/hooks/usePlaybackState';
 import { useScreenBlur } from '@/hooks/useScreenBlur';
 import { useToast } from '@/hooks/useToast';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
@@ -23,26 +22,26 @@ interface AudioPlayerProps {
   levels: readonly number[];
 }
 
-/** Only the player that was started last holds a native player, so one plays at a time. */
-export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps): ReactNode {
+function PlayerControls({ audioPath, durationSec, levels }: AudioPlayerProps): ReactNode {
   const styles = useStyles();
   const { files } = useServices().platform;
   const showToast = useToast();
-  const playerId = `${useId()}:${audioPath}`;
+  const playerId = useId();
   const isActive = useCaptureState((state) => state.activePlayerId === playerId);
   const { setActivePlayerId, setPlaybackRate } = useCaptureSetters();
   const playbackRate = useCaptureState((state) => state.playbackRate);
-  const [{ uri, isPaused, positionSec, fileDurationSec }, updatePlayback] =
-    usePlaybackState(audioPath);
+  const [uri, setUri] = useState<string | null>(null);
+  const [isPaused, setIsPaused] = useState(true);
+  const [positionSec, setPositionSec] = useState(0);
   const [seekRequest, setSeekRequest] = useState({ positionSec: 0 });
+  const [fileDurationSec, setFileDurationSec] = useState(0);
   const totalSec = durationSec ?? fileDurationSec;
   const isPlaying = isActive && !isPaused;
 
-  const pausePlayback = (): void => updatePlayback({ isPaused: true });
-  useScreenBlur(pausePlayback);
+  useScreenBlur(() => setIsPaused(true));
 
   function seekTo(targetSec: number): void {
-    updatePlayback({ positionSec: targetSec });
+    setPositionSec(targetSec);
     setSeekRequest({ positionSec: targetSec });
   }
 
@@ -52,19 +51,15 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
   }
 
   function startPlayback(): void {
-    if (!uri) {
-      files
-        .getFileUri(getAudioFilePath(audioPath))
-        .then((fileUri) => updatePlayback({ uri: fileUri }), handleError);
-    }
+    if (!uri) files.getFileUri(getAudioFilePath(audioPath)).then(setUri, handleError);
     if (!isActive) seekTo(positionSec);
     setActivePlayerId(playerId);
-    updatePlayback({ isPaused: false });
+    setIsPaused(false);
   }
 
   function handleEnd(): void {
     setActivePlayerId(null);
-    updatePlayback({ positionSec: 0 });
+    setPositionSec(0);
   }
 
   function cyclePlaybackRate(): void {
@@ -86,7 +81,7 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
         iconSize="md"
         diameter={PLAY_BUTTON_SIZE}
         style={styles.playButton}
-        onPress={isPlaying ? pausePlayback : startPlayback}
+        onPress={isPlaying ? () => setIsPaused(true) : startPlayback}
       />
       <View style={styles.seekBar}>{seekBar}</View>
       {totalSec > 0 && (
@@ -112,15 +107,24 @@ export function AudioPlayer({ audioPath, durationSec, levels }: AudioPlayerProps
           isPlaying={isPlaying}
           playbackRate={playbackRate}
           seekRequest={seekRequest}
-          onLoad={(loadedSec) =>
-            updatePlayback({ fileDurationSec: Number.isFinite(loadedSec) ? loadedSec : 0 })
-          }
-          onProgress={(currentSec) => updatePlayback({ positionSec: currentSec })}
-          onPause={pausePlayback}
+          onLoad={(loadedSec) => setFileDurationSec(Number.isFinite(loadedSec) ? loadedSec : 0)}
+          onProgress={setPositionSec}
+          onPause={() => setIsPaused(true)}
           onEnd={handleEnd}
           onError={handleError}
         />
       )}
     </View>
   );
+}
+
+/** Only the player that was started last holds a native player, so one plays at a time. */
+export function AudioPlayer(props: AudioPlayerProps): ReactNode {
+  return <PlayerControls key={props.audioPath} {...props} />;
+}
+
+/** Reserves the height of an `AudioPlayer` that has not been rendered yet. */
+export function AudioPlayerSkeleton(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.skeleton} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { AudioPlayerSkeleton } from '@/components/audio/AudioPlayer';
 import { describeSource } from '@/components/capture/captureSources';
 import { CaptureAudio } from '@/components/capture/OriginalCaptureCard';
 import {
@@ -21,7 +22,7 @@ import type { Capture } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
-import { InboxRowActions } from './InboxRowActions';
+import { InboxRowActions, InboxRowActionsSkeleton } from './InboxRowActions';
 
 /** More than three lines hold, so that long text is neither laid out nor read aloud in full. */
 const MAX_PREVIEW_LENGTH = 240;
@@ -74,6 +75,23 @@ export function InboxRow({
     onlySuggestion && formatRepeatAndTags(onlySuggestion, formatter),
   ]);
 
+  // The analysis decides the positions of the controls, so they wait for it. A row that a fast
+  // scroll passes never gets one, and renders only the skeleton.
+  const skeleton = (
+    <>
+      {capture.audioPath !== null && <AudioPlayerSkeleton />}
+      <InboxRowActionsSkeleton />
+    </>
+  );
+  const controls = (
+    <>
+      <CaptureAudio capture={capture} />
+      {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
+      <SortStatusBadge capture={capture} status={analysis.sortStatus} />
+      <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
+    </>
+  );
+
   return (
     <ListRow
       icon={source.icon}
@@ -107,14 +125,7 @@ export function InboxRow({
           />
         </>
       }
-      footer={
-        <>
-          <CaptureAudio capture={capture} />
-          {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
-          <SortStatusBadge capture={capture} status={analysis.sortStatus} />
-          <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
-        </>
-      }
+      footer={analysis.isLoading ? skeleton : controls}
       {...selectionProps}
     />
   );

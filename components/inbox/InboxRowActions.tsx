@@ -55,7 +55,12 @@ interface InboxRowActionsProps {
   isDisabled: boolean;
 }
 
-function ActionButtons({ capture, analysis, isDisabled }: InboxRowActionsProps): ReactNode {
+/** One line: the proposed action as a labelled button, then the other actions as icons. */
+export function InboxRowActions({
+  capture,
+  analysis,
+  isDisabled,
+}: InboxRowActionsProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const formatter = useDateFormatter();
@@ -137,11 +142,8 @@ function ActionButtons({ capture, analysis, isDisabled }: InboxRowActionsProps):
   );
 }
 
-/**
- * One line: the proposed action as a labelled button, then the other actions as icons. The buttons
- * wait for the analysis, which decides their positions, so none moves under a finger.
- */
-export function InboxRowActions(props: InboxRowActionsProps): ReactNode {
+/** Reserves the height of `InboxRowActions` that have not been rendered yet. */
+export function InboxRowActionsSkeleton(): ReactNode {
   const styles = useStyles();
-  return props.analysis.isLoading ? <View style={styles.skeleton} /> : <ActionButtons {...props} />;
+  return <View style={styles.skeleton} />;
 }

@@ -57,6 +57,28 @@ test('a recycled row does not keep the playback of its previous recording', asyn
   await expect(olderRows.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
 });
 
+test("a recording's row keeps its height when its controls replace the skeleton", async ({
+  app,
+  page,
+  phone,
+}) => {
+  const rowHeights = await page.evaluateHandle(() => {
+    const heights: { skeleton?: number; controls?: number } = {};
+    new MutationObserver(() => {
+      const row = document.querySelector('[role=tabpanel] [role=group]');
+      const hasControls = row?.querySelector('[aria-label=Play]');
+      if (row) heights[hasControls ? 'controls' : 'skeleton'] = row.clientHeight;
+    }).observe(document.body, { childList: true, subtree: true });
+    return heights;
+  });
+
+  await app.addVoiceCapture(1000);
+  await expect(getInboxRow(phone, /^Voice note/).getByRole('slider')).toBeVisible();
+
+  const { skeleton, controls } = await rowHeights.jsonValue();
+  expect(skeleton).toBe(controls);
+});
+
 test('a tag chosen far down the list shows only its memories, from the top', async ({
   app,
   page,
