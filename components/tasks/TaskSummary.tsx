@@ -1,42 +1,46 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
 
-import { Icon, type IconName, StyledText } from '@/components/ui';
+import { type IconName, InlineIcon, StyledText } from '@/components/ui';
 import { useDateFormatter } from '@/hooks/useClock';
 import { describeRepeat } from '@/services/repeats/describeRepeat';
 import { countDoneSteps } from '@/services/tasks/taskSteps';
 import type { Task } from '@/types/items';
 import { formatTagList } from '@/utils/tagList';
 
-import { useStyles } from './TaskSummary.styles';
+const NO_BREAK_SPACE = '\u00a0';
+const LABEL_GAP = ' '.repeat(4);
 
-interface SummaryLabelProps {
+interface SummaryLabel {
   icon?: IconName;
   text: string;
   isHighlighted?: boolean;
 }
 
-function SummaryLabel({ icon, text, isHighlighted }: SummaryLabelProps): ReactNode {
-  const styles = useStyles();
-  const color = isHighlighted ? 'brandText' : 'textSecondary';
-  return (
-    <View style={styles.label}>
-      {icon && <Icon name={icon} size="sm" color={color} />}
-      <StyledText variant="caption" color={color} numberOfLines={2} style={styles.text}>
-        {text}
-      </StyledText>
-    </View>
+function renderLabel({ icon, text, isHighlighted }: SummaryLabel, index: number): ReactNode {
+  const content = (
+    <>
+      {index > 0 && LABEL_GAP}
+      {icon && <InlineIcon name={icon} />}
+      {icon ? NO_BREAK_SPACE + text : text}
+    </>
+  );
+  // Keyed by index, so that a recycled row updates its labels and does not recreate them.
+  return isHighlighted ? (
+    <StyledText key={index} variant="caption" color="brandText">
+      {content}
+    </StyledText>
+  ) : (
+    <Fragment key={index}>{content}</Fragment>
   );
 }
 
 /** The due time, repeat, last completion, step progress and tags of a task. */
 export function TaskSummary({ task }: { task: Task }): ReactNode {
-  const styles = useStyles();
   const formatter = useDateFormatter();
   const { formatRelative, formatTimestamp } = formatter;
   const { dueAt, doneAt, lastDoneAt, repeatRule, steps, tags } = task;
 
-  const labels: SummaryLabelProps[] = [];
+  const labels: SummaryLabel[] = [];
   if (doneAt) {
     labels.push({ icon: 'checkmark-done', text: `Done: ${formatTimestamp(doneAt)}` });
   } else if (dueAt) {
@@ -56,12 +60,14 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
   if (tags.length > 0) labels.push({ text: formatTagList(tags) });
   if (labels.length === 0) return null;
 
+  // One text, because Android measures and mounts each separate one while the list scrolls.
   return (
-    <View style={styles.summary}>
-      {/* Keyed by index, so that a recycled row updates its labels and does not recreate them. */}
-      {labels.map((label, index) => (
-        <SummaryLabel key={index} {...label} />
-      ))}
-    </View>
+    <StyledText
+      variant="caption"
+      color="textSecondary"
+      aria-label={labels.map((label) => label.text).join(', ')}
+    >
+      {labels.map(renderLabel)}
+    </StyledText>
   );
 }

@@ -15,6 +15,10 @@ interface IconProps {
   color?: ColorToken;
 }
 
+function getGlyph(name: IconName): string {
+  return String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+}
+
 /** Decorative: the enclosing control or the adjacent text carries the meaning. */
 export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
   const styles = useStyles();
@@ -26,7 +30,17 @@ export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNod
       allowFontScaling={false}
       style={[styles.glyph, styles[size], textColors[color]]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {getGlyph(name)}
+    </Text>
+  );
+}
+
+/** An icon inside a text, with that text's size and colour. The text needs an `aria-label`. */
+export function InlineIcon({ name }: { name: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text aria-hidden style={styles.glyph}>
+      {getGlyph(name)}
     </Text>
   );
 }

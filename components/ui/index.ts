@@ -9,7 +9,7 @@ export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FocusScope } from './FocusScope';
 export { HeaderBackButton, HeaderBar } from './HeaderBar';
-export { Icon, type IconName } from './Icon';
+export { Icon, type IconName, InlineIcon } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { LiveRegion } from './LiveRegion';

@@ -29,6 +29,21 @@ test('Undo returns a repeating task to its previous round', async ({ app, phone 
   await expect(row).toHaveText([/in \d\d min.*Every day$/]);
 });
 
+test("a row's accessible name has the task's details without their icons", async ({
+  app,
+  phone,
+}) => {
+  await app.addTask('Take pills', {
+    dueAt: '2027-01-09',
+    repeatRule: 'FREQ=DAILY',
+    tags: ['health'],
+  });
+
+  await expect(getItemButton(phone, 'Take pills')).toHaveAccessibleName(
+    'Take pills Tomorrow, Every day, #health',
+  );
+});
+
 test('sections roll over as a due time and midnight pass', async ({ app, phone }) => {
   await app.addTask('Call the vet', { dueAt: '2027-01-08T11:00:00.000Z' });
   await app.addTask('Water plants', { dueAt: '2027-01-09' });
