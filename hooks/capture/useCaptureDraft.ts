@@ -57,6 +57,21 @@ export function useCaptureDraft(): CaptureDraft {
     drafts.saveDraft(draftRef.current).then(() => setErrorMessage(null), showSaveError);
   }
 
+  function getText(): string {
+    return draftRef.current?.text ?? '';
+  }
+
+  function changeText(text: string): void {
+    updateDraft({ text });
+    setHasText(text.trim() !== '');
+    setWillSplit(text.trim().length > LIMITS.maxCaptureLength);
+  }
+
+  function rejectSuggestion(): void {
+    updateDraft({ suggestionRejected: true });
+    setIsSuggestionRejected(true);
+  }
+
   async function saveCapture(): Promise<Capture[] | null> {
     const draft = draftRef.current;
     if (isSaving) return null;
@@ -81,15 +96,8 @@ export function useCaptureDraft(): CaptureDraft {
     isSuggestionRejected,
     errorMessage,
     saveCapture,
-    getText: () => draftRef.current?.text ?? '',
-    changeText(text) {
-      updateDraft({ text });
-      setHasText(text.trim() !== '');
-      setWillSplit(text.trim().length > LIMITS.maxCaptureLength);
-    },
-    rejectSuggestion() {
-      updateDraft({ suggestionRejected: true });
-      setIsSuggestionRejected(true);
-    },
+    getText,
+    changeText,
+    rejectSuggestion,
   };
 }
