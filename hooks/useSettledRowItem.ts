@@ -1,18 +1,17 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import { createSharedDebounce } from '@/utils/sharedDebounce';
-
-/** Longer than the interval between new rows in a fast scroll, and too short to notice. */
-const QUIET_PERIOD_MS = 80;
-
-const scheduleDebounced = createSharedDebounce(QUIET_PERIOD_MS);
+import { useFastScrollTracker } from '@/contexts/FastScrollContext';
 
 /**
- * Follows a list row's `item`, but only once no row has received a new item for `QUIET_PERIOD_MS`.
- * It is null at first, and never holds an item that a fast scroll passed.
+ * Follows a list row's `item`, except during a fast scroll. It is null at first, and never holds an
+ * item that a fast scroll passed.
  */
 export function useSettledRowItem<Item extends object>(item: Item): Item | null {
+  const { runWhenSettled } = useFastScrollTracker();
   const [settledItem, setSettledItem] = useState<Item | null>(null);
-  useEffect(() => scheduleDebounced(() => startTransition(() => setSettledItem(item))), [item]);
+  useEffect(
+    () => runWhenSettled(() => startTransition(() => setSettledItem(item))),
+    [item, runWhenSettled],
+  );
   return settledItem;
 }

@@ -1,10 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FastScrollContext } from '@/contexts/FastScrollContext';
 import { SIZE } from '@/design';
 import type { PagedList } from '@/hooks/usePagedList';
+import { createFastScrollTracker } from '@/utils/fastScrollTracker';
 
 import { ErrorState } from './EmptyState';
 import { LoadingState } from './LoadingState';
@@ -12,7 +14,7 @@ import { LoadingState } from './LoadingState';
 /** FlashList's default on Android. Its web default renders twice as many rows off screen. */
 const DRAW_DISTANCE = 250;
 
-interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data'> {
+interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'onScroll'> {
   list: PagedList<Row>;
   keyExtractor(row: Row): string;
   /** Replaces the list, including its header, when there are no rows. */
@@ -31,6 +33,7 @@ export function PagedListView<Row>({
 }: PagedListViewProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [scrollTracker] = useState(createFastScrollTracker);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -41,20 +44,23 @@ export function PagedListView<Row>({
   if (list.items.length === 0) return emptyState;
 
   return (
-    <FlashList
-      ref={listRef}
-      data={list.items}
-      drawDistance={DRAW_DISTANCE}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      // The default anchors the first visible row, which hides a new row inserted above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={StyleSheet.flatten([
-        { paddingBottom: insets.bottom + SIZE.floatingButtonClearance },
-        contentContainerStyle,
-      ])}
-      {...listProps}
-    />
+    <FastScrollContext value={scrollTracker}>
+      <FlashList
+        ref={listRef}
+        data={list.items}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        // The default anchors the first visible row, which hides a new row inserted above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={StyleSheet.flatten([
+          { paddingBottom: insets.bottom + SIZE.floatingButtonClearance },
+          contentContainerStyle,
+        ])}
+        {...listProps}
+        onScroll={(event) => scrollTracker.recordOffset(event.nativeEvent.contentOffset.y)}
+      />
+    </FastScrollContext>
   );
 }

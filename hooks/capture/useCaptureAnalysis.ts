@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -87,5 +87,7 @@ export function useRowAnalysis(capture: Capture): CaptureAnalysis {
     isEnabled: settledCapture !== null,
     isLowPriority: true,
   });
-  return settledCapture?.id === capture.id ? analysis : LOADING_ANALYSIS;
+  // Deferred, so that a tap or a scroll can interrupt the render of the row's controls.
+  const deferred = useDeferredValue({ captureId: settledCapture?.id, analysis });
+  return deferred.captureId === capture.id ? deferred.analysis : LOADING_ANALYSIS;
 }
