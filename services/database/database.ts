@@ -125,6 +125,8 @@ export async function openDatabase(
         try {
           // A checkpoint and a copy are only as durable as their connection's setting.
           await secondaryConnection.executeScript('PRAGMA synchronous = FULL');
+          // Otherwise a copy keeps rows in unused page space, where a later purge cannot erase them.
+          await secondaryConnection.executeScript('PRAGMA secure_delete = ON');
           return await job(secondaryConnection);
         } finally {
           await secondaryConnection.close();

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { DAY_MS } from '@/constants/time';
 
 import type { TestApp } from './testApp';
@@ -11,4 +14,11 @@ export async function advanceDays(app: TestApp, dayCount: number) {
 export async function purgeItem({ services: { trash } }: TestApp, id: string) {
   await trash.moveToTrash([id]);
   await trash.deleteForever([id]);
+}
+
+export function listFilesContaining({ rootDirectory }: TestApp, text: string) {
+  return readdirSync(rootDirectory, { recursive: true, encoding: 'utf8' }).filter((path) => {
+    const absolutePath = join(rootDirectory, path);
+    return statSync(absolutePath).isFile() && readFileSync(absolutePath).includes(text);
+  });
 }
