@@ -28,6 +28,7 @@ import {
 import { createCaptureNoticeWorker } from './reminders/captureNotice.worker';
 import { createDueCaptureService, type DueCaptureService } from './reminders/dueCapture.service';
 import { createReminderService, type ReminderService } from './reminders/reminder.service';
+import { createReindexWorker } from './search/reindex.worker';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createSearchCompactionWorker } from './search/search.worker';
 import { createReviewService, type ReviewService } from './sorting/review.service';
@@ -93,6 +94,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const memories = createMemoryService(core);
   const trash = createTrashService(core);
   const search = createSearchService(core);
+  const searchCompactionWorker = createSearchCompactionWorker(core);
   const suggestions = createSuggestionService(core, captures);
   const recording = createRecordingService(core, intake, platform.recorder);
   const duplicates = createDuplicateService(core, suggestions);
@@ -120,7 +122,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     transcription,
     createCaptureNoticeWorker(core, reminders, transcription),
     sortWorker,
-    createSearchCompactionWorker(core),
+    createReindexWorker(core, searchCompactionWorker),
+    searchCompactionWorker,
     backup,
     transfer,
   ];

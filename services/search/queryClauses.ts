@@ -8,8 +8,13 @@ const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
 /** Matches the `prefix` option of `search_index`. */
 const MAX_INDEXED_PREFIX_LENGTH = 3;
+/** Commas, semicolons and colons in their ASCII, CJK and Arabic forms. */
+const PUNCTUATION = '[,;:，；：、､\\u060C\\u061B]';
 /** Whitespace, and punctuation that is not inside a number. */
-const CHUNK_SEPARATOR_PATTERN = /\s+|[,;:](?!\d)|(?<!\d)[,;:]/;
+const CHUNK_SEPARATOR_PATTERN = new RegExp(
+  `\\s+|${PUNCTUATION}(?!\\p{Nd})|(?<!\\p{Nd})${PUNCTUATION}`,
+  'u',
+);
 
 /** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
 export interface QueryClause extends WordUsage {
@@ -38,7 +43,7 @@ function splitQuery(query: string): string[][] {
     .split(CHUNK_SEPARATOR_PATTERN)
     .flatMap((chunk) => {
       const terms = extractTerms(chunk);
-      const isPhrase = containsCjk(chunk) || terms.some((term) => !/^\p{L}/u.test(term));
+      const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
       return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
     });
   return (clauses.length > MAX_CLAUSE_COUNT ? removeStopWords(clauses) : clauses)

@@ -96,20 +96,30 @@ async function deleteDocuments(writer: SqlExecutor, items: Item[]): Promise<void
   await writer.runStatement(`DELETE FROM ${source}`, parameters);
 }
 
-async function deleteUnusedTerms(writer: SqlExecutor, changes: ItemChange[]): Promise<void> {
-  const removedTerms = changes.flatMap(({ previous, current }) => {
+/** Replaces the documents of `items`, which are stored and indexed. */
+export async function reindexItems(writer: SqlExecutor, items: Item[]): Promise<void> {
+  await deleteDocuments(writer, items);
+  await insertDocuments(writer, items, new Set(items.map((item) => item.id)));
+}
+
+function listRemovedTerms(changes: ItemChange[]): string[] {
+  return changes.flatMap(({ previous, current }) => {
     if (!previous) return [];
     const currentTerms = new Set(current ? extractTerms(getFullText(current)) : []);
     return extractTerms(getFullText(previous)).filter((term) => !currentTerms.has(term));
   });
-  if (removedTerms.length === 0) return;
+}
+
+/** Deletes those of `terms` that are in no document, and resolves to their number. */
+export async function deleteUnusedTerms(writer: SqlExecutor, terms: string[]): Promise<number> {
+  if (terms.length === 0) return 0;
   const isUnusedConditions = INDEX_TABLES.map(
     (table) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${table} MATCH '"' || term || '"')`,
   );
-  await writer.runStatement(
+  return writer.runStatement(
     `DELETE FROM search_terms WHERE term IN (SELECT value FROM json_each(?))
      AND ${isUnusedConditions.join(' AND ')}`,
-    [JSON.stringify([...new Set(removedTerms)])],
+    [JSON.stringify([...new Set(terms)])],
   );
 }
 
@@ -133,7 +143,7 @@ export async function updateSearchIndex(
   const indexedItems = [...currentItems.filter(isIndexed), ...dependentItems];
   await deleteDocuments(writer, staleItems);
   await insertDocuments(writer, indexedItems, new Set(staleItems.map((item) => item.id)));
-  await deleteUnusedTerms(writer, textChanges);
+  await deleteUnusedTerms(writer, listRemovedTerms(textChanges));
 }
 
 const MERGE_PAGE_COUNT = 64;

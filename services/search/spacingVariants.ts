@@ -4,7 +4,7 @@ const MIN_TEXT_LENGTH = 3;
 const MAX_TEXT_LENGTH = 24;
 const MAX_CODE_SPLIT_COUNT = 8;
 
-const LETTERS_PATTERN = /^\p{L}+$/u;
+const LETTERS_PATTERN = /^[\p{L}\p{M}]+$/u;
 const CODE_PATTERN = /^[a-z0-9#%@&+\p{Sc}]+$/u;
 const CURRENCY_AMOUNT_PATTERN = /^(\p{Sc})(\d+)$|^(\d+)(\p{Sc})$/u;
 const CLOCK_TIME_PATTERN = /^0?(\d\d?) ([0-5]\d)(?:[ap]m)?$/;

@@ -7,8 +7,8 @@ const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
   'αβγδεζηθικλμνξοπρστυφχψω',
   'абвгдежзиклмнопрстуфхцчшщъыьэюяієґ',
-  'אבגדהוזחטיךכלםמןנסעףפץצקרשת',
-  'ابتثجحخدذرزسشصضطظعغفقكلمنهويةىء',
+  'אבגדהוזחטיכלמנסעפצקרשת',
+  'ابتثجحخدذرزسشصضطظعغفقكلمنهويءپچژگٹڈڑں',
 ];
 
 export type TypoKind = 'omission' | 'transposition' | 'insertion' | 'substitution';

@@ -22,7 +22,7 @@ interface TestAppOptions {
   now?: string;
   timeZone?: string;
   /** Replaces parts of the platform before the services are created. */
-  configurePlatform?: (platform: NodePlatform) => void | Promise<void>;
+  configurePlatform?: (platform: NodePlatform, rootDirectory: string) => void | Promise<void>;
 }
 
 /** The real services on a new install. Everything is released when the test finishes. */
@@ -31,7 +31,7 @@ export async function createTestApp({ now, timeZone, configurePlatform }: TestAp
   if (timeZone) process.env.TZ = timeZone;
   const rootDirectory = createTemporaryDirectory();
   const platform = createNodePlatform(rootDirectory, now);
-  await configurePlatform?.(platform);
+  await configurePlatform?.(platform, rootDirectory);
 
   const app = {
     rootDirectory,

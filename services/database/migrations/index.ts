@@ -9,6 +9,7 @@ import { runInTransaction } from '../sql';
 import { ITEMS_MIGRATION } from './items.migration';
 import { REMINDERS_MIGRATION } from './reminders.migration';
 import { SEARCH_MIGRATION } from './search.migration';
+import { SEARCH_FOLDING_MIGRATION } from './searchFolding.migration';
 import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
@@ -27,6 +28,7 @@ export const MIGRATIONS: readonly string[] = [
   TRANSFER_MIGRATION,
   DRAFTS_MIGRATION,
   SEARCH_RANKING_MIGRATION,
+  SEARCH_FOLDING_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

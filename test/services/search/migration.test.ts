@@ -6,7 +6,7 @@ import { MIGRATIONS } from '@/services/database/migrations';
 import { restoreFile } from '@/test/services/backup/support';
 import { createTestApp } from '@/test/support/testApp';
 
-import { searchTitles, searchTrashTitles } from './support';
+import { queryRows, searchTitles, searchTrashTitles } from './support';
 
 const TIMES = "'2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'";
 
@@ -41,8 +41,6 @@ function createUpgradedApp() {
     },
   });
 }
-
-const queryRows = (app, sql) => app.services.database.runRead((reader) => reader.queryRows(sql));
 
 test('the documents of a version 9 database get their ranking fields', async () => {
   const rows = await queryRows(await createUpgradedApp(), 'SELECT * FROM search_documents');

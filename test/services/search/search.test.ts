@@ -1,19 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
-import { buildSearchPreview } from '@/services/search/searchPreview';
 import { createTestApp } from '@/test/support/testApp';
 
-import { searchTitles } from './support';
-
-async function getFirstPreview(app, query) {
-  const { results } = await app.services.search.searchItems(query);
-  expect(results).toHaveLength(1);
-  return buildSearchPreview(results[0]);
-}
-
-const getHighlights = (segments) =>
-  segments.filter((segment) => segment.isMatch).map((segment) => segment.text);
+import { getFirstPreview, getHighlights, searchTitles } from './support';
 
 const SYMBOL_TEXT = 'owe $20, bay 16-3, mum’s key 🔑 at 9:30';
 
