@@ -76,9 +76,12 @@ function listInflections(word: string): string[] {
 function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
   if (!first || !second) return [];
   // The singular of "car s" is only its first word.
-  return listJoinedSpellings([...first.terms, ...second.terms]).filter(
+  const joinedTerms = listJoinedSpellings([...first.terms, ...second.terms]).filter(
     (term) => term !== getClauseWord(first),
   );
+  if (joinedTerms.length === 0) return [];
+  // Only the space between the clauses is removed: "9:30 pm" becomes the terms of "9:30pm".
+  return [...joinedTerms, first.terms.join(' ') + second.terms.join(' ')];
 }
 
 /**
@@ -108,7 +111,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     candidates: corrections.concat(
       transpositions,
       [...inflections],
-      compounds,
+      compounds.flatMap((compound) => compound.split(' ')),
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
@@ -122,10 +125,13 @@ function buildVariants(
   { knownCandidates, neighbors, superstrings }: VariantTerms,
 ): ClauseVariants {
   const knownTerms = new Set([...knownCandidates, ...neighbors]);
+  const knownCompounds = compounds.filter((compound) =>
+    compound.split(' ').every((term) => knownTerms.has(term)),
+  );
   const costsByTerm = new Map(
     spellings
       .flatMap((text) => listSegmentations(text, knownTerms))
-      .concat(compounds.filter((term) => knownTerms.has(term)))
+      .concat(knownCompounds)
       .map((term) => [term, VARIANT_COSTS.spacing]),
   );
   for (const knownTerm of word ? knownTerms : []) {

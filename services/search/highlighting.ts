@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
 
+import { removeStopWords } from './stopWords';
 import { type Token, tokenizeText } from './tokenizer';
 
 const EXCERPT_LENGTH = 160;
@@ -23,12 +24,16 @@ export interface ClauseMatcher {
   isUnordered: boolean;
 }
 
-interface TextRange {
+/** Lower is closer to the query. */
+export const MATCH_RANKS = { wholeWord: 0, prefix: 1, variant: 2 };
+
+interface RankedRange {
   start: number;
   end: number;
+  rank: number;
 }
 
-export interface MatchRange extends TextRange {
+export interface MatchRange extends RankedRange {
   clauseIndex: number;
 }
 
@@ -36,33 +41,37 @@ function hasTermsAt(tokens: Token[], index: number, terms: string[]): boolean {
   return terms.every((term, offset) => tokens[index + offset]?.term === term);
 }
 
-/** The number of tokens in the match that starts at `tokens[index]`; 0 when there is none. */
-function countMatchedTokens(
+function findMatchAt(
   tokens: Token[],
   index: number,
   { terms, variants }: ClauseMatcher,
-): number {
+): { tokenCount: number; rank: number } | null {
   const isLiteralMatch = terms.every((term, offset) => {
     const tokenTerm = tokens[index + offset]?.term;
     return offset === terms.length - 1 ? tokenTerm?.startsWith(term) : tokenTerm === term;
   });
-  if (isLiteralMatch) return terms.length;
-  return variants.find((variant) => hasTermsAt(tokens, index, variant))?.length ?? 0;
+  if (isLiteralMatch) {
+    const rank = hasTermsAt(tokens, index, terms) ? MATCH_RANKS.wholeWord : MATCH_RANKS.prefix;
+    return { tokenCount: terms.length, rank };
+  }
+  const variant = variants.find((variantTerms) => hasTermsAt(tokens, index, variantTerms));
+  return variant ? { tokenCount: variant.length, rank: MATCH_RANKS.variant } : null;
 }
 
-function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): TextRange[] {
-  const ranges: TextRange[] = [];
+function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): RankedRange[] {
+  const ranges: RankedRange[] = [];
   tokens.forEach((token, index) => {
-    const tokenCount = countMatchedTokens(tokens, index, matcher);
-    const lastToken = tokenCount > 0 && tokens[index + tokenCount - 1];
-    if (lastToken) ranges.push({ start: token.start, end: lastToken.end });
+    const match = findMatchAt(tokens, index, matcher);
+    const lastToken = match && tokens[index + match.tokenCount - 1];
+    if (lastToken) ranges.push({ start: token.start, end: lastToken.end, rank: match.rank });
   });
   if (ranges.length > 0 || !matcher.isUnordered) return ranges;
   const matchedTokens = tokens.filter((token) => matcher.terms.includes(token.term));
   const hasAllTerms = matcher.terms.every((term) =>
     matchedTokens.some((token) => token.term === term),
   );
-  return hasAllTerms ? matchedTokens : [];
+  if (!hasAllTerms) return [];
+  return matchedTokens.map(({ start, end }) => ({ start, end, rank: MATCH_RANKS.variant }));
 }
 
 /** Matches in `text`, ordered by `start`. Each covers whole tokens. */
@@ -70,9 +79,29 @@ export function findMatchRanges(text: string, matchers: ClauseMatcher[]): MatchR
   const tokens = tokenizeText(text);
   return matchers
     .flatMap((matcher, clauseIndex) =>
-      findClauseRanges(tokens, matcher).map(({ start, end }) => ({ start, end, clauseIndex })),
+      findClauseRanges(tokens, matcher).map((range) => ({ ...range, clauseIndex })),
     )
     .sort((a, b) => a.start - b.start);
+}
+
+/** The first of a clause's lowest-ranked `ranges`. */
+export function findBestRange(ranges: MatchRange[], clauseIndex: number): MatchRange | null {
+  let bestRange: MatchRange | null = null;
+  for (const range of ranges) {
+    if (range.clauseIndex !== clauseIndex) continue;
+    if (!bestRange || range.rank < bestRange.rank) bestRange = range;
+  }
+  return bestRange;
+}
+
+/** An earlier stop word or near miss must not push the word itself out of the excerpt. */
+function findMainMatchIndex(ranges: MatchRange[], matchers: ClauseMatcher[]): number {
+  const clauseMatches = matchers.flatMap(({ terms }, clauseIndex) => {
+    const range = findBestRange(ranges, clauseIndex);
+    return range ? { terms, start: range.start } : [];
+  });
+  if (clauseMatches.length === 0) return 0;
+  return Math.min(...removeStopWords(clauseMatches).map((match) => match.start));
 }
 
 function findExcerptStart(text: string, matchIndex: number): number {
@@ -81,11 +110,11 @@ function findExcerptStart(text: string, matchIndex: number): number {
   return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : matchIndex;
 }
 
-/** A one-line excerpt of `sourceText` that starts near its first match. */
+/** A one-line excerpt of `sourceText` that starts near its main match. */
 export function buildExcerpt(sourceText: string, matchers: ClauseMatcher[]): TextSegment[] {
   const text = collapseWhitespace(sourceText);
   const ranges = findMatchRanges(text, matchers);
-  const start = findExcerptStart(text, ranges[0]?.start ?? 0);
+  const start = findExcerptStart(text, findMainMatchIndex(ranges, matchers));
   const excerpt = truncateAtGrapheme(text.slice(start), EXCERPT_LENGTH);
   // An emoji sequence is several tokens, and is drawn as one glyph only within one segment.
   const boundaries = [start];
@@ -101,7 +130,7 @@ export function buildExcerpt(sourceText: string, matchers: ClauseMatcher[]): Tex
     segments.push({ text: text.slice(position, segmentEnd), isMatch });
     position = segmentEnd;
   }
-  for (const range of ranges.filter((range) => range.start < end)) {
+  for (const range of ranges.filter((range) => range.end > start && range.start < end)) {
     appendSegment(boundaries.filter((boundary) => boundary <= range.start).at(-1) ?? start, false);
     appendSegment(boundaries.find((boundary) => boundary >= range.end) ?? end, true);
   }

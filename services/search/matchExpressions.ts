@@ -1,5 +1,12 @@
 import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
-import { getClauseWord, joinExpressions, type QueryClause, quoteTerm } from './queryClauses';
+import {
+  getClauseWord,
+  hasAllCompletions,
+  joinExpressions,
+  type QueryClause,
+  quoteTerm,
+} from './queryClauses';
+import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
 
 const MAX_SUBSET_COUNT = 20;
@@ -48,12 +55,26 @@ function buildPrefixExpression(clauses: QueryClause[]): string {
   return matchEveryClause(clauses, (clause) => clause.prefixExpression);
 }
 
-/** Whole words before starts of words; titles first among each. */
+/** Apostrophes are not indexed, so this matches a possessive as well as a plural. */
+export function matchWithOptionalS(clause: QueryClause): string {
+  const { terms, completions, exactExpression } = clause;
+  const canHaveS = completions.includes(`${terms.at(-1)}s`) || !hasAllCompletions(clause);
+  if (!canHaveS || isFunctionWord(terms.join(' '))) return exactExpression;
+  return joinExpressions([exactExpression, quoteTerm(`${terms.join(' ')}s`)], 'OR');
+}
+
+/** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
 export function buildLiteralStages(clauses: QueryClause[]): string[] {
   if (clauses.some((clause) => clause.completions.length === 0)) return [];
   const exact = buildExactExpression(clauses);
   const prefix = buildPrefixExpression(clauses);
-  return [restrictToTitle(exact), `{title body} : (${exact})`, restrictToTitle(prefix), prefix];
+  return [
+    restrictToTitle(exact),
+    `{title body} : (${exact})`,
+    restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
+    restrictToTitle(prefix),
+    prefix,
+  ];
 }
 
 /** The FTS5 expression for items that match every clause, literally or by a variant. */

@@ -70,8 +70,7 @@ function buildClausePrefixExpression(terms: string[], completions: string[]): st
   return joinExpressions(phrases.map(quoteTerm), 'OR');
 }
 
-export async function parseQuery(reader: SqlExecutor, query: string): Promise<QueryClause[]> {
-  const phrases = splitQuery(query);
+async function buildClauses(reader: SqlExecutor, phrases: string[][]): Promise<QueryClause[]> {
   const usageByWord = await selectWordUsage(reader, phrases.map(getLastTerm));
   return phrases.map((terms, index) => {
     const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
@@ -88,6 +87,24 @@ export async function parseQuery(reader: SqlExecutor, query: string): Promise<Qu
         : buildClausePrefixExpression(terms, completions),
     };
   });
+}
+
+export function parseQuery(reader: SqlExecutor, query: string): Promise<QueryClause[]> {
+  return buildClauses(reader, splitQuery(query));
+}
+
+export function isSplittableCjkRun({ terms }: QueryClause): boolean {
+  return terms.length > 2 && terms.some(containsCjk);
+}
+
+/** No spaces delimit the words of a CJK run, so each pair of adjacent terms stands in for one. */
+export function splitCjkRuns(reader: SqlExecutor, clauses: QueryClause[]): Promise<QueryClause[]> {
+  const phrases = clauses.flatMap((clause) => {
+    const { terms } = clause;
+    if (!isSplittableCjkRun(clause)) return [terms];
+    return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
+  });
+  return buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
 }
 
 /** The clause's term, or null for a phrase. */

@@ -4,10 +4,17 @@ import {
   buildApproximateStages,
   buildLiteralStages,
   buildPartialStages,
+  matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
 import { mergeMatches, type RankedMatch, runStages } from './matchLists';
-import { getClauseWord, hasAllCompletions, type QueryClause } from './queryClauses';
+import {
+  getClauseWord,
+  hasAllCompletions,
+  isSplittableCjkRun,
+  type QueryClause,
+  splitCjkRuns,
+} from './queryClauses';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 
@@ -35,7 +42,12 @@ async function findLiteralMatches(
   if (!clause) return matches;
   const { exactExpression: exact, prefixExpression: prefix } = clause;
   matches = await promoteKeywordMatches(scope, matches, restrictToTitle(exact), clause.terms);
-  if (prefix === exact || !hasAllCompletions(clause)) return matches;
+  const plural = matchWithOptionalS(clause);
+  if (plural !== exact) {
+    const keywords = clause.terms.map((term) => `${term}s`);
+    matches = await promoteKeywordMatches(scope, matches, restrictToTitle(plural), keywords);
+  }
+  if (prefix === plural || !hasAllCompletions(clause)) return matches;
   return promoteKeywordMatches(scope, matches, restrictToTitle(prefix), clause.completions);
 }
 
@@ -86,7 +98,10 @@ async function runNarrowQuery(
   return { clauses, matches: matches.length > 1 ? await runStages(scope, stages, limit) : matches };
 }
 
-/** Tries all of the clauses, then those that are not stop words, then at least half of those. */
+/**
+ * Tries all of the clauses, then those that are not stop words, then at least half of those, and
+ * then the same with CJK runs split.
+ */
 export async function findMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
@@ -101,5 +116,9 @@ export async function findMatches(
     return { ...(await findMatches(scope, contentClauses, limit)), isPartialMatch: true };
   }
   const partialMatches = await runStages(scope, buildPartialStages(clauses), limit);
+  if (partialMatches.length === 0 && clauses.some(isSplittableCjkRun)) {
+    const splitClauses = await splitCjkRuns(scope.reader, clauses);
+    return { ...(await findMatches(scope, splitClauses, limit)), isPartialMatch: true };
+  }
   return { clauses, matches: partialMatches, isPartialMatch: true };
 }

@@ -4,10 +4,13 @@ import { getSourceCaptureId } from '@/utils/items';
 import {
   buildExcerpt,
   type ClauseMatcher,
+  findBestRange,
   findMatchRanges,
+  MATCH_RANKS,
   type TextSegment,
 } from './highlighting';
 import { getFullText, getSearchableText } from './searchableText';
+import { removeStopWords } from './stopWords';
 
 export interface SearchResult {
   item: Item;
@@ -22,20 +25,44 @@ export interface SearchPreview {
   snippet: TextSegment[];
 }
 
+/** The best rank of each of `matchers` in `text`; infinite where there is no match. */
+function listBestRanks(text: string, matchers: ClauseMatcher[]): number[] {
+  const ranges = findMatchRanges(text, matchers);
+  return matchers.map((_, index) => findBestRange(ranges, index)?.rank ?? Infinity);
+}
+
+/** An excerpt of the best match in `texts`; null unless it is better than `title`'s. */
+function buildMatchSnippet(
+  title: string,
+  texts: string[],
+  matchers: ClauseMatcher[],
+): TextSegment[] | null {
+  const titleRanks = listBestRanks(title, matchers);
+  if (titleRanks.every((rank) => rank <= MATCH_RANKS.prefix)) return null;
+
+  let snippet: TextSegment[] | null = null;
+  let snippetRank = Infinity;
+  for (const text of texts) {
+    const ranks = listBestRanks(text, matchers);
+    const isBetter = ranks.map((rank, index) => rank < (titleRanks[index] ?? Infinity));
+    const textRank = Math.min(...ranks.filter((_, index) => isBetter[index]));
+    if (textRank >= snippetRank) continue;
+    const betterMatchers = matchers.filter((_, index) => isBetter[index]);
+    snippet = buildExcerpt(text, betterMatchers);
+    snippetRank = textRank;
+    if (snippetRank <= MATCH_RANKS.prefix) break;
+  }
+  return snippet;
+}
+
 /** Called per rendered row, so that results that are never scrolled to cost nothing. */
 export function buildSearchPreview({ item, originalText, matchers }: SearchResult): SearchPreview {
   const { title, tags, body } = getSearchableText(item);
-  const titleClauseIndexes = findMatchRanges(title, matchers).map((range) => range.clauseIndex);
-  const remainingMatchers = matchers.filter((_, index) => !titleClauseIndexes.includes(index));
-  const matchingText =
-    remainingMatchers.length > 0 &&
-    [body, tags, originalText].find((text) => findMatchRanges(text, remainingMatchers).length > 0);
-
   return {
     title: buildExcerpt(title, matchers),
-    snippet: matchingText
-      ? buildExcerpt(matchingText, remainingMatchers)
-      : buildExcerpt(body.trim() || tags, matchers),
+    snippet:
+      buildMatchSnippet(title, [body, tags, originalText], removeStopWords(matchers)) ??
+      buildExcerpt(body.trim() || tags, matchers),
   };
 }
 

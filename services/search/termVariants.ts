@@ -66,6 +66,7 @@ const INFLECTION_RULES: [rootEnding: string, inflectedEnding: string][] = Object
   '': ['s', 'es', 'ed', 'ing', 'ings', 'er', 'ers', 'est', 'ly', 'ment', 'ments', 'ness', 'ation'],
   e: ['ed', 'ing', 'er', 'ers', 'est', 'ion', 'ions', 'ation', 'ations'],
   y: ['ies', 'ied', 'ier', 'iest', 'ily'],
+  ie: ['ying'],
   f: ['ves'],
   fe: ['ves'],
 }).flatMap(([rootEnding, endings]) =>
@@ -78,7 +79,9 @@ const IRREGULAR_FORMS = `child children, person people, tooth teeth, foot feet, 
   woman women, break broke broken, bring brought, buy bought, find found, forget forgot forgotten,
   give gave given, hide hid hidden, keep kept, leave left, lend lent, lose lost, make made, meet met,
   pay paid, ring rang, say said, sell sold, send sent, speak spoke spoken, spend spent,
-  take took taken, tell told, think thought, write wrote written`
+  take took taken, tell told, think thought, write wrote written, quiz quizzes, build built,
+  catch caught, choose chose chosen, drive drove driven, eat ate eaten, fly flew flown, run ran,
+  sleep slept, steal stole stolen, swim swam, teach taught, throw threw thrown, wear wore worn`
   .split(/,\s+/)
   .map((forms) => forms.split(' '));
 

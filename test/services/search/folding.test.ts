@@ -68,7 +68,7 @@ test('the decimal digits of every numbering system fold to ASCII', () => {
 test.each([
   ['a voicing mark', 'カギ', 'かき'],
   ['a half-width voicing mark', 'ﾊﾟﾝ', 'はん'],
-  ['small kana', 'びょういん', 'びよういん'],
+  ['small kana', 'きって', 'きつて'],
   ['a digit', '٤٤١٧', '٤٤١٨'],
   ['the order of a clock time', '٣٠ ٩', '٩:٣٠'],
 ])('%s distinguishes "%s" from "%s"', async (_, text, query) => {

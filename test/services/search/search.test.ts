@@ -38,6 +38,9 @@ describe('matching', () => {
     ['clock time', SYMBOL_TEXT, '9:30', ['9:30']],
     ['three-letter transposition', 'car keys', 'cra', ['car']],
     ['irregular verb', 'kept the receipt', 'keep', ['kept']],
+    ['irregular verb', 'ran a marathon', 'running', ['ran']],
+    ['irregular plural', 'quiz night', 'quizzes', ['quiz']],
+    ['-ying for -ie', 'tie the roses', 'tying', ['tie']],
     ['doubled consonant before -ation', 'cancel Netflix', 'cancellation', ['cancel']],
     ['joined words', 'buy tooth paste', 'toothpaste', ['tooth paste']],
     ['joined words in the singular', 'light bulbs', 'lightbulb', ['light bulbs']],
@@ -114,9 +117,23 @@ describe('matching', () => {
   });
 
   test.each([
+    ['明天去银行取钱', '去银行存钱'],
+    ['내일 은행에 가기', '은행을'],
+    ['パスポートを更新する', 'パスポートの更新'],
+  ])('"%s" is a partial match for the CJK run "%s"', async (title, query) => {
+    const app = await createTestApp();
+    for (const text of [title, '存钱 ポート']) await app.addMemory(text);
+    expect(await app.services.search.searchItems(query)).toMatchObject({
+      results: [{ item: { title } }],
+      isPartialMatch: true,
+    });
+  });
+
+  test.each([
     ['backup the laptop', 'back up'],
     ['ibuprofen 400mg', '400 mg'],
     ['pickup at 3pm', '3 pm'],
+    ['yoga at 9:30pm', '9:30 pm'],
   ])('"%s" is a full match for the split query "%s"', async (text, query) => {
     const app = await createTestApp();
     await app.addTask(text);
@@ -194,6 +211,22 @@ describe('ranking', () => {
     expect(await searchTitles(app, 'gate')).toEqual(['gate', 'note', 'gateway', 'late']);
   });
 
+  test.each([
+    ['sam', ['Sam’s birthday', 'Samsung charger']],
+    ['spare key', ['spare keys', 'spare keyboard']],
+  ])('"%s" ranks its possessive or plural above a newer, longer word', async (query, titles) => {
+    const app = await createTestApp();
+    for (const title of titles) await app.addMemory(title);
+    expect(await searchTitles(app, query)).toEqual(titles);
+  });
+
+  test('the item with a plural as its keyword is moved up for the singular', async () => {
+    const app = await createTestApp();
+    await app.addMemory('tulips');
+    for (let index = 0; index < 5; index++) await app.addMemory('tulips for grandmother');
+    expect((await searchTitles(app, 'tulip')).indexOf('tulips')).toBe(3);
+  });
+
   test('an old title match ranks first when newer body matches fill the page', async () => {
     const app = await createTestApp();
     await app.addMemory('gate', { createdAt: '2019-05-01T00:00:00.000Z' });
@@ -240,6 +273,36 @@ describe('ranking', () => {
     await app.addMemory('notes', { body: `${'filler '.repeat(500)}the locker is 42` });
     const { snippet } = await getFirstPreview(app, 'locker');
     expect(snippet.map((segment) => segment.text).join('')).toBe('…filler filler the locker is 42');
+  });
+});
+
+describe('excerpts', () => {
+  const FILLER = 'filler '.repeat(50);
+
+  test.each([
+    ['a stop word', `the day ${FILLER} locksmith`, 'the locksmith', ['locksmith']],
+    ['a correction', `late ${FILLER} gate`, 'gate', ['gate']],
+    ['a longer word', `carpet ${FILLER} car`, 'car', ['car']],
+  ])('%s earlier in the body does not hide the match', async (_, body, query, expected) => {
+    const app = await createTestApp();
+    await app.addMemory('notes', { body });
+    expect(getHighlights((await getFirstPreview(app, query)).snippet)).toEqual(expected);
+  });
+
+  test('a stop word at the start of a long capture does not hide the match', async () => {
+    const app = await createTestApp();
+    await app.addTextCapture(`a list ${FILLER} kayak`);
+    expect(getHighlights((await getFirstPreview(app, 'a kayak')).title)).toEqual(['kayak']);
+  });
+
+  test.each([
+    ['a stop word in the body', 'notes', 'the hinge', 'the gate'],
+    ['a correction in the body', 'notes', 'late', 'gate'],
+    ['a correction in the title', 'late', 'hinge', 'gate'],
+  ])('%s does not hide a matching tag', async (_, title, body, query) => {
+    const app = await createTestApp();
+    await app.addMemory(title, { body, tags: ['gate'] });
+    expect(getHighlights((await getFirstPreview(app, query)).snippet)).toEqual(['gate']);
   });
 });
 
