@@ -2,13 +2,13 @@ import { PAGE_SIZE } from '@/constants/limits';
 import { DAY_MS } from '@/constants/time';
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
+import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findPendingSettings } from '@/services/settings/pendingSettings';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
-import { yieldToEventLoop } from '@/utils/concurrency';
 
 import { PURGE_BATCH_SIZE, purgeItems } from './purge';
 import { countRowsDeletedBefore, selectTrashPage } from './trash.repository';
@@ -77,13 +77,15 @@ export function createTrashService(core: CoreServices): TrashService {
     const itemCount = await database.runRead((reader) => countRowsDeletedBefore(reader, cutoff));
     if (itemCount === 0) return;
     const batchSize = itemCount <= MAX_ATOMIC_PURGE_COUNT ? itemCount : PURGE_BATCH_SIZE;
-    let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
-    while (cursor) {
-      const page: Page<Item> = await listTrash(cursor, batchSize);
-      if (page.items.length > 0) await deleteForever(page.items.map((item) => item.id));
-      cursor = page.nextCursor;
-      if (cursor) await yieldToEventLoop();
-    }
+    await runWithManualCheckpoints(core, async (finishBatch) => {
+      let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
+      while (cursor) {
+        const page: Page<Item> = await listTrash(cursor, batchSize);
+        if (page.items.length > 0) await deleteForever(page.items.map((item) => item.id));
+        cursor = page.nextCursor;
+        if (cursor) await finishBatch();
+      }
+    });
   }
 
   function listTrash(cursor: PageCursor | null = null, pageSize = PAGE_SIZE): Promise<Page<Item>> {

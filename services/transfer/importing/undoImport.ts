@@ -1,13 +1,13 @@
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import { releaseAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
+import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { encodeItem } from '@/services/items/itemTables';
 import { PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
 import type { Item } from '@/types/items';
 import type { UndoResult } from '@/types/transfer';
-import { yieldToEventLoop } from '@/utils/concurrency';
 
 import { hashValues } from '../hashValues';
 import type { ReportProgress } from '../progress';
@@ -85,13 +85,15 @@ export async function undoImport(
   const recordCount = await database.runRead((reader) => countImportedRecords(reader, runId));
 
   const total: UndoResult = { removedCount: 0, keptCount: 0 };
-  for (let start = 0; start < recordCount; start += PURGE_BATCH_SIZE) {
-    reportProgress(start / recordCount);
-    const result = await database.runTransaction((transaction) => undoBatch(transaction, runId));
-    total.removedCount += result.removedCount;
-    total.keptCount += result.keptCount;
-    await yieldToEventLoop();
-  }
+  await runWithManualCheckpoints(core, async (finishBatch) => {
+    for (let start = 0; start < recordCount; start += PURGE_BATCH_SIZE) {
+      reportProgress(start / recordCount);
+      const result = await database.runTransaction((transaction) => undoBatch(transaction, runId));
+      total.removedCount += result.removedCount;
+      total.keptCount += result.keptCount;
+      await finishBatch();
+    }
+  });
 
   await database.runTransaction(async (transaction) => {
     await releaseAudio(transaction, IMPORT_AUDIO_HOLDER);

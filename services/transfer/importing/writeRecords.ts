@@ -1,10 +1,9 @@
 import { readZip } from '@/services/archive/zipReader';
 import type { CoreServices } from '@/services/coreServices';
-import { runCheckpoint, runWithManualCheckpoints } from '@/services/database/checkpoints';
+import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import { getPartCreatedAt } from '@/services/items/itemFactory';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { FingerprintedRecord, ImportOptions, ImportPreview } from '@/types/transfer';
-import { yieldToEventLoop } from '@/utils/concurrency';
 
 import type { ReportProgress } from '../progress';
 import { rethrowZipError } from '../reading/readImportFile';
@@ -21,9 +20,8 @@ interface WriteRequest extends ImportOptions {
 }
 
 // A capture that is saved during an import waits for at most one batch.
-const MAX_BATCH_RECORD_COUNT = 100;
+const MAX_BATCH_RECORD_COUNT = 50;
 const MAX_BATCH_TEXT_LENGTH = 25_000;
-const BATCHES_PER_CHECKPOINT = 10;
 const SHARED_ID_PREFIX_LENGTH = 8;
 
 /**
@@ -53,6 +51,7 @@ async function writeBatches(
   core: CoreServices,
   { runId, preview, parksLateTasks, reportProgress }: WriteRequest,
   audio: AudioInstaller | null,
+  finishBatch: () => Promise<void>,
 ): Promise<void> {
   const { records, fileName, missingRecordings } = preview;
   const now = core.platform.clock.getNow();
@@ -60,7 +59,6 @@ async function writeBatches(
   const run = { id: runId, fileName, startedAt, totalCount: records.length };
   const isLateTask = createLateTaskFilter(now);
   let writtenCount = 0;
-  let batchCount = 0;
   const updateProgress = (): void => reportProgress(writtenCount / records.length);
 
   for (const { entryName, audioPath } of missingRecordings) {
@@ -103,18 +101,17 @@ async function writeBatches(
       { isImport: true },
     );
     writtenCount += batch.length;
-    if (++batchCount % BATCHES_PER_CHECKPOINT === 0) await runCheckpoint(core);
-    await yieldToEventLoop();
+    await finishBatch();
   }
   updateProgress();
 }
 
 /** Stores the records of a preview. Batches that were committed before a failure stay stored. */
 export function writeRecords(core: CoreServices, request: WriteRequest): Promise<void> {
-  return runWithManualCheckpoints(core, () => {
-    if (request.preview.audioCount === 0) return writeBatches(core, request, null);
+  return runWithManualCheckpoints(core, (finishBatch) => {
+    if (request.preview.audioCount === 0) return writeBatches(core, request, null, finishBatch);
     return readZip(core.platform.files, IMPORT_SOURCE_PATH, (zip) =>
-      writeBatches(core, request, createAudioInstaller(core, zip)),
+      writeBatches(core, request, createAudioInstaller(core, zip), finishBatch),
     ).catch(rethrowZipError);
   });
 }

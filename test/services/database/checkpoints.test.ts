@@ -1,11 +1,60 @@
-import { statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { runCheckpoint, runWithManualCheckpoints } from '@/services/database/checkpoints';
+import {
+  BATCHES_PER_CHECKPOINT,
+  runCheckpoint,
+  runWithManualCheckpoints,
+} from '@/services/database/checkpoints';
+import { interceptMethods } from '@/test/support/methodInterception';
 import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
-import { createTestApp } from '@/test/support/testApp';
+import { createTestApp, type TestApp } from '@/test/support/testApp';
+
+/** Calls `onPass` after each checkpoint on a second connection. */
+function interceptCheckpoints({ platform: { databaseDriver } }: TestApp, onPass: () => unknown) {
+  const { openSecondaryConnection } = databaseDriver;
+  databaseDriver.openSecondaryConnection = async () =>
+    interceptMethods(await openSecondaryConnection(), async ({ invokeMethod, parameters }) => {
+      const result = await invokeMethod(...parameters);
+      if (String(parameters[0]).includes('wal_checkpoint')) await onPass();
+      return result;
+    });
+}
+
+test('the second connection also copies a commit that its first pass missed', async () => {
+  const app = await createTestApp();
+  interceptCheckpoints(
+    app,
+    vi.fn().mockImplementationOnce(() => app.addTextCapture('xylophone')),
+  );
+  // Skips the last pass, which runs on the main connection.
+  vi.spyOn(app.services.database, 'runAutocommit').mockResolvedValue(undefined);
+
+  await runCheckpoint(app.services);
+
+  expect(readFileSync(join(app.rootDirectory, MAIN_DATABASE_PATH)).includes('xylophone')).toBe(
+    true,
+  );
+});
+
+test('a checkpoint finishes although a commit follows every pass', async () => {
+  const app = await createTestApp();
+  interceptCheckpoints(app, () => app.addTextCapture('milk'));
+
+  await expect(runCheckpoint(app.services)).resolves.toBeUndefined();
+});
+
+test('a job of many batches is checkpointed at intervals', async () => {
+  const { services } = await createTestApp();
+  const runConcurrent = vi.spyOn(services.database, 'runConcurrent');
+
+  await runWithManualCheckpoints(services, async (finishBatch) => {
+    for (let index = 0; index < 2 * BATCHES_PER_CHECKPOINT; index++) await finishBatch();
+    expect(runConcurrent).toHaveBeenCalledTimes(2);
+  });
+});
 
 test('the log is reused after a checkpoint that a save overlapped', async () => {
   const app = await createTestApp();
