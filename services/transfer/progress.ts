@@ -6,7 +6,8 @@ export type ReportProgress = (fraction: number) => void;
 
 export class CancelledError extends Error {}
 
-const VALUES_PER_CHUNK = 250;
+// Each of a save's native round trips can wait for one chunk.
+export const CHUNK_DURATION_MS = 10;
 
 /** Maps the progress of one step to the range from `start` to `end` of the whole operation. */
 export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
@@ -37,13 +38,19 @@ export async function forEachBatch<Value>(
   }
 }
 
-/** `forEachBatch` with a callback for each value. */
-export function forEachInChunks<Value>(
+/** Like `forEachBatch`, but limits a chunk by time, because the cost of a value varies widely. */
+export async function forEachInChunks<Value>(
   values: readonly Value[],
   reportProgress: ReportProgress,
   callback: (value: Value, index: number) => void,
 ): Promise<void> {
-  return forEachBatch(values, VALUES_PER_CHUNK, reportProgress, (batch, startIndex) =>
-    batch.forEach((value, index) => callback(value, startIndex + index)),
-  );
+  let chunkEndMs = -Infinity;
+  for (const [index, value] of values.entries()) {
+    if (performance.now() >= chunkEndMs) {
+      if (index > 0) await yieldToEventLoop();
+      reportProgress(index / values.length);
+      chunkEndMs = performance.now() + CHUNK_DURATION_MS;
+    }
+    callback(value, index);
+  }
 }

@@ -49,27 +49,34 @@ export async function buildPreview(
 
   const reportQueryProgress = scaleProgress(reportProgress, READING_FRACTION, 1);
   const records: FingerprintedRecord[] = [];
+  const isLateTask = createLateTaskFilter(clock.getNow());
+  const audioEntryNames = new Set<string>();
+  const countsByType = { task: 0, memory: 0, capture: 0 };
+  let doneCount = 0;
+  let lateTaskCount = 0;
+  // Counted per batch, because passes over all records would block the JavaScript thread.
   await forEachBatch(result.records, RECORDS_PER_QUERY, reportQueryProgress, async (batch) => {
-    records.push(...(await database.runRead((reader) => selectNewRecords(reader, batch))));
+    for (const record of await database.runRead((reader) => selectNewRecords(reader, batch))) {
+      records.push(record);
+      countsByType[record.type] += 1;
+      if (record.type === 'task' && record.isDone) doneCount += 1;
+      if (isLateTask(record)) lateTaskCount += 1;
+      if (record.audioEntryName) audioEntryNames.add(record.audioEntryName);
+    }
   });
 
   const missingRecordings = await findMissingRecordings(core, result.records);
-  const audioEntryNames = new Set([
-    ...records.flatMap((record) => record.audioEntryName ?? []),
-    ...missingRecordings.map((recording) => recording.entryName),
-  ]);
-  const countsByType = { task: 0, memory: 0, capture: 0 };
-  for (const record of records) countsByType[record.type] += 1;
+  for (const { entryName } of missingRecordings) audioEntryNames.add(entryName);
   return {
     ...result,
     records,
     fileName,
     options,
     countsByType,
-    doneCount: records.filter((record) => record.type === 'task' && record.isDone).length,
+    doneCount,
     audioCount: audioEntryNames.size,
     missingRecordings,
     duplicateCount: result.records.length - records.length,
-    lateTaskCount: records.filter(createLateTaskFilter(clock.getNow())).length,
+    lateTaskCount,
   };
 }

@@ -32,7 +32,7 @@ export interface CsvTable {
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 32 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 20;
-const CHUNK_LENGTH = 256 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 
 function getColumnName(label: string): string {
   return label.toLowerCase().replace(/\([^()]*\)|[\s_\-:.?*"]/g, '');
