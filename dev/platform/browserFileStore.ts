@@ -121,6 +121,8 @@ export function createBrowserFileStore(
     },
     copyFile: async (sourcePath, destinationPath) =>
       writeBlob(destinationPath, await readBlob(sourcePath)),
+    // The browser decides when its file system writes to the disk.
+    syncFile: async () => undefined,
     deleteFile: deleteEntry,
     deleteDirectory: deleteEntry,
     computeMd5: async (filePath) => bytesToHex(md5(await readAllBytes(filePath))),

@@ -55,6 +55,8 @@ export function createDeviceFileStore(): FileStore {
       resolveFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
     copyFile: async (sourcePath, destinationPath) =>
       resolveFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
+    // expo-file-system has no fsync.
+    syncFile: (filePath) => OhAlso.syncFile(filePath),
     // expo-file-system deletes synchronously, which would block the JavaScript thread.
     deleteFile: (filePath) => OhAlso.deleteFile(filePath),
     deleteDirectory: (directoryPath) => OhAlso.deleteDirectory(directoryPath),

@@ -47,6 +47,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       rename(resolvePath(sourcePath), await prepareDestination(destinationPath)),
     copyFile: async (sourcePath, destinationPath) =>
       copyFile(resolvePath(sourcePath), await prepareDestination(destinationPath)),
+    async syncFile(filePath) {
+      const handle = await open(resolvePath(filePath), 'r+');
+      await handle.sync().finally(() => handle.close());
+    },
     deleteFile: (filePath) => rm(resolvePath(filePath), { force: true }),
     deleteDirectory: (path) => rm(resolvePath(path), { force: true, recursive: true }),
     async computeMd5(filePath) {

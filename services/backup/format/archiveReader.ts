@@ -5,7 +5,9 @@ import { getAudioEntryName } from '@/services/audio/audioFiles';
 import { migrateDatabase } from '@/services/database/migrations';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DatabaseDriver } from '@/types/database';
+import type { FileStore } from '@/types/files';
 import type { Platform } from '@/types/platform';
+import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { BackupError, type BackupErrorKind } from '../backupErrors';
 import { WORK_ARCHIVE_PATH, WORK_AUDIO_DIRECTORY, WORK_DATABASE_PATH } from '../backupPaths';
@@ -79,6 +81,7 @@ function verifyEntries(entries: EntriesByName, manifest: Manifest): void {
 }
 
 async function extractEntries(
+  files: FileStore,
   reader: ZipReader,
   reportProgress: (fraction: number) => void,
 ): Promise<UnpackedArchive> {
@@ -96,7 +99,9 @@ async function extractEntries(
       extractedBytes += byteCount;
       reportProgress(extractedBytes / manifest.contentBytes);
     });
-  await extractFile(manifest.dbFile, WORK_DATABASE_PATH);
+  await runWithPeriodicSync(files, WORK_DATABASE_PATH, () =>
+    extractFile(manifest.dbFile, WORK_DATABASE_PATH),
+  );
   for (const audioPath of manifest.audioFiles) {
     await extractFile(getAudioEntryName(audioPath), `${WORK_AUDIO_DIRECTORY}/${audioPath}`);
   }
@@ -120,7 +125,7 @@ export async function unpackArchive(
 ): Promise<UnpackedArchive> {
   try {
     const archive = await readZip(files, WORK_ARCHIVE_PATH, (reader) =>
-      extractEntries(reader, reportProgress),
+      extractEntries(files, reader, reportProgress),
     );
     await files.deleteFile(WORK_ARCHIVE_PATH);
     await verifyAndMigrateDatabase(databaseDriver);

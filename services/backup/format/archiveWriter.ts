@@ -10,6 +10,7 @@ import type { CoreServices } from '@/services/coreServices';
 import type { BackupSummary, ItemCounts } from '@/types/backup';
 import type { DatabaseDriver } from '@/types/database';
 import type { FileStore } from '@/types/files';
+import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { holdOperationAudio } from '../audioHolding';
 import { clearInstallState, countItems } from '../backup.repository';
@@ -31,11 +32,13 @@ import {
  * Deleting audio is an exclusive job, so none runs between the snapshot and the holds.
  */
 function createSnapshot(core: CoreServices): Promise<string[]> {
-  const { databaseDriver } = core.platform;
+  const { databaseDriver, files } = core.platform;
   return core.database.runConcurrent(async (connection) => {
-    // The copy inherits this. It is temporary, and syncing it would delay the fsync of a save.
+    // The copy inherits this. It is temporary, so its commit needs no fsync.
     await connection.executeScript('PRAGMA synchronous = OFF');
-    await connection.copyToFile(WORK_DATABASE_PATH);
+    await runWithPeriodicSync(files, WORK_DATABASE_PATH, () =>
+      connection.copyToFile(WORK_DATABASE_PATH),
+    );
     const audioPaths = await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, selectItemAudio);
     await holdOperationAudio(core, audioPaths);
     return audioPaths;
@@ -95,21 +98,25 @@ export async function writeArchive(
   const summary = { createdAt: now.toISOString(), deviceModel: device.model, counts };
   const reportProgress = operation.startPhase('packing');
 
+  async function addEntries(writer: ZipWriter): Promise<void> {
+    const library = await addLibraryEntries(writer, files, audioPaths, reportProgress);
+    const manifest: Manifest = {
+      app: 'OhAlso',
+      version: ARCHIVE_FORMAT_VERSION,
+      appVersion: device.appVersion,
+      ...summary,
+      dbFile: DATABASE_ENTRY_NAME,
+      audioFiles: library.audioFiles,
+      contentBytes: library.sizeBytes + new TextEncoder().encode(settingsJson).length,
+    };
+    await writer.addText(SETTINGS_ENTRY_NAME, settingsJson);
+    await writer.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest, null, 2));
+  }
+
   try {
-    await writeZip(files, WORK_ARCHIVE_PATH, now, async (writer) => {
-      const library = await addLibraryEntries(writer, files, audioPaths, reportProgress);
-      const manifest: Manifest = {
-        app: 'OhAlso',
-        version: ARCHIVE_FORMAT_VERSION,
-        appVersion: device.appVersion,
-        ...summary,
-        dbFile: DATABASE_ENTRY_NAME,
-        audioFiles: library.audioFiles,
-        contentBytes: library.sizeBytes + new TextEncoder().encode(settingsJson).length,
-      };
-      await writer.addText(SETTINGS_ENTRY_NAME, settingsJson);
-      await writer.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest, null, 2));
-    });
+    await runWithPeriodicSync(files, WORK_ARCHIVE_PATH, () =>
+      writeZip(files, WORK_ARCHIVE_PATH, now, addEntries),
+    );
   } catch (error) {
     if (error instanceof ZipError) throw new BackupError('libraryTooLarge', error.message);
     throw error;

@@ -17,6 +17,7 @@ import type { StoredBackup } from '@/types/backup';
 import type { SqlExecutor } from '@/types/database';
 import type { PickedFile } from '@/types/files';
 import type { Platform } from '@/types/platform';
+import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { clearInstallState, countItems } from '../backup.repository';
 import { BackupError } from '../backupErrors';
@@ -122,7 +123,9 @@ async function swapWithSafetyCopy(
   });
 
   try {
-    await database.runConcurrent((connection) => connection.copyToFile(copyPath));
+    await database.runConcurrent((connection) =>
+      runWithPeriodicSync(platform.files, copyPath, () => connection.copyToFile(copyPath)),
+    );
     await swapDatabase(core, settingsPatch, async (live, incoming) => {
       if (isCopyStale) await live.copyToFile(copyPath);
       // Earlier copies stay, so that trying one backup after another cannot lose the original data.
@@ -148,7 +151,9 @@ export async function restoreArchive(
   getAddedItemIds: () => string[],
 ): Promise<void> {
   const { platform, settings } = core;
-  await fetchArchive(platform, operation, source);
+  await runWithPeriodicSync(platform.files, WORK_ARCHIVE_PATH, () =>
+    fetchArchive(platform, operation, source),
+  );
   const archive = await unpackArchive(platform, operation.startPhase('verifying'));
   const { createdAt, deviceModel, counts, audioFiles } = archive.manifest;
   const ai = getAiPreview(settings.getSettings(), archive.settings);

@@ -1,5 +1,6 @@
 import type { CoreServices } from '@/services/coreServices';
 import { migrateDatabase } from '@/services/database/migrations';
+import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { BackupError } from '../backupErrors';
 import { getSafetyCopyPath, WORK_DATABASE_PATH } from '../backupPaths';
@@ -18,7 +19,9 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
   }
 
   operation.startPhase('replacing');
-  await files.copyFile(getSafetyCopyPath(safetyCopy.id), WORK_DATABASE_PATH);
+  await runWithPeriodicSync(files, WORK_DATABASE_PATH, () =>
+    files.copyFile(getSafetyCopyPath(safetyCopy.id), WORK_DATABASE_PATH),
+  );
   // The app may have been updated since the restore.
   await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, migrateDatabase);
   await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>

@@ -5,6 +5,7 @@ import { ZipError } from '@/services/archive/zipErrors';
 import type { CoreServices } from '@/services/coreServices';
 import type { ExportFormat } from '@/types/transfer';
 import { UserFacingError } from '@/utils/errors';
+import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import type { ReportProgress } from '../progress';
 import { EXPORT_DIRECTORY } from '../transferPaths';
@@ -46,7 +47,9 @@ export async function writeExportFile(
   const filePath = `${EXPORT_DIRECTORY}/ohalso-export-${date}.${extension}`;
   await files.deleteDirectory(EXPORT_DIRECTORY);
   try {
-    await writeContent(core, format, filePath, reportProgress);
+    await runWithPeriodicSync(files, filePath, () =>
+      writeContent(core, format, filePath, reportProgress),
+    );
     reportProgress(1);
     return { filePath, mimeType };
   } catch (error) {
