@@ -16,6 +16,8 @@ function openConnection(rootDirectory: string, filePath: string): SqlConnection 
 
   const databasePath = prepareAbsolutePath(filePath);
   const database = new DatabaseSync(databasePath);
+  // As in expo-sqlite's Android build. The default here writes statement journals to files.
+  database.exec('PRAGMA temp_store = MEMORY');
   const statements = new Map<string, ReturnType<typeof database.prepare>>();
 
   function getStatement(sql: string) {
