@@ -9,8 +9,8 @@ import { extractTerms } from './tokenizer';
 
 // Small enough that a capture queued behind one batch is not noticeably delayed.
 const MAX_SCANNED_ROW_COUNT = 200;
-const MAX_REINDEXED_ITEM_COUNT = 50;
-const MAX_REINDEXED_TEXT_LENGTH = 10_000;
+const MAX_REINDEXED_ITEM_COUNT = 25;
+const MAX_REINDEXED_TEXT_LENGTH = 5000;
 
 interface PendingStep {
   sequence: number;

@@ -152,7 +152,8 @@ test('reindexing completes after an interruption at each of its statements', asy
   await expectIndexToEqualNewIndex(app);
 });
 
-const BATCH_COUNTS = [0, 1, 3, 4, 6, 7, 8];
+/** Before the first batch, inside each step, and after the last batch. */
+const BATCH_COUNTS = [0, 1, 4, 8, 9, 10];
 
 async function createPartlyReindexedApp(batchCount) {
   const app = await openVersion11Database();
