@@ -2,13 +2,12 @@ import type { ZipEntry } from '@/services/archive/zipDirectory';
 import { ZipError, type ZipErrorKind } from '@/services/archive/zipErrors';
 import { readZip, type ZipReader } from '@/services/archive/zipReader';
 import { getAudioEntryName } from '@/services/audio/audioFiles';
-import { migrateDatabase } from '@/services/database/migrations';
 import type { Settings } from '@/services/settings/settings.schema';
-import type { DatabaseDriver } from '@/types/database';
 import type { FileStore } from '@/types/files';
 import type { Platform } from '@/types/platform';
 import { runWithPeriodicSync } from '@/utils/periodicSync';
 
+import { migrateWorkDatabase } from './workDatabaseMigration';
 import { BackupError, type BackupErrorKind } from '../backupErrors';
 import { WORK_ARCHIVE_PATH, WORK_AUDIO_DIRECTORY, WORK_DATABASE_PATH } from '../backupPaths';
 import { parseArchivedSettings } from './archivedSettings';
@@ -108,27 +107,28 @@ async function extractEntries(
   return { manifest, settings };
 }
 
-function verifyAndMigrateDatabase(driver: DatabaseDriver): Promise<void> {
-  return runOnDatabaseFile(driver, WORK_DATABASE_PATH, async (connection) => {
-    // First, so that no trigger or view from outside the app ever runs.
-    await verifySchema(driver, connection);
-    await migrateDatabase(connection);
-    const problem = await findContentProblem(connection);
+async function verifyAndMigrateDatabase(platform: Platform): Promise<void> {
+  const driver = platform.databaseDriver;
+  // First, so that no trigger or view from outside the app ever runs.
+  await runOnDatabaseFile(driver, WORK_DATABASE_PATH, (reader) => verifySchema(driver, reader));
+  await migrateWorkDatabase(platform, async (reader) => {
+    const problem = await findContentProblem(reader);
     if (problem) throw new BackupError('damaged', problem);
   });
 }
 
 /** Verifies all of the untrusted archive at `WORK_ARCHIVE_PATH` and extracts it beside it. */
 export async function unpackArchive(
-  { files, databaseDriver }: Platform,
+  platform: Platform,
   reportProgress: (fraction: number) => void,
 ): Promise<UnpackedArchive> {
+  const { files } = platform;
   try {
     const archive = await readZip(files, WORK_ARCHIVE_PATH, (reader) =>
       extractEntries(files, reader, reportProgress),
     );
     await files.deleteFile(WORK_ARCHIVE_PATH);
-    await verifyAndMigrateDatabase(databaseDriver);
+    await verifyAndMigrateDatabase(platform);
     return archive;
   } catch (error) {
     if (error instanceof ZipError) throw new BackupError(ERROR_KINDS[error.kind], error.message);

@@ -3,7 +3,7 @@ import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import { getSchemaVersion, MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
 import { runInTransaction } from '@/services/database/sql';
 import { ITEM_TABLES } from '@/services/items/itemTables';
-import type { DatabaseDriver, SqlExecutor } from '@/types/database';
+import type { DatabaseDriver, SqlConnection, SqlExecutor } from '@/types/database';
 
 import { BackupError } from '../backupErrors';
 import { WORK_DIRECTORY } from '../backupPaths';
@@ -26,7 +26,7 @@ export function isCorruptionError(error: unknown): boolean {
 export async function runOnDatabaseFile<Result>(
   driver: DatabaseDriver,
   filePath: string,
-  job: (connection: SqlExecutor) => Promise<Result>,
+  job: (connection: SqlConnection) => Promise<Result>,
 ): Promise<Result> {
   const connection = await driver.openDatabaseFile(filePath);
   try {

@@ -1,18 +1,17 @@
 import type { CoreServices } from '@/services/coreServices';
-import { migrateDatabase } from '@/services/database/migrations';
 import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { BackupError } from '../backupErrors';
 import { getSafetyCopyPath, WORK_DATABASE_PATH } from '../backupPaths';
 import { swapDatabase } from './databaseSwap';
-import { runOnDatabaseFile } from '../format/databaseChecks';
+import { migrateWorkDatabase } from '../format/workDatabaseMigration';
 import type { Operation } from '../operationRunner';
 import { copyItems } from './rowCopying';
 import { selectItemIdsAddedSinceRestore, selectSafetyCopies } from './safetyCopy.repository';
 
 /** Undoes the latest restore, and keeps the items that were created or reworded since. */
 export async function restoreSafetyCopy(core: CoreServices, operation: Operation): Promise<void> {
-  const { databaseDriver, files, generateId } = core.platform;
+  const { files, generateId } = core.platform;
   const [safetyCopy] = await core.database.runRead(selectSafetyCopies);
   if (!safetyCopy || !(await files.getFileInfo(getSafetyCopyPath(safetyCopy.id)))) {
     throw new BackupError('noSafetyCopy', 'No safety copy exists');
@@ -23,7 +22,7 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
     files.copyFile(getSafetyCopyPath(safetyCopy.id), WORK_DATABASE_PATH),
   );
   // The app may have been updated since the restore.
-  await runOnDatabaseFile(databaseDriver, WORK_DATABASE_PATH, migrateDatabase);
+  await migrateWorkDatabase(core.platform);
   await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>
     copyItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId),
   );

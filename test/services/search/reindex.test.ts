@@ -21,6 +21,9 @@ import { queryRows, searchTitles, searchTrashTitles } from './support';
 /** Written by release 1.2.0, with that release's tokenizer. It spans several batches. */
 const ARCHIVE_PATH = join(__dirname, '../../fixtures/backup-schema-11.zip');
 
+/** The same in the old and the new folding of the only word of the item with id `secret`. */
+const SECRET_LETTERS = 'دمخف';
+
 /** The first start after the upgrade, before any worker has run. */
 function openVersion11Database() {
   return createTestApp({
@@ -110,6 +113,17 @@ test('a restored version 11 backup is reindexed without a restart', async () => 
   await expect.poll(() => searchTitles(app, 'こーひー')).toEqual(['コーヒーを買う']);
 });
 
+test('no file holds the words of an item purged from a restored version 11 backup', async () => {
+  const app = await createTestApp();
+  await restoreFile(app, ARCHIVE_PATH);
+  expect(listFilesContaining(app, SECRET_LETTERS)).toContain(MAIN_DATABASE_PATH);
+
+  await purgeItem(app, 'secret');
+  await app.services.processPendingWork();
+
+  expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
+});
+
 test('a change event follows the last batch', async () => {
   const app = await openVersion11Database();
   let titles;
@@ -181,17 +195,15 @@ test.each(BATCH_COUNTS)(
 test.each(BATCH_COUNTS)(
   'no file holds the words of an item that is purged after %i batches',
   async (batchCount) => {
-    // The same in the old and the new folding of the item's only word.
-    const secretLetters = 'دمخف';
     const app = await createPartlyReindexedApp(batchCount);
     // Release 1.2.0 wrote snapshots, unlike its live database, without `secure_delete`.
     await app.services.database.runExclusive((connection) => connection.executeScript('VACUUM'));
-    expect(listFilesContaining(app, secretLetters)).not.toEqual([]);
+    expect(listFilesContaining(app, SECRET_LETTERS)).not.toEqual([]);
 
     await purgeItem(app, 'secret');
     await app.services.processPendingWork();
 
-    expect(listFilesContaining(app, secretLetters)).toEqual([]);
+    expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
   },
 );
 
