@@ -32,6 +32,8 @@ export interface FileStore {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Writes the file's cached content to the disk. The file may be open for writing. */
   syncFile(filePath: string): Promise<void>;
+  /** Makes the moves into an existing directory durable. */
+  syncDirectory(directoryPath: string): Promise<void>;
   /** No-op when the file does not exist. */
   deleteFile(filePath: string): Promise<void>;
   /** Recursive. No-op when the directory does not exist. */

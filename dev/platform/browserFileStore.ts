@@ -123,6 +123,7 @@ export function createBrowserFileStore(
       writeBlob(destinationPath, await readBlob(sourcePath)),
     // The browser decides when its file system writes to the disk.
     syncFile: async () => undefined,
+    syncDirectory: async () => undefined,
     deleteFile: deleteEntry,
     deleteDirectory: deleteEntry,
     computeMd5: async (filePath) => bytesToHex(md5(await readAllBytes(filePath))),

@@ -57,6 +57,7 @@ export function createDeviceFileStore(): FileStore {
       resolveFile(sourcePath).copy(prepareDestination(destinationPath), { overwrite: true }),
     // expo-file-system has no fsync.
     syncFile: (filePath) => OhAlso.syncFile(filePath),
+    syncDirectory: (directoryPath) => OhAlso.syncDirectory(directoryPath),
     // expo-file-system deletes synchronously, which would block the JavaScript thread.
     deleteFile: (filePath) => OhAlso.deleteFile(filePath),
     deleteDirectory: (directoryPath) => OhAlso.deleteDirectory(directoryPath),

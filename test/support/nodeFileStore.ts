@@ -14,6 +14,11 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     return resolvePath(path);
   }
 
+  async function syncPath(path: string) {
+    const handle = await open(resolvePath(path), 'r');
+    await handle.sync().finally(() => handle.close());
+  }
+
   return {
     async listFileNames(directoryPath) {
       if (!existsSync(resolvePath(directoryPath))) return [];
@@ -47,10 +52,8 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       rename(resolvePath(sourcePath), await prepareDestination(destinationPath)),
     copyFile: async (sourcePath, destinationPath) =>
       copyFile(resolvePath(sourcePath), await prepareDestination(destinationPath)),
-    async syncFile(filePath) {
-      const handle = await open(resolvePath(filePath), 'r+');
-      await handle.sync().finally(() => handle.close());
-    },
+    syncFile: syncPath,
+    syncDirectory: syncPath,
     deleteFile: (filePath) => rm(resolvePath(filePath), { force: true }),
     deleteDirectory: (path) => rm(resolvePath(path), { force: true, recursive: true }),
     async computeMd5(filePath) {

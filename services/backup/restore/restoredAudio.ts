@@ -1,3 +1,4 @@
+import { AUDIO_DIRECTORY } from '@/constants/storage';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database';
@@ -5,9 +6,13 @@ import { selectItems } from '@/services/items/itemRead.repository';
 import { ITEM_TYPES } from '@/services/items/itemTables';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import type { Platform } from '@/types/platform';
+import { splitIntoBatches } from '@/utils/batches';
 
 import { holdOperationAudio } from '../audioHolding';
 import { WORK_AUDIO_DIRECTORY } from '../backupPaths';
+
+/** Concurrent fsync calls share one commit of the file system's journal. */
+const CONCURRENT_SYNC_COUNT = 16;
 
 /** Maps a name in the archive to the name under which that recording is installed. */
 export type InstalledNames = Map<string, string>;
@@ -23,13 +28,20 @@ async function chooseInstalledName({ files, generateId }: Platform, name: string
   return archivedMd5 === localMd5 ? name : name.replace(/^[^.]+/, generateId());
 }
 
+async function syncExtractedAudio({ files }: Platform, names: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(names, CONCURRENT_SYNC_COUNT)) {
+    await Promise.all(batch.map((name) => files.syncFile(`${WORK_AUDIO_DIRECTORY}/${name}`)));
+  }
+}
+
 /**
- * Adds the extracted recordings to the audio directory without touching any file that is there.
+ * Durably adds the extracted recordings to the audio directory without touching any file there.
  * The live database holds each one first, so after a kill it is deleted and not adopted.
  */
 export async function installAudio(core: CoreServices, names: string[]): Promise<InstalledNames> {
   const { platform } = core;
   await holdOperationAudio(core, names);
+  await syncExtractedAudio(platform, names);
   const installedNames: InstalledNames = new Map();
   for (const name of new Set(names)) {
     const installedName = await chooseInstalledName(platform, name);
@@ -40,6 +52,7 @@ export async function installAudio(core: CoreServices, names: string[]): Promise
     }
     installedNames.set(name, installedName);
   }
+  if (names.length > 0) await platform.files.syncDirectory(AUDIO_DIRECTORY);
   return installedNames;
 }
 

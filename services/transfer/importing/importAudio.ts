@@ -1,3 +1,4 @@
+import { AUDIO_DIRECTORY } from '@/constants/storage';
 import type { ZipReader } from '@/services/archive/zipReader';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
 import { holdAudio, releaseAudio } from '@/services/audio/audioHolds.repository';
@@ -31,7 +32,9 @@ export function createAudioInstaller(
       if (!entry) throw new Error(`The zip has no entry for audioPath ${audioPath}`);
       if (stagedPaths.has(audioPath)) return;
       if (await files.getFileInfo(getAudioFilePath(audioPath))) return;
-      await zip.extractEntry(entry, `${IMPORT_AUDIO_DIRECTORY}/${audioPath}`, onChunk);
+      const stagedFilePath = `${IMPORT_AUDIO_DIRECTORY}/${audioPath}`;
+      await zip.extractEntry(entry, stagedFilePath, onChunk);
+      await files.syncFile(stagedFilePath);
       stagedPaths.add(audioPath);
     },
     async holdStagedAudio() {
@@ -45,6 +48,7 @@ export function createAudioInstaller(
       for (const audioPath of stagedPaths) {
         await files.moveFile(`${IMPORT_AUDIO_DIRECTORY}/${audioPath}`, getAudioFilePath(audioPath));
       }
+      if (stagedPaths.size > 0) await files.syncDirectory(AUDIO_DIRECTORY);
       stagedPaths.clear();
       await releaseAudio(transaction, IMPORT_AUDIO_HOLDER);
     },

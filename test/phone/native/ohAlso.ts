@@ -21,6 +21,7 @@ export function publishOutboxEntry(fields: Partial<OutboxEntry>) {
 
 export const ohAlsoModule = createNativeModule({
   syncFile: async (_path) => {},
+  syncDirectory: async (_path) => {},
   deleteFile: (path) => rm(join(filesDirectory, path), { force: true }),
   deleteDirectory: (path) => rm(join(filesDirectory, path), { recursive: true, force: true }),
   recoverCaptures: async () => {},
