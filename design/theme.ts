@@ -19,15 +19,15 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Returns a hook for the styles of the current theme. `buildStyles` runs once per theme. */
+/** Returns a hook for the styles of the current theme. They are built on import, and not on a tap. */
 export function defineStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): () => Styles {
-  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
-  function getStyles({ scheme, colors }: Theme): Styles {
-    return (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(colors)));
-  }
+  const stylesByScheme: Record<ColorScheme, Styles> = {
+    light: StyleSheet.create(buildStyles(THEMES.light.colors)),
+    dark: StyleSheet.create(buildStyles(THEMES.dark.colors)),
+  };
   return function useStyles() {
-    return getStyles(useTheme());
+    return stylesByScheme[useTheme().scheme];
   };
 }
