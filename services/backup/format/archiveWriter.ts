@@ -7,6 +7,7 @@ import {
 import { getAudioEntryName, getAudioFilePath } from '@/services/audio/audioFiles';
 import { selectItemAudio } from '@/services/audio/audioHolds.repository';
 import type { CoreServices } from '@/services/coreServices';
+import { erasePurgedTerms } from '@/services/search/copyCleanup';
 import type { BackupSummary, ItemCounts } from '@/types/backup';
 import type { DatabaseDriver } from '@/types/database';
 import type { FileStore } from '@/types/files';
@@ -51,6 +52,7 @@ function prepareSnapshot(driver: DatabaseDriver): Promise<ItemCounts> {
     // An archive that a restore would refuse must not replace a valid one.
     const problem = await findContentProblem(snapshot);
     if (problem) throw new BackupError('libraryDamaged', problem);
+    await erasePurgedTerms(snapshot);
     return countItems(snapshot);
   });
 }

@@ -1,5 +1,7 @@
-import { copyFileSync, readdirSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { unzipSync } from 'fflate';
 
 import type { OperationPhase } from '@/services/backup/operationRunner';
 import {
@@ -37,6 +39,10 @@ export async function saveArchive(app: TestApp) {
   const { filePath } = app.platform.sharing.sharedFiles.at(-1)!;
   copyFileSync(join(app.rootDirectory, filePath), archivePath);
   return archivePath;
+}
+
+export function readArchivedDatabase(archivePath: string) {
+  return Buffer.from(unzipSync(readFileSync(archivePath))['ohalso.db']);
 }
 
 export function restoreFile(app: TestApp, archivePath: string, options?: ConfirmOptions) {

@@ -1,7 +1,6 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { selectItems } from '@/services/items/itemRead.repository';
@@ -9,7 +8,7 @@ import { ITEM_TYPES } from '@/services/items/itemTables';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import { runReindexBatch } from '@/services/search/reindex.repository';
 import { INDEX_TABLES } from '@/services/search/search.repository';
-import { restoreFile } from '@/test/services/backup/support';
+import { readArchivedDatabase, restoreFile, saveArchive } from '@/test/services/backup/support';
 import { listFilesContaining, purgeItem } from '@/test/support/appActions';
 import { readLibrary } from '@/test/support/libraryState';
 import { interceptMethods } from '@/test/support/methodInterception';
@@ -30,7 +29,7 @@ function openVersion11Database() {
     configurePlatform(_, rootDirectory) {
       const databasePath = join(rootDirectory, MAIN_DATABASE_PATH);
       mkdirSync(dirname(databasePath), { recursive: true });
-      writeFileSync(databasePath, unzipSync(readFileSync(ARCHIVE_PATH))['ohalso.db']);
+      writeFileSync(databasePath, readArchivedDatabase(ARCHIVE_PATH));
     },
   });
 }
@@ -122,6 +121,13 @@ test('no file holds the words of an item purged from a restored version 11 backu
   await app.services.processPendingWork();
 
   expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
+});
+
+test('a backup made before the reindex holds no word of a purged item', async () => {
+  const app = await openVersion11Database();
+  await purgeItem(app, 'secret');
+
+  expect(readArchivedDatabase(await saveArchive(app)).includes(SECRET_LETTERS)).toBe(false);
 });
 
 test('a change event follows the last batch', async () => {

@@ -1,0 +1,16 @@
+import { runInTransaction } from '@/services/database/sql';
+import type { SqlExecutor } from '@/types/database';
+
+import { findLatestRequestId } from './compaction.repository';
+import { runReindexBatch } from './reindex.repository';
+import { mergeIndexSegments } from './searchIndex.repository';
+
+/** Does the search workers' pending work on a database copy, so that it holds no purged word. */
+export async function erasePurgedTerms(copy: SqlExecutor): Promise<void> {
+  let hasReindexed = true;
+  while (hasReindexed) hasReindexed = await runInTransaction(copy, () => runReindexBatch(copy));
+
+  if ((await findLatestRequestId(copy)) === null) return;
+  let hasMerged = await mergeIndexSegments(copy, true);
+  while (hasMerged) hasMerged = await mergeIndexSegments(copy, false);
+}
