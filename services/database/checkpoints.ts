@@ -4,7 +4,8 @@ import { yieldToEventLoop } from '@/utils/concurrency';
 
 const DEFAULT_AUTOCHECKPOINT_PAGE_COUNT = 1000;
 const MAX_CHECKPOINT_PASS_COUNT = 5;
-export const BATCHES_PER_CHECKPOINT = 20;
+/** Keeps the log of a purge near 5 MB, because users purge when the disk is nearly full. */
+export const DEFAULT_BATCHES_PER_CHECKPOINT = 4;
 
 type CheckpointServices = Pick<CoreServices, 'database' | 'crashLog'>;
 
@@ -41,11 +42,12 @@ export async function runCheckpoint({ database, crashLog }: CheckpointServices):
 /**
  * Runs a `job` that writes many pages without SQLite's automatic checkpoints, which would lengthen
  * the commits that a save waits for. A `job` of many transactions awaits `finishBatch` after each,
- * which checkpoints at intervals and lets input and rendering run.
+ * which checkpoints every `batchesPerCheckpoint` calls and lets input and rendering run.
  */
 export async function runWithManualCheckpoints(
   services: CheckpointServices,
   job: (finishBatch: () => Promise<void>) => Promise<void>,
+  batchesPerCheckpoint = DEFAULT_BATCHES_PER_CHECKPOINT,
 ): Promise<void> {
   const setAutocheckpoint = (pageCount: number): Promise<void> =>
     services.database.runAutocommit((connection) =>
@@ -54,7 +56,7 @@ export async function runWithManualCheckpoints(
 
   let batchCount = 0;
   async function finishBatch(): Promise<void> {
-    if (++batchCount % BATCHES_PER_CHECKPOINT === 0) await runCheckpoint(services);
+    if (++batchCount % batchesPerCheckpoint === 0) await runCheckpoint(services);
     await yieldToEventLoop();
   }
 

@@ -22,6 +22,7 @@ interface WriteRequest extends ImportOptions {
 // A capture that is saved during an import waits for at most one batch.
 const MAX_BATCH_RECORD_COUNT = 50;
 const MAX_BATCH_TEXT_LENGTH = 25_000;
+const BATCHES_PER_CHECKPOINT = 20;
 const SHARED_ID_PREFIX_LENGTH = 8;
 
 /**
@@ -108,10 +109,11 @@ async function writeBatches(
 
 /** Stores the records of a preview. Batches that were committed before a failure stay stored. */
 export function writeRecords(core: CoreServices, request: WriteRequest): Promise<void> {
-  return runWithManualCheckpoints(core, (finishBatch) => {
+  function writeWithAudio(finishBatch: () => Promise<void>): Promise<void> {
     if (request.preview.audioCount === 0) return writeBatches(core, request, null, finishBatch);
     return readZip(core.platform.files, IMPORT_SOURCE_PATH, (zip) =>
       writeBatches(core, request, createAudioInstaller(core, zip), finishBatch),
     ).catch(rethrowZipError);
-  });
+  }
+  return runWithManualCheckpoints(core, writeWithAudio, BATCHES_PER_CHECKPOINT);
 }

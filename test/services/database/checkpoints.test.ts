@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
 import {
-  BATCHES_PER_CHECKPOINT,
+  DEFAULT_BATCHES_PER_CHECKPOINT,
   runCheckpoint,
   runWithManualCheckpoints,
 } from '@/services/database/checkpoints';
@@ -51,7 +51,7 @@ test('a job of many batches is checkpointed at intervals', async () => {
   const runConcurrent = vi.spyOn(services.database, 'runConcurrent');
 
   await runWithManualCheckpoints(services, async (finishBatch) => {
-    for (let index = 0; index < 2 * BATCHES_PER_CHECKPOINT; index++) await finishBatch();
+    for (let index = 0; index < 2 * DEFAULT_BATCHES_PER_CHECKPOINT; index++) await finishBatch();
     expect(runConcurrent).toHaveBeenCalledTimes(2);
   });
 });
