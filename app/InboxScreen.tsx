@@ -7,6 +7,7 @@ import { InboxRow } from '@/components/inbox/InboxRow';
 import { ParkedRow } from '@/components/parking/ParkedRow';
 import { EmptyState, PagedListView, type SelectionAction, SelectionBar } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
+import { useCaptureState } from '@/contexts/CaptureContext';
 import { matchItemTypes } from '@/contexts/databaseQueries';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
@@ -31,7 +32,12 @@ export function InboxScreen(): ReactNode {
   );
   const reminderTimes = useCaptureReminders(list.items.length > 0);
   const selection = useSelection(list.items);
+  const activeAudioPath = useCaptureState((state) => state.activePlayer?.audioPath);
   const [menuCapture, setMenuCapture] = useState<Capture | null>(null);
+  // Part of the data, because FlashList rereads item types only when that changes or it scrolls.
+  const rows = list.items.map((capture) =>
+    capture.audioPath === activeAudioPath ? { ...capture, hasActivePlayer: true } : capture,
+  );
 
   const selectionActions: SelectionAction[] = [
     { label: 'Accept suggestions', icon: 'checkmark-done', onPress: actions.acceptSelection },
@@ -74,8 +80,10 @@ export function InboxScreen(): ReactNode {
   return (
     <>
       <PagedListView
-        list={list}
+        list={{ ...list, items: rows }}
         keyExtractor={(capture) => capture.id}
+        // A type of its own keeps the playing row from being recycled, which would stop it.
+        getItemType={(capture) => ('hasActivePlayer' in capture ? 'playing' : 'default')}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         ListHeaderComponent={header}
         emptyState={emptyState}

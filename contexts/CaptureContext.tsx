@@ -3,18 +3,23 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useRequiredContext } from './useRequiredContext';
 
+interface ActivePlayer {
+  id: string;
+  audioPath: string;
+}
+
 interface CaptureUiState {
   isCaptureSheetOpen: boolean;
   isExplainerOpen: boolean;
   /** The only `AudioPlayer` that holds a native player. */
-  activePlayerId: string | null;
+  activePlayer: ActivePlayer | null;
   playbackRate: number;
 }
 
 interface CaptureSetters {
   setCaptureSheetOpen(isOpen: boolean): void;
   setExplainerOpen(isOpen: boolean): void;
-  setActivePlayerId(playerId: string | null): void;
+  setActivePlayer(player: ActivePlayer | null): void;
   setPlaybackRate(playbackRate: number): void;
 }
 
@@ -24,11 +29,11 @@ function createCaptureStore(): CaptureStore {
   return createStore<CaptureUiState & CaptureSetters>((set) => ({
     isCaptureSheetOpen: false,
     isExplainerOpen: false,
-    activePlayerId: null,
+    activePlayer: null,
     playbackRate: 1,
     setCaptureSheetOpen: (isCaptureSheetOpen) => set({ isCaptureSheetOpen }),
     setExplainerOpen: (isExplainerOpen) => set({ isExplainerOpen }),
-    setActivePlayerId: (activePlayerId) => set({ activePlayerId }),
+    setActivePlayer: (activePlayer) => set({ activePlayer }),
     setPlaybackRate: (playbackRate) => set({ playbackRate }),
   }));
 }

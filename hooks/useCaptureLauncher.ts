@@ -16,14 +16,14 @@ interface CaptureLauncher {
 export function useCaptureLauncher(): CaptureLauncher {
   const { recording } = useServices();
   const runAction = useRunAction();
-  const { setCaptureSheetOpen, setExplainerOpen, setActivePlayerId } = useCaptureSetters();
+  const { setCaptureSheetOpen, setExplainerOpen, setActivePlayer } = useCaptureSetters();
 
   return {
     openCaptureSheet: () => setCaptureSheetOpen(true),
     openMicrophoneExplainer: () => setExplainerOpen(true),
     startRecording: () =>
       runAction(async () => {
-        setActivePlayerId(null);
+        setActivePlayer(null);
         if ((await recording.startRecording()) === 'permissionDenied') setExplainerOpen(true);
       }),
   };

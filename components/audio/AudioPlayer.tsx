@@ -27,8 +27,8 @@ function PlayerControls({ audioPath, durationSec, levels }: AudioPlayerProps): R
   const { files } = useServices().platform;
   const showToast = useToast();
   const playerId = useId();
-  const isActive = useCaptureState((state) => state.activePlayerId === playerId);
-  const { setActivePlayerId, setPlaybackRate } = useCaptureSetters();
+  const isActive = useCaptureState((state) => state.activePlayer?.id === playerId);
+  const { setActivePlayer, setPlaybackRate } = useCaptureSetters();
   const playbackRate = useCaptureState((state) => state.playbackRate);
   const [uri, setUri] = useState<string | null>(null);
   const [isPaused, setIsPaused] = useState(true);
@@ -46,19 +46,19 @@ function PlayerControls({ audioPath, durationSec, levels }: AudioPlayerProps): R
   }
 
   function handleError(): void {
-    setActivePlayerId(null);
+    setActivePlayer(null);
     showToast({ message: "Couldn't play this recording.", isError: true });
   }
 
   function startPlayback(): void {
     if (!uri) files.getFileUri(getAudioFilePath(audioPath)).then(setUri, handleError);
     if (!isActive) seekTo(positionSec);
-    setActivePlayerId(playerId);
+    setActivePlayer({ id: playerId, audioPath });
     setIsPaused(false);
   }
 
   function handleEnd(): void {
-    setActivePlayerId(null);
+    setActivePlayer(null);
     setPositionSec(0);
   }
 

@@ -17,6 +17,7 @@ import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
 import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
+import { useSettledRowItem } from '@/hooks/useSettledRowItem';
 import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
 import type { Capture } from '@/types/items';
 import { getItemTitle } from '@/utils/items';
@@ -45,7 +46,8 @@ export function InboxRow({
   const now = useNow();
   const { aiEnabled } = useSettings();
   const sortWithAi = useSortWithAi();
-  const analysis = useRowAnalysis(capture);
+  const settledCapture = useSettledRowItem(capture);
+  const analysis = useRowAnalysis(capture, settledCapture);
   const { duplicate, suggestions } = analysis;
   const isSelecting = selectionProps.isSelected !== undefined;
   // Stable handlers, so that recycling the row for another capture does not render its buttons.
@@ -75,18 +77,20 @@ export function InboxRow({
     onlySuggestion && formatRepeatAndTags(onlySuggestion, formatter),
   ]);
 
-  // The analysis decides the positions of the controls, so they wait for it. A row that a fast
-  // scroll passes never gets one, and renders only the skeleton.
-  const skeleton = (
-    <>
-      {capture.audioPath !== null && <AudioPlayerSkeleton />}
-      <InboxRowActionsSkeleton />
-    </>
-  );
-  const controls = (
+  const isSettled = settledCapture?.id === capture.id;
+  const recording = isSettled ? (
     <>
       <CaptureAudio capture={capture} />
-      {capture.kind === 'voice' && <TranscriptionBadge captureId={capture.id} />}
+      <TranscriptionBadge captureId={capture.id} />
+    </>
+  ) : (
+    <AudioPlayerSkeleton />
+  );
+  // The buttons wait for the analysis, which decides their positions, so none moves under a finger.
+  const actions = analysis.isLoading ? (
+    <InboxRowActionsSkeleton />
+  ) : (
+    <>
       <SortStatusBadge capture={capture} status={analysis.sortStatus} />
       <InboxRowActions capture={capture} analysis={analysis} isDisabled={isSelecting} />
     </>
@@ -125,7 +129,12 @@ export function InboxRow({
           />
         </>
       }
-      footer={analysis.isLoading ? skeleton : controls}
+      footer={
+        <>
+          {capture.audioPath !== null && recording}
+          {actions}
+        </>
+      }
       {...selectionProps}
     />
   );

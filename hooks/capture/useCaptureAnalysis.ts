@@ -3,7 +3,6 @@ import { useDeferredValue, useEffect } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSettings } from '@/hooks/useSettings';
-import { useSettledRowItem } from '@/hooks/useSettledRowItem';
 import type { DuplicateMatch } from '@/services/duplicates/duplicate.service';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { Capture, Item, ItemChange } from '@/types/items';
@@ -80,9 +79,8 @@ export function useCaptureAnalysis(
   return analysis;
 }
 
-/** For a list row. Rendering goes first, and nothing is read for a row that a fast scroll passes. */
-export function useRowAnalysis(capture: Capture): CaptureAnalysis {
-  const settledCapture = useSettledRowItem(capture);
+/** For a list row. Rendering goes first, and only the result of `useSettledRowItem` is read. */
+export function useRowAnalysis(capture: Capture, settledCapture: Capture | null): CaptureAnalysis {
   const analysis = useCaptureAnalysis(settledCapture ?? capture, {
     isEnabled: settledCapture !== null,
     isLowPriority: true,

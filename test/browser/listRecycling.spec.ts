@@ -57,6 +57,22 @@ test('a recycled row does not keep the playback of its previous recording', asyn
   await expect(olderRows.locator('[role=slider]:not([aria-valuenow="0"])')).toHaveCount(0);
 });
 
+test('a recording keeps playing while its row is scrolled out of view', async ({
+  app,
+  page,
+  phone,
+}) => {
+  for (let index = 0; index < ROW_COUNT; index++) await app.addTextCapture(`note ${index}`);
+  await app.addVoiceCapture(60_000);
+  const voiceRow = getInboxRow(phone, /^Voice note/);
+  await getButton(voiceRow, 'Play').click();
+  await expect(getButton(voiceRow, 'Pause')).toBeVisible();
+
+  await scrollToRow(page, phone, getInboxRow(phone, 'note 0'));
+
+  await expect(getButton(voiceRow, 'Pause')).toBeAttached();
+});
+
 test("a recording's row keeps its height when its controls replace the skeleton", async ({
   app,
   page,
