@@ -7,6 +7,7 @@ import { countDoneSteps } from '@/services/tasks/taskSteps';
 import type { Task } from '@/types/items';
 import { formatTagList } from '@/utils/tagList';
 
+const MAX_LINES_PER_LABEL = 2;
 const NO_BREAK_SPACE = '\u00a0';
 const LABEL_GAP = ' '.repeat(4);
 
@@ -65,6 +66,7 @@ export function TaskSummary({ task }: { task: Task }): ReactNode {
     <StyledText
       variant="caption"
       color="textSecondary"
+      numberOfLines={labels.length * MAX_LINES_PER_LABEL}
       aria-label={labels.map((label) => label.text).join(', ')}
     >
       {labels.map(renderLabel)}

@@ -44,6 +44,15 @@ test("a row's accessible name has the task's details without their icons", async
   );
 });
 
+test('more tags than fit on two lines do not make a row taller', async ({ app, phone }) => {
+  const tags = Array.from({ length: 20 }, (_, index) => `household${index}`);
+  await app.addTask('Ten tags', { tags: tags.slice(0, 10) });
+  await app.addTask('Twenty tags', { tags });
+
+  const getRowHeight = async (title) => (await getItemButton(phone, title).boundingBox()).height;
+  expect(await getRowHeight('Twenty tags')).toBe(await getRowHeight('Ten tags'));
+});
+
 test('sections roll over as a due time and midnight pass', async ({ app, phone }) => {
   await app.addTask('Call the vet', { dueAt: '2027-01-08T11:00:00.000Z' });
   await app.addTask('Water plants', { dueAt: '2027-01-09' });
