@@ -22,9 +22,7 @@ export function useTranscriptionCounts(isEnabled: boolean): TranscriptionCounts 
   const { data, refetch } = useDatabaseQuery(
     ['transcriptionCounts'],
     transcription.countRecordings,
-    {
-      isEnabled,
-    },
+    { isEnabled, isLowPriority: true },
   );
 
   // A failed attempt changes the counts without a commit.

@@ -11,7 +11,10 @@ import { useUiState } from '@/contexts/UiContext';
 
 import { useStyles } from './HomePrompts.styles';
 
-/** Every prompt that Home can show. `useHomePromptSlot` lets at most one of them render. */
+/**
+ * Every prompt that Home can show. `useHomePromptSlot` lets at most one of them render. They mount
+ * before the lists, so their queries must be low priority.
+ */
 export function HomePrompts(): ReactNode {
   const styles = useStyles();
   const hasPrompt = useUiState((state) => state.homePromptRequests.length > 0);

@@ -19,6 +19,7 @@ export function FreshStartPrompt(): ReactNode {
     ['freshStartOffer', today, freshStartDismissedAt],
     parking.shouldOfferFreshStart,
     {
+      isLowPriority: true,
       // A capture from today is not stale, so a save does not repeat the check.
       isAffectedBy: ({ previous, current }) =>
         previous !== null || current?.type !== 'capture' || getDayOffset(current.createdAt) < 0,

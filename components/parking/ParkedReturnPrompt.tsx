@@ -25,7 +25,7 @@ export function ParkedReturnPrompt(): ReactNode {
   const { data: items = [] } = useDatabaseQuery(
     ['parkedReturns', today],
     parking.loadReturningItems,
-    { isAffectedBy: isParkedItemChange },
+    { isLowPriority: true, isAffectedBy: isParkedItemChange },
   );
   const [item] = items;
   const isVisible = useHomePromptSlot('catchUp', item !== undefined && dismissedOn !== today);

@@ -25,7 +25,11 @@ export function BlockedRemindersPrompt(): ReactNode {
   const { data: title } = useDatabaseQuery(
     ['blockedReminder', useToday(), reminderWarningDismissedAt, remindUnsorted],
     blockedReminders.findTitleToWarnAbout,
-    { isEnabled: problem !== undefined, isAffectedBy: matchItemTypes('capture', 'task') },
+    {
+      isEnabled: problem !== undefined,
+      isLowPriority: true,
+      isAffectedBy: matchItemTypes('capture', 'task'),
+    },
   );
   const isVisible = useHomePromptSlot('warning', Boolean(problem && title));
   if (!isVisible || !problem || !title) return null;

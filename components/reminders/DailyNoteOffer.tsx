@@ -24,7 +24,7 @@ export function DailyNoteOffer(): ReactNode {
   const { data: isUseful = false } = useDatabaseQuery(
     ['isDailyNoteUseful', useToday()],
     reminders.isDailyNoteUseful,
-    { isEnabled: canOffer },
+    { isEnabled: canOffer, isLowPriority: true },
   );
   const isVisible = useHomePromptSlot('offer', canOffer && isUseful);
   if (!isVisible) return null;
