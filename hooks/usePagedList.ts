@@ -34,7 +34,7 @@ function shareRowsById(previousData: unknown, data: unknown): unknown {
 export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   queryKey: QueryKey,
   readPage: (cursor: NoInfer<Cursor> | null) => Promise<Page<Row, Cursor>>,
-  isAffectedBy?: ChangeFilter,
+  isAffectedBy?: ChangeFilter<LoadedPages>,
 ): PagedList<Row> {
   const { data, status, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { MINUTE_MS } from '@/constants/time';
+import { isInSection } from '@/services/tasks/taskSections';
 import { readAllPages } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 
@@ -11,7 +12,8 @@ async function listTitles(app, section, pageSize = 40) {
   return tasks.map((task) => task.title);
 }
 
-test.each([
+const SECTIONS = ['overdue', 'today', 'upcoming', 'noDate', 'done'];
+const SECTION_EXAMPLES = [
   ['overdue', { dueAt: '2027-01-07' }],
   ['overdue', { dueAt: '2027-01-08T09:59:00.000Z' }],
   ['today', { dueAt: '2027-01-08' }],
@@ -20,7 +22,9 @@ test.each([
   ['upcoming', { dueAt: '2027-01-09T00:00:00.000Z' }],
   ['noDate', {}],
   ['done', { dueAt: '2027-01-07', doneAt: '2027-01-07T12:00:00.000Z' }],
-])('only the %s section holds a task with %o', async (section, fields) => {
+];
+
+test.each(SECTION_EXAMPLES)('only the %s section holds a task with %o', async (section, fields) => {
   const app = await createTestApp();
   await app.addTask('task', fields);
 
@@ -40,6 +44,21 @@ test.each(['deletedAt', 'parkedAt'])('no section holds a task with %s', async (f
   await app.addTask('task', { dueAt: '2027-01-01', [field]: '2027-01-08T09:00:00.000Z' });
 
   expect(Object.values(await app.services.tasks.countSections())).toEqual([0, 0, 0, 0, 0]);
+});
+
+test.each(SECTIONS)('isInSection agrees with the rows of %s', async (section) => {
+  const app = await createTestApp();
+  const now = app.platform.clock.getNow();
+  const tasks = [];
+  for (const [, fields] of SECTION_EXAMPLES) {
+    for (const state of [{}, { deletedAt: now.toISOString() }, { parkedAt: now.toISOString() }]) {
+      tasks.push(await app.addTask(`task ${tasks.length}`, { ...fields, ...state }));
+    }
+  }
+
+  const titles = tasks.filter((task) => isInSection(task, section, now)).map((task) => task.title);
+
+  expect(new Set(titles)).toEqual(new Set(await listTitles(app, section)));
 });
 
 test('all-day tasks change section at local midnight', async () => {
