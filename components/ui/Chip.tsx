@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type NativeScrollEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { formatCount } from '@/utils/items';
@@ -69,6 +69,8 @@ interface ChipRowProps {
   isScrollable?: boolean;
   /** A position in the content that a scrollable row scrolls to its centre. */
   centeredX?: number;
+  /** Called while a scrollable row is scrolled to within one width of its end. */
+  onEndReached?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -77,6 +79,7 @@ export function ChipRow({
   label,
   isScrollable = false,
   centeredX,
+  onEndReached,
   style,
   children,
 }: ChipRowProps): ReactNode {
@@ -89,6 +92,11 @@ export function ChipRow({
     scrollViewRef.current?.scrollTo({ x: Math.max(0, centeredX - width / 2) });
   }, [centeredX, width]);
 
+  function handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.width - contentOffset.x - width;
+    if (distanceToEnd < width) onEndReached?.();
+  }
+
   return (
     <View role="group" aria-label={label} style={[!isScrollable && styles.wrappingRow, style]}>
       {isScrollable ? (
@@ -96,6 +104,7 @@ export function ChipRow({
         <ScrollView
           ref={scrollViewRef}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onScroll={(event) => handleScroll(event.nativeEvent)}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

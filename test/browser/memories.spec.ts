@@ -28,6 +28,35 @@ test('tag chips show counts and filter the cards', async ({ app, phone }) => {
   await expect(getItemButton(phone, '(Stopcock|Pancakes)')).toHaveText([/Stopcock/]);
 });
 
+test.describe('with 80 tags', () => {
+  test.beforeEach(async ({ app, phone }) => {
+    const tags = Array.from({ length: 80 }, (_, index) => `tag${index + 10}`);
+    while (tags.length > 0) await app.addMemory('Stopcock', { tags: tags.splice(0, 20) });
+    await openTab(phone, 'Memories');
+  });
+
+  test('scrolling the chips reaches the last tag', async ({ page, phone }) => {
+    await phone.getByRole('group', { name: 'Filter by tag' }).hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(2000, 0);
+      await expect(getButton(phone, 'tag89, 1')).toBeInViewport({ timeout: 250 });
+    }).toPass();
+  });
+
+  test('the chosen chip scrolls to the centre of the row', async ({ phone }) => {
+    const getCenterX = async (locator) => {
+      const { x, width } = await locator.boundingBox();
+      return x + width / 2;
+    };
+    const chip = getButton(phone, 'tag15, 1');
+    await chip.click();
+
+    const rowCenterX = await getCenterX(phone.getByRole('group', { name: 'Filter by tag' }));
+    await expect.poll(() => getCenterX(chip)).toBeCloseTo(rowCenterX, -1);
+  });
+});
+
 test('deleting the last memory of the chosen tag shows all memories', async ({ app, phone }) => {
   await app.addMemory('Stopcock', { tags: ['home'] });
   await app.addMemory('Pancakes');
