@@ -92,9 +92,7 @@ export function InboxScreen(): ReactNode {
             capture={item}
             remindAt={reminderTimes?.[item.id]}
             onOpenMenu={setMenuCapture}
-            {...selection.getRowProps(item.id, () =>
-              navigation.navigate('CaptureDetail', { id: item.id }),
-            )}
+            selection={selection}
           />
         )}
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -15,7 +16,7 @@ import { IconButton, ListRow, StyledText } from '@/components/ui';
 import { useRowAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useSortWithAi } from '@/hooks/sorting/useSortWithAi';
 import { useDateFormatter, useNow } from '@/hooks/useClock';
-import type { SelectableRowProps } from '@/hooks/useSelection';
+import type { Selection } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
 import { useSettledRowItem } from '@/hooks/useSettledRowItem';
 import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
@@ -29,19 +30,16 @@ import { InboxRowActions, InboxRowActionsSkeleton } from './InboxRowActions';
 const MAX_PREVIEW_LENGTH = 240;
 const MAX_TASK_TITLE_LENGTH = 40;
 
-interface InboxRowProps extends SelectableRowProps {
+interface InboxRowProps {
   capture: Capture;
   /** The ISO time of the capture's scheduled reminder. */
   remindAt: string | undefined;
+  selection: Selection;
   onOpenMenu(capture: Capture): void;
 }
 
-export function InboxRow({
-  capture,
-  remindAt,
-  onOpenMenu,
-  ...selectionProps
-}: InboxRowProps): ReactNode {
+export function InboxRow({ capture, remindAt, selection, onOpenMenu }: InboxRowProps): ReactNode {
+  const navigation = useNavigation();
   const formatter = useDateFormatter();
   const now = useNow();
   const { aiEnabled } = useSettings();
@@ -49,7 +47,7 @@ export function InboxRow({
   const settledCapture = useSettledRowItem(capture);
   const analysis = useRowAnalysis(capture, settledCapture);
   const { duplicate, suggestions } = analysis;
-  const isSelecting = selectionProps.isSelected !== undefined;
+  const { isSelecting } = selection;
   // Stable handlers, so that recycling the row for another capture does not render its buttons.
   const sortCapture = useLatestCallback(() => sortWithAi([capture.id]));
   const openMenu = useLatestCallback(() => onOpenMenu(capture));
@@ -135,7 +133,9 @@ export function InboxRow({
           {actions}
         </>
       }
-      {...selectionProps}
+      {...selection.getRowProps(capture.id, () =>
+        navigation.navigate('CaptureDetail', { id: capture.id }),
+      )}
     />
   );
 }
