@@ -39,17 +39,19 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
   const runAction = useRunAction();
   const { startRecording } = useCaptureLauncher();
   const draft = useCaptureDraft();
+  // Destructured, so that the handlers below do not change with the rest of `draft`.
+  const { changeText, getText, isSuggestionRejected, rejectSuggestion, saveCapture } = draft;
   const { suggestions, requestSuggestions } = useLiveSuggestions();
-  const hasSuggestion = suggestions.length > 0 && draft.hasText && !draft.isSuggestionRejected;
+  const hasSuggestion = suggestions.length > 0 && draft.hasText && !isSuggestionRejected;
   const summary = summarizeSuggestions(suggestions, formatter);
 
   function handleChangeText(text: string): void {
-    draft.changeText(text);
-    if (!draft.isSuggestionRejected) requestSuggestions(text);
+    changeText(text);
+    if (!isSuggestionRejected) requestSuggestions(text);
   }
 
   async function saveAndClose({ hasUndo }: { hasUndo: boolean }): Promise<void> {
-    const captures = await draft.saveCapture();
+    const captures = await saveCapture();
     if (!captures) return;
     onClose();
     if (captures.length > 0) onSaved({ captureIds: captures.map(({ id }) => id), hasUndo });
@@ -60,7 +62,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
   }
 
   async function copyAndClose(): Promise<void> {
-    if (await runAction(() => sharing.copyText(draft.getText()), 'Copied')) onClose();
+    if (await runAction(() => sharing.copyText(getText()), 'Copied')) onClose();
   }
 
   const composer = (
@@ -113,12 +115,12 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
               {...summary}
               aria-label={`Remove suggestion: ${summary.label}`}
               trailingIcon="close"
-              onPress={draft.rejectSuggestion}
+              onPress={rejectSuggestion}
               style={styles.chip}
             />
           ) : (
             <StyledText variant="caption" color="textSecondary">
-              {getHint(draft.willSplit, draft.isSuggestionRejected)}
+              {getHint(draft.willSplit, isSuggestionRejected)}
             </StyledText>
           )}
         </LiveRegion>

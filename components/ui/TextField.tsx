@@ -51,7 +51,7 @@ export function TextField({
   const styles = useStyles();
   const textStyles = useTextStyles();
   const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(inputProps.autoFocus ?? false);
   const isOutlined = variant === 'outlined';
 
   useSubmitShortcut(isFocused && Boolean(onSubmitShortcut), () => onSubmitShortcut?.());

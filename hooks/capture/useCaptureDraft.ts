@@ -27,6 +27,7 @@ interface CaptureDraft {
 export function useCaptureDraft(): CaptureDraft {
   const { crashLog, drafts, intake, platform } = useServices();
   const draftRef = useRef<Draft | null>(null);
+  const isSavingRef = useRef(false);
   const [hasText, setHasText] = useState(false);
   const [willSplit, setWillSplit] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -72,11 +73,17 @@ export function useCaptureDraft(): CaptureDraft {
     setIsSuggestionRejected(true);
   }
 
+  /** `saveCapture` reads the ref, so that the controls that call it do not render during a save. */
+  function updateIsSaving(value: boolean): void {
+    isSavingRef.current = value;
+    setIsSaving(value);
+  }
+
   async function saveCapture(): Promise<Capture[] | null> {
     const draft = draftRef.current;
-    if (isSaving) return null;
+    if (isSavingRef.current) return null;
     if (!draft?.text.trim()) return [];
-    setIsSaving(true);
+    updateIsSaving(true);
     try {
       const { captures } = await intake.saveCapture(draft);
       draftRef.current = null;
@@ -84,7 +91,7 @@ export function useCaptureDraft(): CaptureDraft {
     } catch (error) {
       playHaptic('error');
       showSaveError(error);
-      setIsSaving(false);
+      updateIsSaving(false);
       return null;
     }
   }
