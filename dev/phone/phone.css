@@ -87,6 +87,12 @@ body,
   touch-action: pan-y !important;
 }
 
+/* A covered screen keeps its layout on Android. Without one, FlashList would mount every row. */
+.phone-screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 .status-bar {
   display: flex;
   flex: none;

@@ -111,3 +111,15 @@ test('a tag chosen far down the list shows only its memories, from the top', asy
   await expect(getItemButton(phone, 'Note 30;')).toBeInViewport({ ratio: 1 });
   await expect(getItemButton(phone, 'Note \\d*[13579];')).toHaveCount(0);
 });
+
+test('a list that another screen covers mounts no more rows', async ({ app, phone }) => {
+  for (let index = 0; index < 2 * ROW_COUNT; index++) await app.addTextCapture(`note ${index}`);
+  await app.restartApp();
+  await expect(getInboxRow(phone, `note ${2 * ROW_COUNT - 1}`)).toBeVisible();
+
+  await getButton(phone, 'Trash').click();
+  await getButton(phone, 'Back').click();
+
+  await expect(getInboxRow(phone, `note ${2 * ROW_COUNT - 1}`)).toBeVisible();
+  await expect(getInboxRow(phone, 'note 0')).toHaveCount(0);
+});
