@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { matchItemTypes } from '@/contexts/databaseQueries';
@@ -14,21 +14,27 @@ const CHIP_PAGE_SIZE = 30;
 
 interface TagChipProps extends TagCount {
   isSelected: boolean;
-  /** `centerX` is the chip's position in the row. */
-  onSelect(tag: string | null, centerX?: number): void;
+  onSelect(tag: string | null): void;
+  /** Receives the position of the chip's centre while the chip is selected. */
+  onCenterChange(centerX: number | undefined): void;
 }
 
-function TagChip({ name, count, isSelected, onSelect }: TagChipProps): ReactNode {
-  const centerXRef = useRef(0);
+function TagChip({ name, count, isSelected, onSelect, onCenterChange }: TagChipProps): ReactNode {
+  const [centerX, setCenterX] = useState<number>();
+
+  useEffect(() => {
+    if (!isSelected) return;
+    onCenterChange(centerX);
+    return () => onCenterChange(undefined);
+  }, [isSelected, centerX, onCenterChange]);
+
   return (
     <Chip
       label={name}
       count={count}
       isSelected={isSelected}
-      onPress={() => (isSelected ? onSelect(null) : onSelect(name, centerXRef.current))}
-      onLayout={({ nativeEvent: { layout } }) => {
-        centerXRef.current = layout.x + layout.width / 2;
-      }}
+      onPress={() => onSelect(isSelected ? null : name)}
+      onLayout={({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)}
     />
   );
 }
@@ -53,11 +59,6 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
   const [centeredX, setCenteredX] = useState<number>();
   if (tags.length === 0) return null;
 
-  function selectTag(tag: string | null, centerX?: number): void {
-    setCenteredX(centerX);
-    onSelect(tag);
-  }
-
   return (
     <ChipRow
       label="Filter by tag"
@@ -70,14 +71,15 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
         label="All"
         count={memoryCount}
         isSelected={selectedTag === null}
-        onPress={() => selectTag(null)}
+        onPress={() => onSelect(null)}
       />
       {tags.slice(0, renderedCount).map((tag) => (
         <TagChip
           key={tag.name}
           {...tag}
           isSelected={tag.name === selectedTag}
-          onSelect={selectTag}
+          onSelect={onSelect}
+          onCenterChange={setCenteredX}
         />
       ))}
     </ChipRow>
