@@ -75,7 +75,7 @@ test('Cancel asks before discarding more than ten seconds', async ({ app, phone 
   await waitForRecordedSeconds(phone, 11);
   await getButton(phone, 'Cancel').click();
   await getButton(phone, 'Discard').click();
-  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await expect(phone.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await app.restartApp();
 
   await app.runWithServices((services) => services.processPendingWork());
