@@ -12,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet } from '@/contexts/uiStore';
 import { useTheme } from '@/design';
+import { useLowPriorityQuerySuspension } from '@/hooks/useLowPriorityQuerySuspension';
 import { useMicrophoneLink } from '@/hooks/useMicrophoneLink';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useScreenChangeTapGuard } from '@/hooks/useScreenChangeTapGuard';
@@ -25,6 +26,7 @@ function AppOverlays(): ReactNode {
   useNotificationTaps();
   useMicrophoneLink();
   useScreenChangeTapGuard();
+  useLowPriorityQuerySuspension();
 
   useEffect(() => {
     // Waiting a frame lets the first screen's reads enter the database queue first.

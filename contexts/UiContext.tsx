@@ -11,11 +11,16 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
   return <UiContext value={store}>{children}</UiContext>;
 }
 
+/** For reading the state outside a render. Adds no subscription. */
+export function useUiStore(): StoreApi<UiState & UiActions> {
+  return useRequiredContext(UiContext, 'UiProvider');
+}
+
 export function useUiState<Value>(selectValue: (state: UiState) => Value): Value {
-  return useStore(useRequiredContext(UiContext, 'UiProvider'), selectValue);
+  return useStore(useUiStore(), selectValue);
 }
 
 /** The actions never change, so this adds no subscription. */
 export function useUiActions(): UiActions {
-  return useRequiredContext(UiContext, 'UiProvider').getInitialState();
+  return useUiStore().getInitialState();
 }

@@ -39,3 +39,13 @@ export async function refetchAffectedQueries(
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
+
+/** Call it when the result of an `enabled` function changes, which React Query does not notice. */
+export async function applyEnabledOptions(queryClient: QueryClient): Promise<void> {
+  const filters = {
+    queryKey: [DATABASE_QUERY_SCOPE],
+    predicate: ({ state }: Query) => state.isInvalidated || state.status === 'pending',
+  };
+  await queryClient.cancelQueries({ ...filters, type: 'inactive' });
+  await queryClient.refetchQueries({ ...filters, type: 'active' }, { cancelRefetch: false });
+}

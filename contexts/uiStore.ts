@@ -75,6 +75,10 @@ export function selectHasOpenSheet(state: UiState): boolean {
   return state.sheets.some((sheet) => !sheet.isClosing);
 }
 
+export function selectIsHomeCovered(state: UiState): boolean {
+  return !state.isHomeFocused || selectHasOpenSheet(state);
+}
+
 /** The earliest request of the highest priority. */
 export function selectActiveHomePromptId({ homePromptRequests }: UiState): string | undefined {
   const [activeRequest] = HOME_PROMPT_PRIORITIES.flatMap((priority) =>

@@ -7,12 +7,17 @@ import {
 
 import { type ChangeFilter, DATABASE_QUERY_SCOPE } from '@/contexts/databaseQueries';
 import { useIdleQueue } from '@/contexts/ServicesContext';
+import { useUiStore } from '@/contexts/UiContext';
+import { selectIsHomeCovered } from '@/contexts/uiStore';
 
 interface DatabaseQueryOptions<Data> {
   /** Skips the reread after a commit whose item changes are all rejected. */
   isAffectedBy?: ChangeFilter<Data>;
   isEnabled?: boolean;
-  /** Lets rendering and scrolling go first, and skips the read if no component needs it by then. */
+  /**
+   * For secondary data on Home. The read waits while Home is covered, lets rendering and scrolling
+   * go first, and is skipped if no component needs it by then.
+   */
   isLowPriority?: boolean;
   /** Keeps the data of the previous `queryKey` until the data of the new one has loaded. */
   keepsPreviousData?: boolean;
@@ -33,11 +38,13 @@ export function useDatabaseQuery<Data>(
   }: DatabaseQueryOptions<NoInfer<Data>> = {},
 ): UseQueryResult<Data> {
   const enqueueIdleJob = useIdleQueue();
+  const uiStore = useUiStore();
   return useQuery({
     queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],
     queryFn: (context) => (isLowPriority ? enqueueIdleJob(readData, context.signal) : readData()),
     meta: { isAffectedBy },
-    enabled: isEnabled,
+    // A function, so that covering Home does not render each of its rows.
+    enabled: isEnabled && (() => !isLowPriority || !selectIsHomeCovered(uiStore.getState())),
     staleTime: Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

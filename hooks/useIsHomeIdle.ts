@@ -1,9 +1,7 @@
 import { useUiState } from '@/contexts/UiContext';
-import { selectHasOpenSheet } from '@/contexts/uiStore';
+import { selectIsHomeCovered } from '@/contexts/uiStore';
 
 /** True when Home is the focused screen, with no sheet open and no rows selected. */
 export function useIsHomeIdle(): boolean {
-  return useUiState(
-    (state) => state.isHomeFocused && !selectHasOpenSheet(state) && !state.selectionBar,
-  );
+  return useUiState((state) => !selectIsHomeCovered(state) && !state.selectionBar);
 }

@@ -17,12 +17,18 @@ interface SpeechLanguage {
   downloadLanguage(): void;
 }
 
-export function useTranscriptionCounts(isEnabled: boolean): TranscriptionCounts {
+export function useTranscriptionCounts({
+  isEnabled,
+  isLowPriority,
+}: {
+  isEnabled: boolean;
+  isLowPriority?: boolean;
+}): TranscriptionCounts {
   const { transcription } = useServices();
   const { data, refetch } = useDatabaseQuery(
     ['transcriptionCounts'],
     transcription.countRecordings,
-    { isEnabled, isLowPriority: true },
+    { isEnabled, isLowPriority },
   );
 
   // A failed attempt changes the counts without a commit.

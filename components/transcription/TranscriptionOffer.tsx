@@ -37,6 +37,6 @@ function OfferBanner(): ReactNode {
 export function TranscriptionOffer(): ReactNode {
   const { transcribe, transcriptionOffered } = useSettings();
   const isUnanswered = !transcribe && !transcriptionOffered;
-  const { waitingCount } = useTranscriptionCounts(isUnanswered);
+  const { waitingCount } = useTranscriptionCounts({ isEnabled: isUnanswered, isLowPriority: true });
   return isUnanswered && waitingCount > 0 ? <OfferBanner /> : null;
 }

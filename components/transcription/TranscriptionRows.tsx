@@ -27,7 +27,7 @@ export function TranscriptionRows(): ReactNode {
   const runAction = useRunAction();
   const microphone = usePermission('microphone');
   const { availability, isSupported, isDownloading, downloadLanguage } = useSpeechLanguage();
-  const { waitingCount, failedCount } = useTranscriptionCounts(transcribe);
+  const { waitingCount, failedCount } = useTranscriptionCounts({ isEnabled: transcribe });
   const isMicrophoneMissing = microphone.status !== undefined && microphone.status !== 'granted';
 
   return (

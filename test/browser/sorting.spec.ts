@@ -64,9 +64,11 @@ test('a proposal does not take the screen from someone who is typing', async ({ 
   await app.launchApp(AUTO_SORT);
   await typeCapture(phone, 'half a thou');
 
-  await app.addTextCapture('renew the passport');
+  const { id } = await app.addTextCapture('renew the passport');
 
-  await expect(phone.getByText('Ready to review')).toBeAttached();
+  await expect
+    .poll(() => app.runWithServices(({ sorting }, id) => sorting.getSortStatus(id), id))
+    .toBe('ready');
   await expect(getCaptureField(phone)).toBeFocused();
   await expect(phone.getByText('Sort Review')).toHaveCount(0);
 });

@@ -1,11 +1,11 @@
-import { expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '@/constants/limits';
 
 import { loadServices } from './support/appProcess';
-import { addTask } from './support/items';
-import { openHome, pressTab } from './support/phone';
+import { addCapture, addTask } from './support/items';
+import { openHome, pressButton, pressTab, waitForSheet } from './support/phone';
 
 const FUTURE_DATE = '2099-01-01';
 
@@ -51,4 +51,28 @@ test('completing a task rereads only the sections that it leaves and enters', as
   await screen.findByRole('button', { name: 'Done, 1' });
 
   expect(listSection.mock.calls.map(([section]) => section)).toEqual(['upcoming', 'done']);
+});
+
+describe('a capture that arrives while a sheet covers Home', () => {
+  let getSortStatus;
+
+  beforeEach(async () => {
+    getSortStatus = jest.spyOn((await loadServices()).sorting, 'getSortStatus');
+    await openHome();
+    await pressButton('Capture');
+    await waitForSheet('New capture');
+    await act(() => addCapture('the blue door'));
+    await screen.findByText('the blue door', { includeHiddenElements: true });
+    await act(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  });
+
+  test('is not analysed', () => {
+    expect(getSortStatus).not.toHaveBeenCalled();
+  });
+
+  test('gets its buttons when the sheet closes', async () => {
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Make Task' })).toBeOnTheScreen();
+  });
 });
