@@ -6,6 +6,8 @@ import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabula
 
 const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
+/** FTS5 reads a term's matches once per occurrence, so a pasted row of `#` would take seconds. */
+const MAX_PHRASE_TERM_COUNT = 16;
 /** Matches the `prefix` option of `search_index`. */
 const MAX_INDEXED_PREFIX_LENGTH = 3;
 /** Commas, semicolons and colons in their ASCII, CJK and Arabic forms. */
@@ -48,7 +50,7 @@ function splitQuery(query: string): string[][] {
     });
   return (clauses.length > MAX_CLAUSE_COUNT ? removeStopWords(clauses) : clauses)
     .slice(0, MAX_CLAUSE_COUNT)
-    .map((clause) => clause.terms);
+    .map((clause) => clause.terms.slice(0, MAX_PHRASE_TERM_COUNT));
 }
 
 function getLastTerm(terms: string[]): string {

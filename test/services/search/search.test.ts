@@ -82,6 +82,12 @@ describe('matching', () => {
     },
   );
 
+  test('only the first 16 terms of a phrase are searched for', async () => {
+    const app = await createTestApp();
+    const { title } = await app.addTask('#'.repeat(16));
+    expect(await searchTitles(app, '#'.repeat(500))).toEqual([title]);
+  });
+
   test('scope terms are not searchable', async () => {
     const app = await createTestApp();
     await app.addTask('milk');
