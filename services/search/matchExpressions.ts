@@ -9,7 +9,6 @@ import {
 import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
 
-const MAX_SUBSET_COUNT = 20;
 const TITLE_FILTER = 'title : ';
 
 export function restrictToTitle(expression: string): string {
@@ -46,7 +45,7 @@ function matchApproximately(clause: ExpandedClause): string {
 }
 
 /** The FTS5 expression for items in which every clause is a whole word. */
-function buildExactExpression(clauses: QueryClause[]): string {
+export function buildExactExpression(clauses: QueryClause[]): string {
   return matchEveryClause(clauses, (clause) => clause.exactExpression);
 }
 
@@ -100,36 +99,7 @@ function matchPartialClause(clause: ExpandedClause): string {
     : matchApproximately(clause);
 }
 
-/** The first `limit` subsets of `size` elements, in lexicographic order. */
-function listSubsets<Element>(elements: Element[], size: number, limit: number): Element[][] {
-  if (size === 0) return [[]];
-  const subsets: Element[][] = [];
-  for (const [index, element] of elements.entries()) {
-    if (subsets.length >= limit) break;
-    const remainders = listSubsets(elements.slice(index + 1), size - 1, limit - subsets.length);
-    subsets.push(...remainders.map((remainder) => [element, ...remainder]));
-  }
-  return subsets;
-}
-
-/** One word alone has many matches, so its whole-word matches come first. */
-function buildSubsetStages(clauses: ExpandedClause[]): string[] {
-  const expression = matchEveryClause(clauses, matchPartialClause);
-  return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
-}
-
-/** FTS5 expressions for items that match at least half of the clauses, most clauses first. */
-export function buildPartialStages(clauses: ExpandedClause[]): string[] {
-  // Rarest first, so that the most selective subsets rank first and fit under `MAX_SUBSET_COUNT`.
-  const knownClauses = clauses
-    .filter((clause) => clause.completions.length + listVariantTerms(clause).length > 0)
-    .sort(
-      (a, b) =>
-        a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
-    );
-  const stages: string[] = [];
-  for (let size = clauses.length - 1; size >= clauses.length / 2; size -= 1) {
-    stages.push(...listSubsets(knownClauses, size, MAX_SUBSET_COUNT).flatMap(buildSubsetStages));
-  }
-  return stages;
+/** The FTS5 expression for items that match `clauses`, which are a subset of the query's. */
+export function buildPartialExpression(clauses: ExpandedClause[]): string {
+  return matchEveryClause(clauses, matchPartialClause);
 }

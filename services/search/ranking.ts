@@ -3,11 +3,11 @@ import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatc
 import {
   buildApproximateStages,
   buildLiteralStages,
-  buildPartialStages,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
 import { mergeMatches, type RankedMatch, runStages } from './matchLists';
+import { findPartialMatches } from './partialMatches';
 import {
   getClauseWord,
   hasAllCompletions,
@@ -23,6 +23,12 @@ interface QueryMatches {
   clauses: ExpandedClause[];
   /** Best first. */
   matches: RankedMatch[];
+}
+
+export interface RankedQuery extends QueryMatches {
+  /** False when no item matches all of `clauses`, which can be fewer than the query's. */
+  hasAllClauses: boolean;
+  isPartialMatch: boolean;
 }
 
 /** The clause of a query that is one word. */
@@ -106,19 +112,19 @@ export async function findMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-): Promise<QueryMatches & { isPartialMatch: boolean }> {
+): Promise<RankedQuery> {
   const contentClauses = removeStopWords(queryClauses);
   const runQuery = contentClauses.length > 1 ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
-  if (matches.length > 0) return { clauses, matches, isPartialMatch: false };
+  if (matches.length > 0) return { clauses, matches, hasAllClauses: true, isPartialMatch: false };
 
   if (contentClauses.length < clauses.length) {
     return { ...(await findMatches(scope, contentClauses, limit)), isPartialMatch: true };
   }
-  const partialMatches = await runStages(scope, buildPartialStages(clauses), limit);
+  const partialMatches = await findPartialMatches(scope, clauses, limit);
   if (partialMatches.length === 0 && clauses.some(isSplittableCjkRun)) {
     const splitClauses = await splitCjkRuns(scope.reader, clauses);
     return { ...(await findMatches(scope, splitClauses, limit)), isPartialMatch: true };
   }
-  return { clauses, matches: partialMatches, isPartialMatch: true };
+  return { clauses, matches: partialMatches, hasAllClauses: false, isPartialMatch: true };
 }

@@ -31,6 +31,11 @@ interface StageMatch extends DocumentMatch {
   stageIndex: number;
 }
 
+interface SubsetMatch extends DocumentMatch {
+  /** The expressions that the item matches. */
+  expressionIndexes: number[];
+}
+
 const DOCUMENT_COLUMNS = 'item_id AS id, item_type AS type, text_length AS textLength, keyword';
 
 /** Ids of the newest items that match an FTS5 `expression`. The default `table` excludes Trash. */
@@ -101,6 +106,33 @@ export async function selectStageMatches(
      ORDER BY stageIndex, document_id DESC`,
     [serializeExpressions(scope, stages)],
   );
+}
+
+/**
+ * The first `limit` items that match at least `minCount` of the FTS5 `expressions`: most expressions
+ * first, then the earliest expressions, then newest first. Reads every match of each expression.
+ */
+export async function selectSubsetMatches(
+  { reader, table, type }: SearchScope,
+  expressions: string[],
+  minCount: number,
+  limit: number,
+): Promise<SubsetMatch[]> {
+  const rows = await reader.queryRows<DocumentMatch & { indexesJson: string }>(
+    `SELECT ${DOCUMENT_COLUMNS}, indexesJson FROM (
+       SELECT ${table}.rowid AS document_id, count(*) AS match_count,
+         sum(1.0 / (1 << key)) AS weight, json_group_array(key) AS indexesJson
+       FROM json_each(?) CROSS JOIN ${table} WHERE ${table} MATCH value
+       GROUP BY document_id HAVING match_count >= ?
+     ) CROSS JOIN search_documents ON search_documents.id = document_id
+     WHERE item_type = coalesce(?, item_type)
+     ORDER BY match_count DESC, weight DESC, document_id DESC LIMIT ${limit}`,
+    [JSON.stringify(expressions), minCount, type],
+  );
+  return rows.map(({ indexesJson, ...match }) => ({
+    ...match,
+    expressionIndexes: JSON.parse(indexesJson) as number[],
+  }));
 }
 
 /** Of the newest `candidateLimit` items of each of `keywords`, the `limit` shortest. */

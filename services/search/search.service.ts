@@ -1,4 +1,4 @@
-import { MAX_DISPLAYED_COUNT, PAGE_SIZE } from '@/constants/limits';
+import { PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
 import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
@@ -6,14 +6,14 @@ import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 
 import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
-import { buildApproximateExpression, buildPartialStages } from './matchExpressions';
 import { isTitleMatch } from './matchLists';
-import { joinExpressions, parseQuery } from './queryClauses';
+import { parseQuery } from './queryClauses';
 import { findMatches } from './ranking';
-import { countMatches, type SearchScope, selectStageMatches } from './search.repository';
+import { type SearchScope, selectStageMatches } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 import { containsCjk } from './tokenizer';
+import { countTrashMatches, type TrashMatches } from './trashMatches';
 
 /** Read on every keystroke. With under two screens of rows, the list would ask for more at once. */
 export const SEARCH_PAGE_SIZE = 25;
@@ -24,17 +24,13 @@ export interface SearchOptions {
   limit?: number;
 }
 
-export interface SearchResponse {
+export interface SearchResponse extends TrashMatches {
   /** Best first, in an order that `limit` does not change. Render each with `buildSearchPreview`. */
   results: SearchResult[];
   /** True when a higher `limit` finds more. */
   hasMore: boolean;
   /** True when no item has all the words, and `results` have some of them. */
   isPartialMatch: boolean;
-  /** Capped count of the matches in Trash; display it with `formatCount`. */
-  trashCount: number;
-  /** For `listTrashMatches`, which then lists exactly the counted items. Null when there are none. */
-  trashFilter: TrashFilter | null;
 }
 
 export interface SearchService {
@@ -60,16 +56,8 @@ async function runSearch(
 
   const scope: SearchScope = { reader, table: 'search_index', type };
   // The extra match tells whether there are more.
-  const { clauses, matches, isPartialMatch } = await findMatches(scope, queryClauses, limit + 1);
-
-  // With nothing else to show, a partial match in Trash is worth a link.
-  const trashStages = matches.length === 0 ? buildPartialStages(clauses) : [];
-  const expression = joinExpressions([buildApproximateExpression(clauses), ...trashStages], 'OR');
-  const [trashCount = 0] = await countMatches(
-    { ...scope, table: 'search_trash_index' },
-    [expression],
-    MAX_DISPLAYED_COUNT + 1,
-  );
+  const rankedQuery = await findMatches(scope, queryClauses, limit + 1);
+  const { clauses, matches, isPartialMatch } = rankedQuery;
 
   const pageMatches = matches.slice(0, limit);
   const items = await findReferencedItems(reader, pageMatches);
@@ -88,8 +76,7 @@ async function runSearch(
     results: deduplicateResults(results),
     hasMore: matches.length > limit,
     isPartialMatch: isPartialMatch && results.length > 0,
-    trashCount,
-    trashFilter: trashCount > 0 ? { expression, type } : null,
+    ...(await countTrashMatches(scope, rankedQuery)),
   };
 }
 

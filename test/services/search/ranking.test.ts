@@ -130,6 +130,39 @@ describe('a common word among several', () => {
   });
 });
 
+describe('a partial match of a long query', () => {
+  const WORDS = ['apple', 'brick', 'cloud', 'daisy', 'eagle', 'flute', 'grape', 'horse'];
+  const QUERY = WORDS.join(' ');
+
+  test('is found for every subset of at least half of the words', async () => {
+    const subsets = Array.from({ length: 2 ** WORDS.length - 2 }, (_, index) =>
+      WORDS.filter((_, bit) => (index + 1) & (1 << bit)),
+    );
+    const app = await createLibrary(subsets.map((words) => words.join(' ')));
+    const expectedTitles = subsets
+      .filter((words) => words.length >= WORDS.length / 2)
+      .map((words) => words.join(' '));
+    expect((await searchTitles(app, QUERY, { limit: 300 })).sort()).toEqual(expectedTitles.sort());
+  });
+
+  test('ranks more words above a newer item', async () => {
+    const titles = ['daisy eagle flute grape horse', 'apple brick cloud daisy'];
+    expect(await searchTitles(await createLibrary(titles), QUERY)).toEqual(titles);
+  });
+
+  test('ranks rarer words above a newer item', async () => {
+    const titles = ['eagle flute grape horse', 'apple flute grape horse'];
+    const app = await createLibrary([...buildMentions('apple', 60), ...titles]);
+    expect(await searchTitles(app, QUERY)).toEqual(titles);
+  });
+
+  test('obeys the type filter', async () => {
+    const app = await createLibrary(['apple brick cloud daisy eagle']);
+    const { title } = await app.addTask('eagle flute grape horse');
+    expect(await searchTitles(app, QUERY, { type: 'task' })).toEqual([title]);
+  });
+});
+
 test('a higher limit only appends results, each once', async () => {
   const words = ['plant', 'plants', 'planet', 'paint', 'plan', 'eggplant', 'slant', 'garden'];
   const phrase = fc

@@ -46,6 +46,34 @@ test('the list agrees with the count for the items of a split capture', async ()
   await expectCountedAndListed(app, 'vet', {}, ['Bin bags', 'Call the vet']);
 });
 
+test.each(['blue kitchen paint', 'matt blue kitchen paint'])(
+  'a partial match of "%s" is counted beside live partial matches',
+  async (query) => {
+    const app = await createTestApp();
+    await app.addTask('kitchen paint');
+    await addTrashedTask(app, 'blue paint');
+    await addTrashedTask(app, 'blue socks');
+
+    await expectCountedAndListed(app, query, {}, ['blue paint']);
+  },
+);
+
+test('partial matches are not counted beside a full match in Trash', async () => {
+  const app = await createTestApp();
+  await addTrashedTask(app, 'gate code');
+  await addTrashedTask(app, 'discount code');
+
+  await expectCountedAndListed(app, 'gate code', {}, ['gate code']);
+});
+
+test('partial matches are not counted beside a live full match', async () => {
+  const app = await createTestApp();
+  await app.addTask('gate code');
+  await addTrashedTask(app, 'discount code');
+
+  expect((await app.services.search.searchItems('the gate code')).trashCount).toBe(0);
+});
+
 test('the pages list every match once', async () => {
   const app = await createTestApp();
   const { search } = app.services;
