@@ -104,6 +104,19 @@ async function runNarrowQuery(
   return { clauses, matches: matches.length > 1 ? await runStages(scope, stages, limit) : matches };
 }
 
+/** An item that happens to have the stop words must not hide "Passport" from "my passport". */
+async function appendMatchesWithoutStopWords(
+  scope: SearchScope,
+  { clauses, matches: fullMatches }: QueryMatches,
+  limit: number,
+): Promise<RankedMatch[]> {
+  const contentClauses = removeStopWords(clauses);
+  if (fullMatches.length >= limit || contentClauses.length === clauses.length) return fullMatches;
+  const matches = mergeMatches(fullMatches, await findLiteralMatches(scope, contentClauses, limit));
+  if (matches.length >= limit) return matches;
+  return appendApproximateMatches(scope, matches, contentClauses, limit);
+}
+
 /**
  * Tries all of the clauses, then those that are not stop words, then at least half of those, and
  * then the same with CJK runs split.
@@ -116,7 +129,10 @@ export async function findMatches(
   const contentClauses = removeStopWords(queryClauses);
   const runQuery = contentClauses.length > 1 ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
-  if (matches.length > 0) return { clauses, matches, hasAllClauses: true, isPartialMatch: false };
+  if (matches.length > 0) {
+    const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
+    return { clauses, matches: allMatches, hasAllClauses: true, isPartialMatch: false };
+  }
 
   if (contentClauses.length < clauses.length) {
     return { ...(await findMatches(scope, contentClauses, limit)), isPartialMatch: true };

@@ -67,13 +67,13 @@ export function buildSearchPreview({ item, originalText, matchers }: SearchResul
 }
 
 function countClausesInOwnText({ item, matchers }: SearchResult): number {
-  const ranges = findMatchRanges(getFullText(item), matchers);
+  const ranges = findMatchRanges(getFullText(item), removeStopWords(matchers));
   return new Set(ranges.map((range) => range.clauseIndex)).size;
 }
 
 /**
  * All items of one capture match its original text. Of such siblings, keeps those whose own text
- * matches the most clauses, or the first one when none matches any.
+ * matches the most clauses besides stop words, or the first one when none matches any.
  */
 export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const resultsByCaptureId = new Map<string, SearchResult[]>();

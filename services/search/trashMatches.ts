@@ -6,6 +6,7 @@ import { findPartialMatches } from './partialMatches';
 import { joinExpressions } from './queryClauses';
 import type { RankedQuery } from './ranking';
 import { countMatches, type SearchScope } from './search.repository';
+import { removeStopWords } from './stopWords';
 
 const COUNT_LIMIT = MAX_DISPLAYED_COUNT + 1;
 
@@ -22,7 +23,7 @@ export async function countTrashMatches(
   { clauses, hasAllClauses }: RankedQuery,
 ): Promise<TrashMatches> {
   const scope: SearchScope = { reader, table: 'search_trash_index', type };
-  let expression = buildApproximateExpression(clauses);
+  let expression = buildApproximateExpression(removeStopWords(clauses));
   let [trashCount = 0] = await countMatches(scope, [expression], COUNT_LIMIT);
   if (trashCount === 0 && !hasAllClauses) {
     const matches = await findPartialMatches(scope, clauses, COUNT_LIMIT);

@@ -116,12 +116,12 @@ describe('corrections', () => {
 describe('a common word among several', () => {
   test('is corrected for swapped letters', async () => {
     const app = await createLibrary(['tax form', 'tax bill', ...buildMentions('from', 60)]);
-    expect(await searchTitles(app, 'tax from')).toEqual(['tax form']);
+    expect(await searchTitles(app, 'tax from')).toEqual(['tax form', 'tax bill']);
   });
 
   test('does not match inside other words', async () => {
-    const app = await createLibrary(['the key', 'other key', ...buildMentions('the', 60)]);
-    expect(await searchTitles(app, 'the key')).toEqual(['the key']);
+    const app = await createLibrary(['car key', 'scarf key', ...buildMentions('car', 60)]);
+    expect(await searchTitles(app, 'car key')).toEqual(['car key']);
   });
 
   test('counts for less than a rare word in a partial match', async () => {
@@ -164,7 +164,17 @@ describe('a partial match of a long query', () => {
 });
 
 test('a higher limit only appends results, each once', async () => {
-  const words = ['plant', 'plants', 'planet', 'paint', 'plan', 'eggplant', 'slant', 'garden'];
+  const words = [
+    'plant',
+    'plants',
+    'planet',
+    'paint',
+    'plan',
+    'eggplant',
+    'slant',
+    'garden',
+    'the',
+  ];
   const phrase = fc
     .array(fc.constantFrom(...words), { minLength: 1, maxLength: 2 })
     .map((terms) => terms.join(' '));
@@ -172,6 +182,7 @@ test('a higher limit only appends results, each once', async () => {
   const query = fc.oneof(
     phrase,
     fc.constantFrom('plnat', 'plat', 'lant', 'plane', 'gard', 'paint slant zzz'),
+    fc.constantFrom('the plant', 'the plnat', 'paint slant garden zzz'),
   );
   const searchIds = async (text, limit) =>
     (await app.services.search.searchItems(text, { limit })).results.map(({ item }) => item.id);

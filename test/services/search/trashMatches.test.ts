@@ -74,6 +74,14 @@ test('partial matches are not counted beside a live full match', async () => {
   expect((await app.services.search.searchItems('the gate code')).trashCount).toBe(0);
 });
 
+test('an item without the stop words of the query is counted', async () => {
+  const app = await createTestApp();
+  await app.addTask('call the dentist');
+  await addTrashedTask(app, 'dentist Tuesday');
+
+  await expectCountedAndListed(app, 'the dentist', {}, ['dentist Tuesday']);
+});
+
 test('the pages list every match once', async () => {
   const app = await createTestApp();
   const { search } = app.services;
