@@ -17,6 +17,9 @@ const CHUNK_SEPARATOR_PATTERN = new RegExp(
   `\\s+|${PUNCTUATION}(?!\\p{Nd})|(?<!\\p{Nd})${PUNCTUATION}`,
   'u',
 );
+const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
+/** A flag emoji is two of these, and one alone also belongs to other flags. */
+const FLAG_LETTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]/u;
 
 /** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
 export interface QueryClause extends WordUsage {
@@ -95,18 +98,25 @@ export function parseQuery(reader: SqlExecutor, query: string): Promise<QueryCla
   return buildClauses(reader, splitQuery(query));
 }
 
-export function isSplittableCjkRun({ terms }: QueryClause): boolean {
-  return terms.length > 2 && terms.some(containsCjk);
+/** No spaces delimit the words of a CJK run, so each pair of adjacent terms stands in for one. */
+function splitPhrase(terms: string[]): string[][] {
+  if (terms.length === 1 || terms.some((term) => FLAG_LETTER_PATTERN.test(term))) return [terms];
+  if (terms.some(containsCjk)) {
+    return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
+  }
+  const words = terms.filter((term) => !AFFIX_SYMBOL_PATTERN.test(term));
+  // Lone characters, as in "c++" or "1/2", start words in most items.
+  return words.some((word) => word.length > 1) ? words.map((word) => [word]) : [terms];
 }
 
-/** No spaces delimit the words of a CJK run, so each pair of adjacent terms stands in for one. */
-export function splitCjkRuns(reader: SqlExecutor, clauses: QueryClause[]): Promise<QueryClause[]> {
-  const phrases = clauses.flatMap((clause) => {
-    const { terms } = clause;
-    if (!isSplittableCjkRun(clause)) return [terms];
-    return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
-  });
-  return buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
+/** `clauses` with each phrase split into words. Empty when there is no phrase to split. */
+export async function splitPhrases(
+  reader: SqlExecutor,
+  clauses: QueryClause[],
+): Promise<QueryClause[]> {
+  const phrases = clauses.flatMap(({ terms }) => splitPhrase(terms));
+  const isUnchanged = phrases.join('|') === clauses.map(({ terms }) => terms).join('|');
+  return isUnchanged ? [] : buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
 }
 
 /** The clause's term, or null for a phrase. */

@@ -8,13 +8,7 @@ import {
 } from './matchExpressions';
 import { mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { findPartialMatches } from './partialMatches';
-import {
-  getClauseWord,
-  hasAllCompletions,
-  isSplittableCjkRun,
-  type QueryClause,
-  splitCjkRuns,
-} from './queryClauses';
+import { getClauseWord, hasAllCompletions, type QueryClause, splitPhrases } from './queryClauses';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 
@@ -117,11 +111,8 @@ async function appendMatchesWithoutStopWords(
   return appendApproximateMatches(scope, matches, contentClauses, limit);
 }
 
-/**
- * Tries all of the clauses, then those that are not stop words, then at least half of those, and
- * then the same with CJK runs split.
- */
-export async function findMatches(
+/** Tries all of the clauses, then those that are not stop words. */
+async function findFullMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
@@ -133,14 +124,31 @@ export async function findMatches(
     const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
     return { clauses, matches: allMatches, hasAllClauses: true, isPartialMatch: false };
   }
-
   if (contentClauses.length < clauses.length) {
-    return { ...(await findMatches(scope, contentClauses, limit)), isPartialMatch: true };
+    return { ...(await findFullMatches(scope, contentClauses, limit)), isPartialMatch: true };
   }
-  const partialMatches = await findPartialMatches(scope, clauses, limit);
-  if (partialMatches.length === 0 && clauses.some(isSplittableCjkRun)) {
-    const splitClauses = await splitCjkRuns(scope.reader, clauses);
-    return { ...(await findMatches(scope, splitClauses, limit)), isPartialMatch: true };
+  return { clauses, matches, hasAllClauses: false, isPartialMatch: true };
+}
+
+/** Tries all of the clauses, then at least half; each with phrases whole, then split into words. */
+export async function findMatches(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+): Promise<RankedQuery> {
+  const phraseQuery = await findFullMatches(scope, queryClauses, limit);
+  if (phraseQuery.hasAllClauses) return phraseQuery;
+
+  const queries = [phraseQuery];
+  const wordClauses = await splitPhrases(scope.reader, phraseQuery.clauses);
+  if (wordClauses.length > 0) {
+    const wordQuery = await findFullMatches(scope, wordClauses, limit);
+    if (wordQuery.hasAllClauses) return { ...wordQuery, isPartialMatch: true };
+    queries.push(wordQuery);
   }
-  return { clauses, matches: partialMatches, hasAllClauses: false, isPartialMatch: true };
+  for (const query of queries) {
+    const matches = await findPartialMatches(scope, query.clauses, limit);
+    if (matches.length > 0) return { ...query, matches };
+  }
+  return phraseQuery;
 }

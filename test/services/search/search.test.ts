@@ -136,6 +136,43 @@ describe('matching', () => {
   });
 
   test.each([
+    ['priya.nair@northwind.co.uk', 'priya@northwind.co.uk'],
+    ['priya.nair@northwind.co.uk', 'priya.nair@northwnid.co.uk'],
+    ['priya.nair@northwind.co.uk', 'priya.nair@northwind.com'],
+    ['Sarah 4155550142', '555-0142'],
+    ['covid-19 booster', 'cvoid-19'],
+    ['owe Tom $20', '$20.00'],
+    ['owe Tom 20 quid', '£20'],
+    ['🎂🎁 for Leo', '🎁🎂'],
+    ['🎂🎁 for Leo', 'leo🎂'],
+    ['walk home', '#home'],
+  ])('"%s" is a partial match for the words of the phrase "%s"', async (title, query) => {
+    const app = await createTestApp();
+    for (const text of [title, '#other @ $ £']) await app.addMemory(text);
+    expect(await app.services.search.searchItems(query)).toMatchObject({
+      results: [{ item: { title } }],
+      isPartialMatch: true,
+    });
+  });
+
+  test('all the words of a phrase are tried before the phrase is left out', async () => {
+    const app = await createTestApp();
+    for (const title of ['invoice priya.nair@acme.com', 'invoice Tom']) await app.addMemory(title);
+    expect(await searchTitles(app, 'priya@acme.com invoice')).toEqual([
+      'invoice priya.nair@acme.com',
+    ]);
+  });
+
+  test.each([
+    ['🇵🇹 trip', '🇯🇵'],
+    ['call mum', 'c++'],
+  ])('"%s" is not found by a character of "%s"', async (title, query) => {
+    const app = await createTestApp();
+    await app.addMemory(title);
+    expect(await searchTitles(app, query)).toEqual([]);
+  });
+
+  test.each([
     ['backup the laptop', 'back up'],
     ['ibuprofen 400mg', '400 mg'],
     ['pickup at 3pm', '3 pm'],
