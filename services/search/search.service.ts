@@ -58,6 +58,11 @@ async function runSearch(
   // The extra match tells whether there are more.
   const rankedQuery = await findMatches(scope, queryClauses, limit + 1);
   const { clauses, matches, isPartialMatch } = rankedQuery;
+  // A later page can add variants, which must not change the count while the list scrolls.
+  const firstPageQuery =
+    limit > SEARCH_PAGE_SIZE
+      ? await findMatches(scope, queryClauses, SEARCH_PAGE_SIZE + 1)
+      : rankedQuery;
 
   const pageMatches = matches.slice(0, limit);
   const items = await findReferencedItems(reader, pageMatches);
@@ -76,7 +81,7 @@ async function runSearch(
     results: deduplicateResults(results),
     hasMore: matches.length > limit,
     isPartialMatch: isPartialMatch && results.length > 0,
-    ...(await countTrashMatches(scope, rankedQuery)),
+    ...(await countTrashMatches(scope, firstPageQuery)),
   };
 }
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { PAGE_SIZE } from '@/constants/limits';
+import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
 import { createTestApp } from '@/test/support/testApp';
 
 import { searchTrashTitles } from './support';
@@ -80,6 +81,17 @@ test('an item without the stop words of the query is counted', async () => {
   await addTrashedTask(app, 'dentist Tuesday');
 
   await expectCountedAndListed(app, 'the dentist', {}, ['dentist Tuesday']);
+});
+
+test('loading more results does not change the count', async () => {
+  const app = await createTestApp();
+  for (let index = 0; index <= SEARCH_PAGE_SIZE; index++) await app.addTask(`brush ${index}`);
+  await addTrashedTask(app, 'brush trashed');
+  await addTrashedTask(app, 'rush hour');
+
+  for (const limit of [SEARCH_PAGE_SIZE, SEARCH_PAGE_SIZE + PAGE_SIZE]) {
+    await expectCountedAndListed(app, 'brush', { limit }, ['brush trashed']);
+  }
 });
 
 test('the pages list every match once', async () => {
