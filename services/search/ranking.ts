@@ -19,10 +19,15 @@ interface QueryMatches {
   matches: RankedMatch[];
 }
 
-export interface RankedQuery extends QueryMatches {
+interface RankedQuery extends QueryMatches {
   /** False when no item matches all of `clauses`, which can be fewer than the query's. */
   hasAllClauses: boolean;
   isPartialMatch: boolean;
+}
+
+export interface QueryOutcome extends RankedQuery {
+  /** The clauses with phrases whole, then split into words if that was tried. */
+  clauseLists: ExpandedClause[][];
 }
 
 /** The clause of a query that is one word. */
@@ -135,20 +140,20 @@ export async function findMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-): Promise<RankedQuery> {
+): Promise<QueryOutcome> {
   const phraseQuery = await findFullMatches(scope, queryClauses, limit);
-  if (phraseQuery.hasAllClauses) return phraseQuery;
+  const clauseLists = [phraseQuery.clauses];
+  if (phraseQuery.hasAllClauses) return { ...phraseQuery, clauseLists };
 
-  const queries = [phraseQuery];
   const wordClauses = await splitPhrases(scope.reader, phraseQuery.clauses);
   if (wordClauses.length > 0) {
     const wordQuery = await findFullMatches(scope, wordClauses, limit);
-    if (wordQuery.hasAllClauses) return { ...wordQuery, isPartialMatch: true };
-    queries.push(wordQuery);
+    clauseLists.push(wordQuery.clauses);
+    if (wordQuery.hasAllClauses) return { ...wordQuery, clauseLists, isPartialMatch: true };
   }
-  for (const query of queries) {
-    const matches = await findPartialMatches(scope, query.clauses, limit);
-    if (matches.length > 0) return { ...query, matches };
+  for (const clauses of clauseLists) {
+    const matches = await findPartialMatches(scope, clauses, limit);
+    if (matches.length > 0) return { ...phraseQuery, clauseLists, clauses, matches };
   }
-  return phraseQuery;
+  return { ...phraseQuery, clauseLists };
 }

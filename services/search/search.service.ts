@@ -56,13 +56,13 @@ async function runSearch(
 
   const scope: SearchScope = { reader, table: 'search_index', type };
   // The extra match tells whether there are more.
-  const rankedQuery = await findMatches(scope, queryClauses, limit + 1);
-  const { clauses, matches, isPartialMatch } = rankedQuery;
+  const outcome = await findMatches(scope, queryClauses, limit + 1);
+  const { clauses, matches, isPartialMatch } = outcome;
   // A later page can add variants, which must not change the count while the list scrolls.
-  const firstPageQuery =
+  const firstPageOutcome =
     limit > SEARCH_PAGE_SIZE
       ? await findMatches(scope, queryClauses, SEARCH_PAGE_SIZE + 1)
-      : rankedQuery;
+      : outcome;
 
   const pageMatches = matches.slice(0, limit);
   const items = await findReferencedItems(reader, pageMatches);
@@ -81,7 +81,7 @@ async function runSearch(
     results: deduplicateResults(results),
     hasMore: matches.length > limit,
     isPartialMatch: isPartialMatch && results.length > 0,
-    ...(await countTrashMatches(scope, firstPageQuery)),
+    ...(await countTrashMatches(scope, firstPageOutcome)),
   };
 }
 

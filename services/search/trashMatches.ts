@@ -4,7 +4,7 @@ import type { TrashFilter } from '@/types/items';
 import { buildApproximateExpression } from './matchExpressions';
 import { findPartialMatches } from './partialMatches';
 import { joinExpressions } from './queryClauses';
-import type { RankedQuery } from './ranking';
+import type { QueryOutcome } from './ranking';
 import { countMatches, type SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 
@@ -20,18 +20,21 @@ export interface TrashMatches {
 /** Counts the full matches, or the partial ones when no item, live or trashed, is a full match. */
 export async function countTrashMatches(
   { reader, type }: SearchScope,
-  { clauses, hasAllClauses }: RankedQuery,
+  { clauseLists, hasAllClauses }: QueryOutcome,
 ): Promise<TrashMatches> {
   const scope: SearchScope = { reader, table: 'search_trash_index', type };
-  let expression = buildApproximateExpression(removeStopWords(clauses));
-  let [trashCount = 0] = await countMatches(scope, [expression], COUNT_LIMIT);
-  if (trashCount === 0 && !hasAllClauses) {
-    const matches = await findPartialMatches(scope, clauses, COUNT_LIMIT);
-    expression = joinExpressions(
-      matches.map((match) => match.stage),
-      'OR',
-    );
-    trashCount = Math.min(matches.length, COUNT_LIMIT);
+  for (const clauses of clauseLists) {
+    const expression = buildApproximateExpression(removeStopWords(clauses));
+    const [trashCount = 0] = await countMatches(scope, [expression], COUNT_LIMIT);
+    if (trashCount > 0) return { trashCount, trashFilter: { expression, type } };
   }
-  return { trashCount, trashFilter: trashCount > 0 ? { expression, type } : null };
+  for (const clauses of hasAllClauses ? [] : clauseLists) {
+    const stages = (await findPartialMatches(scope, clauses, COUNT_LIMIT)).map(
+      ({ stage }) => stage,
+    );
+    if (stages.length === 0) continue;
+    const trashFilter = { expression: joinExpressions(stages, 'OR'), type };
+    return { trashCount: Math.min(stages.length, COUNT_LIMIT), trashFilter };
+  }
+  return { trashCount: 0, trashFilter: null };
 }

@@ -94,6 +94,16 @@ test('loading more results does not change the count', async () => {
   }
 });
 
+test.each([
+  ['priya.nair@acme.com', 'priya@acme.com'],
+  ['明天去银行取钱', '去银行存钱'],
+])('"%s" is counted for the words of the phrase "%s"', async (title, query) => {
+  const app = await createTestApp();
+  await addTrashedTask(app, title);
+
+  await expectCountedAndListed(app, query, {}, [title]);
+});
+
 test('the pages list every match once', async () => {
   const app = await createTestApp();
   const { search } = app.services;
