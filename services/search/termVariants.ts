@@ -2,6 +2,8 @@ const MIN_TYPO_LENGTH = 4;
 const MIN_TRANSPOSITION_LENGTH = 3;
 const MAX_TYPO_LENGTH = 30;
 const MIN_ROOT_LENGTH = 3;
+/** A shorter name or a code has no ending but a plural or possessive: "Jo's", "TVs", "A4s". */
+const PLURAL_PATTERN = /^[a-z][a-z0-9]+s$/;
 
 const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
@@ -95,8 +97,8 @@ function findRoots(term: string): string[] {
 
 /** Possible English inflections of `term`. Most are not words; the vocabulary filters them. */
 export function generateInflections(term: string): string[] {
-  if (!/^[a-z]+$/.test(term)) return [];
-  const inflections: string[] = [];
+  const inflections = PLURAL_PATTERN.test(term) ? [term.slice(0, -1)] : [];
+  if (!/^[a-z]+$/.test(term)) return inflections;
   for (const root of findRoots(term)) {
     inflections.push(root, ...(IRREGULAR_FORMS.find((forms) => forms.includes(root)) ?? []));
     for (const [rootEnding, ending] of INFLECTION_RULES) {
