@@ -9,6 +9,8 @@ const EXCERPT_LENGTH = 160;
 /** A match that starts past this index could be clipped by a two-line row. */
 const MAX_VISIBLE_MATCH_INDEX = 40;
 const LEADING_CONTEXT_LENGTH = 20;
+/** Matches that start this close together fit in a two-line row. */
+const MAX_CLUSTER_LENGTH = 30;
 
 export interface TextSegment {
   text: string;
@@ -94,14 +96,29 @@ export function findBestRange(ranges: MatchRange[], clauseIndex: number): MatchR
   return bestRange;
 }
 
-/** An earlier stop word or near miss must not push the word itself out of the excerpt. */
-function findMainMatchIndex(ranges: MatchRange[], matchers: ClauseMatcher[]): number {
-  const clauseMatches = matchers.flatMap(({ terms }, clauseIndex) => {
-    const range = findBestRange(ranges, clauseIndex);
-    return range ? { terms, start: range.start } : [];
+/** Each clause in `ranges` scores 1, less a fraction that grows with the rank of its best match. */
+function scoreCluster(ranges: MatchRange[], clauseIndexes: number[]): number {
+  const rankPenalty = 1 / (MATCH_RANKS.variant * clauseIndexes.length + 1);
+  const bestRanges = clauseIndexes.flatMap((index) => findBestRange(ranges, index) ?? []);
+  return bestRanges.length - rankPenalty * bestRanges.reduce((sum, { rank }) => sum + rank, 0);
+}
+
+/** The start of the first of the best clusters of matches. Stop words count only by themselves. */
+function findMainMatchIndex(allRanges: MatchRange[], matchers: ClauseMatcher[]): number {
+  const matchedClauses = matchers.flatMap(({ terms }, index) =>
+    findBestRange(allRanges, index) ? { terms, index } : [],
+  );
+  const clauseIndexes = removeStopWords(matchedClauses).map(({ index }) => index);
+  const ranges = allRanges.filter((range) => clauseIndexes.includes(range.clauseIndex));
+
+  let best = { start: 0, score: 0 };
+  let endIndex = 0;
+  ranges.forEach(({ start }, index) => {
+    while ((ranges[endIndex]?.start ?? Infinity) <= start + MAX_CLUSTER_LENGTH) endIndex += 1;
+    const score = scoreCluster(ranges.slice(index, endIndex), clauseIndexes);
+    if (score > best.score) best = { start, score };
   });
-  if (clauseMatches.length === 0) return 0;
-  return Math.min(...removeStopWords(clauseMatches).map((match) => match.start));
+  return best.start;
 }
 
 function findExcerptStart(text: string, matchIndex: number): number {

@@ -358,6 +358,15 @@ describe('excerpts', () => {
     expect(getHighlights((await getFirstPreview(app, query)).snippet)).toEqual(expected);
   });
 
+  test.each(['gate code', 'gaet cdoe'])(
+    '"%s" shows the words where they are together, not an earlier one alone',
+    async (query) => {
+      const app = await createTestApp();
+      await app.addTextCapture(`discount code ${FILLER} the gate code is 4417`);
+      expect(getHighlights((await getFirstPreview(app, query)).title)).toEqual(['gate', 'code']);
+    },
+  );
+
   test('a stop word at the start of a long capture does not hide the match', async () => {
     const app = await createTestApp();
     await app.addTextCapture(`a list ${FILLER} kayak`);
