@@ -76,6 +76,11 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   ];
 }
 
+/** Titles that have the clauses as whole words, adjacent and in the order of the query. */
+export function buildPhraseStage(clauses: QueryClause[]): string {
+  return restrictToTitle(quoteTerm(clauses.flatMap((clause) => clause.terms).join(' ')));
+}
+
 /** The FTS5 expression for items that match every clause, literally or by a variant. */
 export function buildApproximateExpression(clauses: ExpandedClause[]): string {
   return matchEveryClause(clauses, matchApproximately);

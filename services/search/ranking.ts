@@ -3,6 +3,7 @@ import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatc
 import {
   buildApproximateStages,
   buildLiteralStages,
+  buildPhraseStage,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
@@ -97,7 +98,11 @@ async function runNarrowQuery(
   limit: number,
 ): Promise<QueryMatches> {
   const clauses = await expandClauses(scope.reader, queryClauses);
-  const stages = [...buildLiteralStages(clauses), ...buildApproximateStages(clauses)];
+  const stages = [
+    buildPhraseStage(clauses),
+    ...buildLiteralStages(clauses),
+    ...buildApproximateStages(clauses),
+  ];
   // The last stage matches all that the others do.
   const matches = await runStages(scope, stages.slice(-1), 2);
   return { clauses, matches: matches.length > 1 ? await runStages(scope, stages, limit) : matches };

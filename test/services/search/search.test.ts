@@ -289,6 +289,13 @@ describe('ranking', () => {
     expect(await searchTitles(app, query)).toEqual(titles);
   });
 
+  test('a title with the exact phrase ranks above a newer one with the words apart', async () => {
+    const app = await createTestApp();
+    const titles = ['Gate code', 'oil the gate and use the discount code'];
+    for (const title of titles) await app.addMemory(title);
+    expect(await searchTitles(app, 'gate code')).toEqual(titles);
+  });
+
   test('the item with a plural as its keyword is moved up for the singular', async () => {
     const app = await createTestApp();
     await app.addMemory('tulips');
