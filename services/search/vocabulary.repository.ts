@@ -2,6 +2,8 @@ import type { SqlExecutor } from '@/types/database';
 
 /** Upper bound on the vocabulary terms that start with, or contain, one query word. */
 export const MAX_EXPANSION_COUNT = 32;
+/** The bound on the terms that contain the only word of a query. "board" is in about 180. */
+const MAX_SINGLE_WORD_SUPERSTRING_COUNT = 256;
 
 const TRIGRAM_LENGTH = 3;
 const MAX_CODE_POINT = 0x10ffff;
@@ -97,6 +99,8 @@ export async function selectVariantTerms(
     trigrams: includesSuperstrings ? buildTrigramExpression(word) : null,
     candidates,
   }));
+  const superstringLimit =
+    lookups.length === 1 ? MAX_SINGLE_WORD_SUPERSTRING_COUNT : MAX_EXPANSION_COUNT;
   const rows = await reader.queryRows<Record<keyof VariantTerms, string | null>>(
     `WITH lookup (word, word_length, head, tail, prefix, trigrams, candidates) AS MATERIALIZED (
        SELECT value ->> 'word', length(value ->> 'word'), value ->> 'head', value ->> 'tail',
@@ -112,7 +116,7 @@ export async function selectVariantTerms(
          SELECT term FROM search_term_trigrams
          WHERE trigrams IS NOT NULL AND search_term_trigrams MATCH trigrams
            AND instr(term, word) > 1
-         LIMIT ${MAX_EXPANSION_COUNT}
+         LIMIT ${superstringLimit}
        )
      ) AS superstrings FROM lookup`,
     [JSON.stringify(parameters)],

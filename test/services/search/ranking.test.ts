@@ -113,6 +113,11 @@ describe('corrections', () => {
   });
 });
 
+test('a word inside a hundred different words finds them all', async () => {
+  const app = await createLibrary(Array.from({ length: 100 }, (_, index) => `x${index}board`));
+  expect(await searchTitles(app, 'board', { limit: 200 })).toHaveLength(100);
+});
+
 describe('a common word among several', () => {
   test('is corrected for swapped letters', async () => {
     const app = await createLibrary(['tax form', 'tax bill', ...buildMentions('from', 60)]);
