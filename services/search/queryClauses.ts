@@ -18,6 +18,8 @@ const CHUNK_SEPARATOR_PATTERN = new RegExp(
   'u',
 );
 const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
+/** The parts of "c++" or "9:31" start words in too many unrelated items. */
+const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
 /** A flag emoji is two of these, and one alone also belongs to other flags. */
 const FLAG_LETTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]/u;
 
@@ -105,8 +107,9 @@ function splitPhrase(terms: string[]): string[][] {
     return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
   }
   const words = terms.filter((term) => !AFFIX_SYMBOL_PATTERN.test(term));
-  // Lone characters, as in "c++" or "1/2", start words in most items.
-  return words.some((word) => word.length > 1) ? words.map((word) => [word]) : [terms];
+  return words.every((word) => SHORT_WORD_PATTERN.test(word))
+    ? [terms]
+    : words.map((word) => [word]);
 }
 
 /** `clauses` with each phrase split into words. Empty when there is no phrase to split. */

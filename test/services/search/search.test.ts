@@ -144,8 +144,8 @@ describe('matching', () => {
     ['priya.nair@northwind.co.uk', 'priya.nair@northwind.com'],
     ['Sarah 4155550142', '555-0142'],
     ['covid-19 booster', 'cvoid-19'],
-    ['owe Tom $20', '$20.00'],
-    ['owe Tom 20 quid', '£20'],
+    ['owe Tom $200', '$200.00'],
+    ['owe Tom 200 quid', '£200'],
     ['🎂🎁 for Leo', '🎁🎂'],
     ['🎂🎁 for Leo', 'leo🎂'],
     ['walk home', '#home'],
@@ -169,7 +169,8 @@ describe('matching', () => {
   test.each([
     ['🇵🇹 trip', '🇯🇵'],
     ['call mum', 'c++'],
-  ])('"%s" is not found by a character of "%s"', async (title, query) => {
+    ['bay 9', '9:31'],
+  ])('"%s" is not found by a part of "%s"', async (title, query) => {
     const app = await createTestApp();
     await app.addMemory(title);
     expect(await searchTitles(app, query)).toEqual([]);
