@@ -30,8 +30,8 @@ export async function findPartialMatches(
     (a, b) => a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
   );
 
-  // A stage stops at `limit`, which beats counting while only one clause can be left out.
-  if (minCount === clauses.length - 1) {
+  // A stage stops at `limit`, which beats counting when subsets are few and matches are many.
+  if (minCount === clauses.length - 1 && scope.table === 'search_index') {
     const subsets = listSubsets(clauses).filter((subset) => subset.every(isInVocabulary));
     return runStages(scope, subsets.flatMap(buildSubsetStages), limit);
   }

@@ -1,6 +1,7 @@
 import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { TrashFilter } from '@/types/items';
 
+import type { ExpandedClause } from './clauseVariants';
 import { buildApproximateExpression } from './matchExpressions';
 import { findPartialMatches } from './partialMatches';
 import { joinExpressions } from './queryClauses';
@@ -17,24 +18,43 @@ export interface TrashMatches {
   trashFilter: TrashFilter | null;
 }
 
+const NO_TRASH_MATCHES: TrashMatches = { trashCount: 0, trashFilter: null };
+
+async function countFullMatches(
+  scope: SearchScope,
+  clauseLists: ExpandedClause[][],
+): Promise<TrashMatches | null> {
+  for (const clauses of clauseLists) {
+    const expression = buildApproximateExpression(removeStopWords(clauses));
+    const [trashCount = 0] = await countMatches(scope, [expression], COUNT_LIMIT);
+    if (trashCount > 0) return { trashCount, trashFilter: { expression, type: scope.type } };
+  }
+  return null;
+}
+
+async function countPartialMatches(
+  scope: SearchScope,
+  clauseLists: ExpandedClause[][],
+): Promise<TrashMatches | null> {
+  for (const clauses of clauseLists) {
+    const matches = await findPartialMatches(scope, clauses, COUNT_LIMIT);
+    if (matches.length === 0) continue;
+    const stages = matches.map((match) => match.stage);
+    const expression = joinExpressions(stages, 'OR');
+    return { trashCount: matches.length, trashFilter: { expression, type: scope.type } };
+  }
+  return null;
+}
+
 /** Counts the full matches, or the partial ones when no item, live or trashed, is a full match. */
 export async function countTrashMatches(
   { reader, type }: SearchScope,
   { clauseLists, hasAllClauses }: QueryOutcome,
 ): Promise<TrashMatches> {
   const scope: SearchScope = { reader, table: 'search_trash_index', type };
-  for (const clauses of clauseLists) {
-    const expression = buildApproximateExpression(removeStopWords(clauses));
-    const [trashCount = 0] = await countMatches(scope, [expression], COUNT_LIMIT);
-    if (trashCount > 0) return { trashCount, trashFilter: { expression, type } };
-  }
-  for (const clauses of hasAllClauses ? [] : clauseLists) {
-    const stages = (await findPartialMatches(scope, clauses, COUNT_LIMIT)).map(
-      ({ stage }) => stage,
-    );
-    if (stages.length === 0) continue;
-    const trashFilter = { expression: joinExpressions(stages, 'OR'), type };
-    return { trashCount: Math.min(stages.length, COUNT_LIMIT), trashFilter };
-  }
-  return { trashCount: 0, trashFilter: null };
+  const partialMatches = hasAllClauses ? null : await countPartialMatches(scope, clauseLists);
+  // Saves a statement: a full match of several clauses is also a partial match.
+  const hasSeveralClauses = clauseLists.every((clauses) => clauses.length > 1);
+  if (!hasAllClauses && !partialMatches && hasSeveralClauses) return NO_TRASH_MATCHES;
+  return (await countFullMatches(scope, clauseLists)) ?? partialMatches ?? NO_TRASH_MATCHES;
 }

@@ -104,6 +104,14 @@ test.each([
   await expectCountedAndListed(app, query, {}, [title]);
 });
 
+test('an item that joins two words of the query is counted', async () => {
+  const app = await createTestApp();
+  for (const title of ['400 metres', 'mg rover']) await app.addTask(title);
+  await addTrashedTask(app, 'ibuprofen 400mg');
+
+  await expectCountedAndListed(app, '400 mg', {}, ['ibuprofen 400mg']);
+});
+
 test('the pages list every match once', async () => {
   const app = await createTestApp();
   const { search } = app.services;
