@@ -38,6 +38,15 @@ test('a restore syncs a recording and its directory before it replaces the datab
   ]);
 });
 
+test('a restore does not sync a recording that the phone already has', async () => {
+  const { app, steps } = await createRecordedApp();
+  await app.addVoiceCapture();
+
+  await restoreFile(app, await saveArchive(app));
+
+  expect(steps).not.toContain('syncFile');
+});
+
 test('an import syncs a recording and its directory before it commits the item', async () => {
   const bytes = await exportFile(await createAppWithItems('Dentist'), 'markdown');
   const { app, steps } = await createRecordedApp();

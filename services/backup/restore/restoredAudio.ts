@@ -41,16 +41,20 @@ async function syncExtractedAudio({ files }: Platform, names: string[]): Promise
 export async function installAudio(core: CoreServices, names: string[]): Promise<InstalledNames> {
   const { platform } = core;
   await holdOperationAudio(core, names);
-  await syncExtractedAudio(platform, names);
   const installedNames: InstalledNames = new Map();
+  const missingPathsByName = new Map<string, string>();
   for (const name of new Set(names)) {
     const installedName = await chooseInstalledName(platform, name);
     const installedPath = getAudioFilePath(installedName);
     if (installedName !== name) await holdOperationAudio(core, [installedName]);
-    if (!(await platform.files.getFileInfo(installedPath))) {
-      await platform.files.moveFile(`${WORK_AUDIO_DIRECTORY}/${name}`, installedPath);
-    }
+    if (!(await platform.files.getFileInfo(installedPath)))
+      missingPathsByName.set(name, installedPath);
     installedNames.set(name, installedName);
+  }
+  // The other recordings are discarded, and their fsync calls would only delay those of saves.
+  await syncExtractedAudio(platform, [...missingPathsByName.keys()]);
+  for (const [name, installedPath] of missingPathsByName) {
+    await platform.files.moveFile(`${WORK_AUDIO_DIRECTORY}/${name}`, installedPath);
   }
   if (names.length > 0) await platform.files.syncDirectory(AUDIO_DIRECTORY);
   return installedNames;
