@@ -104,7 +104,7 @@ function isCaptureSave({ itemChanges, isImport }: DatabaseEvent): boolean {
   return itemChanges.every(({ previous, current }) => !previous && current?.type === 'capture');
 }
 
-/** The copy is made before the database is locked, and again under the lock if it is stale. */
+/** The copy is made up to twice before the database is locked, and under the lock if still stale. */
 async function swapWithSafetyCopy(
   core: CoreServices,
   settingsPatch: Partial<Settings>,
@@ -122,10 +122,20 @@ async function swapWithSafetyCopy(
     if (!isCaptureSave(event)) isCopyStale = true;
   });
 
-  try {
-    await database.runConcurrent((connection) =>
+  function copyConcurrently(): Promise<void> {
+    isCopyStale = false;
+    return database.runConcurrent((connection) =>
       runWithPeriodicSync(platform.files, copyPath, () => connection.copyToFile(copyPath)),
     );
+  }
+
+  try {
+    await copyConcurrently();
+    if (isCopyStale) {
+      // The periodic sync follows the file's size, so that must start at 0.
+      await platform.files.deleteFile(copyPath);
+      await copyConcurrently();
+    }
     await swapDatabase(core, settingsPatch, async (live, incoming) => {
       if (isCopyStale) await live.copyToFile(copyPath);
       // Earlier copies stay, so that trying one backup after another cannot lose the original data.

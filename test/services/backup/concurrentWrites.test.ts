@@ -112,6 +112,31 @@ describe("during a restore's safety copy", () => {
     expect(await readTitles(app)).toEqual(['Gate 4417']);
   });
 
+  test('a save completes during the copy that an edit causes', async () => {
+    const { app, onCopy } = await createAppWithCopyHook();
+    const { id } = await app.addMemory('Gate');
+    onCopy
+      .mockImplementationOnce(() => app.services.memories.updateMemory(id, { title: 'Gate 44' }))
+      .mockImplementationOnce(() => app.addTextCapture('milk'));
+
+    await restoreEmptyArchive(app);
+
+    expect(await readTitles(app)).toEqual(['milk']);
+  });
+
+  test('an edit during the second copy comes back with the undo', async () => {
+    const { app, onCopy } = await createAppWithCopyHook();
+    const { id } = await app.addMemory('Gate');
+    onCopy
+      .mockImplementationOnce(() => app.services.memories.updateMemory(id, { title: 'Gate 44' }))
+      .mockImplementationOnce(() => app.services.memories.updateMemory(id, { title: 'Gate 4417' }));
+
+    await restoreEmptyArchive(app);
+    await app.services.backup.undoRestore();
+
+    expect(await readTitles(app)).toEqual(['Gate 4417']);
+  });
+
   test('a purged item does not come back with the undo', async () => {
     const { app, onCopy } = await createAppWithCopyHook();
     const capture = await app.addVoiceCapture();
