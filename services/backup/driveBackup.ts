@@ -81,7 +81,7 @@ export async function backUpToDrive(
 ): Promise<BackupOutcome> {
   const backups = (await core.platform.backupStore.list(operation.signal)).filter(isIntact);
   const settings = core.settings.getSettings();
-  const counts = await core.database.runRead(countItems);
+  const counts = await core.database.runConcurrent(countItems);
 
   if (mode === 'automatic') {
     const baselineId = await core.database.runRead((reader) =>

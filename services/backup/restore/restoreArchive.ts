@@ -167,7 +167,7 @@ export async function restoreArchive(
   const archive = await unpackArchive(platform, operation.startPhase('verifying'));
   const { createdAt, deviceModel, counts, audioFiles } = archive.manifest;
   const ai = getAiPreview(settings.getSettings(), archive.settings);
-  const replacedCounts = await core.database.runRead(countItems);
+  const replacedCounts = await core.database.runConcurrent(countItems);
   const options = await operation.waitForConfirmation({
     createdAt,
     deviceModel,
