@@ -62,10 +62,10 @@ function decodeAlert(json: string | null): Alert | null {
   return json ? (JSON.parse(json) as Alert) : null;
 }
 
-/** Each query takes one parameter, named in its comment. */
+/** Each query takes the parameters that its comment names. */
 const ENTRY_QUERIES = {
-  /** The current time. Returns one batch. */
-  stale: 'WHERE next_alert_ms <= ? LIMIT 250',
+  /** The current time and the row limit. */
+  stale: 'WHERE next_alert_ms <= ? LIMIT ?',
   /** The current time. */
   allStale: 'WHERE next_alert_ms <= ?',
   /** The row limit. */
@@ -89,10 +89,10 @@ export async function selectEntries(
   reader: SqlExecutor,
   settings: SourceSettings,
   queryName: keyof typeof ENTRY_QUERIES,
-  parameter: SqlValue,
+  ...parameters: SqlValue[]
 ): Promise<ReminderEntry[]> {
   const sql = `${SELECT_ENTRIES} ${ENTRY_QUERIES[queryName]}`;
-  const rows = await reader.queryRows<EntryRow>(sql, [parameter]);
+  const rows = await reader.queryRows<EntryRow>(sql, parameters);
   return rows.map((row) => ({
     sourceId: row.sourceId,
     tag: row.tag,

@@ -1,12 +1,16 @@
 import type { CoreServices } from '@/services/coreServices';
 import { countRowsCapped } from '@/services/database/sql';
 import type { Settings } from '@/services/settings/settings.schema';
+import type { SqlExecutor } from '@/types/database';
+import { createBatchSizer } from '@/utils/batchSizer';
 import { yieldToEventLoop } from '@/utils/concurrency';
 import { parseNotificationId } from '@/utils/notifications';
 
 import { refreshEntry, type ReminderEntry } from './reminderEntry';
 import { invalidateEntries, selectEntries, updateEntries } from './reminderIndex.repository';
 import { findStateValue, setStateValue } from './reminderState.repository';
+
+const MAX_REFRESH_BATCH_SIZE = 250;
 
 function refreshEntries(
   entries: ReminderEntry[],
@@ -61,23 +65,27 @@ export async function refreshReminderIndex(
 ): Promise<void> {
   const { database } = core;
   const nowMs = now.getTime();
-  const countStaleEntries = (): Promise<number> =>
-    database.runRead((reader) =>
-      countRowsCapped(reader, 'reminder_index WHERE next_alert_ms <= ?', [nowMs]),
-    );
+  const sizer = createBatchSizer();
+
+  /** Resolves to true after a full batch. An entry that becomes stale later has its own reconcile. */
+  async function refreshBatch(writer: SqlExecutor): Promise<boolean> {
+    const batchSize = sizer.scaleLimit(MAX_REFRESH_BATCH_SIZE);
+    const entries = await selectEntries(writer, settings, 'stale', nowMs, batchSize);
+    await updateEntries(writer, refreshEntries(entries, nowMs, settings, deliveredIds));
+    await setStateValue(writer, 'indexedAtMs', String(nowMs));
+    return entries.length === batchSize;
+  }
+  const runBatch = (): Promise<boolean> =>
+    database.runTransaction((writer) => sizer.timeBatch(() => refreshBatch(writer)), {
+      isSilent: true,
+    });
 
   await invalidateOnInputChange(core, now, settings);
-  for (let batchIndex = 0; (await countStaleEntries()) > 0; batchIndex++) {
-    if (batchIndex > 0) await yieldToEventLoop();
-    await database.runTransaction(
-      async (transaction) => {
-        const entries = await selectEntries(transaction, settings, 'stale', nowMs);
-        await updateEntries(transaction, refreshEntries(entries, nowMs, settings, deliveredIds));
-        await setStateValue(transaction, 'indexedAtMs', String(nowMs));
-      },
-      { isSilent: true },
-    );
-  }
+  const staleCount = await database.runRead((reader) =>
+    countRowsCapped(reader, 'reminder_index WHERE next_alert_ms <= ?', [nowMs]),
+  );
+  if (staleCount === 0) return;
+  while (await runBatch()) await yieldToEventLoop();
 }
 
 /** Recomputes the stale entries without storing them. */

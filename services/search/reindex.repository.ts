@@ -2,6 +2,7 @@ import { selectColumn } from '@/services/database/sql';
 import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
+import { type BatchLimits, type BatchSizer, createBatchSizer } from '@/utils/batchSizer';
 
 import { insertCompactionRequest } from './compaction.repository';
 import { deleteUnusedTerms, reindexItems } from './searchIndex.repository';
@@ -9,8 +10,7 @@ import { extractTerms } from './tokenizer';
 
 // Small enough that a capture queued behind one batch is not noticeably delayed.
 const MAX_SCANNED_ROW_COUNT = 200;
-const MAX_REINDEXED_ITEM_COUNT = 25;
-const MAX_REINDEXED_TEXT_LENGTH = 5000;
+const DOCUMENT_BATCH_LIMITS: BatchLimits = { maxCount: 25, maxTextLength: 5000 };
 
 interface PendingStep {
   sequence: number;
@@ -21,7 +21,12 @@ interface PendingStep {
 interface StepDefinition {
   tableName: string;
   /** Processes rows from `maxId` down to `minId` at most. Resolves to the lowest id it covered. */
-  processRows(writer: SqlExecutor, minId: number, maxId: number): Promise<number>;
+  processRows(
+    writer: SqlExecutor,
+    minId: number,
+    maxId: number,
+    sizer: BatchSizer,
+  ): Promise<number>;
 }
 
 interface DocumentReference {
@@ -86,20 +91,15 @@ async function reindexDocuments(
   writer: SqlExecutor,
   minId: number,
   maxId: number,
+  sizer: BatchSizer,
 ): Promise<number> {
   const documents = await writer.queryRows<DocumentReference>(
     `SELECT id AS documentId, item_id AS id, item_type AS type, text_length AS textLength
      FROM search_documents WHERE documentId BETWEEN ? AND ? AND (${NON_ASCII_DOCUMENT_CONDITION})
-     ORDER BY documentId DESC LIMIT ${MAX_REINDEXED_ITEM_COUNT + 1}`,
+     ORDER BY documentId DESC LIMIT ${DOCUMENT_BATCH_LIMITS.maxCount + 1}`,
     [minId, maxId],
   );
-  const batch: DocumentReference[] = [];
-  let textLength = 0;
-  for (const document of documents.slice(0, MAX_REINDEXED_ITEM_COUNT)) {
-    if (textLength >= MAX_REINDEXED_TEXT_LENGTH) break;
-    batch.push(document);
-    textLength += document.textLength;
-  }
+  const batch = sizer.takeBatch(documents, DOCUMENT_BATCH_LIMITS, ({ textLength }) => textLength);
   await reindexItems(writer, await findReferencedItems(writer, batch));
 
   const nextDocument = documents[batch.length];
@@ -133,15 +133,18 @@ export async function findPendingStep(reader: SqlExecutor): Promise<PendingStep 
 }
 
 /** Must run in a transaction, which commits the batch with its progress. False when none is left. */
-export async function runReindexBatch(writer: SqlExecutor): Promise<boolean> {
+export async function runReindexBatch(
+  writer: SqlExecutor,
+  sizer = createBatchSizer(),
+): Promise<boolean> {
   const step = await findPendingStep(writer);
   if (!step) return false;
   const { tableName, processRows } = STEP_DEFINITIONS[step.name];
   const [range] = await writer.queryRows<{ minId: number | null }>(
     `SELECT min(id) AS minId FROM (
-       SELECT id FROM ${tableName} WHERE id <= ? ORDER BY id DESC LIMIT ${MAX_SCANNED_ROW_COUNT}
+       SELECT id FROM ${tableName} WHERE id <= ? ORDER BY id DESC LIMIT ?
      )`,
-    [step.maxId],
+    [step.maxId, sizer.scaleLimit(MAX_SCANNED_ROW_COUNT)],
   );
   const minId = range?.minId ?? null;
   if (minId === null) {
@@ -150,7 +153,7 @@ export async function runReindexBatch(writer: SqlExecutor): Promise<boolean> {
     ]);
     return true;
   }
-  const minProcessedId = await processRows(writer, minId, step.maxId);
+  const minProcessedId = await processRows(writer, minId, step.maxId, sizer);
   await writer.runStatement('UPDATE search_reindex_steps SET max_id = ? WHERE sequence = ?', [
     minProcessedId - 1,
     step.sequence,

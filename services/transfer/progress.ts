@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '@/utils/batches';
+import { createBatchSizer } from '@/utils/batchSizer';
 import { yieldToEventLoop } from '@/utils/concurrency';
 
 /** `fraction` is from 0 to 1. Throws `CancelledError` once the operation has been cancelled. */
@@ -26,19 +26,22 @@ export function scaleToStep(
 /** Reports progress, and lets input and rendering run, between batches. */
 export async function forEachBatch<Value>(
   values: readonly Value[],
-  batchSize: number,
+  maxBatchSize: number,
   reportProgress: ReportProgress,
-  callback: (batch: Value[], startIndex: number) => Promise<void> | void,
+  callback: (batch: Value[]) => Promise<void>,
 ): Promise<void> {
-  for (const [batchIndex, batch] of splitIntoBatches(values, batchSize).entries()) {
-    if (batchIndex > 0) await yieldToEventLoop();
-    const startIndex = batchIndex * batchSize;
+  const sizer = createBatchSizer();
+  let startIndex = 0;
+  while (startIndex < values.length) {
+    if (startIndex > 0) await yieldToEventLoop();
     reportProgress(startIndex / values.length);
-    await callback(batch, startIndex);
+    const batch = values.slice(startIndex, startIndex + sizer.scaleLimit(maxBatchSize));
+    await sizer.timeBatch(() => callback(batch));
+    startIndex += batch.length;
   }
 }
 
-/** Like `forEachBatch`, but limits a chunk by time, because the cost of a value varies widely. */
+/** Like `forEachBatch`, for synchronous work, which can check the time after every value. */
 export async function forEachInChunks<Value>(
   values: readonly Value[],
   reportProgress: ReportProgress,

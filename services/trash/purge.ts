@@ -6,7 +6,7 @@ import { insertCompactionRequest } from '@/services/search/compaction.repository
 import type { Item } from '@/types/items';
 
 // Small enough that a capture queued behind one batch is not noticeably delayed.
-export const PURGE_BATCH_SIZE = 25;
+export const MAX_PURGE_BATCH_SIZE = 25;
 
 /**
  * Deletes `items` and each sorted capture that has no item left. Audio that nothing refers to any
@@ -14,18 +14,20 @@ export const PURGE_BATCH_SIZE = 25;
  */
 export async function purgeItems(transaction: Transaction, items: Item[]): Promise<void> {
   if (items.length === 0) return;
-  await deleteItems(transaction, items);
-  await insertCompactionRequest(transaction);
-
+  const itemIds = new Set(items.map((item) => item.id));
   const captures = await findOriginalCaptures(transaction, items);
   const captureIds = captures.map((capture) => capture.id);
-  const remainingItems = await findItemsByCaptureIds(transaction, captureIds);
+  const createdItems = await findItemsByCaptureIds(transaction, captureIds);
+  const remainingItems = createdItems.filter((item) => !itemIds.has(item.id));
   const referencedCaptureIds = new Set(remainingItems.map((item) => item.captureId));
   const unreferencedCaptures = captures.filter(
-    (capture) => capture.state === 'sorted' && !referencedCaptureIds.has(capture.id),
+    ({ id, state }) => state === 'sorted' && !referencedCaptureIds.has(id) && !itemIds.has(id),
   );
-  await deleteItems(transaction, unreferencedCaptures);
 
-  const audioPaths = [...items, ...unreferencedCaptures].flatMap((item) => item.audioPath ?? []);
+  // In one call, so that a word of both an item and its capture is looked up in the index once.
+  const purgedItems = [...items, ...unreferencedCaptures];
+  await deleteItems(transaction, purgedItems);
+  await insertCompactionRequest(transaction);
+  const audioPaths = purgedItems.flatMap((item) => item.audioPath ?? []);
   await queueUnreferencedAudio(transaction, audioPaths);
 }

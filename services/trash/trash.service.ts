@@ -3,14 +3,16 @@ import { DAY_MS } from '@/constants/time';
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
 import { runWithManualCheckpoints } from '@/services/database/checkpoints';
+import type { Transaction } from '@/services/database/database';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findPendingSettings } from '@/services/settings/pendingSettings';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
+import { createBatchSizer } from '@/utils/batchSizer';
 
-import { PURGE_BATCH_SIZE, purgeItems } from './purge';
+import { MAX_PURGE_BATCH_SIZE, purgeItems } from './purge';
 import { countRowsDeletedBefore, selectTrashPage } from './trash.repository';
 
 /** Up to this many items are purged in one transaction, so a kill purges all of them or none. */
@@ -39,6 +41,17 @@ export function getDaysLeft(
   if (retentionDays === null) return null;
   const elapsedDays = Math.max(0, now.getTime() - Date.parse(deletedAt)) / DAY_MS;
   return Math.max(0, Math.ceil(retentionDays - elapsedDays));
+}
+
+/** Resolves to the cursor of the next page. */
+async function purgeTrashPage(
+  transaction: Transaction,
+  cursor: PageCursor | null,
+  pageSize: number,
+): Promise<PageCursor | null> {
+  const { items, nextCursor } = await selectTrashPage(transaction, cursor, pageSize);
+  await purgeItems(transaction, items);
+  return nextCursor;
 }
 
 export function createTrashService(core: CoreServices): TrashService {
@@ -76,13 +89,16 @@ export function createTrashService(core: CoreServices): TrashService {
   async function purgeItemsDeletedBefore(cutoff: string): Promise<void> {
     const itemCount = await database.runRead((reader) => countRowsDeletedBefore(reader, cutoff));
     if (itemCount === 0) return;
-    const batchSize = itemCount <= MAX_ATOMIC_PURGE_COUNT ? itemCount : PURGE_BATCH_SIZE;
+    const isAtomic = itemCount <= MAX_ATOMIC_PURGE_COUNT;
+    const sizer = createBatchSizer();
     await runWithManualCheckpoints(core, async (finishBatch) => {
       let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
       while (cursor) {
-        const page: Page<Item> = await listTrash(cursor, batchSize);
-        if (page.items.length > 0) await deleteForever(page.items.map((item) => item.id));
-        cursor = page.nextCursor;
+        const batchSize = isAtomic ? itemCount : sizer.scaleLimit(MAX_PURGE_BATCH_SIZE);
+        cursor = await database.runTransaction((transaction) =>
+          sizer.timeBatch(() => purgeTrashPage(transaction, cursor, batchSize)),
+        );
+        await deleteQueuedAudio(core);
         if (cursor) await finishBatch();
       }
     });

@@ -5,9 +5,10 @@ import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { encodeItem } from '@/services/items/itemTables';
-import { PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
+import { MAX_PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
 import type { Item } from '@/types/items';
 import type { UndoResult } from '@/types/transfer';
+import { createBatchSizer } from '@/utils/batchSizer';
 
 import { hashValues } from '../hashValues';
 import type { ReportProgress } from '../progress';
@@ -42,8 +43,12 @@ async function findItemIdsWithNewCaptures(
   return new Set(newCaptures.map((capture) => capture.resultId));
 }
 
-async function undoBatch(transaction: Transaction, runId: string): Promise<UndoResult> {
-  const records = await selectImportedRecords(transaction, runId, PURGE_BATCH_SIZE);
+async function undoBatch(
+  transaction: Transaction,
+  runId: string,
+  batchSize: number,
+): Promise<UndoResult> {
+  const records = await selectImportedRecords(transaction, runId, batchSize);
   const itemIds = records.flatMap((record) => Object.keys(record.itemHashes));
   const storedItems = await findItems(transaction, itemIds);
   const itemsById = new Map(storedItems.map((item) => [item.id, item]));
@@ -86,9 +91,15 @@ export async function undoImport(
 
   const total: UndoResult = { removedCount: 0, keptCount: 0 };
   await runWithManualCheckpoints(core, async (finishBatch) => {
-    for (let start = 0; start < recordCount; start += PURGE_BATCH_SIZE) {
-      reportProgress(start / recordCount);
-      const result = await database.runTransaction((transaction) => undoBatch(transaction, runId));
+    const sizer = createBatchSizer();
+    let startIndex = 0;
+    while (startIndex < recordCount) {
+      reportProgress(startIndex / recordCount);
+      const batchSize = sizer.scaleLimit(MAX_PURGE_BATCH_SIZE);
+      const result = await database.runTransaction((transaction) =>
+        sizer.timeBatch(() => undoBatch(transaction, runId, batchSize)),
+      );
+      startIndex += batchSize;
       total.removedCount += result.removedCount;
       total.keptCount += result.keptCount;
       await finishBatch();

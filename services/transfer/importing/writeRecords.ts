@@ -3,7 +3,8 @@ import type { CoreServices } from '@/services/coreServices';
 import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import { getPartCreatedAt } from '@/services/items/itemFactory';
 import { insertItems } from '@/services/items/itemWrite.repository';
-import type { FingerprintedRecord, ImportOptions, ImportPreview } from '@/types/transfer';
+import type { ImportOptions, ImportPreview } from '@/types/transfer';
+import { type BatchLimits, createBatchSizer } from '@/utils/batchSizer';
 
 import type { ReportProgress } from '../progress';
 import { rethrowZipError } from '../reading/readImportFile';
@@ -20,8 +21,7 @@ interface WriteRequest extends ImportOptions {
 }
 
 // A capture that is saved during an import waits for at most one batch.
-const MAX_BATCH_RECORD_COUNT = 50;
-const MAX_BATCH_TEXT_LENGTH = 25_000;
+const BATCH_LIMITS: BatchLimits = { maxCount: 50, maxTextLength: 25_000 };
 const BATCHES_PER_CHECKPOINT = 20;
 const SHARED_ID_PREFIX_LENGTH = 8;
 
@@ -32,20 +32,6 @@ const SHARED_ID_PREFIX_LENGTH = 8;
 function createClusteredIdGenerator(generateId: () => string): () => string {
   const prefix = generateId().slice(0, SHARED_ID_PREFIX_LENGTH);
   return () => prefix + generateId().slice(SHARED_ID_PREFIX_LENGTH);
-}
-
-function* generateBatches(records: FingerprintedRecord[]): Generator<FingerprintedRecord[]> {
-  let batch: FingerprintedRecord[] = [];
-  let textLength = 0;
-  for (const record of records) {
-    batch.push(record);
-    textLength += record.title.length + record.notes.length;
-    if (batch.length < MAX_BATCH_RECORD_COUNT && textLength < MAX_BATCH_TEXT_LENGTH) continue;
-    yield batch;
-    batch = [];
-    textLength = 0;
-  }
-  if (batch.length > 0) yield batch;
 }
 
 async function writeBatches(
@@ -68,8 +54,14 @@ async function writeBatches(
   // Stored items already refer to these files, so they need no hold.
   if (audio) await core.database.runTransaction(audio.installStagedAudio);
 
-  for (const batch of generateBatches(records)) {
+  const sizer = createBatchSizer();
+  while (writtenCount < records.length) {
     updateProgress();
+    const batch = sizer.takeBatch(
+      records.slice(writtenCount, writtenCount + BATCH_LIMITS.maxCount),
+      BATCH_LIMITS,
+      ({ title, notes }) => title.length + notes.length,
+    );
     const generateId = createClusteredIdGenerator(core.platform.generateId);
     const entries = batch.map((record, index) => ({
       record,
@@ -95,8 +87,10 @@ async function writeBatches(
     }));
     await core.database.runTransaction(
       async (transaction) => {
-        await insertItems(transaction, batchItems);
-        await insertImportedRecords(transaction, run, importedRecords);
+        await sizer.timeBatch(async () => {
+          await insertItems(transaction, batchItems);
+          await insertImportedRecords(transaction, run, importedRecords);
+        });
         await audio?.installStagedAudio(transaction);
       },
       { isImport: true },

@@ -10,6 +10,7 @@ import { runReindexBatch } from '@/services/search/reindex.repository';
 import { INDEX_TABLES } from '@/services/search/search.repository';
 import { readArchivedDatabase, restoreFile, saveArchive } from '@/test/services/backup/support';
 import { listFilesContaining, purgeItem } from '@/test/support/appActions';
+import { mockBatchDuration } from '@/test/support/batchDuration';
 import { readLibrary } from '@/test/support/libraryState';
 import { interceptMethods } from '@/test/support/methodInterception';
 import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
@@ -128,6 +129,11 @@ test('a backup made before the reindex holds no word of a purged item', async ()
   await purgeItem(app, 'secret');
 
   expect(readArchivedDatabase(await saveArchive(app)).includes(SECRET_LETTERS)).toBe(false);
+});
+
+test('reindexing in the smallest batches gives the same index', async () => {
+  mockBatchDuration(1000);
+  await expectIndexToEqualNewIndex(await createReindexedApp());
 });
 
 test('a change event follows the last batch', async () => {

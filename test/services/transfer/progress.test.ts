@@ -1,6 +1,8 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { CHUNK_DURATION_MS, forEachInChunks } from '@/services/transfer/progress';
+import { CHUNK_DURATION_MS, forEachBatch, forEachInChunks } from '@/services/transfer/progress';
+import { mockBatchDuration } from '@/test/support/batchDuration';
+import { TARGET_BATCH_DURATION_MS } from '@/utils/batchSizer';
 
 test('forEachInChunks yields once a chunk has used its time', async () => {
   let nowMs = 0;
@@ -15,4 +17,15 @@ test('forEachInChunks yields once a chunk has used its time', async () => {
   });
 
   expect(events).toEqual(['a', 'b', 'timer', 'c']);
+});
+
+test('forEachBatch visits each value once while its batches shrink', async () => {
+  mockBatchDuration(2 * TARGET_BATCH_DURATION_MS);
+  const batches: string[] = [];
+
+  await forEachBatch([...'abcdefgh'], 4, vi.fn(), async (batch) => {
+    batches.push(batch.join(''));
+  });
+
+  expect(batches).toEqual(['abcd', 'ef', 'g', 'h']);
 });
