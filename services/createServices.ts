@@ -111,7 +111,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const parking = createParkingService(core, reminders);
   const backup = createBackupService(core);
   await backup.finishInterruptedRestore();
-  const transfer = createTransferService(core);
+  const transfer = createTransferService(core, reminders);
 
   const workers: Worker[] = [
     outbox,

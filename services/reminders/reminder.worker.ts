@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@/constants/time';
 import type { CoreServices } from '@/services/coreServices';
+import type { DatabaseEvent } from '@/services/database/database';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import type { ItemChange } from '@/types/items';
 import type { ScheduledNotification } from '@/types/notifier';
 import type { Worker } from '@/types/worker';
 import { coalesceCalls } from '@/utils/concurrency';
@@ -26,6 +28,14 @@ export interface ReminderWorker extends Worker {
 /** Lets other alarms of the same instant arrive before a reconcile takes them for undelivered. */
 const DELIVERY_RECONCILE_DELAY_MS = 5 * SECOND_MS;
 
+/** A purge deletes items in Trash and sorted captures, whose reminders have already ended. */
+function isPurge({ previous, current }: ItemChange): boolean {
+  if (current || !previous) return false;
+  return (
+    previous.deletedAt !== null || (previous.type === 'capture' && previous.state === 'sorted')
+  );
+}
+
 export function createReminderWorker(
   core: CoreServices,
   suggestions: SuggestionService,
@@ -36,8 +46,10 @@ export function createReminderWorker(
   let scheduledNotifications: ScheduledNotification[] = [];
   let latestReconcile: Promise<void> | null = null;
   let wasPermitted = false;
+  let hasFailed = false;
 
   function reportError(error: unknown): void {
+    hasFailed = true;
     void crashLog.reportError('reminders.reconcile', error);
   }
 
@@ -49,6 +61,7 @@ export function createReminderWorker(
     // Before any query, so that after a commit the screens' reads enter the database queue first.
     const isPermitted = await checkPermission();
     wasPermitted = isPermitted;
+    hasFailed = false;
     await processCaptureQueue(core, suggestions).catch(reportError);
     const presented = await notifier.listPresented();
     const deliveredIds = await notifier.listDeliveredIds();
@@ -100,16 +113,21 @@ export function createReminderWorker(
     );
   }
 
+  function handleDatabaseChange({ itemChanges, isReplaced, isImport }: DatabaseEvent): void {
+    // An import requests one reconcile after its last batch.
+    if (isImport) return;
+    if (isReplaced) handleRestore();
+    // A purge can free the disk space that a failed reconcile lacked.
+    if (isReplaced || itemChanges.some((change) => hasFailed || !isPurge(change))) startReconcile();
+  }
+
   return {
     processPendingWork,
     waitUntilReconciled,
     getScheduledNotifications: () => scheduledNotifications,
     subscribeToEvents: () =>
       combineSubscriptions([
-        database.addChangeListener(({ itemChanges, isReplaced }) => {
-          if (isReplaced) handleRestore();
-          if (isReplaced || itemChanges.length > 0) startReconcile();
-        }),
+        database.addChangeListener(handleDatabaseChange),
         core.settings.addChangeListener(startReconcile),
         clock.addChangeListener(startReconcile),
         addForegroundListener(lifecycle, startReconcile),

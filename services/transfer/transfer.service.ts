@@ -42,7 +42,7 @@ export interface TransferService
   getShareableContent(itemId: string): Promise<ShareableContent>;
 }
 
-export function createTransferService(core: CoreServices): TransferService {
+export function createTransferService(core: CoreServices, reminderWorker: Worker): TransferService {
   const { crashLog, database, platform } = core;
   const store = createTransferStore();
 
@@ -99,6 +99,9 @@ export function createTransferService(core: CoreServices): TransferService {
       await undoRun(runId).catch((undoError) => crashLog.reportError('import.undo', undoError));
       throw error;
     } finally {
+      await reminderWorker
+        .processPendingWork()
+        .catch((error) => crashLog.reportError('reminders.reconcile', error));
       await clearPreview();
     }
   };
