@@ -45,3 +45,12 @@ test('a tagged task is completed with four statements', async () => {
   const statements = await logStatements(() => app.services.tasks.completeTasks([id]));
   expect(countUntilCommit(statements)).toBe(4);
 });
+
+test('the similar items of all keywords of a suggestion are read with one statement', async () => {
+  const { app, logStatements } = await createAppWithStatementLog();
+  await app.addTask('Book the vet');
+  const statements = await logStatements(() =>
+    app.services.suggestions.suggestForText('ask the vet about flea tablets'),
+  );
+  expect(statements).toHaveLength(1);
+});

@@ -45,6 +45,13 @@ describe('learned tags', () => {
     expect((await suggestItem(app, 'fix the garden gate')).tags).toEqual(['garden']);
   });
 
+  test('finds a similar item behind many newer captures with the same word', async () => {
+    const app = await createTestApp();
+    await app.addTask('Book the vet', { tags: ['Pets'] });
+    for (let index = 0; index < 20; index++) await app.addTextCapture('the vet');
+    expect((await suggestItem(app, 'call the vet tomorrow')).tags).toEqual(['Pets']);
+  });
+
   test('ignores items in Trash', async () => {
     const app = await createTestApp();
     const task = await app.addTask('Book the vet', { tags: ['Pets'] });
