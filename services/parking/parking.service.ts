@@ -111,10 +111,15 @@ export function createParkingService(
       const { freshStartDismissedAt } = settings.getSettings();
       if (isOfferInCooldown(freshStartDismissedAt, clock.getNow())) return false;
       const cutoff = getStaleCutoff(clock.getNow(), OFFER_AGE_DAYS);
-      const items = await database.runRead(async (reader) =>
-        findItemsToPark(reader, await selectWaitingIds(reader, cutoff, OFFER_ROW_LIMIT), cutoff),
-      );
-      return items.length >= MIN_OFFER_ITEM_COUNT;
+      return database.runRead(async (reader) => {
+        const waitingIds = await selectWaitingIds(reader, cutoff, OFFER_ROW_LIMIT);
+        let itemCount = 0;
+        for (const batch of splitIntoBatches(waitingIds, OFFER_ROW_LIMIT)) {
+          itemCount += (await findItemsToPark(reader, batch, cutoff)).length;
+          if (itemCount >= MIN_OFFER_ITEM_COUNT) return true;
+        }
+        return false;
+      });
     },
 
     dismissFreshStart: () =>

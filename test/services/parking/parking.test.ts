@@ -32,6 +32,18 @@ describe('the offer', () => {
     expect(await app.services.parking.shouldOfferFreshStart()).toBe(expected);
   });
 
+  test('counts the items behind many that were edited recently', async () => {
+    const app = await createTestApp();
+    const oldUpdatedAt = '2026-12-01T10:00:00.000Z';
+    for (let index = 0; index < 35; index++) await app.addTask('edited', { dueAt: '2026-12-10' });
+    for (let index = 0; index < 5; index++) {
+      await app.addTask('all day', { dueAt: '2026-12-20', updatedAt: oldUpdatedAt });
+      await app.addTask('timed', { dueAt: '2026-12-20T09:00:00.000Z', updatedAt: oldUpdatedAt });
+    }
+
+    expect(await app.services.parking.shouldOfferFreshStart()).toBe(true);
+  });
+
   test('returns a week after it was dismissed', async () => {
     const app = await createAppWithCaptures(10, 8);
     await app.services.parking.dismissFreshStart();
