@@ -8,6 +8,7 @@ import { type CaptureService, createCaptureService } from './captures/capture.se
 import { createDraftService, type DraftService } from './captures/draft.service';
 import { createIntakeService, type IntakeService } from './captures/intake.service';
 import { type CoreServices, createCoreServices } from './coreServices';
+import { createVacuumWorker } from './database/vacuum.worker';
 import { createDuplicateService, type DuplicateService } from './duplicates/duplicate.service';
 import { type ConversionService, createConversionService } from './items/conversion.service';
 import { createMemoryService, type MemoryService } from './memories/memory.service';
@@ -126,6 +127,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     searchCompactionWorker,
     backup,
     transfer,
+    createVacuumWorker(core),
   ];
   const unsubscribeWorkers = combineSubscriptions(
     workers.map((worker) => worker.subscribeToEvents()),

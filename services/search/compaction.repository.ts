@@ -1,3 +1,4 @@
+import { insertVacuumRequest } from '@/services/database/vacuum.repository';
 import type { SqlExecutor } from '@/types/database';
 
 /** Commit it with the purge, so that the next process compacts the index if this one is killed. */
@@ -16,5 +17,6 @@ export async function findLatestRequestId(reader: SqlExecutor): Promise<number |
 export async function finishCompaction(connection: SqlExecutor, requestId: number): Promise<void> {
   // The write-ahead log keeps earlier versions of each page, which `secure_delete` does not erase.
   await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
+  await insertVacuumRequest(connection);
   await connection.runStatement('DELETE FROM compaction_requests WHERE id <= ?', [requestId]);
 }

@@ -22,3 +22,9 @@ export function listFilesContaining({ rootDirectory }: TestApp, text: string) {
     return statSync(absolutePath).isFile() && readFileSync(absolutePath).includes(text);
   });
 }
+
+/** Runs the workers as the periodic task does, with the app in the background. */
+export function runBackgroundTask({ platform, services }: TestApp) {
+  platform.lifecycle.setForeground(false);
+  return services.processPendingWork();
+}

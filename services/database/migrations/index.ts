@@ -14,6 +14,7 @@ import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import { TRANSFER_MIGRATION } from './transfer.migration';
+import { VACUUM_MIGRATION } from './vacuum.migration';
 
 /** Migration N is at index N - 1. Append only: a released migration is never edited. */
 export const MIGRATIONS: readonly string[] = [
@@ -29,6 +30,7 @@ export const MIGRATIONS: readonly string[] = [
   DRAFTS_MIGRATION,
   SEARCH_RANKING_MIGRATION,
   SEARCH_FOLDING_MIGRATION,
+  VACUUM_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -55,12 +55,12 @@ test.each([
   expect(await readLibrary(app)).toEqual(await readLibrary(source));
 });
 
-test('the version 1 fixture restores', async () => {
+test.each(['backup-v1', 'backup-schema-12'])('the fixture %s restores', async (name) => {
   const app = await createTestApp();
 
-  await restoreFile(app, join(FIXTURE_DIRECTORY, 'backup-v1.zip'));
+  await restoreFile(app, join(FIXTURE_DIRECTORY, `${name}.zip`));
 
-  const expected = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, 'backup-v1.json'), 'utf8'));
+  const expected = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${name}.json`), 'utf8'));
   expect(await readLibrary(app)).toMatchObject(expected);
 });
 

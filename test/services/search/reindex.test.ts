@@ -9,7 +9,7 @@ import { insertItems } from '@/services/items/itemWrite.repository';
 import { runReindexBatch } from '@/services/search/reindex.repository';
 import { INDEX_TABLES } from '@/services/search/search.repository';
 import { readArchivedDatabase, restoreFile, saveArchive } from '@/test/services/backup/support';
-import { listFilesContaining, purgeItem } from '@/test/support/appActions';
+import { listFilesContaining, purgeItem, runBackgroundTask } from '@/test/support/appActions';
 import { mockBatchDuration } from '@/test/support/batchDuration';
 import { readLibrary } from '@/test/support/libraryState';
 import { interceptMethods } from '@/test/support/methodInterception';
@@ -119,7 +119,7 @@ test('no file holds the words of an item purged from a restored version 11 backu
   expect(listFilesContaining(app, SECRET_LETTERS)).toContain(MAIN_DATABASE_PATH);
 
   await purgeItem(app, 'secret');
-  await app.services.processPendingWork();
+  await runBackgroundTask(app);
 
   expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
 });
@@ -208,12 +208,10 @@ test.each(BATCH_COUNTS)(
   'no file holds the words of an item that is purged after %i batches',
   async (batchCount) => {
     const app = await createPartlyReindexedApp(batchCount);
-    // Release 1.2.0 wrote snapshots, unlike its live database, without `secure_delete`.
-    await app.services.database.runExclusive((connection) => connection.executeScript('VACUUM'));
     expect(listFilesContaining(app, SECRET_LETTERS)).not.toEqual([]);
 
     await purgeItem(app, 'secret');
-    await app.services.processPendingWork();
+    await runBackgroundTask(app);
 
     expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
   },
