@@ -49,6 +49,8 @@ export interface Database {
    * run meanwhile, and `job` may start them. Exclusive and other concurrent jobs wait for it.
    */
   runConcurrent<Result>(job: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /** How often `SqlConnection.replaceFromFile` has replaced the database since it was opened. */
+  getReplacementCount(): number;
   /** Publishes an `isReplaced` event after `SqlConnection.replaceFromFile`. */
   notifyReplaced(): void;
   addChangeListener(listener: (event: DatabaseEvent) => void): Unsubscribe;
@@ -100,6 +102,14 @@ export async function openDatabase(
   const enqueueExclusiveOrConcurrent = createSerialQueue();
   const emitter = createEmitter<DatabaseEvent>();
   let isClosed = false;
+  let replacementCount = 0;
+  const exclusiveConnection: SqlConnection = {
+    ...connection,
+    async replaceFromFile(filePath) {
+      await connection.replaceFromFile(filePath);
+      replacementCount += 1;
+    },
+  };
 
   function enqueueWhileOpen<Result>(job: () => Promise<Result>): Promise<Result> {
     return isClosed ? Promise.reject(new DatabaseClosedError()) : enqueueJob(job);
@@ -117,7 +127,7 @@ export async function openDatabase(
       }),
     runAutocommit: (job) => enqueueWhileOpen(() => job(connection)),
     runExclusive: (job) =>
-      enqueueExclusiveOrConcurrent(() => enqueueWhileOpen(() => job(connection))),
+      enqueueExclusiveOrConcurrent(() => enqueueWhileOpen(() => job(exclusiveConnection))),
     runConcurrent: (job) =>
       enqueueExclusiveOrConcurrent(async () => {
         if (isClosed) throw new DatabaseClosedError();
@@ -132,6 +142,7 @@ export async function openDatabase(
           await secondaryConnection.close();
         }
       }),
+    getReplacementCount: () => replacementCount,
     notifyReplaced: () => emitter.emitEvent({ itemChanges: [], isReplaced: true }),
     addChangeListener: (listener) =>
       emitter.addListener((event) => {

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
+import { guardAgainstRestore } from '@/services/database/restoreGuard';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findIdsWithFutureReminder } from '@/services/reminders/futureReminders';
@@ -49,10 +50,8 @@ export interface ParkingService {
   loadReturningItems(): Promise<ParkableItem[]>;
 }
 
-export function createParkingService(
-  { crashLog, database, platform, settings }: CoreServices,
-  reminderWorker: Worker,
-): ParkingService {
+export function createParkingService(core: CoreServices, reminderWorker: Worker): ParkingService {
+  const { crashLog, database, platform, settings } = core;
   const { clock } = platform;
 
   async function findItemsToPark(
@@ -85,6 +84,7 @@ export function createParkingService(
   async function parkStaleItems(): Promise<Undoable & { result: number }> {
     // An old capture that has only just left the outbox has no reminder until it is parsed.
     await reminderWorker.processPendingWork();
+    const { database: guardedDatabase } = guardAgainstRestore(core);
     const parkedAt = clock.getNow().toISOString();
     const cutoff = getStaleCutoff(clock.getNow(), PARKING_AGE_DAYS);
     const waitingIds = await database.runRead((reader) => selectWaitingIds(reader, cutoff));
@@ -93,7 +93,7 @@ export function createParkingService(
 
     try {
       for (const batch of splitIntoBatches(waitingIds, PARKING_BATCH_SIZE)) {
-        await database.runTransaction(async (transaction) => {
+        await guardedDatabase.runTransaction(async (transaction) => {
           const items = await findItemsToPark(transaction, batch, cutoff);
           await updateItems(transaction, items, { parkedAt });
           parkedIds.push(...items.map((item) => item.id));

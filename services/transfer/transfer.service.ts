@@ -1,4 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
+import { guardAgainstRestore } from '@/services/database/restoreGuard';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { formatItemText } from '@/services/items/itemText';
 import { deleteExpiredSharedFiles } from '@/services/sharing/sharedFiles';
@@ -80,7 +81,7 @@ export function createTransferService(core: CoreServices, reminderWorker: Worker
   async function undoRun(runId: string): Promise<UndoResult> {
     const reportProgress = store.startPhase('undoing');
     const { undoImport } = await import('./importing/undoImport');
-    return undoImport(core, runId, reportProgress);
+    return undoImport(guardAgainstRestore(core), runId, reportProgress);
   }
 
   const importPreview: TransferService['runImport'] = async (options) => {
@@ -92,7 +93,7 @@ export function createTransferService(core: CoreServices, reminderWorker: Worker
     const reportProgress = store.startPhase('importing');
     try {
       const { writeRecords } = await import('./importing/writeRecords');
-      await writeRecords(core, { ...options, runId, preview, reportProgress });
+      await writeRecords(guardAgainstRestore(core), { ...options, runId, preview, reportProgress });
       return { runId, importedCount: preview.records.length };
     } catch (error) {
       // When the undo fails too, as on a full disk, the run is listed as interrupted.
@@ -125,7 +126,7 @@ export function createTransferService(core: CoreServices, reminderWorker: Worker
       const file = await store.runOperation(async () => {
         const reportProgress = store.startPhase('exporting');
         const { writeExportFile } = await import('./exporting/writeExportFile');
-        return writeExportFile(core, format, reportProgress);
+        return writeExportFile(guardAgainstRestore(core), format, reportProgress);
       });
       if (file) await platform.sharing.shareFile(file.filePath, file.mimeType);
       return file;

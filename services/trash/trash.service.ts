@@ -4,6 +4,7 @@ import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
 import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import type { Transaction } from '@/services/database/database';
+import { guardAgainstRestore } from '@/services/database/restoreGuard';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
@@ -54,6 +55,26 @@ async function purgeTrashPage(
   return nextCursor;
 }
 
+/** Pages from newest to oldest, so an item that is trashed during the purge survives it. */
+async function purgeItemsDeletedBefore(core: CoreServices, cutoff: string): Promise<void> {
+  const { database } = core;
+  const itemCount = await database.runRead((reader) => countRowsDeletedBefore(reader, cutoff));
+  if (itemCount === 0) return;
+  const isAtomic = itemCount <= MAX_ATOMIC_PURGE_COUNT;
+  const sizer = createBatchSizer();
+  await runWithManualCheckpoints(core, async (finishBatch) => {
+    let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
+    while (cursor) {
+      const batchSize = isAtomic ? itemCount : sizer.scaleLimit(MAX_PURGE_BATCH_SIZE);
+      cursor = await database.runTransaction((transaction) =>
+        sizer.timeBatch(() => purgeTrashPage(transaction, cursor, batchSize)),
+      );
+      await deleteQueuedAudio(core);
+      if (cursor) await finishBatch();
+    }
+  });
+}
+
 export function createTrashService(core: CoreServices): TrashService {
   const { database, settings } = core;
   const { clock } = core.platform;
@@ -85,25 +106,6 @@ export function createTrashService(core: CoreServices): TrashService {
     await deleteQueuedAudio(core);
   }
 
-  /** Pages from newest to oldest, so an item that is trashed during the purge survives it. */
-  async function purgeItemsDeletedBefore(cutoff: string): Promise<void> {
-    const itemCount = await database.runRead((reader) => countRowsDeletedBefore(reader, cutoff));
-    if (itemCount === 0) return;
-    const isAtomic = itemCount <= MAX_ATOMIC_PURGE_COUNT;
-    const sizer = createBatchSizer();
-    await runWithManualCheckpoints(core, async (finishBatch) => {
-      let cursor: PageCursor | null = { sortKey: cutoff, id: '' };
-      while (cursor) {
-        const batchSize = isAtomic ? itemCount : sizer.scaleLimit(MAX_PURGE_BATCH_SIZE);
-        cursor = await database.runTransaction((transaction) =>
-          sizer.timeBatch(() => purgeTrashPage(transaction, cursor, batchSize)),
-        );
-        await deleteQueuedAudio(core);
-        if (cursor) await finishBatch();
-      }
-    });
-  }
-
   function listTrash(cursor: PageCursor | null = null, pageSize = PAGE_SIZE): Promise<Page<Item>> {
     return database.runRead((reader) => selectTrashPage(reader, cursor, pageSize));
   }
@@ -116,15 +118,16 @@ export function createTrashService(core: CoreServices): TrashService {
     moveToTrash: (ids) => setItemsTrashed(ids, true),
     restoreItems: (ids) => setItemsTrashed(ids, false),
     deleteForever,
-    emptyTrash: () => purgeItemsDeletedBefore(MAX_SORT_KEY),
+    emptyTrash: () => purgeItemsDeletedBefore(guardAgainstRestore(core), MAX_SORT_KEY),
     async purgeExpiredItems() {
       // Finishes the file deletions of a purge that was killed.
       await deleteQueuedAudio(core);
+      const guardedCore = guardAgainstRestore(core);
       // A restored library's retention applies even when its settings are not stored yet.
       const pendingSettings = await database.runRead(findPendingSettings);
       const { trashRetentionDays } = { ...settings.getSettings(), ...pendingSettings };
       if (trashRetentionDays !== null) {
-        await purgeItemsDeletedBefore(getExpiryCutoff(trashRetentionDays));
+        await purgeItemsDeletedBefore(guardedCore, getExpiryCutoff(trashRetentionDays));
       }
     },
   };

@@ -1,0 +1,94 @@
+import { expect, test, vi } from 'vitest';
+
+import { insertItems } from '@/services/items/itemWrite.repository';
+import { buildCsv, importFile } from '@/test/services/transfer/support';
+import { readLibrary } from '@/test/support/libraryState';
+import { createTestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
+
+import { restoreFile, saveArchive } from './support';
+
+/** More than one batch of every job. */
+const ITEM_COUNT = 250;
+const OLD_TIME = '2026-01-01T10:00:00.000Z';
+
+async function createAppWithTasks(fields) {
+  const app = await createTestApp();
+  const { database, itemFactory } = app.services;
+  const tasks = Array.from({ length: ITEM_COUNT }, () => ({
+    ...itemFactory.buildTask({ type: 'task', title: 'Task' }),
+    ...fields,
+  }));
+  await database.runTransaction((writer) => insertItems(writer, tasks));
+  return app;
+}
+
+/** Backs up the library, and restores it right after the next commit that changes an item. */
+async function scheduleRestore(app) {
+  const archivePath = await saveArchive(app);
+  const { database } = app.services;
+  const { runTransaction } = database;
+  const spy = vi.spyOn(database, 'runTransaction').mockImplementation(async (job, options) => {
+    let itemChanges;
+    const result = await runTransaction((transaction) => {
+      ({ itemChanges } = transaction);
+      return job(transaction);
+    }, options);
+    if (itemChanges.length > 0) {
+      spy.mockRestore();
+      await restoreFile(app, archivePath);
+    }
+    return result;
+  });
+}
+
+async function expectRestoreToStop(app, runJob) {
+  const expected = await readLibrary(app);
+  await scheduleRestore(app);
+
+  await expect(runJob()).rejects.toThrow('replacementCount');
+
+  expect(await readLibrary(app)).toEqual(expected);
+}
+
+test('Empty Trash does not continue in a restored library', async () => {
+  const app = await createAppWithTasks({ deletedAt: '2027-01-08T09:00:00.000Z' });
+
+  await expectRestoreToStop(app, app.services.trash.emptyTrash);
+});
+
+test('the purge of expired items does not continue in a library that keeps its Trash', async () => {
+  silenceWarnings();
+  const app = await createAppWithTasks({ deletedAt: OLD_TIME });
+  const { processPendingWork, settings, trash } = app.services;
+  await settings.updateSettings({ trashRetentionDays: null });
+  await scheduleRestore(app);
+
+  await settings.updateSettings({ trashRetentionDays: 30 });
+  await processPendingWork();
+
+  expect(await trash.countTrash()).toBe(ITEM_COUNT);
+});
+
+test('a fresh start does not continue in a restored library', async () => {
+  const app = await createAppWithTasks({
+    dueAt: '2026-01-02',
+    createdAt: OLD_TIME,
+    updatedAt: OLD_TIME,
+  });
+
+  await expectRestoreToStop(app, app.services.parking.parkStaleItems);
+});
+
+test('an import does not continue in a restored library', async () => {
+  const app = await createTestApp();
+
+  await expectRestoreToStop(app, () => importFile(app, 'tasks.csv', buildCsv(ITEM_COUNT)));
+});
+
+test('Undo import does not continue in a restored library', async () => {
+  const app = await createTestApp();
+  const { runId } = await importFile(app, 'tasks.csv', buildCsv(ITEM_COUNT));
+
+  await expectRestoreToStop(app, () => app.services.transfer.undoImport(runId));
+});
