@@ -19,13 +19,17 @@ export async function runInTransaction<Result>(
 }
 
 /** Counts the rows of `source` (a table with its WHERE clause) up to `MAX_DISPLAYED_COUNT + 1`. */
+export function buildCappedCountSql(source: string): string {
+  return `(SELECT count(*) FROM (SELECT 1 FROM ${source} LIMIT ${MAX_DISPLAYED_COUNT + 1}))`;
+}
+
 export async function countRowsCapped(
   reader: SqlExecutor,
   source: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<number> {
   const [row] = await reader.queryRows<{ rowCount: number }>(
-    `SELECT count(*) AS rowCount FROM (SELECT 1 FROM ${source} LIMIT ${MAX_DISPLAYED_COUNT + 1})`,
+    `SELECT ${buildCappedCountSql(source)} AS rowCount`,
     parameters,
   );
   return row?.rowCount ?? 0;

@@ -49,17 +49,18 @@ function listDailyNoteTimes(clockTime: string, startDate: string, nowMs: number)
 
 async function readNoteSections(reader: SqlExecutor, time: Date): Promise<NoteSection[]> {
   const memory = await findReturningMemory(reader, time);
+  const counts = await countSectionRows(reader, time);
   const sections: NoteSection[] = [
     {
       label: 'Due today',
       items: (await selectSectionPage(reader, 'today', time, null, 3)).items,
-      totalCount: await countSectionRows(reader, 'today', time),
+      totalCount: counts.today,
       target: { type: 'tab', tab: 'Tasks' },
     },
     {
       label: 'Still open',
       items: (await selectSectionPage(reader, 'overdue', time, null, 1)).items,
-      totalCount: await countSectionRows(reader, 'overdue', time),
+      totalCount: counts.overdue,
       target: { type: 'tab', tab: 'Tasks' },
     },
     {

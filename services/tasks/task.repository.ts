@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 
 import { MINUTE_MS } from '@/constants/time';
 import {
+  buildCappedCountSql,
   buildPage,
-  countRowsCapped,
   getDescendingBounds,
   MAX_SORT_KEY,
 } from '@/services/database/sql';
@@ -12,7 +12,8 @@ import type { SqlExecutor } from '@/types/database';
 import type { Page, PageCursor, Task } from '@/types/items';
 import { DUE_KINDS, type DueKind, parseDueAt, serializeDueAt } from '@/utils/dueAt';
 
-type DatedSection = 'overdue' | 'today' | 'upcoming';
+const DATED_SECTIONS = ['overdue', 'today', 'upcoming'] as const;
+type DatedSection = (typeof DATED_SECTIONS)[number];
 export type TaskSection = DatedSection | 'noDate' | 'done';
 
 /** A dated section merges one index range per `DueKind`; the other sections use `newestFirst`. */
@@ -101,21 +102,29 @@ export async function selectSectionPage(
   return { items, nextCursor: nextCursor && { newestFirst: nextCursor } };
 }
 
+/** One statement, because the Tasks tab waits for it. Each count is capped. */
 export async function countSectionRows(
   reader: SqlExecutor,
-  section: TaskSection,
   now: Date,
-): Promise<number> {
-  if (section === 'noDate' || section === 'done') {
-    return countRowsCapped(reader, `tasks WHERE ${NEWEST_FIRST_SECTIONS[section].condition}`);
-  }
+): Promise<Record<TaskSection, number>> {
   const rangeSql = `SELECT 1 FROM tasks
     WHERE due_kind = ? AND due_at >= ? AND due_at < ? AND ${OPEN_TASK_CONDITION}`;
-  return countRowsCapped(
-    reader,
-    `(${repeatForEachKind(rangeSql)})`,
-    DUE_KINDS.flatMap((kind) => [kind, ...getDueRange(section, kind, now)]),
+  const datedCountSql = buildCappedCountSql(`(${repeatForEachKind(rangeSql)})`);
+  const columns = [
+    ...DATED_SECTIONS.map((section) => `${datedCountSql} AS ${section}`),
+    ...Object.entries(NEWEST_FIRST_SECTIONS).map(
+      ([section, { condition }]) =>
+        `${buildCappedCountSql(`tasks WHERE ${condition}`)} AS ${section}`,
+    ),
+  ];
+  const [counts] = await reader.queryRows<Record<TaskSection, number>>(
+    `SELECT ${columns.join(', ')}`,
+    DATED_SECTIONS.flatMap((section) =>
+      DUE_KINDS.flatMap((kind) => [kind, ...getDueRange(section, kind, now)]),
+    ),
   );
+  if (!counts) throw new Error('The section count query returned no row');
+  return counts;
 }
 
 /** The open tasks that are overdue at `time`: the earliest `limitPerKind` of each `DueKind`. */

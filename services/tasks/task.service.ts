@@ -104,17 +104,7 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
         selectSectionPage(reader, section, clock.getNow(), cursor, pageSize),
       ),
 
-    countSections: () =>
-      database.runRead(async (reader) => {
-        const now = clock.getNow();
-        return {
-          overdue: await countSectionRows(reader, 'overdue', now),
-          today: await countSectionRows(reader, 'today', now),
-          upcoming: await countSectionRows(reader, 'upcoming', now),
-          noDate: await countSectionRows(reader, 'noDate', now),
-          done: await countSectionRows(reader, 'done', now),
-        };
-      }),
+    countSections: () => database.runRead((reader) => countSectionRows(reader, clock.getNow())),
 
     getTask: (id) => database.runRead((reader) => findItem(reader, 'task', id)),
 
