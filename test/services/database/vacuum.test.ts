@@ -11,6 +11,7 @@ import { readLibrary } from '@/test/support/libraryState';
 import { interceptMethods } from '@/test/support/methodInterception';
 import { MAIN_DATABASE_PATH } from '@/test/support/nodeDatabaseDriver';
 import { createTestApp } from '@/test/support/testApp';
+import { silenceWarnings } from '@/test/support/warnings';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -76,6 +77,7 @@ test('a vacuum waits while the app is in the foreground', async () => {
 });
 
 test('a vacuum that fails stays pending', async () => {
+  silenceWarnings();
   const app = await createAppWithPurge({
     configurePlatform(platform) {
       platform.databaseDriver = interceptMethods(platform.databaseDriver, async (call) => {
