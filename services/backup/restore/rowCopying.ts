@@ -41,8 +41,27 @@ function isTextLost(item: Item, replacement: Item): boolean {
   return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
 }
 
+/** Keeps imported items undoable, and recognisable when their file is imported again. */
+async function copyImportHistory(
+  source: SqlExecutor,
+  destination: SqlExecutor,
+  itemIds: string[],
+): Promise<void> {
+  const recordClauses = 'WHERE first_item_id IN (SELECT value FROM json_each(?))';
+  const runClauses = `WHERE id IN (SELECT run_id FROM imported_records ${recordClauses})`;
+  const parameters = [JSON.stringify(itemIds)];
+  await copyRows(
+    source,
+    destination,
+    'imported_records',
+    `${recordClauses} ORDER BY rowid`,
+    parameters,
+  );
+  await copyRows(source, destination, 'import_runs', `${runClauses} ORDER BY rowid`, parameters);
+}
+
 /**
- * Copies the items with `itemIds`, the captures they were made from, and any AI proposals. An item
+ * Copies the items with `itemIds`, their source captures, AI proposals and import history. An item
  * in `destination` whose text would be overwritten is kept under a new id.
  */
 export async function copyItems(
@@ -75,4 +94,5 @@ export async function copyItems(
   for (const tableName of ['sort_jobs', 'sort_proposals']) {
     await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);
   }
+  await copyImportHistory(source, destination, ids);
 }

@@ -92,3 +92,22 @@ test('Undo import does not continue in a restored library', async () => {
 
   await expectRestoreToStop(app, () => app.services.transfer.undoImport(runId));
 });
+
+test('an import that finished during a restore can be undone', async () => {
+  const app = await createTestApp();
+  await restoreFile(app, await saveArchive(app), {
+    onPreview: () => importFile(app, 'tasks.csv', buildCsv(3)),
+  });
+  const [run] = await app.services.transfer.listRecentImports();
+
+  expect(await app.services.transfer.undoImport(run.id)).toEqual({ removedCount: 3, keptCount: 0 });
+});
+
+test('a file that was imported before Undo restore is not imported twice', async () => {
+  const app = await createTestApp();
+  await restoreFile(app, await saveArchive(app));
+  await importFile(app, 'tasks.csv', buildCsv(3));
+  await app.services.backup.undoRestore();
+
+  expect(await importFile(app, 'tasks.csv', buildCsv(3))).toMatchObject({ importedCount: 0 });
+});
