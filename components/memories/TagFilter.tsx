@@ -55,7 +55,8 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
   const [chipLimit, setChipLimit] = useState(CHIP_PAGE_SIZE);
   // The chips that start off screen render later, so that they do not delay the list.
   const deferredCount = useDeferredValue(Math.min(tags.length, chipLimit));
-  const renderedCount = Math.max(deferredCount, INITIAL_CHIP_COUNT);
+  const selectedIndex = tags.findIndex(({ name }) => name === selectedTag);
+  const renderedCount = Math.max(deferredCount, INITIAL_CHIP_COUNT, selectedIndex + 1);
   const [centeredX, setCenteredX] = useState<number>();
   if (tags.length === 0) return null;
 
