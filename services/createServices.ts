@@ -8,7 +8,7 @@ import { type CaptureService, createCaptureService } from './captures/capture.se
 import { createDraftService, type DraftService } from './captures/draft.service';
 import { createIntakeService, type IntakeService } from './captures/intake.service';
 import { type CoreServices, createCoreServices } from './coreServices';
-import { createVacuumWorker } from './database/vacuum.worker';
+import { runPendingVacuum } from './database/vacuum';
 import { createDuplicateService, type DuplicateService } from './duplicates/duplicate.service';
 import { type ConversionService, createConversionService } from './items/conversion.service';
 import { createMemoryService, type MemoryService } from './memories/memory.service';
@@ -79,6 +79,8 @@ export interface Services extends CoreServices {
    * has rendered; headless tasks await it.
    */
   processPendingWork(): Promise<void>;
+  /** `processPendingWork`, then the maintenance that is too slow for other times. Never rejects. */
+  runPeriodicTask(): Promise<void>;
   /** Unsubscribes the workers and closes the database. A running job ends at its next query. */
   dispose(): Promise<void>;
 }
@@ -127,11 +129,16 @@ export async function createServices(platform: Platform): Promise<Services> {
     searchCompactionWorker,
     backup,
     transfer,
-    createVacuumWorker(core),
   ];
   const unsubscribeWorkers = combineSubscriptions(
     workers.map((worker) => worker.subscribeToEvents()),
   );
+
+  async function processPendingWork(): Promise<void> {
+    for (const worker of workers) {
+      await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
+    }
+  }
 
   // On a full disk the drafts stay stored and the app must still open.
   await drafts.recoverDrafts().catch((error) => crashLog.reportError('drafts.recover', error));
@@ -164,10 +171,10 @@ export async function createServices(platform: Platform): Promise<Services> {
     transcription,
     backup,
     transfer,
-    async processPendingWork() {
-      for (const worker of workers) {
-        await worker.processPendingWork().catch((error) => crashLog.reportError('worker', error));
-      }
+    processPendingWork,
+    async runPeriodicTask() {
+      await processPendingWork();
+      await runPendingVacuum(core).catch((error) => crashLog.reportError('database.vacuum', error));
     },
     async dispose() {
       unsubscribeWorkers();

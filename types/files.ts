@@ -24,6 +24,8 @@ export interface FileStore {
   /** Files directly inside `directoryPath`; empty when the directory does not exist. */
   listFileNames(directoryPath: string): Promise<string[]>;
   getFileInfo(filePath: string): Promise<FileInfo | null>;
+  /** The free space on the volume that holds the files and the database. */
+  getAvailableBytes(): Promise<number>;
   readText(filePath: string): Promise<string>;
   writeText(filePath: string, text: string): Promise<void>;
   openForReading(filePath: string): Promise<FileReadHandle>;

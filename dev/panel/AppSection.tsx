@@ -21,7 +21,7 @@ export function AppSection({ phone }: PhoneProps): ReactElement {
   }
 
   async function runBackgroundTask(): Promise<void> {
-    await (await phone.loadServices()).processPendingWork();
+    await (await phone.loadServices()).runPeriodicTask();
     setResultMessage('The background task finished.');
   }
 

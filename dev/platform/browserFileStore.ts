@@ -98,6 +98,10 @@ export function createBrowserFileStore(
       const file = await readBlob(filePath).catch(ignoreNotFound);
       return file && { name: file.name, sizeBytes: file.size, modifiedAtMs: file.lastModified };
     },
+    async getAvailableBytes() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
     readText: async (filePath) => (await readBlob(filePath)).text(),
     writeText: (filePath, text) => writeBlob(filePath, new Blob([text])),
     async openForReading(filePath) {

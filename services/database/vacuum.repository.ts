@@ -8,6 +8,13 @@ export async function hasVacuumRequest(reader: SqlExecutor): Promise<boolean> {
   return (await reader.queryRows('SELECT 1 FROM vacuum_requests LIMIT 1')).length > 0;
 }
 
+export async function getDatabaseSizeBytes(reader: SqlExecutor): Promise<number> {
+  const [row] = await reader.queryRows<{ sizeBytes: number }>(
+    'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
+  );
+  return row?.sizeBytes ?? 0;
+}
+
 /** Needs exclusive use of the database. The requests stay pending when it fails. */
 export async function vacuumDatabase(connection: SqlExecutor): Promise<void> {
   try {

@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 
 import { WAKE_TASK_NAME } from '@/modules/ohalso/constants';
+import type { Services } from '@/services/createServices';
 import type { LoadServices } from '@/services/servicesLoader';
 
 const PERIODIC_TASK_NAME = 'OhAlsoPeriodic';
@@ -10,9 +11,11 @@ const PERIODIC_INTERVAL_MIN = 120;
 
 /** Must be called at module scope: Android can start either task without any screen. */
 export function registerBackgroundTasks(loadServices: LoadServices): void {
-  async function processPendingWork(): Promise<BackgroundTaskResult> {
+  async function runTask(
+    job: (services: Services) => Promise<void>,
+  ): Promise<BackgroundTaskResult> {
     try {
-      await (await loadServices()).processPendingWork();
+      await job(await loadServices());
       return BackgroundTaskResult.Success;
     } catch {
       // Only `loadServices` rejects, and it has logged the cause. A rejected headless task would
@@ -22,10 +25,10 @@ export function registerBackgroundTasks(loadServices: LoadServices): void {
   }
 
   AppRegistry.registerHeadlessTask(WAKE_TASK_NAME, () => async () => {
-    await processPendingWork();
+    await runTask((services) => services.processPendingWork());
   });
 
-  defineTask(PERIODIC_TASK_NAME, processPendingWork);
+  defineTask(PERIODIC_TASK_NAME, () => runTask((services) => services.runPeriodicTask()));
   registerTaskAsync(PERIODIC_TASK_NAME, { minimumInterval: PERIODIC_INTERVAL_MIN }).catch(
     async (error: unknown) => (await loadServices()).crashLog.reportError('task.register', error),
   );

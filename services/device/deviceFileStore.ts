@@ -27,6 +27,7 @@ export function createDeviceFileStore(): FileStore {
       if (!file.exists) return null;
       return { name: file.name, sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 };
     },
+    getAvailableBytes: async () => Paths.availableDiskSpace,
     readText: async (filePath) => resolveFile(filePath).text(),
     writeText: async (filePath, text) => prepareDestination(filePath).write(text),
     async openForReading(filePath) {

@@ -4,6 +4,7 @@ import { BackgroundTaskResult } from 'expo-background-task';
 
 import { DAY_MS } from '@/constants/time';
 import { WAKE_TASK_NAME } from '@/modules/ohalso/constants';
+import { hasVacuumRequest, insertVacuumRequest } from '@/services/database/vacuum.repository';
 import { REMINDER_ACTION_TASK } from '@/services/device/notificationResponses';
 
 import { createResponse, listScheduledRequests, tapNotification } from './native/notifications';
@@ -49,6 +50,24 @@ test('the periodic task purges expired Trash', async () => {
 
   const { tasks } = await loadServices();
   expect(await tasks.getTask(id)).toBeNull();
+});
+
+test('the periodic task vacuums the database', async () => {
+  const { database } = await loadServices();
+  await database.runTransaction(insertVacuumRequest);
+
+  await executeTask('OhAlsoPeriodic');
+
+  expect(await database.runRead(hasVacuumRequest)).toBe(false);
+});
+
+test('the task that runs on leaving the app does not vacuum the database', async () => {
+  const { database } = await loadServices();
+  await database.runTransaction(insertVacuumRequest);
+
+  await runHeadlessTask(WAKE_TASK_NAME, {});
+
+  expect(await database.runRead(hasVacuumRequest)).toBe(true);
 });
 
 test('Done on a notification completes the task without any screen', async () => {

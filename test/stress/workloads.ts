@@ -106,13 +106,13 @@ function getPurgeChanges(session: ChildSession) {
 }
 
 async function purgeTrash(session: ChildSession) {
-  const { processPendingWork, trash } = await session.openServices();
+  const { runPeriodicTask, trash } = await session.openServices();
   const captureCount = session.random.drawInteger(1, 8);
   for (let index = 0; index < captureCount; index++) await addToTrash(session);
   await session.runOperation(getPurgeChanges(session), trash.emptyTrash);
-  // The background task compacts the search index and vacuums the database.
+  // The periodic task compacts the search index and vacuums the database.
   session.platform.lifecycle.setForeground(false);
-  await session.runOperation({}, processPendingWork);
+  await session.runOperation({}, runPeriodicTask);
 }
 
 /** Saves a capture while the second connection takes the snapshot. */

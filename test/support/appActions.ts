@@ -23,8 +23,8 @@ export function listFilesContaining({ rootDirectory }: TestApp, text: string) {
   });
 }
 
-/** Runs the workers as the periodic task does, with the app in the background. */
+/** Runs the periodic task with the app in the background. */
 export function runBackgroundTask({ platform, services }: TestApp) {
   platform.lifecycle.setForeground(false);
-  return services.processPendingWork();
+  return services.runPeriodicTask();
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync, statSync } from 'node:fs';
+import { createReadStream, existsSync, statfsSync, statSync } from 'node:fs';
 import { copyFile, mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -29,6 +29,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       const stats = statSync(resolvePath(filePath), { throwIfNoEntry: false });
       if (!stats) return null;
       return { name: basename(filePath), sizeBytes: stats.size, modifiedAtMs: stats.mtimeMs };
+    },
+    async getAvailableBytes() {
+      const { bavail, bsize } = statfsSync(rootDirectory);
+      return bavail * bsize;
     },
     readText: (filePath) => readFile(resolvePath(filePath), 'utf8'),
     writeText: async (filePath, text) => writeFile(await prepareDestination(filePath), text),

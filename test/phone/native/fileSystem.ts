@@ -117,6 +117,7 @@ class FileSystemDirectory extends FileSystemPath {
 }
 
 export const fileSystemModule = {
+  availableDiskSpace: 2 ** 30,
   documentDirectory: `${pathToFileURL(filesDirectory).href}/`,
   FileSystemFile,
   FileSystemDirectory,

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { createRandom } from '@/bench/library/random';
+import { RESERVED_BYTES } from '@/services/database/vacuum';
 import { hasVacuumRequest } from '@/services/database/vacuum.repository';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import { purgeItem, runBackgroundTask } from '@/test/support/appActions';
@@ -71,7 +72,16 @@ test('search finds an item through a typo after a vacuum', async () => {
 test('a vacuum waits while the app is in the foreground', async () => {
   const app = await createAppWithPurge();
 
-  await app.services.processPendingWork();
+  await app.services.runPeriodicTask();
+
+  expect(await isVacuumPending(app)).toBe(true);
+});
+
+test('a vacuum waits while it would fill the disk', async () => {
+  const app = await createAppWithPurge();
+  app.platform.files.getAvailableBytes = async () => RESERVED_BYTES;
+
+  await runBackgroundTask(app);
 
   expect(await isVacuumPending(app)).toBe(true);
 });
