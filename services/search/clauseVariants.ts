@@ -166,3 +166,8 @@ export async function expandClauses(
 export function listVariantTerms({ variants, superstrings }: ClauseVariants): string[] {
   return [...variants.map((variant) => variant.term), ...superstrings];
 }
+
+/** False when no item can match `clause`. */
+export function isInVocabulary(clause: ExpandedClause): boolean {
+  return clause.completions.length + clause.variants.length + clause.superstrings.length > 0;
+}

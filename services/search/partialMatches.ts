@@ -1,4 +1,4 @@
-import { type ExpandedClause, listVariantTerms } from './clauseVariants';
+import { type ExpandedClause, isInVocabulary } from './clauseVariants';
 import { buildExactExpression, buildPartialExpression } from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
 import { type SearchScope, selectSubsetMatches } from './search.repository';
@@ -12,10 +12,6 @@ function listSubsets(clauses: ExpandedClause[]): ExpandedClause[][] {
 function buildSubsetStages(clauses: ExpandedClause[]): string[] {
   const expression = buildPartialExpression(clauses);
   return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
-}
-
-function isInVocabulary(clause: ExpandedClause): boolean {
-  return clause.completions.length + listVariantTerms(clause).length > 0;
 }
 
 /** Items that match at least half of `queryClauses`: most clauses first, then the rarest. */

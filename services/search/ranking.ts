@@ -1,6 +1,7 @@
-import { expandClauses, type ExpandedClause, NO_VARIANTS } from './clauseVariants';
+import { expandClauses, type ExpandedClause, isInVocabulary, NO_VARIANTS } from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
+  buildApproximateExpression,
   buildApproximateStages,
   buildLiteralStages,
   buildPhraseStage,
@@ -98,14 +99,17 @@ async function runNarrowQuery(
   limit: number,
 ): Promise<QueryMatches> {
   const clauses = await expandClauses(scope.reader, queryClauses);
+  // This expression matches all that the stages do.
+  const matches = clauses.every(isInVocabulary)
+    ? await runStages(scope, [buildApproximateExpression(clauses)], 2)
+    : [];
+  if (matches.length < 2) return { clauses, matches };
   const stages = [
     buildPhraseStage(clauses),
     ...buildLiteralStages(clauses),
     ...buildApproximateStages(clauses),
   ];
-  // The last stage matches all that the others do.
-  const matches = await runStages(scope, stages.slice(-1), 2);
-  return { clauses, matches: matches.length > 1 ? await runStages(scope, stages, limit) : matches };
+  return { clauses, matches: await runStages(scope, stages, limit) };
 }
 
 /** An item that happens to have the stop words must not hide "Passport" from "my passport". */
