@@ -119,7 +119,7 @@ test('no file holds the words of an item purged from a restored version 11 backu
   expect(listFilesContaining(app, SECRET_LETTERS)).toContain(MAIN_DATABASE_PATH);
 
   await purgeItem(app, 'secret');
-  await runBackgroundTask(app);
+  await app.services.processPendingWork();
 
   expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
 });
@@ -208,14 +208,25 @@ test.each(BATCH_COUNTS)(
   'no file holds the words of an item that is purged after %i batches',
   async (batchCount) => {
     const app = await createPartlyReindexedApp(batchCount);
+    // Release 1.2.0 wrote snapshots, unlike its live database, without `secure_delete`.
+    await app.services.database.runExclusive((connection) => connection.executeScript('VACUUM'));
     expect(listFilesContaining(app, SECRET_LETTERS)).not.toEqual([]);
 
     await purgeItem(app, 'secret');
-    await runBackgroundTask(app);
+    await app.services.processPendingWork();
 
     expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
   },
 );
+
+test('the periodic task erases a purged item from a snapshot that 1.2.0 restored', async () => {
+  const app = await createReindexedApp();
+  await purgeItem(app, 'secret');
+
+  await runBackgroundTask(app);
+
+  expect(listFilesContaining(app, SECRET_LETTERS)).toEqual([]);
+});
 
 test('a new install has nothing to reindex', async () => {
   expect(await queryRows(await createTestApp(), 'SELECT * FROM search_reindex_steps')).toEqual([]);
