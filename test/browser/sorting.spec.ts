@@ -70,6 +70,9 @@ test('a proposal does not take the screen from someone who is typing', async ({ 
     .poll(() => app.runWithServices(({ sorting }, id) => sorting.getSortStatus(id), id))
     .toBe('ready');
   await expect(getCaptureField(phone)).toBeFocused();
+  await getCaptureField(phone).clear();
+  await getButton(phone, 'Close').click();
+  await expect(phone.getByText('Ready to review')).toBeVisible();
   await expect(phone.getByText('Sort Review')).toHaveCount(0);
 });
 
