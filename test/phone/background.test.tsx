@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 
 import { DAY_MS } from '@/constants/time';
-import { WAKE_TASK_NAME } from '@/modules/ohalso/constants';
+import { MAINTENANCE_TASK_NAME, WAKE_TASK_NAME } from '@/modules/ohalso/constants';
 import { hasVacuumRequest, insertVacuumRequest } from '@/services/database/vacuum.repository';
 import { REMINDER_ACTION_TASK } from '@/services/device/notificationResponses';
 
@@ -58,6 +58,17 @@ test('the periodic task vacuums the database', async () => {
 
   await executeTask('OhAlsoPeriodic');
 
+  expect(await database.runRead(hasVacuumRequest)).toBe(false);
+});
+
+test('the maintenance task, which needs no network, purges expired Trash and vacuums', async () => {
+  const deletedAt = new Date(Date.now() - 31 * DAY_MS).toISOString();
+  const { id } = await addTask(TASK_TITLE, { deletedAt });
+
+  await runHeadlessTask(MAINTENANCE_TASK_NAME, {});
+
+  const { database, tasks } = await loadServices();
+  expect(await tasks.getTask(id)).toBeNull();
   expect(await database.runRead(hasVacuumRequest)).toBe(false);
 });
 
