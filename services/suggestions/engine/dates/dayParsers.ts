@@ -1,5 +1,3 @@
-import type { Parser } from 'chrono-node/en';
-
 import { getWeekday } from '@/utils/calendar';
 
 import {
@@ -11,10 +9,11 @@ import {
   WEEKDAYS,
 } from './calendar';
 import type { DateParts } from './dateParts';
-import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
+import { createPartParser, MONTH_PATTERN, type PartParser, WEEKDAY_PATTERN } from './partParser';
 
 const NEXT = '(?:next|following|coming|upcoming)';
 const POSITION = '(?:the )?(end|late|last day|start|beginning|early|1th day|middle|mid)(?: of)?';
+const POSITION_TRIGGERS = 'end late day start beginning early middle mid';
 /** A day that is within the last seven of every month. */
 const LAST_WEEK_START = 25;
 
@@ -37,10 +36,18 @@ function parseMonthReference(reference = ''): DateParts {
 }
 
 const relativeDayParsers = [
-  createPartParser('(?:later )?(?:today|this day)', (_, today) => ({ day: today, isToday: true })),
-  createPartParser('tomorrow|the (?:next|following) day', (_, today) => ({ day: today + 1 })),
-  createPartParser('(?:the )?day after tomorrow', (_, today) => ({ day: today + 2 })),
+  createPartParser(['today day'], '(?:later )?(?:today|this day)', (_, today) => ({
+    day: today,
+    isToday: true,
+  })),
+  createPartParser(['tomorrow day'], 'tomorrow|the (?:next|following) day', (_, today) => ({
+    day: today + 1,
+  })),
+  createPartParser(['day', 'tomorrow'], '(?:the )?day after tomorrow', (_, today) => ({
+    day: today + 2,
+  })),
   createPartParser(
+    ['yesterday last past'],
     `yesterday|(?:last|this past) (?:${WEEKDAY_PATTERN}|${MONTH_PATTERN}|night|weekend|week|month|year)`,
     () => ({ isPast: true }),
   ),
@@ -48,6 +55,7 @@ const relativeDayParsers = [
 
 const weekParsers = [
   createPartParser(
+    ['<weekday>'],
     `(?:(this|next|following|(?:this |the )?(?:coming|upcoming)) )?(${WEEKDAY_PATTERN})( week| after next)?`,
     ([modifier, name = '', suffix], today) => {
       const weekday = WEEKDAY_NAMES.indexOf(name);
@@ -59,34 +67,41 @@ const weekParsers = [
     },
   ),
   createPartParser(
+    ['week'],
     `(?:later )?this week|(?:during|over) the week|(?:the |this )?(${NEXT}) week`,
     ([next]) => ({
       weekOffset: next ? 1 : 0,
     }),
   ),
   createPartParser(
+    ['now later'],
     `([1-9]) (${WEEKDAY_PATTERN})s? (?:from now|later)`,
     ([count, name = ''], today) => ({
       day: findWeekdayOnOrAfter(today + 1, WEEKDAY_NAMES.indexOf(name)) + 7 * (Number(count) - 1),
     }),
   ),
-  createPartParser('after the weekend', () => ({ weekday: WEEKDAYS.monday })),
-  createPartParser('(?:the )?week after next', () => ({ weekOffset: 2 })),
-  createPartParser(`${POSITION} (?:the |this |(next) )?week`, ([position = '', next]) => ({
-    weekday: selectByPosition(position, [WEEKDAYS.monday, WEEKDAYS.wednesday, WEEKDAYS.friday]),
-    weekOffset: next ? 1 : 0,
-  })),
-  createPartParser('(?:this |the |this coming |(next) )?weekend', ([next], today) => {
+  createPartParser(['weekend'], 'after the weekend', () => ({ weekday: WEEKDAYS.monday })),
+  createPartParser(['week', 'after'], '(?:the )?week after next', () => ({ weekOffset: 2 })),
+  createPartParser(
+    ['week', POSITION_TRIGGERS],
+    `${POSITION} (?:the |this |(next) )?week`,
+    ([position = '', next]) => ({
+      weekday: selectByPosition(position, [WEEKDAYS.monday, WEEKDAYS.wednesday, WEEKDAYS.friday]),
+      weekOffset: next ? 1 : 0,
+    }),
+  ),
+  createPartParser(['weekend'], '(?:this |the |this coming |(next) )?weekend', ([next], today) => {
     if (!next && getWeekday(today) === WEEKDAYS.sunday) return { day: today };
     return { weekday: WEEKDAYS.saturday, weekOffset: next ? 1 : 0 };
   }),
 ];
 
 const monthParsers = [
-  createPartParser(`(?:of )?(?:this|(?:the )?(${NEXT})) month`, ([next]) => ({
+  createPartParser(['month'], `(?:of )?(?:this|(?:the )?(${NEXT})) month`, ([next]) => ({
     monthOffset: next ? 1 : 0,
   })),
   createPartParser(
+    [POSITION_TRIGGERS, 'month <month>'],
     `${POSITION} ((?:the |this |next )?month|${MONTH_PATTERN})(?! \\d\\d?(?:th)?(?: |$))`,
     ([position = '', reference]) => ({
       dayOfMonth: selectByPosition(position, [1, 15, LAST]),
@@ -94,16 +109,22 @@ const monthParsers = [
     }),
   ),
   createPartParser(
+    ['week', 'of in'],
     `(?:the )?([1-4]th|last) week (?:of|in) ((?:the|this|next) month|${MONTH_PATTERN})`,
     ([ordinal = '', reference]) => ({
       dayOfMonth: ordinal === 'last' ? LAST_WEEK_START : parseInt(ordinal) * 7 - 6,
       ...parseMonthReference(reference),
     }),
   ),
-  createPartParser(`${POSITION}(?= every month)`, ([position = '']) => ({
-    dayOfMonth: selectByPosition(position, [1, 15, LAST]),
-  })),
   createPartParser(
+    [POSITION_TRIGGERS, 'every'],
+    `${POSITION}(?= every month)`,
+    ([position = '']) => ({
+      dayOfMonth: selectByPosition(position, [1, 15, LAST]),
+    }),
+  ),
+  createPartParser(
+    ['th last', '<weekday>'],
     `(?:the )?([1-4]th|last) (${WEEKDAY_PATTERN}) (?:of|in)(?: ((?:the|this|next) month|${MONTH_PATTERN})|(?= every))`,
     ([ordinal = '', name = '', reference]) => ({
       weekday: WEEKDAY_NAMES.indexOf(name),
@@ -111,24 +132,34 @@ const monthParsers = [
       ...parseMonthReference(reference),
     }),
   ),
-  createPartParser(`the ([1-4])th (${WEEKDAY_PATTERN})`, ([ordinal, name = '']) => ({
-    weekday: WEEKDAY_NAMES.indexOf(name),
-    weekdayOrdinal: Number(ordinal),
-  })),
+  createPartParser(
+    ['th', '<weekday>'],
+    `the ([1-4])th (${WEEKDAY_PATTERN})`,
+    ([ordinal, name = '']) => ({
+      weekday: WEEKDAY_NAMES.indexOf(name),
+      weekdayOrdinal: Number(ordinal),
+    }),
+  ),
 ];
 
-/** These match only text that names a month. */
-export const MONTH_NAME_PARSERS: Parser[] = [
-  createPartParser(`(${MONTH_PATTERN})`, ([name]) => ({ month: getMonthNumber(name) }), {
-    isWeak: true,
-  }),
+const monthNameParsers = [
+  createPartParser(
+    ['<month>'],
+    `(${MONTH_PATTERN})`,
+    ([name]) => ({ month: getMonthNumber(name) }),
+    {
+      isWeak: true,
+    },
+  ),
   // Without a preposition, a month on its own is too often a name.
   createPartParser(
+    ['<month>'],
     `(?:in|by|before|next|month of) (${MONTH_PATTERN})(?: (20\\d\\d)|(?! (?:the )?\\d))`,
     ([name, year]) => ({ month: getMonthNumber(name), ...(year && { year: Number(year) }) }),
   ),
   // chrono-node reads "January 31" as a year where the day comes first, and misses "May the 4th".
   createPartParser(
+    ['<month>', '<number>'],
     `(${MONTH_PATTERN}) (?:the (?=\\d+th))?(\\d{1,2})(?:th)?(?! [ap]m| oclock)(?:(?: ,| of)? (20\\d\\d))?`,
     ([name, dayOfMonth, year]) => ({
       month: getMonthNumber(name),
@@ -137,6 +168,7 @@ export const MONTH_NAME_PARSERS: Parser[] = [
     }),
   ),
   createPartParser(
+    ['<month>', '<year>'],
     `(20\\d\\d) (${MONTH_PATTERN}) (\\d{1,2})(?:th)?`,
     ([year, name, dayOfMonth]) => ({
       year: Number(year),
@@ -146,25 +178,34 @@ export const MONTH_NAME_PARSERS: Parser[] = [
   ),
   // "The 3rd to the 5th of May" starts on 3 May, and "28th to 2nd May" on 28 April.
   createPartParser(
+    ['<month>', 'th'],
     `(\\d{1,2})th (?:-|to|until|and|or) (?:the )?(\\d{1,2})th (?:of )?(${MONTH_PATTERN})(?! 20\\d\\d)`,
     ([firstDay, lastDay, name]) => {
       const month = getMonthNumber(name) - (Number(firstDay) > Number(lastDay) ? 1 : 0);
       return { month: month || 12, dayOfMonth: Number(firstDay) };
     },
   ),
-  createPartParser(`(?:the )?(\\d{1,2})th day of (${MONTH_PATTERN})`, ([dayOfMonth, name]) => ({
-    month: getMonthNumber(name),
-    dayOfMonth: Number(dayOfMonth),
-  })),
+  createPartParser(
+    ['<month>', 'day'],
+    `(?:the )?(\\d{1,2})th day of (${MONTH_PATTERN})`,
+    ([dayOfMonth, name]) => ({
+      month: getMonthNumber(name),
+      dayOfMonth: Number(dayOfMonth),
+    }),
+  ),
 ];
 
 const dayOfMonthParsers = [
   createPartParser(
+    ['on', '<number>'],
     'on (?:the )?(\\d{1,2})(?= (?:at|,) \\d)|on the (\\d{1,2})$|on (1[3-9]|2\\d|3[01])$',
     (groups) => ({ dayOfMonth: Number(groups.find(Boolean)) }),
   ),
-  createPartParser('(\\d{1,2})th(?: day)? of the month', ([day]) => ({ dayOfMonth: Number(day) })),
+  createPartParser(['month', 'th'], '(\\d{1,2})th(?: day)? of the month', ([day]) => ({
+    dayOfMonth: Number(day),
+  })),
   createPartParser(
+    ['<number>'],
     '(\\d{1,2})th(?: day(?= of))?|(1[3-9]|2\\d|3[01])|(\\d{1,2})(?= of (?:this|next|every) month)',
     ([ordinal, aboveTwelve, cardinal]) => ({
       dayOfMonth: Number(ordinal ?? aboveTwelve ?? cardinal),
@@ -176,23 +217,28 @@ const dayOfMonthParsers = [
 const yearParsers = [
   // chrono-node leaves the year out of "2 June in 2028" and "the 1st of June, 2028".
   createPartParser(
+    ['<year>'],
     `(?<=(?:${MONTH_PATTERN}|\\dth|${MONTH_PATTERN} \\d\\d?) )(?:in|,) (20\\d\\d)`,
     ([year]) => ({ year: Number(year) }),
     { isWeak: true },
   ),
-  createPartParser('(?:the )?end of (?:the |this )?year', () => ({ month: 12, dayOfMonth: 31 })),
+  createPartParser(['year'], '(?:the )?end of (?:the |this )?year', () => ({
+    month: 12,
+    dayOfMonth: 31,
+  })),
   createPartParser(
+    ['year'],
     '(this|next) year',
     ([modifier], today) => ({ year: getCalendarDate(today).year + (modifier === 'next' ? 1 : 0) }),
     { isWeak: true },
   ),
 ];
 
-export const DAY_PARSERS: Parser[] = [
+export const DAY_PARSERS: PartParser[] = [
   ...relativeDayParsers,
   ...weekParsers,
   ...monthParsers,
-  ...MONTH_NAME_PARSERS,
+  ...monthNameParsers,
   ...dayOfMonthParsers,
   ...yearParsers,
 ];

@@ -1,11 +1,9 @@
-import type { Parser } from 'chrono-node/en';
-
 import { MINUTES_PER_DAY } from '@/constants/time';
 import type { DayNumber } from '@/utils/calendar';
 
 import { addBusinessDays, addMonths } from './calendar';
 import type { DateParts } from './dateParts';
-import { createPartParser, WEEKDAY_PATTERN } from './partParser';
+import { createPartParser, type PartParser, WEEKDAY_PATTERN } from './partParser';
 
 interface Duration {
   minutes: number;
@@ -27,6 +25,7 @@ const DAYS_PER_MONTH = 30;
 const AMOUNT =
   '(?:3 quarter of an|\\d{1,3}(?:\\.\\d{1,2})?|(?:a )?half(?: an?)?|(?:a )?quarter of an|(?:a )?couple(?: of)?|(?:a )?few|another|an?)';
 const UNIT = `(?:${Object.keys(UNIT_SIZES).join('|')})`;
+const UNIT_TRIGGERS = Object.keys(UNIT_SIZES).join(' ');
 const HALF = '(?: and a half)?';
 const QUANTITY = `${AMOUNT}${HALF} ${UNIT}${HALF}`;
 const DURATION = `${QUANTITY}(?: (?:and |, )?${QUANTITY}){0,2}`;
@@ -62,12 +61,14 @@ function parseDelay([text = '']: (string | undefined)[], today: DayNumber): Date
   return minutes > 0 ? { delayMin: (day - today) * MINUTES_PER_DAY + minutes } : { day };
 }
 
-export const DURATION_PARSERS: Parser[] = [
+export const DURATION_PARSERS: PartParser[] = [
   createPartParser(
+    [UNIT_TRIGGERS, 'in within after'],
     `(?:in|within|after) (?:about |around |another |the next )?(${DURATION}|\\d{1,3}${RANGE_END} ${UNIT})(?: time| from now| or so| or 2$)?`,
     ([text = ''], today) => parseDelay([text.replace(RANGE_END_PATTERN, '')], today),
   ),
   createPartParser(
+    [UNIT_TRIGGERS, 'later from ago after before today tomorrow on'],
     `(?:in )?(${DURATION}|the (?:day|week))(?: (later|from now|ago|after|before|from)|(?= today| tomorrow| on ${WEEKDAY_PATTERN}))`,
     ([text = '', relation], today) => {
       if (relation === 'ago') return { isPast: true };
@@ -81,10 +82,11 @@ export const DURATION_PARSERS: Parser[] = [
     },
   ),
   // "In 1h30".
-  createPartParser('in (\\d) hour ([0-5]\\d)', ([hours, minutes]) => ({
+  createPartParser(['hour'], 'in (\\d) hour ([0-5]\\d)', ([hours, minutes]) => ({
     delayMin: Number(hours) * 60 + Number(minutes),
   })),
   createPartParser(
+    ['business working'],
     `(?:in|within) (\\d{1,2})(?:${RANGE_END})? (?:business|working) day`,
     ([dayCount], today) => ({
       day: addBusinessDays(today, Number(dayCount)),
@@ -92,6 +94,7 @@ export const DURATION_PARSERS: Parser[] = [
   ),
   // "Every day for a week".
   createPartParser(
+    [UNIT_TRIGGERS, 'for'],
     `for (?:the next )?(${AMOUNT} (?:day|week|fortnight|month))`,
     ([text = '']) => {
       const { days, months } = parseDuration(text);
@@ -100,12 +103,17 @@ export const DURATION_PARSERS: Parser[] = [
     { isWeak: true },
   ),
   // "Leave in twenty".
-  createPartParser('in ([1-5]?5|[1-69]0)', ([amount]) => ({ delayMin: Number(amount) }), {
-    isWeak: true,
-  }),
+  createPartParser(
+    ['in', '<number>'],
+    'in ([1-5]?5|[1-69]0)',
+    ([amount]) => ({ delayMin: Number(amount) }),
+    {
+      isWeak: true,
+    },
+  ),
   // "Timer 10 minutes".
-  createPartParser(`(${AMOUNT} (?:minute|hour))`, parseDelay, { isWeak: true }),
-  createPartParser('(?:the )?next (?:business|working) day', (_, today) => ({
+  createPartParser(['minute hour'], `(${AMOUNT} (?:minute|hour))`, parseDelay, { isWeak: true }),
+  createPartParser(['business working'], '(?:the )?next (?:business|working) day', (_, today) => ({
     day: addBusinessDays(today, 1),
   })),
 ];

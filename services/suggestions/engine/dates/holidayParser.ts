@@ -43,6 +43,7 @@ export const HOLIDAY_WORDS = `christmas eve boxing new years valentines st saint
 
 /** Weak, because "Christmas cards" and "Easter eggs" name no date. */
 export const HOLIDAY_PARSER = createPartParser(
+  [HOLIDAY_WORDS.join(' ')],
   `(?:this |next )?(?:${HOLIDAYS.map(([pattern]) => `(${pattern})`).join('|')})(?: (?:of )?(20\\d\\d|next year))?`,
   (groups, today) => {
     const findDay = HOLIDAYS[groups.findIndex(Boolean)]?.[1];

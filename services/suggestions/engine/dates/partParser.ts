@@ -29,15 +29,27 @@ export class PartsResult extends ParsingResult {
 /** `groups` are the pattern's capture groups. Returning null rejects the match. */
 type ExtractParts = (groups: (string | undefined)[], today: DayNumber) => DateParts | null;
 
-/** A chrono parser for `source`, a pattern over whole space-separated date terms. */
+export interface PartParser extends Parser {
+  /** The pattern matches only text that has a trigger of every set. See `listTriggers`. */
+  triggerSets: string[][];
+  pattern(): RegExp;
+}
+
+/**
+ * A chrono parser for `source`, a pattern over whole space-separated date terms. Each element of
+ * `triggerLists` is one space-separated set of `triggerSets`.
+ */
 export function createPartParser(
+  triggerLists: string[],
   source: string,
   extractParts: ExtractParts,
   { isWeak = false }: { isWeak?: boolean } = {},
-): Parser {
-  const pattern = new RegExp(`(?:^| )(${source})(?= |$)`);
+): PartParser {
+  // Hermes compiles a pattern on construction, and most are never needed.
+  let pattern: RegExp | undefined;
   return {
-    pattern: () => pattern,
+    triggerSets: triggerLists.map((list) => list.split(' ')),
+    pattern: () => (pattern ??= new RegExp(`(?:^| )(${source})(?= |$)`)),
     extract({ reference, refDate, text: fullText }, match) {
       const [matchedText, text = '', ...groups] = match;
       const index = (match.index ?? 0) + matchedText.length - text.length;

@@ -1,8 +1,6 @@
-import type { Parser } from 'chrono-node/en';
-
 import { LAST, MONTH_NAMES, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
 import type { DateParts, Repeat } from './dateParts';
-import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
+import { createPartParser, MONTH_PATTERN, type PartParser, WEEKDAY_PATTERN } from './partParser';
 import { getPeriod, PERIOD_PATTERN } from './timeParsers';
 
 const REPEATS_BY_UNIT: Record<string, Repeat> = {
@@ -42,12 +40,23 @@ function parseWeekdayList(list = ''): number[] {
 }
 
 const intervalParsers = [
-  createPartParser(`${EVERY} (${UNIT})`, ([quantifier, unit]) => buildRepeat(unit, quantifier)),
-  createPartParser(`(?:once|1) (?:an?|per|every) (${UNIT})`, ([unit]) => buildRepeat(unit)),
-  createPartParser('(?:twice|\\d times) (?:a day|per day|daily)', () => buildRepeat('day')),
-  createPartParser('twice a year', () => buildRepeat('month', '6')),
-  createPartParser(`daily|(${UNIT})ly`, ([unit = 'day']) => buildRepeat(unit)),
+  createPartParser(['every alternate'], `${EVERY} (${UNIT})`, ([quantifier, unit]) =>
+    buildRepeat(unit, quantifier),
+  ),
+  createPartParser(['once 1'], `(?:once|1) (?:an?|per|every) (${UNIT})`, ([unit]) =>
+    buildRepeat(unit),
+  ),
+  createPartParser(['twice times'], '(?:twice|\\d times) (?:a day|per day|daily)', () =>
+    buildRepeat('day'),
+  ),
+  createPartParser(['twice'], 'twice a year', () => buildRepeat('month', '6')),
   createPartParser(
+    ['hourly daily weekly fortnightly monthly quarterly yearly'],
+    `daily|(${UNIT})ly`,
+    ([unit = 'day']) => buildRepeat(unit),
+  ),
+  createPartParser(
+    ['every alternate mornings afternoons evenings nightly'],
     `${EVERY} (${PERIOD_PATTERN})|(?:in the )?(morning|afternoon|evening)s|nightly`,
     ([quantifier, name, pluralName]) => ({
       ...buildRepeat('day', quantifier),
@@ -57,14 +66,17 @@ const intervalParsers = [
 ];
 
 const weekdayParsers = [
-  createPartParser('(?:every )?monday - friday|every monday to friday', () =>
+  createPartParser(['monday', 'friday'], '(?:every )?monday - friday|every monday to friday', () =>
     buildWeeklyRepeat(WORKING_WEEKDAYS),
   ),
   // Without a time, "Monday to Friday" is one span.
-  createPartParser('(?<=(?:\\d|[ap]m) )monday to friday|monday to friday(?= (?:at )?\\d)', () =>
-    buildWeeklyRepeat(WORKING_WEEKDAYS),
+  createPartParser(
+    ['monday', 'friday'],
+    '(?<=(?:\\d|[ap]m) )monday to friday|monday to friday(?= (?:at )?\\d)',
+    () => buildWeeklyRepeat(WORKING_WEEKDAYS),
   ),
   createPartParser(
+    ['except'],
     `(?:every day|daily) except (?:on |for )?(${WEEKDAY_LIST}|(?:the )?weekends?)`,
     ([list = '']) => {
       if (list.includes('weekend')) return buildWeeklyRepeat(WORKING_WEEKDAYS);
@@ -74,6 +86,7 @@ const weekdayParsers = [
     },
   ),
   createPartParser(
+    ['<weekday>'],
     `(?:${EVERY} )?(${WEEKDAY_LIST})(?: (${PERIOD_PATTERN})s)?`,
     ([quantifier, list = '', periodName]) => {
       const weekdays = parseWeekdayList(list);
@@ -85,19 +98,21 @@ const weekdayParsers = [
     },
   ),
   createPartParser(
+    ['every weekday weekdays weeknights'],
     `every (?:weekday|weeknight|(?:week|work|working|business) day)|weekdays|weeknights|weekday (${PERIOD_PATTERN})s`,
     ([periodName]) => ({
       ...buildWeeklyRepeat(WORKING_WEEKDAYS),
       ...(periodName && { period: getPeriod(periodName) }),
     }),
   ),
-  createPartParser(`${EVERY} weekend|weekends`, ([quantifier]) =>
+  createPartParser(['weekend weekends'], `${EVERY} weekend|weekends`, ([quantifier]) =>
     buildWeeklyRepeat([WEEKDAYS.saturday, WEEKDAYS.sunday], quantifier),
   ),
 ];
 
 const calendarParsers = [
   createPartParser(
+    ['every', '<weekday>'],
     `every ([1-4]th|last) (${WEEKDAY_PATTERN})( of (?:the|every) month)?`,
     ([ordinal = '', name = '', monthSuffix]) => {
       // "Every second Tuesday" on its own means every other Tuesday.
@@ -110,18 +125,24 @@ const calendarParsers = [
     },
   ),
   createPartParser(
+    ['every', 'th'],
     `every (\\d{1,2})th(?! (?:of )?${MONTH_PATTERN})(?: of (?:the |every )?month)?`,
     ([dayOfMonth]) => ({ ...buildRepeat('month'), dayOfMonth: Number(dayOfMonth) }),
   ),
   createPartParser(
+    ['every', '<number>'],
     `every(?= \\d+/\\d| ${MONTH_PATTERN} \\d| \\d{1,2}(?:th)? (?:of )?${MONTH_PATTERN})`,
     () => buildRepeat('year'),
   ),
-  createPartParser(`every (${MONTH_PATTERN})(?! \\d)`, ([name = '']) => ({
+  createPartParser(['every', '<month>'], `every (${MONTH_PATTERN})(?! \\d)`, ([name = '']) => ({
     ...buildRepeat('year'),
     month: MONTH_NAMES.indexOf(name) + 1,
   })),
 ];
 
 /** Where two parsers match the same text, the earlier one wins. */
-export const REPEAT_PARSERS: Parser[] = [...calendarParsers, ...intervalParsers, ...weekdayParsers];
+export const REPEAT_PARSERS: PartParser[] = [
+  ...calendarParsers,
+  ...intervalParsers,
+  ...weekdayParsers,
+];

@@ -1,7 +1,5 @@
-import type { Parser } from 'chrono-node/en';
-
 import type { DateParts, DayPeriod } from './dateParts';
-import { createPartParser, MONTH_PATTERN, WEEKDAY_PATTERN } from './partParser';
+import { createPartParser, MONTH_PATTERN, type PartParser, WEEKDAY_PATTERN } from './partParser';
 
 const PERIODS = {
   morning: { defaultHour: 9, latestHour: 11 },
@@ -34,6 +32,7 @@ export function getPeriod(name = ''): DayPeriod {
 }
 
 export const PERIOD_PATTERN = '(?:morning|afternoon|evening|night)';
+const PERIOD_TRIGGERS = 'morning afternoon evening night';
 
 /**
  * Captures the hour and the minute of "9", "9:30", "9.30", "9 30" and "930". The lookahead keeps
@@ -78,6 +77,7 @@ const RANGE = `${CLOCK}(?: ([ap]m))?(?:-| (?:-|to|until) )${CLOCK}`;
 
 const clockParsers = [
   createPartParser(
+    ['past after to before quarter', '<number>'],
     `(?:(at|by|around|for) )?(?:a )?(half|quarter|\\d{1,2})( minute)? (past|after|to|before|(?<=quarter )(?:until|of)) ${CLOCK}(?: oclock)?(?: ([ap]m))?`,
     ([preposition, amount = '', unit, direction, hour, minute = '0', meridiem]) => {
       const offsetMin = { half: 30, quarter: 15 }[amount] ?? Number(amount);
@@ -91,30 +91,39 @@ const clockParsers = [
       );
     },
   ),
-  createPartParser(`half (\\d{1,2})(?: ([ap]m))?${NOT_A_DAY_OR_DURATION}`, ([hour, meridiem]) =>
-    buildTime(hour, 30, meridiem),
-  ),
-  createPartParser(`(?:from )?${RANGE} ([ap]m)`, parseRange),
   createPartParser(
+    ['half'],
+    `half (\\d{1,2})(?: ([ap]m))?${NOT_A_DAY_OR_DURATION}`,
+    ([hour, meridiem]) => buildTime(hour, 30, meridiem),
+  ),
+  createPartParser(['- to until', 'am pm'], `(?:from )?${RANGE} ([ap]m)`, parseRange),
+  createPartParser(
+    ['between'],
     `between ${CLOCK}(?: ([ap]m))?(?: and |-)${CLOCK}(?: ([ap]m))?${NOT_A_DAY_OR_DURATION}`,
     parseRange,
   ),
   createPartParser(
+    ['am pm oclock clock ish'],
     `(?:${PREPOSITION} )?${CLOCK}(?: (?:oclock|o clock|ish|sharp))?(?: ([ap]m)| oclock| o clock| ish)(?: sharp| ish)?`,
     ([hour, minute, meridiem]) => buildTime(hour, minute, meridiem),
   ),
-  createPartParser('(\\d{1,2}):([0-5]\\d)(?::[0-5]\\d)?(?:-\\d{1,2}:\\d\\d)?', ([hour, minute]) =>
-    buildTime(hour, minute),
+  createPartParser(
+    [':'],
+    '(\\d{1,2}):([0-5]\\d)(?::[0-5]\\d)?(?:-\\d{1,2}:\\d\\d)?',
+    ([hour, minute]) => buildTime(hour, minute),
   ),
   // "At 1700 hours" and "at 21:00 hrs".
-  createPartParser(`at ${CLOCK} hour(?! (?:a|per|before|after|from)(?: |$))`, ([hour, minute]) =>
-    buildTime(hour, minute),
+  createPartParser(
+    ['hour'],
+    `at ${CLOCK} hour(?! (?:a|per|before|after|from)(?: |$))`,
+    ([hour, minute]) => buildTime(hour, minute),
   ),
   // "7h30" is a form of the 24-hour clock.
-  createPartParser('(\\d{1,2}) h ([0-5]\\d)', ([hour = '', minute]) =>
+  createPartParser(['h'], '(\\d{1,2}) h ([0-5]\\d)', ([hour = '', minute]) =>
     buildTime(hour.padStart(2, '0'), minute),
   ),
   createPartParser(
+    ['at by around before until after', '<number>'],
     `${PREPOSITION} (${CLOCK})(?: sharp)?${NOT_A_DAY_OR_DURATION}`,
     ([clock = '', hour, minute]) => {
       // "at 200" is an oven temperature, "by 2030" a year and "at 18" an age.
@@ -122,15 +131,23 @@ const clockParsers = [
       return isQuantity ? null : buildTime(hour, minute);
     },
   ),
-  createPartParser('(?:at )?(?:12 )?(?:oclock )?(?:noon|mid day|in the middle of the day)', () =>
-    buildTime('12', 0, 'pm'),
+  createPartParser(
+    ['noon day'],
+    '(?:at )?(?:12 )?(?:oclock )?(?:noon|mid day|in the middle of the day)',
+    () => buildTime('12', 0, 'pm'),
   ),
 
-  createPartParser('(?:at )?(?:12 )?(?:midnight|mid night)', () => ({
+  createPartParser(['midnight mid'], '(?:at )?(?:12 )?(?:midnight|mid night)', () => ({
     time: { hour: 24, minute: 0, isAmbiguous: false },
   })),
-  createPartParser(`(?:from )?${RANGE}${NOT_A_DAY_OR_DURATION}`, parseRange, { isWeak: true }),
   createPartParser(
+    ['- to until', '<number>'],
+    `(?:from )?${RANGE}${NOT_A_DAY_OR_DURATION}`,
+    parseRange,
+    { isWeak: true },
+  ),
+  createPartParser(
+    ['<number>'],
     `(?:about |from )?${CLOCK}(?: sharp)?${NOT_A_DAY_OR_DURATION}`,
     ([hour, minute]) => (Number(minute ?? 0) % 5 === 0 ? buildTime(hour, minute) : null),
     { isWeak: true },
@@ -139,6 +156,7 @@ const clockParsers = [
 
 const periodParsers = [
   createPartParser(
+    ['tonight this'],
     `${DEGREE}(?:tonight|this (${PERIOD_PATTERN}|lunch time|eve))`,
     ([name], today) => ({
       day: today,
@@ -146,31 +164,46 @@ const periodParsers = [
       period: getPeriod(name ?? 'night'),
     }),
   ),
-  createPartParser('mid morning', () => ({ period: PERIODS.midMorning })),
-  createPartParser('this pm', (_, today) => ({ day: today, period: PERIODS.afternoon })),
-  createPartParser(`${DEGREE}(?:in the|at|mid) ${DEGREE}(${PERIOD_PATTERN})`, ([name]) => ({
-    period: getPeriod(name),
-  })),
-  createPartParser('1th thing(?: in the morning)?|before (?:work|school)', () => ({
-    period: PERIODS.breakfast,
-  })),
+  createPartParser(['mid'], 'mid morning', () => ({ period: PERIODS.midMorning })),
+  createPartParser(['this'], 'this pm', (_, today) => ({ day: today, period: PERIODS.afternoon })),
   createPartParser(
+    [PERIOD_TRIGGERS],
+    `${DEGREE}(?:in the|at|mid) ${DEGREE}(${PERIOD_PATTERN})`,
+    ([name]) => ({
+      period: getPeriod(name),
+    }),
+  ),
+  createPartParser(
+    ['thing work school'],
+    '1th thing(?: in the morning)?|before (?:work|school)',
+    () => ({
+      period: PERIODS.breakfast,
+    }),
+  ),
+  createPartParser(
+    ['breakfast lunch dinner bed bedtime work school'],
     '(?:at|by|before) (breakfast|lunch|dinner|bed)(?:time| time)?|after (work|school)',
     ([meal, activity]) => ({ period: getPeriod(meal ?? activity) }),
   ),
-  createPartParser('after (?:(breakfast)|(lunch)|dinner)', ([breakfast, lunch]) => {
-    if (breakfast) return { period: PERIODS.morning };
-    return { period: lunch ? PERIODS.afternoon : PERIODS.night };
-  }),
   createPartParser(
+    ['breakfast lunch dinner'],
+    'after (?:(breakfast)|(lunch)|dinner)',
+    ([breakfast, lunch]) => {
+      if (breakfast) return { period: PERIODS.morning };
+      return { period: lunch ? PERIODS.afternoon : PERIODS.night };
+    },
+  ),
+  createPartParser(
+    ['end close'],
     `(?:the )?(?:end|close) of(?: the)?(?: (?:(?:work |working )?day|business|play)|(?= today| tomorrow| ${WEEKDAY_PATTERN}))`,
     () => ({ period: PERIODS.endOfDay }),
   ),
   createPartParser(
+    [`${PERIOD_TRIGGERS} lunch am pm eve`],
     `(${Object.keys(PERIODS_BY_ALIAS).join('|')})|${DEGREE}(${PERIOD_PATTERN}|lunch time|am|pm|eve)`,
     ([alias, name]) => ({ period: getPeriod(alias ?? name) }),
     { isWeak: true },
   ),
 ];
 
-export const TIME_PARSERS: Parser[] = [...clockParsers, ...periodParsers];
+export const TIME_PARSERS: PartParser[] = [...clockParsers, ...periodParsers];
