@@ -24,3 +24,12 @@ export function decodeWords(encodedWords: string): string[] {
     return word;
   });
 }
+
+/** The part of `encodedWords` that encodes the words whose first letter is `initial`. */
+export function sliceByInitial(encodedWords: string, initial: string): string {
+  // Only the first word with each initial shares no prefix.
+  const startIndex = encodedWords.indexOf(`0${initial}`);
+  if (startIndex < 0) return '';
+  const endIndex = encodedWords.indexOf('0', startIndex + 1);
+  return encodedWords.slice(startIndex, endIndex < 0 ? undefined : endIndex);
+}

@@ -1,4 +1,4 @@
-import { decodeWords } from '@/utils/frontCoding';
+import { decodeWords, sliceByInitial } from '@/utils/frontCoding';
 
 import { FUNCTION_WORDS, IRREGULAR_PAST_FORMS } from './functionWords';
 import wordsByTraits from './lexicon.json';
@@ -18,16 +18,40 @@ export interface LexiconEntry {
   isGoods: boolean;
 }
 
-const TRAITS_BY_LEMMA = new Map<string, string[]>();
-for (const [traitList, lemmas] of Object.entries(wordsByTraits)) {
-  const traits = traitList.split(' ');
-  for (const lemma of decodeWords(lemmas)) TRAITS_BY_LEMMA.set(lemma, traits);
-}
-for (const verb of TASK_VERBS) {
-  if (!TRAITS_BY_LEMMA.has(verb)) TRAITS_BY_LEMMA.set(verb, ['verb']);
-}
+type LexiconSection = ReadonlyMap<string, string[]>;
+
+const TRAIT_GROUPS = Object.entries(wordsByTraits).map(([traitList, encodedLemmas]) => ({
+  traits: traitList.split(' '),
+  encodedLemmas,
+}));
+
+/** For lemmas that `lexicon.json` lacks. */
+const FALLBACK_TRAITS_BY_LEMMA = new Map<string, string[]>();
 for (const noun of [...EVENT_NOUNS, ...CHORE_NOUNS, ...FACT_NOUNS]) {
-  if (!TRAITS_BY_LEMMA.has(noun)) TRAITS_BY_LEMMA.set(noun, ['noun']);
+  FALLBACK_TRAITS_BY_LEMMA.set(noun, ['noun']);
+}
+for (const verb of TASK_VERBS) FALLBACK_TRAITS_BY_LEMMA.set(verb, ['verb']);
+
+const sectionsByInitial = new Map<string, LexiconSection>();
+
+/** The traits of the lemmas that start with `initial`. Decoding all sections takes several frames. */
+export function loadLexiconSection(initial: string): LexiconSection {
+  const cachedSection = sectionsByInitial.get(initial);
+  if (cachedSection) return cachedSection;
+  const section = new Map<string, string[]>();
+  for (const { traits, encodedLemmas } of TRAIT_GROUPS) {
+    for (const lemma of decodeWords(sliceByInitial(encodedLemmas, initial))) {
+      section.set(lemma, traits);
+    }
+  }
+  sectionsByInitial.set(initial, section);
+  return section;
+}
+
+function findTraits(lemma: string): string[] | undefined {
+  const initial = lemma.charAt(0);
+  const traits = initial >= 'a' && initial <= 'z' ? loadLexiconSection(initial).get(lemma) : null;
+  return traits ?? FALLBACK_TRAITS_BY_LEMMA.get(lemma);
 }
 
 const SUFFIX_RULES: { suffix: string; endings: string[]; inflection: Inflection }[] = [
@@ -64,7 +88,7 @@ function findInflectedEntry(word: string): LexiconEntry | null {
     const lemmas = endings.map((ending) => stem + ending);
     if (stem.at(-1) === stem.at(-2)) lemmas.push(stem.slice(0, -1));
     for (const lemma of lemmas) {
-      const traits = TRAITS_BY_LEMMA.get(lemma);
+      const traits = findTraits(lemma);
       if (traits) return buildEntry(lemma, inflection, traits);
     }
   }
@@ -79,7 +103,7 @@ function findCompoundEntry(word: string): LexiconEntry | null {
   if (word.length > MAX_COMPOUND_LENGTH) return null;
   const lastSplitIndex = word.length - MIN_COMPOUND_PART_LENGTH;
   for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastSplitIndex; index += 1) {
-    const entry = TRAITS_BY_LEMMA.has(word.slice(0, index)) ? lookUpWord(word.slice(index)) : null;
+    const entry = findTraits(word.slice(0, index)) ? lookUpWord(word.slice(index)) : null;
     if (entry?.isGoods) return { ...entry, lemma: word, wordClass: 'noun', canBeVerb: false };
   }
   return null;
@@ -94,7 +118,7 @@ const INFLECTABLE_WORD_PATTERN = /^[a-z-]{3,}$/;
 export function lookUpWord(word: string): LexiconEntry {
   if (FUNCTION_WORDS.has(word)) return buildEntry(word, 'base', ['function']);
   if (IRREGULAR_PAST_FORMS.has(word)) return buildEntry(word, 'past', ['verb']);
-  const traits = TRAITS_BY_LEMMA.get(word);
+  const traits = findTraits(word);
   if (!traits && !INFLECTABLE_WORD_PATTERN.test(word)) return buildEntry(word, 'base', ['unknown']);
   if (!traits) {
     return (
