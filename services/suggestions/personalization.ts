@@ -4,6 +4,7 @@ import { extractTerms } from '@/services/search/tokenizer';
 import { getTagKey } from '@/services/tags/tagNames';
 
 import { classifyTitle } from './engine';
+import { FUNCTION_WORDS } from './engine/language/functionWords';
 import { lookUpWord } from './engine/language/lexicon';
 import { TASK_VERBS } from './engine/language/vocabulary';
 import type { ThoughtType } from './engine/types';
@@ -30,14 +31,22 @@ export interface SimilarItem extends StoredExample {
   similarity: number;
 }
 
+function removePluralEnding(term: string): string {
+  // Spares most terms of the stored titles a lexicon lookup.
+  if (!term.endsWith('s')) return term;
+  const { inflection, lemma } = lookUpWord(term);
+  return inflection === 's' && term === `${lemma}s` ? lemma : term;
+}
+
 /** The first content words of `text`, folded as in the search index, with plurals made singular. */
 export function extractKeywords(text: string): string[] {
-  const keywords = extractTerms(text).flatMap((term) => {
-    const { wordClass, inflection, lemma } = lookUpWord(term);
-    if (wordClass === 'function' || term.length < 2 || /^\d/.test(term)) return [];
-    return inflection === 's' && term === `${lemma}s` ? lemma : term;
-  });
-  return [...new Set(keywords)].slice(0, MAX_KEYWORD_COUNT);
+  const keywords = new Set<string>();
+  for (const term of extractTerms(text)) {
+    if (term.length < 2 || FUNCTION_WORDS.has(term) || /^\d/.test(term)) continue;
+    keywords.add(removePluralEnding(term));
+    if (keywords.size === MAX_KEYWORD_COUNT) break;
+  }
+  return [...keywords];
 }
 
 export function measureSimilarity(keywords: string[], example: StoredExample): SimilarItem {
