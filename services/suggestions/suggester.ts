@@ -1,10 +1,13 @@
 import { getLocalCaptureTime } from '@/services/captures/captureTime';
+import type { Database } from '@/services/database/database';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { SqlExecutor } from '@/types/database';
 import type { Platform } from '@/types/platform';
+import { yieldToEventLoop } from '@/utils/concurrency';
 
-import { analyzeText, analyzeThought } from './engine';
+import { analyzeText, analyzeTextInStages, analyzeThought } from './engine';
 import type { AnalysisContext, Thought, ThoughtType } from './engine/types';
+import { prepareEngine } from './enginePreparation';
 import { extractKeywords, inferTags, isTypeOverridden, measureSimilarity } from './personalization';
 import { selectExamples } from './similarItems.repository';
 import type { Suggestion } from './suggestion';
@@ -13,8 +16,13 @@ import { isDayFirstLocale, resolveDueAt, type TextOrigin } from './textOrigin';
 /** Bounds the queries for one text, during which a save would have to wait. */
 const MAX_PERSONALIZED_COUNT = 20;
 
+/** A longer text is analysed in several tasks. */
+const MAX_SINGLE_TASK_TEXT_LENGTH = 400;
+
 /** The engine combined with the device's locale and zone and with the user's stored items. */
 export interface Suggester {
+  /** `suggestItems` outside a transaction. In the foreground it yields to rendering and input. */
+  previewItems(database: Database, text: string, origin: TextOrigin): Promise<Suggestion[]>;
   suggestItems(reader: SqlExecutor, text: string, origin: TextOrigin): Promise<Suggestion[]>;
   suggestSingleItem(
     reader: SqlExecutor,
@@ -25,7 +33,7 @@ export interface Suggester {
   findDatedTasks(text: string, origin: TextOrigin): Suggestion[];
 }
 
-export function createSuggester({ clock, device }: Platform): Suggester {
+export function createSuggester({ clock, device, lifecycle }: Platform): Suggester {
   function buildContext(origin: TextOrigin): AnalysisContext {
     return {
       now: getLocalCaptureTime(origin),
@@ -59,15 +67,40 @@ export function createSuggester({ clock, device }: Platform): Suggester {
     return { ...analyzeThought(thought.sourceText, context, otherType), tags, isClearTask: false };
   }
 
+  async function buildPersonalizedSuggestions(
+    reader: SqlExecutor,
+    thoughts: Thought[],
+    origin: TextOrigin,
+  ): Promise<Suggestion[]> {
+    const context = buildContext(origin);
+    for (const [index, thought] of thoughts.slice(0, MAX_PERSONALIZED_COUNT).entries()) {
+      thoughts[index] = await personalizeThought(reader, thought, context, false);
+    }
+    return thoughts.map((thought) => buildSuggestion(thought, origin));
+  }
+
+  async function analyzeInShortTasks(text: string, context: AnalysisContext): Promise<Thought[]> {
+    // In the background nothing renders, and timers can be suspended.
+    if (!lifecycle.isForeground()) return analyzeText(text, context);
+    await prepareEngine(context);
+    if (text.length <= MAX_SINGLE_TASK_TEXT_LENGTH) return analyzeText(text, context);
+    const stages = analyzeTextInStages(text, context);
+    let stage = stages.next();
+    while (!stage.done) {
+      await yieldToEventLoop();
+      stage = stages.next();
+    }
+    return stage.value;
+  }
+
   return {
-    async suggestItems(reader, text, origin) {
-      const context = buildContext(origin);
-      const thoughts = analyzeText(text, context);
-      for (const [index, thought] of thoughts.slice(0, MAX_PERSONALIZED_COUNT).entries()) {
-        thoughts[index] = await personalizeThought(reader, thought, context, false);
-      }
-      return thoughts.map((thought) => buildSuggestion(thought, origin));
+    async previewItems(database, text, origin) {
+      const thoughts = await analyzeInShortTasks(text, buildContext(origin));
+      return database.runRead((reader) => buildPersonalizedSuggestions(reader, thoughts, origin));
     },
+
+    suggestItems: async (reader, text, origin) =>
+      buildPersonalizedSuggestions(reader, analyzeText(text, buildContext(origin)), origin),
 
     async suggestSingleItem(reader, text, origin, type) {
       const context = buildContext(origin);

@@ -59,7 +59,7 @@ export function createSuggestionService(
   async function suggestItems(text: string, origin: TextOrigin): Promise<Suggestion[]> {
     if (!text) return [];
     const suggester = await loadSuggester();
-    return database.runRead((reader) => suggester.suggestItems(reader, text, origin));
+    return suggester.previewItems(database, text, origin);
   }
 
   return {

@@ -19,12 +19,6 @@ const NO_DUE_DATE: DueDate = {
 
 const CLASSIFICATIONS_BY_TYPE = { task: 'clearTask', memory: 'memory' } as const;
 
-function readTokens(text: string, context: AnalysisContext): Token[] {
-  const tokens = splitIntoTokens(text);
-  markDateMentions(tokens, context);
-  return tokens;
-}
-
 function getThoughtType(classification: Classification): ThoughtType {
   return classification === 'memory' ? 'memory' : 'task';
 }
@@ -58,16 +52,31 @@ function classifySegments(segments: Token[][], hasTaskHint: boolean): Classifica
   );
 }
 
-/** The thoughts in `text`, in order. Empty when `text` is blank or not English. */
-export function analyzeText(text: string, context: AnalysisContext): Thought[] {
-  const tokens = readTokens(text, context);
+/** `analyzeText`, suspended after each stage so that the caller can yield to the event loop. */
+export function* analyzeTextInStages(
+  text: string,
+  context: AnalysisContext,
+): Generator<void, Thought[]> {
+  const tokens = splitIntoTokens(text);
+  yield;
+  markDateMentions(tokens, context);
   if (!isReadableEnglish(tokens)) return [];
+  yield;
   const segments = splitIntoThoughts(tokens);
+  yield;
   const classifications = classifySegments(segments, context.hasTaskHint);
   const dueDates = findDueDates(segments, context.now);
   return segments.map((segment, index) =>
     buildThought(text, segment, classifications[index] ?? 'memory', dueDates[index] ?? null),
   );
+}
+
+/** The thoughts in `text`, in order. Empty when `text` is blank or not English. */
+export function analyzeText(text: string, context: AnalysisContext): Thought[] {
+  const stages = analyzeTextInStages(text, context);
+  let stage = stages.next();
+  while (!stage.done) stage = stages.next();
+  return stage.value;
 }
 
 /** The first date of a task among `segments`; when there is no task, the first date. */
@@ -83,7 +92,8 @@ export function analyzeThought(
   context: AnalysisContext,
   type?: ThoughtType,
 ): Thought {
-  const tokens = readTokens(text, context);
+  const tokens = splitIntoTokens(text);
+  markDateMentions(tokens, context);
   const fixedType = type ?? (context.hasTaskHint ? 'task' : undefined);
   const classification = fixedType ? CLASSIFICATIONS_BY_TYPE[fixedType] : classifyThought(tokens);
   if (!isReadableEnglish(tokens)) {

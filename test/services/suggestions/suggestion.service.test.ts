@@ -13,6 +13,35 @@ async function createAppWithCapture(text: string, now = NOW) {
   return { app, capture, suggestions: app.services.suggestions };
 }
 
+describe('suggestForText with a long text', () => {
+  const text = 'call the vet tomorrow at nine\n'.repeat(20);
+
+  async function suggestWithTimer(isForeground: boolean) {
+    const app = await createTestApp({ now: NOW, timeZone: 'Europe/London' });
+    // The first call also waits for the engine to load.
+    await app.services.suggestions.suggestForText('milk');
+    app.platform.lifecycle.setForeground(isForeground);
+    let hasTimerFired = false;
+    setTimeout(() => (hasTimerFired = true), 0);
+    const suggestions = await app.services.suggestions.suggestForText(text);
+    return { suggestions, hasTimerFired };
+  }
+
+  test('yields to the event loop in the foreground', async () => {
+    expect((await suggestWithTimer(true)).hasTimerFired).toBe(true);
+  });
+
+  test('waits for no timer in the background', async () => {
+    expect((await suggestWithTimer(false)).hasTimerFired).toBe(false);
+  });
+
+  test('gives the same suggestions in the foreground and in the background', async () => {
+    const { suggestions } = await suggestWithTimer(true);
+    expect(suggestions).toHaveLength(20);
+    expect((await suggestWithTimer(false)).suggestions).toEqual(suggestions);
+  });
+});
+
 describe('suggestForCapture', () => {
   test('reads dates against the time of the capture, however late it runs', async () => {
     const { app, capture, suggestions } = await createAppWithCapture('pay the bill tomorrow');
