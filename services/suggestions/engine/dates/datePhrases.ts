@@ -43,17 +43,24 @@ function countTerms(text: string): number {
   return text.split(' ').length;
 }
 
-export function findDatePhrases(tokens: Token[], context: AnalysisContext): DatePhrase[] {
+function parseRunText(runText: string, context: AnalysisContext): PartsResult[] {
   // chrono reads only the calendar date from this; noon exists in every zone on every day.
   const referenceDate = new Date(`${context.now.slice(0, 'YYYY-MM-DD'.length)}T12:00`);
+  const parsers = selectParsers(runText, context.isDayFirst);
+  return new Chrono({ parsers, refiners: REFINERS }).parse(runText, referenceDate) as PartsResult[];
+}
+
+export function findDatePhrases(tokens: Token[], context: AnalysisContext): DatePhrase[] {
+  // A long list repeats phrases such as "today" and "by Friday".
+  const resultsByText = new Map<string, PartsResult[]>();
 
   return findDateTermRuns(tokens).flatMap((run) => {
     const lastTerm = run.at(-1);
     const terms = lastTerm && isQuantity(lastTerm, tokens) ? run.slice(0, -1) : run;
     const runText = terms.map((term) => term.text).join(' ');
-    const parsers = selectParsers(runText, context.isDayFirst);
-    const results = new Chrono({ parsers, refiners: REFINERS }).parse(runText, referenceDate);
-    return (results as PartsResult[]).map(({ parts, isWeak, text, index }) => {
+    const results = resultsByText.get(runText) ?? parseRunText(runText, context);
+    resultsByText.set(runText, results);
+    return results.map(({ parts, isWeak, text, index }) => {
       const firstTermIndex = countTerms(runText.slice(0, index)) - 1;
       const start = terms[firstTermIndex]?.firstTokenIndex ?? 0;
       const lastTokenIndex = terms[firstTermIndex + countTerms(text) - 1]?.lastTokenIndex ?? start;

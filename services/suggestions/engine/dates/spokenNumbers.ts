@@ -48,7 +48,9 @@ function readHundreds(words: string[], index: number): SpokenNumber | null {
 
 /** Reads "twenty five", "thirty first", "oh five" or "two thousand and thirty" at `index`. */
 export function readSpokenNumber(words: string[], index: number): SpokenNumber | null {
-  const word = words[index];
+  const word = words[index] ?? '';
+  const isSpokenZero = word === 'oh' || word === 'o';
+  if (!isSpokenZero && !CARDINAL_VALUES.has(word) && !ORDINAL_VALUES.has(word)) return null;
   if (word === 'two' && words[index + 1] === 'thousand') {
     const prefixLength = words[index + 2] === 'and' ? 3 : 2;
     const rest = readBelowHundred(words, index + prefixLength);
@@ -59,7 +61,7 @@ export function readSpokenNumber(words: string[], index: number): SpokenNumber |
     const rest = readBelowHundred(words, index + 1);
     if (rest) return { text: `20${rest.text}`, wordCount: 1 + rest.wordCount };
   }
-  if ((word === 'oh' || word === 'o') && CARDINAL_VALUES.has(words[index - 1] ?? '')) {
+  if (isSpokenZero && CARDINAL_VALUES.has(words[index - 1] ?? '')) {
     const minute = CARDINAL_VALUES.get(words[index + 1] ?? '');
     if (minute && minute < 10) return { text: `0${minute}`, wordCount: 2 };
   }

@@ -95,7 +95,9 @@ export function hasMemoryLeadIn(tokens: Token[], index: number): boolean {
 
 /** True for a label such as "idea", "gift idea" or "short story idea". */
 export function hasIdeaLabel(tokens: Token[], index: number): boolean {
-  for (const [offset, token] of tokens.slice(index, index + 3).entries()) {
+  const labelTokens = tokens.slice(index, index + 3);
+  if (!labelTokens.some((token) => IDEA_NOUNS.has(token.word))) return false;
+  for (const [offset, token] of labelTokens.entries()) {
     // "Tip run" and "dream job application" are compounds, not labels.
     const next = getToken(tokens, index + offset + 1);
     const isLabel = !next.canBeNoun || tokens.length - index > MAX_COMPOUND_LENGTH;

@@ -70,6 +70,8 @@ const SUFFIX_RULES: { suffix: string; endings: string[]; inflection: Inflection 
   { suffix: 'est', endings: ['e', ''], inflection: 'comparative' },
 ];
 
+const SUFFIX_PATTERN = new RegExp(`(?:${SUFFIX_RULES.map(({ suffix }) => suffix).join('|')})$`);
+
 function buildEntry(lemma: string, inflection: Inflection, traits: string[]): LexiconEntry {
   return {
     lemma,
@@ -82,6 +84,7 @@ function buildEntry(lemma: string, inflection: Inflection, traits: string[]): Le
 }
 
 function findInflectedEntry(word: string): LexiconEntry | null {
+  if (!SUFFIX_PATTERN.test(word)) return null;
   for (const { suffix, endings, inflection } of SUFFIX_RULES) {
     if (!word.endsWith(suffix)) continue;
     const stem = word.slice(0, -suffix.length);
