@@ -87,6 +87,13 @@ async function addLibraryEntries(
   return { audioFiles, sizeBytes };
 }
 
+async function addManifest(writer: ZipWriter, manifest: Manifest): Promise<void> {
+  // It names every recording, and deflating thousands of names would stall a save.
+  const entry = writer.openEntry(MANIFEST_ENTRY_NAME, { isCompressed: false });
+  await entry.appendBytes(new TextEncoder().encode(JSON.stringify(manifest, null, 2)));
+  await entry.close();
+}
+
 /** Writes an archive of the library to `WORK_ARCHIVE_PATH`. */
 export async function writeArchive(
   core: CoreServices,
@@ -112,7 +119,7 @@ export async function writeArchive(
       contentBytes: library.sizeBytes + new TextEncoder().encode(settingsJson).length,
     };
     await writer.addText(SETTINGS_ENTRY_NAME, settingsJson);
-    await writer.addText(MANIFEST_ENTRY_NAME, JSON.stringify(manifest, null, 2));
+    await addManifest(writer, manifest);
   }
 
   try {
