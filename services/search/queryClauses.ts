@@ -31,6 +31,12 @@ export interface QueryClause extends WordUsage {
   prefixExpression: string;
 }
 
+export interface ParsedQuery {
+  /** Every term in order, including those that a long query's `clauses` omit. */
+  terms: string[];
+  clauses: QueryClause[];
+}
+
 /** Terms contain no quotes, so a quoted term is never FTS5 syntax. */
 export function quoteTerm(term: string): string {
   return `"${term}"`;
@@ -44,15 +50,11 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
 
 /** `9:30`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
 function splitQuery(query: string): string[][] {
-  const clauses = query
-    .trim()
-    .slice(0, MAX_QUERY_LENGTH)
-    .split(CHUNK_SEPARATOR_PATTERN)
-    .flatMap((chunk) => {
-      const terms = extractTerms(chunk);
-      const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
-      return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
-    });
+  const clauses = query.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
+    const terms = extractTerms(chunk);
+    const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
+    return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
+  });
   return (clauses.length > MAX_CLAUSE_COUNT ? removeStopWords(clauses) : clauses)
     .slice(0, MAX_CLAUSE_COUNT)
     .map((clause) => clause.terms.slice(0, MAX_PHRASE_TERM_COUNT));
@@ -96,8 +98,9 @@ async function buildClauses(reader: SqlExecutor, phrases: string[][]): Promise<Q
   });
 }
 
-export function parseQuery(reader: SqlExecutor, query: string): Promise<QueryClause[]> {
-  return buildClauses(reader, splitQuery(query));
+export async function parseQuery(reader: SqlExecutor, query: string): Promise<ParsedQuery> {
+  const text = query.trim().slice(0, MAX_QUERY_LENGTH);
+  return { terms: extractTerms(text), clauses: await buildClauses(reader, splitQuery(text)) };
 }
 
 /** No spaces delimit the words of a CJK run, so each pair of adjacent terms stands in for one. */

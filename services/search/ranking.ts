@@ -8,10 +8,17 @@ import {
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
-import { mergeMatches, type RankedMatch, runStages } from './matchLists';
+import { isTitleMatch, mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { findPartialMatches } from './partialMatches';
-import { getClauseWord, hasAllCompletions, type QueryClause, splitPhrases } from './queryClauses';
-import type { SearchScope } from './search.repository';
+import {
+  getClauseWord,
+  hasAllCompletions,
+  type ParsedQuery,
+  type QueryClause,
+  quoteTerm,
+  splitPhrases,
+} from './queryClauses';
+import { type SearchScope, selectWholeTitleMatches } from './search.repository';
 import { removeStopWords } from './stopWords';
 
 interface QueryMatches {
@@ -125,18 +132,37 @@ async function appendMatchesWithoutStopWords(
   return appendApproximateMatches(scope, matches, contentClauses, limit);
 }
 
+/** Puts the items whose whole title is `terms` first, even those beyond the end of `matches`. */
+async function prependWholeTitleMatches(
+  scope: SearchScope,
+  matches: RankedMatch[],
+  terms: string[],
+  limit: number,
+): Promise<RankedMatch[]> {
+  // Literal title matches come first, so a single one needs no ranking.
+  if (!matches[1] || !isTitleMatch(matches[1])) return matches;
+  const stage = restrictToTitle(quoteTerm(terms.join(' ')));
+  const titleMatches = await selectWholeTitleMatches(scope, terms, limit);
+  return mergeMatches(
+    titleMatches.map((match) => ({ ...match, stage })),
+    matches,
+  );
+}
+
 /** Tries all of the clauses, then those that are not stop words. */
 async function findFullMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
+  queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
 ): Promise<RankedQuery> {
   const contentClauses = removeStopWords(queryClauses);
   const runQuery = contentClauses.length > 1 ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
   if (matches.length > 0) {
     const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
-    return { clauses, matches: allMatches, hasAllClauses: true, isPartialMatch: false };
+    const rankedMatches = await prependWholeTitleMatches(scope, allMatches, queryTerms, limit);
+    return { clauses, matches: rankedMatches, hasAllClauses: true, isPartialMatch: false };
   }
   if (contentClauses.length < clauses.length) {
     return { ...(await findFullMatches(scope, contentClauses, limit)), isPartialMatch: true };
@@ -147,10 +173,10 @@ async function findFullMatches(
 /** Tries all of the clauses, then at least half; each with phrases whole, then split into words. */
 export async function findMatches(
   scope: SearchScope,
-  queryClauses: QueryClause[],
+  query: ParsedQuery,
   limit: number,
 ): Promise<QueryOutcome> {
-  const phraseQuery = await findFullMatches(scope, queryClauses, limit);
+  const phraseQuery = await findFullMatches(scope, query.clauses, limit, query.terms);
   const clauseLists = [phraseQuery.clauses];
   if (phraseQuery.hasAllClauses) return { ...phraseQuery, clauseLists };
 

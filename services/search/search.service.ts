@@ -49,19 +49,19 @@ async function runSearch(
   query: string,
   { type = null, limit = SEARCH_PAGE_SIZE }: SearchOptions,
 ): Promise<SearchResponse> {
-  const queryClauses = await parseQuery(reader, query);
-  if (queryClauses.length === 0) {
+  const parsedQuery = await parseQuery(reader, query);
+  if (parsedQuery.clauses.length === 0) {
     return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0, trashFilter: null };
   }
 
   const scope: SearchScope = { reader, table: 'search_index', type };
   // The extra match tells whether there are more.
-  const outcome = await findMatches(scope, queryClauses, limit + 1);
+  const outcome = await findMatches(scope, parsedQuery, limit + 1);
   const { clauses, matches, isPartialMatch } = outcome;
   // A later page can add variants, which must not change the count while the list scrolls.
   const firstPageOutcome =
     limit > SEARCH_PAGE_SIZE
-      ? await findMatches(scope, queryClauses, SEARCH_PAGE_SIZE + 1)
+      ? await findMatches(scope, parsedQuery, SEARCH_PAGE_SIZE + 1)
       : outcome;
 
   const pageMatches = matches.slice(0, limit);

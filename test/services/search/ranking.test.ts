@@ -25,6 +25,54 @@ function buildMentions(word, count) {
   );
 }
 
+describe('a whole title', () => {
+  const LONG_TITLE = 'ask the man at the shop if he can fix the zip on my blue coat';
+
+  test.each([
+    ['Passport', 'passport'],
+    ['WiFi', 'wifi'],
+    ['PIN', 'pin'],
+    ['X', 'x'],
+    ['Café!', 'cafe'],
+    ['🔑', '🔑'],
+    ['银行', '银行'],
+    ['Gate code', 'gate code'],
+    ['The plan', 'the plan'],
+    ['To do', 'to do'],
+    ['Passport', 'where is my passport'],
+    [LONG_TITLE, LONG_TITLE],
+  ])('"%s" is first for "%s" among 300 newer titles that start with it', async (title, query) => {
+    const app = await createLibrary([[title, 'filler '.repeat(50)], ...buildMentions(title, 300)]);
+    expect((await searchTitles(app, query))[0]).toBe(title);
+  });
+
+  test.each([
+    ['addMemory', 'Invoice'],
+    ['addTask', 'Invoice'],
+    ['addMemory', 'Invoice #7'],
+  ])('%s: "%s" with tags is ahead of titles that continue with a #', async (addItem, title) => {
+    const app = await createLibrary(buildMentions(`${title} #1`, 60));
+    await app[addItem](title, { tags: ['work'], createdAt: '2019-05-01T00:00:00.000Z' });
+    expect((await searchTitles(app, title))[0]).toBe(title);
+  });
+
+  test('can be the text of a capture', async () => {
+    const app = await createTestApp();
+    for (const text of ['pin', 'pin the hem']) await app.addTextCapture(text);
+    expect(await searchTitles(app, 'pin')).toEqual(['pin', 'pin the hem']);
+  });
+
+  test.each([1, 25, 50, 75])('of 30 items is listed newest first at limit %i', async (limit) => {
+    const bodies = Array.from({ length: 60 }, (_, index) => String(index));
+    const app = await createLibrary(
+      bodies.map((body, index) => [index < 30 ? 'pin' : 'pin it', body]),
+    );
+    const expectedBodies = [...bodies.slice(0, 30).reverse(), ...bodies.slice(30).reverse()];
+    const { results } = await app.services.search.searchItems('pin', { limit });
+    expect(results.map(({ item }) => item.body)).toEqual(expectedBodies.slice(0, limit));
+  });
+});
+
 describe('keywords', () => {
   test.each(['dentist', 'denti'])(
     '"%s" ranks an old item about the word after the three newest mentions',
