@@ -1,7 +1,14 @@
 import type { SqlExecutor } from '@/types/database';
 
+import { listNumberSpellings, type Spelling } from './numberFormats';
+import { findPhoneSpellings } from './phoneNumbers';
 import { getClauseWord, type QueryClause } from './queryClauses';
-import { listJoinedSpellings, listParts, listSegmentations } from './spacingVariants';
+import {
+  isKnownPhrase,
+  listJoinedSpellings,
+  listParts,
+  listSegmentations,
+} from './spacingVariants';
 import { isFunctionWord } from './stopWords';
 import {
   classifyTypo,
@@ -33,9 +40,7 @@ export const VARIANT_COSTS: Record<TypoKind | 'inflection' | 'spacing', number> 
   substitution: 20,
 };
 
-export interface Variant {
-  /** One term, or adjacent terms separated by spaces. */
-  term: string;
+export interface Variant extends Spelling {
   cost: number;
 }
 
@@ -57,6 +62,8 @@ interface ClauseLookup extends VariantLookup {
   spellings: string[];
   /** The clause joined to the one before or after it. */
   compounds: string[];
+  /** The ways to write the clause when it is a clock time or a price. */
+  numberSpellings: Spelling[];
 }
 
 /** The word of `word` or `#word`; empty for any other phrase. */
@@ -89,7 +96,10 @@ function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
  * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
  */
 function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
-  const word = getCorrectableWord(clause);
+  const numberSpellings = listNumberSpellings(clause.terms);
+  // A correction or other spacing changes the value: 10am for 10pm, or $2000 for $20.00.
+  const isTimeOrPrice = numberSpellings.length > 0;
+  const word = isTimeOrPrice ? '' : getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
   const inflections = new Set(listInflections(word));
@@ -97,41 +107,42 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
   const isKeptWhole = isCommon || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
-  const spellings = isKeptWhole ? [] : listJoinedSpellings(clause.terms);
+  const spellings = isKeptWhole || isTimeOrPrice ? [] : listJoinedSpellings(clause.terms);
   const compounds = [
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
   const hasNeighbors = !isCommon && isCorrectable(word);
+  const phrases = [...compounds, ...numberSpellings.map(({ term }) => term)];
   return {
     word,
     inflections,
     spellings,
     compounds,
+    numberSpellings,
     candidates: corrections.concat(
       transpositions,
       [...inflections],
-      compounds.flatMap((compound) => compound.split(' ')),
+      phrases.flatMap((phrase) => phrase.split(' ')),
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon && clause.terms.length === 1,
+    includesSuperstrings: !isCommon && !isTimeOrPrice && clause.terms.length === 1,
   };
 }
 
 function buildVariants(
   clause: QueryClause,
-  { word, inflections, spellings, compounds }: ClauseLookup,
+  { word, inflections, spellings, compounds, numberSpellings }: ClauseLookup,
   { knownCandidates, neighbors, superstrings }: VariantTerms,
+  phoneSpellings: string[],
 ): ClauseVariants {
   const knownTerms = new Set([...knownCandidates, ...neighbors]);
-  const knownCompounds = compounds.filter((compound) =>
-    compound.split(' ').every((term) => knownTerms.has(term)),
-  );
+  const knownCompounds = compounds.filter((compound) => isKnownPhrase(compound, knownTerms));
   const costsByTerm = new Map(
     spellings
       .flatMap((text) => listSegmentations(text, knownTerms))
-      .concat(knownCompounds)
+      .concat(knownCompounds, phoneSpellings)
       .map((term) => [term, VARIANT_COSTS.spacing]),
   );
   for (const knownTerm of word ? knownTerms : []) {
@@ -142,8 +153,11 @@ function buildVariants(
     costsByTerm.set(term, VARIANT_COSTS[kind]);
   }
   const clauseText = clause.terms.join(' ');
+  const numberVariants = numberSpellings
+    .filter(({ term }) => isKnownPhrase(term, knownTerms))
+    .map((spelling) => ({ ...spelling, cost: VARIANT_COSTS.spacing }));
   return {
-    variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
+    variants: [...numberVariants, ...Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))]
       .filter(({ term }) => !term.startsWith(clauseText))
       .sort((a, b) => a.cost - b.cost),
     superstrings,
@@ -156,15 +170,20 @@ export async function expandClauses(
 ): Promise<ExpandedClause[]> {
   const lookups = clauses.map(buildLookup);
   const variantTerms = await selectVariantTerms(reader, lookups);
+  const phoneSpellings = await findPhoneSpellings(
+    reader,
+    clauses.map(({ terms }) => terms.join(' ')),
+  );
   return clauses.map((clause, index) => {
     const lookup = lookups[index];
     const terms = variantTerms[index];
-    return { ...clause, ...(lookup && terms ? buildVariants(clause, lookup, terms) : NO_VARIANTS) };
+    if (!lookup || !terms) return { ...clause, ...NO_VARIANTS };
+    return { ...clause, ...buildVariants(clause, lookup, terms, phoneSpellings[index] ?? []) };
   });
 }
 
-export function listVariantTerms({ variants, superstrings }: ClauseVariants): string[] {
-  return [...variants.map((variant) => variant.term), ...superstrings];
+export function listVariantSpellings({ variants, superstrings }: ClauseVariants): Spelling[] {
+  return [...variants, ...superstrings.map((term) => ({ term }))];
 }
 
 /** False when no item can match `clause`. */

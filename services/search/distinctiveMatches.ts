@@ -1,5 +1,5 @@
 import type { Variant } from './clauseVariants';
-import { restrictToTitle } from './matchExpressions';
+import { matchSpelling, restrictToTitle } from './matchExpressions';
 import { isTitleMatch, mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { quoteTerm } from './queryClauses';
 import { countMatches, type SearchScope, selectKeywordMatches } from './search.repository';
@@ -46,8 +46,9 @@ export async function promoteKeywordMatches(
   );
 }
 
-function listTermStages(term: string): [titleStage: string, anywhereStage: string] {
-  return [restrictToTitle(quoteTerm(term)), quoteTerm(term)];
+function listVariantStages(variant: Variant): [titleStage: string, anywhereStage: string] {
+  const expression = matchSpelling(variant);
+  return [restrictToTitle(expression), expression];
 }
 
 /** An item is likely to be meant when it is short, and its word is rare and a likely variant. */
@@ -59,7 +60,7 @@ function computeCost(match: RankedMatch, { term, cost, itemCount }: CountedVaria
 
 function sortByCost(candidates: RankedMatch[], variants: CountedVariant[]): RankedMatch[] {
   const entries = variants.flatMap((variant) => {
-    const stages = listTermStages(variant.term);
+    const stages = listVariantStages(variant);
     const matches = candidates.filter((match) => stages.includes(match.stage));
     // Keeps the title matches of each word ahead of its other matches.
     const bodyPenalty = Math.max(
@@ -83,7 +84,7 @@ export async function findDistinctiveMatches(
   const unfilteredScope = { ...scope, type: null };
   const itemCounts = await countMatches(
     unfilteredScope,
-    variants.map(({ term }) => quoteTerm(term)),
+    variants.map(matchSpelling),
     MAX_CANDIDATE_COUNT,
   );
   const countedVariants = variants
@@ -97,7 +98,7 @@ export async function findDistinctiveMatches(
 
   const rareMatches = await runStages(
     unfilteredScope,
-    rareVariants.flatMap(({ term }) => listTermStages(term)),
+    rareVariants.flatMap(listVariantStages),
     MAX_CANDIDATE_COUNT,
   );
   const keywordMatches = await selectKeywordMatches(

@@ -1,4 +1,5 @@
-import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
+import { type ExpandedClause, listVariantSpellings, VARIANT_COSTS } from './clauseVariants';
+import type { Spelling } from './numberFormats';
 import {
   getClauseWord,
   hasAllCompletions,
@@ -26,17 +27,25 @@ function matchEveryClause<Clause>(
   return joinExpressions(clauses.map(getExpression), 'AND');
 }
 
-function matchPrefixOrTerms(clause: QueryClause, terms: string[]): string {
-  return joinExpressions([clause.prefixExpression, ...terms.map(quoteTerm)], 'OR');
+export function matchSpelling({ term, exclusions }: Spelling): string {
+  if (!exclusions?.length) return quoteTerm(term);
+  const phrases = exclusions.map(
+    ({ phrase, isPrefix }) => quoteTerm(phrase) + (isPrefix ? '*' : ''),
+  );
+  return `(${quoteTerm(term)} NOT ${joinExpressions(phrases, 'OR')})`;
+}
+
+function matchPrefixOrTerms(clause: QueryClause, spellings: Spelling[]): string {
+  return joinExpressions([clause.prefixExpression, ...spellings.map(matchSpelling)], 'OR');
 }
 
 function matchUpToCost(clause: ExpandedClause, maxCost: number): string {
-  const terms = clause.variants.flatMap(({ term, cost }) => (cost <= maxCost ? term : []));
-  return matchPrefixOrTerms(clause, terms);
+  const variants = clause.variants.filter(({ cost }) => cost <= maxCost);
+  return matchPrefixOrTerms(clause, variants);
 }
 
 function matchApproximately(clause: ExpandedClause): string {
-  const alternatives = [matchPrefixOrTerms(clause, listVariantTerms(clause))];
+  const alternatives = [matchPrefixOrTerms(clause, listVariantSpellings(clause))];
   if (containsCjk(clause.exactExpression)) {
     // A CJK run can hold several words, which may be in another order in the item.
     alternatives.push(joinExpressions(clause.terms.map(quoteTerm), 'AND'));

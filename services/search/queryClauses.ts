@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
+import { listNumberSpellings, parsePrice } from './numberFormats';
 import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk, extractTerms } from './tokenizer';
 import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
@@ -17,6 +18,9 @@ const CHUNK_SEPARATOR_PATTERN = new RegExp(
   `\\s+|${PUNCTUATION}(?!\\p{Nd})|(?<!\\p{Nd})${PUNCTUATION}`,
   'u',
 );
+/** An hour or minute before "am" or "pm", or an amount before its currency sign. */
+const SPACED_UNIT_PATTERN =
+  /(?<![\p{L}\p{Nd}\p{Sc}])\p{Nd}{1,2}\s+[ap]\.?\s?m(?!\p{L})|\p{Nd}\s+\p{Sc}(?!\s?\p{Nd})/giu;
 const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
 /** The parts of "c++" or "9:31" start words in too many unrelated items. */
 const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
@@ -48,9 +52,10 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
   return uniqueExpressions.length > 1 ? `(${joined})` : joined;
 }
 
-/** `9:30`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
+/** `9:30 pm`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
 function splitQuery(query: string): string[][] {
-  const clauses = query.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
+  const joinedQuery = query.replace(SPACED_UNIT_PATTERN, (text) => text.replace(/\s/g, '.'));
+  const clauses = joinedQuery.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
     const terms = extractTerms(chunk);
     const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
     return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
@@ -110,9 +115,11 @@ function splitPhrase(terms: string[]): string[][] {
     return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
   }
   const words = terms.filter((term) => !AFFIX_SYMBOL_PATTERN.test(term));
-  return words.every((word) => SHORT_WORD_PATTERN.test(word))
-    ? [terms]
-    : words.map((word) => [word]);
+  if (words.every((word) => SHORT_WORD_PATTERN.test(word))) return [terms];
+  // A part of a price or a time is another value, so a price loses only its sign and ".00".
+  const price = parsePrice(terms);
+  if (price) return [price.cents === '00' ? words.slice(0, -1) : words];
+  return listNumberSpellings(terms).length > 0 ? [terms] : words.map((word) => [word]);
 }
 
 /** `clauses` with each phrase split into words. Empty when there is no phrase to split. */

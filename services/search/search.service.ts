@@ -4,7 +4,7 @@ import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 
-import { type ExpandedClause, listVariantTerms } from './clauseVariants';
+import { type ExpandedClause, listVariantSpellings } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
 import { isTitleMatch } from './matchLists';
 import { parseQuery } from './queryClauses';
@@ -40,7 +40,10 @@ export interface SearchService {
 }
 
 function buildMatcher(clause: ExpandedClause): ClauseMatcher {
-  const variants = listVariantTerms(clause).map((term) => term.split(' '));
+  const variants = listVariantSpellings(clause).map(({ term, exclusions = [] }) => ({
+    terms: term.split(' '),
+    exclusions,
+  }));
   return { terms: clause.terms, variants, isUnordered: containsCjk(clause.exactExpression) };
 }
 

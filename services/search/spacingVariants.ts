@@ -6,10 +6,8 @@ const MAX_CODE_SPLIT_COUNT = 8;
 
 const LETTERS_PATTERN = /^[\p{L}\p{M}]+$/u;
 const CODE_PATTERN = /^[a-z0-9#%@&+\p{Sc}]+$/u;
-const CURRENCY_AMOUNT_PATTERN = /^(\p{Sc})(\d+)$|^(\d+)(\p{Sc})$/u;
-const CLOCK_TIME_PATTERN = /^0?(\d\d?) ([0-5]\d)(?:[ap]m)?$/;
 
-/** `terms` without separators, then the other spellings of a plural, a price or a clock time. */
+/** `terms` without separators, then the singular or plural of a word. */
 export function listJoinedSpellings(terms: string[]): string[] {
   const text = terms.join('');
   if (text.length < MIN_TEXT_LENGTH || text.length > MAX_TEXT_LENGTH) return [];
@@ -17,12 +15,7 @@ export function listJoinedSpellings(terms: string[]): string[] {
     const isPlural = text.length > MIN_TEXT_LENGTH && text.endsWith('s');
     return [text, isPlural ? text.slice(0, -1) : `${text}s`];
   }
-  if (!CODE_PATTERN.test(text)) return [];
-  const time = CLOCK_TIME_PATTERN.exec(terms.join(' '))?.slice(1).join('');
-  const spellings = time
-    ? [time, time.padStart(4, '0')]
-    : [text.replace(CURRENCY_AMOUNT_PATTERN, '$2$1$4$3')];
-  return [...new Set([text, ...spellings])];
+  return CODE_PATTERN.test(text) ? [text] : [];
 }
 
 /** `word` whole and in two parts. The second part is not one letter, which would be an ending. */
@@ -64,4 +57,8 @@ export function listSegmentations(text: string, knownTerms: ReadonlySet<string>)
     ? splitWord(text).filter((terms) => terms.every((term) => knownTerms.has(term)))
     : splitCode(text, knownTerms);
   return splits.map((terms) => terms.join(' '));
+}
+
+export function isKnownPhrase(phrase: string, knownTerms: ReadonlySet<string>): boolean {
+  return phrase.split(' ').every((term) => knownTerms.has(term));
 }

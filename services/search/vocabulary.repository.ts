@@ -1,9 +1,14 @@
+import { selectColumn } from '@/services/database/sql';
 import type { SqlExecutor } from '@/types/database';
 
 /** Upper bound on the vocabulary terms that start with, or contain, one query word. */
 export const MAX_EXPANSION_COUNT = 32;
 /** The bound on the terms that contain the only word of a query. "board" is in about 180. */
 const MAX_SINGLE_WORD_SUPERSTRING_COUNT = 256;
+
+/** A country code has up to three digits, and can follow 00. */
+const DIALING_PREFIX_LENGTHS = [1, 2, 3, 4, 5];
+const MAX_DIALING_PREFIX_COUNT = 4;
 
 const TRIGRAM_LENGTH = 3;
 const MAX_CODE_POINT = 0x10ffff;
@@ -138,4 +143,21 @@ export async function selectKnownTerms(
     [JSON.stringify(groups)],
   );
   return rows.map((row) => [...new Set(splitTerms(row.terms))]);
+}
+
+/** What terms have before the start of `digits`, longest overlap first: 44 in 447700 for 7700900123. */
+export function selectDialingPrefixes(reader: SqlExecutor, digits: string): Promise<string[]> {
+  return selectColumn(
+    reader,
+    'prefix',
+    `SELECT substr(term, 1, value) AS prefix FROM search_term_trigrams CROSS JOIN json_each(?)
+     WHERE search_term_trigrams MATCH ? AND length(term) >= value + ${TRIGRAM_LENGTH}
+       AND instr(?, substr(term, value + 1)) = 1
+     ORDER BY length(term) - value DESC LIMIT ${MAX_DIALING_PREFIX_COUNT}`,
+    [
+      JSON.stringify(DIALING_PREFIX_LENGTHS),
+      buildTrigramExpression(digits.slice(0, TRIGRAM_LENGTH)),
+      digits,
+    ],
+  );
 }

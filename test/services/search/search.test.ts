@@ -144,7 +144,7 @@ describe('matching', () => {
     ['priya.nair@northwind.co.uk', 'priya.nair@northwind.com'],
     ['Sarah 4155550142', '555-0142'],
     ['covid-19 booster', 'cvoid-19'],
-    ['owe Tom $200', '$200.00'],
+    ['owe Tom 200 dollars', '$200.00'],
     ['owe Tom 200 quid', '£200'],
     ['🎂🎁 for Leo', '🎁🎂'],
     ['🎂🎁 for Leo', 'leo🎂'],
