@@ -12,13 +12,19 @@ import {
 import { isFunctionWord } from './stopWords';
 import {
   classifyTypo,
+  generateElidedCorrections,
   generateInflections,
   generateTranspositions,
   generateTypoVariants,
   isCorrectable,
   type TypoKind,
 } from './termVariants';
-import { selectVariantTerms, type VariantLookup, type VariantTerms } from './vocabulary.repository';
+import {
+  selectKnownTerms,
+  selectVariantTerms,
+  type VariantLookup,
+  type VariantTerms,
+} from './vocabulary.repository';
 
 /** A correction either edits one of a word's first letters, or has them as its prefix. */
 const NEIGHBOR_PREFIX_LENGTH = 3;
@@ -31,13 +37,14 @@ const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
  * How unlikely the query word is when a variant was meant. A slip leaves out or swaps letters in
  * one way only, whereas a wrong or extra letter could have been any of the alphabet.
  */
-export const VARIANT_COSTS: Record<TypoKind | 'inflection' | 'spacing', number> = {
+export const VARIANT_COSTS: Record<TypoKind | 'inflection' | 'spacing' | 'elision', number> = {
   inflection: 1,
   spacing: 2,
   omission: 2,
   transposition: 2,
   insertion: 20,
   substitution: 20,
+  elision: 40,
 };
 
 export interface Variant extends Spelling {
@@ -164,6 +171,22 @@ function buildVariants(
   };
 }
 
+/** There are hundreds of candidates, so they are tried only for a word that no term contains. */
+async function appendElidedCorrections(
+  reader: SqlExecutor,
+  clause: ExpandedClause,
+): Promise<ExpandedClause> {
+  const { completions, superstrings, variants } = clause;
+  if (completions.length + superstrings.length > 0) return clause;
+  const candidates = generateElidedCorrections(getClauseWord(clause) ?? '');
+  if (candidates.length === 0) return clause;
+  const [knownTerms = []] = await selectKnownTerms(reader, [candidates]);
+  const corrections = knownTerms
+    .filter((term) => variants.every((variant) => variant.term !== term))
+    .map((term) => ({ term, cost: VARIANT_COSTS.elision }));
+  return { ...clause, variants: [...variants, ...corrections] };
+}
+
 export async function expandClauses(
   reader: SqlExecutor,
   clauses: QueryClause[],
@@ -174,12 +197,17 @@ export async function expandClauses(
     reader,
     clauses.map(({ terms }) => terms.join(' ')),
   );
-  return clauses.map((clause, index) => {
+  const expandedClauses: ExpandedClause[] = [];
+  for (const [index, clause] of clauses.entries()) {
     const lookup = lookups[index];
     const terms = variantTerms[index];
-    if (!lookup || !terms) return { ...clause, ...NO_VARIANTS };
-    return { ...clause, ...buildVariants(clause, lookup, terms, phoneSpellings[index] ?? []) };
-  });
+    const variants =
+      lookup && terms
+        ? buildVariants(clause, lookup, terms, phoneSpellings[index] ?? [])
+        : NO_VARIANTS;
+    expandedClauses.push(await appendElidedCorrections(reader, { ...clause, ...variants }));
+  }
+  return expandedClauses;
 }
 
 export function listVariantSpellings({ variants, superstrings }: ClauseVariants): Spelling[] {

@@ -2,6 +2,8 @@ const MIN_TYPO_LENGTH = 4;
 const MIN_TRANSPOSITION_LENGTH = 3;
 const MAX_TYPO_LENGTH = 30;
 const MIN_ROOT_LENGTH = 3;
+/** Below this, a typo plus an l or a d spells too many unrelated words. */
+const MIN_ELISION_LENGTH = 5;
 /** A shorter name or a code has no ending but a plural or possessive: "Jo's", "TVs", "A4s". */
 const PLURAL_PATTERN = /^[a-z][a-z0-9]+s$/;
 
@@ -61,6 +63,16 @@ export function generateTypoVariants(term: string, lastEditIndex = term.length):
     }
   }
   return variants;
+}
+
+/** The corrections of `term` after l' or d', which are indexed as part of the word: "lhopital". */
+export function generateElidedCorrections(term: string): string[] {
+  if (term.length < MIN_ELISION_LENGTH) return [];
+  const canFollowElision = (word: string): boolean => /^[aeiouh]/.test(word);
+  // Any other first letter must be the typo.
+  return generateTypoVariants(term, canFollowElision(term) ? term.length : 0)
+    .filter(canFollowElision)
+    .flatMap((word) => [`l${word}`, `d${word}`]);
 }
 
 /** Pairs of an English root ending and the inflected ending that replaces it. */
