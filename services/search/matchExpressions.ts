@@ -11,6 +11,7 @@ import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
 
 const TITLE_FILTER = 'title : ';
+const OWN_TEXT_FILTER = '{title body} : ';
 
 export function restrictToTitle(expression: string): string {
   return `${TITLE_FILTER}(${expression})`;
@@ -18,6 +19,10 @@ export function restrictToTitle(expression: string): string {
 
 export function isRestrictedToTitle(expression: string): boolean {
   return expression.startsWith(TITLE_FILTER);
+}
+
+export function isRestrictedToOwnText(expression: string): boolean {
+  return isRestrictedToTitle(expression) || expression.startsWith(OWN_TEXT_FILTER);
 }
 
 function matchEveryClause<Clause>(
@@ -78,7 +83,7 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   const prefix = buildPrefixExpression(clauses);
   return [
     restrictToTitle(exact),
-    `{title body} : (${exact})`,
+    `${OWN_TEXT_FILTER}(${exact})`,
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
     restrictToTitle(prefix),
     prefix,

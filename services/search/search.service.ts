@@ -6,7 +6,7 @@ import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 
 import { type ExpandedClause, listVariantSpellings } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
-import { isTitleMatch } from './matchLists';
+import { isRestrictedToOwnText } from './matchExpressions';
 import { parseQuery } from './queryClauses';
 import { findMatches } from './ranking';
 import { type SearchScope, selectStageMatches } from './search.repository';
@@ -69,10 +69,12 @@ async function runSearch(
 
   const pageMatches = matches.slice(0, limit);
   const items = await findReferencedItems(reader, pageMatches);
-  const titleMatchIds = new Set(pageMatches.filter(isTitleMatch).map((match) => match.id));
+  const ownTextMatchIds = new Set(
+    pageMatches.filter((match) => isRestrictedToOwnText(match.stage)).map((match) => match.id),
+  );
   const originalTexts = await loadOriginalTexts(
     reader,
-    items.filter((item) => !titleMatchIds.has(item.id)),
+    items.filter((item) => !ownTextMatchIds.has(item.id)),
   );
   const matchers = clauses.map(buildMatcher);
   const results = items.map((item) => ({

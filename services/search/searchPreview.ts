@@ -14,7 +14,7 @@ import { removeStopWords } from './stopWords';
 
 export interface SearchResult {
   item: Item;
-  /** Text of the item's source capture; empty when it has none. Not loaded for a title match. */
+  /** Text of the item's source capture. Empty when the item's own text is known to match. */
   originalText: string;
   matchers: ClauseMatcher[];
 }
