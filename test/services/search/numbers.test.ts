@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { buildSearchPreview } from '@/services/search/searchPreview';
+import { extractTerms } from '@/services/search/tokenizer';
 import { createTestApp } from '@/test/support/testApp';
 
 import { getFirstPreview, getHighlights, searchTitles, searchTrashTitles } from './support';
@@ -141,4 +143,17 @@ test.each([
   const app = await createTestApp();
   await app.addMemory('notes', { body: `${'filler '.repeat(50)}${text}` });
   expect(getHighlights((await getFirstPreview(app, query)).snippet)).toEqual(expected);
+});
+
+test('any text of numbers and units is first when it is the query', async () => {
+  const part = fc.constantFrom(
+    ...'0|00|6|18|30|44|7700|900123|pm|a.m.|$|€|+|#|:|.|,| | '.split('|'),
+  );
+  const text = fc.array(part, { maxLength: 8 }).map((parts) => `${parts.join('')} 6`);
+  const titles = fc.sample(text, { seed: 20270109, numRuns: 200 });
+  const app = await createAppWithMemories(titles);
+  for (const title of titles) {
+    const [firstTitle = ''] = await searchTitles(app, title);
+    expect(extractTerms(firstTitle), title).toEqual(extractTerms(title));
+  }
 });
