@@ -36,6 +36,17 @@ function isPurge({ previous, current }: ItemChange): boolean {
   );
 }
 
+/** An autosave of a memory's body or tags, which no notification shows. */
+function isMemoryDetailEdit({ previous, current }: ItemChange): boolean {
+  if (previous?.type !== 'memory' || current?.type !== 'memory') return false;
+  const { body, tags, updatedAt } = current;
+  return JSON.stringify({ ...previous, body, tags, updatedAt }) === JSON.stringify(current);
+}
+
+function canChangePlan(change: ItemChange): boolean {
+  return !isPurge(change) && !isMemoryDetailEdit(change);
+}
+
 export function createReminderWorker(
   core: CoreServices,
   suggestions: SuggestionService,
@@ -118,7 +129,9 @@ export function createReminderWorker(
     if (isImport) return;
     if (isReplaced) handleRestore();
     // A purge can free the disk space that a failed reconcile lacked.
-    if (isReplaced || itemChanges.some((change) => hasFailed || !isPurge(change))) startReconcile();
+    if (isReplaced || itemChanges.some((change) => hasFailed || canChangePlan(change))) {
+      startReconcile();
+    }
   }
 
   return {

@@ -65,3 +65,19 @@ test('a purge repeats a reconcile that failed', async () => {
 
   await expect.poll(() => getAlarmTimes(app)).toEqual([NOON]);
 });
+
+test.each([
+  [{ body: 'Press twice' }, 0],
+  [{ tags: ['home'] }, 0],
+  [{ title: 'Side gate code' }, 1],
+])('editing a memory with %o causes %i reconciles', async (patch, expectedCount) => {
+  const app = await createReminderApp();
+  const { id } = await app.addMemory('Gate code');
+  await app.reconcileReminders();
+  const reconciles = spyOnReconciles(app);
+
+  await app.services.memories.updateMemory(id, patch);
+  await app.services.reminders.waitUntilReconciled();
+
+  expect(reconciles).toHaveBeenCalledTimes(expectedCount);
+});
