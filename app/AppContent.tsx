@@ -12,9 +12,9 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useUiState } from '@/contexts/UiContext';
 import { selectHasOpenSheet } from '@/contexts/uiStore';
 import { useTheme } from '@/design';
-import { useLowPriorityQuerySuspension } from '@/hooks/useLowPriorityQuerySuspension';
 import { useMicrophoneLink } from '@/hooks/useMicrophoneLink';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useQuerySuspension } from '@/hooks/useQuerySuspension';
 import { useScreenChangeTapGuard } from '@/hooks/useScreenChangeTapGuard';
 import { useStyles } from '@/styles/app.styles';
 
@@ -26,7 +26,7 @@ function AppOverlays(): ReactNode {
   useNotificationTaps();
   useMicrophoneLink();
   useScreenChangeTapGuard();
-  useLowPriorityQuerySuspension();
+  useQuerySuspension();
 
   useEffect(() => {
     // Waiting a frame lets the first screen's reads enter the database queue first.

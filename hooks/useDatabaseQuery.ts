@@ -13,7 +13,8 @@ import { selectIsHomeCovered } from '@/contexts/uiStore';
 interface DatabaseQueryOptions<Data> {
   /** Skips the reread after a commit whose item changes are all rejected. */
   isAffectedBy?: ChangeFilter<Data>;
-  isEnabled?: boolean;
+  /** A function is called again after navigation, without a render. */
+  isEnabled?: boolean | (() => boolean);
   /**
    * For secondary data on Home. The read waits while Home is covered, lets rendering and scrolling
    * go first, and is skipped if no component needs it by then.
@@ -39,12 +40,18 @@ export function useDatabaseQuery<Data>(
 ): UseQueryResult<Data> {
   const enqueueIdleJob = useIdleQueue();
   const uiStore = useUiStore();
+
+  // A function, so that covering Home does not render each of its rows.
+  function canRead(): boolean {
+    if (isLowPriority && selectIsHomeCovered(uiStore.getState())) return false;
+    return typeof isEnabled === 'function' ? isEnabled() : isEnabled;
+  }
+
   return useQuery({
     queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],
     queryFn: (context) => (isLowPriority ? enqueueIdleJob(readData, context.signal) : readData()),
     meta: { isAffectedBy },
-    // A function, so that covering Home does not render each of its rows.
-    enabled: isEnabled && (() => !isLowPriority || !selectIsHomeCovered(uiStore.getState())),
+    enabled: isEnabled && canRead,
     staleTime: Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

@@ -5,12 +5,15 @@ import {
   type QueryKey,
   replaceEqualDeep,
   useInfiniteQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type ChangeFilter, DATABASE_QUERY_SCOPE } from '@/contexts/databaseQueries';
 import type { Page, PageCursor } from '@/types/items';
 import { reuseUnchangedRows } from '@/utils/pageSharing';
+
+import { useScreenVisibilityCheck } from './useScreenVisibilityCheck';
 
 export interface PagedList<Row> {
   items: Row[];
@@ -30,18 +33,25 @@ function shareRowsById(previousData: unknown, data: unknown): unknown {
   return { pages: reuseUnchangedRows((previousData as LoadedPages).pages, pages), pageParams };
 }
 
-/** A keyset-paged list whose loaded pages are reread after every commit that affects it. */
+/**
+ * A keyset-paged list whose loaded pages are reread after every commit that affects it. While its
+ * screen is covered, as during an editor's autosaves, the reread waits.
+ */
 export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   queryKey: QueryKey,
   readPage: (cursor: NoInfer<Cursor> | null) => Promise<Page<Row, Cursor>>,
   isAffectedBy?: ChangeFilter<LoadedPages>,
 ): PagedList<Row> {
+  const queryClient = useQueryClient();
+  const isScreenVisible = useScreenVisibilityCheck();
+  const scopedKey = [DATABASE_QUERY_SCOPE, ...queryKey];
   const { data, status, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [DATABASE_QUERY_SCOPE, ...queryKey],
+    queryKey: scopedKey,
     queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { isAffectedBy },
+    enabled: isScreenVisible,
     structuralSharing: shareRowsById,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
@@ -53,9 +63,14 @@ export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   const [requestedPageId, setRequestedPageId] = useState<string | null>(null);
   const shouldFetchNextPage =
     requestedPageId === nextPageId && hasNextPage && status === 'success' && !isFetching;
+  const appendPage = useEffectEvent(() => {
+    // A new page would mark the others as current, so a waiting reread goes first.
+    if (queryClient.getQueryState(scopedKey)?.isInvalidated) return;
+    void fetchNextPage({ cancelRefetch: false });
+  });
   useEffect(() => {
-    if (shouldFetchNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [shouldFetchNextPage, fetchNextPage]);
+    if (shouldFetchNextPage) appendPage();
+  }, [shouldFetchNextPage]);
 
   return {
     items: pages?.flatMap((page) => page.items) ?? [],

@@ -9,6 +9,9 @@ import type { ItemType, TrashFilter } from '@/types/items';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import type { PagedList } from './usePagedList';
+import { useScreenVisibilityCheck } from './useScreenVisibilityCheck';
+
+const NO_RESULTS: SearchResult[] = [];
 
 export interface SearchRequest {
   query: string;
@@ -24,6 +27,7 @@ interface SearchState extends PagedList<SearchResult> {
 /** Each response is stored under its own request, so a slow earlier one never replaces a later one. */
 export function useSearch({ query, type }: SearchRequest): SearchState {
   const { search } = useServices();
+  const isScreenVisible = useScreenVisibilityCheck();
   const requestId = hashKey([query, type]);
   const [extension, setExtension] = useState({ requestId, limit: SEARCH_PAGE_SIZE });
   const limit = extension.requestId === requestId ? extension.limit : SEARCH_PAGE_SIZE;
@@ -31,12 +35,12 @@ export function useSearch({ query, type }: SearchRequest): SearchState {
   const { data, status, isPlaceholderData, refetch } = useDatabaseQuery(
     ['search', requestId, limit],
     () => search.searchItems(query, { type, limit }),
-    { keepsPreviousData: true },
+    { isEnabled: isScreenVisible, keepsPreviousData: true },
   );
   const hasMore = data?.hasMore ?? false;
 
   return {
-    items: data?.results ?? [],
+    items: data?.results ?? NO_RESULTS,
     isPartialMatch: data?.isPartialMatch ?? false,
     trashCount: data?.trashCount ?? 0,
     trashFilter: data?.trashFilter ?? null,

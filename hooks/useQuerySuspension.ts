@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -5,11 +6,18 @@ import { applyEnabledOptions } from '@/contexts/databaseQueries';
 import { useUiState } from '@/contexts/UiContext';
 import { selectIsHomeCovered } from '@/contexts/uiStore';
 
-/** Cancels the low-priority queries when Home is covered, and resumes them when it is shown. */
-export function useLowPriorityQuerySuspension(): void {
+/** Suspends and resumes the queries that wait while a sheet or another screen covers theirs. */
+export function useQuerySuspension(): void {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const isHomeCovered = useUiState(selectIsHomeCovered);
+
   useEffect(() => {
     void applyEnabledOptions(queryClient);
   }, [queryClient, isHomeCovered]);
+
+  useEffect(
+    () => navigation.addListener('state', () => void applyEnabledOptions(queryClient)),
+    [navigation, queryClient],
+  );
 }
