@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -27,7 +27,7 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactNode {
   const fieldRef = useRef<TextFieldHandle>(null);
   const [text, setText] = useState(route.params?.query ?? '');
   const [type, setType] = useState<ItemType | null>(null);
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
 
   function clearText(): void {
     setText('');

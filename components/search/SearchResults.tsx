@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Button, EmptyState, PagedListView, StyledText } from '@/components/ui';
-import { DETAIL_ROUTES } from '@/constants/routes';
+import { Button, StyledText } from '@/components/ui';
 import { type SearchRequest, useSearch } from '@/hooks/useSearch';
-import type { Item, TrashFilter } from '@/types/items';
+import type { TrashFilter } from '@/types/items';
 import { formatCount } from '@/utils/items';
 import { formatQuantity } from '@/utils/quantity';
 
-import { SearchResultRow } from './SearchResultRow';
+import { SearchResultList } from './SearchResultList';
 import { useStyles } from './SearchResults.styles';
 
 export function SearchResults({ query, type }: SearchRequest): ReactNode {
@@ -18,11 +17,6 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
   const search = useSearch({ query, type });
   const { items, hasMore, isPartialMatch, trashCount, trashFilter } = search;
   const countText = hasMore ? `${items.length}+ results` : formatQuantity(items.length, 'result');
-
-  function openItem(item: Item): void {
-    Keyboard.dismiss();
-    navigation.navigate(DETAIL_ROUTES[item.type], { id: item.id });
-  }
 
   function openTrashMatches(filter: TrashFilter): void {
     Keyboard.dismiss();
@@ -51,22 +45,7 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
           />
         )}
       </View>
-      <PagedListView
-        filterKey={`${type}:${query}`}
-        list={search}
-        keyExtractor={(result) => result.item.id}
-        renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}
-        onScrollBeginDrag={Keyboard.dismiss}
-        emptyState={
-          <EmptyState
-            icon="search"
-            title="No matches"
-            message={
-              type ? 'Try another word, or search All.' : 'Try another word, or part of one.'
-            }
-          />
-        }
-      />
+      <SearchResultList query={query} type={type} results={search} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { FastScrollContext } from '@/contexts/FastScrollContext';
 import { SIZE } from '@/design';
@@ -16,7 +17,7 @@ const DRAW_DISTANCE = 250;
 
 interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'onScroll'> {
   list: PagedList<Row>;
-  keyExtractor(row: Row): string;
+  keyExtractor(row: Row, index: number): string;
   /** Replaces the list, including its header, when there are no rows. */
   emptyState: ReactNode;
   /** Identifies the list's filter. A new value scrolls to the top, and keeps the rows for recycling. */
@@ -34,6 +35,8 @@ export function PagedListView<Row>({
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [scrollTracker] = useState(createFastScrollTracker);
+  // Stable, so that FlashList does not render for a new filter before its rows have loaded.
+  const loadMore = useLatestCallback(() => list.loadMore());
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -49,7 +52,7 @@ export function PagedListView<Row>({
         ref={listRef}
         data={list.items}
         drawDistance={DRAW_DISTANCE}
-        onEndReached={list.loadMore}
+        onEndReached={loadMore}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         // The default anchors the first visible row, which hides a new row inserted above it.
