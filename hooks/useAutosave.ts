@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { createAutosaver } from '@/utils/autosaver';
@@ -59,10 +60,14 @@ export function useAutosave<Value extends object>(
   });
   useEffect(() => navigation?.addListener('focus', () => resetSavedDraft()), [navigation]);
 
+  // Stable, so that a save, which changes `storedValue`, does not render every field.
+  const updateValue = useLatestCallback((patch: Partial<Value>) =>
+    autosaver.setDraft({ ...(autosaver.getState().draft ?? storedValue), ...patch }, saveValue),
+  );
+
   return {
     value: draft ?? storedValue,
-    updateValue: (patch) =>
-      autosaver.setDraft({ ...(autosaver.getState().draft ?? storedValue), ...patch }, saveValue),
+    updateValue,
     hasUnsavedChanges,
     isSaved: draft !== null && !hasUnsavedChanges,
     errorMessage: failure && getUserMessage(failure.error, "Couldn't save your changes."),

@@ -52,15 +52,16 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const autosave = useAutosave({ text: getCaptureText(capture) }, saveText, () => {
     continuationIdsRef.current = [];
   });
+  const { flushChanges, updateValue, value } = autosave;
 
   /** Every action reads the stored capture, so it must wait for the text on screen. */
   async function runAfterSave(action: () => void): Promise<void> {
-    if (await autosave.flushChanges()) action();
+    if (await flushChanges()) action();
   }
 
   const headerActions = (
     <>
-      <ShareItemButton itemId={id} flushChanges={autosave.flushChanges} />
+      <ShareItemButton itemId={id} flushChanges={flushChanges} />
       <IconButton
         icon="trash-outline"
         label="Delete"
@@ -85,9 +86,9 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
           label={isVoice ? 'Transcript' : 'Text'}
           placeholder={isVoice ? 'Add the words, so you can search for them' : 'Your thought'}
           title=""
-          value={autosave.value.text}
-          helperText={isVoice ? undefined : getHelperText(autosave.value.text)}
-          onChange={(text) => autosave.updateValue({ text })}
+          value={value.text}
+          helperText={isVoice ? undefined : getHelperText(value.text)}
+          onChange={(text) => updateValue({ text })}
         />
       </Card>
       <SortStatusBadge capture={capture} status={analysis.sortStatus} />
@@ -98,7 +99,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
         onMerge={(taskId) => runAfterSave(() => actions.mergeIntoTask(id, taskId))}
         onReview={() => runAfterSave(() => navigation.navigate('SortReview', { captureId: id }))}
       />
-      <DueTaskButton captureId={id} flushChanges={autosave.flushChanges} />
+      <DueTaskButton captureId={id} flushChanges={flushChanges} />
       <View style={styles.buttons}>
         {(['task', 'memory'] as const).map((type) => (
           <Button

@@ -34,6 +34,7 @@ export function ItemEditorScreen({
   const navigation = useNavigation();
   const runAction = useRunAction();
   const moveToTrash = useMoveToTrash();
+  const { flushChanges } = autosave;
   const isTask = item.type === 'task';
   const isInTrash = item.deletedAt !== null;
 
@@ -43,7 +44,7 @@ export function ItemEditorScreen({
   }
 
   async function convertItem(): Promise<void> {
-    if (!(await autosave.flushChanges())) return;
+    if (!(await flushChanges())) return;
     if (isTask) await runAction(() => conversion.convertTaskToMemory(item.id), 'Now a Memory');
     else await runAction(() => conversion.convertMemoryToTask(item.id), 'Now a Task');
   }
@@ -56,7 +57,7 @@ export function ItemEditorScreen({
         !isInTrash && (
           <>
             {actions}
-            <ShareItemButton itemId={item.id} flushChanges={autosave.flushChanges} />
+            <ShareItemButton itemId={item.id} flushChanges={flushChanges} />
             <IconButton icon="trash-outline" label="Delete" onPress={deleteItem} />
           </>
         )

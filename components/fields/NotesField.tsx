@@ -46,23 +46,27 @@ interface NotesFieldProps {
 
 /** A growing text field. A tap in an input places the caret, so its links are listed under it. */
 export function NotesField({
+  label,
+  placeholder,
   value,
   onChange,
   title,
+  helperText,
   size = 'compact',
-  ...fieldProps
 }: NotesFieldProps): ReactNode {
   const styles = useStyles();
   const linkSourceText = useDeferredValue(`${title}\n${value}`);
   return (
     <View>
       <TextField
+        label={label}
+        placeholder={placeholder}
+        helperText={helperText}
         variant="plain"
         multiline
         value={value}
         onChangeText={onChange}
         style={styles[size]}
-        {...fieldProps}
       />
       <LinkChips text={linkSourceText} />
     </View>

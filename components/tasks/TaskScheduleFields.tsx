@@ -14,6 +14,18 @@ import type { Task } from '@/types/items';
 export function TaskScheduleFields({ task }: { task: Task }): ReactNode {
   const { tasks } = useServices();
   const runAction = useRunAction();
+  // Copied without the text, so that its autosaves do not render these fields.
+  const schedule = {
+    id: task.id,
+    dueAt: task.dueAt,
+    doneAt: task.doneAt,
+    reminderOffsetMin: task.reminderOffsetMin,
+    nudgeIntervalMin: task.nudgeIntervalMin,
+    snoozedUntil: task.snoozedUntil,
+    repeatRule: task.repeatRule,
+    repeatStart: task.repeatStart,
+    repeatFromDone: task.repeatFromDone,
+  };
 
   function updateSchedule(patch: TaskSchedulePatch): void {
     void runAction(() => tasks.updateSchedule(task.id, patch));
@@ -25,9 +37,9 @@ export function TaskScheduleFields({ task }: { task: Task }): ReactNode {
         value={task.dueAt}
         onChange={(dueAt) => void runAction(() => tasks.updateDueAt(task.id, dueAt))}
       />
-      <ReminderField value={task} onChange={updateSchedule} />
-      <NudgeField value={task} onChange={updateSchedule} />
-      <RepeatField value={task} onChange={updateSchedule} />
+      <ReminderField value={schedule} onChange={updateSchedule} />
+      <NudgeField value={schedule} onChange={updateSchedule} />
+      <RepeatField value={schedule} onChange={updateSchedule} />
     </SettingsGroup>
   );
 }

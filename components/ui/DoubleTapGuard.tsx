@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 /** Android's `ViewConfiguration.getDoubleTapTimeout`. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -9,14 +11,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  * under the finger, so that the second tap of a double tap does not press that control.
  */
 export function DoubleTapGuard(): ReactNode {
-  const [isBlocking, setIsBlocking] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isBlocking) return null;
+  if (useHasElapsed(DOUBLE_TAP_TIMEOUT_MS)) return null;
   return (
     <View
       collapsable={false}

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '@/design';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 import { useStyles } from './LoadingState.styles';
 
@@ -11,12 +12,7 @@ const SPINNER_DELAY_MS = 250;
 export function LoadingState(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.container}>
