@@ -24,6 +24,10 @@ interface DatabaseQueryOptions<Data> {
   keepsPreviousData?: boolean;
 }
 
+function selectWholeData<Data>(data: Data): Data {
+  return data;
+}
+
 /**
  * Runs `readData` now and after every commit; `data` stays defined during a reread.
  * `queryKey` must contain every value that `readData` depends on.
@@ -54,5 +58,7 @@ export function useDatabaseQuery<Data>(
     enabled: isEnabled && canRead,
     staleTime: Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    // Only selected data shares its unchanged parts with the data of the previous key.
+    select: keepsPreviousData ? selectWholeData : undefined,
   });
 }

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-import { stepTowardRows } from '@/utils/progressiveRows';
+import { findOutdatedIndex, stepTowardRows } from '@/utils/progressiveRows';
 
 import type { PagedList } from './usePagedList';
 
@@ -9,20 +9,19 @@ import type { PagedList } from './usePagedList';
  * screen of rows. Key the rows by index: between steps, an item can be listed twice.
  */
 export function useProgressiveList<Row>(list: PagedList<Row>): PagedList<Row> {
-  const { items: targetRows, status, loadMore } = list;
+  const targetRows = list.items;
   const [rows, setRows] = useState<Row[]>([]);
-  const isComplete = rows === targetRows;
 
   useEffect(() => {
     if (rows !== targetRows) startTransition(() => setRows(stepTowardRows(rows, targetRows)));
   }, [rows, targetRows]);
 
+  if (findOutdatedIndex(rows, targetRows) === -1) return list;
   return {
     ...list,
     items: rows,
-    status: rows.length === 0 && targetRows.length > 0 ? 'pending' : status,
-    loadMore() {
-      if (isComplete) loadMore();
-    },
+    status: rows.length === 0 ? 'pending' : list.status,
+    // The end of an incomplete list is not the end of its page.
+    loadMore: () => undefined,
   };
 }

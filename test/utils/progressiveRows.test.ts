@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { MAX_STEP_COUNT, stepTowardRows } from '@/utils/progressiveRows';
+import { findOutdatedIndex, LEADING_ROW_COUNT, stepTowardRows } from '@/utils/progressiveRows';
 
 /** Each character is a row. */
 function listSteps(initialText, targetText) {
   const targetRows = [...targetText];
   const steps = [];
-  for (let rows = [...initialText]; rows !== targetRows; steps.push(rows.join(''))) {
+  let rows = [...initialText];
+  while (findOutdatedIndex(rows, targetRows) >= 0) {
     rows = stepTowardRows(rows, targetRows);
+    steps.push(rows.join(''));
   }
   return steps;
 }
@@ -17,15 +19,15 @@ test.each([
   ['keeps the previous rows below the replaced ones', 'xyz', 'abc', ['ayz', 'abz', 'abc']],
   ['skips unchanged rows', 'axcy', 'abcd', ['abcy', 'abcd']],
   ['drops surplus rows in the first step', 'wxyz', 'ab', ['ax', 'ab']],
-  ['empties a list in one step', 'xyz', '', ['']],
+  ['needs no step to empty a list', 'xyz', '', []],
 ])('%s', (_name, initialText, targetText, expectedSteps) => {
   expect(listSteps(initialText, targetText)).toEqual(expectedSteps);
 });
 
-test('replaces the rows beyond a screen in the last step', () => {
-  expect(listSteps('x'.repeat(75), 'a'.repeat(75))).toHaveLength(MAX_STEP_COUNT);
+test('needs no step for the rows beyond a screen', () => {
+  expect(listSteps('x'.repeat(75), 'a'.repeat(75))).toHaveLength(LEADING_ROW_COUNT);
 });
 
-test('appends a further page in one step', () => {
-  expect(listSteps('a'.repeat(25), 'a'.repeat(75))).toHaveLength(1);
+test('needs no step for a further page', () => {
+  expect(listSteps('a'.repeat(25), 'a'.repeat(75))).toEqual([]);
 });
