@@ -90,7 +90,7 @@ body,
 /* A covered screen keeps its layout on Android. Without one, FlashList would mount every row. */
 .phone-screen [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 .status-bar {
