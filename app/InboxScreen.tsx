@@ -17,9 +17,6 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useSelection } from '@/hooks/useSelection';
 import type { Capture } from '@/types/items';
 
-/** Loads the next page early enough that a fling does not reach the end of the list. */
-const PREFETCH_SCREEN_COUNT = 3;
-
 export function InboxScreen(): ReactNode {
   const navigation = useNavigation();
   const { captures } = useServices();
@@ -84,7 +81,6 @@ export function InboxScreen(): ReactNode {
         keyExtractor={(capture) => capture.id}
         // A type of its own keeps the playing row from being recycled, which would stop it.
         getItemType={(capture) => ('hasActivePlayer' in capture ? 'playing' : 'default')}
-        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         ListHeaderComponent={header}
         emptyState={emptyState}
         renderItem={({ item }) => (

@@ -20,7 +20,7 @@ import { useSelection } from '@/hooks/useSelection';
 import type { ParkableItem } from '@/services/parking/parkingRules';
 import { useStyles } from '@/styles/parked.styles';
 import type { RootScreenProps } from '@/types/navigation';
-import { getItemTitle } from '@/utils/items';
+import { getRowTitle } from '@/utils/items';
 
 export function ParkedScreen({ navigation }: RootScreenProps<'Parked'>): ReactNode {
   const styles = useStyles();
@@ -33,7 +33,7 @@ export function ParkedScreen({ navigation }: RootScreenProps<'Parked'>): ReactNo
   function renderRow(item: ParkableItem): ReactElement {
     const { id, type } = item;
     const { name, icon } = ITEM_TYPE_DISPLAY[type];
-    const title = getItemTitle(item);
+    const title = getRowTitle(item);
     return (
       <ListRow
         title={title}

@@ -1,6 +1,11 @@
 import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { Capture, Item } from '@/types/items';
 
+import { abbreviateText, collapseWhitespace } from './text';
+
+/** More than three lines hold. */
+const MAX_ROW_TITLE_LENGTH = 240;
+
 /** The typed text or the transcript; empty for a recording without a transcript. */
 export function getCaptureText(capture: Capture): string {
   return capture.text ?? capture.transcript ?? '';
@@ -17,6 +22,11 @@ export function getItemTitle(item: Item): string {
   const text = getCaptureText(item);
   if (text) return text;
   return item.durationSec ? `Voice note, ${formatDuration(item.durationSec)}` : 'Voice note';
+}
+
+/** For a list row, so that a long capture is neither laid out nor read aloud in full. */
+export function getRowTitle(item: Item): string {
+  return collapseWhitespace(abbreviateText(getItemTitle(item), MAX_ROW_TITLE_LENGTH));
 }
 
 export function formatCount(count: number): string {

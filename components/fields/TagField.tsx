@@ -7,6 +7,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { cleanTagName, getTagKey, normalizeTags } from '@/services/tags/tagNames';
 
+import { TagCompletions } from './TagCompletions';
 import { useStyles } from './TagField.styles';
 
 const SEPARATOR_PATTERN = /[,，\n]|\s(?=#)/;
@@ -99,18 +100,8 @@ export function TagField({ value, onChange }: TagFieldProps): ReactNode {
           A tag can have up to {LIMITS.maxTagLength} characters.
         </StyledText>
       )}
-      {hasBeenFocused && completions.length > 0 && (
-        <ChipRow label="Suggested tags" isScrollable style={styles.completions}>
-          {completions.map((tag) => (
-            <Chip
-              key={tag}
-              label={tag}
-              aria-label={`Add tag ${tag}`}
-              icon="add"
-              onPress={() => commitTags([tag])}
-            />
-          ))}
-        </ChipRow>
+      {hasBeenFocused && (
+        <TagCompletions tags={completions} onSelect={(tag) => commitTags([tag])} />
       )}
     </View>
   );

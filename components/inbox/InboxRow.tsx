@@ -21,13 +21,11 @@ import { useSettings } from '@/hooks/useSettings';
 import { useSettledRowItem } from '@/hooks/useSettledRowItem';
 import { describeScheduledReminder } from '@/services/reminders/reminderLabels';
 import type { Capture } from '@/types/items';
-import { getItemTitle } from '@/utils/items';
-import { abbreviateText, collapseWhitespace } from '@/utils/text';
+import { getRowTitle } from '@/utils/items';
+import { abbreviateText } from '@/utils/text';
 
 import { InboxRowActions, InboxRowActionsSkeleton } from './InboxRowActions';
 
-/** More than three lines hold, so that long text is neither laid out nor read aloud in full. */
-const MAX_PREVIEW_LENGTH = 240;
 const MAX_TASK_TITLE_LENGTH = 40;
 
 interface InboxRowProps {
@@ -67,7 +65,7 @@ export function InboxRow({ capture, remindAt, selection, onOpenMenu }: InboxRowP
   }
 
   const source = describeSource(capture);
-  const title = collapseWhitespace(abbreviateText(getItemTitle(capture), MAX_PREVIEW_LENGTH));
+  const title = getRowTitle(capture);
   const onlySuggestion = suggestions.length === 1 && !duplicate ? suggestions[0] : null;
   const subtitle = joinDetails([
     formatter.formatTimestamp(capture.createdAt),

@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useHomePromptSlot } from '@/hooks/useHomePromptSlot';
 import { useParkingActions } from '@/hooks/useParkingActions';
-import { getItemTitle } from '@/utils/items';
+import { getRowTitle } from '@/utils/items';
 
 import { useStyles } from './ParkedReturnPrompt.styles';
 
@@ -42,7 +42,7 @@ export function ParkedReturnPrompt(): ReactNode {
             Back from Parked · {items.length === 1 ? 'last one' : `${items.length} left`} today
           </StyledText>
           <StyledText variant="bodyStrong" numberOfLines={2} aria-live="polite">
-            {getItemTitle(item)}
+            {getRowTitle(item)}
           </StyledText>
         </Touchable>
         <View style={styles.actions}>

@@ -31,6 +31,8 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       list={list}
       keyExtractor={(_result, index) => String(index)}
       renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}
+      // The first page is short, and the default would load the second after every keystroke.
+      onEndReachedThreshold={1}
       onScrollBeginDrag={Keyboard.dismiss}
       emptyState={
         <EmptyState

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { joinDetails } from '@/components/capture/suggestionSummary';
 import { DueDateField } from '@/components/fields/DueDateField';
@@ -59,15 +60,17 @@ export function ProposedItemCard({
   item,
   label,
   isOnlyItem,
-  onChange,
-  onSplit,
-  onDrop,
+  ...handlers
 }: ProposedItemCardProps): ReactNode {
   const styles = useStyles();
   const now = useNow();
   const formatter = useDateFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
+  // Stable, so that typing in one card does not render the fields of all the others.
+  const onChange = useLatestCallback(handlers.onChange);
+  const onSplit = useLatestCallback(handlers.onSplit);
+  const onDrop = useLatestCallback(handlers.onDrop);
   const isTask = item.type === 'task';
   const showsDetails = isOnlyItem || isExpanded;
 

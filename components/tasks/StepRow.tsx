@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, TextField } from '@/components/ui';
 import { playHaptic } from '@/hooks/haptics';
@@ -17,19 +18,15 @@ interface StepRowProps {
   onRemove(): void;
 }
 
-export function StepRow({
-  step,
-  stepNumber,
-  onChangeText,
-  onToggle,
-  onRemove,
-}: StepRowProps): ReactNode {
+export function StepRow({ step, stepNumber, ...handlers }: StepRowProps): ReactNode {
   const styles = useStyles();
-
-  function toggleStep(): void {
+  // Stable, so that typing in one step does not render the controls of all the others.
+  const onChangeText = useLatestCallback(handlers.onChangeText);
+  const onRemove = useLatestCallback(handlers.onRemove);
+  const toggleStep = useLatestCallback(() => {
     playHaptic('selection');
-    onToggle();
-  }
+    handlers.onToggle();
+  });
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ConfirmSheet, PagedListView, SelectionBar, StyledText } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
@@ -49,10 +50,11 @@ export function TrashList({ list, note, emptyState }: TrashListProps): ReactNode
     return list.items.filter((item) => ids.includes(item.id));
   }
 
-  function restoreItems(ids: string[]): void {
+  // Stable, so that loading a page does not render the mounted rows.
+  const restoreItems = useLatestCallback((ids: string[]) => {
     setPreviewedId(null);
     void runAction(() => trash.restoreItems(ids), getRestoredMessage(findListedItems(ids)));
-  }
+  });
 
   return (
     <>

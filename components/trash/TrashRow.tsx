@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, ListRow } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
@@ -8,7 +9,7 @@ import type { SelectableRowProps } from '@/hooks/useSelection';
 import { useSettings } from '@/hooks/useSettings';
 import { getDaysLeft } from '@/services/trash/trash.service';
 import type { Item } from '@/types/items';
-import { getItemTitle } from '@/utils/items';
+import { getRowTitle } from '@/utils/items';
 import { formatQuantity } from '@/utils/quantity';
 
 import { useStyles } from './TrashRow.styles';
@@ -28,6 +29,9 @@ export function TrashRow({ item, onRestore, onDelete, ...rowProps }: TrashRowPro
   const formatter = useDateFormatter();
   const now = useNow();
   const { trashRetentionDays } = useSettings();
+  // Stable, so that recycling the row for another item does not render its buttons.
+  const restoreItem = useLatestCallback(onRestore);
+  const deleteItem = useLatestCallback(onDelete);
   if (!item.deletedAt) return null;
 
   const { name, icon } = ITEM_TYPE_DISPLAY[item.type];
@@ -38,7 +42,7 @@ export function TrashRow({ item, onRestore, onDelete, ...rowProps }: TrashRowPro
     <ListRow
       icon={icon}
       iconTone="neutral"
-      title={getItemTitle(item)}
+      title={getRowTitle(item)}
       subtitle={`${name} · Deleted ${formatter.formatDate(item.deletedAt)}`}
       meta={daysLeft === null ? undefined : formatDaysLeft(daysLeft)}
       footer={
@@ -49,14 +53,14 @@ export function TrashRow({ item, onRestore, onDelete, ...rowProps }: TrashRowPro
             icon="arrow-undo-outline"
             label="Restore"
             isDisabled={isSelecting}
-            onPress={onRestore}
+            onPress={restoreItem}
           />
           <Button
             variant="plain"
             size="small"
             label="Delete forever"
             isDisabled={isSelecting}
-            onPress={onDelete}
+            onPress={deleteItem}
           />
         </View>
       }

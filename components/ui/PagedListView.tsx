@@ -14,6 +14,8 @@ import { LoadingState } from './LoadingState';
 
 /** FlashList's default on Android. Its web default renders twice as many rows off screen. */
 const DRAW_DISTANCE = 250;
+/** Loads the next page early enough that a fling does not reach the end of the list. */
+const PREFETCH_SCREEN_COUNT = 3;
 
 interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'onScroll'> {
   list: PagedList<Row>;
@@ -53,7 +55,7 @@ export function PagedListView<Row>({
         data={list.items}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         // The default anchors the first visible row, which hides a new row inserted above it.
         maintainVisibleContentPosition={{ disabled: true }}
