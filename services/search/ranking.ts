@@ -21,6 +21,9 @@ import {
 import { type SearchScope, selectWholeTitleMatches } from './search.repository';
 import { removeStopWords } from './stopWords';
 
+/** A word with this `sampleCount` is in about 1,000 items. */
+const MAX_WHOLE_TITLE_SAMPLE_COUNT = 125;
+
 interface QueryMatches {
   /** The clauses that were searched for. They have no variants when literal matches sufficed. */
   clauses: ExpandedClause[];
@@ -135,12 +138,15 @@ async function appendMatchesWithoutStopWords(
 /** Puts the items whose whole title is `terms` first, even those beyond the end of `matches`. */
 async function prependWholeTitleMatches(
   scope: SearchScope,
-  matches: RankedMatch[],
+  { clauses, matches }: QueryMatches,
   terms: string[],
   limit: number,
 ): Promise<RankedMatch[]> {
   // Literal title matches come first, so a single one needs no ranking.
   if (!matches[1] || !isTitleMatch(matches[1])) return matches;
+  // The check reads every match, so it needs one word that is not very common.
+  if (clauses.every(({ sampleCount }) => sampleCount > MAX_WHOLE_TITLE_SAMPLE_COUNT))
+    return matches;
   const stage = restrictToTitle(quoteTerm(terms.join(' ')));
   const titleMatches = await selectWholeTitleMatches(scope, terms, limit);
   return mergeMatches(
@@ -161,7 +167,12 @@ async function findFullMatches(
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
   if (matches.length > 0) {
     const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
-    const rankedMatches = await prependWholeTitleMatches(scope, allMatches, queryTerms, limit);
+    const rankedMatches = await prependWholeTitleMatches(
+      scope,
+      { clauses, matches: allMatches },
+      queryTerms,
+      limit,
+    );
     return { clauses, matches: rankedMatches, hasAllClauses: true, isPartialMatch: false };
   }
   if (contentClauses.length < clauses.length) {
