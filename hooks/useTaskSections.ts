@@ -55,7 +55,6 @@ function useSectionEntries(
   if (!isExpanded) return { ...list, items: entries };
 
   for (const task of isFolded ? items.slice(0, FOLDED_OVERDUE_COUNT) : items) {
-    // Sections reload one by one, so a task that moves is briefly in two of them.
     entries.push({ type: 'task', id: `${section}:${task.id}`, section, task });
   }
   if (hasMore && !isFolded) {
@@ -66,6 +65,20 @@ function useSectionEntries(
     entries.push({ type: 'overdueFooter', id: 'footer', section, count, isFolded, onToggleFold });
   }
   return { ...list, items: entries };
+}
+
+/** Sections are reread one by one, so a task that moves is briefly in two of them. */
+function removeOutdatedCopies(entries: TaskListEntry[]): TaskListEntry[] {
+  const latestTasks = new Map<string, Task>();
+  for (const entry of entries) {
+    if (entry.type !== 'task') continue;
+    const { task } = entry;
+    if (task.updatedAt > (latestTasks.get(task.id)?.updatedAt ?? ''))
+      latestTasks.set(task.id, task);
+  }
+  return entries.filter(
+    (entry) => entry.type !== 'task' || latestTasks.get(entry.task.id) === entry.task,
+  );
 }
 
 function concatSections(sections: PagedList<TaskListEntry>[]): PagedList<TaskListEntry> {
@@ -80,7 +93,7 @@ function concatSections(sections: PagedList<TaskListEntry>[]): PagedList<TaskLis
   const lastEntry = isLoaded ? entries.at(-1) : undefined;
 
   return {
-    items: isReady ? entries : [],
+    items: isReady ? removeOutdatedCopies(entries) : [],
     status: sections.some(({ status }) => status === 'error') ? 'error' : loadStatus,
     hasMore: lastEntry?.type === 'loadMore',
     loadMore() {

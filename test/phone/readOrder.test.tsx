@@ -53,6 +53,25 @@ test('completing a task rereads only the sections that it leaves and enters', as
   expect(listSection.mock.calls.map(([section]) => section)).toEqual(['upcoming', 'done']);
 });
 
+test('a task that moves is listed once while its old section is still being read', async () => {
+  const { tasks } = await loadServices();
+  const task = await addTask('Buy milk');
+  await openHome();
+  await pressTab('Tasks');
+  await screen.findByText('Buy milk');
+  const { listSection } = tasks;
+  jest
+    .spyOn(tasks, 'listSection')
+    .mockImplementation((section) =>
+      section === 'noDate' ? new Promise(() => {}) : listSection(section),
+    );
+
+  await act(() => tasks.updateDueAt(task.id, FUTURE_DATE));
+  await screen.findByText('Upcoming');
+
+  expect(screen.getAllByText('Buy milk')).toHaveLength(1);
+});
+
 describe('a capture that arrives while a sheet covers Home', () => {
   let getSortStatus;
 
