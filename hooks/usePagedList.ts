@@ -45,17 +45,18 @@ export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   const queryClient = useQueryClient();
   const isScreenVisible = useScreenVisibilityCheck();
   const scopedKey = [DATABASE_QUERY_SCOPE, ...queryKey];
-  const { data, status, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: scopedKey,
-    queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    meta: { isAffectedBy },
-    enabled: isScreenVisible,
-    structuralSharing: shareRowsById,
-    staleTime: Infinity,
-    placeholderData: keepPreviousData,
-  });
+  const { data, dataUpdatedAt, status, hasNextPage, isFetching, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: scopedKey,
+      queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
+      initialPageParam: null as Cursor | null,
+      getNextPageParam: (page) => page.nextCursor,
+      meta: { isAffectedBy },
+      enabled: isScreenVisible,
+      structuralSharing: shareRowsById,
+      staleTime: Infinity,
+      placeholderData: keepPreviousData,
+    });
   const pages = data?.pages;
 
   // The request is state, not a direct call, because a commit cancels the fetch that is running.
@@ -68,9 +69,10 @@ export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
     if (queryClient.getQueryState(scopedKey)?.isInvalidated) return;
     void fetchNextPage({ cancelRefetch: false });
   });
+  // `dataUpdatedAt` also reports a reread that ended before `isFetching` was rendered.
   useEffect(() => {
     if (shouldFetchNextPage) appendPage();
-  }, [shouldFetchNextPage]);
+  }, [shouldFetchNextPage, dataUpdatedAt]);
 
   return {
     items: pages?.flatMap((page) => page.items) ?? [],

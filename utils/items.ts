@@ -3,7 +3,7 @@ import type { Capture, Item } from '@/types/items';
 
 import { abbreviateText, collapseWhitespace } from './text';
 
-/** More than three lines hold. */
+/** More characters than a row's three lines can show. */
 const MAX_ROW_TITLE_LENGTH = 240;
 
 /** The typed text or the transcript; empty for a recording without a transcript. */

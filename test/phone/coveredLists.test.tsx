@@ -40,7 +40,10 @@ describe('a list under another screen', () => {
     expect(await screen.findByText('the blue door')).toBeOnTheScreen();
   });
 
-  test('shows a change that interrupted the read of its next page', async () => {
+  test.each([
+    ['the change', 'the blue door'],
+    ['the next page', 'the green gate'],
+  ])('shows %s when a commit interrupted the read of a page', async (_name, expectedText) => {
     const { captures } = await loadServices();
     for (const text of ['the red shed', 'the green gate']) await addCapture(text);
     const { listInbox } = captures;
@@ -60,7 +63,7 @@ describe('a list under another screen', () => {
 
     await pressHardwareBack();
 
-    expect(await screen.findByText('the blue door')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
 
