@@ -72,9 +72,12 @@ test('scrolling loads the results after the first page', async ({ app, phone, pa
   await getButton(phone, /Recipe/)
     .first()
     .hover();
-  await page.mouse.wheel(0, 10_000);
 
-  await expect(phone.getByText('60 results')).toBeVisible();
+  // The rows of the first page are added one by one, so a single scroll can stop short of its end.
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(phone.getByText('60 results')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 });
 
 test('a slow earlier query does not overwrite a later one', async ({ app, phone, page }) => {

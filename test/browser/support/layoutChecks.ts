@@ -13,7 +13,11 @@ export function findSmallTouchTargets(scope: Locator): Promise<string[]> {
     (controls, minSize) =>
       controls.flatMap((control) => {
         const { width, height } = control.getBoundingClientRect();
-        if (!control.checkVisibility() || Math.round(Math.min(width, height)) >= minSize) return [];
+        if (
+          !control.checkVisibility({ visibilityProperty: true }) ||
+          Math.round(Math.min(width, height)) >= minSize
+        )
+          return [];
         return `"${control.ariaLabel ?? control.textContent}" is ${width} × ${height} px`;
       }),
     SIZE.touchTarget,
@@ -55,7 +59,10 @@ export function findUnreachableControls(scope: Locator): Promise<string[]> {
     }
 
     return [...root.querySelectorAll(selector)]
-      .filter((control) => control.checkVisibility() && control.ariaDisabled !== 'true')
+      .filter(
+        (control) =>
+          control.checkVisibility({ visibilityProperty: true }) && control.ariaDisabled !== 'true',
+      )
       .filter(
         (control) => ![0.5, 0.1].some((fraction) => isHitTargetAfterScroll(control, fraction)),
       )
@@ -114,7 +121,11 @@ export function findClippedText(scope: Locator): Promise<string[]> {
       const element = textNode.parentElement.closest('[dir]') ?? textNode.parentElement;
       const { textOverflow } = getComputedStyle(element);
       const isScreenReaderOnly = element.clientWidth === 1;
-      if (!element.checkVisibility() || element.closest('[inert], svg, textarea')) continue;
+      if (
+        !element.checkVisibility({ visibilityProperty: true }) ||
+        element.closest('[inert], svg, textarea')
+      )
+        continue;
       if (isScreenReaderOnly || textOverflow === 'ellipsis') continue;
       if (AXES.some((axis) => isClipped(textNode, axis))) {
         defects.push(`"${textNode.data}" is clipped`);
