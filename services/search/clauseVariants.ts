@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { listNumberSpellings, type Spelling } from './numberFormats';
+import { areDifferentTimes } from './numberFormats';
 import { findPhoneSpellings } from './phoneNumbers';
 import { getClauseWord, type QueryClause } from './queryClauses';
 import {
@@ -33,21 +33,26 @@ const MIN_COMMON_SAMPLE_COUNT = 5;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
+type VariantKind = TypoKind | 'inflection' | 'spacing' | 'ambiguousNumber' | 'elision';
+
 /**
  * How unlikely the query word is when a variant was meant. A slip leaves out or swaps letters in
  * one way only, whereas a wrong or extra letter could have been any of the alphabet.
  */
-export const VARIANT_COSTS: Record<TypoKind | 'inflection' | 'spacing' | 'elision', number> = {
+export const VARIANT_COSTS: Record<VariantKind, number> = {
   inflection: 1,
   spacing: 2,
   omission: 2,
   transposition: 2,
   insertion: 20,
   substitution: 20,
+  ambiguousNumber: 20,
   elision: 40,
 };
 
-export interface Variant extends Spelling {
+export interface Variant {
+  /** One term, or adjacent terms separated by spaces. */
+  term: string;
   cost: number;
 }
 
@@ -69,8 +74,6 @@ interface ClauseLookup extends VariantLookup {
   spellings: string[];
   /** The clause joined to the one before or after it. */
   compounds: string[];
-  /** The ways to write the clause when it is a clock time or a price. */
-  numberSpellings: Spelling[];
 }
 
 /** The word of `word` or `#word`; empty for any other phrase. */
@@ -98,15 +101,20 @@ function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
   return [...joinedTerms, first.terms.join(' ') + second.terms.join(' ')];
 }
 
+export function listNumberVariants({ timeOrPrice }: QueryClause): Variant[] {
+  const { spellings = [], ambiguousSpellings = [] } = timeOrPrice ?? {};
+  return [
+    ...spellings.map((term) => ({ term, cost: VARIANT_COSTS.spacing })),
+    ...ambiguousSpellings.map((term) => ({ term, cost: VARIANT_COSTS.ambiguousNumber })),
+  ];
+}
+
 /**
  * Among several words, one that is in use is probably meant, so its first letters can only be
  * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
  */
 function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
-  const numberSpellings = listNumberSpellings(clause.terms);
-  // A correction or other spacing changes the value: 10am for 10pm, or $2000 for $20.00.
-  const isTimeOrPrice = numberSpellings.length > 0;
-  const word = isTimeOrPrice ? '' : getCorrectableWord(clause);
+  const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
   const inflections = new Set(listInflections(word));
@@ -114,19 +122,20 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
   const isKeptWhole = isCommon || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
-  const spellings = isKeptWhole || isTimeOrPrice ? [] : listJoinedSpellings(clause.terms);
+  // Other spacing changes the value of a price: $2000 for $20.00.
+  const isPrice = clause.timeOrPrice?.isPrice && clause.timeOrPrice.phraseCount === 1;
+  const spellings = isKeptWhole || isPrice ? [] : listJoinedSpellings(clause.terms);
   const compounds = [
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
   const hasNeighbors = !isCommon && isCorrectable(word);
-  const phrases = [...compounds, ...numberSpellings.map(({ term }) => term)];
+  const phrases = [...compounds, ...listNumberVariants(clause).map(({ term }) => term)];
   return {
     word,
     inflections,
     spellings,
     compounds,
-    numberSpellings,
     candidates: corrections.concat(
       transpositions,
       [...inflections],
@@ -134,40 +143,44 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon && !isTimeOrPrice && clause.terms.length === 1,
+    includesSuperstrings: !isCommon && clause.terms.length === 1,
   };
 }
 
 function buildVariants(
   clause: QueryClause,
-  { word, inflections, spellings, compounds, numberSpellings }: ClauseLookup,
+  { word, inflections, spellings, compounds }: ClauseLookup,
   { knownCandidates, neighbors, superstrings }: VariantTerms,
   phoneSpellings: string[],
 ): ClauseVariants {
   const knownTerms = new Set([...knownCandidates, ...neighbors]);
   const knownCompounds = compounds.filter((compound) => isKnownPhrase(compound, knownTerms));
+  const segmentationCost = VARIANT_COSTS[clause.timeOrPrice ? 'ambiguousNumber' : 'spacing'];
   const costsByTerm = new Map(
     spellings
       .flatMap((text) => listSegmentations(text, knownTerms))
-      .concat(knownCompounds, phoneSpellings)
-      .map((term) => [term, VARIANT_COSTS.spacing]),
+      .map((term) => [term, segmentationCost]),
   );
+  for (const term of [...knownCompounds, ...phoneSpellings]) {
+    costsByTerm.set(term, VARIANT_COSTS.spacing);
+  }
   for (const knownTerm of word ? knownTerms : []) {
     const kind = inflections.has(knownTerm) ? 'inflection' : classifyTypo(word, knownTerm);
     const isAllowed = kind === 'inflection' || kind === 'transposition' || isCorrectable(word);
     if (!kind || !isAllowed || compounds.includes(knownTerm)) continue;
+    if (areDifferentTimes(word, knownTerm)) continue;
     const term = [...clause.terms.slice(0, -1), knownTerm].join(' ');
     costsByTerm.set(term, VARIANT_COSTS[kind]);
   }
+  for (const { term, cost } of listNumberVariants(clause)) {
+    if (isKnownPhrase(term, knownTerms)) costsByTerm.set(term, cost);
+  }
   const clauseText = clause.terms.join(' ');
-  const numberVariants = numberSpellings
-    .filter(({ term }) => isKnownPhrase(term, knownTerms))
-    .map((spelling) => ({ ...spelling, cost: VARIANT_COSTS.spacing }));
   return {
-    variants: [...numberVariants, ...Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))]
+    variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
       .filter(({ term }) => !term.startsWith(clauseText))
       .sort((a, b) => a.cost - b.cost),
-    superstrings,
+    superstrings: superstrings.filter((term) => !areDifferentTimes(word, term)),
   };
 }
 
@@ -210,8 +223,8 @@ export async function expandClauses(
   return expandedClauses;
 }
 
-export function listVariantSpellings({ variants, superstrings }: ClauseVariants): Spelling[] {
-  return [...variants, ...superstrings.map((term) => ({ term }))];
+export function listVariantTerms({ variants, superstrings }: ClauseVariants): string[] {
+  return [...variants.map((variant) => variant.term), ...superstrings];
 }
 
 /** False when no item can match `clause`. */

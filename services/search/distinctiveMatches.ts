@@ -1,5 +1,5 @@
 import type { Variant } from './clauseVariants';
-import { matchSpelling, restrictToTitle } from './matchExpressions';
+import { restrictToTitle } from './matchExpressions';
 import { isTitleMatch, mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { quoteTerm } from './queryClauses';
 import { countMatches, type SearchScope, selectKeywordMatches } from './search.repository';
@@ -46,9 +46,8 @@ export async function promoteKeywordMatches(
   );
 }
 
-function listVariantStages(variant: Variant): [titleStage: string, anywhereStage: string] {
-  const expression = matchSpelling(variant);
-  return [restrictToTitle(expression), expression];
+function listTermStages(term: string): [titleStage: string, anywhereStage: string] {
+  return [restrictToTitle(quoteTerm(term)), quoteTerm(term)];
 }
 
 /** An item is likely to be meant when it is short, and its word is rare and a likely variant. */
@@ -60,7 +59,7 @@ function computeCost(match: RankedMatch, { term, cost, itemCount }: CountedVaria
 
 function sortByCost(candidates: RankedMatch[], variants: CountedVariant[]): RankedMatch[] {
   const entries = variants.flatMap((variant) => {
-    const stages = listVariantStages(variant);
+    const stages = listTermStages(variant.term);
     const matches = candidates.filter((match) => stages.includes(match.stage));
     // Keeps the title matches of each word ahead of its other matches.
     const bodyPenalty = Math.max(
@@ -84,7 +83,7 @@ export async function findDistinctiveMatches(
   const unfilteredScope = { ...scope, type: null };
   const itemCounts = await countMatches(
     unfilteredScope,
-    variants.map(matchSpelling),
+    variants.map(({ term }) => quoteTerm(term)),
     MAX_CANDIDATE_COUNT,
   );
   const countedVariants = variants
@@ -98,7 +97,7 @@ export async function findDistinctiveMatches(
 
   const rareMatches = await runStages(
     unfilteredScope,
-    rareVariants.flatMap(listVariantStages),
+    rareVariants.flatMap(({ term }) => listTermStages(term)),
     MAX_CANDIDATE_COUNT,
   );
   const keywordMatches = await selectKeywordMatches(

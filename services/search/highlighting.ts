@@ -2,7 +2,6 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
 
-import type { Exclusion } from './numberFormats';
 import { removeStopWords } from './stopWords';
 import { type Token, tokenizeText } from './tokenizer';
 
@@ -21,8 +20,8 @@ export interface TextSegment {
 export interface ClauseMatcher {
   /** Adjacent terms; the last one matches as a prefix. */
   terms: string[];
-  /** Phrases of whole terms that also match, except in a text that has one of their `exclusions`. */
-  variants: { terms: string[]; exclusions: Exclusion[] }[];
+  /** Phrases of whole terms that also match. */
+  variants: string[][];
   /** Whether `terms` also match separately, in a text that has all of them but not the phrase. */
   isUnordered: boolean;
 }
@@ -40,21 +39,8 @@ export interface MatchRange extends RankedRange {
   clauseIndex: number;
 }
 
-/** With `isPrefix`, the last of `terms` can be the start of its token. */
-function hasTermsAt(tokens: Token[], index: number, terms: string[], isPrefix = false): boolean {
-  return terms.every((term, offset) => {
-    const tokenTerm = tokens[index + offset]?.term;
-    return isPrefix && offset === terms.length - 1
-      ? tokenTerm?.startsWith(term)
-      : tokenTerm === term;
-  });
-}
-
-function hasExclusion(tokens: Token[], exclusions: Exclusion[]): boolean {
-  return exclusions.some(({ phrase, isPrefix }) => {
-    const terms = phrase.split(' ');
-    return tokens.some((_, index) => hasTermsAt(tokens, index, terms, isPrefix));
-  });
+function hasTermsAt(tokens: Token[], index: number, terms: string[]): boolean {
+  return terms.every((term, offset) => tokens[index + offset]?.term === term);
 }
 
 function findMatchAt(
@@ -62,15 +48,16 @@ function findMatchAt(
   index: number,
   { terms, variants }: ClauseMatcher,
 ): { tokenCount: number; rank: number } | null {
-  if (hasTermsAt(tokens, index, terms, true)) {
+  const isLiteralMatch = terms.every((term, offset) => {
+    const tokenTerm = tokens[index + offset]?.term;
+    return offset === terms.length - 1 ? tokenTerm?.startsWith(term) : tokenTerm === term;
+  });
+  if (isLiteralMatch) {
     const rank = hasTermsAt(tokens, index, terms) ? MATCH_RANKS.wholeWord : MATCH_RANKS.prefix;
     return { tokenCount: terms.length, rank };
   }
-  const variant = variants.find(
-    (candidate) =>
-      hasTermsAt(tokens, index, candidate.terms) && !hasExclusion(tokens, candidate.exclusions),
-  );
-  return variant ? { tokenCount: variant.terms.length, rank: MATCH_RANKS.variant } : null;
+  const variant = variants.find((variantTerms) => hasTermsAt(tokens, index, variantTerms));
+  return variant ? { tokenCount: variant.length, rank: MATCH_RANKS.variant } : null;
 }
 
 function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): RankedRange[] {

@@ -1,8 +1,13 @@
-import { type ExpandedClause, listVariantSpellings, VARIANT_COSTS } from './clauseVariants';
-import type { Spelling } from './numberFormats';
+import {
+  type ExpandedClause,
+  listNumberVariants,
+  listVariantTerms,
+  VARIANT_COSTS,
+} from './clauseVariants';
 import {
   getClauseWord,
   hasAllCompletions,
+  hasSpacedTimeOrPrice,
   joinExpressions,
   type QueryClause,
   quoteTerm,
@@ -32,25 +37,17 @@ function matchEveryClause<Clause>(
   return joinExpressions(clauses.map(getExpression), 'AND');
 }
 
-export function matchSpelling({ term, exclusions }: Spelling): string {
-  if (!exclusions?.length) return quoteTerm(term);
-  const phrases = exclusions.map(
-    ({ phrase, isPrefix }) => quoteTerm(phrase) + (isPrefix ? '*' : ''),
-  );
-  return `(${quoteTerm(term)} NOT ${joinExpressions(phrases, 'OR')})`;
-}
-
-function matchPrefixOrTerms(clause: QueryClause, spellings: Spelling[]): string {
-  return joinExpressions([clause.prefixExpression, ...spellings.map(matchSpelling)], 'OR');
+function matchPrefixOrTerms(clause: QueryClause, terms: string[]): string {
+  return joinExpressions([clause.prefixExpression, ...terms.map(quoteTerm)], 'OR');
 }
 
 function matchUpToCost(clause: ExpandedClause, maxCost: number): string {
-  const variants = clause.variants.filter(({ cost }) => cost <= maxCost);
-  return matchPrefixOrTerms(clause, variants);
+  const terms = clause.variants.flatMap(({ term, cost }) => (cost <= maxCost ? term : []));
+  return matchPrefixOrTerms(clause, terms);
 }
 
 function matchApproximately(clause: ExpandedClause): string {
-  const alternatives = [matchPrefixOrTerms(clause, listVariantSpellings(clause))];
+  const alternatives = [matchPrefixOrTerms(clause, listVariantTerms(clause))];
   if (containsCjk(clause.exactExpression)) {
     // A CJK run can hold several words, which may be in another order in the item.
     alternatives.push(joinExpressions(clause.terms.map(quoteTerm), 'AND'));
@@ -93,6 +90,19 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
   return restrictToTitle(quoteTerm(clauses.flatMap((clause) => clause.terms).join(' ')));
+}
+
+/** Items with a spelling of "6 pm", to rank before those with its words apart: "6:30 pm". */
+export function buildTimeOrPriceStages(clauses: QueryClause[]): string[] {
+  if (!hasSpacedTimeOrPrice(clauses)) return [];
+  return [VARIANT_COSTS.spacing, VARIANT_COSTS.ambiguousNumber].flatMap((maxCost) => {
+    const expression = matchEveryClause(clauses, (clause) => {
+      const variants = listNumberVariants(clause).filter(({ cost }) => cost <= maxCost);
+      const phrases = variants.map(({ term }) => quoteTerm(term));
+      return clause.timeOrPrice ? joinExpressions(phrases, 'OR') : clause.prefixExpression;
+    });
+    return [restrictToTitle(expression), expression];
+  });
 }
 
 /** The FTS5 expression for items that match every clause, literally or by a variant. */

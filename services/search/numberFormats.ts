@@ -3,47 +3,54 @@ const TIME_PATTERN = /^(\d\d?)(?: ?([0-5]\d))?(?: ?([ap]) ?m)?$/;
 const PRICE_PATTERN = /^(?:(\p{Sc}) )?(\d+(?:(?: \d\d)* \d{3})*)(?: (\d\d?))?(?: (\p{Sc}))?$/u;
 /** Digit groups in the Western and Indian styles: 1,250,000 and 12,50,000. */
 const GROUP_BOUNDARY_PATTERNS = [/\B(?=(?:\d{3})+$)/g, /\B(?=(?:\d\d)*\d{3}$)/g];
+/** "6 p. m." is three phrases of a query. */
+const MAX_PHRASE_COUNT = 3;
 
-/** A longer phrase that gives a spelling another value, as "6:30 am" does to "6:30". */
-export interface Exclusion {
-  phrase: string;
-  /** Whether the last term of `phrase` also matches as a prefix. */
-  isPrefix: boolean;
+interface Spellings {
+  /** Each is one term, or adjacent terms separated by spaces. */
+  spellings: string[];
+  /** These also start another value, as "6:00" starts "6:00 pm" and "$20" starts "$20.50". */
+  ambiguousSpellings: string[];
 }
 
-export interface Spelling {
-  /** One term, or adjacent terms separated by spaces. */
-  term: string;
-  /** `term` does not match a text that has one of these. */
-  exclusions?: Exclusion[];
+export interface TimeOrPrice extends Spellings {
+  isPrice: boolean;
+  /** The number of adjacent query phrases that it spans: 1 for "6pm" and 2 for "6 pm". */
+  phraseCount: number;
+}
+
+export interface QueryPhrase {
+  /** Adjacent terms. The last one also matches as a prefix. */
+  terms: string[];
+  /** False for "15/10" and "9-11am", which only have the terms of a time. */
+  canBeTimeOrPrice: boolean;
 }
 
 interface Price {
   sign: string;
   /** In the digit groups that were typed. */
   amount: string;
-  cents: string | undefined;
+  cents: string;
 }
 
 interface ClockTime {
-  typedHour: number;
-  /** From 0 to 23. Equals `typedHour` when `isAmbiguous`. */
+  /** From 0 to 23. As typed when `isAmbiguous`. */
   hour: number;
-  typedMinute: string | undefined;
+  minute: string;
   /** True for "6:30", which could be am or pm, and false for "06:30". */
   isAmbiguous: boolean;
 }
 
 function parseClockTime(terms: string[]): ClockTime | null {
-  const [, hourText, typedMinute, meridiem] = TIME_PATTERN.exec(terms.join(' ')) ?? [];
+  const [, hourText, minute = '00', meridiem] = TIME_PATTERN.exec(terms.join(' ')) ?? [];
   const typedHour = Number(hourText);
   if (!hourText || typedHour > 23 || (!meridiem && terms.length === 1)) return null;
   if (meridiem && typedHour <= 12) {
     const hour = (typedHour % 12) + (meridiem === 'p' ? 12 : 0);
-    return { typedHour, hour, typedMinute, isAmbiguous: false };
+    return { hour, minute, isAmbiguous: false };
   }
   const isAmbiguous = typedHour <= 12 && !hourText.startsWith('0');
-  return { typedHour, hour: typedHour, typedMinute, isAmbiguous };
+  return { hour: typedHour, minute, isAmbiguous };
 }
 
 /** With the `meridiem` "p", these are the terms of 6pm, 6p.m., 6 pm and 6 p.m. */
@@ -51,67 +58,76 @@ function appendMeridiem(time: string, meridiem: string): string[] {
   return [time + meridiem, `${time} ${meridiem}`].flatMap((text) => [`${text}m`, `${text} m`]);
 }
 
-/** Those with am or pm come first, so that a highlight includes it. */
-function listTimeSpellings({ typedHour, hour, typedMinute, isAmbiguous }: ClockTime): Spelling[] {
-  const [meridiem, oppositeMeridiem] = hour < 12 ? ['a', 'p'] : ['p', 'a'];
-  const minute = typedMinute ?? '00';
-  const listClockTimes = (clockHour: number): string[] =>
-    [`${clockHour}`, `${clockHour}`.padStart(2, '0')].map((digits) => `${digits} ${minute}`);
-
+function listTimeSpellings({ hour, minute, isAmbiguous }: ClockTime): Spellings {
+  const meridiems = isAmbiguous ? ['a', 'p'] : [hour < 12 ? 'a' : 'p'];
+  const listClockTimes = (clockHour: number): string[] => {
+    const time = `${clockHour} ${minute}`;
+    return clockHour < 10 ? [time, `0${time}`] : [time];
+  };
   const hour12 = hour % 12 || 12;
-  const times12 = [...listClockTimes(hour12), `${hour12}${minute === '00' ? '' : minute}`];
-  const meridiems = isAmbiguous ? [meridiem, oppositeMeridiem] : [meridiem];
-  const timesWithMeridiem = meridiems.flatMap((letter) =>
-    times12.flatMap((time) => appendMeridiem(time, letter)),
+  const times12 = [...listClockTimes(hour12), `${hour12}${minute === '00' ? '' : minute}`].flatMap(
+    (time) => meridiems.flatMap((meridiem) => appendMeridiem(time, meridiem)),
   );
-
-  const numericTimes = listClockTimes(hour);
-  if (hour < 10) numericTimes.push(`0${hour}${minute}`);
-  // "6:30" and "1830" could be another time or a quantity, so they match only the typed digits.
-  if (typedMinute) numericTimes.push(`${typedHour} ${minute}`, `${typedHour}${minute}`);
-  const numericSpellings = numericTimes.map((term) => {
-    const prices = ['$', '£', '€'].map((sign) => `${sign} ${term}`);
-    const is24HourTime = hour > 12 && term.startsWith(`${hour} `);
-    const otherTimes = isAmbiguous || is24HourTime ? [] : appendMeridiem(term, oppositeMeridiem);
-    const exclusions = [...prices, ...otherTimes].map((phrase) => ({ phrase, isPrefix: false }));
-    return { term, exclusions };
-  });
-  return [...timesWithMeridiem.map((term) => ({ term })), ...numericSpellings];
+  const times24 = listClockTimes(hour);
+  // Without a leading zero, as in "1830", four digits could be a year or a quantity.
+  if (hour < 10) times24.push(`0${hour}${minute}`);
+  const is24HourTime = (time: string): boolean => hour > 12 || time.startsWith('0');
+  return {
+    spellings: [...times12, ...times24.filter(is24HourTime)],
+    ambiguousSpellings: times24.filter((time) => !is24HourTime(time)),
+  };
 }
 
-export function parsePrice(terms: string[]): Price | null {
-  const [, leadingSign, amount, cents, trailingSign] = PRICE_PATTERN.exec(terms.join(' ')) ?? [];
+function parsePrice(terms: string[]): Price | null {
+  const [, leadingSign, amount, cents = '00', trailingSign] =
+    PRICE_PATTERN.exec(terms.join(' ')) ?? [];
   const sign = leadingSign ?? trailingSign;
   return sign && amount ? { sign, amount, cents } : null;
 }
 
-function listPriceSpellings({ sign, amount, cents }: Price): Spelling[] {
+function listPriceSpellings({ sign, amount, cents }: Price): Spellings {
   const digits = amount.replaceAll(' ', '');
   const groupings = GROUP_BOUNDARY_PATTERNS.map((pattern) => digits.replace(pattern, ' '));
-  return [digits, ...groupings].flatMap((number): Spelling[] => {
-    const decimal = `${number} ${cents ?? '00'}`;
-    const decimalSpellings = [{ term: `${sign} ${decimal}` }, { term: `${decimal} ${sign}` }];
-    if (cents && cents !== '00') return decimalSpellings;
-    // Punctuation is not indexed, so `$ 20` is also the start of $20.50 and $20,000.
-    const exclusions = [...(cents ? '0123456789' : '')].map((digit) => ({
-      phrase: `${sign} ${number} ${digit}`,
-      isPrefix: true,
-    }));
-    return [
-      ...decimalSpellings,
-      { term: `${sign} ${number}`, exclusions },
-      { term: `${number} ${sign}` },
-    ];
-  });
+  const numbers = [...new Set([digits, amount, ...groupings])];
+  const wholeNumbers = cents === '00' ? numbers : [];
+  return {
+    spellings: [
+      ...numbers.flatMap((number) => [`${sign} ${number} ${cents}`, `${number} ${cents} ${sign}`]),
+      ...wholeNumbers.map((number) => `${number} ${sign}`),
+    ],
+    ambiguousSpellings: wholeNumbers.map((number) => `${sign} ${number}`),
+  };
 }
 
-/** The ways to write the clock time or price in `terms`. Empty when they are neither. */
-export function listNumberSpellings(terms: string[]): Spelling[] {
-  const price = parsePrice(terms);
-  const time = parseClockTime(terms);
-  const spellings = [
-    ...(price ? listPriceSpellings(price) : []),
-    ...(time ? listTimeSpellings(time) : []),
-  ];
-  return [...new Map(spellings.map((spelling) => [spelling.term, spelling])).values()];
+/** The longest time or price at the start of `phrases`. */
+function parseTimeOrPrice(phrases: QueryPhrase[]): TimeOrPrice | null {
+  if (phrases.length === 0) return null;
+  const numberPhrases = phrases.filter(({ terms }) => /\d/.test(terms.join('')));
+  if (numberPhrases.length === 1 && numberPhrases[0]?.canBeTimeOrPrice) {
+    const phraseCount = phrases.length;
+    const terms = phrases.flatMap((phrase) => phrase.terms);
+    const price = parsePrice(terms);
+    if (price) return { ...listPriceSpellings(price), isPrice: true, phraseCount };
+    const time = parseClockTime(terms);
+    if (time) return { ...listTimeSpellings(time), isPrice: false, phraseCount };
+  }
+  return parseTimeOrPrice(phrases.slice(0, -1));
+}
+
+/** For each of `phrases`, the time or price that it forms, alone or with its neighbors. */
+export function findTimesAndPrices(phrases: QueryPhrase[]): (TimeOrPrice | null)[] {
+  const values: (TimeOrPrice | null)[] = [];
+  while (values.length < phrases.length) {
+    const value = parseTimeOrPrice(phrases.slice(values.length, values.length + MAX_PHRASE_COUNT));
+    values.push(...Array.from({ length: value?.phraseCount ?? 1 }, () => value));
+  }
+  return values;
+}
+
+/** True for "1pm" and "11pm"; false for "1pm" and "at1pm", which is not itself a time. */
+export function areDifferentTimes(term: string, otherTerm: string): boolean {
+  const time = parseClockTime([term]);
+  const otherTime = time && parseClockTime([otherTerm]);
+  if (!time || !otherTime) return false;
+  return time.hour !== otherTime.hour || time.minute !== otherTime.minute;
 }

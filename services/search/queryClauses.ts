@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { listNumberSpellings, parsePrice } from './numberFormats';
+import { findTimesAndPrices, type QueryPhrase, type TimeOrPrice } from './numberFormats';
 import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk, extractTerms } from './tokenizer';
 import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
@@ -18,9 +18,7 @@ const CHUNK_SEPARATOR_PATTERN = new RegExp(
   `\\s+|${PUNCTUATION}(?!\\p{Nd})|(?<!\\p{Nd})${PUNCTUATION}`,
   'u',
 );
-/** An hour or minute before "am" or "pm", or an amount before its currency sign. */
-const SPACED_UNIT_PATTERN =
-  /(?<![\p{L}\p{Nd}\p{Sc}])\p{Nd}{1,2}\s+[ap]\.?\s?m(?!\p{L})|\p{Nd}\s+\p{Sc}(?!\s?\p{Nd})/giu;
+const DATE_OR_RANGE_PATTERN = /\p{Nd}[/／\p{Pd}]\p{Nd}/u;
 const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
 /** The parts of "c++" or "9:31" start words in too many unrelated items. */
 const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
@@ -28,9 +26,9 @@ const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
 const FLAG_LETTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]/u;
 
 /** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
-export interface QueryClause extends WordUsage {
-  /** Adjacent terms. The last one also matches as a prefix. */
-  terms: string[];
+export interface QueryClause extends QueryPhrase, WordUsage {
+  /** The value that the clause is, or is part of: "6" and "pm" share one. */
+  timeOrPrice: TimeOrPrice | null;
   exactExpression: string;
   prefixExpression: string;
 }
@@ -52,17 +50,18 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
   return uniqueExpressions.length > 1 ? `(${joined})` : joined;
 }
 
-/** `9:30 pm`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
-function splitQuery(query: string): string[][] {
-  const joinedQuery = query.replace(SPACED_UNIT_PATTERN, (text) => text.replace(/\s/g, '.'));
-  const clauses = joinedQuery.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
+/** `9:30`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
+function splitQuery(query: string): QueryPhrase[] {
+  const phrases = query.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
     const terms = extractTerms(chunk);
     const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
-    return isPhrase ? [{ terms }] : terms.map((term) => ({ terms: [term] }));
+    const canBeTimeOrPrice = !DATE_OR_RANGE_PATTERN.test(chunk);
+    return isPhrase
+      ? [{ terms: terms.slice(0, MAX_PHRASE_TERM_COUNT), canBeTimeOrPrice }]
+      : terms.map((term) => ({ terms: [term], canBeTimeOrPrice }));
   });
-  return (clauses.length > MAX_CLAUSE_COUNT ? removeStopWords(clauses) : clauses)
-    .slice(0, MAX_CLAUSE_COUNT)
-    .map((clause) => clause.terms.slice(0, MAX_PHRASE_TERM_COUNT));
+  const keptPhrases = phrases.length > MAX_CLAUSE_COUNT ? removeStopWords(phrases) : phrases;
+  return keptPhrases.slice(0, MAX_CLAUSE_COUNT);
 }
 
 function getLastTerm(terms: string[]): string {
@@ -84,15 +83,19 @@ function buildClausePrefixExpression(terms: string[], completions: string[]): st
   return joinExpressions(phrases.map(quoteTerm), 'OR');
 }
 
-async function buildClauses(reader: SqlExecutor, phrases: string[][]): Promise<QueryClause[]> {
-  const usageByWord = await selectWordUsage(reader, phrases.map(getLastTerm));
-  return phrases.map((terms, index) => {
+async function buildClauses(reader: SqlExecutor, phrases: QueryPhrase[]): Promise<QueryClause[]> {
+  const lastTerms = phrases.map(({ terms }) => getLastTerm(terms));
+  const usageByWord = await selectWordUsage(reader, lastTerms);
+  const timesAndPrices = findTimesAndPrices(phrases);
+  return phrases.map(({ terms, canBeTimeOrPrice }, index) => {
     const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
     const exactExpression = quoteTerm(terms.join(' '));
     // A function word before another word is complete: "the key" does not match "theme key".
     const isComplete = index < phrases.length - 1 && isFunctionWord(terms.join(' '));
     return {
       terms,
+      canBeTimeOrPrice,
+      timeOrPrice: timesAndPrices[index] ?? null,
       completions,
       sampleCount,
       exactExpression,
@@ -115,11 +118,9 @@ function splitPhrase(terms: string[]): string[][] {
     return terms.slice(1).map((_, index) => terms.slice(index, index + 2));
   }
   const words = terms.filter((term) => !AFFIX_SYMBOL_PATTERN.test(term));
-  if (words.every((word) => SHORT_WORD_PATTERN.test(word))) return [terms];
-  // A part of a price or a time is another value, so a price loses only its sign and ".00".
-  const price = parsePrice(terms);
-  if (price) return [price.cents === '00' ? words.slice(0, -1) : words];
-  return listNumberSpellings(terms).length > 0 ? [terms] : words.map((word) => [word]);
+  return words.every((word) => SHORT_WORD_PATTERN.test(word))
+    ? [terms]
+    : words.map((word) => [word]);
 }
 
 /** `clauses` with each phrase split into words. Empty when there is no phrase to split. */
@@ -127,9 +128,23 @@ export async function splitPhrases(
   reader: SqlExecutor,
   clauses: QueryClause[],
 ): Promise<QueryClause[]> {
-  const phrases = clauses.flatMap(({ terms }) => splitPhrase(terms));
-  const isUnchanged = phrases.join('|') === clauses.map(({ terms }) => terms).join('|');
+  // A part of a phrase has no value of its own: the "10pm" of "6:10pm" is not 22:00.
+  const phrases = clauses.flatMap(({ terms, canBeTimeOrPrice }) =>
+    splitPhrase(terms).map((part) => ({
+      terms: part,
+      canBeTimeOrPrice: canBeTimeOrPrice && part.length === terms.length,
+    })),
+  );
+  const joinTerms = (list: QueryPhrase[]): string => list.map(({ terms }) => terms).join('|');
+  const isUnchanged = joinTerms(phrases) === joinTerms(clauses);
   return isUnchanged ? [] : buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
+}
+
+/** Whether a time or price spans several of `clauses`, as "6 pm" and "20 €" do. */
+export function hasSpacedTimeOrPrice(clauses: QueryClause[]): boolean {
+  return clauses.some(
+    ({ timeOrPrice }, index) => timeOrPrice && timeOrPrice === clauses[index + 1]?.timeOrPrice,
+  );
 }
 
 /** The clause's term, or null for a phrase. */

@@ -5,6 +5,7 @@ import {
   buildApproximateStages,
   buildLiteralStages,
   buildPhraseStage,
+  buildTimeOrPriceStages,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
@@ -13,6 +14,7 @@ import { findPartialMatches } from './partialMatches';
 import {
   getClauseWord,
   hasAllCompletions,
+  hasSpacedTimeOrPrice,
   type ParsedQuery,
   type QueryClause,
   quoteTerm,
@@ -116,6 +118,7 @@ async function runNarrowQuery(
   if (matches.length < 2) return { clauses, matches };
   const stages = [
     buildPhraseStage(clauses),
+    ...buildTimeOrPriceStages(clauses),
     ...buildLiteralStages(clauses),
     ...buildApproximateStages(clauses),
   ];
@@ -163,7 +166,8 @@ async function findFullMatches(
   queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
 ): Promise<RankedQuery> {
   const contentClauses = removeStopWords(queryClauses);
-  const runQuery = contentClauses.length > 1 ? runNarrowQuery : runBroadQuery;
+  const isNarrow = contentClauses.length > 1 || hasSpacedTimeOrPrice(queryClauses);
+  const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
   if (matches.length > 0) {
     const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);

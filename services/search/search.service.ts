@@ -4,7 +4,7 @@ import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 
-import { type ExpandedClause, listVariantSpellings } from './clauseVariants';
+import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
 import { isRestrictedToOwnText } from './matchExpressions';
 import { parseQuery } from './queryClauses';
@@ -40,10 +40,7 @@ export interface SearchService {
 }
 
 function buildMatcher(clause: ExpandedClause): ClauseMatcher {
-  const variants = listVariantSpellings(clause).map(({ term, exclusions = [] }) => ({
-    terms: term.split(' '),
-    exclusions,
-  }));
+  const variants = listVariantTerms(clause).map((term) => term.split(' '));
   return { terms: clause.terms, variants, isUnordered: containsCjk(clause.exactExpression) };
 }
 
