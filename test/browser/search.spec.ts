@@ -3,6 +3,13 @@ import { expect, test } from './support/fixtures';
 import { addRecipeMemories } from './support/itemPages';
 import { moveToTrash } from './support/trash';
 
+/** Runs in the page. */
+function getListHeightInRows(row) {
+  let list = row;
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  return list.scrollHeight / row.offsetHeight;
+}
+
 test.beforeEach(async ({ app, phone }) => {
   await app.launchApp();
   await getButton(phone, 'Search').click();
@@ -68,16 +75,14 @@ test('scrolling loads the results after the first page', async ({ app, phone, pa
   await addRecipeMemories(app, 60);
   await phone.getByRole('searchbox').fill('recipe');
   await expect(phone.getByText('25+ results')).toBeVisible();
+  const row = getButton(phone, /Recipe/).first();
+  // The rows are added one by one, so the list reaches the height of its page after the count.
+  await expect.poll(() => row.evaluate(getListHeightInRows)).toBeGreaterThanOrEqual(25);
 
-  await getButton(phone, /Recipe/)
-    .first()
-    .hover();
+  await row.hover();
+  await page.mouse.wheel(0, 10_000);
 
-  // The rows of the first page are added one by one, so a single scroll can stop short of its end.
-  await expect(async () => {
-    await page.mouse.wheel(0, 10_000);
-    await expect(phone.getByText('60 results')).toBeVisible({ timeout: 1000 });
-  }).toPass();
+  await expect(phone.getByText('60 results')).toBeVisible();
 });
 
 test('a slow earlier query does not overwrite a later one', async ({ app, phone, page }) => {
