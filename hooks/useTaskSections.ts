@@ -73,8 +73,8 @@ function removeOutdatedCopies(entries: TaskListEntry[]): TaskListEntry[] {
   for (const entry of entries) {
     if (entry.type !== 'task') continue;
     const { task } = entry;
-    if (task.updatedAt > (latestTasks.get(task.id)?.updatedAt ?? ''))
-      latestTasks.set(task.id, task);
+    const latestUpdatedAt = latestTasks.get(task.id)?.updatedAt ?? '';
+    if (task.updatedAt > latestUpdatedAt) latestTasks.set(task.id, task);
   }
   return entries.filter(
     (entry) => entry.type !== 'task' || latestTasks.get(entry.task.id) === entry.task,
