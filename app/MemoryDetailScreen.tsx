@@ -2,23 +2,17 @@ import { type ReactNode, useRef } from 'react';
 
 import { DetailLoader } from '@/components/detail/DetailLoader';
 import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
-import { NotesField } from '@/components/fields/NotesField';
-import { TagField } from '@/components/fields/TagField';
-import { TitleField } from '@/components/fields/TitleField';
-import { Button, Card, StyledText } from '@/components/ui';
-import { LIMITS } from '@/constants/limits';
+import { MemoryFields } from '@/components/memories/MemoryFields';
+import { Button } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { type Autosave, useAutosave } from '@/hooks/useAutosave';
-import { useDateFormatter } from '@/hooks/useClock';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { MemoryPatch } from '@/services/memories/memory.service';
-import { useStyles } from '@/styles/memoryDetail.styles';
 import type { Memory } from '@/types/items';
 import type { RootScreenProps } from '@/types/navigation';
 import { fitTitle } from '@/utils/titles';
 
 const SCREEN_TITLE = 'Memory';
-const OVERFLOW_NOTICE = `A memory holds ${LIMITS.maxBodyLength.toLocaleString('en')} characters. The rest continues in a further memory.`;
 
 function useMemoryAutosave(memory: Memory): Autosave<Required<MemoryPatch>> {
   const { memories } = useServices();
@@ -38,12 +32,9 @@ function useMemoryAutosave(memory: Memory): Autosave<Required<MemoryPatch>> {
 }
 
 function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
-  const styles = useStyles();
   const { memories } = useServices();
   const runAction = useRunAction();
-  const { formatDateTime } = useDateFormatter();
   const autosave = useMemoryAutosave(memory);
-  const { value, updateValue } = autosave;
   const isPinned = memory.pinnedAt !== null;
 
   function togglePin(): void {
@@ -67,22 +58,7 @@ function MemoryEditor({ memory }: { memory: Memory }): ReactNode {
         />
       }
     >
-      <Card variant="sand" style={styles.textCard}>
-        <TitleField value={value.title} onChange={(title) => updateValue({ title })} />
-        <NotesField
-          label="Body"
-          placeholder="Add more"
-          size="tall"
-          title={value.title}
-          value={value.body}
-          onChange={(body) => updateValue({ body })}
-          helperText={value.body.length > LIMITS.maxBodyLength ? OVERFLOW_NOTICE : undefined}
-        />
-        <StyledText variant="caption" color="textSecondary">
-          {formatDateTime(memory.createdAt)}
-        </StyledText>
-      </Card>
-      <TagField value={value.tags} onChange={(tags) => updateValue({ tags })} />
+      <MemoryFields memory={memory} autosave={autosave} />
     </ItemEditorScreen>
   );
 }

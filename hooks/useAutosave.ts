@@ -3,22 +3,31 @@ import { use, useEffect, useEffectEvent, useState, useSyncExternalStore } from '
 import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { createAutosaver } from '@/utils/autosaver';
+import { type Autosaver, type AutosaveState, createAutosaver } from '@/utils/autosaver';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
 
-export interface AutosaveStatus {
-  hasUnsavedChanges: boolean;
-  /** True when there are edits and all of them are committed. */
-  isSaved: boolean;
-  errorMessage: string | null;
+type AutosaveStore<Value> = Pick<Autosaver<Value>, 'getState' | 'addChangeListener'>;
+
+/** Does not change with an edit. Read its state with `useEditedValue` and `useAutosaveStatus`. */
+export interface Autosave<Value extends object = object> {
+  store: AutosaveStore<Value>;
+  updateValue(patch: Partial<Value>): void;
   /** Saves now. Resolves to false when the save failed; never rejects. */
   flushChanges(): Promise<boolean>;
 }
 
-export interface Autosave<Value> extends AutosaveStatus {
-  /** `storedValue` until the first edit, then the draft exactly as typed. */
-  value: Value;
-  updateValue(patch: Partial<Value>): void;
+interface AutosaveStatus {
+  hasUnsavedChanges: boolean;
+  /** True when there are edits and all of them are committed. */
+  isSaved: boolean;
+  errorMessage: string | null;
+}
+
+function useAutosaveState<Value, Selected>(
+  store: AutosaveStore<Value>,
+  selectValue: (state: AutosaveState<Value>) => Selected,
+): Selected {
+  return useSyncExternalStore(store.addChangeListener, () => selectValue(store.getState()));
 }
 
 /**
@@ -35,10 +44,7 @@ export function useAutosave<Value extends object>(
   const { clock, lifecycle } = platform;
   const navigation = use(NavigationContext);
   const [autosaver] = useState(() => createAutosaver<Value>(clock));
-  const { draft, hasUnsavedChanges, failure } = useSyncExternalStore(
-    autosaver.addChangeListener,
-    autosaver.getState,
-  );
+  const failure = useAutosaveState(autosaver, (state) => state.failure);
 
   useEffect(() => {
     const unsubscribe = lifecycle.addChangeListener(() => void autosaver.flushDraft());
@@ -65,12 +71,27 @@ export function useAutosave<Value extends object>(
     autosaver.setDraft({ ...(autosaver.getState().draft ?? storedValue), ...patch }, saveValue),
   );
 
+  return { store: autosaver, updateValue, flushChanges: autosaver.flushDraft };
+}
+
+/**
+ * `storedValue` until the first edit, then the draft exactly as typed. Call it next to the fields,
+ * because its component renders on every keystroke.
+ */
+export function useEditedValue<Value extends object>(
+  { store }: Autosave<Value>,
+  storedValue: Value,
+): Value {
+  return useAutosaveState(store, (state) => state.draft) ?? storedValue;
+}
+
+export function useAutosaveStatus({ store }: Autosave): AutosaveStatus {
+  const hasDraft = useAutosaveState(store, (state) => state.draft !== null);
+  const hasUnsavedChanges = useAutosaveState(store, (state) => state.hasUnsavedChanges);
+  const failure = useAutosaveState(store, (state) => state.failure);
   return {
-    value: draft ?? storedValue,
-    updateValue,
     hasUnsavedChanges,
-    isSaved: draft !== null && !hasUnsavedChanges,
+    isSaved: hasDraft && !hasUnsavedChanges,
     errorMessage: failure && getUserMessage(failure.error, "Couldn't save your changes."),
-    flushChanges: autosaver.flushDraft,
   };
 }

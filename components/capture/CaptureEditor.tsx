@@ -3,7 +3,6 @@ import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { EditorScreen } from '@/components/detail/EditorScreen';
-import { NotesField } from '@/components/fields/NotesField';
 import { CaptureMenu } from '@/components/inbox/CaptureMenu';
 import { AddToMemorySheet } from '@/components/memories/AddToMemorySheet';
 import { ParkedNotice } from '@/components/parking/ParkedNotice';
@@ -12,7 +11,6 @@ import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadg
 import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { Button, Card, IconButton } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
-import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
@@ -21,16 +19,10 @@ import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
 import { useStyles } from './CaptureEditor.styles';
+import { CaptureTextField } from './CaptureTextField';
 import { DueTaskButton } from './DueTaskButton';
 import { CaptureAudio, CaptureSourceLine } from './OriginalCaptureCard';
 import { ProposalCard } from './ProposalCard';
-
-function getHelperText(text: string): string | undefined {
-  const { length } = text.trim();
-  if (length === 0) return 'A capture needs some words, so the last ones are kept.';
-  if (length > LIMITS.maxCaptureLength) return 'This is long, so it continues in another capture.';
-  return undefined;
-}
 
 export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const styles = useStyles();
@@ -52,7 +44,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const autosave = useAutosave({ text: getCaptureText(capture) }, saveText, () => {
     continuationIdsRef.current = [];
   });
-  const { flushChanges, updateValue, value } = autosave;
+  const { flushChanges } = autosave;
 
   /** Every action reads the stored capture, so it must wait for the text on screen. */
   async function runAfterSave(action: () => void): Promise<void> {
@@ -82,14 +74,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
         <CaptureSourceLine capture={capture} />
         <CaptureAudio capture={capture} />
         {isVoice && <TranscriptionBadge captureId={id} />}
-        <NotesField
-          label={isVoice ? 'Transcript' : 'Text'}
-          placeholder={isVoice ? 'Add the words, so you can search for them' : 'Your thought'}
-          title=""
-          value={value.text}
-          helperText={isVoice ? undefined : getHelperText(value.text)}
-          onChange={(text) => updateValue({ text })}
-        />
+        <CaptureTextField capture={capture} autosave={autosave} />
       </Card>
       <SortStatusBadge capture={capture} status={analysis.sortStatus} />
       <ProposalCard

@@ -2,13 +2,13 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactNode, useState } from 'react';
 
 import { Banner, ConfirmSheet, Screen } from '@/components/ui';
-import type { AutosaveStatus } from '@/hooks/useAutosave';
+import { type Autosave, useAutosaveStatus } from '@/hooks/useAutosave';
 
 import { SavedIndicator } from './SavedIndicator';
 
 interface EditorScreenProps {
   title: string;
-  autosave: AutosaveStatus;
+  autosave: Autosave;
   actions?: ReactNode;
   footer?: ReactNode;
   savedLabel?: string;
@@ -26,7 +26,8 @@ export function EditorScreen({
 }: EditorScreenProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const { errorMessage, flushChanges, hasUnsavedChanges, isSaved } = autosave;
+  const { flushChanges } = autosave;
+  const { errorMessage, hasUnsavedChanges, isSaved } = useAutosaveStatus(autosave);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await flushChanges()) navigation.dispatch(data.action);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { Banner, Button, IconButton } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import type { AutosaveStatus } from '@/hooks/useAutosave';
+import type { Autosave } from '@/hooks/useAutosave';
 import { useMoveToTrash } from '@/hooks/useMoveToTrash';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { Memory, Task } from '@/types/items';
@@ -16,7 +16,7 @@ import { RelatedItems } from './RelatedItems';
 interface ItemEditorScreenProps {
   item: Task | Memory;
   title: string;
-  autosave: AutosaveStatus;
+  autosave: Autosave;
   /** Header buttons before Delete. */
   actions?: ReactNode;
   children: ReactNode;

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { type AutosaveStatus, useAutosave } from '@/hooks/useAutosave';
+import { type Autosave, useAutosave } from '@/hooks/useAutosave';
 import { useRunAction } from '@/hooks/useRunAction';
 import { editItem, replaceItems } from '@/services/sorting/proposalEditing';
 import type { Review } from '@/services/sorting/review.service';
@@ -10,7 +10,7 @@ import type { Proposal, ProposedItem } from '@/types/sorting';
 
 export interface ProposalEditor {
   proposal: Proposal;
-  autosave: AutosaveStatus;
+  autosave: Autosave;
   updateItem(key: string, patch: Partial<ProposedItem>): void;
   dropItem(item: ProposedItem): void;
   mergeItems(first: ProposedItem, second: ProposedItem): void;
