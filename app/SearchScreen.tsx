@@ -1,7 +1,8 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { SearchField } from '@/components/search/SearchField';
 import { SearchPill } from '@/components/search/SearchPill';
 import { SearchResults } from '@/components/search/SearchResults';
 import {
@@ -10,9 +11,6 @@ import {
   EmptyState,
   HeaderBackButton,
   HeaderBar,
-  IconButton,
-  TextField,
-  type TextFieldHandle,
   StyledText,
 } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
@@ -24,15 +22,10 @@ const TYPE_FILTERS = [null, 'capture', 'task', 'memory'] as const;
 
 export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactNode {
   const styles = useStyles();
-  const fieldRef = useRef<TextFieldHandle>(null);
-  const [text, setText] = useState(route.params?.query ?? '');
+  const initialText = route.params?.query ?? '';
+  const [text, setText] = useState(initialText);
   const [type, setType] = useState<ItemType | null>(null);
   const query = text.trim();
-
-  function clearText(): void {
-    setText('');
-    fieldRef.current?.focus();
-  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -42,29 +35,7 @@ export function SearchScreen({ route }: RootScreenProps<'Search'>): ReactNode {
           Search
         </StyledText>
         <SearchPill style={styles.pill}>
-          <TextField
-            ref={fieldRef}
-            variant="plain"
-            role="searchbox"
-            label="Search"
-            placeholder="Search"
-            value={text}
-            onChangeText={setText}
-            autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            containerStyle={styles.fill}
-            style={styles.input}
-          />
-          {text !== '' && (
-            <IconButton
-              icon="close-circle"
-              iconSize="md"
-              label="Clear search"
-              onPress={clearText}
-            />
-          )}
+          <SearchField initialText={initialText} onChangeText={setText} />
         </SearchPill>
       </HeaderBar>
       <ChipRow label="Type" isScrollable style={styles.filters}>
