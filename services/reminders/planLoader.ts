@@ -5,7 +5,12 @@ import type { ScheduledNotification } from '@/types/notifier';
 import { planDailyNotes } from './dailyNote';
 import { type ActiveEntry, getNudgeStartTime, isActive, type ReminderEntry } from './reminderEntry';
 import { selectEntries } from './reminderIndex.repository';
-import { MAX_NEXT_ALERT_COUNT, MAX_NUDGING_SOURCE_COUNT, planReminders } from './reminderPlan';
+import {
+  MAX_NEXT_ALERT_COUNT,
+  MAX_NUDGING_SOURCE_COUNT,
+  planAlerts,
+  planNudges,
+} from './reminderPlan';
 
 function getNextAlertTime(entry: ReminderEntry): number {
   return entry.nextAlert?.atMs ?? 0;
@@ -34,12 +39,16 @@ export async function loadPlan(
     .filter((entry) => getNextAlertTime(entry) > nowMs)
     .sort((a, b) => getNextAlertTime(a) - getNextAlertTime(b))
     .slice(0, MAX_NEXT_ALERT_COUNT);
+  // Between the two reads, so that input is handled between the two halves of the planning.
+  const alerts = planAlerts(upcoming, { nowMs, settings });
   const nudging = (await loadEntries('nudging', MAX_NUDGING_SOURCE_COUNT))
     .filter((entry) => getNudgeStartTime(entry) !== null)
     .slice(0, MAX_NUDGING_SOURCE_COUNT);
+  const nudges = planNudges(nudging, upcoming, { nowMs, settings });
+  const dailyNotes = await planDailyNotes(core, nowMs, settings);
 
-  return [
-    ...planReminders(upcoming, nudging, { nowMs, settings }),
-    ...(await planDailyNotes(core, nowMs, settings)),
-  ].sort((a, b) => (a.atISO < b.atISO ? -1 : 1));
+  const notificationsById = new Map(
+    [...alerts, ...nudges, ...dailyNotes].map((notification) => [notification.id, notification]),
+  );
+  return [...notificationsById.values()].sort((a, b) => (a.atISO < b.atISO ? -1 : 1));
 }

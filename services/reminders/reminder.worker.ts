@@ -36,15 +36,21 @@ function isPurge({ previous, current }: ItemChange): boolean {
   );
 }
 
-/** An autosave of a memory's body or tags, which no notification shows. */
-function isMemoryDetailEdit({ previous, current }: ItemChange): boolean {
-  if (previous?.type !== 'memory' || current?.type !== 'memory') return false;
-  const { body, tags, updatedAt } = current;
-  return JSON.stringify({ ...previous, body, tags, updatedAt }) === JSON.stringify(current);
+/** An edit of only fields that no notification shows or depends on. */
+function isDetailEdit({ previous, current }: ItemChange): boolean {
+  if (!previous || !current || current.type === 'capture') return false;
+  // Any update marks a reminder's entry as stale, and a running reconcile would cancel its alarm.
+  if (current.type === 'task' && current.reminderOffsetMin !== null) return false;
+  const { tags, updatedAt } = current;
+  const details =
+    current.type === 'task'
+      ? { notes: current.notes, steps: current.steps }
+      : { body: current.body };
+  return JSON.stringify({ ...previous, ...details, tags, updatedAt }) === JSON.stringify(current);
 }
 
 function canChangePlan(change: ItemChange): boolean {
-  return !isPurge(change) && !isMemoryDetailEdit(change);
+  return !isPurge(change) && !isDetailEdit(change);
 }
 
 export function createReminderWorker(

@@ -108,24 +108,11 @@ function* generateDailyNudges(
   }
 }
 
-/**
- * What should ring. `upcomingEntries` are those with the nearest alerts, nearest first, and
- * `nudgingEntries` are those that nudge now. An entry can be in both.
- */
-export function planReminders(
+/** The next alert of each of `upcomingEntries`, and the nearest later rounds of those that repeat. */
+export function planAlerts(
   upcomingEntries: ActiveEntry[],
-  nudgingEntries: ActiveEntry[],
   context: PlanContext,
 ): ScheduledNotification[] {
-  const nudgingIds = new Set(nudgingEntries.map((entry) => entry.sourceId));
-  const laterNudgingEntries = upcomingEntries.filter(
-    (entry) => entry.source.nudgeIntervalMin && !nudgingIds.has(entry.sourceId),
-  );
-  const entriesWithNudges = [...nudgingEntries, ...laterNudgingEntries].slice(
-    0,
-    MAX_NUDGING_SOURCE_COUNT,
-  );
-
   const alerts = takeEarliest(
     upcomingEntries.filter((entry) => entry.source.repeatRule),
     LATER_ALERT_BUDGET,
@@ -134,20 +121,27 @@ export function planReminders(
   for (const entry of upcomingEntries) {
     if (entry.nextAlert) alerts.push([entry, entry.nextAlert]);
   }
-  const nudges = [
-    ...takeEarliest(entriesWithNudges, NUDGE_BUDGET, (entry) =>
+  return alerts.map(([entry, alert]) => buildAlertNotification(entry, alert));
+}
+
+/**
+ * `nudgingEntries` nudge now, and `upcomingEntries` have the nearest alerts, nearest first. An entry
+ * can be in both, and the result can list a nudge twice.
+ */
+export function planNudges(
+  nudgingEntries: ActiveEntry[],
+  upcomingEntries: ActiveEntry[],
+  context: PlanContext,
+): ScheduledNotification[] {
+  const nudgingIds = new Set(nudgingEntries.map((entry) => entry.sourceId));
+  const laterNudgingEntries = upcomingEntries.filter(
+    (entry) => entry.source.nudgeIntervalMin && !nudgingIds.has(entry.sourceId),
+  );
+  const entries = [...nudgingEntries, ...laterNudgingEntries].slice(0, MAX_NUDGING_SOURCE_COUNT);
+  return [
+    ...takeEarliest(entries, NUDGE_BUDGET, (entry) =>
       generateNudges(entry, context.nowMs, context),
     ),
-    ...takeEarliest(entriesWithNudges, DAILY_NUDGE_BUDGET, (entry) =>
-      generateDailyNudges(entry, context),
-    ),
-  ];
-
-  const notifications = [
-    ...alerts.map(([entry, alert]) => buildAlertNotification(entry, alert)),
-    ...nudges.map(([entry, nudge]) => buildNudgeNotification(entry, nudge.atMs, nudge.round)),
-  ];
-  return [
-    ...new Map(notifications.map((notification) => [notification.id, notification])).values(),
-  ];
+    ...takeEarliest(entries, DAILY_NUDGE_BUDGET, (entry) => generateDailyNudges(entry, context)),
+  ].map(([entry, nudge]) => buildNudgeNotification(entry, nudge.atMs, nudge.round));
 }

@@ -81,3 +81,23 @@ test.each([
 
   expect(reconciles).toHaveBeenCalledTimes(expectedCount);
 });
+
+test.each([
+  [{ notes: 'Ask for Sam' }, null, 0],
+  [{ steps: [{ id: 'step-1', text: 'Find the number', done: false }] }, null, 0],
+  [{ title: 'Call the vet' }, null, 1],
+  [{ notes: 'Ask for Sam' }, 0, 1],
+])(
+  'editing a task with %o and a reminder offset of %s causes %i reconciles',
+  async (patch, reminderOffsetMin, expectedCount) => {
+    const app = await createReminderApp();
+    const { id } = await app.addTask('Call the dentist', { dueAt: NOON, reminderOffsetMin });
+    await app.reconcileReminders();
+    const reconciles = spyOnReconciles(app);
+
+    await app.services.tasks.updateTask(id, patch);
+    await app.services.reminders.waitUntilReconciled();
+
+    expect(reconciles).toHaveBeenCalledTimes(expectedCount);
+  },
+);
