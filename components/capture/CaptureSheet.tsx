@@ -73,7 +73,6 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
         variant="plain"
         multiline
         autoFocus
-        readOnly={draft.isSaving}
         onChangeText={handleChangeText}
         onSubmitShortcut={() => saveAndClose({ hasUndo: false })}
         containerStyle={styles.pill}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
@@ -13,7 +13,6 @@ interface CaptureDraft {
   hasText: boolean;
   /** True when the text will be saved as several captures. */
   willSplit: boolean;
-  isSaving: boolean;
   isSuggestionRejected: boolean;
   errorMessage: string | null;
   getText(): string;
@@ -25,23 +24,14 @@ interface CaptureDraft {
 
 /** One capture being typed. The text is kept in a ref and on disk, so a keystroke renders nothing. */
 export function useCaptureDraft(): CaptureDraft {
-  const { crashLog, drafts, intake, platform } = useServices();
+  const { captures, crashLog, drafts, intake, platform } = useServices();
   const draftRef = useRef<Draft | null>(null);
+  const savedCapturesRef = useRef<Capture[]>([]);
   const isSavingRef = useRef(false);
   const [hasText, setHasText] = useState(false);
   const [willSplit, setWillSplit] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
   const [isSuggestionRejected, setIsSuggestionRejected] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  // Saves text that is unmounted unsaved, as when the error boundary replaces the app.
-  useEffect(
-    () => () => {
-      const draft = draftRef.current;
-      if (draft) crashLog.runInBackground('drafts.flush', () => intake.saveCapture(draft));
-    },
-    [crashLog, intake],
-  );
 
   function showSaveError(error: unknown): void {
     setErrorMessage(getUserMessage(error, SAVE_FAILED_MESSAGE));
@@ -73,33 +63,48 @@ export function useCaptureDraft(): CaptureDraft {
     setIsSuggestionRejected(true);
   }
 
-  /** `saveCapture` reads the ref, so that the controls that call it do not render during a save. */
-  function updateIsSaving(value: boolean): void {
-    isSavingRef.current = value;
-    setIsSaving(value);
+  async function writeCaptures(draft: Draft): Promise<void> {
+    const [savedId, ...continuationIds] = savedCapturesRef.current.map(({ id }) => id);
+    savedCapturesRef.current = savedId
+      ? await captures.editCaptureText(savedId, draft.text, continuationIds)
+      : (await intake.saveCapture(draft)).captures;
+  }
+
+  /** Repeats while text arrives during the commit, as the last words of a dictation can. */
+  async function commitDraft(): Promise<void> {
+    let savedText = '';
+    while (draftRef.current?.text.trim() && draftRef.current.text !== savedText) {
+      savedText = draftRef.current.text;
+      await writeCaptures(draftRef.current);
+    }
+    draftRef.current = null;
   }
 
   async function saveCapture(): Promise<Capture[] | null> {
-    const draft = draftRef.current;
     if (isSavingRef.current) return null;
-    if (!draft?.text.trim()) return [];
-    updateIsSaving(true);
+    if (!getText().trim()) return [];
+    isSavingRef.current = true;
     try {
-      const { captures } = await intake.saveCapture(draft);
-      draftRef.current = null;
-      return captures;
+      await commitDraft();
+      return savedCapturesRef.current;
     } catch (error) {
       playHaptic('error');
       showSaveError(error);
-      updateIsSaving(false);
+      isSavingRef.current = false;
       return null;
     }
   }
 
+  // Saves text that is unmounted unsaved, as when the error boundary replaces the app.
+  const flushDraft = useEffectEvent(() => {
+    const draft = draftRef.current;
+    if (draft) crashLog.runInBackground('drafts.flush', () => writeCaptures(draft));
+  });
+  useEffect(() => () => flushDraft(), []);
+
   return {
     hasText,
     willSplit,
-    isSaving,
     isSuggestionRejected,
     errorMessage,
     saveCapture,

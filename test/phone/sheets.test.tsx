@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -32,6 +32,44 @@ describe('the Capture Sheet', () => {
 
     await screen.findByText('Saved');
     expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk' }]);
+  });
+
+  describe('text that arrives during the save', () => {
+    async function typeDuringSave(text) {
+      const { database } = await loadServices();
+      let releaseQueue;
+      void database.runRead(() => new Promise((resolve) => (releaseQueue = resolve)));
+      await pressButton('Save');
+      await fireEvent.changeText(screen.getByLabelText('Your thought'), text);
+      await act(() => releaseQueue());
+    }
+
+    test('is added to the same capture', async () => {
+      await typeDuringSave('buy milk and eggs');
+
+      await screen.findByText('Saved');
+      expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk and eggs' }]);
+    });
+
+    test('is added by the next Save after a failure', async () => {
+      const { captures, database } = await loadServices();
+      const failCommit = () => database.runTransaction(() => Promise.reject(new Error('injected')));
+      jest.spyOn(captures, 'editCaptureText').mockImplementationOnce(failCommit);
+      await typeDuringSave('buy milk and eggs');
+      await screen.findByText(/Your words are still here/);
+
+      await pressButton('Save');
+
+      await screen.findByText('Saved');
+      expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk and eggs' }]);
+    });
+
+    test('is ignored when it is blank', async () => {
+      await typeDuringSave('');
+
+      await screen.findByText('Saved');
+      expect(await listInboxCaptures()).toMatchObject([{ text: 'buy milk' }]);
+    });
   });
 
   test('TalkBack announces it', () => {
