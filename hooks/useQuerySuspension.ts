@@ -13,7 +13,9 @@ export function useQuerySuspension(): void {
   const isHomeCovered = useUiState(selectIsHomeCovered);
 
   useEffect(() => {
-    void applyEnabledOptions(queryClient);
+    // When idle, so that the sheet or its toast is painted first.
+    const requestId = requestIdleCallback(() => void applyEnabledOptions(queryClient));
+    return () => cancelIdleCallback(requestId);
   }, [queryClient, isHomeCovered]);
 
   useEffect(

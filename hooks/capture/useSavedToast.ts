@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useUiState } from '@/contexts/UiContext';
+import { useUiStore } from '@/contexts/UiContext';
 import { playHaptic } from '@/hooks/haptics';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
@@ -33,11 +33,12 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   const { database, platform, reminders, trash } = useServices();
   const runAction = useRunAction();
   const showToast = useToast();
-  const visibleToast = useUiState((state) => state.toast);
+  const uiStore = useUiStore();
   const [latestCaptureIds, setLatestCaptureIds] = useState<string[]>([]);
   const confirmedIdsRef = useRef<string[]>([]);
 
   const announceReminder = useEffectEvent((remindAt: string) => {
+    const visibleToast = uiStore.getState().toast;
     const isConfirmedCapture = latestCaptureIds.some((id) => confirmedIdsRef.current.includes(id));
     const isOwnToast = isConfirmedCapture && visibleToast?.message === SAVED_MESSAGE;
     // Any other toast is about a later action, and may hold its Undo.
