@@ -23,6 +23,7 @@ export function createSimulatedClock(): SimulatedClock {
   const store = createPersistedStore('phone', 'clock', { offsetMs: 0 });
   const emitter = createEmitter();
   const timers = new Set<Timer>();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   let timeoutId: number | undefined;
 
   const getNowMs = (): number => Date.now() + store.getState().offsetMs;
@@ -58,7 +59,7 @@ export function createSimulatedClock(): SimulatedClock {
   return {
     store,
     getNow: () => new Date(getNowMs()),
-    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getTimeZone: () => timeZone,
     startTimer(callback, delayMs) {
       const timer = { dueMs: getNowMs() + delayMs, callback };
       timers.add(timer);
