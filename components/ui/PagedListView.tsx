@@ -32,6 +32,7 @@ export function PagedListView<Row>({
   emptyState,
   filterKey,
   contentContainerStyle,
+  ListHeaderComponent,
   ...listProps
 }: PagedListViewProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -44,9 +45,10 @@ export function PagedListView<Row>({
     listRef.current?.scrollToTop({ animated: false });
   }, [filterKey]);
 
-  if (list.status === 'pending') return <LoadingState />;
+  // FlashList mounts while the rows load, so that they do not wait for it.
+  const isLoading = list.status === 'pending';
   if (list.status === 'error') return <ErrorState onRetry={list.retryLoad} />;
-  if (list.items.length === 0) return emptyState;
+  if (!isLoading && list.items.length === 0) return emptyState;
 
   return (
     <FastScrollContext value={scrollTracker}>
@@ -61,8 +63,11 @@ export function PagedListView<Row>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={StyleSheet.flatten([
           { paddingBottom: insets.bottom + SIZE.floatingButtonClearance },
+          isLoading && { flexGrow: 1 },
           contentContainerStyle,
         ])}
+        ListHeaderComponent={isLoading ? null : ListHeaderComponent}
+        ListEmptyComponent={LoadingState}
         {...listProps}
         onScroll={(event) => scrollTracker.recordOffset(event.nativeEvent.contentOffset.y)}
       />
