@@ -73,6 +73,9 @@ export function ProposedItemCard({
   const onDrop = useLatestCallback(handlers.onDrop);
   const isTask = item.type === 'task';
   const showsDetails = isOnlyItem || isExpanded;
+  // Apart from `item`, so that typing does not render the schedule fields.
+  const { dueAt, reminderOffsetMin, repeatRule, repeatStart, repeatFromDone } = item;
+  const schedule = { dueAt, reminderOffsetMin, repeatRule, repeatStart, repeatFromDone };
 
   return (
     <View role="group" aria-label={label}>
@@ -122,11 +125,11 @@ export function ProposedItemCard({
         {showsDetails && isTask && (
           <>
             <DueDateField
-              value={item.dueAt}
-              onChange={(dueAt) => onChange(changeDueAt(item, dueAt))}
+              value={dueAt}
+              onChange={(newDueAt) => onChange(changeDueAt(schedule, newDueAt))}
             />
-            <ReminderField value={item} onChange={onChange} />
-            <RepeatField value={item} onChange={onChange} />
+            <ReminderField value={schedule} onChange={onChange} />
+            <RepeatField value={schedule} onChange={onChange} />
           </>
         )}
         {showsDetails && (

@@ -8,7 +8,6 @@ export const useStyles = defineStyles(() => ({
     paddingHorizontal: SPACING.xs,
   },
   originText: { flex: 1 },
-  mergeButton: { alignSelf: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   discardButton: { flexGrow: 1 },
   confirmButton: { flexGrow: 3 },

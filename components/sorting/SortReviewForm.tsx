@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { OriginalCaptureCard } from '@/components/capture/OriginalCaptureCard';
 import { EditorScreen } from '@/components/detail/EditorScreen';
@@ -12,7 +13,7 @@ import { useRunAction } from '@/hooks/useRunAction';
 import type { Review } from '@/services/sorting/review.service';
 import { formatConversionMessage } from '@/utils/itemSummary';
 
-import { ProposedItemCard } from './ProposedItemCard';
+import { ProposedItemList } from './ProposedItemList';
 import { useStyles } from './SortReviewForm.styles';
 
 const ORIGIN_NOTES = {
@@ -33,8 +34,8 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
   const editor = useProposalEditor(review);
   const isClosing = useRef(false);
   const { capture } = review;
-  const { proposal, autosave } = editor;
-  const originNote = ORIGIN_NOTES[proposal.origin];
+  const { proposalStore, autosave } = editor;
+  const originNote = useStore(proposalStore, (proposal) => ORIGIN_NOTES[proposal.origin]);
 
   /** Ignores repeated taps, which would otherwise also pop the screen underneath. */
   async function runAndClose(action: () => Promise<boolean>): Promise<void> {
@@ -46,7 +47,7 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
 
   function confirmProposal(): Promise<boolean> {
     return runAction(
-      () => services.review.confirmProposal(capture.id, proposal),
+      () => services.review.confirmProposal(capture.id, proposalStore.getState()),
       ({ result }) => formatConversionMessage(result, 1, formatter) || 'Already sorted',
     );
   }
@@ -87,34 +88,7 @@ export function SortReviewForm({ review }: { review: Review }): ReactNode {
           {originNote.text}
         </StyledText>
       </View>
-      <View>
-        {proposal.items.map((item, index) => {
-          const nextItem = proposal.items[index + 1];
-          return (
-            <Fragment key={item.key}>
-              <ProposedItemCard
-                item={item}
-                label={`Item ${index + 1}`}
-                isOnlyItem={proposal.items.length === 1}
-                onChange={(patch) => editor.updateItem(item.key, patch)}
-                onSplit={(splitIndex) => editor.splitItem(item, splitIndex)}
-                onDrop={() => editor.dropItem(item)}
-              />
-              {nextItem && (
-                <Button
-                  label="Merge"
-                  aria-label={`Merge items ${index + 1} and ${index + 2}`}
-                  icon="git-merge-outline"
-                  variant="text"
-                  size="small"
-                  style={styles.mergeButton}
-                  onPress={() => editor.mergeItems(item, nextItem)}
-                />
-              )}
-            </Fragment>
-          );
-        })}
-      </View>
+      <ProposedItemList editor={editor} />
     </EditorScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { type Autosave, useAutosave } from '@/hooks/useAutosave';
@@ -9,7 +10,8 @@ import type { Undoable } from '@/types/items';
 import type { Proposal, ProposedItem } from '@/types/sorting';
 
 export interface ProposalEditor {
-  proposal: Proposal;
+  /** A store, so that an edit renders only its subscribers and Undo reads the latest items. */
+  proposalStore: StoreApi<Proposal>;
   autosave: Autosave;
   updateItem(key: string, patch: Partial<ProposedItem>): void;
   dropItem(item: ProposedItem): void;
@@ -18,37 +20,35 @@ export interface ProposalEditor {
 }
 
 /** Edits are stored as a draft. Drop, merge and split each offer Undo. */
-export function useProposalEditor({ capture, proposal: initialProposal }: Review): ProposalEditor {
+export function useProposalEditor({ capture, proposal }: Review): ProposalEditor {
   const { review } = useServices();
   const runAction = useRunAction();
-  const [proposal, setProposal] = useState(initialProposal);
+  const [proposalStore] = useState(() => createStore<Proposal>(() => proposal));
   const autosave = useAutosave(proposal, (draft) => review.saveProposal(capture.id, draft));
-  // Undo and the asynchronous edits run after later renders, and need the items as they are then.
-  const latestItems = useRef(proposal.items);
+
+  function getItems(): ProposedItem[] {
+    return proposalStore.getState().items;
+  }
 
   function setItems(items: ProposedItem[]): void {
-    latestItems.current = items;
-    setProposal({ origin: proposal.origin, items });
-    autosave.updateValue({ items });
+    proposalStore.setState({ items });
+    autosave.updateValue(proposalStore.getState());
   }
 
   function applyReplacement(removedItems: ProposedItem[], addedItems: ProposedItem[]): Undoable {
-    const index = latestItems.current.findIndex((item) => item.key === removedItems[0]?.key);
-    setItems(replaceItems(latestItems.current, index, removedItems, addedItems));
+    const index = getItems().findIndex((item) => item.key === removedItems[0]?.key);
+    setItems(replaceItems(getItems(), index, removedItems, addedItems));
     return {
-      undo: async () =>
-        setItems(replaceItems(latestItems.current, index, addedItems, removedItems)),
+      undo: async () => setItems(replaceItems(getItems(), index, addedItems, removedItems)),
     };
   }
 
   return {
-    proposal,
+    proposalStore,
     autosave,
 
     updateItem: (key, patch) =>
-      setItems(
-        latestItems.current.map((item) => (item.key === key ? editItem(item, patch) : item)),
-      ),
+      setItems(getItems().map((item) => (item.key === key ? editItem(item, patch) : item))),
 
     dropItem: (item) => void runAction(async () => applyReplacement([item], []), 'Dropped'),
 

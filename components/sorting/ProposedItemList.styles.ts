@@ -1,0 +1,5 @@
+import { defineStyles } from '@/design';
+
+export const useStyles = defineStyles(() => ({
+  mergeButton: { alignSelf: 'center' },
+}));
