@@ -44,6 +44,23 @@ export function EditorScreen({
     />
   );
 
+  // One memoised element, so that a change of the save status does not render the scroll view.
+  const content = (
+    <>
+      {children}
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        title="Leave without saving?"
+        message={`${errorMessage ?? ''} Your latest changes are only on this screen.`}
+        confirmLabel="Leave"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </>
+  );
+
   return (
     <Screen
       title={title}
@@ -62,17 +79,7 @@ export function EditorScreen({
         )
       }
     >
-      {children}
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        title="Leave without saving?"
-        message={`${errorMessage ?? ''} Your latest changes are only on this screen.`}
-        confirmLabel="Leave"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
+      {content}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { Button, Card, Sheet, TextField, StyledText } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
@@ -35,6 +35,8 @@ export function AddToMemorySheet({ capture, onClose, onAdded }: AddToMemorySheet
   const choices = useDatabaseQuery(['memoryChoices', capture.id, searchText], loadChoices, {
     keepsPreviousData: true,
   });
+  // Deferred, so that the cards do not delay a keystroke.
+  const listedMemories = useDeferredValue(choices.data);
 
   async function addToMemory({ id, title }: Memory): Promise<void> {
     const message = `Added to “${abbreviateText(title, MAX_TOAST_TITLE_LENGTH)}”`;
@@ -46,12 +48,12 @@ export function AddToMemorySheet({ capture, onClose, onAdded }: AddToMemorySheet
   return (
     <Sheet isOpen title="Add to a Memory" onClose={onClose}>
       <TextField label="Find a memory" value={searchText} onChangeText={setSearchText} />
-      {choices.data?.map((memory) => (
+      {listedMemories?.map((memory) => (
         <Card key={memory.id} variant="sand" onPress={() => addToMemory(memory)}>
           <MemoryPreview memory={memory} lineCount={1} />
         </Card>
       ))}
-      {choices.data?.length === 0 && (
+      {listedMemories?.length === 0 && (
         <StyledText color="textSecondary">
           {hasSearchText
             ? 'No memory has those words.'
