@@ -64,12 +64,8 @@ export function EditorScreen({
   return (
     <Screen
       title={title}
-      actions={
-        <>
-          <SavedIndicator label={savedLabel} isVisible={isSaved} />
-          {actions}
-        </>
-      }
+      actions={actions}
+      statusIndicator={<SavedIndicator label={savedLabel} isVisible={isSaved} />}
       footer={
         (errorBanner || footer) && (
           <>

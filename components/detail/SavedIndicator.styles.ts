@@ -1,5 +1,19 @@
 import { defineStyles, SPACING } from '@/design';
 
+// Holds the badge at 200% text.
+const REGION_HEIGHT = 32;
+// Less than the space below the header's icons.
+const HEADER_OVERLAP = SPACING.sm;
+
 export const useStyles = defineStyles(() => ({
-  label: { marginEnd: SPACING.xs },
+  // The margins cancel the height. With a height of 0, TalkBack would treat the region as hidden.
+  region: {
+    height: REGION_HEIGHT,
+    marginTop: -HEADER_OVERLAP,
+    marginBottom: HEADER_OVERLAP - REGION_HEIGHT,
+    marginEnd: SPACING.sm,
+    alignSelf: 'flex-end',
+    zIndex: 1,
+    pointerEvents: 'none',
+  },
 }));

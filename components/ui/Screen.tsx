@@ -15,6 +15,8 @@ interface ScreenProps {
   title: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
+  /** Rendered between the header and the content. */
+  statusIndicator?: ReactNode;
   /** Set to false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   /** Pinned to the bottom edge, and above the keyboard while it is open. */
@@ -27,6 +29,7 @@ interface ScreenProps {
 export function Screen({
   title,
   actions,
+  statusIndicator,
   isScrollable = true,
   footer,
   contentStyle,
@@ -50,6 +53,7 @@ export function Screen({
           <View style={styles.actions}>{actions}</View>
         </View>
       </HeaderBar>
+      {statusIndicator}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={SPACING.xxxl + footerHeight}
