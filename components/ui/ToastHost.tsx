@@ -91,9 +91,9 @@ export function ToastHost(): ReactNode {
   const toastClearance = useUiState((state) => state.toastClearance);
   const { dismissToast, startTapGuard } = useUiActions();
   const tapGuardCount = useUiState((state) => state.tapGuardCount);
-  const hasOpenSheet = useUiState(selectHasOpenSheet);
+  const isOverSheet = useUiState((state) => state.toast !== null && selectHasOpenSheet(state));
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const position = hasOpenSheet
+  const position = isOverSheet
     ? { top: insets.top + SPACING.sm }
     : { bottom: Math.max(insets.bottom, keyboardHeight + toastClearance) + SPACING.md };
 

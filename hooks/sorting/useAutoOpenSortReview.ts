@@ -2,18 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useIsHomeIdle } from '@/hooks/useIsHomeIdle';
+import { useUiStore } from '@/contexts/UiContext';
+import { selectIsHomeCovered, type UiState } from '@/contexts/uiStore';
+
+function selectIsHomeIdle(state: UiState): boolean {
+  return !selectIsHomeCovered(state) && !state.selectionBar;
+}
 
 /** Opens a proposal that arrives while Home is idle. Any other waits as "Ready to review". */
 export function useAutoOpenSortReview(): void {
   const { sorting, platform } = useServices();
   const navigation = useNavigation();
-  const isHomeIdle = useIsHomeIdle();
+  const uiStore = useUiStore();
 
-  useEffect(() => {
-    if (!isHomeIdle) return;
-    return sorting.addProposalListener((captureId) => {
-      if (platform.lifecycle.isForeground()) navigation.navigate('SortReview', { captureId });
-    });
-  }, [isHomeIdle, sorting, platform, navigation]);
+  useEffect(
+    () =>
+      sorting.addProposalListener((captureId) => {
+        if (selectIsHomeIdle(uiStore.getState()) && platform.lifecycle.isForeground()) {
+          navigation.navigate('SortReview', { captureId });
+        }
+      }),
+    [sorting, platform, navigation, uiStore],
+  );
 }
