@@ -19,11 +19,15 @@ interface Timer {
   callback(): void;
 }
 
+function readTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function createSimulatedClock(): SimulatedClock {
   const store = createPersistedStore('phone', 'clock', { offsetMs: 0 });
   const emitter = createEmitter();
   const timers = new Set<Timer>();
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  let timeZone = readTimeZone();
   let timeoutId: number | undefined;
 
   const getNowMs = (): number => Date.now() + store.getState().offsetMs;
@@ -52,6 +56,7 @@ export function createSimulatedClock(): SimulatedClock {
     const backwardJumpMs = Math.max(0, store.getState().offsetMs - offsetMs);
     for (const timer of timers) timer.dueMs -= backwardJumpMs;
     store.setState({ offsetMs });
+    timeZone = readTimeZone();
     fireDueTimers();
     emitter.emitEvent();
   }
