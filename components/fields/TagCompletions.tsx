@@ -19,9 +19,10 @@ export function TagCompletions({ tags, onSelect }: TagCompletionsProps): ReactNo
 
   return (
     <ChipRow label="Suggested tags" isScrollable style={styles.completions}>
-      {deferredTags.map((tag) => (
+      {deferredTags.map((tag, index) => (
         <Chip
-          key={tag}
+          // By index, so that a keystroke updates the chips and does not recreate them.
+          key={index}
           label={tag}
           aria-label={`Add tag ${tag}`}
           icon="add"
