@@ -1,7 +1,15 @@
 import './phone.css';
 
 import { App } from '@/app/App';
-import { type ReactElement, Suspense, type UIEvent, use, useEffect, useState } from 'react';
+import {
+  type PointerEvent,
+  type ReactElement,
+  Suspense,
+  type UIEvent,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 
 import { Launcher } from './Launcher';
@@ -20,6 +28,12 @@ function resetClippedScroll({ target }: UIEvent): void {
   if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
     target.scroll(0, 0);
   }
+}
+
+/** A browser follows a tap with mouse events, which move the focus to a button. Android does not. */
+function preventMouseEmulation(event: PointerEvent): void {
+  const isTextField = event.target instanceof Element && event.target.matches('input, textarea');
+  if (event.pointerType === 'touch' && !isTextField) event.preventDefault();
 }
 
 function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
@@ -57,6 +71,7 @@ function RunningPhone({ phonePromise }: PhonePageProps): ReactElement {
         <div
           className="phone-screen"
           data-testid="phone-screen"
+          onPointerDownCapture={preventMouseEmulation}
           onScrollCapture={resetClippedScroll}
         >
           {isAppOpen ? <App loadServices={phone.loadServices} /> : <Launcher phone={phone} />}
