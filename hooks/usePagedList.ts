@@ -45,25 +45,27 @@ export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
   const queryClient = useQueryClient();
   const isScreenVisible = useScreenVisibilityCheck();
   const scopedKey = [DATABASE_QUERY_SCOPE, ...queryKey];
-  const { data, dataUpdatedAt, status, hasNextPage, isFetching, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey: scopedKey,
-      queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
-      initialPageParam: null as Cursor | null,
-      getNextPageParam: (page) => page.nextCursor,
-      meta: { isAffectedBy },
-      enabled: isScreenVisible,
-      structuralSharing: shareRowsById,
-      staleTime: Infinity,
-      placeholderData: keepPreviousData,
-    });
+  const query = useInfiniteQuery({
+    queryKey: scopedKey,
+    queryFn: ({ pageParam }) => readPage(pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { isAffectedBy },
+    enabled: isScreenVisible,
+    structuralSharing: shareRowsById,
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+  });
+  const { data, status, hasNextPage, fetchNextPage, refetch } = query;
   const pages = data?.pages;
 
   // The request is state, not a direct call, because a commit cancels the fetch that is running.
   const nextPageId = hashKey([...queryKey, pages?.length]);
   const [requestedPageId, setRequestedPageId] = useState<string | null>(null);
-  const shouldFetchNextPage =
-    requestedPageId === nextPageId && hasNextPage && status === 'success' && !isFetching;
+  const isPageRequested = requestedPageId === nextPageId && hasNextPage && status === 'success';
+  // Read only on a request, because each property that is read adds a render to every reread.
+  const shouldFetchNextPage = isPageRequested && !query.isFetching;
+  const dataUpdatedAt = isPageRequested ? query.dataUpdatedAt : null;
   const appendPage = useEffectEvent(() => {
     // A new page would mark the others as current, so a waiting reread goes first.
     if (queryClient.getQueryState(scopedKey)?.isInvalidated) return;
