@@ -2,13 +2,12 @@ import { runInTransaction } from '@/services/database/sql';
 import type { SqlExecutor } from '@/types/database';
 
 import { findLatestRequestId } from './compaction.repository';
-import { runReindexBatch } from './reindex.repository';
+import { hasUnprunedTerms, runReindexBatch } from './reindex.repository';
 import { mergeIndexSegments } from './searchIndex.repository';
 
 /** Does the search workers' pending work on a database copy, so that it holds no purged word. */
 export async function erasePurgedTerms(copy: SqlExecutor): Promise<void> {
-  let hasReindexed = true;
-  while (hasReindexed) hasReindexed = await runInTransaction(copy, () => runReindexBatch(copy));
+  while (await hasUnprunedTerms(copy)) await runInTransaction(copy, () => runReindexBatch(copy));
 
   if ((await findLatestRequestId(copy)) === null) return;
   let hasMerged = await mergeIndexSegments(copy, true);

@@ -12,6 +12,7 @@ import {
   type QueryClause,
   quoteTerm,
 } from './queryClauses';
+import { getTitleScopeTerm } from './searchableText';
 import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
 
@@ -90,6 +91,11 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
   return restrictToTitle(quoteTerm(clauses.flatMap((clause) => clause.terms).join(' ')));
+}
+
+/** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */
+export function buildWholeTitleStage(terms: string[]): string {
+  return `${restrictToTitle(`^${quoteTerm(terms.join(' '))}`)} AND ${getTitleScopeTerm(terms)}`;
 }
 
 /** Items with a spelling of "6 pm", to rank before those with its words apart: "6:30 pm". */

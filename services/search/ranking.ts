@@ -6,6 +6,7 @@ import {
   buildLiteralStages,
   buildPhraseStage,
   buildTimeOrPriceStages,
+  buildWholeTitleStage,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
@@ -17,14 +18,10 @@ import {
   hasSpacedTimeOrPrice,
   type ParsedQuery,
   type QueryClause,
-  quoteTerm,
   splitPhrases,
 } from './queryClauses';
-import { type SearchScope, selectWholeTitleMatches } from './search.repository';
+import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
-
-/** A word with this `sampleCount` is in about 1,000 items. */
-const MAX_WHOLE_TITLE_SAMPLE_COUNT = 125;
 
 interface QueryMatches {
   /** The clauses that were searched for. They have no variants when literal matches sufficed. */
@@ -147,15 +144,7 @@ async function prependWholeTitleMatches(
 ): Promise<RankedMatch[]> {
   // Literal title matches come first, so a single one needs no ranking.
   if (!matches[1] || !isTitleMatch(matches[1])) return matches;
-  // The check reads every match, so it needs one word that is not very common.
-  if (clauses.every(({ sampleCount }) => sampleCount > MAX_WHOLE_TITLE_SAMPLE_COUNT))
-    return matches;
-  const stage = restrictToTitle(quoteTerm(terms.join(' ')));
-  const titleMatches = await selectWholeTitleMatches(scope, terms, limit);
-  return mergeMatches(
-    titleMatches.map((match) => ({ ...match, stage })),
-    matches,
-  );
+  return mergeMatches(await runStages(scope, [buildWholeTitleStage(terms)], limit), matches);
 }
 
 /** Tries all of the clauses, then those that are not stop words. */

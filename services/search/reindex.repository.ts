@@ -67,26 +67,6 @@ async function moveTermCounts(writer: SqlExecutor, minId: number, maxId: number)
   return minId;
 }
 
-/** An SQL condition: a row of `source`, a table with its WHERE clause, has non-ASCII text. */
-function buildNonAsciiCondition(source: string, columnNames: string[]): string {
-  const conditions = columnNames.map((name) => `octet_length(${name}) > length(${name})`);
-  return `EXISTS (SELECT 1 FROM ${source} AND (${conditions.join(' OR ')}))`;
-}
-
-// The item itself, or one of its original captures.
-const DOCUMENT_CAPTURES = `captures WHERE (result_id = item_id OR id = coalesce(
-  (SELECT capture_id FROM tasks WHERE id = item_id),
-  (SELECT capture_id FROM memories WHERE id = item_id),
-  item_id
-))`;
-
-const NON_ASCII_DOCUMENT_CONDITION = [
-  buildNonAsciiCondition('tasks WHERE id = item_id', ['title', 'tags', 'steps', 'notes']),
-  buildNonAsciiCondition('memories WHERE id = item_id', ['title', 'tags', 'body']),
-  buildNonAsciiCondition(DOCUMENT_CAPTURES, ['text', 'transcript']),
-].join(' OR ');
-
-/** Skips documents that are all ASCII, whose terms are the same in every release. */
 async function reindexDocuments(
   writer: SqlExecutor,
   minId: number,
@@ -95,12 +75,13 @@ async function reindexDocuments(
 ): Promise<number> {
   const documents = await writer.queryRows<DocumentReference>(
     `SELECT id AS documentId, item_id AS id, item_type AS type, text_length AS textLength
-     FROM search_documents WHERE documentId BETWEEN ? AND ? AND (${NON_ASCII_DOCUMENT_CONDITION})
+     FROM search_documents WHERE documentId BETWEEN ? AND ?
      ORDER BY documentId DESC LIMIT ${DOCUMENT_BATCH_LIMITS.maxCount + 1}`,
     [minId, maxId],
   );
   const batch = sizer.takeBatch(documents, DOCUMENT_BATCH_LIMITS, ({ textLength }) => textLength);
-  await reindexItems(writer, await findReferencedItems(writer, batch));
+  const documentIds = new Map(batch.map(({ id, documentId }) => [id, documentId]));
+  await reindexItems(writer, await findReferencedItems(writer, batch), documentIds);
 
   const nextDocument = documents[batch.length];
   return nextDocument ? nextDocument.documentId + 1 : minId;
@@ -130,6 +111,14 @@ export async function findPendingStep(reader: SqlExecutor): Promise<PendingStep 
     'SELECT sequence, name, max_id AS maxId FROM search_reindex_steps ORDER BY sequence LIMIT 1',
   );
   return step ?? null;
+}
+
+/** Whether the vocabulary can still hold an older folding of a purged word. */
+export async function hasUnprunedTerms(reader: SqlExecutor): Promise<boolean> {
+  const rows = await reader.queryRows(
+    "SELECT 1 FROM search_reindex_steps WHERE name = 'unusedTerms'",
+  );
+  return rows.length > 0;
 }
 
 /** Must run in a transaction, which commits the batch with its progress. False when none is left. */

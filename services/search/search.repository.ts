@@ -135,39 +135,6 @@ export async function selectSubsetMatches(
   }));
 }
 
-/** The newest `limit` items whose title, without the tags, consists of `terms`. */
-export async function selectWholeTitleMatches(
-  { reader, table, type }: SearchScope,
-  terms: string[],
-  limit: number,
-): Promise<DocumentMatch[]> {
-  const titleStart = `title : ^"${terms.join(' ')}"`;
-  const hashCount = terms.filter((term) => term === '#').length;
-  // FTS5 anchors a phrase only at the start of a column. An untagged title ends with the column,
-  // whose term count is the first varint of `sz` ("Document Sizes Table" in the FTS5 manual).
-  // A tagged title ends at a # that is not part of the title itself.
-  return reader.queryRows<DocumentMatch>(
-    `WITH candidate (id) AS MATERIALIZED (SELECT rowid FROM ${table} WHERE ${table} MATCH ?)
-     SELECT ${DOCUMENT_COLUMNS} FROM (
-       SELECT id AS document_id, FALSE AS has_more_terms
-       FROM candidate CROSS JOIN ${table}_docsize USING (id)
-       WHERE substr(sz, 1, 1) = CAST(char(?) AS BLOB)
-       UNION ALL
-       SELECT ${table}.rowid, TRUE
-       FROM (SELECT min(id) AS min_id, max(id) AS max_id FROM candidate HAVING count(*) > 0)
-       CROSS JOIN ${table} WHERE ${table} MATCH ? AND ${table}.rowid BETWEEN min_id AND max_id
-     ) CROSS JOIN search_documents ON search_documents.id = document_id
-     WHERE item_type = coalesce(?, item_type) AND (NOT has_more_terms OR ? = (
-       SELECT length(title) - length(replace(title, '#', '')) FROM (
-         SELECT title FROM tasks WHERE id = item_id
-         UNION ALL SELECT title FROM memories WHERE id = item_id
-       )
-     ))
-     ORDER BY document_id DESC LIMIT ${limit}`,
-    [titleStart, terms.length, `${titleStart} + "#"`, type, hashCount],
-  );
-}
-
 /** Of the newest `candidateLimit` items of each of `keywords`, the `limit` shortest. */
 export async function selectKeywordMatches(
   { reader, table, type }: SearchScope,

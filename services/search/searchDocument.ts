@@ -3,7 +3,7 @@ import type { SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 
 import type { IndexTable } from './search.repository';
-import { getSearchableText, getTypeScopeTerm } from './searchableText';
+import { getSearchableText, getTitleScopeTerm, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
 
 // A document id is the item's creation second times this value, plus a sequence number.
@@ -33,6 +33,7 @@ export const SEARCH_INPUT_COLUMNS = [
 
 /** A row of the `search_input` view. */
 export type SearchDocument = Record<(typeof SEARCH_INPUT_COLUMNS)[number], SqlValue> & {
+  item_id: string;
   min_id: number;
 };
 
@@ -53,7 +54,8 @@ export function buildSearchDocument(
   isNew: boolean,
 ): SearchDocument {
   const { title, tags, body } = getSearchableText(item);
-  const titleTerms = extractTerms(`${title} ${tags}`);
+  const untaggedTitleTerms = extractTerms(title);
+  const titleTerms = untaggedTitleTerms.concat(extractTerms(tags));
   const bodyTerms = extractTerms(body);
   const originalTerms = originalText === title ? [] : extractTerms(originalText);
   const terms = new Set(titleTerms.concat(bodyTerms, originalTerms));
@@ -70,7 +72,7 @@ export function buildSearchDocument(
     title: titleTerms.join(' '),
     body: bodyTerms.join(' '),
     original: originalTerms.join(' '),
-    scope: getTypeScopeTerm(item.type),
+    scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(untaggedTitleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),
     keyword_candidates: JSON.stringify(keywordCandidates),

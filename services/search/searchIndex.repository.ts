@@ -12,7 +12,12 @@ import { joinParagraphs } from '@/utils/text';
 
 import { INDEX_TABLES } from './search.repository';
 import { getFullText } from './searchableText';
-import { buildSearchDocument, getItemIndexTable, SEARCH_INPUT_COLUMNS } from './searchDocument';
+import {
+  buildSearchDocument,
+  getItemIndexTable,
+  SEARCH_INPUT_COLUMNS,
+  type SearchDocument,
+} from './searchDocument';
 import { extractTerms } from './tokenizer';
 
 /** A sorted capture has no document: its text is the `original` column of its items. */
@@ -63,16 +68,18 @@ async function findDependentItems(reader: SqlExecutor, changedItems: Item[]): Pr
   return findItems(reader, [...createdItems.map((item) => item.id), ...resultIds]);
 }
 
-async function insertDocuments(
-  writer: SqlExecutor,
+async function buildDocuments(
+  reader: SqlExecutor,
   items: Item[],
   reindexedIds: ReadonlySet<string>,
-): Promise<void> {
-  if (items.length === 0) return;
-  const originalTexts = await loadOriginalTexts(writer, items);
-  const documents = items.map((item) =>
+): Promise<SearchDocument[]> {
+  const originalTexts = await loadOriginalTexts(reader, items);
+  return items.map((item) =>
     buildSearchDocument(item, originalTexts.get(item.id) ?? '', !reindexedIds.has(item.id)),
   );
+}
+
+async function insertDocuments(writer: SqlExecutor, documents: SearchDocument[]): Promise<void> {
   // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
   documents.sort((a, b) => a.min_id - b.min_id);
   for (const batch of splitIntoBatches(documents, MAX_ROWS_PER_STATEMENT)) {
@@ -96,10 +103,21 @@ async function deleteDocuments(writer: SqlExecutor, items: Item[]): Promise<void
   await writer.runStatement(`DELETE FROM ${source}`, parameters);
 }
 
-/** Replaces the documents of `items`, which are stored and indexed. */
-export async function reindexItems(writer: SqlExecutor, items: Item[]): Promise<void> {
+/** Replaces the documents of `items` under the same ids, which order the items of one second. */
+export async function reindexItems(
+  writer: SqlExecutor,
+  items: Item[],
+  documentIdsByItemId: ReadonlyMap<string, number>,
+): Promise<void> {
+  const documents = await buildDocuments(writer, items, new Set(documentIdsByItemId.keys()));
   await deleteDocuments(writer, items);
-  await insertDocuments(writer, items, new Set(items.map((item) => item.id)));
+  await insertDocuments(
+    writer,
+    documents.map((document) => {
+      const id = documentIdsByItemId.get(document.item_id);
+      return id === undefined ? document : { ...document, min_id: id, max_id: id };
+    }),
+  );
 }
 
 function listRemovedTerms(changes: ItemChange[]): string[] {
@@ -140,9 +158,10 @@ export async function updateSearchIndex(
   ).filter((item) => !currentIds.has(item.id));
 
   const staleItems = [...previousItems, ...dependentItems];
+  const staleIds = new Set(staleItems.map((item) => item.id));
   const indexedItems = [...currentItems.filter(isIndexed), ...dependentItems];
   await deleteDocuments(writer, staleItems);
-  await insertDocuments(writer, indexedItems, new Set(staleItems.map((item) => item.id)));
+  await insertDocuments(writer, await buildDocuments(writer, indexedItems, staleIds));
   await deleteUnusedTerms(writer, listRemovedTerms(textChanges));
 }
 

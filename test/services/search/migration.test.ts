@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { MIGRATIONS } from '@/services/database/migrations';
-import { restoreFile } from '@/test/services/backup/support';
+import { restoreFile, saveArchive } from '@/test/services/backup/support';
 import { createTestApp } from '@/test/support/testApp';
 
 import { queryRows, searchTitles, searchTrashTitles } from './support';
@@ -32,11 +32,29 @@ const VERSION_9_DATABASE = `
   COMMIT;
 `;
 
-function createUpgradedApp() {
+/** Created in the same second, oldest first. */
+const VERSION_13_TITLES = ['call mum', 'call mum 6pm', 'call mum back'];
+
+const VERSION_13_DATABASE = `
+  BEGIN;
+  ${MIGRATIONS.slice(0, 13).join('')}
+  PRAGMA user_version = 13;
+  INSERT INTO memories (id, created_at, updated_at, title, tags, body)
+  SELECT 'm' || key, ${TIMES}, value, '[]', ''
+  FROM json_each('${JSON.stringify(VERSION_13_TITLES)}');
+  INSERT INTO search_input
+  SELECT id, 'memory', 'search_index', length(title), unixepoch(created_at) << 20,
+    (unixepoch(created_at) << 20) + 9, title, '', '', '_memory', 0,
+    '["' || replace(title, ' ', '","') || '"]', '[]'
+  FROM memories ORDER BY id;
+  COMMIT;
+`;
+
+function createUpgradedApp(script = VERSION_9_DATABASE) {
   return createTestApp({
     async configurePlatform(platform) {
       const connection = await platform.databaseDriver.openMainDatabase();
-      await connection.executeScript(VERSION_9_DATABASE);
+      await connection.executeScript(script);
       await connection.close();
     },
   });
@@ -66,6 +84,30 @@ test('an edit removes the old words of an item of a version 9 database', async (
   const app = await createUpgradedApp();
   await app.services.tasks.updateTask('t', { title: 'phone plumber' });
   expect(await searchTitles(app, 'dentist')).toEqual([]);
+});
+
+test('the items of a version 13 database are found before the reindex', async () => {
+  const app = await createUpgradedApp(VERSION_13_DATABASE);
+  expect(await searchTitles(app, 'call mum')).toEqual(VERSION_13_TITLES.toReversed());
+});
+
+test('a whole title of a version 13 database is first after the reindex', async () => {
+  const app = await createUpgradedApp(VERSION_13_DATABASE);
+  await app.services.processPendingWork();
+  expect((await searchTitles(app, 'call mum'))[0]).toBe('call mum');
+});
+
+test('the reindex keeps the order of items from the same second', async () => {
+  const app = await createUpgradedApp(VERSION_13_DATABASE);
+  await app.services.processPendingWork();
+  expect(await searchTitles(app, 'mum')).toEqual(VERSION_13_TITLES.toReversed());
+});
+
+test('a backup of a version 13 index is reindexed after its restore', async () => {
+  const archivePath = await saveArchive(await createUpgradedApp(VERSION_13_DATABASE));
+  const app = await createTestApp();
+  await restoreFile(app, archivePath);
+  await expect.poll(async () => (await searchTitles(app, 'call mum'))[0]).toBe('call mum');
 });
 
 test('every task and memory of the version 1 backup is found by its title', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { insertItems } from '@/services/items/itemWrite.repository';
+import { getTitleScopeTerm } from '@/services/search/searchableText';
 import { createTestApp } from '@/test/support/testApp';
 
 import { searchTitles } from './support';
@@ -54,6 +55,30 @@ describe('a whole title', () => {
     const app = await createLibrary(buildMentions(`${title} #1`, 60));
     await app[addItem](title, { tags: ['work'], createdAt: '2019-05-01T00:00:00.000Z' });
     expect((await searchTitles(app, title))[0]).toBe(title);
+  });
+
+  test.each(['call mum', 'call'])(
+    '"%s" is first when its words are in 1,500 items',
+    async (title) => {
+      const app = await createLibrary([title, ...buildMentions('call mum', 1500)]);
+      expect((await searchTitles(app, title))[0]).toBe(title);
+    },
+  );
+
+  test('is ahead of a longer title with the same hash', async () => {
+    const getHash = (terms) => getTitleScopeTerm(terms).split('_').at(-1);
+    expect(getHash(['pin', 'xspzlnba'])).toBe(getHash(['pin']));
+    const titles = ['pin', 'pin xspzlnba'];
+    expect(await searchTitles(await createLibrary(titles), 'pin')).toEqual(titles);
+  });
+
+  test('follows an edit', async () => {
+    const app = await createTestApp();
+    const shortenedTask = await app.addTask('pin the hem');
+    const lengthenedTask = await app.addTask('pin');
+    await app.services.tasks.updateTask(shortenedTask.id, { title: 'pin' });
+    await app.services.tasks.updateTask(lengthenedTask.id, { title: 'pin it' });
+    expect(await searchTitles(app, 'pin')).toEqual(['pin', 'pin it']);
   });
 
   test('can be the text of a capture', async () => {

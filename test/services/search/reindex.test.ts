@@ -179,7 +179,7 @@ test('reindexing completes after an interruption at each of its statements', asy
 });
 
 /** Before the first batch, inside each step, and after the last batch. */
-const BATCH_COUNTS = [0, 1, 4, 8, 9, 10];
+const BATCH_COUNTS = [0, 1, 4, 14, 15, 16];
 
 async function createPartlyReindexedApp(batchCount) {
   const app = await openVersion11Database();

@@ -6,6 +6,8 @@ import { expect, test } from 'vitest';
 
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import { selectItems } from '@/services/items/itemRead.repository';
+import { getTitleScopeTerm } from '@/services/search/searchableText';
+import { listFilesContaining, purgeItem } from '@/test/support/appActions';
 import { createTestApp } from '@/test/support/testApp';
 import { UserFacingError } from '@/utils/errors';
 
@@ -137,6 +139,20 @@ test('a purged word is absent from the bytes of a database snapshot', async () =
 
   await app.services.database.runExclusive((connection) => connection.copyToFile('snapshot.db'));
   expect(readFileSync(join(app.rootDirectory, 'snapshot.db')).includes('phonist')).toBe(false);
+});
+
+test('no file holds the title hash of a purged item', async () => {
+  const app = await createTestApp();
+  await app.addMemory('kept');
+  const { id } = await app.addMemory('secret');
+  // FTS5 omits the start that a term shares with the term before it.
+  const hashSuffix = getTitleScopeTerm(['secret']).slice(-5);
+  expect(listFilesContaining(app, hashSuffix)).not.toEqual([]);
+
+  await purgeItem(app, id);
+  await app.services.processPendingWork();
+
+  expect(listFilesContaining(app, hashSuffix)).toEqual([]);
 });
 
 test.each(['0001', '2569', '9998'])(
