@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { areDifferentTimes } from './numberFormats';
 import { findPhoneSpellings } from './phoneNumbers';
+import { areDifferentQuantities, movesDecimalPoint } from './quantities';
 import { getClauseWord, type QueryClause } from './queryClauses';
 import {
   isKnownPhrase,
@@ -51,12 +51,12 @@ export const VARIANT_COSTS: Record<VariantKind, number> = {
 };
 
 export interface Variant {
-  /** One term, or adjacent terms separated by spaces. */
+  /** One term or marker, or adjacent terms separated by spaces. */
   term: string;
   cost: number;
 }
 
-/** Vocabulary terms that stand in for a clause. None starts with the clause's own text. */
+/** Terms that stand in for a clause. None starts with the clause's own text. */
 interface ClauseVariants {
   /** Other spacings, inflections and corrections, lowest cost first. */
   variants: Variant[];
@@ -91,22 +91,38 @@ function listInflections(word: string): string[] {
 }
 
 function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
-  if (!first || !second) return [];
+  // The marker of "10 pm" finds "10pm", whereas the compound would also find "6:10pm".
+  if (!first || !second || (first.number && second.number)) return [];
+  const terms = [...first.terms, ...second.terms];
   // The singular of "car s" is only its first word.
-  const joinedTerms = listJoinedSpellings([...first.terms, ...second.terms]).filter(
-    (term) => term !== getClauseWord(first),
-  );
+  const joinedTerms = listJoinedSpellings(terms).filter((term) => term !== getClauseWord(first));
   if (joinedTerms.length === 0) return [];
-  // Only the space between the clauses is removed: "9:30 pm" becomes the terms of "9:30pm".
-  return [...joinedTerms, first.terms.join(' ') + second.terms.join(' ')];
+  // Only the space between the clauses is removed: "2.5 mg" becomes the terms of "2.5mg".
+  const compound = first.terms.join(' ') + second.terms.join(' ');
+  return hasFixedValue(first) || hasFixedValue(second) ? [compound] : [...joinedTerms, compound];
 }
 
-export function listNumberVariants({ timeOrPrice }: QueryClause): Variant[] {
-  const { spellings = [], ambiguousSpellings = [] } = timeOrPrice ?? {};
+/** Whether other spacing would change the clause's meaning: $2000 for $20.00, or 930 for 9:30. */
+function hasFixedValue({ number }: QueryClause): boolean {
+  return number !== null && !number.canBeCode;
+}
+
+function listNumberVariants({ number }: QueryClause): Variant[] {
+  const { equalMarkers = [], possibleMarkers = [] } = number ?? {};
   return [
-    ...spellings.map((term) => ({ term, cost: VARIANT_COSTS.spacing })),
-    ...ambiguousSpellings.map((term) => ({ term, cost: VARIANT_COSTS.ambiguousNumber })),
+    ...equalMarkers.map((term) => ({ term, cost: VARIANT_COSTS.spacing })),
+    ...possibleMarkers.map((term) => ({ term, cost: VARIANT_COSTS.ambiguousNumber })),
   ];
+}
+
+/** "1830" can be 18:30 or the code 18 30, but "25mg" is not 2.5mg, nor "1250 €" 12,50 €. */
+function listSpacingVariants(clause: QueryClause, segmentations: string[]): Variant[] {
+  const text = clause.terms.join(' ');
+  const hasUnit = hasFixedValue(clause) || /\D$/.test(text);
+  return segmentations.flatMap((term) => {
+    if (!movesDecimalPoint(text, term)) return { term, cost: VARIANT_COSTS.spacing };
+    return hasUnit ? [] : { term, cost: VARIANT_COSTS.ambiguousNumber };
+  });
 }
 
 /**
@@ -122,15 +138,15 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
   const isKeptWhole = isCommon || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
-  // Other spacing changes the value of a price: $2000 for $20.00.
-  const isPrice = clause.timeOrPrice?.isPrice && clause.timeOrPrice.phraseCount === 1;
-  const spellings = isKeptWhole || isPrice ? [] : listJoinedSpellings(clause.terms);
+  // The amount of "1250 €" is a word of its own, which also stands for that of "1,250 euros".
+  const isAmount = hasFixedValue(clause) && /^\d+$/.test(word);
+  const hasOtherSpacing = !isKeptWhole && (isAmount || !hasFixedValue(clause));
+  const spellings = hasOtherSpacing ? listJoinedSpellings(clause.terms) : [];
   const compounds = [
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
   const hasNeighbors = !isCommon && isCorrectable(word);
-  const phrases = [...compounds, ...listNumberVariants(clause).map(({ term }) => term)];
   return {
     word,
     inflections,
@@ -139,11 +155,11 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     candidates: corrections.concat(
       transpositions,
       [...inflections],
-      phrases.flatMap((phrase) => phrase.split(' ')),
+      compounds.flatMap((phrase) => phrase.split(' ')),
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon && clause.terms.length === 1,
+    includesSuperstrings: !isCommon && !isAmount && clause.terms.length === 1,
   };
 }
 
@@ -155,11 +171,11 @@ function buildVariants(
 ): ClauseVariants {
   const knownTerms = new Set([...knownCandidates, ...neighbors]);
   const knownCompounds = compounds.filter((compound) => isKnownPhrase(compound, knownTerms));
-  const segmentationCost = VARIANT_COSTS[clause.timeOrPrice ? 'ambiguousNumber' : 'spacing'];
+  const segmentations = spellings.flatMap((text) => listSegmentations(text, knownTerms));
   const costsByTerm = new Map(
-    spellings
-      .flatMap((text) => listSegmentations(text, knownTerms))
-      .map((term) => [term, segmentationCost]),
+    [...listSpacingVariants(clause, segmentations), ...listNumberVariants(clause)].map(
+      ({ term, cost }) => [term, cost],
+    ),
   );
   for (const term of [...knownCompounds, ...phoneSpellings]) {
     costsByTerm.set(term, VARIANT_COSTS.spacing);
@@ -168,19 +184,16 @@ function buildVariants(
     const kind = inflections.has(knownTerm) ? 'inflection' : classifyTypo(word, knownTerm);
     const isAllowed = kind === 'inflection' || kind === 'transposition' || isCorrectable(word);
     if (!kind || !isAllowed || compounds.includes(knownTerm)) continue;
-    if (areDifferentTimes(word, knownTerm)) continue;
+    if (areDifferentQuantities(word, knownTerm)) continue;
     const term = [...clause.terms.slice(0, -1), knownTerm].join(' ');
     costsByTerm.set(term, VARIANT_COSTS[kind]);
-  }
-  for (const { term, cost } of listNumberVariants(clause)) {
-    if (isKnownPhrase(term, knownTerms)) costsByTerm.set(term, cost);
   }
   const clauseText = clause.terms.join(' ');
   return {
     variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
       .filter(({ term }) => !term.startsWith(clauseText))
       .sort((a, b) => a.cost - b.cost),
-    superstrings: superstrings.filter((term) => !areDifferentTimes(word, term)),
+    superstrings: superstrings.filter((term) => !areDifferentQuantities(word, term)),
   };
 }
 

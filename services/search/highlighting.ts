@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
 
+import { tokenizeNumbers } from './numberFormats';
 import { removeStopWords } from './stopWords';
 import { type Token, tokenizeText } from './tokenizer';
 
@@ -78,7 +79,7 @@ function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): RankedRange[
 
 /** Matches in `text`, ordered by `start`. Each covers whole tokens. */
 export function findMatchRanges(text: string, matchers: ClauseMatcher[]): MatchRange[] {
-  const tokens = tokenizeText(text);
+  const tokens = tokenizeText(text).concat(tokenizeNumbers(text));
   return matchers
     .flatMap((matcher, clauseIndex) =>
       findClauseRanges(tokens, matcher).map((range) => ({ ...range, clauseIndex })),

@@ -1,13 +1,7 @@
-import {
-  type ExpandedClause,
-  listNumberVariants,
-  listVariantTerms,
-  VARIANT_COSTS,
-} from './clauseVariants';
+import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
 import {
   getClauseWord,
   hasAllCompletions,
-  hasSpacedTimeOrPrice,
   joinExpressions,
   type QueryClause,
   quoteTerm,
@@ -88,27 +82,47 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   ];
 }
 
+function matchAnyTerm(terms: string[]): string {
+  return joinExpressions(terms.map(quoteTerm), 'OR');
+}
+
+/** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */
+function requireEqualNumbers(expression: string, clauses: QueryClause[]): string {
+  const markers = clauses.flatMap(({ number }) =>
+    number ? matchAnyTerm(number.equalMarkers) : [],
+  );
+  return joinExpressions([expression, ...markers], 'AND');
+}
+
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
-  return restrictToTitle(quoteTerm(clauses.flatMap((clause) => clause.terms).join(' ')));
+  const phrase = quoteTerm(clauses.flatMap((clause) => clause.terms).join(' '));
+  return restrictToTitle(requireEqualNumbers(phrase, clauses));
 }
 
 /** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */
-export function buildWholeTitleStage(terms: string[]): string {
-  return `${restrictToTitle(`^${quoteTerm(terms.join(' '))}`)} AND ${getTitleScopeTerm(terms)}`;
+export function buildWholeTitleStage(terms: string[], clauses: QueryClause[]): string {
+  const titleStart = requireEqualNumbers(`^${quoteTerm(terms.join(' '))}`, clauses);
+  return `${restrictToTitle(titleStart)} AND ${getTitleScopeTerm(terms)}`;
 }
 
-/** Items with a spelling of "6 pm", to rank before those with its words apart: "6:30 pm". */
-export function buildTimeOrPriceStages(clauses: QueryClause[]): string[] {
-  if (!hasSpacedTimeOrPrice(clauses)) return [];
-  return [VARIANT_COSTS.spacing, VARIANT_COSTS.ambiguousNumber].flatMap((maxCost) => {
-    const expression = matchEveryClause(clauses, (clause) => {
-      const variants = listNumberVariants(clause).filter(({ cost }) => cost <= maxCost);
-      const phrases = variants.map(({ term }) => quoteTerm(term));
-      return clause.timeOrPrice ? joinExpressions(phrases, 'OR') : clause.prefixExpression;
-    });
-    return [restrictToTitle(expression), expression];
-  });
+/** Items with the query's numbers as typed, then in other forms, then with possible forms. */
+export function buildNumberStages(clauses: ExpandedClause[]): string[] {
+  if (clauses.every(({ number }) => !number)) return [];
+  const matchPossibleNumber = ({ number }: QueryClause): string | null =>
+    number && matchAnyTerm([...number.equalMarkers, ...number.possibleMarkers]);
+  const expressions = [
+    requireEqualNumbers(buildExactExpression(clauses), clauses),
+    matchEveryClause(clauses, ({ number, prefixExpression }) =>
+      number ? matchAnyTerm(number.equalMarkers) : prefixExpression,
+    ),
+    matchEveryClause(clauses, (clause) => matchPossibleNumber(clause) ?? clause.prefixExpression),
+    matchEveryClause(
+      clauses,
+      (clause) => matchPossibleNumber(clause) ?? matchApproximately(clause),
+    ),
+  ];
+  return expressions.flatMap((expression) => [restrictToTitle(expression), expression]);
 }
 
 /** The FTS5 expression for items that match every clause, literally or by a variant. */

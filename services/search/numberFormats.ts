@@ -1,133 +1,160 @@
-// The patterns and results are terms joined by spaces: "6.00 p.m." is `6 00 p m`.
-const TIME_PATTERN = /^(\d\d?)(?: ?([0-5]\d))?(?: ?([ap]) ?m)?$/;
-const PRICE_PATTERN = /^(?:(\p{Sc}) )?(\d+(?:(?: \d\d)* \d{3})*)(?: (\d\d?))?(?: (\p{Sc}))?$/u;
-/** Digit groups in the Western and Indian styles: 1,250,000 and 12,50,000. */
-const GROUP_BOUNDARY_PATTERNS = [/\B(?=(?:\d{3})+$)/g, /\B(?=(?:\d\d)*\d{3}$)/g];
-/** "6 p. m." is three phrases of a query. */
-const MAX_PHRASE_COUNT = 3;
+// Changing the markers of any text needs a migration that queues the `documents` reindex step.
 
-interface Spellings {
-  /** Each is one term, or adjacent terms separated by spaces. */
-  spellings: string[];
-  /** These also start another value, as "6:00" starts "6:00 pm" and "$20" starts "$20.50". */
-  ambiguousSpellings: string[];
+import { foldTerm } from './folding';
+import { UNITS } from './quantities';
+import type { Token } from './tokenizer';
+
+const DIGIT_PATTERN = new RegExp('\\p{Nd}', 'u');
+/** Non-ASCII digits, fixed-width spaces, Arabic separators and full-width forms. */
+const FOLDED_PATTERN = new RegExp(
+  '(?![0-9])[\\p{Nd}\\u00A0\\u2009\\u202F\\u066B\\u066C\\uFF01-\\uFF5E\\uFFE0-\\uFFE6]',
+  'gu',
+);
+const ARABIC_SEPARATORS: Record<string, string> = { '\u066B': '.', '\u066C': ',' };
+
+const NUMBER_START = '(?=\\d)(?<![a-z]|\\d[.:]?)';
+const NUMBER_END = '(?![a-z]|[.:]?\\d)';
+// A sign belongs to the number that it touches: neither 6 in "6 $20" nor in "20$ 6" is a price.
+const NO_SIGN_BEFORE = '(?<!\\p{Sc}|(?<!\\d ?)\\p{Sc} )';
+const NO_UNIT_AFTER = `(?! ?(?:\\p{Sc}(?!\\d)|%|(?:${UNITS})\\b))`;
+
+/** With digit groups in the Western or Indian style: 1,250,000 and 12,50,000. */
+const INTEGER = "(?<!\\d,)(\\d{1,3}(?:(?:,\\d\\d){0,4}[.,'’ ]\\d{3}){1,4}|\\d+)";
+const FRACTION = '(?:[.,](\\d\\d?))';
+const AMOUNT_END = `${NUMBER_END}(?!,\\d)`;
+const AMOUNT = `${NUMBER_START}${INTEGER}${FRACTION}?${AMOUNT_END}`;
+
+const HOUR = '(?:[01]?\\d|2[0-3])';
+const MINUTE = '[0-5]\\d';
+const SECOND = '(?::\\d\\d)?';
+const MONTH = '(?:0[1-9]|1[0-2])';
+/** "6 30 pm" is one time, whereas "June 6 10 pm" and "6-10 pm" end with 10 pm. */
+const MINUTE_SEPARATOR = `(?:[.:]?|[ ,-](?!${MONTH}))`;
+const TIME_FORMATS = [
+  `(?:${HOUR}${MINUTE_SEPARATOR}${MINUTE}${SECOND}|0?\\d|1[0-2])[\\s-]*[ap]\\.? ?m(?![a-z])`,
+  `${HOUR}:${MINUTE}${SECOND}(?!\\d)`,
+  `${HOUR}\\.${MINUTE}${NUMBER_END}${NO_UNIT_AFTER}`,
+  // "0930", unless it is a group of a phone number.
+  `(?<!\\d{3} |\\b\\d{3}-)0\\d${MINUTE}${NUMBER_END}(?! \\d{3}|-\\d{3}\\b)`,
+  // Without "at", "1830" is as likely a year or a quantity.
+  `(?<=\\bat )${HOUR}(?!00)[0-5][05]${AMOUNT_END}${NO_UNIT_AFTER}`,
+];
+const TIME_PARTS_PATTERN = /^(\d\d?)(?:\D?(\d\d))?(?::\d\d)?[\s-]*(?:([ap])\D+)?$/i;
+const DOTTED_DATE_PATTERN = new RegExp(`\\.${MONTH}$`);
+
+/** What a number in a query matches besides its own terms. */
+export interface NumberQuery {
+  /** The markers of the same value. */
+  equalMarkers: string[];
+  /** The markers of numbers that may have that value, as "6:30" may be 6:30pm. */
+  possibleMarkers: string[];
+  /** True for "12-25", whose digits mean the same without the separator if it is a code. */
+  canBeCode?: boolean;
 }
 
-export interface TimeOrPrice extends Spellings {
-  isPrice: boolean;
-  /** The number of adjacent query phrases that it spans: 1 for "6pm" and 2 for "6 pm". */
-  phraseCount: number;
+interface NumberReading extends NumberQuery {
+  /** The marker under which the number is indexed. */
+  term: string;
 }
 
-export interface QueryPhrase {
-  /** Adjacent terms. The last one also matches as a prefix. */
-  terms: string[];
-  /** False for "15/10" and "9-11am", which only have the terms of a time. */
-  canBeTimeOrPrice: boolean;
+/** One reading of a number. "15.10" has three: a decimal, a time and a date. */
+export type NumberToken = Token & NumberReading;
+
+function markAsUncertain(marker: string): string {
+  return `${marker}_uncertain`;
 }
 
-interface Price {
-  sign: string;
-  /** In the digit groups that were typed. */
-  amount: string;
-  cents: string;
+function buildReading(term: string): NumberReading {
+  return { term, equalMarkers: [term], possibleMarkers: [markAsUncertain(term)] };
 }
 
-interface ClockTime {
-  /** From 0 to 23. As typed when `isAmbiguous`. */
-  hour: number;
-  minute: string;
-  /** True for "6:30", which could be am or pm, and false for "06:30". */
-  isAmbiguous: boolean;
+/** A space can also separate two numbers, so the group at `groupIndex` may be the whole amount. */
+function parseAmount(
+  sign: string,
+  integer: string,
+  fraction: string,
+  groupIndex: number,
+): NumberReading[] {
+  const cents = sign ? fraction.padEnd(2, '0') : fraction;
+  const buildMarker = (text = ''): string => `_amount${sign}${text.replace(/\D/g, '')}_${cents}`;
+  const markers = [buildMarker(integer)];
+  const groups = integer.split(' ');
+  if (groups.length > 1) markers.push(markAsUncertain(buildMarker(groups.at(groupIndex))));
+  return markers.map(buildReading);
 }
 
-function parseClockTime(terms: string[]): ClockTime | null {
-  const [, hourText, minute = '00', meridiem] = TIME_PATTERN.exec(terms.join(' ')) ?? [];
+function parseTime(text: string): NumberReading {
+  const [, hourText = '', minute, meridiem] = TIME_PARTS_PATTERN.exec(text) ?? [];
+  const buildMarker = (hour: number): string => `_time${hour}_${minute ?? '00'}`;
   const typedHour = Number(hourText);
-  if (!hourText || typedHour > 23 || (!meridiem && terms.length === 1)) return null;
+  const uncertainMarker = markAsUncertain(buildMarker(typedHour));
+
   if (meridiem && typedHour <= 12) {
-    const hour = (typedHour % 12) + (meridiem === 'p' ? 12 : 0);
-    return { hour, minute, isAmbiguous: false };
+    const hour = (typedHour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
+    const reading = buildReading(buildMarker(hour));
+    if (minute) reading.possibleMarkers.push(uncertainMarker);
+    return reading;
   }
-  const isAmbiguous = typedHour <= 12 && !hourText.startsWith('0');
-  return { hour: typedHour, minute, isAmbiguous };
-}
-
-/** With the `meridiem` "p", these are the terms of 6pm, 6p.m., 6 pm and 6 p.m. */
-function appendMeridiem(time: string, meridiem: string): string[] {
-  return [time + meridiem, `${time} ${meridiem}`].flatMap((text) => [`${text}m`, `${text} m`]);
-}
-
-function listTimeSpellings({ hour, minute, isAmbiguous }: ClockTime): Spellings {
-  const meridiems = isAmbiguous ? ['a', 'p'] : [hour < 12 ? 'a' : 'p'];
-  const listClockTimes = (clockHour: number): string[] => {
-    const time = `${clockHour} ${minute}`;
-    return clockHour < 10 ? [time, `0${time}`] : [time];
+  const hasEitherMeridiem = typedHour <= 12 && !hourText.startsWith('0');
+  const canBeDate = DOTTED_DATE_PATTERN.test(text);
+  if (!hasEitherMeridiem && !canBeDate) return buildReading(buildMarker(typedHour));
+  const hours = hasEitherMeridiem ? [typedHour, (typedHour + 12) % 24] : [typedHour];
+  // A date is not converted between the 12- and 24-hour clocks: "15.10" does not find 3:10pm.
+  const equalHours = hours.filter((hour) => !canBeDate || (hour > 0 && hour <= 12));
+  return {
+    term: uncertainMarker,
+    equalMarkers: [uncertainMarker, ...equalHours.map(buildMarker)],
+    possibleMarkers: [],
   };
-  const hour12 = hour % 12 || 12;
-  const times12 = [...listClockTimes(hour12), `${hour12}${minute === '00' ? '' : minute}`].flatMap(
-    (time) => meridiems.flatMap((meridiem) => appendMeridiem(time, meridiem)),
+}
+
+function parseDate(first: string, separator: string, second: string): NumberReading {
+  return {
+    ...buildReading(`_date${Number(first)}_${second}`),
+    canBeCode: !'./'.includes(separator),
+  };
+}
+
+function defineFormat(source: string, parseGroups: (groups: string[]) => NumberReading[]) {
+  return { pattern: new RegExp(source, 'giu'), parseGroups };
+}
+
+const NUMBER_FORMATS = [
+  defineFormat(`(\\p{Sc})(?:(?<!\\d.)\\s+)?${AMOUNT}`, ([sign = '', integer = '', fraction = '']) =>
+    parseAmount(sign, integer, fraction, 0),
+  ),
+  defineFormat(
+    `${AMOUNT}(?:[.,]\\p{Pd})?(?:\\s+(?!.\\d))?(\\p{Sc})`,
+    ([integer = '', fraction = '', sign = '']) => parseAmount(sign, integer, fraction, -1),
+  ),
+  defineFormat(
+    `${NUMBER_START}${INTEGER}${FRACTION}${AMOUNT_END}`,
+    ([integer = '', fraction = '']) => parseAmount('', integer, fraction, -1),
+  ),
+  defineFormat(`${NUMBER_START}${NO_SIGN_BEFORE}(${TIME_FORMATS.join('|')})`, ([text = '']) => [
+    parseTime(text),
+  ]),
+  defineFormat(
+    `${NUMBER_START}${NO_SIGN_BEFORE}(\\d\\d?)([/\\p{Pd}]|\\.(?=${MONTH}))(\\d\\d)(?![a-z]|:?\\d)${NO_UNIT_AFTER}`,
+    ([first = '', separator = '', second = '']) => [parseDate(first, separator, second)],
+  ),
+];
+
+/** Keeps the length, so that a range in the folded text is also one in the source text. */
+function foldCharacter(character: string): string {
+  const folded =
+    ARABIC_SEPARATORS[character] ?? (foldTerm(character) || character.normalize('NFKC'));
+  return folded.length === character.length ? folded : character;
+}
+
+/** The prices, decimals, times and dates in `text`, whose punctuation `tokenizeText` discards. */
+export function tokenizeNumbers(text: string): NumberToken[] {
+  if (!DIGIT_PATTERN.test(text)) return [];
+  const foldedText = text.replace(FOLDED_PATTERN, foldCharacter);
+  return NUMBER_FORMATS.flatMap(({ pattern, parseGroups }) =>
+    [...foldedText.matchAll(pattern)].flatMap((match) => {
+      const range = { start: match.index, end: match.index + match[0].length };
+      return parseGroups(match.slice(1)).map((reading) => ({ ...reading, ...range }));
+    }),
   );
-  const times24 = listClockTimes(hour);
-  // Without a leading zero, as in "1830", four digits could be a year or a quantity.
-  if (hour < 10) times24.push(`0${hour}${minute}`);
-  const is24HourTime = (time: string): boolean => hour > 12 || time.startsWith('0');
-  return {
-    spellings: [...times12, ...times24.filter(is24HourTime)],
-    ambiguousSpellings: times24.filter((time) => !is24HourTime(time)),
-  };
-}
-
-function parsePrice(terms: string[]): Price | null {
-  const [, leadingSign, amount, cents = '00', trailingSign] =
-    PRICE_PATTERN.exec(terms.join(' ')) ?? [];
-  const sign = leadingSign ?? trailingSign;
-  return sign && amount ? { sign, amount, cents } : null;
-}
-
-function listPriceSpellings({ sign, amount, cents }: Price): Spellings {
-  const digits = amount.replaceAll(' ', '');
-  const groupings = GROUP_BOUNDARY_PATTERNS.map((pattern) => digits.replace(pattern, ' '));
-  const numbers = [...new Set([digits, amount, ...groupings])];
-  const wholeNumbers = cents === '00' ? numbers : [];
-  return {
-    spellings: [
-      ...numbers.flatMap((number) => [`${sign} ${number} ${cents}`, `${number} ${cents} ${sign}`]),
-      ...wholeNumbers.map((number) => `${number} ${sign}`),
-    ],
-    ambiguousSpellings: wholeNumbers.map((number) => `${sign} ${number}`),
-  };
-}
-
-/** The longest time or price at the start of `phrases`. */
-function parseTimeOrPrice(phrases: QueryPhrase[]): TimeOrPrice | null {
-  if (phrases.length === 0) return null;
-  const numberPhrases = phrases.filter(({ terms }) => /\d/.test(terms.join('')));
-  if (numberPhrases.length === 1 && numberPhrases[0]?.canBeTimeOrPrice) {
-    const phraseCount = phrases.length;
-    const terms = phrases.flatMap((phrase) => phrase.terms);
-    const price = parsePrice(terms);
-    if (price) return { ...listPriceSpellings(price), isPrice: true, phraseCount };
-    const time = parseClockTime(terms);
-    if (time) return { ...listTimeSpellings(time), isPrice: false, phraseCount };
-  }
-  return parseTimeOrPrice(phrases.slice(0, -1));
-}
-
-/** For each of `phrases`, the time or price that it forms, alone or with its neighbors. */
-export function findTimesAndPrices(phrases: QueryPhrase[]): (TimeOrPrice | null)[] {
-  const values: (TimeOrPrice | null)[] = [];
-  while (values.length < phrases.length) {
-    const value = parseTimeOrPrice(phrases.slice(values.length, values.length + MAX_PHRASE_COUNT));
-    values.push(...Array.from({ length: value?.phraseCount ?? 1 }, () => value));
-  }
-  return values;
-}
-
-/** True for "1pm" and "11pm"; false for "1pm" and "at1pm", which is not itself a time. */
-export function areDifferentTimes(term: string, otherTerm: string): boolean {
-  const time = parseClockTime([term]);
-  const otherTime = time && parseClockTime([otherTerm]);
-  if (!time || !otherTime) return false;
-  return time.hour !== otherTime.hour || time.minute !== otherTime.minute;
 }

@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { findTimesAndPrices, type QueryPhrase, type TimeOrPrice } from './numberFormats';
+import { type NumberQuery, type NumberToken, tokenizeNumbers } from './numberFormats';
 import { isFunctionWord, removeStopWords } from './stopWords';
-import { containsCjk, extractTerms } from './tokenizer';
+import { containsCjk, extractTerms, tokenizeText } from './tokenizer';
 import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
 
 const MAX_QUERY_LENGTH = 500;
@@ -18,17 +18,22 @@ const CHUNK_SEPARATOR_PATTERN = new RegExp(
   `\\s+|${PUNCTUATION}(?!\\p{Nd})|(?<!\\p{Nd})${PUNCTUATION}`,
   'u',
 );
-const DATE_OR_RANGE_PATTERN = /\p{Nd}[/／\p{Pd}]\p{Nd}/u;
+const DIGITS_PATTERN = new RegExp('^\\p{Nd}+$', 'u');
 const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
 /** The parts of "c++" or "9:31" start words in too many unrelated items. */
 const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
 /** A flag emoji is two of these, and one alone also belongs to other flags. */
 const FLAG_LETTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]/u;
 
+interface QueryPhrase {
+  /** Adjacent terms. The last one also matches as a prefix. */
+  terms: string[];
+  /** The number that the phrase is, or is part of: "6" and "pm" have the same markers. */
+  number: NumberQuery | null;
+}
+
 /** One word or phrase of the query, with its FTS5 expressions and the usage of its last term. */
 export interface QueryClause extends QueryPhrase, WordUsage {
-  /** The value that the clause is, or is part of: "6" and "pm" share one. */
-  timeOrPrice: TimeOrPrice | null;
   exactExpression: string;
   prefixExpression: string;
 }
@@ -50,15 +55,42 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
   return uniqueExpressions.length > 1 ? `(${joined})` : joined;
 }
 
+/** Merges the longest of `numbers` around a range: "6.30" is no decimal in "6.30 pm". */
+function findEnclosingNumber(
+  numbers: NumberToken[],
+  start: number,
+  end: number,
+): NumberQuery | null {
+  const enclosing = numbers.filter((number) => number.start <= start && number.end >= end);
+  if (enclosing.length === 0) return null;
+  const maxLength = Math.max(...enclosing.map((number) => number.end - number.start));
+  const readings = enclosing.filter((number) => number.end - number.start === maxLength);
+  return {
+    equalMarkers: readings.flatMap((reading) => reading.equalMarkers),
+    possibleMarkers: readings.flatMap((reading) => reading.possibleMarkers),
+    canBeCode: readings.some((reading) => reading.canBeCode),
+  };
+}
+
 /** `9:30`, `$20`, `#tag` and CJK runs stay phrases; `milk,eggs` becomes two words. */
 function splitQuery(query: string): QueryPhrase[] {
+  // Digits alone could be anything: the PIN 0900 must not find 9am.
+  const numbers = tokenizeNumbers(query).filter(
+    ({ start, end }) => !DIGITS_PATTERN.test(query.slice(start, end)),
+  );
+  let chunkEnd = 0;
   const phrases = query.split(CHUNK_SEPARATOR_PATTERN).flatMap((chunk) => {
-    const terms = extractTerms(chunk);
+    const offset = query.indexOf(chunk, chunkEnd);
+    chunkEnd = offset + chunk.length;
+    const tokens = tokenizeText(chunk);
+    const start = offset + (tokens[0]?.start ?? 0);
+    const end = offset + (tokens.at(-1)?.end ?? 0);
+    const number = findEnclosingNumber(numbers, start, end);
+    const terms = tokens.map((token) => token.term);
     const isPhrase = terms.some((term) => containsCjk(term) || !/^\p{L}/u.test(term));
-    const canBeTimeOrPrice = !DATE_OR_RANGE_PATTERN.test(chunk);
     return isPhrase
-      ? [{ terms: terms.slice(0, MAX_PHRASE_TERM_COUNT), canBeTimeOrPrice }]
-      : terms.map((term) => ({ terms: [term], canBeTimeOrPrice }));
+      ? [{ terms: terms.slice(0, MAX_PHRASE_TERM_COUNT), number }]
+      : terms.map((term) => ({ terms: [term], number }));
   });
   const keptPhrases = phrases.length > MAX_CLAUSE_COUNT ? removeStopWords(phrases) : phrases;
   return keptPhrases.slice(0, MAX_CLAUSE_COUNT);
@@ -86,16 +118,14 @@ function buildClausePrefixExpression(terms: string[], completions: string[]): st
 async function buildClauses(reader: SqlExecutor, phrases: QueryPhrase[]): Promise<QueryClause[]> {
   const lastTerms = phrases.map(({ terms }) => getLastTerm(terms));
   const usageByWord = await selectWordUsage(reader, lastTerms);
-  const timesAndPrices = findTimesAndPrices(phrases);
-  return phrases.map(({ terms, canBeTimeOrPrice }, index) => {
+  return phrases.map(({ terms, number }, index) => {
     const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
     const exactExpression = quoteTerm(terms.join(' '));
     // A function word before another word is complete: "the key" does not match "theme key".
     const isComplete = index < phrases.length - 1 && isFunctionWord(terms.join(' '));
     return {
       terms,
-      canBeTimeOrPrice,
-      timeOrPrice: timesAndPrices[index] ?? null,
+      number,
       completions,
       sampleCount,
       exactExpression,
@@ -129,22 +159,15 @@ export async function splitPhrases(
   clauses: QueryClause[],
 ): Promise<QueryClause[]> {
   // A part of a phrase has no value of its own: the "10pm" of "6:10pm" is not 22:00.
-  const phrases = clauses.flatMap(({ terms, canBeTimeOrPrice }) =>
+  const phrases = clauses.flatMap(({ terms, number }) =>
     splitPhrase(terms).map((part) => ({
       terms: part,
-      canBeTimeOrPrice: canBeTimeOrPrice && part.length === terms.length,
+      number: part.length === terms.length ? number : null,
     })),
   );
   const joinTerms = (list: QueryPhrase[]): string => list.map(({ terms }) => terms).join('|');
   const isUnchanged = joinTerms(phrases) === joinTerms(clauses);
   return isUnchanged ? [] : buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
-}
-
-/** Whether a time or price spans several of `clauses`, as "6 pm" and "20 €" do. */
-export function hasSpacedTimeOrPrice(clauses: QueryClause[]): boolean {
-  return clauses.some(
-    ({ timeOrPrice }, index) => timeOrPrice && timeOrPrice === clauses[index + 1]?.timeOrPrice,
-  );
 }
 
 /** The clause's term, or null for a phrase. */

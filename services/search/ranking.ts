@@ -4,8 +4,8 @@ import {
   buildApproximateExpression,
   buildApproximateStages,
   buildLiteralStages,
+  buildNumberStages,
   buildPhraseStage,
-  buildTimeOrPriceStages,
   buildWholeTitleStage,
   matchWithOptionalS,
   restrictToTitle,
@@ -15,7 +15,6 @@ import { findPartialMatches } from './partialMatches';
 import {
   getClauseWord,
   hasAllCompletions,
-  hasSpacedTimeOrPrice,
   type ParsedQuery,
   type QueryClause,
   splitPhrases,
@@ -115,7 +114,7 @@ async function runNarrowQuery(
   if (matches.length < 2) return { clauses, matches };
   const stages = [
     buildPhraseStage(clauses),
-    ...buildTimeOrPriceStages(clauses),
+    ...buildNumberStages(clauses),
     ...buildLiteralStages(clauses),
     ...buildApproximateStages(clauses),
   ];
@@ -144,7 +143,8 @@ async function prependWholeTitleMatches(
 ): Promise<RankedMatch[]> {
   // Literal title matches come first, so a single one needs no ranking.
   if (!matches[1] || !isTitleMatch(matches[1])) return matches;
-  return mergeMatches(await runStages(scope, [buildWholeTitleStage(terms)], limit), matches);
+  const titleMatches = await runStages(scope, [buildWholeTitleStage(terms, clauses)], limit);
+  return mergeMatches(titleMatches, matches);
 }
 
 /** Tries all of the clauses, then those that are not stop words. */
@@ -155,7 +155,7 @@ async function findFullMatches(
   queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
 ): Promise<RankedQuery> {
   const contentClauses = removeStopWords(queryClauses);
-  const isNarrow = contentClauses.length > 1 || hasSpacedTimeOrPrice(queryClauses);
+  const isNarrow = contentClauses.length > 1 || queryClauses.some(({ number }) => number);
   const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
   if (matches.length > 0) {

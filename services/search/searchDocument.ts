@@ -2,6 +2,7 @@ import { SECOND_MS } from '@/constants/time';
 import type { SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 
+import { tokenizeNumbers } from './numberFormats';
 import type { IndexTable } from './search.repository';
 import { getSearchableText, getTitleScopeTerm, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
@@ -47,6 +48,10 @@ function getMinDocumentId(createdAt: string): number {
   return clampedSecond * DOCUMENT_IDS_PER_SECOND;
 }
 
+function formatColumn(terms: string[], text: string): string {
+  return terms.concat(tokenizeNumbers(text).map((token) => token.term)).join(' ');
+}
+
 /** Terms are sampled only when `isNew`, so that edits do not make an item's words look common. */
 export function buildSearchDocument(
   item: Item,
@@ -57,7 +62,8 @@ export function buildSearchDocument(
   const untaggedTitleTerms = extractTerms(title);
   const titleTerms = untaggedTitleTerms.concat(extractTerms(tags));
   const bodyTerms = extractTerms(body);
-  const originalTerms = originalText === title ? [] : extractTerms(originalText);
+  const original = originalText === title ? '' : originalText;
+  const originalTerms = extractTerms(original);
   const terms = new Set(titleTerms.concat(bodyTerms, originalTerms));
   const keywordCandidates = titleTerms.filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
   const textLength = title.length + body.length;
@@ -69,9 +75,9 @@ export function buildSearchDocument(
     text_length: textLength,
     min_id: minId,
     max_id: minId + DOCUMENT_IDS_PER_SECOND - 1,
-    title: titleTerms.join(' '),
-    body: bodyTerms.join(' '),
-    original: originalTerms.join(' '),
+    title: formatColumn(titleTerms, `${title} ${tags}`),
+    body: formatColumn(bodyTerms, body),
+    original: formatColumn(originalTerms, original),
     scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(untaggedTitleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),

@@ -6,10 +6,8 @@ const MAX_CODE_SPLIT_COUNT = 8;
 
 const LETTERS_PATTERN = /^[\p{L}\p{M}]+$/u;
 const CODE_PATTERN = /^[a-z0-9#%@&+\p{Sc}]+$/u;
-/** The terms of a time, date or range such as "09:30", "03/14" or "9-11am". */
-const NUMBER_PAIR_PATTERN = /^0?(\d\d?) ([0-5]\d)(?:[ap]m)?$/;
 
-/** `terms` without separators, then with and without a plural s or a number pair's leading zero. */
+/** `terms` without separators, then with and without a plural s. */
 export function listJoinedSpellings(terms: string[]): string[] {
   const text = terms.join('');
   if (text.length < MIN_TEXT_LENGTH || text.length > MAX_TEXT_LENGTH) return [];
@@ -17,9 +15,7 @@ export function listJoinedSpellings(terms: string[]): string[] {
     const isPlural = text.length > MIN_TEXT_LENGTH && text.endsWith('s');
     return [text, isPlural ? text.slice(0, -1) : `${text}s`];
   }
-  if (!CODE_PATTERN.test(text)) return [];
-  const digits = NUMBER_PAIR_PATTERN.exec(terms.join(' '))?.slice(1).join('');
-  return digits ? [...new Set([text, digits, digits.padStart(4, '0')])] : [text];
+  return CODE_PATTERN.test(text) ? [text] : [];
 }
 
 /** `word` whole and in two parts. The second part is not one letter, which would be an ending. */

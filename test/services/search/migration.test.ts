@@ -97,6 +97,12 @@ test('a whole title of a version 13 database is first after the reindex', async 
   expect((await searchTitles(app, 'call mum'))[0]).toBe('call mum');
 });
 
+test('another form of a time in a version 13 database is found after the reindex', async () => {
+  const app = await createUpgradedApp(VERSION_13_DATABASE);
+  await app.services.processPendingWork();
+  expect(await searchTitles(app, '18:00')).toEqual(['call mum 6pm']);
+});
+
 test('the reindex keeps the order of items from the same second', async () => {
   const app = await createUpgradedApp(VERSION_13_DATABASE);
   await app.services.processPendingWork();

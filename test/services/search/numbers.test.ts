@@ -153,6 +153,34 @@ test.each([
   ['7pm', 'Yoga 6to7pm'],
   ['5pm', 'Open 9amto5pm'],
   ['10pm', 'Bed at 10pn'],
+  ['22:00', 'June 6 10 pm'],
+  ['22:00', 'Party 6-10pm'],
+  ['18:30', 'dinner at 6 30 pm'],
+  ['18:30', 'Train at 1830'],
+  ['6pm', 'Backup at 18:00:00'],
+  ['6pm', 'Trains 17:00,18:00'],
+  ['6pm', '会议１８：００开始'],
+  ['6pm', 'Yoga 15 € 18.00'],
+  ['6pm', 'Yoga 18.00 $15'],
+  ['10pm', 'from 6:10 pm to 10 pm'],
+  ['3:10pm', 'Train 15.10'],
+  ['9.05', 'Train 09:05'],
+  ['$20.00', '$20.50 or $20'],
+  ['$20.00', 'It was $20.'],
+  ['$20.00', '$20 100 sheets'],
+  ['$20.5', '20,50 $'],
+  ['€1250', 'Loyer 1 250,00 €'],
+  ['€250', 'Room 12 250 €'],
+  ['€20', 'Eintritt 20,- €'],
+  ['20€', 'at 6 € 20'],
+  ['1,250.00', 'Rent 1250.00'],
+  ['3/14', 'Due 2027-03-14'],
+  ['03/10', 'Due 3.10.2027'],
+  ['12-25', 'Gate 1225'],
+  ['1830', 'Train 18:30'],
+  ['2.5 mg', 'Take 2.5mg'],
+  ['2.5mg', 'Take 2.5 mg'],
+  ['6-10 pm', 'Party 6-10pm'],
 ])('"%s" is a full match for "%s"', async (query, title) => {
   const app = await createAppWithMemories([title]);
   expect(await app.services.search.searchItems(query)).toMatchObject({
@@ -173,8 +201,101 @@ test.each([
   ['14/03', 'Bus 2:03 pm'],
   ['16-03', 'Train 4:03 pm'],
   ['16–03', 'Train 4:03 pm'],
+  ['15.10', 'Dentist 3:10pm'],
+  ['$20.00', '$20.50'],
+  ['$20.00', '$20,500'],
+  ['20$', '$20.50'],
+  ['$50', '20,50 $'],
+  ['$6', 'Table 6 $20'],
+  ['10pm', '6:10 pm'],
+  ['22:00', '6:10pm'],
+  ['10pm', '10km'],
+  ['6pm', '18,00 €'],
+  ['6pm', '18.00 €'],
+  ['6pm', '18.00 euros'],
+  ['6pm', 'Lap 1:18:00'],
+  ['6:20pm', '192.168.18.20'],
+  ['3:10pm', '15.10.2027'],
+  ['10am', '₹10.00'],
+  ['6am', '6:00 pm'],
+  ['8am', '0800 123 456'],
+  ['0900', '9am'],
+  ['9:30', '$930'],
+  ['20:19', 'built in 2019'],
+  ['03/14', '$3.14'],
+  ['03/14', '3:14'],
+  ['99.99', '9999'],
+  ['25mg', '2.5mg'],
+  ['400mg', '500mg'],
 ])('"%s" does not find "%s", even as a partial match', async (query, title) => {
   expect(await searchTitles(await createAppWithMemories([title]), query)).toEqual([]);
+});
+
+test.each([
+  ['$20', ['$20', '20,00 $'], ['$20.50', '$20,500', '$200']],
+  ['10pm', ['10pm', '22:00'], ['6:10pm']],
+  ['10 pm', ['10 pm', '10pm'], ['6:10 pm']],
+  ['9:30', ['9:30', '09:30'], ['$9.30', '9/30']],
+  ['6:30pm', ['6:30pm', '18:30'], ['6:30']],
+  ['3:10pm', ['3:10pm', '15:10'], ['15.10']],
+  ['15/10', ['15/10'], ['15:10', '$15.10']],
+  ['1250', ['1250', '1,250'], ['12:50']],
+])('"%s" lists %j before a page of the newer %j', async (query, matches, nearMisses) => {
+  const app = await createTestApp();
+  for (const text of matches) await app.addMemory('note', { body: `Sam ${text}` });
+  for (let index = 0; index < 3; index++) {
+    for (const text of nearMisses) await app.addMemory(`Sam ${text}`);
+  }
+  for (const text of [query, `sam ${query}`]) {
+    const { results } = await app.services.search.searchItems(text, { limit: matches.length });
+    expect(
+      results.map(({ item }) => item.body),
+      text,
+    ).toEqual(matches.map((match) => `Sam ${match}`));
+  }
+});
+
+test('a price is before a newer, longer one when another word has a typo', async () => {
+  const titles = ['dentist $20', 'dentist $20.50'];
+  expect(await searchTitles(await createAppWithMemories(titles), 'dentsit $20')).toEqual(titles);
+});
+
+test.each([
+  ['$500', '1,500 $'],
+  ['£1250', '£1,250,000'],
+  ['6:30pm', '6:30 am'],
+  ['2.5mg', '25 mg'],
+  ['dinner 6pm', 'dinner 18,00 €'],
+  ['1250 € rent', 'rent 12,50 €'],
+  ['take 2.5 mg', 'take 25mg or 30 mg'],
+])('"%s" is only a partial match for "%s"', async (query, title) => {
+  const app = await createAppWithMemories([title]);
+  expect(await app.services.search.searchItems(query)).toMatchObject({
+    results: [{}],
+    isPartialMatch: true,
+  });
+});
+
+test('a time in the original words of a sorted capture finds its item', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTextCapture('call the vet at 6pm');
+  await app.services.captures.convertCaptures([id], () => [{ type: 'task', title: 'Vet' }]);
+  expect(await searchTitles(app, '18:00')).toEqual(['Vet']);
+});
+
+test('a time in one form finds exactly the same time in the other forms', async () => {
+  const minutes = ['00', '06', '10', '18'];
+  const formLists = [1, 6, 10, 11].flatMap((hour) =>
+    minutes.flatMap((minute) => [
+      [`${hour}:${minute}am`, `${hour}.${minute} a.m.`],
+      [`${hour}:${minute}pm`, `${hour}.${minute} p.m.`, `${hour + 12}:${minute}`],
+    ]),
+  );
+  const prices = formLists.map((forms) => `$${forms.at(-1).replace(':', '.').split(' ')[0]}`);
+  const app = await createAppWithMemories([...formLists.flat(), ...prices]);
+  for (const forms of formLists) {
+    expect((await searchTitles(app, forms[0])).sort(), forms[0]).toEqual(forms.toSorted());
+  }
 });
 
 test.each([

@@ -141,18 +141,20 @@ test('a purged word is absent from the bytes of a database snapshot', async () =
   expect(readFileSync(join(app.rootDirectory, 'snapshot.db')).includes('phonist')).toBe(false);
 });
 
-test('no file holds the title hash of a purged item', async () => {
+// FTS5 omits the start that a term shares with the term before it.
+test.each([
+  ['title', getTitleScopeTerm(['$', '987', '654']).slice(-5)],
+  ['price', '987654'],
+])('no file holds the %s marker of a purged item', async (_, markerSuffix) => {
   const app = await createTestApp();
   await app.addMemory('kept');
-  const { id } = await app.addMemory('secret');
-  // FTS5 omits the start that a term shares with the term before it.
-  const hashSuffix = getTitleScopeTerm(['secret']).slice(-5);
-  expect(listFilesContaining(app, hashSuffix)).not.toEqual([]);
+  const { id } = await app.addMemory('$987,654');
+  expect(listFilesContaining(app, markerSuffix)).not.toEqual([]);
 
   await purgeItem(app, id);
   await app.services.processPendingWork();
 
-  expect(listFilesContaining(app, hashSuffix)).toEqual([]);
+  expect(listFilesContaining(app, markerSuffix)).toEqual([]);
 });
 
 test.each(['0001', '2569', '9998'])(

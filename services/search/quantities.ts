@@ -1,0 +1,19 @@
+/** Alternatives of a regular expression. None of them is also a common word. */
+export const UNITS = 'mg|kg|ml|mm|cm|km|lbs?|oz|euros?|eur|dollars?|usd|pounds?|gbp';
+
+const QUANTITY_PATTERN = new RegExp(`^\\d+(?:[ap]m|[glmp]|${UNITS})$`);
+/** Terms joined by spaces: "1,250.5mg" is `1 250 5mg`. */
+const NUMBER_PHRASE_PATTERN = /^\d+(?: \d{3})*(?: (\d\d?))?(?: ?[a-z%]+)?$/;
+
+/** True for "1pm" and "11pm", or "10pm" and "10km"; false for "at1pm" and the typo "10pn". */
+export function areDifferentQuantities(term: string, otherTerm: string): boolean {
+  const areQuantities = QUANTITY_PATTERN.test(term) && QUANTITY_PATTERN.test(otherTerm);
+  return areQuantities && term.replace(/s$/, '') !== otherTerm.replace(/s$/, '');
+}
+
+/** Whether the same digits have another value in `otherPhrase`, as in "2.5mg" and "25mg". */
+export function movesDecimalPoint(phrase: string, otherPhrase: string): boolean {
+  const number = NUMBER_PHRASE_PATTERN.exec(phrase);
+  const otherNumber = NUMBER_PHRASE_PATTERN.exec(otherPhrase);
+  return number !== null && otherNumber !== null && number[1] !== otherNumber[1];
+}
