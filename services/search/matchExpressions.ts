@@ -32,7 +32,13 @@ function matchEveryClause<Clause>(
   return joinExpressions(clauses.map(getExpression), 'AND');
 }
 
+function matchAnyTerm(terms: string[]): string {
+  return joinExpressions(terms.map(quoteTerm), 'OR');
+}
+
 function matchPrefixOrTerms(clause: QueryClause, terms: string[]): string {
+  // A word that no item has would still be looked up in every segment.
+  if (clause.completions.length === 0 && terms.length > 0) return matchAnyTerm(terms);
   return joinExpressions([clause.prefixExpression, ...terms.map(quoteTerm)], 'OR');
 }
 
@@ -80,10 +86,6 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
     restrictToTitle(prefix),
     prefix,
   ];
-}
-
-function matchAnyTerm(terms: string[]): string {
-  return joinExpressions(terms.map(quoteTerm), 'OR');
 }
 
 /** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */

@@ -104,6 +104,11 @@ export function hasAllCompletions({ completions }: Pick<WordUsage, 'completions'
   return completions.length < MAX_EXPANSION_COUNT;
 }
 
+/** False when no item can match the clause's `exactExpression`. */
+export function endsWithKnownTerm({ terms, completions }: QueryClause): boolean {
+  return completions.includes(getLastTerm(terms));
+}
+
 function buildClausePrefixExpression(terms: string[], completions: string[]): string {
   const lastTerm = getLastTerm(terms);
   if (lastTerm.length <= MAX_INDEXED_PREFIX_LENGTH || !hasAllCompletions({ completions })) {

@@ -13,6 +13,7 @@ import {
 import { isTitleMatch, mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { findPartialMatches } from './partialMatches';
 import {
+  endsWithKnownTerm,
   getClauseWord,
   hasAllCompletions,
   type ParsedQuery,
@@ -113,7 +114,7 @@ async function runNarrowQuery(
     : [];
   if (matches.length < 2) return { clauses, matches };
   const stages = [
-    buildPhraseStage(clauses),
+    ...(clauses.every(endsWithKnownTerm) ? [buildPhraseStage(clauses)] : []),
     ...buildNumberStages(clauses),
     ...buildLiteralStages(clauses),
     ...buildApproximateStages(clauses),
@@ -143,6 +144,7 @@ async function prependWholeTitleMatches(
 ): Promise<RankedMatch[]> {
   // Literal title matches come first, so a single one needs no ranking.
   if (!matches[1] || !isTitleMatch(matches[1])) return matches;
+  if (!clauses.every(endsWithKnownTerm)) return matches;
   const titleMatches = await runStages(scope, [buildWholeTitleStage(terms, clauses)], limit);
   return mergeMatches(titleMatches, matches);
 }

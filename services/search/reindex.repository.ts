@@ -137,6 +137,8 @@ export async function runReindexBatch(
   );
   const minId = range?.minId ?? null;
   if (minId === null) {
+    // Queries read past the entries of the replaced documents until all segments are merged.
+    if (step.name === 'documents') await insertCompactionRequest(writer);
     await writer.runStatement('DELETE FROM search_reindex_steps WHERE sequence = ?', [
       step.sequence,
     ]);

@@ -165,7 +165,8 @@ export async function updateSearchIndex(
   await deleteUnusedTerms(writer, listRemovedTerms(textChanges));
 }
 
-const MERGE_PAGE_COUNT = 64;
+/** About 250 kB of leaf pages. */
+const MERGE_PAGE_COUNT = 256;
 
 /** Rewrites part of each FTS5 index without deleted entries. Resolves to false when finished. */
 export async function mergeIndexSegments(

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { MIGRATIONS } from '@/services/database/migrations';
+import { findLatestRequestId } from '@/services/search/compaction.repository';
+import { findPendingStep, runReindexBatch } from '@/services/search/reindex.repository';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
 import { createTestApp } from '@/test/support/testApp';
 
@@ -107,6 +109,12 @@ test('the reindex keeps the order of items from the same second', async () => {
   const app = await createUpgradedApp(VERSION_13_DATABASE);
   await app.services.processPendingWork();
   expect(await searchTitles(app, 'mum')).toEqual(VERSION_13_TITLES.toReversed());
+});
+
+test('the reindex of a version 13 database queues compaction', async () => {
+  const { database } = (await createUpgradedApp(VERSION_13_DATABASE)).services;
+  while (await database.runRead(findPendingStep)) await database.runTransaction(runReindexBatch);
+  expect(await database.runRead(findLatestRequestId)).not.toBeNull();
 });
 
 test('a backup of a version 13 index is reindexed after its restore', async () => {
