@@ -17,6 +17,10 @@ export function restrictToTitle(expression: string): string {
   return `${TITLE_FILTER}(${expression})`;
 }
 
+function restrictToOwnText(expression: string): string {
+  return `${OWN_TEXT_FILTER}(${expression})`;
+}
+
 export function isRestrictedToTitle(expression: string): boolean {
   return expression.startsWith(TITLE_FILTER);
 }
@@ -81,7 +85,7 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   const prefix = buildPrefixExpression(clauses);
   return [
     restrictToTitle(exact),
-    `${OWN_TEXT_FILTER}(${exact})`,
+    restrictToOwnText(exact),
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
     restrictToTitle(prefix),
     prefix,
@@ -113,8 +117,8 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
   if (clauses.every(({ number }) => !number)) return [];
   const matchPossibleNumber = ({ number }: QueryClause): string | null =>
     number && matchAnyTerm([...number.equalMarkers, ...number.possibleMarkers]);
+  const exact = requireEqualNumbers(buildExactExpression(clauses), clauses);
   const expressions = [
-    requireEqualNumbers(buildExactExpression(clauses), clauses),
     matchEveryClause(clauses, ({ number, prefixExpression }) =>
       number ? matchAnyTerm(number.equalMarkers) : prefixExpression,
     ),
@@ -124,7 +128,11 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
       (clause) => matchPossibleNumber(clause) ?? matchApproximately(clause),
     ),
   ];
-  return expressions.flatMap((expression) => [restrictToTitle(expression), expression]);
+  return [
+    restrictToTitle(exact),
+    restrictToOwnText(exact),
+    ...expressions.flatMap((expression) => [restrictToTitle(expression), expression]),
+  ];
 }
 
 /** The FTS5 expression for items that match every clause, literally or by a variant. */

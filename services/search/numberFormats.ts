@@ -4,7 +4,9 @@ import { foldTerm } from './folding';
 import { UNITS } from './quantities';
 import type { Token } from './tokenizer';
 
-const DIGIT_PATTERN = new RegExp('\\p{Nd}', 'u');
+/** The formats read at most this many characters before and after a number's digits. */
+const CONTEXT_LENGTH = 10;
+const DIGIT_CLUSTER_PATTERN = new RegExp(`\\p{Nd}+(?:\\P{Nd}{1,${CONTEXT_LENGTH}}\\p{Nd}+)*`, 'gu');
 /** Non-ASCII digits, fixed-width spaces, Arabic separators and full-width forms. */
 const FOLDED_PATTERN = new RegExp(
   '(?![0-9])[\\p{Nd}\\u00A0\\u2009\\u202F\\u066B\\u066C\\uFF01-\\uFF5E\\uFFE0-\\uFFE6]',
@@ -147,14 +149,24 @@ function foldCharacter(character: string): string {
   return folded.length === character.length ? folded : character;
 }
 
-/** The prices, decimals, times and dates in `text`, whose punctuation `tokenizeText` discards. */
-export function tokenizeNumbers(text: string): NumberToken[] {
-  if (!DIGIT_PATTERN.test(text)) return [];
-  const foldedText = text.replace(FOLDED_PATTERN, foldCharacter);
+/** `offset` is the index of `excerpt` in the source text. */
+function matchFormats(excerpt: string, offset: number): NumberToken[] {
+  const foldedText = excerpt.replace(FOLDED_PATTERN, foldCharacter);
   return NUMBER_FORMATS.flatMap(({ pattern, parseGroups }) =>
     [...foldedText.matchAll(pattern)].flatMap((match) => {
-      const range = { start: match.index, end: match.index + match[0].length };
-      return parseGroups(match.slice(1)).map((reading) => ({ ...reading, ...range }));
+      const start = offset + match.index;
+      const end = start + match[0].length;
+      return parseGroups(match.slice(1)).map((reading) => ({ ...reading, start, end }));
     }),
   );
+}
+
+/** The prices, decimals, times and dates in `text`, whose punctuation `tokenizeText` discards. */
+export function tokenizeNumbers(text: string): NumberToken[] {
+  // Scanning all of a long note once per format would delay its save.
+  return [...text.matchAll(DIGIT_CLUSTER_PATTERN)].flatMap((cluster) => {
+    const start = Math.max(0, cluster.index - CONTEXT_LENGTH);
+    const end = cluster.index + cluster[0].length + CONTEXT_LENGTH;
+    return matchFormats(text.slice(start, end), start);
+  });
 }

@@ -283,6 +283,14 @@ test('a time in the original words of a sorted capture finds its item', async ()
   expect(await searchTitles(app, '18:00')).toEqual(['Vet']);
 });
 
+test('a price in the notes is before a newer one in the original words', async () => {
+  const app = await createTestApp();
+  await app.addTask('Dentist', { notes: '$20' });
+  const { id } = await app.addTextCapture('pay the vet $20');
+  await app.services.captures.convertCaptures([id], () => [{ type: 'task', title: 'Vet' }]);
+  expect(await searchTitles(app, '$20')).toEqual(['Dentist', 'Vet']);
+});
+
 test('a time in one form finds exactly the same time in the other forms', async () => {
   const minutes = ['00', '06', '10', '18'];
   const formLists = [1, 6, 10, 11].flatMap((hour) =>
