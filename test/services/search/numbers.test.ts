@@ -88,6 +88,13 @@ describe('prices', () => {
   });
 });
 
+describe('decimals and dates', () => {
+  test.each([
+    [['1250.50', '1,250.50', '1.250,50'], ['125050']],
+    [['03/10', '3/10', '3-10'], ['15:10'], ['3:10', '$3.10', '310']],
+  ])('%j find each other, but not %j', expectEquivalence);
+});
+
 describe('an am, pm or currency sign after a space', () => {
   test.each([
     ['2 pm', 'Delivery 2-4 pm'],

@@ -95,6 +95,16 @@ async function expectIndexToMatchTables(app) {
     expect(await selectMatches('search_index', word)).toEqual(liveIds.sort());
     expect(await selectMatches('search_trash_index', word)).toEqual(trashedIds.sort());
   }
+  const [wholeTitle] = WORDS;
+  const titledItems = items.filter(
+    (item) =>
+      item.state !== 'sorted' &&
+      !item.deletedAt &&
+      (item.text ?? item.title).toLowerCase() === wholeTitle,
+  );
+  expect(await selectMatches('search_index', getTitleScopeTerm([wholeTitle]))).toEqual(
+    titledItems.map((item) => item.id).sort(),
+  );
   expect(await selectColumn(app, "SELECT term FROM search_terms WHERE term <> '#'")).toEqual(
     WORDS.filter((word) => items.some((item) => containsWord(item, word))),
   );
