@@ -73,6 +73,7 @@ export function CaptureSheet({ onSaved, onClose }: CaptureSheetProps): ReactNode
         variant="plain"
         multiline
         autoFocus
+        readOnly={draft.isReadOnly}
         onChangeText={handleChangeText}
         onSubmitShortcut={() => saveAndClose({ hasUndo: false })}
         containerStyle={styles.pill}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
@@ -8,11 +8,15 @@ import type { Capture } from '@/types/items';
 import { getUserMessage } from '@/utils/errors';
 
 const SAVE_FAILED_MESSAGE = "Couldn't save. Your words are still here. Try again.";
+/** Most saves finish sooner, and skip the render that makes the field read-only. */
+const READ_ONLY_DELAY_MS = 150;
 
 interface CaptureDraft {
   hasText: boolean;
   /** True when the text will be saved as several captures. */
   willSplit: boolean;
+  /** True during a slow save, which would not include further text. */
+  isReadOnly: boolean;
   isSuggestionRejected: boolean;
   errorMessage: string | null;
   getText(): string;
@@ -24,14 +28,24 @@ interface CaptureDraft {
 
 /** One capture being typed. The text is kept in a ref and on disk, so a keystroke renders nothing. */
 export function useCaptureDraft(): CaptureDraft {
-  const { captures, crashLog, drafts, intake, platform } = useServices();
+  const { crashLog, drafts, intake, platform } = useServices();
   const draftRef = useRef<Draft | null>(null);
-  const savedCapturesRef = useRef<Capture[]>([]);
-  const isSavingRef = useRef(false);
+  const statusRef = useRef<'editing' | 'saving' | 'saved'>('editing');
   const [hasText, setHasText] = useState(false);
   const [willSplit, setWillSplit] = useState(false);
+  const [isReadOnly, setIsReadOnly] = useState(false);
   const [isSuggestionRejected, setIsSuggestionRejected] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // Saves text that is unmounted unsaved, as when the error boundary replaces the app.
+  useEffect(
+    () => () => {
+      const draft = draftRef.current;
+      if (!draft || statusRef.current === 'saved') return;
+      crashLog.runInBackground('drafts.flush', () => intake.saveCapture(draft));
+    },
+    [crashLog, intake],
+  );
 
   function showSaveError(error: unknown): void {
     setErrorMessage(getUserMessage(error, SAVE_FAILED_MESSAGE));
@@ -63,48 +77,32 @@ export function useCaptureDraft(): CaptureDraft {
     setIsSuggestionRejected(true);
   }
 
-  async function writeCaptures(draft: Draft): Promise<void> {
-    const [savedId, ...continuationIds] = savedCapturesRef.current.map(({ id }) => id);
-    savedCapturesRef.current = savedId
-      ? await captures.editCaptureText(savedId, draft.text, continuationIds)
-      : (await intake.saveCapture(draft)).captures;
-  }
-
-  /** Repeats while text arrives during the commit, as the last words of a dictation can. */
-  async function commitDraft(): Promise<void> {
-    let savedText = '';
-    while (draftRef.current?.text.trim() && draftRef.current.text !== savedText) {
-      savedText = draftRef.current.text;
-      await writeCaptures(draftRef.current);
-    }
-    draftRef.current = null;
-  }
-
   async function saveCapture(): Promise<Capture[] | null> {
-    if (isSavingRef.current) return null;
-    if (!getText().trim()) return [];
-    isSavingRef.current = true;
+    const draft = draftRef.current;
+    if (statusRef.current !== 'editing') return null;
+    if (!draft?.text.trim()) return [];
+    statusRef.current = 'saving';
+    const readOnlyTimer = setTimeout(() => setIsReadOnly(true), READ_ONLY_DELAY_MS);
     try {
-      await commitDraft();
-      return savedCapturesRef.current;
+      const { captures } = await intake
+        .saveCapture(draft)
+        .finally(() => clearTimeout(readOnlyTimer));
+      // The draft keeps its id, so a late change event cannot become a second capture.
+      statusRef.current = 'saved';
+      return captures;
     } catch (error) {
       playHaptic('error');
       showSaveError(error);
-      isSavingRef.current = false;
+      statusRef.current = 'editing';
+      setIsReadOnly(false);
       return null;
     }
   }
 
-  // Saves text that is unmounted unsaved, as when the error boundary replaces the app.
-  const flushDraft = useEffectEvent(() => {
-    const draft = draftRef.current;
-    if (draft) crashLog.runInBackground('drafts.flush', () => writeCaptures(draft));
-  });
-  useEffect(() => () => flushDraft(), []);
-
   return {
     hasText,
     willSplit,
+    isReadOnly,
     isSuggestionRejected,
     errorMessage,
     saveCapture,
