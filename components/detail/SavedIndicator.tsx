@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Badge, LiveRegion } from '@/components/ui';
+import { Badge } from '@/components/ui';
 import { DURATION_MS } from '@/design';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 
@@ -28,8 +29,7 @@ function DelayedBadge({ label }: { label: string }): ReactNode {
 export function SavedIndicator({ label, isVisible }: SavedIndicatorProps): ReactNode {
   const styles = useStyles();
   return (
-    <LiveRegion testID="saved-indicator" style={styles.region}>
-      {isVisible && <DelayedBadge label={label} />}
-    </LiveRegion>
+    // Not a live region, which would interrupt a screen reader at every pause in typing.
+    <View style={styles.container}>{isVisible && <DelayedBadge label={label} />}</View>
   );
 }
