@@ -7,7 +7,7 @@ import {
   pressControl,
   type StepContext,
 } from './views';
-import { getButton } from '../support/controls';
+import { getButton, waitForDoubleTapGuard } from '../support/controls';
 import { pickFile } from '../support/filePicker';
 
 const IMPORT_CSV = 'Title;Due\nBins;03/04/2027';
@@ -25,6 +25,13 @@ const addExpiredTask = ({ app }: StepContext) =>
 
 const failAiRequests = ({ app }: StepContext) =>
   app.runWithPhone(({ platform }) => platform.ai.store.setState({ behavior: 'error' }));
+
+/** The return to Home mounts a tap guard, which must not appear in the middle of the next click. */
+async function discardProposal({ phone }: StepContext) {
+  await getButton(phone, 'Discard').click();
+  await getButton(phone, 'Sort with AI').first().click({ trial: true });
+  await waitForDoubleTapGuard(phone);
+}
 
 async function addThreeTasks({ app }: StepContext) {
   for (const id of ['first', 'second', 'third']) await app.addTask(`The ${id} task`, { id });
@@ -119,7 +126,7 @@ export const SETTINGS_JOURNEYS: Journey[] = [
         pressControl('tab', 'Inbox'),
         'Sort with AI',
       ),
-      defineState("Couldn't sort — try again", failAiRequests, 'Discard', 'Sort with AI'),
+      defineState("Couldn't sort — try again", failAiRequests, discardProposal, 'Sort with AI'),
     ],
   },
   {
