@@ -5,7 +5,7 @@ import type { Worker } from '@/types/worker';
 import { coalesceCalls, yieldToEventLoop } from '@/utils/concurrency';
 
 import { findLatestRequestId, finishCompaction } from './compaction.repository';
-import { mergeIndexSegments } from './searchIndex.repository';
+import { mergeAllSegments, mergeIndexSegments } from './searchIndex.repository';
 
 // Lets all batches of one purge share a single compaction.
 const COMPACTION_DELAY_MS = 5 * SECOND_MS;
@@ -21,21 +21,23 @@ export function createSearchCompactionWorker({
 }: CoreServices): Worker {
   let cancelTimer: Unsubscribe | undefined;
 
-  function runMergeStep(startsFullMerge: boolean): Promise<boolean> {
-    return database.runTransaction((writer) => mergeIndexSegments(writer, startsFullMerge), {
-      isSilent: true,
-    });
+  async function runMergeStep(startsFullMerge: boolean): Promise<boolean> {
+    const hasMerged = await database.runTransaction(
+      (writer) => mergeIndexSegments(writer, startsFullMerge),
+      { isSilent: true },
+    );
+    if (hasMerged) await yieldToEventLoop();
+    return hasMerged;
   }
 
   const processPendingWork = coalesceCalls(async () => {
     const requestId = await database.runRead(findLatestRequestId);
-    let hasMerged = await runMergeStep(requestId !== null);
-    while (hasMerged) {
-      await yieldToEventLoop();
-      hasMerged = await runMergeStep(false);
+    if (requestId === null) {
+      let hasMerged = true;
+      while (hasMerged) hasMerged = await runMergeStep(false);
+    } else if (await mergeAllSegments(runMergeStep)) {
+      await database.runExclusive((connection) => finishCompaction(connection, requestId));
     }
-    if (requestId === null) return;
-    await database.runExclusive((connection) => finishCompaction(connection, requestId));
   });
 
   return {

@@ -190,3 +190,22 @@ export async function mergeIndexSegments(
   }
   return hasMerged;
 }
+
+/** Bounds the rewriting while saves keep adding segments, as in an import. */
+const MAX_FULL_MERGE_COUNT = 4;
+
+/**
+ * Repeats the full merge until it has no work, and resolves to false if it still has. One merge can
+ * leave deleted entries: FTS5 resumes an unfinished merge, whose output can predate the deletion,
+ * and suspends a merge when a few new segments arrive.
+ */
+export async function mergeAllSegments(
+  runMergeStep: (startsFullMerge: boolean) => Promise<boolean>,
+): Promise<boolean> {
+  for (let mergeCount = 0; mergeCount < MAX_FULL_MERGE_COUNT; mergeCount += 1) {
+    let hasMerged = await runMergeStep(true);
+    if (!hasMerged) return true;
+    while (hasMerged) hasMerged = await runMergeStep(false);
+  }
+  return false;
+}
