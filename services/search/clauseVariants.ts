@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/types/database';
 
 import { findPhoneSpellings } from './phoneNumbers';
-import { areDifferentQuantities, movesDecimalPoint } from './quantities';
+import { areDifferentQuantities, endsWithUnit, movesDecimalPoint } from './quantities';
 import { getClauseWord, type QueryClause } from './queryClauses';
 import {
   isKnownPhrase,
@@ -92,7 +92,7 @@ function listInflections(word: string): string[] {
 
 function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
   // The marker of "10 pm" finds "10pm", whereas the compound would also find "6:10pm".
-  if (!first || !second || (first.number && second.number)) return [];
+  if (!first || !second || (hasFixedValue(first) && hasFixedValue(second))) return [];
   const terms = [...first.terms, ...second.terms];
   // The singular of "car s" is only its first word.
   const joinedTerms = listJoinedSpellings(terms).filter((term) => term !== getClauseWord(first));
@@ -104,7 +104,7 @@ function listCompounds(first?: QueryClause, second?: QueryClause): string[] {
 
 /** Whether other spacing would change the clause's meaning: $2000 for $20.00, or 930 for 9:30. */
 function hasFixedValue({ number }: QueryClause): boolean {
-  return number !== null && !number.canBeCode;
+  return number !== null && !number.isJoinable;
 }
 
 function listNumberVariants({ number }: QueryClause): Variant[] {
@@ -118,7 +118,7 @@ function listNumberVariants({ number }: QueryClause): Variant[] {
 /** "1830" can be 18:30 or the code 18 30, but "25mg" is not 2.5mg, nor "1250 €" 12,50 €. */
 function listSpacingVariants(clause: QueryClause, segmentations: string[]): Variant[] {
   const text = clause.terms.join(' ');
-  const hasUnit = hasFixedValue(clause) || /\D$/.test(text);
+  const hasUnit = hasFixedValue(clause) || endsWithUnit(clause.terms);
   return segmentations.flatMap((term) => {
     if (!movesDecimalPoint(text, term)) return { term, cost: VARIANT_COSTS.spacing };
     return hasUnit ? [] : { term, cost: VARIANT_COSTS.ambiguousNumber };

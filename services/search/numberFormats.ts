@@ -18,7 +18,7 @@ const NUMBER_START = '(?=\\d)(?<![a-z]|\\d[.:]?)';
 const NUMBER_END = '(?![a-z]|[.:]?\\d)';
 // A sign belongs to the number that it touches: neither 6 in "6 $20" nor in "20$ 6" is a price.
 const NO_SIGN_BEFORE = '(?<!\\p{Sc}|(?<!\\d ?)\\p{Sc} )';
-const NO_UNIT_AFTER = `(?! ?(?:\\p{Sc}(?!\\d)|%|(?:${UNITS})\\b))`;
+const NO_UNIT_AFTER = `(?! ?(?:\\p{Sc}(?! ?\\d)|%|(?:${UNITS})\\b))`;
 
 /** With digit groups in the Western or Indian style: 1,250,000 and 12,50,000. */
 const INTEGER = "(?<!\\d,)(\\d{1,3}(?:(?:,\\d\\d){0,4}[.,'’ ]\\d{3}){1,4}|\\d+)";
@@ -30,19 +30,21 @@ const HOUR = '(?:[01]?\\d|2[0-3])';
 const MINUTE = '[0-5]\\d';
 const SECOND = '(?::\\d\\d)?';
 const MONTH = '(?:0[1-9]|1[0-2])';
-/** "6 30 pm" is one time, whereas "June 6 10 pm" and "6-10 pm" end with 10 pm. */
-const MINUTE_SEPARATOR = `(?:[.:]?|[ ,-](?!${MONTH}))`;
+/** "6 30 pm" and "at 6 10 pm" are one time, whereas "June 6 10 pm" and "6-10 pm" end with 10 pm. */
+const MINUTE_SEPARATOR = '(?:[.:]?|[ ,-](?!1[0-2])|(?<=\\bat \\d\\d?) )';
 const TIME_FORMATS = [
   `(?:${HOUR}${MINUTE_SEPARATOR}${MINUTE}${SECOND}|0?\\d|1[0-2])[\\s-]*[ap]\\.? ?m(?![a-z])`,
   `${HOUR}:${MINUTE}${SECOND}(?!\\d)`,
   `${HOUR}\\.${MINUTE}${NUMBER_END}${NO_UNIT_AFTER}`,
-  // "0930", unless it is a group of a phone number.
-  `(?<!\\d{3} |\\b\\d{3}-)0\\d${MINUTE}${NUMBER_END}(?! \\d{3}|-\\d{3}\\b)`,
+  // "0930", unless it is a group of a phone number. A year before it is no such group.
+  `(?<!\\b(?!20[1-3]\\d )\\d{3,} |\\b\\d{3}-)0\\d${MINUTE}${NUMBER_END}(?! \\d{3}|-\\d{3}\\b)`,
   // Without "at", "1830" is as likely a year or a quantity.
-  `(?<=\\bat )${HOUR}(?!00)[0-5][05]${AMOUNT_END}${NO_UNIT_AFTER}`,
+  `(?<=\\bat )${HOUR} ?(?!00)[0-5][05]${AMOUNT_END}${NO_UNIT_AFTER}`,
 ];
 const TIME_PARTS_PATTERN = /^(\d\d?)(?:\D?(\d\d))?(?::\d\d)?[\s-]*(?:([ap])\D+)?$/i;
 const DOTTED_DATE_PATTERN = new RegExp(`\\.${MONTH}$`);
+/** "18:00" and "19:45" are also written 1800 and 1945, whereas 2019 is a year rather than "20:19". */
+const JOINABLE_TIME_PATTERN = /^(?!(?:19|20).\d[^05])\d\d[: ]/;
 
 /** What a number in a query matches besides its own terms. */
 export interface NumberQuery {
@@ -50,8 +52,8 @@ export interface NumberQuery {
   equalMarkers: string[];
   /** The markers of numbers that may have that value, as "6:30" may be 6:30pm. */
   possibleMarkers: string[];
-  /** True for "12-25", whose digits mean the same without the separator if it is a code. */
-  canBeCode?: boolean;
+  /** True for "12-25" and "18:00", whose digits can mean the same without the separator. */
+  isJoinable?: boolean;
 }
 
 interface NumberReading extends NumberQuery {
@@ -99,7 +101,10 @@ function parseTime(text: string): NumberReading {
   }
   const hasEitherMeridiem = typedHour <= 12 && !hourText.startsWith('0');
   const canBeDate = DOTTED_DATE_PATTERN.test(text);
-  if (!hasEitherMeridiem && !canBeDate) return buildReading(buildMarker(typedHour));
+  const isJoinable = JOINABLE_TIME_PATTERN.test(text);
+  if (!hasEitherMeridiem && !canBeDate) {
+    return { ...buildReading(buildMarker(typedHour)), isJoinable };
+  }
   const hours = hasEitherMeridiem ? [typedHour, (typedHour + 12) % 24] : [typedHour];
   // A date is not converted between the 12- and 24-hour clocks: "15.10" does not find 3:10pm.
   const equalHours = hours.filter((hour) => !canBeDate || (hour > 0 && hour <= 12));
@@ -107,13 +112,14 @@ function parseTime(text: string): NumberReading {
     term: uncertainMarker,
     equalMarkers: [uncertainMarker, ...equalHours.map(buildMarker)],
     possibleMarkers: [],
+    isJoinable,
   };
 }
 
 function parseDate(first: string, separator: string, second: string): NumberReading {
   return {
     ...buildReading(`_date${Number(first)}_${second}`),
-    canBeCode: !'./'.includes(separator),
+    isJoinable: separator !== '.',
   };
 }
 
@@ -137,7 +143,7 @@ const NUMBER_FORMATS = [
     parseTime(text),
   ]),
   defineFormat(
-    `${NUMBER_START}${NO_SIGN_BEFORE}(\\d\\d?)([/\\p{Pd}]|\\.(?=${MONTH}))(\\d\\d)(?![a-z]|:?\\d)${NO_UNIT_AFTER}`,
+    `${NUMBER_START}${NO_SIGN_BEFORE}(\\d\\d?)([/\\p{Pd}]|\\.(?=${MONTH}|\\d\\d\\.\\d\\d))(\\d\\d)(?![a-z]|:?\\d)${NO_UNIT_AFTER}`,
     ([first = '', separator = '', second = '']) => [parseDate(first, separator, second)],
   ),
 ];

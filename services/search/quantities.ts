@@ -1,7 +1,8 @@
 /** Alternatives of a regular expression. None of them is also a common word. */
-export const UNITS = 'mg|kg|ml|mm|cm|km|lbs?|oz|euros?|eur|dollars?|usd|pounds?|gbp';
+export const UNITS = 'mcg|mg|kg|ml|mm|cm|km|lbs?|oz|euros?|eur|dollars?|usd|pounds?|gbp';
 
 const QUANTITY_PATTERN = new RegExp(`^\\d+(?:[ap]m|[glmp]|${UNITS})$`);
+const CODE_WITH_SUFFIX_PATTERN = /^\d{4,}[a-z]+$/;
 /** Terms joined by spaces: "1,250.5mg" is `1 250 5mg`. */
 const NUMBER_PHRASE_PATTERN = /^\d+(?: \d{3})*(?: (\d\d?))?(?: ?[a-z%]+)?$/;
 
@@ -9,6 +10,12 @@ const NUMBER_PHRASE_PATTERN = /^\d+(?: \d{3})*(?: (\d\d?))?(?: ?[a-z%]+)?$/;
 export function areDifferentQuantities(term: string, otherTerm: string): boolean {
   const areQuantities = QUANTITY_PATTERN.test(term) && QUANTITY_PATTERN.test(otherTerm);
   return areQuantities && term.replace(/s$/, '') !== otherTerm.replace(/s$/, '');
+}
+
+/** True for "25mg" and "15tsp"; false for "1800hrs" and "12-14b", which are a time and a code. */
+export function endsWithUnit(terms: string[]): boolean {
+  const text = terms.join('');
+  return CODE_WITH_SUFFIX_PATTERN.test(text) ? QUANTITY_PATTERN.test(text) : /\D$/.test(text);
 }
 
 /** Whether the same digits have another value in `otherPhrase`, as in "2.5mg" and "25mg". */

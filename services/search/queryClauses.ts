@@ -55,7 +55,7 @@ export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): 
   return uniqueExpressions.length > 1 ? `(${joined})` : joined;
 }
 
-/** Merges the longest of `numbers` around a range: "6.30" is no decimal in "6.30 pm". */
+/** Merges the longest of `numbers` around a range. The decimal in "2,50 €" is only possible. */
 function findEnclosingNumber(
   numbers: NumberToken[],
   start: number,
@@ -65,10 +65,14 @@ function findEnclosingNumber(
   if (enclosing.length === 0) return null;
   const maxLength = Math.max(...enclosing.map((number) => number.end - number.start));
   const readings = enclosing.filter((number) => number.end - number.start === maxLength);
+  const shorterReadings = enclosing.filter((number) => !readings.includes(number));
   return {
     equalMarkers: readings.flatMap((reading) => reading.equalMarkers),
-    possibleMarkers: readings.flatMap((reading) => reading.possibleMarkers),
-    canBeCode: readings.some((reading) => reading.canBeCode),
+    possibleMarkers: [
+      ...readings.flatMap((reading) => reading.possibleMarkers),
+      ...shorterReadings.flatMap((reading) => reading.equalMarkers),
+    ],
+    isJoinable: readings.some((reading) => reading.isJoinable),
   };
 }
 

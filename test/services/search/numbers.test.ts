@@ -197,6 +197,30 @@ test.each([
 });
 
 test.each([
+  ['18:00', 'Train at 1800', '1800'],
+  ['18:47', 'Train 1847', '1847'],
+  ['19:45', 'Kick-off 1945', '1945'],
+  ['18:00hrs', 'Briefing 1800hrs', '1800hrs'],
+  ['1800hrs', 'Briefing 18:00hrs', '18:00hrs'],
+  ['9:30', 'Flight BA123 0930', '0930'],
+  ['9:30', 'Scan 14/03/2027 0930', '0930'],
+  ['9:30am', 'Dentist at 9 30', '9 30'],
+  ['8:05am', 'Bus 8 05 am', '8 05 am'],
+  ['18:10', 'Dinner at 6 10 pm', '6 10 pm'],
+  ['6pm', 'Yoga 18.00 € 15', '18.00'],
+  ['09/28', 'Card expiry 0928', '0928'],
+  ['4/25', 'Due 04.25.2027', '04.25'],
+  ['3-14', 'Paid 03-14 € 5', '03-14'],
+  ['1214b', 'Flat 12-14b', '12-14b'],
+  ['12-90X', 'Keypad 1290X', '1290X'],
+  ['12-34 56-78', 'Account 12345678', '12345678'],
+])('"%s" is a full match for "%s" that highlights "%s"', async (query, title, expected) => {
+  const app = await createAppWithMemories([title]);
+  expect(getHighlights((await getFirstPreview(app, query)).title)).toEqual([expected]);
+  expect((await app.services.search.searchItems(query)).isPartialMatch).toBe(false);
+});
+
+test.each([
   ['10pm', '10am'],
   ['1pm', '11pm'],
   ['18:30', '6:30'],
@@ -233,6 +257,10 @@ test.each([
   ['03/14', '3:14'],
   ['99.99', '9999'],
   ['25mg', '2.5mg'],
+  ['125mcg', '12.5mcg'],
+  ['15tsp', '1.5 tsp'],
+  ['1250mg', '12.50mg'],
+  ['9:58', '020 7946 0958'],
   ['400mg', '500mg'],
 ])('"%s" does not find "%s", even as a partial match', async (query, title) => {
   expect(await searchTitles(await createAppWithMemories([title]), query)).toEqual([]);
@@ -247,6 +275,7 @@ test.each([
   ['3:10pm', ['3:10pm', '15:10'], ['15.10']],
   ['15/10', ['15/10'], ['15:10', '$15.10']],
   ['1250', ['1250', '1,250'], ['12:50']],
+  ['18:00', ['18:00', '6pm'], ['1800', '$1,800']],
 ])('"%s" lists %j before a page of the newer %j', async (query, matches, nearMisses) => {
   const app = await createTestApp();
   for (const text of matches) await app.addMemory('note', { body: `Sam ${text}` });
@@ -274,6 +303,7 @@ test.each([
   ['2.5mg', '25 mg'],
   ['dinner 6pm', 'dinner 18,00 €'],
   ['1250 € rent', 'rent 12,50 €'],
+  ['2.480,75 €', 'Invoice 2480,75 EUR'],
   ['take 2.5 mg', 'take 25mg or 30 mg'],
 ])('"%s" is only a partial match for "%s"', async (query, title) => {
   const app = await createAppWithMemories([title]);
