@@ -77,9 +77,15 @@ function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): RankedRange[
   return matchedTokens.map(({ start, end }) => ({ start, end, rank: MATCH_RANKS.variant }));
 }
 
+function hasMarker({ variants }: ClauseMatcher): boolean {
+  return variants.some(([term]) => term?.startsWith('_'));
+}
+
 /** Matches in `text`, ordered by `start`. Each covers whole tokens. */
 export function findMatchRanges(text: string, matchers: ClauseMatcher[]): MatchRange[] {
-  const tokens = tokenizeText(text).concat(tokenizeNumbers(text));
+  // Every row is highlighted on every keystroke, and a pasted statement has thousands of numbers.
+  const numberTokens = matchers.some(hasMarker) ? tokenizeNumbers(text) : [];
+  const tokens = tokenizeText(text).concat(numberTokens);
   return matchers
     .flatMap((matcher, clauseIndex) =>
       findClauseRanges(tokens, matcher).map((range) => ({ ...range, clauseIndex })),
