@@ -123,7 +123,12 @@ function parseDate(first: string, separator: string, second: string): NumberRead
   };
 }
 
-function defineFormat(source: string, parseGroups: (groups: string[]) => NumberReading[]) {
+interface NumberFormat {
+  pattern: RegExp;
+  parseGroups(groups: string[]): NumberReading[];
+}
+
+function defineFormat(source: string, parseGroups: NumberFormat['parseGroups']): NumberFormat {
   return { pattern: new RegExp(source, 'giu'), parseGroups };
 }
 
