@@ -23,6 +23,11 @@ export interface PagedList<Row> {
   retryLoad(): void;
 }
 
+interface WithSummary<Summary> {
+  /** Describes the whole list, and is read with its first page. */
+  summary?: Summary;
+}
+
 type LoadedPages = InfiniteData<Page<{ id: string }, unknown>>;
 
 /** The default compares rows by index, so one new row would make every later row render again. */
@@ -37,11 +42,11 @@ function shareRowsById(previousData: unknown, data: unknown): unknown {
  * A keyset-paged list whose loaded pages are reread after every commit that affects it. While its
  * screen is covered, as during an editor's autosaves, the reread waits.
  */
-export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
+export function usePagedList<Row extends { id: string }, Cursor = PageCursor, Summary = never>(
   queryKey: QueryKey,
-  readPage: (cursor: NoInfer<Cursor> | null) => Promise<Page<Row, Cursor>>,
+  readPage: (cursor: NoInfer<Cursor> | null) => Promise<Page<Row, Cursor> & WithSummary<Summary>>,
   isAffectedBy?: ChangeFilter<LoadedPages>,
-): PagedList<Row> {
+): PagedList<Row> & WithSummary<Summary> {
   const queryClient = useQueryClient();
   const isScreenVisible = useScreenVisibilityCheck();
   const scopedKey = [DATABASE_QUERY_SCOPE, ...queryKey];
@@ -78,8 +83,10 @@ export function usePagedList<Row extends { id: string }, Cursor = PageCursor>(
 
   return {
     items: pages?.flatMap((page) => page.items) ?? [],
+    summary: pages?.[0]?.summary,
     status,
-    hasMore: hasNextPage,
+    // `hasNextPage` is false while the rows of the previous `queryKey` are shown.
+    hasMore: (pages?.at(-1)?.nextCursor ?? null) !== null,
     loadMore: () => setRequestedPageId(nextPageId),
     retryLoad: () => void refetch(),
   };

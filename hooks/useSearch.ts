@@ -1,17 +1,9 @@
-import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
-
-import { PAGE_SIZE } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
-import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
-import type { SearchResult } from '@/services/search/searchPreview';
-import type { ItemType, TrashFilter } from '@/types/items';
+import type { SearchSummary } from '@/services/search/search.service';
+import { deduplicateResults, type SearchResult } from '@/services/search/searchPreview';
+import type { ItemType } from '@/types/items';
 
-import { useDatabaseQuery } from './useDatabaseQuery';
-import type { PagedList } from './usePagedList';
-import { useScreenVisibilityCheck } from './useScreenVisibilityCheck';
-
-const NO_RESULTS: SearchResult[] = [];
+import { type PagedList, usePagedList } from './usePagedList';
 
 export interface SearchRequest {
   query: string;
@@ -19,36 +11,23 @@ export interface SearchRequest {
 }
 
 interface SearchState extends PagedList<SearchResult> {
-  isPartialMatch: boolean;
-  trashCount: number;
-  trashFilter: TrashFilter | null;
+  /** Undefined until the first results have loaded. */
+  summary?: SearchSummary;
 }
 
 /** Each response is stored under its own request, so a slow earlier one never replaces a later one. */
 export function useSearch({ query, type }: SearchRequest): SearchState {
   const { search } = useServices();
-  const isScreenVisible = useScreenVisibilityCheck();
-  const requestId = hashKey([query, type]);
-  const [extension, setExtension] = useState({ requestId, limit: SEARCH_PAGE_SIZE });
-  const limit = extension.requestId === requestId ? extension.limit : SEARCH_PAGE_SIZE;
-
-  const { data, status, isPlaceholderData, refetch } = useDatabaseQuery(
-    ['search', requestId, limit],
-    () => search.searchItems(query, { type, limit }),
-    { isEnabled: isScreenVisible, keepsPreviousData: true },
-  );
-  const hasMore = data?.hasMore ?? false;
-
-  return {
-    items: data?.results ?? NO_RESULTS,
-    isPartialMatch: data?.isPartialMatch ?? false,
-    trashCount: data?.trashCount ?? 0,
-    trashFilter: data?.trashFilter ?? null,
-    status,
-    hasMore,
-    loadMore() {
-      if (hasMore && !isPlaceholderData) setExtension({ requestId, limit: limit + PAGE_SIZE });
+  const list = usePagedList<SearchResult, number, SearchSummary>(
+    ['search', query, type],
+    async (offset) => {
+      if (offset !== null) {
+        const { results, nextOffset } = await search.listMoreResults(query, type, offset);
+        return { items: results, nextCursor: nextOffset };
+      }
+      const { results, nextOffset, ...summary } = await search.searchItems(query, { type });
+      return { items: results, nextCursor: nextOffset, summary };
     },
-    retryLoad: () => void refetch(),
-  };
+  );
+  return { ...list, items: deduplicateResults(list.items) };
 }

@@ -15,7 +15,8 @@ export function SearchResults({ query, type }: SearchRequest): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const search = useSearch({ query, type });
-  const { items, hasMore, isPartialMatch, trashCount, trashFilter } = search;
+  const { items, hasMore, summary } = search;
+  const { isPartialMatch, trashCount = 0, trashFilter } = summary ?? {};
   const countText = hasMore ? `${items.length}+ results` : formatQuantity(items.length, 'result');
 
   function openTrashMatches(filter: TrashFilter): void {

@@ -8,12 +8,12 @@ import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
 import { isRestrictedToOwnText } from './matchExpressions';
 import { parseQuery } from './queryClauses';
-import { findMatches } from './ranking';
+import { findMatches, type QueryOutcome } from './ranking';
 import { type SearchScope, selectStageMatches } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 import { containsCjk } from './tokenizer';
-import { countTrashMatches, type TrashMatches } from './trashMatches';
+import { countTrashMatches, NO_TRASH_MATCHES, type TrashMatches } from './trashMatches';
 
 /** Read on every keystroke. With under two screens of rows, the list would ask for more at once. */
 export const SEARCH_PAGE_SIZE = 25;
@@ -24,17 +24,25 @@ export interface SearchOptions {
   limit?: number;
 }
 
-export interface SearchResponse extends TrashMatches {
+interface SearchPage {
   /** Best first, in an order that `limit` does not change. Render each with `buildSearchPreview`. */
   results: SearchResult[];
-  /** True when a higher `limit` finds more. */
-  hasMore: boolean;
+  /** Null on the last page. */
+  nextOffset: number | null;
+}
+
+export interface SearchSummary extends TrashMatches {
   /** True when no item has all the words, and `results` have some of them. */
   isPartialMatch: boolean;
 }
 
+type SearchResponse = SearchPage & SearchSummary;
+
 export interface SearchService {
+  /** The first page of results. */
   searchItems(query: string, options?: SearchOptions): Promise<SearchResponse>;
+  /** A later page. The items of one capture can span pages, so apply `deduplicateResults` to all. */
+  listMoreResults(query: string, type: ItemType | null, offset: number): Promise<SearchPage>;
   /** Newest first. `offset` is the `nextCursor` of the previous page. */
   listTrashMatches(filter: TrashFilter, offset: number | null): Promise<Page<Item, number>>;
 }
@@ -44,27 +52,14 @@ function buildMatcher(clause: ExpandedClause): ClauseMatcher {
   return { terms: clause.terms, variants, isUnordered: containsCjk(clause.exactExpression) };
 }
 
-async function runSearch(
+/** `matches` must extend past `endOffset` if there are more. */
+async function loadPage(
   reader: SqlExecutor,
-  query: string,
-  { type = null, limit = SEARCH_PAGE_SIZE }: SearchOptions,
-): Promise<SearchResponse> {
-  const parsedQuery = await parseQuery(reader, query);
-  if (parsedQuery.clauses.length === 0) {
-    return { results: [], hasMore: false, isPartialMatch: false, trashCount: 0, trashFilter: null };
-  }
-
-  const scope: SearchScope = { reader, table: 'search_index', type };
-  // The extra match tells whether there are more.
-  const outcome = await findMatches(scope, parsedQuery, limit + 1);
-  const { clauses, matches, isPartialMatch } = outcome;
-  // A later page can add variants, which must not change the count while the list scrolls.
-  const firstPageOutcome =
-    limit > SEARCH_PAGE_SIZE
-      ? await findMatches(scope, parsedQuery, SEARCH_PAGE_SIZE + 1)
-      : outcome;
-
-  const pageMatches = matches.slice(0, limit);
+  { clauses, matches }: QueryOutcome,
+  offset: number,
+  endOffset: number,
+): Promise<SearchPage> {
+  const pageMatches = matches.slice(offset, endOffset);
   const items = await findReferencedItems(reader, pageMatches);
   const ownTextMatchIds = new Set(
     pageMatches.filter((match) => isRestrictedToOwnText(match.stage)).map((match) => match.id),
@@ -75,16 +70,47 @@ async function runSearch(
   );
   const matchers = clauses.map(buildMatcher);
   const results = items.map((item) => ({
+    id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
     matchers,
   }));
   return {
     results: deduplicateResults(results),
-    hasMore: matches.length > limit,
-    isPartialMatch: isPartialMatch && results.length > 0,
-    ...(await countTrashMatches(scope, firstPageOutcome)),
+    nextOffset: matches.length > endOffset ? endOffset : null,
   };
+}
+
+async function runSearch(
+  reader: SqlExecutor,
+  query: string,
+  { type = null, limit = SEARCH_PAGE_SIZE }: SearchOptions,
+): Promise<SearchResponse> {
+  const parsedQuery = await parseQuery(reader, query);
+  if (parsedQuery.clauses.length === 0) {
+    return { results: [], nextOffset: null, isPartialMatch: false, ...NO_TRASH_MATCHES };
+  }
+
+  const scope: SearchScope = { reader, table: 'search_index', type };
+  const outcome = await findMatches(scope, parsedQuery, limit + 1);
+  const page = await loadPage(reader, outcome, 0, limit);
+  return {
+    ...page,
+    isPartialMatch: outcome.isPartialMatch && page.results.length > 0,
+    ...(await countTrashMatches(scope, outcome)),
+  };
+}
+
+async function listMoreResults(
+  reader: SqlExecutor,
+  query: string,
+  type: ItemType | null,
+  offset: number,
+): Promise<SearchPage> {
+  const scope: SearchScope = { reader, table: 'search_index', type };
+  const endOffset = offset + PAGE_SIZE;
+  const outcome = await findMatches(scope, await parseQuery(reader, query), endOffset + 1);
+  return loadPage(reader, outcome, offset, endOffset);
 }
 
 async function listTrashMatches(
@@ -105,6 +131,8 @@ export function createSearchService({ database }: CoreServices): SearchService {
   return {
     searchItems: (query, options = {}) =>
       database.runRead((reader) => runSearch(reader, query, options)),
+    listMoreResults: (query, type, offset) =>
+      database.runRead((reader) => listMoreResults(reader, query, type, offset)),
     listTrashMatches: (filter, offset) =>
       database.runRead((reader) => listTrashMatches(reader, filter, offset ?? 0)),
   };

@@ -13,6 +13,8 @@ import { getFullText, getSearchableText } from './searchableText';
 import { removeStopWords } from './stopWords';
 
 export interface SearchResult {
+  /** The item's id. */
+  id: string;
   item: Item;
   /** Text of the item's source capture. Empty when the item's own text is known to match. */
   originalText: string;

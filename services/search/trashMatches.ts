@@ -18,7 +18,7 @@ export interface TrashMatches {
   trashFilter: TrashFilter | null;
 }
 
-const NO_TRASH_MATCHES: TrashMatches = { trashCount: 0, trashFilter: null };
+export const NO_TRASH_MATCHES: TrashMatches = { trashCount: 0, trashFilter: null };
 
 async function countFullMatches(
   scope: SearchScope,

@@ -10,6 +10,16 @@ function getListHeightInRows(row) {
   return list.scrollHeight / row.offsetHeight;
 }
 
+async function scrollToSecondRecipePage(phone, page) {
+  await phone.getByRole('searchbox').fill('recipe');
+  await expect(phone.getByText('25+ results')).toBeVisible();
+  const row = getButton(phone, /Recipe/).first();
+  // The rows are added one by one, so the list reaches the height of its page after the count.
+  await expect.poll(() => row.evaluate(getListHeightInRows)).toBeGreaterThanOrEqual(25);
+  await row.hover();
+  await page.mouse.wheel(0, 10_000);
+}
+
 test.beforeEach(async ({ app, phone }) => {
   await app.launchApp();
   await getButton(phone, 'Search').click();
@@ -73,16 +83,35 @@ test('"2 more in Trash" opens only the matching trashed items', async ({ app, ph
 
 test('scrolling loads the results after the first page', async ({ app, phone, page }) => {
   await addRecipeMemories(app, 60);
-  await phone.getByRole('searchbox').fill('recipe');
-  await expect(phone.getByText('25+ results')).toBeVisible();
-  const row = getButton(phone, /Recipe/).first();
-  // The rows are added one by one, so the list reaches the height of its page after the count.
-  await expect.poll(() => row.evaluate(getListHeightInRows)).toBeGreaterThanOrEqual(25);
 
-  await row.hover();
-  await page.mouse.wheel(0, 10_000);
+  await scrollToSecondRecipePage(phone, page);
 
   await expect(phone.getByText('60 results')).toBeVisible();
+});
+
+test('loading more results does not change the count in Trash', async ({ app, phone, page }) => {
+  await moveToTrash(app, [await app.addMemory('Old recipe'), await app.addMemory('Recite')]);
+  await addRecipeMemories(app, 30);
+
+  await scrollToSecondRecipePage(phone, page);
+
+  await expect(phone.getByText('30 results')).toBeVisible();
+  await expect(getButton(phone, '1 more in Trash')).toBeVisible();
+});
+
+test('the items of one capture are one result across two pages', async ({ app, phone, page }) => {
+  const { id } = await app.addTextCapture('for the recipe: eggs, oh also flour');
+  await app.runWithServices(async ({ captures }, captureId) => {
+    await captures.convertCaptures([captureId], () => [
+      { type: 'task', title: 'Eggs' },
+      { type: 'task', title: 'Flour' },
+    ]);
+  }, id);
+  await addRecipeMemories(app, 24);
+
+  await scrollToSecondRecipePage(phone, page);
+
+  await expect(phone.getByText('25 results')).toBeVisible();
 });
 
 test('a slow earlier query does not overwrite a later one', async ({ app, phone, page }) => {

@@ -343,11 +343,11 @@ describe('ranking', () => {
     expect(await searchTitles(app, '20 dollars')).toEqual(['owe $20', 'built in 2019']);
   });
 
-  test('hasMore is true only when the limit cuts results off', async () => {
+  test('nextOffset is set only when the limit cuts results off', async () => {
     const app = await createTestApp();
     for (const title of ['milk 1', 'milk 2', 'milk 3']) await app.addTask(title);
-    expect((await app.services.search.searchItems('milk', { limit: 2 })).hasMore).toBe(true);
-    expect((await app.services.search.searchItems('milk', { limit: 3 })).hasMore).toBe(false);
+    expect((await app.services.search.searchItems('milk', { limit: 2 })).nextOffset).toBe(2);
+    expect((await app.services.search.searchItems('milk', { limit: 3 })).nextOffset).toBeNull();
   });
 
   test('the snippet starts near a match deep in the body', async () => {

@@ -1,7 +1,20 @@
 import { expect } from 'vitest';
 
+import { insertItems } from '@/services/items/itemWrite.repository';
 import { buildSearchPreview } from '@/services/search/searchPreview';
+import { createTestApp } from '@/test/support/testApp';
 import { getItemTitle } from '@/utils/items';
+
+/** Each entry is a title or a `[title, body]` pair. Later entries are newer. */
+export async function createLibrary(entries) {
+  const app = await createTestApp();
+  const memories = entries.flatMap((entry) => {
+    const [title, body] = [entry].flat();
+    return app.services.itemFactory.buildMemories({ type: 'memory', title, body });
+  });
+  await app.services.database.runTransaction((writer) => insertItems(writer, memories));
+  return app;
+}
 
 export async function searchTitles(app, query, options) {
   const { results } = await app.services.search.searchItems(query, options);
