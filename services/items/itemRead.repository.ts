@@ -3,7 +3,7 @@ import type { Capture, Item, ItemOfType, ItemType, Memory, Task } from '@/types/
 import { UserFacingError } from '@/utils/errors';
 import { getSourceCaptureId } from '@/utils/items';
 
-import { decodeItem, ITEM_TABLES, ITEM_TYPES, type ItemRow } from './itemTables';
+import { ITEM_TABLES, ITEM_TYPES } from './itemTables';
 
 /** `clauses` is the SQL after the table name: joins, WHERE, ORDER BY and LIMIT. */
 export async function selectItems<Type extends ItemType>(
@@ -12,12 +12,12 @@ export async function selectItems<Type extends ItemType>(
   clauses: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<ItemOfType<Type>[]> {
-  const tableName = ITEM_TABLES[type].name;
-  const rows = await reader.queryRows<ItemRow>(
-    `SELECT ${tableName}.* FROM ${tableName} ${clauses}`,
+  const { name, itemJsonSql } = ITEM_TABLES[type];
+  const rows = await reader.queryRows<{ itemJson: string }>(
+    `SELECT ${itemJsonSql} AS itemJson FROM ${name} ${clauses}`,
     parameters,
   );
-  return rows.map((row) => decodeItem(type, row));
+  return rows.map((row) => JSON.parse(row.itemJson) as ItemOfType<Type>);
 }
 
 export async function findItem<Type extends ItemType>(

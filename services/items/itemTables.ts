@@ -16,18 +16,33 @@ interface Column {
 interface ItemTable {
   name: string;
   columns: Column[];
+  /** An SQL expression for a row's item as JSON. One value is read faster than one per column. */
+  itemJsonSql: string;
 }
 
-export type ItemRow = Record<string, SqlValue>;
+function buildJsonMemberSql(tableName: string, { name, field, encoding }: Column): string {
+  const column = `${tableName}.${name}`;
+  const valueByEncoding = {
+    scalar: column,
+    json: `json(${column})`,
+    boolean: `json(iif(${column} = 1, 'true', 'false'))`,
+  };
+  return `'${field}', ${valueByEncoding[encoding]}`;
+}
 
 /** Each field maps to the snake_case column of the same name. */
-function defineTable<Type extends ItemType>(name: string, fields: FieldEncodings<Type>): ItemTable {
+function defineTable<Type extends ItemType>(
+  type: Type,
+  name: string,
+  fields: FieldEncodings<Type>,
+): ItemTable {
   const columns = Object.entries<Encoding>(fields).map(([field, encoding]) => ({
     name: field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
     field,
     encoding,
   }));
-  return { name, columns };
+  const members = columns.map((column) => buildJsonMemberSql(name, column));
+  return { name, columns, itemJsonSql: `json_object('type', '${type}', ${members.join(', ')})` };
 }
 
 const COMMON_FIELDS = {
@@ -41,7 +56,7 @@ const COMMON_FIELDS = {
 export const ITEM_TYPES: readonly ItemType[] = ['capture', 'task', 'memory'];
 
 export const ITEM_TABLES: Record<ItemType, ItemTable> = {
-  capture: defineTable<'capture'>('captures', {
+  capture: defineTable('capture', 'captures', {
     ...COMMON_FIELDS,
     source: 'scalar',
     kind: 'scalar',
@@ -58,7 +73,7 @@ export const ITEM_TABLES: Record<ItemType, ItemTable> = {
     suggestionRejected: 'boolean',
     parkedAt: 'scalar',
   }),
-  task: defineTable<'task'>('tasks', {
+  task: defineTable('task', 'tasks', {
     ...COMMON_FIELDS,
     title: 'scalar',
     notes: 'scalar',
@@ -76,7 +91,7 @@ export const ITEM_TABLES: Record<ItemType, ItemTable> = {
     doneAt: 'scalar',
     parkedAt: 'scalar',
   }),
-  memory: defineTable<'memory'>('memories', {
+  memory: defineTable('memory', 'memories', {
     ...COMMON_FIELDS,
     title: 'scalar',
     body: 'scalar',
@@ -93,14 +108,4 @@ export function encodeItem(item: Item): SqlValue[] {
     if (encoding === 'json') return JSON.stringify(value);
     return encoding === 'boolean' ? Number(value) : value;
   });
-}
-
-export function decodeItem<Type extends ItemType>(type: Type, row: ItemRow): ItemOfType<Type> {
-  const item: Record<string, unknown> = { type };
-  for (const { name, field, encoding } of ITEM_TABLES[type].columns) {
-    const value = row[name];
-    if (encoding === 'json') item[field] = JSON.parse(String(value));
-    else item[field] = encoding === 'boolean' ? value === 1 : value;
-  }
-  return item as unknown as ItemOfType<Type>;
 }

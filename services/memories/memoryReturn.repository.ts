@@ -1,4 +1,4 @@
-import { decodeItem, type ItemRow } from '@/services/items/itemTables';
+import { ITEM_TABLES } from '@/services/items/itemTables';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Memory } from '@/types/items';
 import { serializeDueAt } from '@/utils/dueAt';
@@ -11,7 +11,11 @@ import {
 
 export type MemoryReturnAnswer = 'kept' | 'excluded';
 
-type CandidateRow = ItemRow & { shown_count: number | null; shown_on: string | null };
+interface CandidateRow {
+  itemJson: string;
+  shown_count: number | null;
+  shown_on: string | null;
+}
 
 // A pinned memory is already at the top of the list.
 const ELIGIBLE_CONDITION = 'deleted_at IS NULL AND pinned_at IS NULL';
@@ -22,12 +26,13 @@ async function selectFirstCandidate(
   parameters: SqlValue[] = [],
 ): Promise<MemoryReturnCandidate | null> {
   const [row] = await reader.queryRows<CandidateRow>(
-    `SELECT memories.*, shown_count, shown_on FROM ${source} LIMIT 1`,
+    `SELECT ${ITEM_TABLES.memory.itemJsonSql} AS itemJson, shown_count, shown_on
+     FROM ${source} LIMIT 1`,
     parameters,
   );
   if (!row) return null;
   return {
-    memory: decodeItem('memory', row),
+    memory: JSON.parse(row.itemJson) as Memory,
     shownCount: row.shown_count ?? 0,
     shownOn: row.shown_on,
   };

@@ -16,19 +16,6 @@ export type WriteText = (text: string) => Promise<void>;
 const ITEMS_PER_PAGE = 200;
 const ITEM_ORDER = 'ORDER BY created_at DESC, id';
 
-/** An SQL expression for the JSON of what `decodeItem` makes of a row. */
-function buildItemJsonSql(type: ItemType): string {
-  const members = ITEM_TABLES[type].columns.map(({ name, field, encoding }) => {
-    const valueByEncoding = {
-      scalar: name,
-      json: `json(${name})`,
-      boolean: `json(iif(${name} = 1, 'true', 'false'))`,
-    };
-    return `'${field}', ${valueByEncoding[encoding]}`;
-  });
-  return `json_object('type', '${type}', ${members.join(', ')})`;
-}
-
 /**
  * Visits the matching items, newest first, as comma-separated lines of JSON. SQLite builds the text,
  * off the JavaScript thread. Other reads and writes run between pages.
@@ -39,13 +26,13 @@ export async function forEachJsonPage(
   reportProgress: ReportProgress,
   callback: (jsonLines: string) => Promise<void>,
 ): Promise<void> {
-  const tableName = ITEM_TABLES[type].name;
+  const { name: tableName, itemJsonSql } = ITEM_TABLES[type];
   // No index covers this order, so the ids are sorted once instead of once per page.
   const ids = await database.runConcurrent((reader) =>
     selectColumn(reader, 'id', `SELECT id FROM ${tableName} WHERE ${condition} ${ITEM_ORDER}`),
   );
   const pageSql = `
-    SELECT group_concat(${buildItemJsonSql(type)}, ',' || char(10) ${ITEM_ORDER}) AS jsonLines
+    SELECT group_concat(${itemJsonSql}, ',' || char(10) ${ITEM_ORDER}) AS jsonLines
     FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`;
   await forEachBatch(ids, ITEMS_PER_PAGE, reportProgress, async (batch) => {
     const [row] = await database.runRead((reader) =>
