@@ -1,5 +1,5 @@
 import { selectItems } from '@/services/items/itemRead.repository';
-import { joinExpressions, quoteTerm } from '@/services/search/queryClauses';
+import { joinWithAnd, joinWithOr, quoteTerm } from '@/services/search/ftsSyntax';
 import { selectMatchingItemIds } from '@/services/search/search.repository';
 import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
@@ -12,10 +12,10 @@ const MAX_CANDIDATE_COUNT = 60;
 /** An FTS5 expression that matches any two of `expressions`. */
 function buildPairExpression(expressions: string[]): string {
   const pairs = expressions.slice(0, -1).map((expression, index) => {
-    const laterExpressions = joinExpressions(expressions.slice(index + 1), 'OR');
-    return joinExpressions([expression, laterExpressions], 'AND');
+    const laterExpressions = joinWithOr(expressions.slice(index + 1));
+    return joinWithAnd([expression, laterExpressions]);
   });
-  return joinExpressions(pairs, 'OR');
+  return joinWithOr(pairs);
 }
 
 /** The newest unfinished tasks whose title has two of the keywords, or the only keyword. */
@@ -26,7 +26,7 @@ export async function selectCandidateTasks(
   const keywordExpressions = keywordVariants
     .slice(0, MAX_QUERY_KEYWORD_COUNT)
     .filter((terms) => terms.length > 0)
-    .map((terms) => joinExpressions(terms.map(quoteTerm), 'OR'));
+    .map((terms) => joinWithOr(terms.map(quoteTerm)));
   const titleExpression =
     keywordVariants.length === 1 ? keywordExpressions[0] : buildPairExpression(keywordExpressions);
   if (!titleExpression) return [];

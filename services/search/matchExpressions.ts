@@ -1,11 +1,6 @@
 import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
-import {
-  getClauseWord,
-  hasAllCompletions,
-  joinExpressions,
-  type QueryClause,
-  quoteTerm,
-} from './queryClauses';
+import { filterMatches, joinWithAnd, joinWithOr, quoteTerm, shortenPhrases } from './ftsSyntax';
+import { getClauseWord, hasAllCompletions, type QueryClause, sortByRarity } from './queryClauses';
 import { getTitleScopeTerm } from './searchableText';
 import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
@@ -29,21 +24,30 @@ export function isRestrictedToOwnText(expression: string): boolean {
   return isRestrictedToTitle(expression) || expression.startsWith(OWN_TEXT_FILTER);
 }
 
-function matchEveryClause<Clause>(
+function matchEveryClause<Clause extends QueryClause>(
   clauses: Clause[],
   getExpression: (clause: Clause) => string,
 ): string {
-  return joinExpressions(clauses.map(getExpression), 'AND');
+  const sortedClauses = sortByRarity(clauses);
+  const expressions = sortedClauses.map(getExpression);
+  if (clauses.length === 1 || clauses.every(getClauseWord)) return joinWithAnd(expressions);
+  // A phrase can start with a very frequent term, such as "#", so it is checked last.
+  return joinWithAnd([
+    ...expressions.map((expression, index) =>
+      sortedClauses[index]?.terms.length === 1 ? expression : shortenPhrases(expression),
+    ),
+    ...expressions,
+  ]);
 }
 
 function matchAnyTerm(terms: string[]): string {
-  return joinExpressions(terms.map(quoteTerm), 'OR');
+  return joinWithOr(terms.map(quoteTerm));
 }
 
 function matchPrefixOrTerms(clause: QueryClause, terms: string[]): string {
   // A word that no item has would still be looked up in every segment.
   if (clause.completions.length === 0 && terms.length > 0) return matchAnyTerm(terms);
-  return joinExpressions([clause.prefixExpression, ...terms.map(quoteTerm)], 'OR');
+  return joinWithOr([clause.prefixExpression, ...terms.map(quoteTerm)]);
 }
 
 function matchUpToCost(clause: ExpandedClause, maxCost: number): string {
@@ -55,9 +59,9 @@ function matchApproximately(clause: ExpandedClause): string {
   const alternatives = [matchPrefixOrTerms(clause, listVariantTerms(clause))];
   if (containsCjk(clause.exactExpression)) {
     // A CJK run can hold several words, which may be in another order in the item.
-    alternatives.push(joinExpressions(clause.terms.map(quoteTerm), 'AND'));
+    alternatives.push(joinWithAnd(clause.terms.map(quoteTerm)));
   }
-  return joinExpressions(alternatives, 'OR');
+  return joinWithOr(alternatives);
 }
 
 /** The FTS5 expression for items in which every clause is a whole word. */
@@ -75,7 +79,7 @@ export function matchWithOptionalS(clause: QueryClause): string {
   const { terms, completions, exactExpression } = clause;
   const canHaveS = completions.includes(`${terms.at(-1)}s`) || !hasAllCompletions(clause);
   if (!canHaveS || isFunctionWord(terms.join(' '))) return exactExpression;
-  return joinExpressions([exactExpression, quoteTerm(`${terms.join(' ')}s`)], 'OR');
+  return joinWithOr([exactExpression, quoteTerm(`${terms.join(' ')}s`)]);
 }
 
 /** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
@@ -97,13 +101,17 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
   const markers = clauses.flatMap(({ number }) =>
     number ? matchAnyTerm(number.equalMarkers) : [],
   );
-  return joinExpressions([expression, ...markers], 'AND');
+  return joinWithAnd([expression, ...markers]);
 }
 
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
-  const phrase = quoteTerm(clauses.flatMap((clause) => clause.terms).join(' '));
-  return restrictToTitle(requireEqualNumbers(phrase, clauses));
+  const terms = clauses.flatMap((clause) => clause.terms);
+  const phrase = quoteTerm(terms.join(' '));
+  // The phrase implies the words, but by itself it advances all of its terms at each step.
+  const expression =
+    terms.length > 2 ? filterMatches(buildExactExpression(clauses), phrase) : phrase;
+  return restrictToTitle(requireEqualNumbers(expression, clauses));
 }
 
 /** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */

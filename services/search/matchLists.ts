@@ -20,14 +20,15 @@ export function mergeMatches(...lists: RankedMatch[][]): RankedMatch[] {
   return [...matchesById.values()];
 }
 
-/** At least the first `limit` matches of `expressions`, by expression and then newest first. */
+/** As `selectStageMatches`, with each match's expression in place of its index. */
 export async function runStages(
   scope: SearchScope,
   expressions: string[],
   limit: number,
+  lastStageIds: number[] | null = null,
 ): Promise<RankedMatch[]> {
   const stages = [...new Set(expressions)];
-  const matches = await selectStageMatches(scope, stages, limit);
+  const matches = await selectStageMatches(scope, stages, limit, lastStageIds);
   return matches.map(({ id, type, textLength, keyword, stageIndex }) => ({
     id,
     type,

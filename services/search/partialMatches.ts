@@ -1,7 +1,10 @@
 import { type ExpandedClause, isInVocabulary } from './clauseVariants';
+import { joinWithAnd, joinWithOr } from './ftsSyntax';
 import { buildExactExpression, buildPartialExpression } from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
+import { sortByRarity } from './queryClauses';
 import { type SearchScope, selectSubsetMatches } from './search.repository';
+import { MIN_FREQUENT_SAMPLE_COUNT } from './vocabulary.repository';
 
 /** Each way to leave out one of `clauses`, starting with the last. */
 function listSubsets(clauses: ExpandedClause[]): ExpandedClause[][] {
@@ -14,6 +17,29 @@ function buildSubsetStages(clauses: ExpandedClause[]): string[] {
   return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
 }
 
+/** Counts the clauses of each item. `clauses` are sorted by rarity. */
+async function findCountedMatches(
+  scope: SearchScope,
+  clauses: ExpandedClause[],
+  minCount: number,
+  limit: number,
+): Promise<RankedMatch[]> {
+  const expressions = clauses.map((clause) => buildPartialExpression([clause]));
+  // Every match has one of the rare clauses, so a frequent one is read only in their items.
+  const rareCount = clauses.length - minCount + 1;
+  const rareExpression = joinWithOr(expressions.slice(0, rareCount));
+  const countedExpressions = expressions.map((expression, index) => {
+    const isFrequent = (clauses[index]?.sampleCount ?? 0) >= MIN_FREQUENT_SAMPLE_COUNT;
+    const isNarrowed = isFrequent && index >= rareCount && scope.table === 'search_index';
+    return isNarrowed ? joinWithAnd([rareExpression, expression]) : expression;
+  });
+  const matches = await selectSubsetMatches(scope, countedExpressions, minCount, limit);
+  return matches.map(({ expressionIndexes, ...match }) => ({
+    ...match,
+    stage: joinWithAnd(expressions.filter((_, index) => expressionIndexes.includes(index))),
+  }));
+}
+
 /** Items that match at least half of `queryClauses`: most clauses first, then the rarest. */
 export async function findPartialMatches(
   scope: SearchScope,
@@ -22,19 +48,12 @@ export async function findPartialMatches(
 ): Promise<RankedMatch[]> {
   const minCount = Math.ceil(queryClauses.length / 2);
   if (queryClauses.length === 1 || queryClauses.filter(isInVocabulary).length < minCount) return [];
-  const clauses = [...queryClauses].sort(
-    (a, b) => a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
-  );
+  const clauses = sortByRarity(queryClauses);
 
   // A stage stops at `limit`, which beats counting when subsets are few and matches are many.
-  if (minCount === clauses.length - 1 && scope.table === 'search_index') {
+  if (minCount === 1 || (minCount === clauses.length - 1 && scope.table === 'search_index')) {
     const subsets = listSubsets(clauses).filter((subset) => subset.every(isInVocabulary));
     return runStages(scope, subsets.flatMap(buildSubsetStages), limit);
   }
-  const expressions = clauses.map((clause) => buildPartialExpression([clause]));
-  const matches = await selectSubsetMatches(scope, expressions, minCount, limit);
-  return matches.map(({ expressionIndexes, ...match }) => ({
-    ...match,
-    stage: buildPartialExpression(clauses.filter((_, index) => expressionIndexes.includes(index))),
-  }));
+  return findCountedMatches(scope, clauses, minCount, limit);
 }

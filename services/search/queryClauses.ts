@@ -1,16 +1,20 @@
 import type { SqlExecutor } from '@/types/database';
 
+import { joinWithOr, quotePrefix, quoteTerm } from './ftsSyntax';
 import { type NumberQuery, type NumberToken, tokenizeNumbers } from './numberFormats';
 import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk, extractTerms, tokenizeText } from './tokenizer';
-import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
+import {
+  MAX_EXPANSION_COUNT,
+  MAX_INDEXED_PREFIX_LENGTH,
+  selectWordUsage,
+  type WordUsage,
+} from './vocabulary.repository';
 
 const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
 /** FTS5 reads a term's matches once per occurrence, so a pasted row of `#` would take seconds. */
 const MAX_PHRASE_TERM_COUNT = 16;
-/** Matches the `prefix` option of `search_index`. */
-const MAX_INDEXED_PREFIX_LENGTH = 3;
 /** Commas, semicolons and colons in their ASCII, CJK and Arabic forms. */
 const PUNCTUATION = '[,;:，；：、､\\u060C\\u061B]';
 /** Whitespace, and punctuation that is not inside a number. */
@@ -24,6 +28,8 @@ const AFFIX_SYMBOL_PATTERN = /^[#%@&+\p{Sc}]$/u;
 const SHORT_WORD_PATTERN = /^[a-z0-9]{1,2}$/;
 /** A flag emoji is two of these, and one alone also belongs to other flags. */
 const FLAG_LETTER_PATTERN = /[\u{1F1E6}-\u{1F1FF}]/u;
+
+const NO_USAGE: WordUsage = { completions: [], sampleCount: 0, longerPrefixes: [] };
 
 interface QueryPhrase {
   /** Adjacent terms. The last one also matches as a prefix. */
@@ -42,17 +48,6 @@ export interface ParsedQuery {
   /** Every term in order, including those that a long query's `clauses` omit. */
   terms: string[];
   clauses: QueryClause[];
-}
-
-/** Terms contain no quotes, so a quoted term is never FTS5 syntax. */
-export function quoteTerm(term: string): string {
-  return `"${term}"`;
-}
-
-export function joinExpressions(expressions: string[], operator: 'AND' | 'OR'): string {
-  const uniqueExpressions = [...new Set(expressions)];
-  const joined = uniqueExpressions.join(` ${operator} `);
-  return uniqueExpressions.length > 1 ? `(${joined})` : joined;
 }
 
 /** Merges the longest of `numbers` around a range. The decimal in "2,50 €" is only possible. */
@@ -113,34 +108,37 @@ export function endsWithKnownTerm({ terms, completions }: QueryClause): boolean 
   return completions.includes(getLastTerm(terms));
 }
 
-function buildClausePrefixExpression(terms: string[], completions: string[]): string {
+/** FTS5 reads every match of an unindexed prefix, whereas a term is read only as far as needed. */
+function buildClausePrefixExpression(terms: string[], usage: WordUsage): string {
+  const { completions, longerPrefixes } = usage;
+  const phrase = terms.join(' ');
   const lastTerm = getLastTerm(terms);
-  if (lastTerm.length <= MAX_INDEXED_PREFIX_LENGTH || !hasAllCompletions({ completions })) {
-    return `${quoteTerm(terms.join(' '))}*`;
+  const leadingText = phrase.slice(0, -lastTerm.length);
+
+  if (lastTerm.length <= MAX_INDEXED_PREFIX_LENGTH) return quotePrefix(phrase);
+  if (completions.length === 0) return quoteTerm(phrase);
+  if (hasAllCompletions(usage)) {
+    return joinWithOr(completions.map((term) => quoteTerm(leadingText + term)));
   }
-  // FTS5 reads every match of an unindexed prefix, whereas an OR of terms stops at the LIMIT.
-  const lastTerms = completions.length > 0 ? completions : [lastTerm];
-  const phrases = lastTerms.map((term) => [...terms.slice(0, -1), term].join(' '));
-  return joinExpressions(phrases.map(quoteTerm), 'OR');
+  if (longerPrefixes.length === 0) return quotePrefix(phrase);
+  const prefixes = longerPrefixes.map((prefix) => quotePrefix(leadingText + prefix));
+  return joinWithOr([quoteTerm(phrase), ...prefixes]);
 }
 
 async function buildClauses(reader: SqlExecutor, phrases: QueryPhrase[]): Promise<QueryClause[]> {
   const lastTerms = phrases.map(({ terms }) => getLastTerm(terms));
   const usageByWord = await selectWordUsage(reader, lastTerms);
   return phrases.map(({ terms, number }, index) => {
-    const { completions = [], sampleCount = 0 } = usageByWord.get(getLastTerm(terms)) ?? {};
+    const usage = usageByWord.get(getLastTerm(terms)) ?? NO_USAGE;
     const exactExpression = quoteTerm(terms.join(' '));
     // A function word before another word is complete: "the key" does not match "theme key".
     const isComplete = index < phrases.length - 1 && isFunctionWord(terms.join(' '));
     return {
       terms,
       number,
-      completions,
-      sampleCount,
+      ...usage,
       exactExpression,
-      prefixExpression: isComplete
-        ? exactExpression
-        : buildClausePrefixExpression(terms, completions),
+      prefixExpression: isComplete ? exactExpression : buildClausePrefixExpression(terms, usage),
     };
   });
 }
@@ -182,4 +180,11 @@ export async function splitPhrases(
 /** The clause's term, or null for a phrase. */
 export function getClauseWord({ terms }: QueryClause): string | null {
   return terms.length === 1 ? getLastTerm(terms) : null;
+}
+
+/** Rarest first. Of words that the sample does not tell apart, the longer is taken as the rarer. */
+export function sortByRarity<Clause extends QueryClause>(clauses: Clause[]): Clause[] {
+  return [...clauses].sort(
+    (a, b) => a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
+  );
 }

@@ -20,8 +20,11 @@ import {
   type QueryClause,
   splitPhrases,
 } from './queryClauses';
-import type { SearchScope } from './search.repository';
+import { type SearchScope, selectAllDocumentIds } from './search.repository';
 import { removeStopWords } from './stopWords';
+
+/** Up to this many matches are read faster in full than from the newest to the end of a page. */
+const MAX_LISTED_MATCH_COUNT = 200;
 
 interface QueryMatches {
   /** The clauses that were searched for. They have no variants when literal matches sufficed. */
@@ -101,25 +104,43 @@ async function runBroadQuery(
   return { clauses, matches: await appendApproximateMatches(scope, matches, clauses, limit) };
 }
 
-/** Several words rarely occur together, and a single match needs no ranking. */
+/**
+ * Appends the matches of `clauses` to `rankedMatches`, in the order of `stages`. Several words rarely
+ * occur together, so the matches are found first, and only the stages that order them are run.
+ */
+async function appendNarrowMatches(
+  scope: SearchScope,
+  rankedMatches: RankedMatch[],
+  { clauses, leadingStages }: { clauses: ExpandedClause[]; leadingStages: string[] },
+  limit: number,
+): Promise<RankedMatch[]> {
+  if (!clauses.every(isInVocabulary)) return rankedMatches;
+  // This expression matches all that the stages do.
+  const lastStage = buildApproximateExpression(clauses);
+  const ids = await selectAllDocumentIds(scope, lastStage, MAX_LISTED_MATCH_COUNT);
+  if (ids?.length === rankedMatches.length) return rankedMatches;
+
+  const orderingStages =
+    ids?.length === rankedMatches.length + 1
+      ? []
+      : [...leadingStages, ...buildLiteralStages(clauses), ...buildApproximateStages(clauses)];
+  const stages = [...orderingStages.filter((stage) => stage !== lastStage), lastStage];
+  return mergeMatches(rankedMatches, await runStages(scope, stages, limit, ids));
+}
+
 async function runNarrowQuery(
   scope: SearchScope,
-  queryClauses: QueryClause[],
+  clauses: ExpandedClause[],
   limit: number,
 ): Promise<QueryMatches> {
-  const clauses = await expandClauses(scope.reader, queryClauses);
-  // This expression matches all that the stages do.
-  const matches = clauses.every(isInVocabulary)
-    ? await runStages(scope, [buildApproximateExpression(clauses)], 2)
-    : [];
-  if (matches.length < 2) return { clauses, matches };
-  const stages = [
+  const leadingStages = [
     ...(clauses.every(endsWithKnownTerm) ? [buildPhraseStage(clauses)] : []),
     ...buildNumberStages(clauses),
-    ...buildLiteralStages(clauses),
-    ...buildApproximateStages(clauses),
   ];
-  return { clauses, matches: await runStages(scope, stages, limit) };
+  return {
+    clauses,
+    matches: await appendNarrowMatches(scope, [], { clauses, leadingStages }, limit),
+  };
 }
 
 /** An item that happens to have the stop words must not hide "Passport" from "my passport". */
@@ -130,6 +151,14 @@ async function appendMatchesWithoutStopWords(
 ): Promise<RankedMatch[]> {
   const contentClauses = removeStopWords(clauses);
   if (fullMatches.length >= limit || contentClauses.length === clauses.length) return fullMatches;
+  if (contentClauses.length > 1) {
+    return appendNarrowMatches(
+      scope,
+      fullMatches,
+      { clauses: contentClauses, leadingStages: [] },
+      limit,
+    );
+  }
   const matches = mergeMatches(fullMatches, await findLiteralMatches(scope, contentClauses, limit));
   if (matches.length >= limit) return matches;
   return appendApproximateMatches(scope, matches, contentClauses, limit);
@@ -149,31 +178,48 @@ async function prependWholeTitleMatches(
   return mergeMatches(titleMatches, matches);
 }
 
+/** Adds the whole titles before `queryMatches`, and the items without stop words after them. */
+async function completeRanking(
+  scope: SearchScope,
+  queryMatches: QueryMatches,
+  limit: number,
+  queryTerms: string[] = queryMatches.clauses.flatMap((clause) => clause.terms),
+): Promise<RankedQuery> {
+  if (queryMatches.matches.length === 0) {
+    return { ...queryMatches, hasAllClauses: false, isPartialMatch: true };
+  }
+  const { clauses } = queryMatches;
+  const matches = await appendMatchesWithoutStopWords(scope, queryMatches, limit);
+  return {
+    clauses,
+    matches: await prependWholeTitleMatches(scope, { clauses, matches }, queryTerms, limit),
+    hasAllClauses: true,
+    isPartialMatch: false,
+  };
+}
+
 /** Tries all of the clauses, then those that are not stop words. */
 async function findFullMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-  queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
+  queryTerms?: string[],
 ): Promise<RankedQuery> {
-  const contentClauses = removeStopWords(queryClauses);
-  const isNarrow = contentClauses.length > 1 || queryClauses.some(({ number }) => number);
-  const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
-  const { clauses, matches } = await runQuery(scope, queryClauses, limit);
-  if (matches.length > 0) {
-    const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
-    const rankedMatches = await prependWholeTitleMatches(
-      scope,
-      { clauses, matches: allMatches },
-      queryTerms,
-      limit,
-    );
-    return { clauses, matches: rankedMatches, hasAllClauses: true, isPartialMatch: false };
+  const isNarrow =
+    removeStopWords(queryClauses).length > 1 || queryClauses.some(({ number }) => number);
+  const queryMatches = isNarrow
+    ? await runNarrowQuery(scope, await expandClauses(scope.reader, queryClauses), limit)
+    : await runBroadQuery(scope, queryClauses, limit);
+  const contentClauses = removeStopWords(queryMatches.clauses);
+  if (queryMatches.matches.length > 0 || contentClauses.length === queryClauses.length) {
+    return completeRanking(scope, queryMatches, limit, queryTerms);
   }
-  if (contentClauses.length < clauses.length) {
-    return { ...(await findFullMatches(scope, contentClauses, limit)), isPartialMatch: true };
-  }
-  return { clauses, matches, hasAllClauses: false, isPartialMatch: true };
+  // A word has more variants alone than among others, so only then are they looked up again.
+  const contentQuery =
+    contentClauses.length === 1
+      ? await findFullMatches(scope, contentClauses, limit)
+      : await completeRanking(scope, await runNarrowQuery(scope, contentClauses, limit), limit);
+  return { ...contentQuery, isPartialMatch: true };
 }
 
 /** Tries all of the clauses, then at least half; each with phrases whole, then split into words. */

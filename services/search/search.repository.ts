@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
 
+import { filterMatches } from './ftsSyntax';
 import { getTypeScopeTerm } from './searchableText';
 
 export const INDEX_TABLES = ['search_index', 'search_trash_index'] as const;
@@ -53,9 +54,12 @@ export async function selectMatchingItemIds(
   return rows.map((row) => row.itemId);
 }
 
-function serializeExpressions({ type }: SearchScope, expressions: string[]): string {
-  const typeFilter = type ? ` AND ${getTypeScopeTerm(type)}` : '';
-  return JSON.stringify(expressions.map((expression) => `(${expression})${typeFilter}`));
+function restrictToScope({ type }: SearchScope, expression: string): string {
+  return type ? filterMatches(expression, getTypeScopeTerm(type)) : expression;
+}
+
+function serializeExpressions(scope: SearchScope, expressions: string[]): string {
+  return JSON.stringify(expressions.map((expression) => restrictToScope(scope, expression)));
 }
 
 /** The number of matches of each of `expressions`, counted up to `limit`. */
@@ -75,36 +79,67 @@ export async function countMatches(
   return rows.map((row) => row.matchCount);
 }
 
+/** The row ids of all matches of `expression`; null when there are more than `maxCount`. */
+export async function selectAllDocumentIds(
+  scope: SearchScope,
+  expression: string,
+  maxCount: number,
+): Promise<number[] | null> {
+  const { reader, table } = scope;
+  const [row] = await reader.queryRows<{ idsJson: string }>(
+    `SELECT json_group_array(rowid) AS idsJson
+     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${maxCount + 1})`,
+    [restrictToScope(scope, expression)],
+  );
+  const ids = JSON.parse(row?.idsJson ?? '[]') as number[];
+  return ids.length > maxCount ? null : ids;
+}
+
 /**
- * The newest `limit` matches of each FTS5 expression in `stages`, by stage and then newest first.
- * Stages after one that reaches the limit are not run. An item is listed once.
+ * The first `limit` items that match an FTS5 expression in `stages`, by stage and then newest first.
+ * `lastStageIds`, if known, are the row ids of the last stage, which must match all that others do.
  */
 export async function selectStageMatches(
   scope: SearchScope,
   stages: string[],
   limit: number,
+  lastStageIds: number[] | null,
 ): Promise<StageMatch[]> {
   const { reader, table } = scope;
   if (stages.length === 0) return [];
+  // The plus makes FTS5 read all matches oldest first, the direction in which it skips fastest.
+  const sortKey = lastStageIds ? '+rowid' : 'rowid';
+  const runnableStages = lastStageIds ? stages.slice(0, -1) : stages;
+  // The one item that is left is the last, whichever stage it matches.
+  const stopCount = lastStageIds ? Math.min(limit, lastStageIds.length - 1) : limit;
   return reader.queryRows<StageMatch>(
     `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
        SELECT -1, ?, '[]'
        UNION ALL
        SELECT stage_index + 1, expressions, (
-         SELECT json_group_array(rowid) FROM (
-           SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
-           ORDER BY rowid DESC LIMIT ${limit}
+         SELECT json_group_array(value) FROM (
+           SELECT value FROM json_each(document_ids)
+           UNION SELECT * FROM (
+             SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
+             ORDER BY ${sortKey} DESC LIMIT ${limit}
+           )
          )
        ) FROM stage
        WHERE stage_index + 1 < json_array_length(expressions)
-         AND json_array_length(document_ids) < ${limit}
+         AND json_array_length(document_ids) < ?
      )
      SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
        SELECT value AS document_id, min(stage_index) AS stageIndex
-       FROM stage, json_each(document_ids) GROUP BY value
+       FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?), json_each(document_ids)
+       GROUP BY value ORDER BY stageIndex, document_id DESC LIMIT ${limit}
      ) CROSS JOIN search_documents ON search_documents.id = document_id
      ORDER BY stageIndex, document_id DESC`,
-    [serializeExpressions(scope, stages)],
+    [
+      serializeExpressions(scope, runnableStages),
+      stopCount,
+      stages.length - 1,
+      JSON.stringify(lastStageIds ?? []),
+    ],
   );
 }
 
@@ -118,20 +153,21 @@ export async function selectSubsetMatches(
   minCount: number,
   limit: number,
 ): Promise<SubsetMatch[]> {
-  const rows = await reader.queryRows<DocumentMatch & { indexesJson: string }>(
-    `SELECT ${DOCUMENT_COLUMNS}, indexesJson FROM (
-       SELECT ${table}.rowid AS document_id, count(*) AS match_count,
-         sum(1.0 / (1 << key)) AS weight, json_group_array(key) AS indexesJson
+  const lastIndex = expressions.length - 1;
+  // `mask` has one bit per matched expression, and the first expression's is the highest.
+  const rows = await reader.queryRows<DocumentMatch & { mask: number }>(
+    `SELECT ${DOCUMENT_COLUMNS}, mask FROM (
+       SELECT ${table}.rowid AS document_id, count(*) AS match_count, sum(1 << (? - key)) AS mask
        FROM json_each(?) CROSS JOIN ${table} WHERE ${table} MATCH value
        GROUP BY document_id HAVING match_count >= ?
      ) CROSS JOIN search_documents ON search_documents.id = document_id
      WHERE item_type = coalesce(?, item_type)
-     ORDER BY match_count DESC, weight DESC, document_id DESC LIMIT ${limit}`,
-    [JSON.stringify(expressions), minCount, type],
+     ORDER BY match_count DESC, mask DESC, document_id DESC LIMIT ${limit}`,
+    [lastIndex, JSON.stringify(expressions), minCount, type],
   );
-  return rows.map(({ indexesJson, ...match }) => ({
+  return rows.map(({ mask, ...match }) => ({
     ...match,
-    expressionIndexes: JSON.parse(indexesJson) as number[],
+    expressionIndexes: [...expressions.keys()].filter((index) => mask & (1 << (lastIndex - index))),
   }));
 }
 

@@ -7,9 +7,10 @@ import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
 import { isRestrictedToOwnText } from './matchExpressions';
+import { runStages } from './matchLists';
 import { parseQuery } from './queryClauses';
 import { findMatches, type QueryOutcome } from './ranking';
-import { type SearchScope, selectStageMatches } from './search.repository';
+import type { SearchScope } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
 import { containsCjk } from './tokenizer';
@@ -120,7 +121,7 @@ async function listTrashMatches(
 ): Promise<Page<Item, number>> {
   const scope: SearchScope = { reader, table: 'search_trash_index', type };
   const endOffset = offset + PAGE_SIZE;
-  const matches = await selectStageMatches(scope, [expression], endOffset + 1);
+  const matches = await runStages(scope, [expression], endOffset + 1);
   return {
     items: await findReferencedItems(reader, matches.slice(offset, endOffset)),
     nextCursor: matches.length > endOffset ? endOffset : null,

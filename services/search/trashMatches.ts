@@ -2,9 +2,9 @@ import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { TrashFilter } from '@/types/items';
 
 import type { ExpandedClause } from './clauseVariants';
+import { joinWithOr } from './ftsSyntax';
 import { buildApproximateExpression } from './matchExpressions';
 import { findPartialMatches } from './partialMatches';
-import { joinExpressions } from './queryClauses';
 import type { QueryOutcome } from './ranking';
 import { countMatches, type SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
@@ -40,7 +40,7 @@ async function countPartialMatches(
     const matches = await findPartialMatches(scope, clauses, COUNT_LIMIT);
     if (matches.length === 0) continue;
     const stages = matches.map((match) => match.stage);
-    const expression = joinExpressions(stages, 'OR');
+    const expression = joinWithOr(stages);
     return { trashCount: matches.length, trashFilter: { expression, type: scope.type } };
   }
   return null;

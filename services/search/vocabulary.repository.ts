@@ -6,6 +6,11 @@ export const MAX_EXPANSION_COUNT = 32;
 /** The bound on the terms that contain the only word of a query. "board" is in about 180. */
 const MAX_SINGLE_WORD_SUPERSTRING_COUNT = 256;
 
+/** Matches the `prefix` option of `search_index`. */
+export const MAX_INDEXED_PREFIX_LENGTH = 3;
+/** A word with this `sampleCount` is in about 500 items, which take longer to read than to skip. */
+export const MIN_FREQUENT_SAMPLE_COUNT = 64;
+
 /** A country code has up to three digits, and can follow 00. */
 const DIALING_PREFIX_LENGTHS = [1, 2, 3, 4, 5];
 const MAX_DIALING_PREFIX_COUNT = 4;
@@ -18,6 +23,15 @@ export interface WordUsage {
   completions: string[];
   /** The sampled items that contained the word. */
   sampleCount: number;
+  /** The word with each character that follows it in some term. Only for a frequent word. */
+  longerPrefixes: string[];
+}
+
+interface WordUsageRow {
+  word: string;
+  sampleCount: number;
+  terms: string | null;
+  prefixes: string | null;
 }
 
 export interface VariantLookup {
@@ -50,19 +64,25 @@ export async function selectWordUsage(
   words: string[],
 ): Promise<Map<string, WordUsage>> {
   if (words.length === 0) return new Map();
-  const rows = await reader.queryRows<{ word: string; terms: string | null; sampleCount: number }>(
+  const rows = await reader.queryRows<WordUsageRow>(
     `SELECT value AS word, coalesce(sample_count, 0) AS sampleCount, (
        SELECT group_concat(term) FROM (
          SELECT term FROM search_terms WHERE ${buildPrefixCondition('value')}
          LIMIT ${MAX_EXPANSION_COUNT}
        )
-     ) AS terms FROM json_each(?) LEFT JOIN search_term_counts ON term = value`,
+     ) AS terms, CASE
+       WHEN sample_count >= ${MIN_FREQUENT_SAMPLE_COUNT}
+       AND length(value) > ${MAX_INDEXED_PREFIX_LENGTH}
+     THEN (
+       SELECT group_concat(DISTINCT substr(term, 1, length(value) + 1)) FROM search_terms
+       WHERE ${buildPrefixCondition('value')} AND term <> value
+     ) END AS prefixes FROM json_each(?) LEFT JOIN search_term_counts ON term = value`,
     [JSON.stringify(words)],
   );
   return new Map(
-    rows.map(({ word, terms, sampleCount }) => [
+    rows.map(({ word, terms, prefixes, ...counts }) => [
       word,
-      { completions: splitTerms(terms), sampleCount },
+      { ...counts, completions: splitTerms(terms), longerPrefixes: splitTerms(prefixes) },
     ]),
   );
 }
@@ -109,8 +129,8 @@ export async function selectVariantTerms(
   const rows = await reader.queryRows<Record<keyof VariantTerms, string | null>>(
     `WITH lookup (word, word_length, head, tail, prefix, trigrams, candidates) AS MATERIALIZED (
        SELECT value ->> 'word', length(value ->> 'word'), value ->> 'head', value ->> 'tail',
-              value ->> 'neighborPrefix', value ->> 'trigrams', value -> 'candidates'
-       FROM json_each(?)
+              value ->> 'neighborPrefix', value ->> 'trigrams', jsonb_extract(value, '$.candidates')
+       FROM jsonb_each(?)
      )
      SELECT (${buildKnownTermsQuery('candidates')}) AS knownCandidates, (
        SELECT group_concat(term) FROM search_terms WHERE ${buildPrefixCondition('prefix')}
