@@ -5,6 +5,16 @@ import { getSourceCaptureId } from '@/utils/items';
 
 import { ITEM_TABLES, ITEM_TYPES } from './itemTables';
 
+function buildReferenceLookupSql(type: ItemType): string {
+  const { name, itemJsonSql } = ITEM_TABLES[type];
+  return `CASE WHEN coalesce(item_type, '${type}') = '${type}'
+          THEN (SELECT ${itemJsonSql} FROM ${name} WHERE id = item_id) END`;
+}
+
+const REFERENCED_ITEMS_SQL = `
+  SELECT coalesce(${ITEM_TYPES.map(buildReferenceLookupSql).join(', ')}) AS itemJson
+  FROM (SELECT value ->> 0 AS item_id, value ->> 1 AS item_type FROM json_each(?))`;
+
 /** `clauses` is the SQL after the table name: joins, WHERE, ORDER BY and LIMIT. */
 export async function selectItems<Type extends ItemType>(
   reader: SqlExecutor,
@@ -54,26 +64,22 @@ export async function findItemsOfType<Type extends ItemType>(
 
 /** Items of any type, in the order of `ids`. Unknown and repeated ids are skipped. */
 export async function findItems(reader: SqlExecutor, ids: readonly string[]): Promise<Item[]> {
-  const itemsById = new Map<string, Item>();
-  for (const type of ITEM_TYPES) {
-    const missingIds = ids.filter((id) => !itemsById.has(id));
-    const items = await findItemsOfType(reader, type, missingIds);
-    for (const item of items) itemsById.set(item.id, item);
-  }
-  return [...new Set(ids)].flatMap((id) => itemsById.get(id) ?? []);
+  return findReferencedItems(
+    reader,
+    [...new Set(ids)].map((id) => ({ id, type: null })),
+  );
 }
 
-/** As `findItems`, but reads only the tables that `references` name. */
+/** As `findItems`, but looks up a reference that has a `type` only in that type's table. */
 export async function findReferencedItems(
   reader: SqlExecutor,
-  references: readonly Pick<Item, 'id' | 'type'>[],
+  references: readonly { id: string; type: ItemType | null }[],
 ): Promise<Item[]> {
-  const itemsById = new Map<string, Item>();
-  for (const type of ITEM_TYPES) {
-    const ids = references.flatMap((reference) => (reference.type === type ? reference.id : []));
-    for (const item of await findItemsOfType(reader, type, ids)) itemsById.set(item.id, item);
-  }
-  return references.flatMap(({ id }) => itemsById.get(id) ?? []);
+  if (references.length === 0) return [];
+  const rows = await reader.queryRows<{ itemJson: string | null }>(REFERENCED_ITEMS_SQL, [
+    JSON.stringify(references.map(({ id, type }) => [id, type])),
+  ]);
+  return rows.flatMap(({ itemJson }) => (itemJson ? (JSON.parse(itemJson) as Item) : []));
 }
 
 /** Tasks and memories created from the given captures, including those in Trash. */
