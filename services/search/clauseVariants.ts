@@ -2,14 +2,14 @@ import type { SqlExecutor } from '@/types/database';
 
 import { findPhoneSpellings } from './phoneNumbers';
 import { areDifferentQuantities, endsWithUnit, movesDecimalPoint } from './quantities';
-import { getClauseWord, type QueryClause } from './queryClauses';
+import { getClauseWord, isTag, type QueryClause } from './queryClauses';
 import {
   isKnownPhrase,
   listJoinedSpellings,
   listParts,
   listSegmentations,
 } from './spacingVariants';
-import { isFunctionWord } from './stopWords';
+import { isFunctionWord, removeStopWords } from './stopWords';
 import {
   classifyTypo,
   generateElidedCorrections,
@@ -30,6 +30,8 @@ import {
 const NEIGHBOR_PREFIX_LENGTH = 3;
 /** A word with this `sampleCount` is in about 40 items. */
 const MIN_COMMON_SAMPLE_COUNT = 5;
+/** With this many words besides stop words, a partial match finds an item despite one wrong word. */
+const MIN_LONG_QUERY_WORD_COUNT = 4;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
@@ -56,7 +58,7 @@ export interface Variant {
   cost: number;
 }
 
-/** Terms that stand in for a clause. None starts with the clause's own text. */
+/** Terms that stand in for a clause. None is matched by its `prefixExpression`. */
 interface ClauseVariants {
   /** Other spacings, inflections and corrections, lowest cost first. */
   variants: Variant[];
@@ -78,8 +80,7 @@ interface ClauseLookup extends VariantLookup {
 
 /** The word of `word` or `#word`; empty for any other phrase. */
 function getCorrectableWord(clause: QueryClause): string {
-  const isTag = clause.terms.length === 2 && clause.terms[0] === '#';
-  return (isTag ? clause.terms[1] : getClauseWord(clause)) ?? '';
+  return (isTag(clause.terms) ? clause.terms[1] : getClauseWord(clause)) ?? '';
 }
 
 /** Function words are not inflected: "thing" is no form of "the", nor "butter" of "but". */
@@ -127,13 +128,20 @@ function listSpacingVariants(clause: QueryClause, segmentations: string[]): Vari
 
 /**
  * Among several words, one that is in use is probably meant, so its first letters can only be
- * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
+ * swapped, and as a tag it has no ending but a plural s. A common word gets only endings and swapped
+ * letters: "the" does not stand for "other".
  */
-function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
+function buildLookup(
+  clause: QueryClause,
+  index: number,
+  clauses: QueryClause[],
+  isLongQuery: boolean,
+): ClauseLookup {
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
-  const inflections = new Set(listInflections(word));
+  const isKnownTag = isInUse && isTag(clause.terms);
+  const inflections = new Set(isKnownTag ? [word.replace(/s$/, '')] : listInflections(word));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
@@ -146,7 +154,8 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
-  const hasNeighbors = !isCommon && isCorrectable(word);
+  const isTrusted = isCommon || (isInUse && isLongQuery);
+  const hasNeighbors = !isTrusted && isCorrectable(word);
   return {
     word,
     inflections,
@@ -159,7 +168,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon && !isAmount && clause.terms.length === 1,
+    includesSuperstrings: !isTrusted && !isAmount && clause.terms.length === 1,
   };
 }
 
@@ -191,7 +200,9 @@ function buildVariants(
   const clauseText = clause.terms.join(' ');
   return {
     variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
-      .filter(({ term }) => !term.startsWith(clauseText))
+      .filter(({ term }) =>
+        clause.isOptional ? term !== clauseText : !term.startsWith(clauseText),
+      )
       .sort((a, b) => a.cost - b.cost),
     superstrings: superstrings.filter((term) => !areDifferentQuantities(word, term)),
   };
@@ -217,7 +228,8 @@ export async function expandClauses(
   reader: SqlExecutor,
   clauses: QueryClause[],
 ): Promise<ExpandedClause[]> {
-  const lookups = clauses.map(buildLookup);
+  const isLongQuery = removeStopWords(clauses).length >= MIN_LONG_QUERY_WORD_COUNT;
+  const lookups = clauses.map((clause, index) => buildLookup(clause, index, clauses, isLongQuery));
   const variantTerms = await selectVariantTerms(reader, lookups);
   const phoneSpellings = await findPhoneSpellings(
     reader,
@@ -234,6 +246,15 @@ export async function expandClauses(
     expandedClauses.push(await appendElidedCorrections(reader, { ...clause, ...variants }));
   }
   return expandedClauses;
+}
+
+/** As `expandClauses`, but reuses earlier variants. A word that is now alone has more of them. */
+export async function ensureExpanded(
+  reader: SqlExecutor,
+  clauses: QueryClause[],
+): Promise<ExpandedClause[]> {
+  const isExpanded = clauses.every((clause): clause is ExpandedClause => 'variants' in clause);
+  return isExpanded && clauses.length > 1 ? clauses : expandClauses(reader, clauses);
 }
 
 export function listVariantTerms({ variants, superstrings }: ClauseVariants): string[] {

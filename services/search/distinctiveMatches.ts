@@ -6,8 +6,6 @@ import { countMatches, type SearchScope, selectKeywordMatches } from './search.r
 
 /** Items that are compared per term. Constant, so neither library nor page size changes the work. */
 const MAX_CANDIDATE_COUNT = 40;
-/** Above the matches of all rare variants of any word. */
-const MAX_RARE_MATCH_COUNT = 100_000;
 /** The newest title matches stay ahead of the items that have the word as their keyword. */
 const RECENT_MATCH_COUNT = 3;
 const MAX_PROMOTED_COUNT = 10;
@@ -100,7 +98,7 @@ export async function findDistinctiveMatches(
   const rareMatches = await runStages(
     unfilteredScope,
     rareVariants.flatMap(({ term }) => listTermStages(term)),
-    MAX_RARE_MATCH_COUNT,
+    MAX_CANDIDATE_COUNT,
   );
   const keywordMatches = await selectKeywordMatches(
     scope,

@@ -31,13 +31,11 @@ function matchEveryClause<Clause extends QueryClause>(
   const sortedClauses = sortByRarity(clauses);
   const expressions = sortedClauses.map(getExpression);
   if (clauses.length === 1 || clauses.every(getClauseWord)) return joinWithAnd(expressions);
-  // A phrase can start with a very frequent term, such as "#", so it is checked last.
-  return joinWithAnd([
-    ...expressions.map((expression, index) =>
-      sortedClauses[index]?.terms.length === 1 ? expression : shortenPhrases(expression),
-    ),
-    ...expressions,
-  ]);
+  // A phrase can start with a very frequent term, such as "#", so its last term is checked first.
+  const wordExpressions = sortedClauses.map((clause) =>
+    getClauseWord(clause) ? getExpression(clause) : shortenPhrases(getExpression(clause)),
+  );
+  return joinWithAnd([...wordExpressions, ...expressions]);
 }
 
 function matchAnyTerm(terms: string[]): string {
@@ -104,6 +102,12 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
   return joinWithAnd([expression, ...markers]);
 }
 
+/** Items that have every clause as a whole word, and every number with its value. */
+export function buildWholeWordStages(clauses: QueryClause[]): [title: string, ownText: string] {
+  const exact = requireEqualNumbers(buildExactExpression(clauses), clauses);
+  return [restrictToTitle(exact), restrictToOwnText(exact)];
+}
+
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
   const terms = clauses.flatMap((clause) => clause.terms);
@@ -125,7 +129,6 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
   if (clauses.every(({ number }) => !number)) return [];
   const matchPossibleNumber = ({ number }: QueryClause): string | null =>
     number && matchAnyTerm([...number.equalMarkers, ...number.possibleMarkers]);
-  const exact = requireEqualNumbers(buildExactExpression(clauses), clauses);
   const expressions = [
     matchEveryClause(clauses, ({ number, prefixExpression }) =>
       number ? matchAnyTerm(number.equalMarkers) : prefixExpression,
@@ -137,8 +140,7 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
     ),
   ];
   return [
-    restrictToTitle(exact),
-    restrictToOwnText(exact),
+    ...buildWholeWordStages(clauses),
     ...expressions.flatMap((expression) => [restrictToTitle(expression), expression]),
   ];
 }

@@ -1,9 +1,22 @@
+import type { ExpandedClause } from './clauseVariants';
 import { isRestrictedToTitle } from './matchExpressions';
-import { type DocumentMatch, type SearchScope, selectStageMatches } from './search.repository';
+import {
+  type DocumentMatch,
+  type SearchScope,
+  selectAllDocumentIds,
+  selectStageMatches,
+} from './search.repository';
 
 export interface RankedMatch extends DocumentMatch {
   /** The first FTS5 expression that found the item. */
   stage: string;
+}
+
+export interface QueryMatches {
+  /** The clauses that were searched for. They have no variants when literal matches sufficed. */
+  clauses: ExpandedClause[];
+  /** Best first. */
+  matches: RankedMatch[];
 }
 
 /** True when the title and tags are known to match the query. */
@@ -36,4 +49,20 @@ export async function runStages(
     keyword,
     stage: stages[stageIndex] ?? '',
   }));
+}
+
+/**
+ * As `runStages`, for inner stages that match nothing outside `outerStage`. Faster when that has few
+ * matches, whose count (null if many) is passed to `buildInnerStages`.
+ */
+export async function runNestedStages(
+  scope: SearchScope,
+  buildInnerStages: (matchCount: number | null) => string[],
+  outerStage: string,
+  limit: number,
+): Promise<RankedMatch[]> {
+  const ids = await selectAllDocumentIds(scope, outerStage);
+  if (ids?.length === 0) return [];
+  const innerStages = buildInnerStages(ids && ids.length).filter((stage) => stage !== outerStage);
+  return runStages(scope, [...innerStages, outerStage], limit, ids);
 }

@@ -17,7 +17,7 @@ function buildSubsetStages(clauses: ExpandedClause[]): string[] {
   return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
 }
 
-/** Counts the clauses of each item. `clauses` are sorted by rarity. */
+/** Counts the clauses of each item. `clauses` are sorted by rarity, and `minCount` is at least 2. */
 async function findCountedMatches(
   scope: SearchScope,
   clauses: ExpandedClause[],
@@ -25,13 +25,12 @@ async function findCountedMatches(
   limit: number,
 ): Promise<RankedMatch[]> {
   const expressions = clauses.map((clause) => buildPartialExpression([clause]));
-  // Every match has one of the rare clauses, so a frequent one is read only in their items.
-  const rareCount = clauses.length - minCount + 1;
-  const rareExpression = joinWithOr(expressions.slice(0, rareCount));
   const countedExpressions = expressions.map((expression, index) => {
     const isFrequent = (clauses[index]?.sampleCount ?? 0) >= MIN_FREQUENT_SAMPLE_COUNT;
-    const isNarrowed = isFrequent && index >= rareCount && scope.table === 'search_index';
-    return isNarrowed ? joinWithAnd([rareExpression, expression]) : expression;
+    if (!isFrequent || scope.table !== 'search_index') return expression;
+    // A match lacks at most `clauses.length - minCount` clauses, so it has one of these as well.
+    const others = expressions.filter((_, otherIndex) => otherIndex !== index);
+    return joinWithAnd([joinWithOr(others.slice(0, clauses.length - minCount + 1)), expression]);
   });
   const matches = await selectSubsetMatches(scope, countedExpressions, minCount, limit);
   return matches.map(({ expressionIndexes, ...match }) => ({

@@ -37,6 +37,8 @@ interface SubsetMatch extends DocumentMatch {
   expressionIndexes: number[];
 }
 
+/** Up to this many matches are read faster in full than from the newest to the end of a page. */
+const MAX_LISTED_ID_COUNT = 200;
 const DOCUMENT_COLUMNS = 'item_id AS id, item_type AS type, text_length AS textLength, keyword';
 
 /** Ids of the newest items that match an FTS5 `expression`. The default `table` excludes Trash. */
@@ -79,25 +81,25 @@ export async function countMatches(
   return rows.map((row) => row.matchCount);
 }
 
-/** The row ids of all matches of `expression`; null when there are more than `maxCount`. */
+/** The row ids of all matches of `expression`; null when they are many. */
 export async function selectAllDocumentIds(
   scope: SearchScope,
   expression: string,
-  maxCount: number,
 ): Promise<number[] | null> {
   const { reader, table } = scope;
   const [row] = await reader.queryRows<{ idsJson: string }>(
     `SELECT json_group_array(rowid) AS idsJson
-     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${maxCount + 1})`,
+     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${MAX_LISTED_ID_COUNT + 1})`,
     [restrictToScope(scope, expression)],
   );
   const ids = JSON.parse(row?.idsJson ?? '[]') as number[];
-  return ids.length > maxCount ? null : ids;
+  return ids.length > MAX_LISTED_ID_COUNT ? null : ids;
 }
 
 /**
- * The first `limit` items that match an FTS5 expression in `stages`, by stage and then newest first.
- * `lastStageIds`, if known, are the row ids of the last stage, which must match all that others do.
+ * At least the first `limit` matches of the FTS5 expressions in `stages`, by stage and then newest
+ * first. Stages after one that reaches the limit are not run. An item is listed once.
+ * `lastStageIds` are all row ids of the last stage, which must then match all that the others do.
  */
 export async function selectStageMatches(
   scope: SearchScope,
@@ -107,22 +109,20 @@ export async function selectStageMatches(
 ): Promise<StageMatch[]> {
   const { reader, table } = scope;
   if (stages.length === 0) return [];
-  // The plus makes FTS5 read all matches oldest first, the direction in which it skips fastest.
-  const sortKey = lastStageIds ? '+rowid' : 'rowid';
+  // Few matches are read in full and oldest first, the direction in which FTS5 skips fastest.
+  const stageLimitSql = lastStageIds ? '' : `ORDER BY rowid DESC LIMIT ${limit}`;
+  const totalLimitSql = lastStageIds ? `ORDER BY stageIndex, document_id DESC LIMIT ${limit}` : '';
   const runnableStages = lastStageIds ? stages.slice(0, -1) : stages;
-  // The one item that is left is the last, whichever stage it matches.
-  const stopCount = lastStageIds ? Math.min(limit, lastStageIds.length - 1) : limit;
+  // After the first stage, a single item that is left is assigned to the last one.
+  const stopCount = lastStageIds ? Math.min(limit, Math.max(lastStageIds.length - 1, 1)) : limit;
   return reader.queryRows<StageMatch>(
     `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
        SELECT -1, ?, '[]'
        UNION ALL
        SELECT stage_index + 1, expressions, (
-         SELECT json_group_array(value) FROM (
-           SELECT value FROM json_each(document_ids)
-           UNION SELECT * FROM (
-             SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
-             ORDER BY ${sortKey} DESC LIMIT ${limit}
-           )
+         SELECT json_group_array(rowid) FROM (
+           SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
+           ${stageLimitSql}
          )
        ) FROM stage
        WHERE stage_index + 1 < json_array_length(expressions)
@@ -130,8 +130,9 @@ export async function selectStageMatches(
      )
      SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
        SELECT value AS document_id, min(stage_index) AS stageIndex
-       FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?), json_each(document_ids)
-       GROUP BY value ORDER BY stageIndex, document_id DESC LIMIT ${limit}
+       FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?)
+       CROSS JOIN json_each(document_ids)
+       GROUP BY value ${totalLimitSql}
      ) CROSS JOIN search_documents ON search_documents.id = document_id
      ORDER BY stageIndex, document_id DESC`,
     [
@@ -154,20 +155,23 @@ export async function selectSubsetMatches(
   limit: number,
 ): Promise<SubsetMatch[]> {
   const lastIndex = expressions.length - 1;
+  const orderAndLimit = `ORDER BY match_count DESC, mask DESC, document_id DESC LIMIT ${limit}`;
   // `mask` has one bit per matched expression, and the first expression's is the highest.
   const rows = await reader.queryRows<DocumentMatch & { mask: number }>(
     `SELECT ${DOCUMENT_COLUMNS}, mask FROM (
        SELECT ${table}.rowid AS document_id, count(*) AS match_count, sum(1 << (? - key)) AS mask
        FROM json_each(?) CROSS JOIN ${table} WHERE ${table} MATCH value
        GROUP BY document_id HAVING match_count >= ?
+       ${type ? '' : orderAndLimit}
      ) CROSS JOIN search_documents ON search_documents.id = document_id
      WHERE item_type = coalesce(?, item_type)
-     ORDER BY match_count DESC, mask DESC, document_id DESC LIMIT ${limit}`,
+     ${orderAndLimit}`,
     [lastIndex, JSON.stringify(expressions), minCount, type],
   );
-  return rows.map(({ mask, ...match }) => ({
-    ...match,
-    expressionIndexes: [...expressions.keys()].filter((index) => mask & (1 << (lastIndex - index))),
+  const indexes = expressions.map((_, index) => index);
+  return rows.map((row) => ({
+    ...row,
+    expressionIndexes: indexes.filter((index) => row.mask & (1 << (lastIndex - index))),
   }));
 }
 

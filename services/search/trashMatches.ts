@@ -41,7 +41,8 @@ async function countPartialMatches(
     if (matches.length === 0) continue;
     const stages = matches.map((match) => match.stage);
     const expression = joinWithOr(stages);
-    return { trashCount: matches.length, trashFilter: { expression, type: scope.type } };
+    const trashCount = Math.min(matches.length, COUNT_LIMIT);
+    return { trashCount, trashFilter: { expression, type: scope.type } };
   }
   return null;
 }

@@ -1,0 +1,38 @@
+import { ensureExpanded, type ExpandedClause, isInVocabulary } from './clauseVariants';
+import {
+  buildApproximateExpression,
+  buildApproximateStages,
+  buildLiteralStages,
+  buildNumberStages,
+  buildPhraseStage,
+} from './matchExpressions';
+import { type QueryMatches, runNestedStages } from './matchLists';
+import { endsWithKnownTerm, type QueryClause } from './queryClauses';
+import type { SearchScope } from './search.repository';
+
+function buildStages(clauses: ExpandedClause[]): string[] {
+  return [
+    ...(clauses.every(endsWithKnownTerm) ? [buildPhraseStage(clauses)] : []),
+    ...buildNumberStages(clauses),
+    ...buildLiteralStages(clauses),
+    ...buildApproximateStages(clauses),
+  ];
+}
+
+/** Several words rarely occur together, so their variants are always looked up. */
+export async function runNarrowQuery(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+): Promise<QueryMatches> {
+  const clauses = await ensureExpanded(scope.reader, queryClauses);
+  if (!clauses.every(isInVocabulary)) return { clauses, matches: [] };
+  const matches = await runNestedStages(
+    scope,
+    // A single match needs no ranking.
+    (matchCount) => (matchCount === 1 ? [] : buildStages(clauses)),
+    buildApproximateExpression(clauses),
+    limit,
+  );
+  return { clauses, matches };
+}
