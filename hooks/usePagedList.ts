@@ -39,7 +39,7 @@ function shareRowsById(previousData: unknown, data: unknown): unknown {
 }
 
 /**
- * A keyset-paged list whose loaded pages are reread after every commit that affects it. While its
+ * A paged list whose loaded pages are reread after every commit that affects it. While its
  * screen is covered, as during an editor's autosaves, the reread waits.
  */
 export function usePagedList<Row extends { id: string }, Cursor = PageCursor, Summary = never>(

@@ -2,14 +2,14 @@ import type { SqlExecutor } from '@/types/database';
 
 import { findPhoneSpellings } from './phoneNumbers';
 import { areDifferentQuantities, endsWithUnit, movesDecimalPoint } from './quantities';
-import { getClauseWord, isTag, type QueryClause } from './queryClauses';
+import { getClauseWord, type QueryClause } from './queryClauses';
 import {
   isKnownPhrase,
   listJoinedSpellings,
   listParts,
   listSegmentations,
 } from './spacingVariants';
-import { isFunctionWord, removeStopWords } from './stopWords';
+import { isFunctionWord } from './stopWords';
 import {
   classifyTypo,
   generateElidedCorrections,
@@ -30,8 +30,6 @@ import {
 const NEIGHBOR_PREFIX_LENGTH = 3;
 /** A word with this `sampleCount` is in about 40 items. */
 const MIN_COMMON_SAMPLE_COUNT = 5;
-/** With this many words besides stop words, a partial match finds an item despite one wrong word. */
-const MIN_LONG_QUERY_WORD_COUNT = 4;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
@@ -80,7 +78,8 @@ interface ClauseLookup extends VariantLookup {
 
 /** The word of `word` or `#word`; empty for any other phrase. */
 function getCorrectableWord(clause: QueryClause): string {
-  return (isTag(clause.terms) ? clause.terms[1] : getClauseWord(clause)) ?? '';
+  const isTag = clause.terms.length === 2 && clause.terms[0] === '#';
+  return (isTag ? clause.terms[1] : getClauseWord(clause)) ?? '';
 }
 
 /** Function words are not inflected: "thing" is no form of "the", nor "butter" of "but". */
@@ -128,20 +127,13 @@ function listSpacingVariants(clause: QueryClause, segmentations: string[]): Vari
 
 /**
  * Among several words, one that is in use is probably meant, so its first letters can only be
- * swapped, and as a tag it has no ending but a plural s. A common word gets only endings and swapped
- * letters: "the" does not stand for "other".
+ * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
  */
-function buildLookup(
-  clause: QueryClause,
-  index: number,
-  clauses: QueryClause[],
-  isLongQuery: boolean,
-): ClauseLookup {
+function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
-  const isKnownTag = isInUse && isTag(clause.terms);
-  const inflections = new Set(isKnownTag ? [word.replace(/s$/, '')] : listInflections(word));
+  const inflections = new Set(listInflections(word));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
@@ -154,8 +146,7 @@ function buildLookup(
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
-  const isTrusted = isCommon || (isInUse && isLongQuery);
-  const hasNeighbors = !isTrusted && isCorrectable(word);
+  const hasNeighbors = !isCommon && isCorrectable(word);
   return {
     word,
     inflections,
@@ -168,7 +159,7 @@ function buildLookup(
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isTrusted && !isAmount && clause.terms.length === 1,
+    includesSuperstrings: !isCommon && !isAmount && clause.terms.length === 1,
   };
 }
 
@@ -201,7 +192,7 @@ function buildVariants(
   return {
     variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
       .filter(({ term }) =>
-        clause.isOptional ? term !== clauseText : !term.startsWith(clauseText),
+        clause.isComplete ? term !== clauseText : !term.startsWith(clauseText),
       )
       .sort((a, b) => a.cost - b.cost),
     superstrings: superstrings.filter((term) => !areDifferentQuantities(word, term)),
@@ -228,8 +219,7 @@ export async function expandClauses(
   reader: SqlExecutor,
   clauses: QueryClause[],
 ): Promise<ExpandedClause[]> {
-  const isLongQuery = removeStopWords(clauses).length >= MIN_LONG_QUERY_WORD_COUNT;
-  const lookups = clauses.map((clause, index) => buildLookup(clause, index, clauses, isLongQuery));
+  const lookups = clauses.map(buildLookup);
   const variantTerms = await selectVariantTerms(reader, lookups);
   const phoneSpellings = await findPhoneSpellings(
     reader,

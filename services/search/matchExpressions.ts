@@ -1,6 +1,11 @@
 import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
 import { filterMatches, joinWithAnd, joinWithOr, quoteTerm, shortenPhrases } from './ftsSyntax';
-import { getClauseWord, hasAllCompletions, type QueryClause, sortByRarity } from './queryClauses';
+import {
+  getClauseWord,
+  hasAllCompletions,
+  type QueryClause,
+  sortByFrequency,
+} from './queryClauses';
 import { getTitleScopeTerm } from './searchableText';
 import { isFunctionWord } from './stopWords';
 import { containsCjk } from './tokenizer';
@@ -28,7 +33,7 @@ function matchEveryClause<Clause extends QueryClause>(
   clauses: Clause[],
   getExpression: (clause: Clause) => string,
 ): string {
-  const sortedClauses = sortByRarity(clauses);
+  const sortedClauses = sortByFrequency(clauses);
   const expressions = sortedClauses.map(getExpression);
   if (clauses.length === 1 || clauses.every(getClauseWord)) return joinWithAnd(expressions);
   // A phrase can start with a very frequent term, such as "#", so its last term is checked first.
@@ -102,12 +107,6 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
   return joinWithAnd([expression, ...markers]);
 }
 
-/** Items that have every clause as a whole word, and every number with its value. */
-export function buildWholeWordStages(clauses: QueryClause[]): [title: string, ownText: string] {
-  const exact = requireEqualNumbers(buildExactExpression(clauses), clauses);
-  return [restrictToTitle(exact), restrictToOwnText(exact)];
-}
-
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
   const terms = clauses.flatMap((clause) => clause.terms);
@@ -129,6 +128,7 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
   if (clauses.every(({ number }) => !number)) return [];
   const matchPossibleNumber = ({ number }: QueryClause): string | null =>
     number && matchAnyTerm([...number.equalMarkers, ...number.possibleMarkers]);
+  const exact = requireEqualNumbers(buildExactExpression(clauses), clauses);
   const expressions = [
     matchEveryClause(clauses, ({ number, prefixExpression }) =>
       number ? matchAnyTerm(number.equalMarkers) : prefixExpression,
@@ -140,7 +140,8 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
     ),
   ];
   return [
-    ...buildWholeWordStages(clauses),
+    restrictToTitle(exact),
+    restrictToOwnText(exact),
     ...expressions.flatMap((expression) => [restrictToTitle(expression), expression]),
   ];
 }

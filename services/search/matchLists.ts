@@ -1,14 +1,15 @@
 import type { ExpandedClause } from './clauseVariants';
 import { isRestrictedToTitle } from './matchExpressions';
+import type { DocumentMatch, SearchScope } from './search.repository';
 import {
-  type DocumentMatch,
-  type SearchScope,
-  selectAllDocumentIds,
+  selectCandidateIds,
+  selectRankedCandidates,
   selectStageMatches,
-} from './search.repository';
+  type StageMatch,
+} from './stages.repository';
 
 export interface RankedMatch extends DocumentMatch {
-  /** The first FTS5 expression that found the item. */
+  /** The FTS5 expression that ranked the item. */
   stage: string;
 }
 
@@ -33,15 +34,7 @@ export function mergeMatches(...lists: RankedMatch[][]): RankedMatch[] {
   return [...matchesById.values()];
 }
 
-/** As `selectStageMatches`, with each match's expression in place of its index. */
-export async function runStages(
-  scope: SearchScope,
-  expressions: string[],
-  limit: number,
-  lastStageIds: number[] | null = null,
-): Promise<RankedMatch[]> {
-  const stages = [...new Set(expressions)];
-  const matches = await selectStageMatches(scope, stages, limit, lastStageIds);
+function toRankedMatches(matches: StageMatch[], stages: string[]): RankedMatch[] {
   return matches.map(({ id, type, textLength, keyword, stageIndex }) => ({
     id,
     type,
@@ -51,18 +44,32 @@ export async function runStages(
   }));
 }
 
+/** At least the first `limit` matches of `expressions`, by expression and then newest first. */
+export async function runStages(
+  scope: SearchScope,
+  expressions: string[],
+  limit: number,
+): Promise<RankedMatch[]> {
+  const stages = [...new Set(expressions)];
+  return toRankedMatches(await selectStageMatches(scope, stages, limit), stages);
+}
+
 /**
- * As `runStages`, for inner stages that match nothing outside `outerStage`. Faster when that has few
- * matches, whose count (null if many) is passed to `buildInnerStages`.
+ * As `runStages`, for inner stages followed by an `outerStage` that matches all that they do. Faster
+ * when there are few matches.
  */
 export async function runNestedStages(
   scope: SearchScope,
-  buildInnerStages: (matchCount: number | null) => string[],
   outerStage: string,
   limit: number,
+  buildInnerStages: () => string[],
 ): Promise<RankedMatch[]> {
-  const ids = await selectAllDocumentIds(scope, outerStage);
-  if (ids?.length === 0) return [];
-  const innerStages = buildInnerStages(ids && ids.length).filter((stage) => stage !== outerStage);
-  return runStages(scope, [...innerStages, outerStage], limit, ids);
+  const candidateIds = await selectCandidateIds(scope, outerStage);
+  if (!candidateIds) return runStages(scope, [...buildInnerStages(), outerStage], limit);
+  if (candidateIds.length === 0) return [];
+
+  const expressions = candidateIds.length === 1 ? [] : buildInnerStages();
+  const innerStages = [...new Set(expressions)].filter((stage) => stage !== outerStage);
+  const matches = await selectRankedCandidates(scope, candidateIds, innerStages, limit);
+  return toRankedMatches(matches, [...innerStages, outerStage]);
 }

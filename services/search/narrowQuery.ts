@@ -27,12 +27,7 @@ export async function runNarrowQuery(
 ): Promise<QueryMatches> {
   const clauses = await ensureExpanded(scope.reader, queryClauses);
   if (!clauses.every(isInVocabulary)) return { clauses, matches: [] };
-  const matches = await runNestedStages(
-    scope,
-    // A single match needs no ranking.
-    (matchCount) => (matchCount === 1 ? [] : buildStages(clauses)),
-    buildApproximateExpression(clauses),
-    limit,
-  );
+  const outerStage = buildApproximateExpression(clauses);
+  const matches = await runNestedStages(scope, outerStage, limit, () => buildStages(clauses));
   return { clauses, matches };
 }

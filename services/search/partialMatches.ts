@@ -2,7 +2,7 @@ import { type ExpandedClause, isInVocabulary } from './clauseVariants';
 import { joinWithAnd, joinWithOr } from './ftsSyntax';
 import { buildExactExpression, buildPartialExpression } from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
-import { sortByRarity } from './queryClauses';
+import { sortByFrequency } from './queryClauses';
 import { type SearchScope, selectSubsetMatches } from './search.repository';
 import { MIN_FREQUENT_SAMPLE_COUNT } from './vocabulary.repository';
 
@@ -17,7 +17,7 @@ function buildSubsetStages(clauses: ExpandedClause[]): string[] {
   return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
 }
 
-/** Counts the clauses of each item. `clauses` are sorted by rarity, and `minCount` is at least 2. */
+/** Counts the clauses of each item. `clauses` are sorted by frequency, and `minCount` is at least 2. */
 async function findCountedMatches(
   scope: SearchScope,
   clauses: ExpandedClause[],
@@ -47,7 +47,7 @@ export async function findPartialMatches(
 ): Promise<RankedMatch[]> {
   const minCount = Math.ceil(queryClauses.length / 2);
   if (queryClauses.length === 1 || queryClauses.filter(isInVocabulary).length < minCount) return [];
-  const clauses = sortByRarity(queryClauses);
+  const clauses = sortByFrequency(queryClauses);
 
   // A stage stops at `limit`, which beats counting when subsets are few and matches are many.
   if (minCount === 1 || (minCount === clauses.length - 1 && scope.table === 'search_index')) {

@@ -42,8 +42,8 @@ interface QueryPhrase {
 export interface QueryClause extends QueryPhrase, WordUsage {
   exactExpression: string;
   prefixExpression: string;
-  /** A function word before another word, unless it is part of a number or all are stop words. */
-  isOptional: boolean;
+  /** True for a function word before another word: "the key" does not match "theme key". */
+  isComplete: boolean;
 }
 
 export interface ParsedQuery {
@@ -127,33 +127,18 @@ function buildClausePrefixExpression(terms: string[], usage: WordUsage): string 
   return joinWithOr([quoteTerm(phrase), ...prefixes]);
 }
 
-export function isTag(terms: string[]): boolean {
-  return terms.length === 2 && terms[0] === '#';
-}
-
-/** A tag that is a word in use is complete: "#work report" does not match #workout. */
-function limitTagCompletions(terms: string[], usage: WordUsage): WordUsage {
-  const word = getLastTerm(terms);
-  if (!isTag(terms) || !usage.completions.includes(word)) return usage;
-  return { ...usage, completions: [word, `${word}s`] };
-}
-
 async function buildClauses(reader: SqlExecutor, phrases: QueryPhrase[]): Promise<QueryClause[]> {
   const lastTerms = phrases.map(({ terms }) => getLastTerm(terms));
   const usageByWord = await selectWordUsage(reader, lastTerms);
-  const hasContentWord = removeStopWords(phrases).length < phrases.length;
   return phrases.map(({ terms, number }, index) => {
-    const isLast = index === phrases.length - 1;
-    const wordUsage = usageByWord.get(getLastTerm(terms)) ?? NO_USAGE;
-    const usage = isLast ? wordUsage : limitTagCompletions(terms, wordUsage);
+    const usage = usageByWord.get(getLastTerm(terms)) ?? NO_USAGE;
     const exactExpression = quoteTerm(terms.join(' '));
-    // A function word before another word is complete: "the key" does not match "theme key".
-    const isComplete = !isLast && isFunctionWord(terms.join(' '));
+    const isComplete = index < phrases.length - 1 && isFunctionWord(terms.join(' '));
     return {
       terms,
       number,
       ...usage,
-      isOptional: isComplete && hasContentWord && !number,
+      isComplete,
       exactExpression,
       prefixExpression: isComplete ? exactExpression : buildClausePrefixExpression(terms, usage),
     };
@@ -200,7 +185,7 @@ export function getClauseWord({ terms }: QueryClause): string | null {
 }
 
 /** Rarest first. Of words that the sample does not tell apart, the longer is taken as the rarer. */
-export function sortByRarity<Clause extends QueryClause>(clauses: Clause[]): Clause[] {
+export function sortByFrequency<Clause extends QueryClause>(clauses: Clause[]): Clause[] {
   return [...clauses].sort(
     (a, b) => a.sampleCount - b.sampleCount || b.exactExpression.length - a.exactExpression.length,
   );

@@ -1,6 +1,11 @@
 import { appendApproximateMatches, findLiteralMatches, runBroadQuery } from './broadQuery';
 import { expandClauses, type ExpandedClause } from './clauseVariants';
-import { promoteFunctionWordMatches } from './functionWordMatches';
+import {
+  findFullTitleMatches,
+  hasFullMatch,
+  hasOptionalDeterminer,
+  isOptionalDeterminer,
+} from './determiners';
 import { buildWholeTitleStage } from './matchExpressions';
 import {
   isTitleMatch,
@@ -31,7 +36,7 @@ export interface QueryOutcome extends RankedQuery {
   clauseLists: ExpandedClause[][];
 }
 
-/** An item that happens to have the stop words must not hide "Passport" from "passport thing". */
+/** An item that happens to have the stop words must not hide "Passport" from "which passport". */
 async function appendMatchesWithoutStopWords(
   scope: SearchScope,
   { clauses, matches: fullMatches }: QueryMatches,
@@ -89,31 +94,34 @@ async function rankRequiredClauses(
   return { clauses, matches, hasAllClauses: false, isPartialMatch: true };
 }
 
-/** Searches without the optional clauses, which then only affect the order. */
+/** Ranks without determiners, except in titles, so that notes do not hide "Passport" from "my passport". */
 async function findFullMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-  terms: string[] = queryClauses.flatMap((clause) => clause.terms),
+  queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
 ): Promise<RankedQuery> {
-  if (queryClauses.every((clause) => !clause.isOptional)) {
-    return rankRequiredClauses(scope, queryClauses, limit, terms);
+  if (!hasOptionalDeterminer(queryClauses)) {
+    return rankRequiredClauses(scope, queryClauses, limit, queryTerms);
   }
   const clauses = await expandClauses(scope.reader, queryClauses);
-  const requiredClauses = clauses.filter((clause) => !clause.isOptional);
+  const requiredClauses = clauses.filter((clause) => !isOptionalDeterminer(clause));
   const ranked = await rankRequiredClauses(scope, requiredClauses, limit);
-  const { matches, hasFullMatch } = await promoteFunctionWordMatches(
-    scope,
-    ranked.matches,
-    { clauses, terms },
-    limit,
-  );
-  const matchedOptionalClauses = clauses.filter((clause) => hasFullMatch && clause.isOptional);
+  if (ranked.isPartialMatch) return ranked;
+
+  const titleMatches = await findFullTitleMatches(scope, clauses, queryTerms, limit);
+  if (titleMatches.length === 0 && !(await hasFullMatch(scope, clauses))) {
+    const contentClauses = removeStopWords(requiredClauses);
+    const hasOtherStopWords = contentClauses.length < requiredClauses.length;
+    const content = hasOtherStopWords
+      ? await rankRequiredClauses(scope, contentClauses, limit)
+      : ranked;
+    return { ...content, isPartialMatch: true };
+  }
   return {
-    clauses: [...matchedOptionalClauses, ...ranked.clauses],
-    matches,
-    hasAllClauses: matches.length > 0,
-    isPartialMatch: !hasFullMatch,
+    ...ranked,
+    clauses: [...clauses.filter(isOptionalDeterminer), ...ranked.clauses],
+    matches: mergeMatches(titleMatches, ranked.matches),
   };
 }
 

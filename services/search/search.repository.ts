@@ -27,19 +27,13 @@ interface KeywordMatch extends DocumentMatch {
   keyword: string;
 }
 
-interface StageMatch extends DocumentMatch {
-  /** The first stage that the item matches. */
-  stageIndex: number;
-}
-
 interface SubsetMatch extends DocumentMatch {
   /** The expressions that the item matches. */
   expressionIndexes: number[];
 }
 
-/** Up to this many matches are read faster in full than from the newest to the end of a page. */
-const MAX_LISTED_ID_COUNT = 200;
-const DOCUMENT_COLUMNS = 'item_id AS id, item_type AS type, text_length AS textLength, keyword';
+export const DOCUMENT_COLUMNS =
+  'item_id AS id, item_type AS type, text_length AS textLength, keyword';
 
 /** Ids of the newest items that match an FTS5 `expression`. The default `table` excludes Trash. */
 export async function selectMatchingItemIds(
@@ -56,11 +50,11 @@ export async function selectMatchingItemIds(
   return rows.map((row) => row.itemId);
 }
 
-function restrictToScope({ type }: SearchScope, expression: string): string {
+export function restrictToScope({ type }: SearchScope, expression: string): string {
   return type ? filterMatches(expression, getTypeScopeTerm(type)) : expression;
 }
 
-function serializeExpressions(scope: SearchScope, expressions: string[]): string {
+export function serializeExpressions(scope: SearchScope, expressions: string[]): string {
   return JSON.stringify(expressions.map((expression) => restrictToScope(scope, expression)));
 }
 
@@ -79,69 +73,6 @@ export async function countMatches(
     [serializeExpressions(scope, expressions)],
   );
   return rows.map((row) => row.matchCount);
-}
-
-/** The row ids of all matches of `expression`; null when they are many. */
-export async function selectAllDocumentIds(
-  scope: SearchScope,
-  expression: string,
-): Promise<number[] | null> {
-  const { reader, table } = scope;
-  const [row] = await reader.queryRows<{ idsJson: string }>(
-    `SELECT json_group_array(rowid) AS idsJson
-     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${MAX_LISTED_ID_COUNT + 1})`,
-    [restrictToScope(scope, expression)],
-  );
-  const ids = JSON.parse(row?.idsJson ?? '[]') as number[];
-  return ids.length > MAX_LISTED_ID_COUNT ? null : ids;
-}
-
-/**
- * At least the first `limit` matches of the FTS5 expressions in `stages`, by stage and then newest
- * first. Stages after one that reaches the limit are not run. An item is listed once.
- * `lastStageIds` are all row ids of the last stage, which must then match all that the others do.
- */
-export async function selectStageMatches(
-  scope: SearchScope,
-  stages: string[],
-  limit: number,
-  lastStageIds: number[] | null,
-): Promise<StageMatch[]> {
-  const { reader, table } = scope;
-  if (stages.length === 0) return [];
-  // Few matches are read in full and oldest first, the direction in which FTS5 skips fastest.
-  const stageLimitSql = lastStageIds ? '' : `ORDER BY rowid DESC LIMIT ${limit}`;
-  const totalLimitSql = lastStageIds ? `ORDER BY stageIndex, document_id DESC LIMIT ${limit}` : '';
-  const runnableStages = lastStageIds ? stages.slice(0, -1) : stages;
-  // After the first stage, a single item that is left is assigned to the last one.
-  const stopCount = lastStageIds ? Math.min(limit, Math.max(lastStageIds.length - 1, 1)) : limit;
-  return reader.queryRows<StageMatch>(
-    `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
-       SELECT -1, ?, '[]'
-       UNION ALL
-       SELECT stage_index + 1, expressions, (
-         SELECT json_group_array(rowid) FROM (
-           SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
-           ${stageLimitSql}
-         )
-       ) FROM stage
-       WHERE stage_index + 1 < json_array_length(expressions)
-         AND json_array_length(document_ids) < ?
-     )
-     SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
-       SELECT value AS document_id, min(stage_index) AS stageIndex
-       FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?)
-       CROSS JOIN json_each(document_ids)
-       GROUP BY value ${totalLimitSql}
-     ) CROSS JOIN search_documents ON search_documents.id = document_id
-     ORDER BY stageIndex, document_id DESC`,
-    [
-      serializeExpressions(scope, runnableStages),
-      stopCount,
-      stages.length - 1,
-      JSON.stringify(lastStageIds ?? []),
-    ],
-  );
 }
 
 /**

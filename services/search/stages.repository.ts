@@ -1,0 +1,92 @@
+import {
+  DOCUMENT_COLUMNS,
+  type DocumentMatch,
+  type IndexTable,
+  restrictToScope,
+  type SearchScope,
+  serializeExpressions,
+} from './search.repository';
+
+/** Up to this many matches are read faster in full than from the newest to the end of a page. */
+const MAX_CANDIDATE_COUNT = 200;
+
+export interface StageMatch extends DocumentMatch {
+  /** The stage that ranked the item. */
+  stageIndex: number;
+}
+
+/** Binds the expressions, then the number of matches of one stage at which the rest are skipped. */
+function buildStageTableSql(table: IndexTable, orderAndLimitSql = ''): string {
+  return `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
+    SELECT -1, ?, '[]'
+    UNION ALL
+    SELECT stage_index + 1, expressions, (
+      SELECT json_group_array(rowid) FROM (
+        SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
+        ${orderAndLimitSql}
+      )
+    ) FROM stage
+    WHERE stage_index + 1 < json_array_length(expressions) AND json_array_length(document_ids) < ?
+  )`;
+}
+
+/**
+ * The newest `limit` matches of each FTS5 expression in `stages`, by stage and then newest first.
+ * Stages after one that reaches the limit are not run. An item is listed once.
+ */
+export async function selectStageMatches(
+  scope: SearchScope,
+  stages: string[],
+  limit: number,
+): Promise<StageMatch[]> {
+  if (stages.length === 0) return [];
+  return scope.reader.queryRows<StageMatch>(
+    `${buildStageTableSql(scope.table, `ORDER BY rowid DESC LIMIT ${limit}`)}
+     SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
+       SELECT value AS document_id, min(stage_index) AS stageIndex
+       FROM stage, json_each(document_ids) GROUP BY value
+     ) CROSS JOIN search_documents ON search_documents.id = document_id
+     ORDER BY stageIndex, document_id DESC`,
+    [serializeExpressions(scope, stages), limit],
+  );
+}
+
+/** The row ids of all matches of `expression`; null when there are too many to rank in full. */
+export async function selectCandidateIds(
+  scope: SearchScope,
+  expression: string,
+): Promise<number[] | null> {
+  const { reader, table } = scope;
+  const [row] = await reader.queryRows<{ idsJson: string }>(
+    `SELECT json_group_array(rowid) AS idsJson
+     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${MAX_CANDIDATE_COUNT + 1})`,
+    [restrictToScope(scope, expression)],
+  );
+  const ids = JSON.parse(row?.idsJson ?? '[]') as number[];
+  return ids.length > MAX_CANDIDATE_COUNT ? null : ids;
+}
+
+/**
+ * The first `limit` of `candidateIds`, ordered by `stages` that match no other items. Each stage is
+ * read in full and oldest first, the direction in which FTS5 skips fastest. Stages stop when one
+ * candidate is left. A candidate that none has ranked gets the index `stages.length`.
+ */
+export function selectRankedCandidates(
+  scope: SearchScope,
+  candidateIds: number[],
+  stages: string[],
+  limit: number,
+): Promise<StageMatch[]> {
+  const stopCount = Math.min(limit, candidateIds.length - 1);
+  return scope.reader.queryRows<StageMatch>(
+    `${buildStageTableSql(scope.table)}
+     SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
+       SELECT value AS document_id, min(stage_index) AS stageIndex
+       FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?)
+       CROSS JOIN json_each(document_ids)
+       GROUP BY value ORDER BY stageIndex, document_id DESC LIMIT ${limit}
+     ) CROSS JOIN search_documents ON search_documents.id = document_id
+     ORDER BY stageIndex, document_id DESC`,
+    [serializeExpressions(scope, stages), stopCount, stages.length, JSON.stringify(candidateIds)],
+  );
+}
