@@ -189,11 +189,11 @@ function buildVariants(
     costsByTerm.set(term, VARIANT_COSTS[kind]);
   }
   const clauseText = clause.terms.join(' ');
+  // "up" is no prefix in "up date", so "update" must be a variant. "a head" is not "ahead".
+  const canJoinNext = clause.isComplete && clauseText.length > 1;
   return {
     variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
-      .filter(({ term }) =>
-        clause.isComplete ? term !== clauseText : !term.startsWith(clauseText),
-      )
+      .filter(({ term }) => (canJoinNext ? term !== clauseText : !term.startsWith(clauseText)))
       .sort((a, b) => a.cost - b.cost),
     superstrings: superstrings.filter((term) => !areDifferentQuantities(word, term)),
   };

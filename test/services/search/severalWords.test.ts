@@ -53,6 +53,7 @@ test.each([
   ['IT password', ['Work', 'IT password is hunter2'], ['bank password']],
   ['vitamin a tablet', ['Vitamin A tablets'], ['Vitamin C tablet']],
   ['turn off heat', ['turn off heating'], ['turn on heating']],
+  ['a head', ['Head torch'], ['plan ahead']],
   ['up date', ['update the router'], ['date night']],
 ])('"%s" finds %j ahead of many newer %j', async (query, entry, otherEntry) => {
   const app = await createLibrary([entry, ...buildList(30, () => otherEntry)]);
