@@ -7,6 +7,7 @@ import { DETAIL_ROUTES } from '@/constants/routes';
 import type { PagedList } from '@/hooks/usePagedList';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { SearchRequest } from '@/hooks/useSearch';
+import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
 import type { SearchResult } from '@/services/search/searchPreview';
 import type { Item } from '@/types/items';
 
@@ -32,7 +33,7 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       keyExtractor={(_result, index) => String(index)}
       renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}
       // The first page is short, and the default would load the second after every keystroke.
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={list.items.length > SEARCH_PAGE_SIZE ? undefined : 1}
       onScrollBeginDrag={Keyboard.dismiss}
       emptyState={
         <EmptyState

@@ -33,6 +33,7 @@ export function PagedListView<Row>({
   filterKey,
   contentContainerStyle,
   ListHeaderComponent,
+  onEndReachedThreshold = PREFETCH_SCREEN_COUNT,
   ...listProps
 }: PagedListViewProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -57,7 +58,7 @@ export function PagedListView<Row>({
         data={list.items}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
-        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+        onEndReachedThreshold={onEndReachedThreshold}
         keyboardShouldPersistTaps="handled"
         // The default anchors the first visible row, which hides a new row inserted above it.
         maintainVisibleContentPosition={{ disabled: true }}
