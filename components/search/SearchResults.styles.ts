@@ -14,5 +14,5 @@ export const useStyles = defineStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  summaryText: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  summaryText: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));
