@@ -3,6 +3,7 @@ import { filterMatches, joinWithAnd, joinWithOr, quoteTerm, shortenPhrases } fro
 import {
   getClauseWord,
   hasAllCompletions,
+  listTerms,
   type QueryClause,
   sortByFrequency,
 } from './queryClauses';
@@ -109,7 +110,7 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
 
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
-  const terms = clauses.flatMap((clause) => clause.terms);
+  const terms = listTerms(clauses);
   const phrase = quoteTerm(terms.join(' '));
   // The phrase implies the words, but by itself it advances all of its terms at each step.
   const expression =

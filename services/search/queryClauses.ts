@@ -179,6 +179,10 @@ export async function splitPhrases(
   return isUnchanged ? [] : buildClauses(reader, phrases.slice(0, MAX_CLAUSE_COUNT));
 }
 
+export function listTerms(clauses: QueryClause[]): string[] {
+  return clauses.flatMap((clause) => clause.terms);
+}
+
 /** The clause's term, or null for a phrase. */
 export function getClauseWord({ terms }: QueryClause): string | null {
   return terms.length === 1 ? getLastTerm(terms) : null;

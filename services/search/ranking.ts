@@ -18,6 +18,7 @@ import { runNarrowQuery } from './narrowQuery';
 import { findPartialMatches } from './partialMatches';
 import {
   endsWithKnownTerm,
+  listTerms,
   type ParsedQuery,
   type QueryClause,
   splitPhrases,
@@ -71,7 +72,7 @@ async function rankRequiredClauses(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-  queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
+  queryTerms: string[] = listTerms(queryClauses),
 ): Promise<RankedQuery> {
   const isNarrow =
     removeStopWords(queryClauses).length > 1 || queryClauses.some(({ number }) => number);
@@ -99,7 +100,7 @@ async function findFullMatches(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-  queryTerms: string[] = queryClauses.flatMap((clause) => clause.terms),
+  queryTerms: string[] = listTerms(queryClauses),
 ): Promise<RankedQuery> {
   if (!hasOptionalDeterminer(queryClauses)) {
     return rankRequiredClauses(scope, queryClauses, limit, queryTerms);
