@@ -55,7 +55,7 @@ test.each([
   expect(await readLibrary(app)).toEqual(await readLibrary(source));
 });
 
-test.each(['backup-v1', 'backup-schema-12', 'backup-schema-13'])(
+test.each(['backup-v1', 'backup-schema-12', 'backup-schema-13', 'backup-schema-14'])(
   'the fixture %s restores',
   async (name) => {
     const app = await createTestApp();
