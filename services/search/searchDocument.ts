@@ -13,6 +13,8 @@ const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
 const MAX_DOCUMENT_SECOND = Math.floor(Number.MAX_SAFE_INTEGER / DOCUMENT_IDS_PER_SECOND);
 /** Shorter words are mostly function words and verbs such as "buy" and "call". */
 const KEYWORD_CANDIDATE_PATTERN = /^\D.{4}/u;
+/** A long capture has most words somewhere, so only its start ranks as a title. */
+const MAX_TITLE_TERM_COUNT = 16;
 /** Counting a term rewrites a page, so only about one new item in this many is counted. */
 const TERM_SAMPLING_INTERVAL = 8;
 
@@ -59,13 +61,16 @@ export function buildSearchDocument(
   isNew: boolean,
 ): SearchDocument {
   const { title, tags, body } = getSearchableText(item);
-  const untaggedTitleTerms = extractTerms(title);
-  const titleTerms = untaggedTitleTerms.concat(extractTerms(tags));
+  const titleTerms = extractTerms(title);
+  const tagTerms = extractTerms(tags);
   const bodyTerms = extractTerms(body);
+  const isTitleLong = titleTerms.length > MAX_TITLE_TERM_COUNT;
   const original = originalText === title ? '' : originalText;
   const originalTerms = extractTerms(original);
-  const terms = new Set(titleTerms.concat(bodyTerms, originalTerms));
-  const keywordCandidates = titleTerms.filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
+  const terms = new Set(titleTerms.concat(tagTerms, bodyTerms, originalTerms));
+  const keywordCandidates = titleTerms
+    .concat(tagTerms)
+    .filter((term) => KEYWORD_CANDIDATE_PATTERN.test(term));
   const textLength = title.length + body.length;
   const minId = getMinDocumentId(item.createdAt);
   return {
@@ -75,10 +80,14 @@ export function buildSearchDocument(
     text_length: textLength,
     min_id: minId,
     max_id: minId + DOCUMENT_IDS_PER_SECOND - 1,
-    title: formatColumn(titleTerms, `${title} ${tags}`),
-    body: formatColumn(bodyTerms, body),
+    title: isTitleLong
+      ? formatColumn(titleTerms.slice(0, MAX_TITLE_TERM_COUNT).concat(tagTerms), tags)
+      : formatColumn(titleTerms.concat(tagTerms), `${title} ${tags}`),
+    body: isTitleLong
+      ? formatColumn(titleTerms.concat(bodyTerms), `${title}\n${body}`)
+      : formatColumn(bodyTerms, body),
     original: formatColumn(originalTerms, original),
-    scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(untaggedTitleTerms)}`,
+    scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(titleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),
     keyword_candidates: JSON.stringify(keywordCandidates),

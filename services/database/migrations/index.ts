@@ -10,6 +10,7 @@ import { ITEMS_MIGRATION } from './items.migration';
 import { REMINDERS_MIGRATION } from './reminders.migration';
 import { SEARCH_MIGRATION } from './search.migration';
 import { SEARCH_FOLDING_MIGRATION } from './searchFolding.migration';
+import { SEARCH_LONG_TITLES_MIGRATION } from './searchLongTitles.migration';
 import { SEARCH_MARKERS_MIGRATION } from './searchMarkers.migration';
 import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
@@ -33,6 +34,7 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_FOLDING_MIGRATION,
   VACUUM_MIGRATION,
   SEARCH_MARKERS_MIGRATION,
+  SEARCH_LONG_TITLES_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -37,13 +37,14 @@ const VERSION_9_DATABASE = `
 /** Created in the same second, oldest first. */
 const VERSION_13_TITLES = ['call mum', 'call mum 6pm', 'call mum back'];
 
-const VERSION_13_DATABASE = `
+/** `titles` are lower-case words, so that each is its own index text. */
+const buildDatabaseScript = (version, titles) => `
   BEGIN;
-  ${MIGRATIONS.slice(0, 13).join('')}
-  PRAGMA user_version = 13;
+  ${MIGRATIONS.slice(0, version).join('')}
+  PRAGMA user_version = ${version};
   INSERT INTO memories (id, created_at, updated_at, title, tags, body)
   SELECT 'm' || key, ${TIMES}, value, '[]', ''
-  FROM json_each('${JSON.stringify(VERSION_13_TITLES)}');
+  FROM json_each('${JSON.stringify(titles)}');
   INSERT INTO search_input
   SELECT id, 'memory', 'search_index', length(title), unixepoch(created_at) << 20,
     (unixepoch(created_at) << 20) + 9, title, '', '', '_memory', 0,
@@ -51,6 +52,8 @@ const VERSION_13_DATABASE = `
   FROM memories ORDER BY id;
   COMMIT;
 `;
+
+const VERSION_13_DATABASE = buildDatabaseScript(13, VERSION_13_TITLES);
 
 function createUpgradedApp(script = VERSION_9_DATABASE) {
   return createTestApp({
@@ -122,6 +125,16 @@ test('a backup of a version 13 index is reindexed after its restore', async () =
   const app = await createTestApp();
   await restoreFile(app, archivePath);
   await expect.poll(async () => (await searchTitles(app, 'call mum'))[0]).toBe('call mum');
+});
+
+test('the end of a long title of a version 14 database ranks lower after the reindex', async () => {
+  const titles = ['gate code', `${'filler '.repeat(20)}gate`];
+  const app = await createUpgradedApp(buildDatabaseScript(14, titles));
+  expect(await searchTitles(app, 'gate')).toEqual(titles.toReversed());
+
+  await app.services.processPendingWork();
+
+  expect(await searchTitles(app, 'gate')).toEqual(titles);
 });
 
 test('every task and memory of the version 1 backup is found by its title', async () => {

@@ -1,0 +1,41 @@
+import { describe, expect, test } from 'vitest';
+
+import { createLibrary, searchTitles } from './support';
+
+const NEWSLETTER = [
+  'Dear parents and carers, welcome back to the spring term! What a start it has been for everyone.',
+  'The school gate is open from twenty to nine, and the wifi password is on the notice board.',
+  'Please book a time for parents’ evening with the code that we sent you last week.',
+  'Lost property is in the hall, where a large number of shoes are waiting to be claimed.',
+].join(' ');
+
+describe('a long title', () => {
+  test.each(['code gate', 'gaet code', 'gate cod', 'code'])(
+    'of a capture ranks below an older, short title for "%s"',
+    async (query) => {
+      const app = await createLibrary(['Gate code']);
+      await app.addTextCapture(NEWSLETTER);
+      expect(await searchTitles(app, query)).toEqual(['Gate code', NEWSLETTER]);
+    },
+  );
+
+  test('ranks above a newer body for one of its first words', async () => {
+    const title = `gate ${'filler '.repeat(20)}end`;
+    const app = await createLibrary([title, ['note', 'gate']]);
+    expect(await searchTitles(app, 'gate')).toEqual([title, 'note']);
+  });
+
+  test('ranks above a newer body for its tag', async () => {
+    const app = await createLibrary([['note', 'garden']]);
+    const { title } = await app.addMemory(`${'filler '.repeat(20)}end`, {
+      tags: ['garden'],
+      createdAt: '2019-05-01T00:00:00.000Z',
+    });
+    expect(await searchTitles(app, 'garden')).toEqual([title, 'note']);
+  });
+
+  test.each(['9:30pm', '21:30'])('is a full match for "%s" at any position', async (query) => {
+    const titles = Array.from({ length: 20 }, (_, index) => `${'x '.repeat(index)}9:30pm`);
+    expect(await searchTitles(await createLibrary(titles), query)).toHaveLength(titles.length);
+  });
+});
