@@ -1,7 +1,7 @@
 // Changing the markers of any text needs a migration that queues the `documents` reindex step.
 
 import { foldTerm } from './folding';
-import { UNITS } from './quantities';
+import { MEASUREMENT_UNITS, UNITS } from './quantities';
 import type { Token } from './tokenizer';
 
 /** The formats read at most this many characters before and after a number's digits. */
@@ -87,6 +87,13 @@ function parseAmount(
   return markers.map(buildReading);
 }
 
+/** Only a whole number is joinable, because "2.5 mg" is not 25mg. */
+function parseQuantity(integer: string, fraction: string, unit: string): NumberReading[] {
+  const singularUnit = unit.toLowerCase().replace(/s$/, '');
+  const readings = parseAmount(singularUnit, integer, fraction, -1);
+  return readings.map((reading) => ({ ...reading, isJoinable: fraction === '' }));
+}
+
 function parseTime(text: string): NumberReading {
   const [, hourText = '', minute, meridiem] = TIME_PARTS_PATTERN.exec(text) ?? [];
   const buildMarker = (hour: number): string => `_time${hour}_${minute ?? '00'}`;
@@ -144,6 +151,10 @@ const NUMBER_FORMATS = [
     `${NUMBER_START}${INTEGER}${FRACTION}${AMOUNT_END}`,
     ([integer = '', fraction = '']) => parseAmount('', integer, fraction, -1),
   ),
+  defineFormat(
+    `${NUMBER_START}${INTEGER}${FRACTION}? ?(g|${MEASUREMENT_UNITS})(?![\\p{L}\\d])`,
+    ([integer = '', fraction = '', unit = '']) => parseQuantity(integer, fraction, unit),
+  ),
   defineFormat(`${NUMBER_START}${NO_SIGN_BEFORE}(${TIME_FORMATS.join('|')})`, ([text = '']) => [
     parseTime(text),
   ]),
@@ -172,7 +183,7 @@ function matchFormats(excerpt: string, offset: number): NumberToken[] {
   );
 }
 
-/** The prices, decimals, times and dates in `text`, whose punctuation `tokenizeText` discards. */
+/** The prices, decimals, quantities, times and dates in `text`, which `tokenizeText` splits up. */
 export function tokenizeNumbers(text: string): NumberToken[] {
   // Scanning all of a long note once per format would delay its save.
   return [...text.matchAll(DIGIT_CLUSTER_PATTERN)].flatMap((cluster) => {

@@ -1,5 +1,6 @@
 /** Alternatives of a regular expression. None of them is also a common word. */
-export const UNITS = 'mcg|mg|kg|ml|mm|cm|km|lbs?|oz|euros?|eur|dollars?|usd|pounds?|gbp';
+export const MEASUREMENT_UNITS = 'mcg|mg|kg|ml|mm|cm|km|lbs?|oz';
+export const UNITS = `${MEASUREMENT_UNITS}|euros?|eur|dollars?|usd|pounds?|gbp`;
 
 const QUANTITY_PATTERN = new RegExp(`^\\d+(?:[ap]m|[glmp]|${UNITS})$`);
 const CODE_WITH_SUFFIX_PATTERN = /^\d{4,}[a-z]+$/;

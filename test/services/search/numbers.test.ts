@@ -95,6 +95,23 @@ describe('decimals and dates', () => {
   ])('%j find each other, but not %j', expectEquivalence);
 });
 
+describe('quantities', () => {
+  test.each([
+    [
+      ['50mg', '50 mg', '50.0 MG'],
+      ['50ml', '5.0mg'],
+    ],
+    [
+      ['2.5ml', '2,5 ml', '2.50ml'],
+      ['25ml', '2.05ml'],
+    ],
+    [['1,500g', '1500 g'], ['1500kg']],
+    [['3lb', '3 lbs'], ['13lb']],
+  ])('%j are one value, and %j are not it', (spellings, others) =>
+    expectEquivalence(spellings, others),
+  );
+});
+
 describe('an am, pm or currency sign after a space', () => {
   test.each([
     ['2 pm', 'Delivery 2-4 pm'],
@@ -276,6 +293,8 @@ test.each([
   ['15/10', ['15/10'], ['15:10', '$15.10']],
   ['1250', ['1250', '1,250'], ['12:50']],
   ['18:00', ['18:00', '6pm'], ['1800', '$1,800']],
+  ['5mg', ['5mg', '5 mg'], ['2.5mg']],
+  ['50 mg', ['50 mg', '50mg'], ['500 mg', '2.50 mg']],
 ])('"%s" lists %j before a page of the newer %j', async (query, matches, nearMisses) => {
   const app = await createTestApp();
   for (const text of matches) await app.addMemory('note', { body: `Sam ${text}` });
