@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/types/database';
 
+import { listDateAbbreviations } from './dateWords';
 import { findPhoneSpellings } from './phoneNumbers';
 import { areDifferentQuantities, endsWithUnit, movesDecimalPoint } from './quantities';
 import { getClauseWord, type QueryClause } from './queryClauses';
@@ -133,7 +134,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
-  const inflections = new Set(listInflections(word));
+  const inflections = new Set(listInflections(word).concat(listDateAbbreviations(word)));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);

@@ -2,12 +2,12 @@
 export const MEASUREMENT_UNITS = 'mcg|mg|kg|ml|mm|cm|km|lbs?|oz';
 export const UNITS = `${MEASUREMENT_UNITS}|euros?|eur|dollars?|usd|pounds?|gbp`;
 
-const QUANTITY_PATTERN = new RegExp(`^\\d+(?:[ap]m|[glmp]|${UNITS})$`);
+const QUANTITY_PATTERN = new RegExp(`^\\d+(?:[ap]m|st|nd|rd|th|[glmp]|${UNITS})$`);
 const CODE_WITH_SUFFIX_PATTERN = /^\d{4,}[a-z]+$/;
 /** Terms joined by spaces: "1,250.5mg" is `1 250 5mg`. */
 const NUMBER_PHRASE_PATTERN = /^\d+(?: \d{3})*(?: (\d\d?))?(?: ?[a-z%]+)?$/;
 
-/** True for "1pm" and "11pm", or "10pm" and "10km"; false for "at1pm" and the typo "10pn". */
+/** True for "4th" and "14th", or "10pm" and "10km"; false for "at1pm" and the typo "10pn". */
 export function areDifferentQuantities(term: string, otherTerm: string): boolean {
   const areQuantities = QUANTITY_PATTERN.test(term) && QUANTITY_PATTERN.test(otherTerm);
   return areQuantities && term.replace(/s$/, '') !== otherTerm.replace(/s$/, '');

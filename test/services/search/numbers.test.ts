@@ -279,6 +279,8 @@ test.each([
   ['1250mg', '12.50mg'],
   ['9:58', '020 7946 0958'],
   ['400mg', '500mg'],
+  ['14th', '15th'],
+  ['4th', '14th'],
 ])('"%s" does not find "%s", even as a partial match', async (query, title) => {
   expect(await searchTitles(await createAppWithMemories([title]), query)).toEqual([]);
 });
