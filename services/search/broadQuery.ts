@@ -1,8 +1,10 @@
 import { expandClauses, type ExpandedClause, NO_VARIANTS } from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
-  buildApproximateStages,
+  buildApproximateExpression,
+  buildLikelyExpression,
   buildLiteralStages,
+  buildVariantStages,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
@@ -34,6 +36,11 @@ export async function findLiteralMatches(
   }
   if (prefix === plural || !hasAllCompletions(clause)) return matches;
   return promoteKeywordMatches(scope, matches, restrictToTitle(prefix), clause.completions);
+}
+
+function buildApproximateStages(clauses: ExpandedClause[]): string[] {
+  const expressions = [buildLikelyExpression(clauses), buildApproximateExpression(clauses)];
+  return buildVariantStages(clauses, expressions);
 }
 
 /** Appends the items that need another ending, a correction or a longer word to match. */

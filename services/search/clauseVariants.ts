@@ -51,6 +51,8 @@ export const VARIANT_COSTS: Record<VariantKind, number> = {
   elision: 40,
 };
 
+export const MAX_LIKELY_COST = VARIANT_COSTS.transposition;
+
 export interface Variant {
   /** One term or marker, or adjacent terms separated by spaces. */
   term: string;

@@ -1,5 +1,17 @@
-import { type ExpandedClause, listVariantTerms, VARIANT_COSTS } from './clauseVariants';
-import { filterMatches, joinWithAnd, joinWithOr, quoteTerm, shortenPhrases } from './ftsSyntax';
+import {
+  type ExpandedClause,
+  listVariantTerms,
+  MAX_LIKELY_COST,
+  VARIANT_COSTS,
+} from './clauseVariants';
+import {
+  filterMatches,
+  joinWithAnd,
+  joinWithOr,
+  quotePrefix,
+  quoteTerm,
+  shortenPhrases,
+} from './ftsSyntax';
 import {
   getClauseWord,
   hasAllCompletions,
@@ -28,6 +40,11 @@ export function isRestrictedToTitle(expression: string): boolean {
 
 export function isRestrictedToOwnText(expression: string): boolean {
   return isRestrictedToTitle(expression) || expression.startsWith(OWN_TEXT_FILTER);
+}
+
+/** Several words meet in a long text by chance, so any title that has them is a better match. */
+export function moveTitleStagesFirst(stages: string[]): string[] {
+  return [...new Set([...stages.filter(isRestrictedToTitle), ...stages])];
 }
 
 function matchEveryClause<Clause extends QueryClause>(
@@ -91,13 +108,14 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   if (clauses.some((clause) => clause.completions.length === 0)) return [];
   const exact = buildExactExpression(clauses);
   const prefix = buildPrefixExpression(clauses);
-  return [
+  const stages = [
     restrictToTitle(exact),
     restrictToOwnText(exact),
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
     restrictToTitle(prefix),
     prefix,
   ];
+  return clauses.length > 1 ? moveTitleStagesFirst(stages) : stages;
 }
 
 /** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */
@@ -116,6 +134,12 @@ export function buildPhraseStage(clauses: QueryClause[]): string {
   const expression =
     terms.length > 2 ? filterMatches(buildExactExpression(clauses), phrase) : phrase;
   return restrictToTitle(requireEqualNumbers(expression, clauses));
+}
+
+/** Items whose own text has the clauses adjacent and in order, the last one as a prefix. */
+export function buildOwnTextPhraseStage(clauses: QueryClause[]): string {
+  const phrase = quotePrefix(listTerms(clauses).join(' '));
+  return restrictToOwnText(filterMatches(buildPrefixExpression(clauses), phrase));
 }
 
 /** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */
@@ -152,13 +176,15 @@ export function buildApproximateExpression(clauses: ExpandedClause[]): string {
   return matchEveryClause(clauses, matchApproximately);
 }
 
-/** Endings and likely slips before all other variants; titles first among each. */
-export function buildApproximateStages(clauses: ExpandedClause[]): string[] {
+/** As `buildApproximateExpression`, with only other endings, other spacing and likely slips. */
+export function buildLikelyExpression(clauses: ExpandedClause[]): string {
+  return matchEveryClause(clauses, (clause) => matchUpToCost(clause, MAX_LIKELY_COST));
+}
+
+/** Each of `expressions` in titles and then anywhere, unless it has only literal matches. */
+export function buildVariantStages(clauses: QueryClause[], expressions: string[]): string[] {
   const prefix = buildPrefixExpression(clauses);
-  const likely = matchEveryClause(clauses, (clause) =>
-    matchUpToCost(clause, VARIANT_COSTS.transposition),
-  );
-  return [likely, buildApproximateExpression(clauses)]
+  return expressions
     .filter((expression) => expression !== prefix)
     .flatMap((expression) => [restrictToTitle(expression), expression]);
 }

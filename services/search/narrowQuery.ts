@@ -1,21 +1,25 @@
 import { ensureExpanded, type ExpandedClause, isInVocabulary } from './clauseVariants';
 import {
   buildApproximateExpression,
-  buildApproximateStages,
+  buildLikelyExpression,
   buildLiteralStages,
   buildNumberStages,
   buildPhraseStage,
+  buildVariantStages,
+  moveTitleStagesFirst,
+  restrictToTitle,
 } from './matchExpressions';
 import { type QueryMatches, runNestedStages } from './matchLists';
 import { endsWithKnownTerm, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
 
-function buildStages(clauses: ExpandedClause[]): string[] {
+function buildStages(clauses: ExpandedClause[], approximateExpression: string): string[] {
+  const likelyStages = buildVariantStages(clauses, [buildLikelyExpression(clauses)]);
   return [
     ...(clauses.every(endsWithKnownTerm) ? [buildPhraseStage(clauses)] : []),
     ...buildNumberStages(clauses),
-    ...buildLiteralStages(clauses),
-    ...buildApproximateStages(clauses),
+    ...moveTitleStagesFirst([...buildLiteralStages(clauses), ...likelyStages]),
+    restrictToTitle(approximateExpression),
   ];
 }
 
@@ -28,6 +32,8 @@ export async function runNarrowQuery(
   const clauses = await ensureExpanded(scope.reader, queryClauses);
   if (!clauses.every(isInVocabulary)) return { clauses, matches: [] };
   const outerStage = buildApproximateExpression(clauses);
-  const matches = await runNestedStages(scope, outerStage, limit, () => buildStages(clauses));
+  const matches = await runNestedStages(scope, outerStage, limit, () =>
+    buildStages(clauses, outerStage),
+  );
   return { clauses, matches };
 }

@@ -1,5 +1,6 @@
-import { appendApproximateMatches, findLiteralMatches, runBroadQuery } from './broadQuery';
+import { runBroadQuery } from './broadQuery';
 import { expandClauses, type ExpandedClause } from './clauseVariants';
+import { mergeContentMatches } from './contentMatches';
 import {
   findFullTitleMatches,
   hasFullMatch,
@@ -37,22 +38,6 @@ export interface QueryOutcome extends RankedQuery {
   clauseLists: ExpandedClause[][];
 }
 
-/** An item that happens to have the stop words must not hide "Passport" from "which passport". */
-async function appendMatchesWithoutStopWords(
-  scope: SearchScope,
-  { clauses, matches: fullMatches }: QueryMatches,
-  limit: number,
-): Promise<RankedMatch[]> {
-  const contentClauses = removeStopWords(clauses);
-  if (fullMatches.length >= limit || contentClauses.length === clauses.length) return fullMatches;
-  if (contentClauses.length > 1) {
-    return mergeMatches(fullMatches, (await runNarrowQuery(scope, contentClauses, limit)).matches);
-  }
-  const matches = mergeMatches(fullMatches, await findLiteralMatches(scope, contentClauses, limit));
-  if (matches.length >= limit) return matches;
-  return appendApproximateMatches(scope, matches, contentClauses, limit);
-}
-
 /** Puts the items whose whole title is `terms` first, even those beyond the end of `matches`. */
 async function prependWholeTitleMatches(
   scope: SearchScope,
@@ -79,7 +64,7 @@ async function rankRequiredClauses(
   const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
   const { clauses, matches } = await runQuery(scope, queryClauses, limit);
   if (matches.length > 0) {
-    const allMatches = await appendMatchesWithoutStopWords(scope, { clauses, matches }, limit);
+    const allMatches = await mergeContentMatches(scope, { clauses, matches }, limit);
     const rankedMatches = await prependWholeTitleMatches(
       scope,
       { clauses, matches: allMatches },

@@ -9,6 +9,10 @@ const NEWSLETTER = [
   'Lost property is in the hall, where a large number of shoes are waiting to be claimed.',
 ].join(' ');
 
+/** Of varied length, because the length decides which items are sampled for word counts. */
+const buildNewsletters = (count) =>
+  Array.from({ length: count }, (_, index) => ['News', NEWSLETTER + '.'.repeat(index)]);
+
 describe('a long title', () => {
   test.each(['code gate', 'gaet code', 'gate cod', 'code'])(
     'of a capture ranks below an older, short title for "%s"',
@@ -38,4 +42,17 @@ describe('a long title', () => {
     const titles = Array.from({ length: 20 }, (_, index) => `${'x '.repeat(index)}9:30pm`);
     expect(await searchTitles(await createLibrary(titles), query)).toHaveLength(titles.length);
   });
+});
+
+test.each([
+  ['what is the gate code', 'Gate code'],
+  ['code for the gate', 'Gate code'],
+  ['where is the gate', 'Gate code'],
+  ['wifi password', 'Wi-Fi password'],
+  ['wifi pass', 'Wi-Fi password'],
+  ['lost shoes', 'Lost shoe'],
+  ['shoes lost', 'Lost shoestring'],
+])('"%s" finds the title "%s" ahead of many newer bodies with every word', async (query, title) => {
+  const app = await createLibrary([title, ...buildNewsletters(30)]);
+  expect((await searchTitles(app, query))[0]).toBe(title);
 });

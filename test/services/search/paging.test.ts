@@ -3,7 +3,18 @@ import { expect, test } from 'vitest';
 
 import { createLibrary } from './support';
 
-const WORDS = ['plant', 'plants', 'planet', 'paint', 'plan', 'eggplant', 'slant', 'garden', 'the'];
+const WORDS = [
+  'plant',
+  'plants',
+  'planet',
+  'paint',
+  'plan',
+  'eggplant',
+  'slant',
+  'garden',
+  'the',
+  'in',
+];
 const ITEM_COUNT = 120;
 
 const phraseArbitrary = fc
@@ -13,6 +24,7 @@ const queryArbitrary = fc.oneof(
   phraseArbitrary,
   fc.constantFrom('plnat', 'plat', 'lant', 'plane', 'gard', 'paint slant zzz'),
   fc.constantFrom('the plant', 'the plnat', 'paint slant garden zzz', 'plan the plant'),
+  fc.constantFrom('plant in', 'in plnat', 'plant in garden', 'paint in plants'),
 );
 
 function createPlantLibrary() {
