@@ -1,4 +1,9 @@
-import { expandClauses, type ExpandedClause, NO_VARIANTS } from './clauseVariants';
+import {
+  expandClauses,
+  type ExpandedClause,
+  listUnlikelyVariants,
+  NO_VARIANTS,
+} from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
   buildApproximateExpression,
@@ -43,6 +48,19 @@ function buildApproximateStages(clauses: ExpandedClause[]): string[] {
   return buildVariantStages(clauses, expressions);
 }
 
+async function appendWordVariantMatches(
+  scope: SearchScope,
+  earlierMatches: RankedMatch[],
+  clause: ExpandedClause,
+  limit: number,
+): Promise<RankedMatch[]> {
+  const distinctive = await findDistinctiveMatches(scope, clause.variants);
+  const matches = mergeMatches(earlierMatches, distinctive.matches);
+  if (matches.length >= limit) return matches;
+  const stages = buildApproximateStages([{ ...clause, variants: distinctive.commonVariants }]);
+  return mergeMatches(matches, await runStages(scope, stages, limit));
+}
+
 /** Appends the items that need another ending, a correction or a longer word to match. */
 export async function appendApproximateMatches(
   scope: SearchScope,
@@ -56,11 +74,22 @@ export async function appendApproximateMatches(
     return mergeMatches(literalMatches, await runStages(scope, stages, limit));
   }
 
-  const distinctive = await findDistinctiveMatches(scope, clause.variants);
-  const matches = mergeMatches(literalMatches, distinctive.matches);
-  if (matches.length >= limit) return matches;
-  const stages = buildApproximateStages([{ ...clause, variants: distinctive.commonVariants }]);
-  return mergeMatches(matches, await runStages(scope, stages, limit));
+  // "frost" is more likely to mean "defrost" than "front".
+  const lastVariants = clause.superstrings.length > 0 ? listUnlikelyVariants(clause) : [];
+  const variants = clause.variants.filter((variant) => !lastVariants.includes(variant));
+  const matches = await appendWordVariantMatches(
+    scope,
+    literalMatches,
+    { ...clause, variants },
+    limit,
+  );
+  if (matches.length >= limit || lastVariants.length === 0) return matches;
+  return appendWordVariantMatches(
+    scope,
+    matches,
+    { ...clause, variants: lastVariants, superstrings: [] },
+    limit,
+  );
 }
 
 /** Literal matches often fill the page, so variants are looked up only when they do not. */

@@ -254,6 +254,10 @@ export function listVariantTerms({ variants, superstrings }: ClauseVariants): st
   return [...variants.map((variant) => variant.term), ...superstrings];
 }
 
+export function listUnlikelyVariants({ variants }: ClauseVariants): Variant[] {
+  return variants.filter(({ cost }) => cost > MAX_LIKELY_COST);
+}
+
 /** False when no item can match `clause`. */
 export function isInVocabulary(clause: ExpandedClause): boolean {
   return clause.completions.length + clause.variants.length + clause.superstrings.length > 0;

@@ -1,6 +1,6 @@
 import { type ExpandedClause, isInVocabulary } from './clauseVariants';
 import { joinWithAnd, joinWithOr } from './ftsSyntax';
-import { buildExactExpression, buildPartialExpression } from './matchExpressions';
+import { buildExactExpression, buildPartialExpression, restrictToTitle } from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
 import { sortByFrequency } from './queryClauses';
 import { type SearchScope, selectSubsetMatches } from './search.repository';
@@ -11,10 +11,14 @@ function listSubsets(clauses: ExpandedClause[]): ExpandedClause[][] {
   return clauses.map((omitted) => clauses.filter((clause) => clause !== omitted)).reverse();
 }
 
-/** One word alone has many matches, so its whole-word matches come first. */
-function buildSubsetStages(clauses: ExpandedClause[]): string[] {
+/** One word alone has many matches, so they are ranked: whole words first, and titles among each. */
+export function buildSubsetStages(clauses: ExpandedClause[]): string[] {
   const expression = buildPartialExpression(clauses);
-  return clauses.length === 1 ? [buildExactExpression(clauses), expression] : [expression];
+  if (clauses.length > 1) return [expression];
+  return [buildExactExpression(clauses), expression].flatMap((stage) => [
+    restrictToTitle(stage),
+    stage,
+  ]);
 }
 
 /** Counts the clauses of each item. `clauses` are sorted by frequency, and `minCount` is at least 2. */
@@ -48,11 +52,16 @@ export async function findPartialMatches(
   const minCount = Math.ceil(queryClauses.length / 2);
   if (queryClauses.length === 1 || queryClauses.filter(isInVocabulary).length < minCount) return [];
   const clauses = sortByFrequency(queryClauses);
+  const isRanked = scope.table === 'search_index';
 
   // A stage stops at `limit`, which beats counting when subsets are few and matches are many.
-  if (minCount === 1 || (minCount === clauses.length - 1 && scope.table === 'search_index')) {
+  if (minCount === 1 || (minCount === clauses.length - 1 && isRanked)) {
     const subsets = listSubsets(clauses).filter((subset) => subset.every(isInVocabulary));
-    return runStages(scope, subsets.flatMap(buildSubsetStages), limit);
+    return runStages(
+      scope,
+      subsets.flatMap(isRanked ? buildSubsetStages : buildPartialExpression),
+      limit,
+    );
   }
   return findCountedMatches(scope, clauses, minCount, limit);
 }

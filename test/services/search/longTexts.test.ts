@@ -44,6 +44,11 @@ describe('a long title', () => {
   });
 });
 
+test('a partial match in a title ranks above many newer ones in bodies', async () => {
+  const app = await createLibrary(['Gate code', ...buildNewsletters(30)]);
+  expect((await searchTitles(app, 'gate zzz'))[0]).toBe('Gate code');
+});
+
 test.each([
   ['what is the gate code', 'Gate code'],
   ['code for the gate', 'Gate code'],

@@ -130,6 +130,7 @@ describe('corrections', () => {
     ['swapped letters', 'gaet', 'gate', 'gait'],
     ['a missing letter', 'plnt', 'plant', 'pint'],
     ['another ending', 'codes', 'code', 'cones'],
+    ['a match inside a word', 'frost', 'defrost the freezer', 'front'],
   ])('%s ranks above a wrong letter', async (_, query, likelyTitle, unlikelyTitle) => {
     const app = await createLibrary([likelyTitle, unlikelyTitle]);
     expect(await searchTitles(app, query)).toEqual([likelyTitle, unlikelyTitle]);
