@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { EmptyState, PagedListView } from '@/components/ui';
+import { EmptyState, GroupHeading, PagedListView } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import type { PagedList } from '@/hooks/usePagedList';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
@@ -11,6 +11,7 @@ import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
 import type { SearchResult } from '@/services/search/searchPreview';
 import type { Item } from '@/types/items';
 
+import { useStyles } from './SearchResultList.styles';
 import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultListProps extends SearchRequest {
@@ -18,8 +19,10 @@ interface SearchResultListProps extends SearchRequest {
 }
 
 export function SearchResultList({ query, type, results }: SearchResultListProps): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const list = useProgressiveList(results);
+  const firstCloseMatchIndex = list.items.findIndex((result) => result.isCloseMatch);
 
   function openItem(item: Item): void {
     Keyboard.dismiss();
@@ -31,7 +34,14 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       filterKey={`${type}:${query}`}
       list={list}
       keyExtractor={(_result, index) => String(index)}
-      renderItem={({ item: result }) => <SearchResultRow result={result} onOpen={openItem} />}
+      renderItem={({ item: result, index }) => (
+        <>
+          {index === firstCloseMatchIndex && (
+            <GroupHeading title="With some of the words" style={styles.heading} />
+          )}
+          <SearchResultRow result={result} onOpen={openItem} />
+        </>
+      )}
       // The first page is short, and the default would load the second after every keystroke.
       onEndReachedThreshold={list.items.length > SEARCH_PAGE_SIZE ? undefined : 1}
       onScrollBeginDrag={Keyboard.dismiss}

@@ -11,6 +11,8 @@ import {
 export interface RankedMatch extends DocumentMatch {
   /** The FTS5 expression that ranked the item. */
   stage: string;
+  /** True for a partial match that follows full ones. */
+  isCloseMatch?: boolean;
 }
 
 export interface QueryMatches {

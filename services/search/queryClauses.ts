@@ -127,7 +127,10 @@ function buildClausePrefixExpression(terms: string[], usage: WordUsage): string 
   return joinWithOr([quoteTerm(phrase), ...prefixes]);
 }
 
-async function buildClauses(reader: SqlExecutor, phrases: QueryPhrase[]): Promise<QueryClause[]> {
+export async function buildClauses(
+  reader: SqlExecutor,
+  phrases: QueryPhrase[],
+): Promise<QueryClause[]> {
   const lastTerms = phrases.map(({ terms }) => getLastTerm(terms));
   const usageByWord = await selectWordUsage(reader, lastTerms);
   return phrases.map(({ terms, number }, index) => {

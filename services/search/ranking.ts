@@ -1,5 +1,6 @@
 import { runBroadQuery } from './broadQuery';
 import { expandClauses, type ExpandedClause } from './clauseVariants';
+import { appendCloseMatches } from './closeMatches';
 import { mergeContentMatches } from './contentMatches';
 import {
   findFullTitleMatches,
@@ -26,6 +27,7 @@ import {
 } from './queryClauses';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
+import { findWordStartMatches } from './wordStarts';
 
 interface RankedQuery extends QueryMatches {
   /** False when no item matches all of `clauses`, which can be fewer than the query's. */
@@ -111,6 +113,19 @@ async function findFullMatches(
   };
 }
 
+/** The partial matches of the first of `clauseLists` that has any. */
+async function findFirstPartialMatches(
+  scope: SearchScope,
+  clauseLists: ExpandedClause[][],
+  limit: number,
+): Promise<QueryMatches | null> {
+  for (const clauses of clauseLists) {
+    const matches = await findPartialMatches(scope, clauses, limit);
+    if (matches.length > 0) return { clauses, matches };
+  }
+  return null;
+}
+
 /** Tries all of the clauses, then at least half; each with phrases whole, then split into words. */
 export async function findMatches(
   scope: SearchScope,
@@ -119,7 +134,10 @@ export async function findMatches(
 ): Promise<QueryOutcome> {
   const phraseQuery = await findFullMatches(scope, query.clauses, limit, query.terms);
   const clauseLists = [phraseQuery.clauses];
-  if (phraseQuery.hasAllClauses) return { ...phraseQuery, clauseLists };
+  if (phraseQuery.hasAllClauses) {
+    const matches = await appendCloseMatches(scope, phraseQuery, limit);
+    return { ...phraseQuery, clauseLists, matches };
+  }
 
   const wordClauses = await splitPhrases(scope.reader, phraseQuery.clauses);
   if (wordClauses.length > 0) {
@@ -127,9 +145,12 @@ export async function findMatches(
     clauseLists.push(wordQuery.clauses);
     if (wordQuery.hasAllClauses) return { ...wordQuery, clauseLists, isPartialMatch: true };
   }
-  for (const clauses of clauseLists) {
-    const matches = await findPartialMatches(scope, clauses, limit);
-    if (matches.length > 0) return { ...phraseQuery, clauseLists, clauses, matches };
-  }
-  return { ...phraseQuery, clauseLists };
+  const startQuery = await findWordStartMatches(scope, phraseQuery.clauses, limit);
+  const partialQuery = (await findFirstPartialMatches(scope, clauseLists, limit)) ?? phraseQuery;
+  return {
+    ...phraseQuery,
+    clauseLists,
+    clauses: [...partialQuery.clauses, ...startQuery.clauses],
+    matches: mergeMatches(startQuery.matches, partialQuery.matches),
+  };
 }

@@ -69,12 +69,16 @@ async function loadPage(
     reader,
     items.filter((item) => !ownTextMatchIds.has(item.id)),
   );
+  const closeMatchIds = new Set(
+    pageMatches.flatMap((match) => (match.isCloseMatch ? match.id : [])),
+  );
   const matchers = clauses.map(buildMatcher);
   const results = items.map((item) => ({
     id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
     matchers,
+    isCloseMatch: closeMatchIds.has(item.id),
   }));
   return {
     results: deduplicateResults(results),

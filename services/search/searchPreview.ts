@@ -19,6 +19,8 @@ export interface SearchResult {
   /** Text of the item's source capture. Empty when the item's own text is known to match. */
   originalText: string;
   matchers: ClauseMatcher[];
+  /** True for an item with only some of the words, which follows items that have all. */
+  isCloseMatch: boolean;
 }
 
 export interface SearchPreview {

@@ -37,6 +37,21 @@ test('typing with a typo finds the item and highlights the match', async ({ app,
   ]);
 });
 
+test('a heading separates close matches from the items with all the words', async ({
+  app,
+  phone,
+}) => {
+  await app.addMemory('Gate code');
+  await app.addMemory('Lease', { body: `The side gate. ${'More terms. '.repeat(30)}Our number.` });
+
+  await phone.getByRole('searchbox').fill('gate number');
+
+  const getTop = async (locator) => (await locator.boundingBox()).y;
+  const heading = phone.getByRole('heading', { name: 'With some of the words' });
+  await expect.poll(() => getTop(heading)).toBeGreaterThan(await getTop(getButton(phone, /Lease/)));
+  expect(await getTop(heading)).toBeLessThan(await getTop(getButton(phone, /Gate code/)));
+});
+
 test('a result opens its detail screen', async ({ app, phone }) => {
   await app.addTask('Call the dentist');
   await phone.getByRole('searchbox').fill('dentist');

@@ -61,3 +61,47 @@ test.each([
   const app = await createLibrary([title, ...buildNewsletters(30)]);
   expect((await searchTitles(app, query))[0]).toBe(title);
 });
+
+describe('partial matches after full ones', () => {
+  async function searchCloseTitles(entries, query) {
+    const app = await createLibrary(entries);
+    const { results } = await app.services.search.searchItems(query);
+    return results.filter(({ isCloseMatch }) => isCloseMatch).map(({ item }) => item.title);
+  }
+
+  test.each([
+    ['one long text', 'gate number', buildNewsletters(1)],
+    ['several long texts', 'what is the gate number', buildNewsletters(3)],
+    ['one text with another letter', 'gate bank', ['gate band', 'bank']],
+    ['several texts with another letter', 'gate bank', ['gate band', 'gate bang', 'bank']],
+  ])('are listed when the full matches are %s', async (_, query, entries) => {
+    expect(await searchCloseTitles(['Gate code', ...entries], query)).toContain('Gate code');
+  });
+
+  test.each([
+    ['a short body', [['Flight', 'gate number 12'], ...buildNewsletters(2)]],
+    ['the title of the only long text', [['Gate number', NEWSLETTER]]],
+    [
+      'the title of one of several long texts',
+      [['Gate numbers', NEWSLETTER], ...buildNewsletters(1)],
+    ],
+    ['literal, beside a similar word', ['Gate number', 'late']],
+  ])('are not listed when a full match is %s', async (_, entries) => {
+    expect(await searchCloseTitles(['Gate code', ...entries], 'gate number')).toEqual([]);
+  });
+
+  test('are not listed for a tag', async () => {
+    expect(await searchCloseTitles(['Gate code', ['#school', NEWSLETTER]], '#school gate')).toEqual(
+      [],
+    );
+  });
+
+  test('continue on the next page', async () => {
+    const app = await createLibrary(['Gate code', ...buildNewsletters(30)]);
+    const { nextOffset } = await app.services.search.searchItems('gate number');
+
+    const { results } = await app.services.search.listMoreResults('gate number', null, nextOffset);
+
+    expect(results.at(-1)).toMatchObject({ item: { title: 'Gate code' }, isCloseMatch: true });
+  });
+});
