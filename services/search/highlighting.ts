@@ -110,19 +110,29 @@ function scoreCluster(ranges: MatchRange[], clauseIndexes: number[]): number {
   return bestRanges.length - rankPenalty * bestRanges.reduce((sum, { rank }) => sum + rank, 0);
 }
 
-/** The start of the first of the best clusters of matches. Stop words count only by themselves. */
-function findMainMatchIndex(allRanges: MatchRange[], matchers: ClauseMatcher[]): number {
+/**
+ * The start of the first of the best clusters that has one of `mainMatchers`. Stop words count only
+ * by themselves.
+ */
+function findMainMatchIndex(
+  allRanges: MatchRange[],
+  matchers: ClauseMatcher[],
+  mainMatchers: ClauseMatcher[],
+): number {
   const matchedClauses = matchers.flatMap(({ terms }, index) =>
     findBestRange(allRanges, index) ? { terms, index } : [],
   );
   const clauseIndexes = removeStopWords(matchedClauses).map(({ index }) => index);
   const ranges = allRanges.filter((range) => clauseIndexes.includes(range.clauseIndex));
+  const mainIndexes = mainMatchers.map((matcher) => matchers.indexOf(matcher));
 
   let best = { start: 0, score: 0 };
   let endIndex = 0;
   ranges.forEach(({ start }, index) => {
     while ((ranges[endIndex]?.start ?? Infinity) <= start + MAX_CLUSTER_LENGTH) endIndex += 1;
-    const score = scoreCluster(ranges.slice(index, endIndex), clauseIndexes);
+    const cluster = ranges.slice(index, endIndex);
+    if (!cluster.some(({ clauseIndex }) => mainIndexes.includes(clauseIndex))) return;
+    const score = scoreCluster(cluster, clauseIndexes);
     if (score > best.score) best = { start, score };
   });
   return best.start;
@@ -134,11 +144,15 @@ function findExcerptStart(text: string, matchIndex: number): number {
   return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : matchIndex;
 }
 
-/** A one-line excerpt of `sourceText` that starts near its main match. */
-export function buildExcerpt(sourceText: string, matchers: ClauseMatcher[]): TextSegment[] {
+/** A one-line excerpt of `sourceText` that starts near its best match of `mainMatchers`. */
+export function buildExcerpt(
+  sourceText: string,
+  matchers: ClauseMatcher[],
+  mainMatchers: ClauseMatcher[] = matchers,
+): TextSegment[] {
   const text = collapseWhitespace(sourceText);
   const ranges = findMatchRanges(text, matchers);
-  const start = findExcerptStart(text, findMainMatchIndex(ranges, matchers));
+  const start = findExcerptStart(text, findMainMatchIndex(ranges, matchers, mainMatchers));
   const excerpt = truncateAtGrapheme(text.slice(start), EXCERPT_LENGTH);
   // An emoji sequence is several tokens, and is drawn as one glyph only within one segment.
   const boundaries = [start];

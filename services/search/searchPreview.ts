@@ -9,7 +9,7 @@ import {
   MATCH_RANKS,
   type TextSegment,
 } from './highlighting';
-import { getFullText, getSearchableText } from './searchableText';
+import { getFullText, getSearchableText, type SearchableText } from './searchableText';
 import { removeStopWords } from './stopWords';
 
 export interface SearchResult {
@@ -35,15 +35,12 @@ function listBestRanks(text: string, matchers: ClauseMatcher[]): number[] {
   return matchers.map((_, index) => findBestRange(ranges, index)?.rank ?? Infinity);
 }
 
-/** An excerpt of the best match in `texts`; null unless it is better than `title`'s. */
-function buildMatchSnippet(
-  title: string,
+/** The best match in `texts`; null unless it improves on `titleRanks`. */
+function buildOwnTextSnippet(
   texts: string[],
   matchers: ClauseMatcher[],
+  titleRanks: number[],
 ): TextSegment[] | null {
-  const titleRanks = listBestRanks(title, matchers);
-  if (titleRanks.every((rank) => rank <= MATCH_RANKS.prefix)) return null;
-
   let snippet: TextSegment[] | null = null;
   let snippetRank = Infinity;
   for (const text of texts) {
@@ -52,21 +49,47 @@ function buildMatchSnippet(
     const textRank = Math.min(...ranks.filter((_, index) => isBetter[index]));
     if (textRank >= snippetRank) continue;
     const betterMatchers = matchers.filter((_, index) => isBetter[index]);
-    snippet = buildExcerpt(text, betterMatchers);
+    snippet = buildExcerpt(text, matchers, betterMatchers);
     snippetRank = textRank;
     if (snippetRank <= MATCH_RANKS.prefix) break;
   }
   return snippet;
 }
 
+/** An edit can outdate the original words, so they are labelled, and shown only for a missing word. */
+function buildOriginalSnippet(
+  originalText: string,
+  matchers: ClauseMatcher[],
+  titleRanks: number[],
+): TextSegment[] | null {
+  const missingMatchers = matchers.filter((_, index) => titleRanks[index] === Infinity);
+  if (findMatchRanges(originalText, missingMatchers).length === 0) return null;
+  const label = { text: 'Original: ', isMatch: false };
+  return [label, ...buildExcerpt(originalText, matchers, missingMatchers)];
+}
+
+/** Null when the title has the best match of every clause. */
+function buildMatchSnippet(
+  { title, tags, body }: SearchableText,
+  originalText: string,
+  matchers: ClauseMatcher[],
+): TextSegment[] | null {
+  const titleRanks = listBestRanks(title, matchers);
+  if (titleRanks.every((rank) => rank <= MATCH_RANKS.prefix)) return null;
+  return (
+    buildOwnTextSnippet([body, tags], matchers, titleRanks) ??
+    buildOriginalSnippet(originalText, matchers, titleRanks)
+  );
+}
+
 /** Called per rendered row, so that results that are never scrolled to cost nothing. */
 export function buildSearchPreview({ item, originalText, matchers }: SearchResult): SearchPreview {
-  const { title, tags, body } = getSearchableText(item);
+  const text = getSearchableText(item);
   return {
-    title: buildExcerpt(title, matchers),
+    title: buildExcerpt(text.title, matchers),
     snippet:
-      buildMatchSnippet(title, [body, tags, originalText], removeStopWords(matchers)) ??
-      buildExcerpt(body.trim() || tags, matchers),
+      buildMatchSnippet(text, originalText, removeStopWords(matchers)) ??
+      buildExcerpt(text.body.trim() || text.tags, matchers),
   };
 }
 
@@ -77,7 +100,7 @@ function countClausesInOwnText({ item, matchers }: SearchResult): number {
 
 /**
  * All items of one capture match its original text. Of such siblings, keeps those whose own text
- * matches the most clauses besides stop words, or the first one when none matches any.
+ * matches the most clauses besides stop words.
  */
 export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const resultsByCaptureId = new Map<string, SearchResult[]>();
@@ -93,8 +116,7 @@ export function deduplicateResults(results: SearchResult[]): SearchResult[] {
     const clauseCounts = siblings.map(countClausesInOwnText);
     const maxCount = Math.max(...clauseCounts);
     siblings.forEach((sibling, index) => {
-      const isKept = maxCount > 0 ? clauseCounts[index] === maxCount : index === 0;
-      if (!isKept) duplicates.add(sibling);
+      if (clauseCounts[index] !== maxCount) duplicates.add(sibling);
     });
   }
   return results.filter((result) => !duplicates.has(result));

@@ -7,6 +7,8 @@ import { getFirstPreview, getHighlights, searchTitles } from './support';
 
 const SYMBOL_TEXT = 'owe $20, bay 16-3, mum’s key 🔑 at 9:30';
 
+const joinSegments = (segments) => segments.map((segment) => segment.text).join('');
+
 describe('matching', () => {
   test.each([
     ['prefix', 'call the dentist', 'den', ['dentist']],
@@ -358,7 +360,7 @@ describe('ranking', () => {
     const app = await createTestApp();
     await app.addMemory('notes', { body: `${'filler '.repeat(500)}the locker is 42` });
     const { snippet } = await getFirstPreview(app, 'locker');
-    expect(snippet.map((segment) => segment.text).join('')).toBe('…filler filler the locker is 42');
+    expect(joinSegments(snippet)).toBe('…filler filler the locker is 42');
   });
 });
 
@@ -383,6 +385,32 @@ describe('excerpts', () => {
       expect(getHighlights((await getFirstPreview(app, query)).title)).toEqual(['gate', 'code']);
     },
   );
+
+  test('the snippet shows the words together when the title has one of them', async () => {
+    const app = await createTestApp();
+    await app.addMemory('Gate and alarm', { body: `alarm code 1234 ${FILLER} gate code 4417` });
+    const { snippet } = await getFirstPreview(app, 'gate code');
+    expect(joinSegments(snippet)).toBe('…filler filler gate code 4417');
+  });
+
+  test('the snippet shows a word that the title lacks, however far from the others', async () => {
+    const app = await createTestApp();
+    await app.addMemory('Gate code', { body: `the gate code ${FILLER} allotment` });
+    const { snippet } = await getFirstPreview(app, 'allotment gate code');
+    expect(getHighlights(snippet)).toEqual(['allotment']);
+  });
+
+  test.each([
+    ['spare keys', 'With Jo'],
+    ['mat', 'Original: spare keys under the mat'],
+  ])('after an edit, the snippet for "%s" is "%s"', async (query, expectedText) => {
+    const app = await createTestApp();
+    const { id } = await app.addTextCapture('spare keys under the mat');
+    await app.services.captures.convertCaptures([id], () => [
+      { type: 'memory', title: 'Spare key', body: 'With Jo' },
+    ]);
+    expect(joinSegments((await getFirstPreview(app, query)).snippet)).toBe(expectedText);
+  });
 
   test('a stop word at the start of a long capture does not hide the match', async () => {
     const app = await createTestApp();
@@ -456,6 +484,16 @@ describe('scope', () => {
       { type: 'task', title: 'Call mum' },
     ]);
     expect(await searchTitles(app, 'call vet')).toEqual(['Call the vet']);
+  });
+
+  test('a word that no item of a split capture kept finds all of them', async () => {
+    const app = await createTestApp();
+    const { id } = await app.addTextCapture('dentist on friday, oh also buy milk');
+    await app.services.captures.convertCaptures([id], () => [
+      { type: 'task', title: 'Dentist' },
+      { type: 'task', title: 'Buy milk' },
+    ]);
+    expect((await searchTitles(app, 'friday')).sort()).toEqual(['Buy milk', 'Dentist']);
   });
 
   test('a transcript that arrives after sorting finds the item', async () => {
