@@ -22,7 +22,7 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
   const styles = useStyles();
   const navigation = useNavigation();
   const list = useProgressiveList(results);
-  const firstCloseMatchIndex = list.items.findIndex((result) => result.isCloseMatch);
+  const firstPartialIndex = list.items.findIndex((result) => result.isTrailingPartialMatch);
 
   function openItem(item: Item): void {
     Keyboard.dismiss();
@@ -36,7 +36,7 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       keyExtractor={(_result, index) => String(index)}
       renderItem={({ item: result, index }) => (
         <>
-          {index === firstCloseMatchIndex && (
+          {index === firstPartialIndex && (
             <GroupHeading title="With some of the words" style={styles.heading} />
           )}
           <SearchResultRow result={result} onOpen={openItem} />

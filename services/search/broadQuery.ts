@@ -6,10 +6,8 @@ import {
 } from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
-  buildApproximateExpression,
-  buildLikelyExpression,
+  buildApproximateStages,
   buildLiteralStages,
-  buildVariantStages,
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
@@ -41,11 +39,6 @@ export async function findLiteralMatches(
   }
   if (prefix === plural || !hasAllCompletions(clause)) return matches;
   return promoteKeywordMatches(scope, matches, restrictToTitle(prefix), clause.completions);
-}
-
-function buildApproximateStages(clauses: ExpandedClause[]): string[] {
-  const expressions = [buildLikelyExpression(clauses), buildApproximateExpression(clauses)];
-  return buildVariantStages(clauses, expressions);
 }
 
 async function appendWordVariantMatches(

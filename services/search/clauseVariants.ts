@@ -34,7 +34,8 @@ const MIN_COMMON_SAMPLE_COUNT = 5;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
-type VariantKind = TypoKind | 'inflection' | 'spacing' | 'ambiguousNumber' | 'elision';
+type VariantKind =
+  TypoKind | 'inflection' | 'spacing' | 'ambiguousNumber' | 'abbreviation' | 'elision';
 
 /**
  * How unlikely the query word is when a variant was meant. A slip leaves out or swaps letters in
@@ -48,6 +49,7 @@ export const VARIANT_COSTS: Record<VariantKind, number> = {
   insertion: 20,
   substitution: 20,
   ambiguousNumber: 20,
+  abbreviation: 20,
   elision: 40,
 };
 
@@ -56,7 +58,7 @@ export const MAX_LIKELY_COST = VARIANT_COSTS.transposition;
 export interface Variant {
   /** One term or marker, or adjacent terms separated by spaces. */
   term: string;
-  cost: number;
+  kind: VariantKind;
 }
 
 /** Terms that stand in for a clause. None is matched by its `prefixExpression`. */
@@ -113,8 +115,8 @@ function hasFixedValue({ number }: QueryClause): boolean {
 function listNumberVariants({ number }: QueryClause): Variant[] {
   const { equalMarkers = [], possibleMarkers = [] } = number ?? {};
   return [
-    ...equalMarkers.map((term) => ({ term, cost: VARIANT_COSTS.spacing })),
-    ...possibleMarkers.map((term) => ({ term, cost: VARIANT_COSTS.ambiguousNumber })),
+    ...equalMarkers.map((term): Variant => ({ term, kind: 'spacing' })),
+    ...possibleMarkers.map((term): Variant => ({ term, kind: 'ambiguousNumber' })),
   ];
 }
 
@@ -122,9 +124,9 @@ function listNumberVariants({ number }: QueryClause): Variant[] {
 function listSpacingVariants(clause: QueryClause, segmentations: string[]): Variant[] {
   const text = clause.terms.join(' ');
   const hasUnit = hasFixedValue(clause) || endsWithUnit(clause.terms);
-  return segmentations.flatMap((term) => {
-    if (!movesDecimalPoint(text, term)) return { term, cost: VARIANT_COSTS.spacing };
-    return hasUnit ? [] : { term, cost: VARIANT_COSTS.ambiguousNumber };
+  return segmentations.flatMap((term): Variant | [] => {
+    if (!movesDecimalPoint(text, term)) return { term, kind: 'spacing' };
+    return hasUnit ? [] : { term, kind: 'ambiguousNumber' };
   });
 }
 
@@ -136,7 +138,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
   const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
-  const inflections = new Set(listInflections(word).concat(listDateAbbreviations(word)));
+  const inflections = new Set(listInflections(word));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
@@ -158,6 +160,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     candidates: corrections.concat(
       transpositions,
       [...inflections],
+      listDateAbbreviations(word),
       compounds.flatMap((phrase) => phrase.split(' ')),
       spellings.flatMap(listParts),
     ),
@@ -175,13 +178,13 @@ function buildVariants(
   const knownTerms = new Set([...knownCandidates, ...neighbors]);
   const knownCompounds = compounds.filter((compound) => isKnownPhrase(compound, knownTerms));
   const segmentations = spellings.flatMap((text) => listSegmentations(text, knownTerms));
-  const costsByTerm = new Map(
+  const kindsByTerm = new Map(
     [...listSpacingVariants(clause, segmentations), ...listNumberVariants(clause)].map(
-      ({ term, cost }) => [term, cost],
+      ({ term, kind }) => [term, kind],
     ),
   );
   for (const term of [...knownCompounds, ...phoneSpellings]) {
-    costsByTerm.set(term, VARIANT_COSTS.spacing);
+    kindsByTerm.set(term, 'spacing');
   }
   for (const knownTerm of word ? knownTerms : []) {
     const kind = inflections.has(knownTerm) ? 'inflection' : classifyTypo(word, knownTerm);
@@ -189,15 +192,18 @@ function buildVariants(
     if (!kind || !isAllowed || compounds.includes(knownTerm)) continue;
     if (areDifferentQuantities(word, knownTerm)) continue;
     const term = [...clause.terms.slice(0, -1), knownTerm].join(' ');
-    costsByTerm.set(term, VARIANT_COSTS[kind]);
+    kindsByTerm.set(term, kind);
   }
   const clauseText = clause.terms.join(' ');
+  for (const term of listDateAbbreviations(clauseText)) {
+    if (knownTerms.has(term)) kindsByTerm.set(term, 'abbreviation');
+  }
   // "up" is no prefix in "up date", so "update" must be a variant. "a head" is not "ahead".
   const canJoinNext = clause.isComplete && clauseText.length > 1;
   return {
-    variants: Array.from(costsByTerm, ([term, cost]) => ({ term, cost }))
+    variants: Array.from(kindsByTerm, ([term, kind]) => ({ term, kind }))
       .filter(({ term }) => (canJoinNext ? term !== clauseText : !term.startsWith(clauseText)))
-      .sort((a, b) => a.cost - b.cost),
+      .sort((a, b) => VARIANT_COSTS[a.kind] - VARIANT_COSTS[b.kind]),
     superstrings: superstrings.filter((term) => !areDifferentQuantities(word, term)),
   };
 }
@@ -214,7 +220,7 @@ async function appendElidedCorrections(
   const [knownTerms = []] = await selectKnownTerms(reader, [candidates]);
   const corrections = knownTerms
     .filter((term) => variants.every((variant) => variant.term !== term))
-    .map((term) => ({ term, cost: VARIANT_COSTS.elision }));
+    .map((term): Variant => ({ term, kind: 'elision' }));
   return { ...clause, variants: [...variants, ...corrections] };
 }
 
@@ -255,7 +261,7 @@ export function listVariantTerms({ variants, superstrings }: ClauseVariants): st
 }
 
 export function listUnlikelyVariants({ variants }: ClauseVariants): Variant[] {
-  return variants.filter(({ cost }) => cost > MAX_LIKELY_COST);
+  return variants.filter(({ kind }) => VARIANT_COSTS[kind] > MAX_LIKELY_COST);
 }
 
 /** False when no item can match `clause`. */

@@ -1,15 +1,13 @@
 import { appendApproximateMatches, findLiteralMatches } from './broadQuery';
 import type { ExpandedClause } from './clauseVariants';
-import {
-  buildLikelyExpression,
-  buildOwnTextPhraseStage,
-  restrictToTitle,
-} from './matchExpressions';
+import { buildOwnTextPhraseStage } from './matchExpressions';
 import {
   isTitleMatch,
+  isTitleOrShortTextMatch,
   mergeMatches,
   type QueryMatches,
   type RankedMatch,
+  REORDERED_MATCH_COUNT,
   runStages,
 } from './matchLists';
 import { runNarrowQuery } from './narrowQuery';
@@ -21,8 +19,9 @@ async function findContentMatches(
   contentClauses: ExpandedClause[],
   limit: number,
 ): Promise<RankedMatch[]> {
-  if (contentClauses.length > 1)
+  if (contentClauses.length > 1) {
     return (await runNarrowQuery(scope, contentClauses, limit)).matches;
+  }
   const matches = await findLiteralMatches(scope, contentClauses, limit);
   if (matches.length >= limit) return matches;
   return appendApproximateMatches(scope, matches, contentClauses, limit);
@@ -35,8 +34,8 @@ function listLeadingTitleMatches(matches: RankedMatch[]): RankedMatch[] {
 }
 
 /**
- * Adds the items that lack only stop words. A note that happens to have those must not hide
- * "Passport" from "which passport", but one with the very phrase, such as "IT password", stays ahead.
+ * Adds the items that lack only stop words. Their titles precede the long texts in `fullMatches`,
+ * except those with the query as a phrase. `fullMatches` must extend past `REORDERED_MATCH_COUNT`.
  */
 export async function mergeContentMatches(
   scope: SearchScope,
@@ -45,23 +44,19 @@ export async function mergeContentMatches(
 ): Promise<RankedMatch[]> {
   const contentClauses = removeStopWords(clauses);
   if (contentClauses.length === clauses.length) return fullMatches;
+  const shortMatches = fullMatches.slice(0, REORDERED_MATCH_COUNT).filter(isTitleOrShortTextMatch);
   // The "am" of "9 am" is part of the value.
   const hasNumber = clauses.some(({ number }) => number);
-  const bestMatches = hasNumber ? fullMatches : listLeadingTitleMatches(fullMatches);
+  const bestMatches = hasNumber
+    ? fullMatches
+    : mergeMatches(listLeadingTitleMatches(fullMatches), shortMatches);
   if (bestMatches.length >= limit) return bestMatches;
 
   const contentMatches = await findContentMatches(scope, contentClauses, limit);
   const titleMatches = listLeadingTitleMatches(contentMatches);
-  if (titleMatches.length === 0 || bestMatches.length === fullMatches.length) {
-    return mergeMatches(fullMatches, contentMatches);
-  }
-  // `runNarrowQuery` does not test its last match for being a title match.
-  const titleStages =
-    contentClauses.length > 1 ? [restrictToTitle(buildLikelyExpression(clauses))] : [];
-  const phraseMatches = await runStages(
-    scope,
-    [...titleStages, buildOwnTextPhraseStage(clauses)],
-    limit,
-  );
+  const demotesMatches = titleMatches.length > 0 && bestMatches.length < fullMatches.length;
+  const phraseMatches = demotesMatches
+    ? await runStages(scope, [buildOwnTextPhraseStage(clauses)], limit)
+    : [];
   return mergeMatches(bestMatches, phraseMatches, titleMatches, fullMatches, contentMatches);
 }

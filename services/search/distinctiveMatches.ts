@@ -1,6 +1,6 @@
-import type { Variant } from './clauseVariants';
+import { type Variant, VARIANT_COSTS } from './clauseVariants';
 import { quoteTerm } from './ftsSyntax';
-import { restrictToTitle } from './matchExpressions';
+import { buildTitleFirstStages, restrictToTitle } from './matchExpressions';
 import { isTitleMatch, mergeMatches, type RankedMatch, runStages } from './matchLists';
 import { countMatches, type SearchScope, selectKeywordMatches } from './search.repository';
 
@@ -46,20 +46,16 @@ export async function promoteKeywordMatches(
   );
 }
 
-function listTermStages(term: string): [titleStage: string, anywhereStage: string] {
-  return [restrictToTitle(quoteTerm(term)), quoteTerm(term)];
-}
-
 /** An item is likely to be meant when it is short, and its word is rare and a likely variant. */
-function computeCost(match: RankedMatch, { term, cost, itemCount }: CountedVariant): number {
+function computeCost(match: RankedMatch, { term, kind, itemCount }: CountedVariant): number {
   const commonness =
     match.keyword === term ? Math.min(itemCount, MAX_KEYWORD_ITEM_COUNT) : itemCount;
-  return cost * commonness * match.textLength;
+  return VARIANT_COSTS[kind] * commonness * match.textLength;
 }
 
 function sortByCost(candidates: RankedMatch[], variants: CountedVariant[]): RankedMatch[] {
   const entries = variants.flatMap((variant) => {
-    const stages = listTermStages(variant.term);
+    const stages = buildTitleFirstStages(quoteTerm(variant.term));
     const matches = candidates.filter((match) => stages.includes(match.stage));
     // Keeps the title matches of each word ahead of its other matches.
     const bodyPenalty = Math.max(
@@ -97,7 +93,7 @@ export async function findDistinctiveMatches(
 
   const rareMatches = await runStages(
     unfilteredScope,
-    rareVariants.flatMap(({ term }) => listTermStages(term)),
+    rareVariants.flatMap(({ term }) => buildTitleFirstStages(quoteTerm(term))),
     MAX_CANDIDATE_COUNT,
   );
   const keywordMatches = await selectKeywordMatches(

@@ -30,6 +30,10 @@ export function restrictToTitle(expression: string): string {
   return `${TITLE_FILTER}(${expression})`;
 }
 
+export function buildTitleFirstStages(expression: string): [title: string, anywhere: string] {
+  return [restrictToTitle(expression), expression];
+}
+
 function restrictToOwnText(expression: string): string {
   return `${OWN_TEXT_FILTER}(${expression})`;
 }
@@ -40,11 +44,6 @@ export function isRestrictedToTitle(expression: string): boolean {
 
 export function isRestrictedToOwnText(expression: string): boolean {
   return isRestrictedToTitle(expression) || expression.startsWith(OWN_TEXT_FILTER);
-}
-
-/** Several words meet in a long text by chance, so any title that has them is a better match. */
-export function moveTitleStagesFirst(stages: string[]): string[] {
-  return [...new Set([...stages.filter(isRestrictedToTitle), ...stages])];
 }
 
 function matchEveryClause<Clause extends QueryClause>(
@@ -72,7 +71,9 @@ function matchPrefixOrTerms(clause: QueryClause, terms: string[]): string {
 }
 
 function matchUpToCost(clause: ExpandedClause, maxCost: number): string {
-  const terms = clause.variants.flatMap(({ term, cost }) => (cost <= maxCost ? term : []));
+  const terms = clause.variants.flatMap(({ term, kind }) =>
+    VARIANT_COSTS[kind] <= maxCost ? term : [],
+  );
   return matchPrefixOrTerms(clause, terms);
 }
 
@@ -108,14 +109,35 @@ export function buildLiteralStages(clauses: QueryClause[]): string[] {
   if (clauses.some((clause) => clause.completions.length === 0)) return [];
   const exact = buildExactExpression(clauses);
   const prefix = buildPrefixExpression(clauses);
-  const stages = [
+  return [
     restrictToTitle(exact),
     restrictToOwnText(exact),
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
     restrictToTitle(prefix),
     prefix,
   ];
-  return clauses.length > 1 ? moveTitleStagesFirst(stages) : stages;
+}
+
+function matchWordForms(clause: ExpandedClause): string {
+  const forms = clause.variants.filter(({ kind }) => kind === 'inflection' || kind === 'spacing');
+  return joinWithOr([matchWithOptionalS(clause), ...forms.map(({ term }) => quoteTerm(term))]);
+}
+
+/**
+ * As `buildLiteralStages`, but titles with other endings or spacing precede the bodies, in which
+ * several words can be far apart.
+ */
+export function buildMultiWordStages(clauses: ExpandedClause[]): string[] {
+  if (clauses.some((clause) => clause.completions.length === 0)) return [];
+  const exact = buildExactExpression(clauses);
+  const prefix = buildPrefixExpression(clauses);
+  return [
+    restrictToTitle(exact),
+    restrictToTitle(matchEveryClause(clauses, matchWordForms)),
+    restrictToOwnText(exact),
+    restrictToTitle(prefix),
+    prefix,
+  ];
 }
 
 /** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */
@@ -167,7 +189,7 @@ export function buildNumberStages(clauses: ExpandedClause[]): string[] {
   return [
     restrictToTitle(exact),
     restrictToOwnText(exact),
-    ...expressions.flatMap((expression) => [restrictToTitle(expression), expression]),
+    ...expressions.flatMap(buildTitleFirstStages),
   ];
 }
 
@@ -176,17 +198,13 @@ export function buildApproximateExpression(clauses: ExpandedClause[]): string {
   return matchEveryClause(clauses, matchApproximately);
 }
 
-/** As `buildApproximateExpression`, with only other endings, other spacing and likely slips. */
-export function buildLikelyExpression(clauses: ExpandedClause[]): string {
-  return matchEveryClause(clauses, (clause) => matchUpToCost(clause, MAX_LIKELY_COST));
-}
-
-/** Each of `expressions` in titles and then anywhere, unless it has only literal matches. */
-export function buildVariantStages(clauses: QueryClause[], expressions: string[]): string[] {
+/** Endings and likely slips before all other variants; titles first among each. */
+export function buildApproximateStages(clauses: ExpandedClause[]): string[] {
   const prefix = buildPrefixExpression(clauses);
-  return expressions
+  const likely = matchEveryClause(clauses, (clause) => matchUpToCost(clause, MAX_LIKELY_COST));
+  return [likely, buildApproximateExpression(clauses)]
     .filter((expression) => expression !== prefix)
-    .flatMap((expression) => [restrictToTitle(expression), expression]);
+    .flatMap(buildTitleFirstStages);
 }
 
 /** Leaving a word out is already a guess, so a word that is in use is not also corrected. */

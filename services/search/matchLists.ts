@@ -8,11 +8,16 @@ import {
   type StageMatch,
 } from './stages.repository';
 
+/** About 50 words. */
+const MAX_SHORT_TEXT_LENGTH = 300;
+/** The matches that are reordered by length. Constant, so that the page size changes no order. */
+export const REORDERED_MATCH_COUNT = 25;
+
 export interface RankedMatch extends DocumentMatch {
   /** The FTS5 expression that ranked the item. */
   stage: string;
   /** True for a partial match that follows full ones. */
-  isCloseMatch?: boolean;
+  isTrailingPartialMatch?: boolean;
 }
 
 export interface QueryMatches {
@@ -25,6 +30,11 @@ export interface QueryMatches {
 /** True when the title and tags are known to match the query. */
 export function isTitleMatch(match: RankedMatch): boolean {
   return isRestrictedToTitle(match.stage);
+}
+
+/** False for a long text, which can have all the words of a query by coincidence. */
+export function isTitleOrShortTextMatch(match: RankedMatch): boolean {
+  return isTitleMatch(match) || match.textLength <= MAX_SHORT_TEXT_LENGTH;
 }
 
 /** Concatenates `lists`, keeping the first occurrence of each item. */

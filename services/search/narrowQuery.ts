@@ -1,25 +1,21 @@
 import { ensureExpanded, type ExpandedClause, isInVocabulary } from './clauseVariants';
 import {
   buildApproximateExpression,
-  buildLikelyExpression,
-  buildLiteralStages,
+  buildApproximateStages,
+  buildMultiWordStages,
   buildNumberStages,
   buildPhraseStage,
-  buildVariantStages,
-  moveTitleStagesFirst,
-  restrictToTitle,
 } from './matchExpressions';
 import { type QueryMatches, runNestedStages } from './matchLists';
 import { endsWithKnownTerm, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
 
-function buildStages(clauses: ExpandedClause[], approximateExpression: string): string[] {
-  const likelyStages = buildVariantStages(clauses, [buildLikelyExpression(clauses)]);
+function buildStages(clauses: ExpandedClause[]): string[] {
   return [
     ...(clauses.every(endsWithKnownTerm) ? [buildPhraseStage(clauses)] : []),
     ...buildNumberStages(clauses),
-    ...moveTitleStagesFirst([...buildLiteralStages(clauses), ...likelyStages]),
-    restrictToTitle(approximateExpression),
+    ...buildMultiWordStages(clauses),
+    ...buildApproximateStages(clauses),
   ];
 }
 
@@ -32,8 +28,6 @@ export async function runNarrowQuery(
   const clauses = await ensureExpanded(scope.reader, queryClauses);
   if (!clauses.every(isInVocabulary)) return { clauses, matches: [] };
   const outerStage = buildApproximateExpression(clauses);
-  const matches = await runNestedStages(scope, outerStage, limit, () =>
-    buildStages(clauses, outerStage),
-  );
+  const matches = await runNestedStages(scope, outerStage, limit, () => buildStages(clauses));
   return { clauses, matches };
 }

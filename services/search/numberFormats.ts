@@ -22,6 +22,8 @@ const NO_UNIT_AFTER = `(?! ?(?:\\p{Sc}(?! ?\\d)|%|(?:${UNITS})\\b))`;
 
 /** With digit groups in the Western or Indian style: 1,250,000 and 12,50,000. */
 const INTEGER = "(?<!\\d,)(\\d{1,3}(?:(?:,\\d\\d){0,4}[.,'’ ]\\d{3}){1,4}|\\d+)";
+/** "2 500mg tablets" are not 2,500mg. */
+const UNSPACED_INTEGER = '(?<!\\d,)(\\d{1,3}(?:[.,]\\d{3})+|\\d+)';
 const FRACTION = '(?:[.,](\\d\\d?))';
 const AMOUNT_END = `${NUMBER_END}(?!,\\d)`;
 const AMOUNT = `${NUMBER_START}${INTEGER}${FRACTION}?${AMOUNT_END}`;
@@ -88,10 +90,10 @@ function parseAmount(
 }
 
 /** Only a whole number is joinable, because "2.5 mg" is not 25mg. */
-function parseQuantity(integer: string, fraction: string, unit: string): NumberReading[] {
+function parseQuantity(integer: string, fraction: string, unit: string): NumberReading {
   const singularUnit = unit.toLowerCase().replace(/s$/, '');
-  const readings = parseAmount(singularUnit, integer, fraction, -1);
-  return readings.map((reading) => ({ ...reading, isJoinable: fraction === '' }));
+  const value = `${integer.replace(/\D/g, '')}_${fraction.padEnd(2, '0')}`;
+  return { ...buildReading(`_quantity${value}${singularUnit}`), isJoinable: fraction === '' };
 }
 
 function parseTime(text: string): NumberReading {
@@ -152,8 +154,8 @@ const NUMBER_FORMATS = [
     ([integer = '', fraction = '']) => parseAmount('', integer, fraction, -1),
   ),
   defineFormat(
-    `${NUMBER_START}${INTEGER}${FRACTION}? ?(g|${MEASUREMENT_UNITS})(?![\\p{L}\\d])`,
-    ([integer = '', fraction = '', unit = '']) => parseQuantity(integer, fraction, unit),
+    `${NUMBER_START}${UNSPACED_INTEGER}${FRACTION}?[ -]?(g|${MEASUREMENT_UNITS})(?![\\p{L}\\d])`,
+    ([integer = '', fraction = '', unit = '']) => [parseQuantity(integer, fraction, unit)],
   ),
   defineFormat(`${NUMBER_START}${NO_SIGN_BEFORE}(${TIME_FORMATS.join('|')})`, ([text = '']) => [
     parseTime(text),

@@ -1,6 +1,10 @@
 import { type ExpandedClause, isInVocabulary } from './clauseVariants';
 import { joinWithAnd, joinWithOr } from './ftsSyntax';
-import { buildExactExpression, buildPartialExpression, restrictToTitle } from './matchExpressions';
+import {
+  buildExactExpression,
+  buildPartialExpression,
+  buildTitleFirstStages,
+} from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
 import { sortByFrequency } from './queryClauses';
 import { type SearchScope, selectSubsetMatches } from './search.repository';
@@ -11,14 +15,11 @@ function listSubsets(clauses: ExpandedClause[]): ExpandedClause[][] {
   return clauses.map((omitted) => clauses.filter((clause) => clause !== omitted)).reverse();
 }
 
-/** One word alone has many matches, so they are ranked: whole words first, and titles among each. */
-export function buildSubsetStages(clauses: ExpandedClause[]): string[] {
-  const expression = buildPartialExpression(clauses);
-  if (clauses.length > 1) return [expression];
-  return [buildExactExpression(clauses), expression].flatMap((stage) => [
-    restrictToTitle(stage),
-    stage,
-  ]);
+/** Whole words first, and titles first among each. */
+export function buildRankedPartialStages(clauses: ExpandedClause[]): string[] {
+  return [buildExactExpression(clauses), buildPartialExpression(clauses)].flatMap(
+    buildTitleFirstStages,
+  );
 }
 
 /** Counts the clauses of each item. `clauses` are sorted by frequency, and `minCount` is at least 2. */
@@ -52,16 +53,17 @@ export async function findPartialMatches(
   const minCount = Math.ceil(queryClauses.length / 2);
   if (queryClauses.length === 1 || queryClauses.filter(isInVocabulary).length < minCount) return [];
   const clauses = sortByFrequency(queryClauses);
-  const isRanked = scope.table === 'search_index';
+  const isLive = scope.table === 'search_index';
 
   // A stage stops at `limit`, which beats counting when subsets are few and matches are many.
-  if (minCount === 1 || (minCount === clauses.length - 1 && isRanked)) {
+  if (minCount === 1 || (minCount === clauses.length - 1 && isLive)) {
     const subsets = listSubsets(clauses).filter((subset) => subset.every(isInVocabulary));
-    return runStages(
-      scope,
-      subsets.flatMap(isRanked ? buildSubsetStages : buildPartialExpression),
-      limit,
-    );
+    // One word alone has many matches, so they are ranked. Those in Trash are only counted.
+    const stages =
+      minCount === 1 && isLive
+        ? subsets.flatMap(buildRankedPartialStages)
+        : subsets.map(buildPartialExpression);
+    return runStages(scope, stages, limit);
   }
   return findCountedMatches(scope, clauses, minCount, limit);
 }

@@ -1,6 +1,6 @@
 import { runBroadQuery } from './broadQuery';
 import { expandClauses, type ExpandedClause } from './clauseVariants';
-import { appendCloseMatches } from './closeMatches';
+import { appendPartialMatches } from './coincidentalMatches';
 import { mergeContentMatches } from './contentMatches';
 import {
   findFullTitleMatches,
@@ -11,9 +11,11 @@ import {
 import { buildWholeTitleStage } from './matchExpressions';
 import {
   isTitleMatch,
+  isTitleOrShortTextMatch,
   mergeMatches,
   type QueryMatches,
   type RankedMatch,
+  REORDERED_MATCH_COUNT,
   runStages,
 } from './matchLists';
 import { runNarrowQuery } from './narrowQuery';
@@ -27,7 +29,7 @@ import {
 } from './queryClauses';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
-import { findWordStartMatches } from './wordStarts';
+import { findTruncatedMatches } from './truncatedMatches';
 
 interface RankedQuery extends QueryMatches {
   /** False when no item matches all of `clauses`, which can be fewer than the query's. */
@@ -61,10 +63,11 @@ async function rankRequiredClauses(
   limit: number,
   queryTerms: string[] = listTerms(queryClauses),
 ): Promise<RankedQuery> {
-  const isNarrow =
-    removeStopWords(queryClauses).length > 1 || queryClauses.some(({ number }) => number);
+  const contentCount = removeStopWords(queryClauses).length;
+  const isNarrow = contentCount > 1 || queryClauses.some(({ number }) => number);
   const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
-  const { clauses, matches } = await runQuery(scope, queryClauses, limit);
+  const minLimit = contentCount < queryClauses.length ? REORDERED_MATCH_COUNT + 1 : 0;
+  const { clauses, matches } = await runQuery(scope, queryClauses, Math.max(limit, minLimit));
   if (matches.length > 0) {
     const allMatches = await mergeContentMatches(scope, { clauses, matches }, limit);
     const rankedMatches = await prependWholeTitleMatches(
@@ -135,7 +138,7 @@ export async function findMatches(
   const phraseQuery = await findFullMatches(scope, query.clauses, limit, query.terms);
   const clauseLists = [phraseQuery.clauses];
   if (phraseQuery.hasAllClauses) {
-    const matches = await appendCloseMatches(scope, phraseQuery, limit);
+    const matches = await appendPartialMatches(scope, phraseQuery, limit);
     return { ...phraseQuery, clauseLists, matches };
   }
 
@@ -145,12 +148,16 @@ export async function findMatches(
     clauseLists.push(wordQuery.clauses);
     if (wordQuery.hasAllClauses) return { ...wordQuery, clauseLists, isPartialMatch: true };
   }
-  const startQuery = await findWordStartMatches(scope, phraseQuery.clauses, limit);
+  const truncatedQuery = await findTruncatedMatches(scope, phraseQuery.clauses);
   const partialQuery = (await findFirstPartialMatches(scope, clauseLists, limit)) ?? phraseQuery;
   return {
     ...phraseQuery,
     clauseLists,
-    clauses: [...partialQuery.clauses, ...startQuery.clauses],
-    matches: mergeMatches(startQuery.matches, partialQuery.matches),
+    clauses: [...partialQuery.clauses, ...truncatedQuery.clauses],
+    matches: mergeMatches(
+      truncatedQuery.matches.filter(isTitleOrShortTextMatch),
+      partialQuery.matches,
+      truncatedQuery.matches,
+    ),
   };
 }

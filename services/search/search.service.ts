@@ -69,8 +69,8 @@ async function loadPage(
     reader,
     items.filter((item) => !ownTextMatchIds.has(item.id)),
   );
-  const closeMatchIds = new Set(
-    pageMatches.flatMap((match) => (match.isCloseMatch ? match.id : [])),
+  const trailingPartialIds = new Set(
+    pageMatches.flatMap((match) => (match.isTrailingPartialMatch ? match.id : [])),
   );
   const matchers = clauses.map(buildMatcher);
   const results = items.map((item) => ({
@@ -78,7 +78,7 @@ async function loadPage(
     item,
     originalText: originalTexts.get(item.id) ?? '',
     matchers,
-    isCloseMatch: closeMatchIds.has(item.id),
+    isTrailingPartialMatch: trailingPartialIds.has(item.id),
   }));
   return {
     results: deduplicateResults(results),

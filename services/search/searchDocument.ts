@@ -13,8 +13,9 @@ const DOCUMENT_IDS_PER_SECOND = 2 ** 20;
 const MAX_DOCUMENT_SECOND = Math.floor(Number.MAX_SAFE_INTEGER / DOCUMENT_IDS_PER_SECOND);
 /** Shorter words are mostly function words and verbs such as "buy" and "call". */
 const KEYWORD_CANDIDATE_PATTERN = /^\D.{4}/u;
-/** A long capture has most words somewhere, so only its start ranks as a title. */
-const MAX_TITLE_TERM_COUNT = 16;
+/** A longer title, such as a pasted capture, is indexed as a body with its start as the title. */
+const MAX_TITLE_LENGTH = 120;
+const TITLE_START_LENGTH = 80;
 /** Counting a term rewrites a page, so only about one new item in this many is counted. */
 const TERM_SAMPLING_INTERVAL = 8;
 
@@ -50,8 +51,13 @@ function getMinDocumentId(createdAt: string): number {
   return clampedSecond * DOCUMENT_IDS_PER_SECOND;
 }
 
-function formatColumn(terms: string[], text: string): string {
-  return terms.concat(tokenizeNumbers(text).map((token) => token.term)).join(' ');
+/** The markers of the numbers that start before `endIndex`. */
+function listNumberMarkers(text: string, endIndex = text.length): string[] {
+  return tokenizeNumbers(text).flatMap(({ term, start }) => (start < endIndex ? term : []));
+}
+
+function formatColumn(...termLists: string[][]): string {
+  return termLists.map((terms) => terms.join(' ')).join(' ');
 }
 
 /** Terms are sampled only when `isNew`, so that edits do not make an item's words look common. */
@@ -61,10 +67,14 @@ export function buildSearchDocument(
   isNew: boolean,
 ): SearchDocument {
   const { title, tags, body } = getSearchableText(item);
+  const isTitleLong = title.length > MAX_TITLE_LENGTH;
   const titleTerms = extractTerms(title);
+  const titleStart = isTitleLong ? title.slice(0, TITLE_START_LENGTH) : title;
+  const titleStartTerms = isTitleLong
+    ? titleTerms.slice(0, extractTerms(titleStart).length)
+    : titleTerms;
   const tagTerms = extractTerms(tags);
   const bodyTerms = extractTerms(body);
-  const isTitleLong = titleTerms.length > MAX_TITLE_TERM_COUNT;
   const original = originalText === title ? '' : originalText;
   const originalTerms = extractTerms(original);
   const terms = new Set(titleTerms.concat(tagTerms, bodyTerms, originalTerms));
@@ -80,13 +90,16 @@ export function buildSearchDocument(
     text_length: textLength,
     min_id: minId,
     max_id: minId + DOCUMENT_IDS_PER_SECOND - 1,
-    title: isTitleLong
-      ? formatColumn(titleTerms.slice(0, MAX_TITLE_TERM_COUNT).concat(tagTerms), tags)
-      : formatColumn(titleTerms.concat(tagTerms), `${title} ${tags}`),
+    title: formatColumn(
+      titleStartTerms,
+      tagTerms,
+      listNumberMarkers(title, titleStart.length),
+      listNumberMarkers(tags),
+    ),
     body: isTitleLong
-      ? formatColumn(titleTerms.concat(bodyTerms), `${title}\n${body}`)
-      : formatColumn(bodyTerms, body),
-    original: formatColumn(originalTerms, original),
+      ? formatColumn(titleTerms, bodyTerms, listNumberMarkers(title), listNumberMarkers(body))
+      : formatColumn(bodyTerms, listNumberMarkers(body)),
+    original: formatColumn(originalTerms, listNumberMarkers(original)),
     scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(titleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),

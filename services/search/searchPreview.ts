@@ -20,7 +20,7 @@ export interface SearchResult {
   originalText: string;
   matchers: ClauseMatcher[];
   /** True for an item with only some of the words, which follows items that have all. */
-  isCloseMatch: boolean;
+  isTrailingPartialMatch: boolean;
 }
 
 export interface SearchPreview {
@@ -98,10 +98,17 @@ function countClausesInOwnText({ item, matchers }: SearchResult): number {
   return new Set(ranges.map((range) => range.clauseIndex)).size;
 }
 
-/**
- * All items of one capture match its original text. Of such siblings, keeps those whose own text
- * matches the most clauses besides stop words.
- */
+/** The `siblings` whose own text matches the most clauses besides stop words. */
+function selectBestSiblings(siblings: SearchResult[]): SearchResult[] {
+  const clauseCounts = siblings.map(countClausesInOwnText);
+  const maxCount = Math.max(...clauseCounts);
+  if (maxCount > 0) return siblings.filter((_, index) => clauseCounts[index] === maxCount);
+  // Sorting moves words such as "friday" from a task's title to its `dueAt`.
+  const datedSiblings = siblings.filter(({ item }) => item.type === 'task' && item.dueAt);
+  return datedSiblings.length > 0 ? datedSiblings : siblings.slice(0, 1);
+}
+
+/** All items of one capture match its original text, so only the best of them are kept. */
 export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const resultsByCaptureId = new Map<string, SearchResult[]>();
   for (const result of results) {
@@ -113,11 +120,10 @@ export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const duplicates = new Set<SearchResult>();
   for (const siblings of resultsByCaptureId.values()) {
     if (siblings.length === 1) continue;
-    const clauseCounts = siblings.map(countClausesInOwnText);
-    const maxCount = Math.max(...clauseCounts);
-    siblings.forEach((sibling, index) => {
-      if (clauseCounts[index] !== maxCount) duplicates.add(sibling);
-    });
+    const bestSiblings = selectBestSiblings(siblings);
+    for (const sibling of siblings) {
+      if (!bestSiblings.includes(sibling)) duplicates.add(sibling);
+    }
   }
   return results.filter((result) => !duplicates.has(result));
 }

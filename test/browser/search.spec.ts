@@ -37,7 +37,7 @@ test('typing with a typo finds the item and highlights the match', async ({ app,
   ]);
 });
 
-test('a heading separates close matches from the items with all the words', async ({
+test('a heading separates partial matches from the items with all the words', async ({
   app,
   phone,
 }) => {

@@ -296,6 +296,7 @@ test.each([
   ['1250', ['1250', '1,250'], ['12:50']],
   ['18:00', ['18:00', '6pm'], ['1800', '$1,800']],
   ['5mg', ['5mg', '5 mg'], ['2.5mg']],
+  ['2500mg', ['2,500mg'], ['2 500mg']],
   ['50 mg', ['50 mg', '50mg'], ['500 mg', '2.50 mg']],
 ])('"%s" lists %j before a page of the newer %j', async (query, matches, nearMisses) => {
   const app = await createTestApp();

@@ -75,8 +75,8 @@ test.each([3, 200, 201, 260])('%i matches of two words are ranked alike', async 
   const app = await createLibrary(['gate code', ...mentions, 'gates coded']);
   const expectedTitles = [
     'gate code',
-    'gates coded',
     ...mentions.map(([title]) => title).reverse(),
+    'gates coded',
   ];
   expect(await searchTitles(app, 'gate code', { limit: matchCount })).toEqual(expectedTitles);
 });
