@@ -17,11 +17,7 @@ export const ClockContext = createContext<ClockState | null>(null);
 export const TodayContext = createContext<string | null>(null);
 
 function readClockState({ clock, device }: Platform): ClockState {
-  const context = {
-    now: clock.getNow(),
-    timeZone: clock.getTimeZone(),
-    locale: device.getLocale(),
-  };
+  const context = { now: clock.getNow(), locale: device.getLocale() };
   return { ...context, formatter: createDateFormatter(context) };
 }
 

@@ -1,9 +1,10 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
-import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_HOUR } from '@/constants/time';
+import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_HOUR } from '@/constants/time';
 import type { DueAt } from '@/types/items';
 import type { LocalePreferences } from '@/types/system';
 
+import { getDayNumber, type WallTimeMs } from './calendar';
 import { isAllDay } from './dueAt';
 
 /** A string is an ISO timestamp or any form of `DueAt`. */
@@ -11,7 +12,6 @@ type DateInput = Date | Dayjs | string;
 
 export interface DateContext {
   now: Date;
-  timeZone: string;
   locale: LocalePreferences;
 }
 
@@ -72,27 +72,31 @@ const INTL_FORMATS = {
 // Constructing an Intl.DateTimeFormat costs far more than formatting with one.
 const intlFormatCache = new Map<string, Intl.DateTimeFormat>();
 
+function getLocalFieldsAsUtc(date: DateInput): WallTimeMs {
+  const time = dayjs(date);
+  return Date.UTC(time.year(), time.month(), time.date(), time.hour(), time.minute());
+}
+
 /** The number of days from 1970-01-01 to the local date of `date`. */
 function getEpochDay(date: DateInput): number {
-  const time = dayjs(date);
-  return Date.UTC(time.year(), time.month(), time.date()) / DAY_MS;
+  return getDayNumber(getLocalFieldsAsUtc(date));
 }
 
 function getEpochMinute(date: DateInput): number {
   return Math.floor(dayjs(date).valueOf() / MINUTE_MS);
 }
 
-export function createDateFormatter({ now, timeZone, locale }: DateContext): DateFormatter {
+export function createDateFormatter({ now, locale }: DateContext): DateFormatter {
   const currentEpochDay = getEpochDay(now);
 
   function formatAs(formatName: keyof typeof INTL_FORMATS, date: DateInput): string {
-    // An instance keeps the zone that was current at its construction.
-    const cacheKey = `${locale.languageTag} ${timeZone} ${formatName}`;
+    const cacheKey = `${locale.languageTag} ${formatName}`;
     const intlFormat =
       intlFormatCache.get(cacheKey) ??
-      new Intl.DateTimeFormat(locale.languageTag, INTL_FORMATS[formatName]);
+      new Intl.DateTimeFormat(locale.languageTag, { ...INTL_FORMATS[formatName], timeZone: 'UTC' });
     intlFormatCache.set(cacheKey, intlFormat);
-    return intlFormat.format(dayjs(date).valueOf());
+    // Hermes applies a zone's current offset to past dates and Intl does not, so only one converts.
+    return intlFormat.format(getLocalFieldsAsUtc(date));
   }
 
   function getDayOffset(date: DateInput): number {

@@ -24,11 +24,7 @@ export function createPlatformDateFormatter(
   { clock, device }: Platform,
   now: Date = clock.getNow(),
 ): DateFormatter {
-  return createDateFormatter({
-    now,
-    timeZone: clock.getTimeZone(),
-    locale: device.getLocale(),
-  });
+  return createDateFormatter({ now, locale: device.getLocale() });
 }
 
 /** "Reminding you Thu 09:00". Holds no saved text, so it can show on the lock screen. */

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createDateFormatter } from '@/utils/dateFormatter';
 
@@ -8,7 +8,6 @@ const BRITISH_LOCALE = { languageTag: 'en-GB', uses24HourClock: true, firstWeekd
 function createFormatter(localeOverrides = {}, now = '2027-01-08T10:00:30') {
   return createDateFormatter({
     now: new Date(now),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     locale: { ...BRITISH_LOCALE, ...localeOverrides },
   });
 }
@@ -29,6 +28,25 @@ describe('formatTime', () => {
     );
   });
 });
+
+test.each([
+  ['en-IE', 'Etc/GMT+12'],
+  ['en-NZ', 'Etc/GMT-14'],
+])(
+  'in %s, a local date and time are kept when Intl assumes the zone %s',
+  (languageTag, timeZone) => {
+    const { DateTimeFormat } = Intl;
+    const spy = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+      return new DateTimeFormat(locale, { timeZone, ...options });
+    });
+    onTestFinished(() => spy.mockRestore());
+    // A locale that no other test uses, because the formats are cached.
+    const formatter = createFormatter({ languageTag });
+
+    expect(formatter.formatClockTime('09:00')).toBe('09:00');
+    expect(formatter.formatDayAndMonth('2026-02-14')).toBe('14 February');
+  },
+);
 
 describe('formatDate', () => {
   test('follows the order of the locale', () => {

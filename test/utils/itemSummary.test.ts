@@ -5,7 +5,6 @@ import { formatConversionMessage } from '@/utils/itemSummary';
 
 const formatter = createDateFormatter({
   now: new Date('2027-01-08T10:00:00Z'),
-  timeZone: 'Europe/London',
   locale: { languageTag: 'en-GB', uses24HourClock: true, firstWeekday: 1 },
 });
 const task = { type: 'task', captureId: 'a', dueAt: null };

@@ -132,7 +132,6 @@ describe('descriptions', () => {
   const buildFormatter = (languageTag, uses24HourClock) =>
     createDateFormatter({
       now: new Date('2027-01-08T10:00:00Z'),
-      timeZone: 'Europe/London',
       locale: { languageTag, uses24HourClock, firstWeekday: 1 },
     });
   const formatter = buildFormatter('en-GB', true);
