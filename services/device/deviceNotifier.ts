@@ -136,10 +136,13 @@ export function createDeviceNotifier(): Notifier {
       return () => subscription.remove();
     },
     addActionListener(listener) {
-      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-        const event = decodeActionEvent(response);
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        const event = response && decodeActionEvent(response);
         if (event) listener(event);
-      });
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      // While a native sheet is open, a button starts no task and is only kept as the last response.
+      handleResponse(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },
     addDeliveryListener(listener) {

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 
 import { DAY_MS } from '@/constants/time';
@@ -7,7 +7,12 @@ import { MAINTENANCE_TASK_NAME, WAKE_TASK_NAME } from '@/modules/ohalso/constant
 import { hasVacuumRequest, insertVacuumRequest } from '@/services/database/vacuum.repository';
 import { REMINDER_ACTION_TASK } from '@/services/device/notificationResponses';
 
-import { createResponse, listScheduledRequests, tapNotification } from './native/notifications';
+import {
+  createResponse,
+  listScheduledRequests,
+  queueResponse,
+  tapNotification,
+} from './native/notifications';
 import { publishOutboxEntry } from './native/ohAlso';
 import { executeTask } from './native/taskManager';
 import { endProcess, loadServices } from './support/appProcess';
@@ -89,6 +94,15 @@ test('Done on a notification completes the task without any screen', async () =>
   expect(listScheduledRequests(TASK_TITLE)).toEqual([]);
   const { tasks } = await loadServices();
   expect(await tasks.getTask(id)).toMatchObject({ doneAt: expect.any(String) });
+});
+
+test('Done that was pressed before JavaScript started completes the task', async () => {
+  const { id } = await scheduleReminder();
+
+  queueResponse(TASK_TITLE, 'done');
+  const { tasks } = await loadServices();
+
+  await waitFor(async () => expect((await tasks.getTask(id))?.doneAt).toEqual(expect.any(String)));
 });
 
 test('a notification tap that starts the app opens the task', async () => {

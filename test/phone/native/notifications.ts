@@ -33,6 +33,11 @@ const emitterModule = createNativeModule({
   },
 });
 
+/** A button press that Android delivers before JavaScript has a listener. */
+export function queueResponse(title: string, actionIdentifier: string) {
+  lastResponse = createResponse(title, actionIdentifier);
+}
+
 export function tapNotification(title: string) {
   lastResponse = createResponse(title, 'expo.modules.notifications.actions.DEFAULT');
   emitterModule.emit('onDidReceiveNotificationResponse', lastResponse);
