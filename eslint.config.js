@@ -85,6 +85,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: SHIPPED_DIRECTORIES.map((directory) => `${directory}/**`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted. Sort a copy.' },
+      ],
+    },
+  },
+  {
     files: ['services/**', 'utils/**'],
     ignores: ['services/device/**'],
     rules: {

@@ -32,7 +32,9 @@ export const MAX_REPEAT_INTERVAL = 999;
 const MAX_REPEAT_COUNT = 9999;
 const MAX_RULE_LENGTH = 500;
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
-const UNTIL_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)(Z)?)?$/;
+/** Has the range of each field, because `Date.parse` in Hermes accepts month 13. */
+const UNTIL_PATTERN =
+  /^(\d{4})(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])(?:T([01]\d|2[0-4])([0-5]\d)([0-5]\d)(Z)?)?$/;
 
 export function buildRepeatRule(frequency: Frequency, parts: Partial<RepeatRule> = {}): RepeatRule {
   return {
