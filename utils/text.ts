@@ -42,7 +42,8 @@ export function abbreviateText(text: string, maxLength: number): string {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // Skips single spaces, because Hermes spends most of a `replace` on each match.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function joinParagraphs(paragraphs: (string | null)[]): string {

@@ -40,6 +40,13 @@ export interface MatchRange extends RankedRange {
   clauseIndex: number;
 }
 
+export interface MatchedText {
+  /** On one line. */
+  text: string;
+  matchers: ClauseMatcher[];
+  ranges: MatchRange[];
+}
+
 function hasTermsAt(tokens: Token[], index: number, terms: string[]): boolean {
   return terms.every((term, offset) => tokens[index + offset]?.term === term);
 }
@@ -63,7 +70,11 @@ function findMatchAt(
 
 function findClauseRanges(tokens: Token[], matcher: ClauseMatcher): RankedRange[] {
   const ranges: RankedRange[] = [];
+  const [firstTerm = ''] = matcher.terms;
+  const firstVariantTerms = new Set(matcher.variants.map(([term]) => term));
   tokens.forEach((token, index) => {
+    // Rejects most tokens several times faster than `findMatchAt`.
+    if (!token.term.startsWith(firstTerm) && !firstVariantTerms.has(token.term)) return;
     const match = findMatchAt(tokens, index, matcher);
     const lastToken = match && tokens[index + match.tokenCount - 1];
     if (lastToken) ranges.push({ start: token.start, end: lastToken.end, rank: match.rank });
@@ -83,6 +94,7 @@ function hasMarker({ variants }: ClauseMatcher): boolean {
 
 /** Matches in `text`, ordered by `start`. Each covers whole tokens. */
 export function findMatchRanges(text: string, matchers: ClauseMatcher[]): MatchRange[] {
+  if (text === '') return [];
   // Every row is highlighted on every keystroke, and a pasted statement has thousands of numbers.
   const numberTokens = matchers.some(hasMarker) ? tokenizeNumbers(text) : [];
   const tokens = tokenizeText(text).concat(numberTokens);
@@ -91,6 +103,11 @@ export function findMatchRanges(text: string, matchers: ClauseMatcher[]): MatchR
       findClauseRanges(tokens, matcher).map((range) => ({ ...range, clauseIndex })),
     )
     .sort((a, b) => a.start - b.start);
+}
+
+export function matchText(sourceText: string, matchers: ClauseMatcher[]): MatchedText {
+  const text = collapseWhitespace(sourceText);
+  return { text, matchers, ranges: findMatchRanges(text, matchers) };
 }
 
 /** The first of a clause's lowest-ranked `ranges`. */
@@ -111,20 +128,19 @@ function scoreCluster(ranges: MatchRange[], clauseIndexes: number[]): number {
 }
 
 /**
- * The start of the first of the best clusters that has one of `mainMatchers`. Stop words count only
+ * The start of the first of the best clusters that has one of `mainIndexes`. Stop words count only
  * by themselves.
  */
 function findMainMatchIndex(
   allRanges: MatchRange[],
   matchers: ClauseMatcher[],
-  mainMatchers: ClauseMatcher[],
+  mainIndexes: number[],
 ): number {
   const matchedClauses = matchers.flatMap(({ terms }, index) =>
     findBestRange(allRanges, index) ? { terms, index } : [],
   );
   const clauseIndexes = removeStopWords(matchedClauses).map(({ index }) => index);
   const ranges = allRanges.filter((range) => clauseIndexes.includes(range.clauseIndex));
-  const mainIndexes = mainMatchers.map((matcher) => matchers.indexOf(matcher));
 
   let best = { start: 0, score: 0 };
   let endIndex = 0;
@@ -144,15 +160,12 @@ function findExcerptStart(text: string, matchIndex: number): number {
   return spaceIndex >= 0 && spaceIndex < matchIndex ? spaceIndex + 1 : matchIndex;
 }
 
-/** A one-line excerpt of `sourceText` that starts near its best match of `mainMatchers`. */
+/** An excerpt that starts near the best match of the clauses at `mainIndexes`. */
 export function buildExcerpt(
-  sourceText: string,
-  matchers: ClauseMatcher[],
-  mainMatchers: ClauseMatcher[] = matchers,
+  { text, matchers, ranges }: MatchedText,
+  mainIndexes: number[] = [...matchers.keys()],
 ): TextSegment[] {
-  const text = collapseWhitespace(sourceText);
-  const ranges = findMatchRanges(text, matchers);
-  const start = findExcerptStart(text, findMainMatchIndex(ranges, matchers, mainMatchers));
+  const start = findExcerptStart(text, findMainMatchIndex(ranges, matchers, mainIndexes));
   const excerpt = truncateAtGrapheme(text.slice(start), EXCERPT_LENGTH);
   // An emoji sequence is several tokens, and is drawn as one glyph only within one segment.
   const boundaries = [start];

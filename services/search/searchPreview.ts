@@ -7,9 +7,11 @@ import {
   findBestRange,
   findMatchRanges,
   MATCH_RANKS,
+  type MatchedText,
+  matchText,
   type TextSegment,
 } from './highlighting';
-import { getFullText, getSearchableText, type SearchableText } from './searchableText';
+import { getFullText, getSearchableText } from './searchableText';
 import { removeStopWords } from './stopWords';
 
 export interface SearchResult {
@@ -29,27 +31,28 @@ export interface SearchPreview {
   snippet: TextSegment[];
 }
 
-/** The best rank of each of `matchers` in `text`; infinite where there is no match. */
-function listBestRanks(text: string, matchers: ClauseMatcher[]): number[] {
-  const ranges = findMatchRanges(text, matchers);
-  return matchers.map((_, index) => findBestRange(ranges, index)?.rank ?? Infinity);
+/** Infinite when the clause has no match. */
+function getBestRank({ ranges }: MatchedText, clauseIndex: number): number {
+  return findBestRange(ranges, clauseIndex)?.rank ?? Infinity;
 }
 
-/** The best match in `texts`; null unless it improves on `titleRanks`. */
+/** The best match of `clauseIndexes` in `texts`; null unless it is better than `title`'s. */
 function buildOwnTextSnippet(
-  texts: string[],
-  matchers: ClauseMatcher[],
-  titleRanks: number[],
+  title: MatchedText,
+  texts: MatchedText[],
+  clauseIndexes: number[],
 ): TextSegment[] | null {
+  if (clauseIndexes.every((index) => getBestRank(title, index) <= MATCH_RANKS.prefix)) return null;
+
   let snippet: TextSegment[] | null = null;
   let snippetRank = Infinity;
   for (const text of texts) {
-    const ranks = listBestRanks(text, matchers);
-    const isBetter = ranks.map((rank, index) => rank < (titleRanks[index] ?? Infinity));
-    const textRank = Math.min(...ranks.filter((_, index) => isBetter[index]));
+    const betterIndexes = clauseIndexes.filter(
+      (index) => getBestRank(text, index) < getBestRank(title, index),
+    );
+    const textRank = Math.min(...betterIndexes.map((index) => getBestRank(text, index)));
     if (textRank >= snippetRank) continue;
-    const betterMatchers = matchers.filter((_, index) => isBetter[index]);
-    snippet = buildExcerpt(text, matchers, betterMatchers);
+    snippet = buildExcerpt(text, betterIndexes);
     snippetRank = textRank;
     if (snippetRank <= MATCH_RANKS.prefix) break;
   }
@@ -58,38 +61,30 @@ function buildOwnTextSnippet(
 
 /** An edit can outdate the original words, so they are labelled, and shown only for a missing word. */
 function buildOriginalSnippet(
+  title: MatchedText,
   originalText: string,
-  matchers: ClauseMatcher[],
-  titleRanks: number[],
+  clauseIndexes: number[],
 ): TextSegment[] | null {
-  const missingMatchers = matchers.filter((_, index) => titleRanks[index] === Infinity);
-  if (findMatchRanges(originalText, missingMatchers).length === 0) return null;
-  const label = { text: 'Original: ', isMatch: false };
-  return [label, ...buildExcerpt(originalText, matchers, missingMatchers)];
-}
-
-/** Null when the title has the best match of every clause. */
-function buildMatchSnippet(
-  { title, tags, body }: SearchableText,
-  originalText: string,
-  matchers: ClauseMatcher[],
-): TextSegment[] | null {
-  const titleRanks = listBestRanks(title, matchers);
-  if (titleRanks.every((rank) => rank <= MATCH_RANKS.prefix)) return null;
-  return (
-    buildOwnTextSnippet([body, tags], matchers, titleRanks) ??
-    buildOriginalSnippet(originalText, matchers, titleRanks)
-  );
+  const missingIndexes = clauseIndexes.filter((index) => getBestRank(title, index) === Infinity);
+  if (missingIndexes.length === 0) return null;
+  const original = matchText(originalText, title.matchers);
+  if (missingIndexes.every((index) => getBestRank(original, index) === Infinity)) return null;
+  return [{ text: 'Original: ', isMatch: false }, ...buildExcerpt(original, missingIndexes)];
 }
 
 /** Called per rendered row, so that results that are never scrolled to cost nothing. */
 export function buildSearchPreview({ item, originalText, matchers }: SearchResult): SearchPreview {
   const text = getSearchableText(item);
+  const title = matchText(text.title, matchers);
+  const body = matchText(text.body, matchers);
+  const tags = matchText(text.tags, matchers);
+  const contentIndexes = removeStopWords(matchers).map((matcher) => matchers.indexOf(matcher));
   return {
-    title: buildExcerpt(text.title, matchers),
+    title: buildExcerpt(title),
     snippet:
-      buildMatchSnippet(text, originalText, removeStopWords(matchers)) ??
-      buildExcerpt(text.body.trim() || text.tags, matchers),
+      buildOwnTextSnippet(title, [body, tags], contentIndexes) ??
+      buildOriginalSnippet(title, originalText, contentIndexes) ??
+      buildExcerpt(body.text ? body : tags),
   };
 }
 

@@ -30,6 +30,8 @@ const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`, 'u');
 // ASCII without apostrophes needs no folding, and one `match` splits it several times faster.
 const SIMPLE_TEXT_PATTERN = /^[^'\u0080-\uFFFF]*$/;
 const SIMPLE_TERM_PATTERN = /[a-z0-9]+|[$#%@&+]/g;
+/** Most words are already terms. On Hermes, this test is much faster than `TOKEN_PATTERN`. */
+const FOLDED_WORD_PATTERN = /^[a-z0-9]+$/;
 
 /** A symbol can stand for several terms: ℃ is ° and c, and ½ is 1 and 2. */
 function extractSymbolTerms(symbol: string): string[] {
@@ -37,17 +39,28 @@ function extractSymbolTerms(symbol: string): string[] {
   return expandedText === symbol ? [foldTerm(symbol)] : extractTerms(expandedText);
 }
 
-export function tokenizeText(text: string): Token[] {
-  const tokens: Token[] = [];
+/** `offset` is the index of `chunk` in the source text. */
+function appendChunkTokens(tokens: Token[], chunk: string, offset: number): void {
   TOKEN_PATTERN.lastIndex = 0;
-  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+  for (let match = TOKEN_PATTERN.exec(chunk); match; match = TOKEN_PATTERN.exec(chunk)) {
     const end = TOKEN_PATTERN.lastIndex;
     const symbol = match[1];
     for (const term of symbol ? extractSymbolTerms(symbol) : [foldTerm(match[0])]) {
-      if (term) tokens.push({ term, start: match.index, end });
+      if (term) tokens.push({ term, start: offset + match.index, end: offset + end });
     }
     // `extractSymbolTerms` can run the same pattern.
     TOKEN_PATTERN.lastIndex = end;
+  }
+}
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  let start = 0;
+  for (const chunk of text.split(' ')) {
+    const end = start + chunk.length;
+    if (FOLDED_WORD_PATTERN.test(chunk)) tokens.push({ term: chunk, start, end });
+    else appendChunkTokens(tokens, chunk, start);
+    start = end + 1;
   }
   return tokens;
 }
