@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { find } from 'linkifyjs';
 import { expect, test } from 'vitest';
 
 import { findLinks } from '@/utils/links';
@@ -19,4 +21,19 @@ test.each([
   'version 1.2.3 at 9:30',
 ])('finds no link in "%s"', (text) => {
   expect(findLinks(text)).toEqual([]);
+});
+
+test('finds the ranges that linkify finds in the whole text', () => {
+  const parts = ['a', 'example', '.com', 'https://', ...'.:@/()" \n\u00A0', ' ', ' '];
+  const textArbitrary = fc
+    .array(fc.constantFrom(...parts), { minLength: 10 })
+    .map((list) => list.join(''));
+  const listRanges = (links) => links.map(({ start, end }) => [start, end]);
+
+  fc.assert(
+    fc.property(textArbitrary, (text) => {
+      expect(listRanges(findLinks(text))).toEqual(listRanges(find(text)));
+    }),
+    { seed: 20270109, numRuns: 2000 },
+  );
 });
