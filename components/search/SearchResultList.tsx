@@ -37,7 +37,7 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       renderItem={({ item: result, index }) => (
         <>
           {index === firstPartialIndex && (
-            <GroupHeading title="With some of the words" style={styles.heading} />
+            <GroupHeading title="With fewer of the words" style={styles.heading} />
           )}
           <SearchResultRow result={result} onOpen={openItem} />
         </>

@@ -47,7 +47,7 @@ test('a heading separates partial matches from the items with all the words', as
   await phone.getByRole('searchbox').fill('gate number');
 
   const getTop = async (locator) => (await locator.boundingBox()).y;
-  const heading = phone.getByRole('heading', { name: 'With some of the words' });
+  const heading = phone.getByRole('heading', { name: 'With fewer of the words' });
   await expect.poll(() => getTop(heading)).toBeGreaterThan(await getTop(getButton(phone, /Lease/)));
   expect(await getTop(heading)).toBeLessThan(await getTop(getButton(phone, /Gate code/)));
 });
