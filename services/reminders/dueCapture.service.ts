@@ -62,7 +62,10 @@ export function createDueCaptureService(
         const items = await convertCapture(core, transaction, stored, inputs);
         const tasks = items.filter((item) => item.type === 'task');
         const task = findMatchingTask(tasks, dueTask);
-        if (task) await updateItem(transaction, task, buildCompletionPatch(task, clock.getNow()));
+        if (task) {
+          const patch = buildCompletionPatch(task, clock.getNow(), core.settings.getSettings());
+          await updateItem(transaction, task, patch);
+        }
         return items;
       });
       return completion.result.length > 0 ? completion : null;

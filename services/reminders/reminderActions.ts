@@ -43,7 +43,7 @@ function buildActionPatch(
   now: Date,
   settings: Settings,
 ): Partial<Task> {
-  if (action === 'done') return buildCompletionPatch(task, now, round);
+  if (action === 'done') return buildCompletionPatch(task, now, settings, round);
   if (action === 'tomorrow') return postponeToTomorrow(task, round, now, settings);
   return { snoozedUntil: new Date(now.getTime() + settings.snoozeMin * MINUTE_MS).toISOString() };
 }

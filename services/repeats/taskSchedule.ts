@@ -96,12 +96,25 @@ function findNextRound(task: RepeatFields, now: Date, round?: DueAt): SchedulePa
   return nextDueAt ? { dueAt: nextDueAt, repeatStart: nextDueAt, repeatRule: nextRule } : null;
 }
 
-/**
- * Completes a task. A repeating task moves to its next round instead, and missed rounds collapse.
- * `round` is the round that a notification announced, which can be later than `dueAt`.
- */
-export function completeRound(task: RepeatFields, now: Date, round?: DueAt): Partial<Task> {
-  const nextRound = findNextRound(task, now, round);
+export interface CompletionOptions {
+  /** The round that a notification announced, which can be later than `dueAt`. */
+  round?: DueAt;
+  /** Rounds up to this time count as missed. Defaults to `now`. */
+  missedUntil?: Date;
+}
+
+/** True for a repeat whose rounds are whole days on a fixed schedule. */
+export function hasAllDayRounds({ dueAt, repeatFromDone }: RepeatFields): boolean {
+  return dueAt !== null && isAllDay(dueAt) && !repeatFromDone;
+}
+
+/** Completes a task. A repeating task moves to its next round instead, and missed rounds collapse. */
+export function completeRound(
+  task: RepeatFields,
+  now: Date,
+  { round, missedUntil = now }: CompletionOptions = {},
+): Partial<Task> {
+  const nextRound = findNextRound(task, missedUntil, round);
   return nextRound
     ? { ...nextRound, lastDoneAt: now.toISOString(), snoozedUntil: null }
     : { doneAt: now.toISOString(), snoozedUntil: null };
@@ -110,8 +123,9 @@ export function completeRound(task: RepeatFields, now: Date, round?: DueAt): Par
 /** Moves to the next round without a completion. With no round left, it removes the due date. */
 export function skipRound(task: ScheduleFields, now: Date): SchedulePatch {
   // An all-day round that is due today is not late, so it is not skipped with the late ones.
-  const isDateOnly = task.dueAt !== null && isAllDay(task.dueAt) && !task.repeatFromDone;
-  const cutoff = isDateOnly ? dayjs(now).startOf('day').subtract(1, 'minute').toDate() : now;
+  const cutoff = hasAllDayRounds(task)
+    ? dayjs(now).startOf('day').subtract(1, 'minute').toDate()
+    : now;
   const nextRound = findNextRound(task, cutoff);
   return nextRound ? { ...nextRound, snoozedUntil: null } : changeDueAt(task, null);
 }

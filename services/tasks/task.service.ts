@@ -63,7 +63,7 @@ function createTaskLoader(ids: string[], state: 'open' | 'done'): TaskLoader {
   };
 }
 
-export function createTaskService({ database, platform }: CoreServices): TaskService {
+export function createTaskService({ database, platform, settings }: CoreServices): TaskService {
   const { clock } = platform;
 
   function patchTasks(
@@ -129,7 +129,10 @@ export function createTaskService({ database, platform }: CoreServices): TaskSer
 
     updateSchedule: (id, patch) => patchSchedule(id, () => patch),
 
-    completeTasks: (ids) => patchTasks(createTaskLoader(ids, 'open'), buildCompletionPatch),
+    completeTasks: (ids) =>
+      patchTasks(createTaskLoader(ids, 'open'), (task, now) =>
+        buildCompletionPatch(task, now, settings.getSettings()),
+      ),
 
     reopenTasks: (ids) => patchTasks(createTaskLoader(ids, 'done'), () => ({ doneAt: null })),
 

@@ -35,6 +35,21 @@ describe('Done', () => {
   });
 });
 
+describe.each([
+  ["a notification's Done", (app) => app.pressAction('Pills', 'done')],
+  ['completeTasks', (app, id) => app.services.tasks.completeTasks([id])],
+])("%s on yesterday's all-day round", (_name, completeTask) => {
+  test.each([
+    ['00:20', '01-10 09:00'],
+    ['09:20', '01-11 09:00'],
+  ])('at %s leaves the next alarm at %s', async (clockTime, expectedAlarm) => {
+    const fields = { dueAt: '2027-01-09', repeatRule: 'FREQ=DAILY' };
+    const { app, id } = await createAppWithReminder(fields, `2027-01-10T${clockTime}`);
+    await completeTask(app, id);
+    expect((await app.listAlarmTimes())[0]).toBe(expectedAlarm);
+  });
+});
+
 describe('Snooze', () => {
   test('rings again without moving the due date', async () => {
     const { app, getTask } = await createAppWithReminder({ dueAt: NOON }, NOON);
