@@ -34,13 +34,17 @@ export function resolveQuickDate(quickDate: QuickDate, now: Date): Dayjs {
   }
 }
 
-/** Moves `dueAt` to `quickDate`. Its clock time is kept unless the result would be in the past. */
+/**
+ * Moves `dueAt` to `quickDate`. An instant becomes all-day if it would be in the past. A local time
+ * is always kept, because it is also the time of a repeat's later rounds.
+ */
 export function applyQuickDate(dueAt: DueAt | null, quickDate: QuickDate, now: Date): DueAt {
   const day = resolveQuickDate(quickDate, now);
   if (dueAt && !isAllDay(dueAt)) {
     const previousTime = parseDueAt(dueAt);
     const time = day.hour(previousTime.hour()).minute(previousTime.minute());
-    if (time.isAfter(now)) return serializeDueAt(time, getDueKind(dueAt));
+    const kind = getDueKind(dueAt);
+    if (kind === 'local' || time.isAfter(now)) return serializeDueAt(time, kind);
   }
   return serializeDueAt(day, 'date');
 }

@@ -29,3 +29,7 @@ test('drops a clock time that has already passed today', () => {
 test('keeps a local clock time local', () => {
   expect(applyQuickDate('2027-01-02T18:00', 'today', FRIDAY)).toBe('2027-01-08T18:00');
 });
+
+test("keeps a repeat's clock time that has already passed today", () => {
+  expect(applyQuickDate('2027-01-09T07:00', 'today', FRIDAY)).toBe('2027-01-08T07:00');
+});
