@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { RescheduleTarget } from '@/services/tasks/rescheduleRules';
 import type { TaskBatchResult } from '@/services/tasks/task.service';
+import type { DateFormatter } from '@/utils/dateFormatter';
 
 import { useDateFormatter } from './useClock';
 import { useRunAction } from './useRunAction';
@@ -19,9 +20,21 @@ interface TaskActions {
   rescheduleOverdueTasks(target: RescheduleTarget): Promise<boolean>;
 }
 
-function describeReschedule({ result }: TaskBatchResult, target: RescheduleTarget): string {
+const TARGET_DAY_OFFSETS: Record<RescheduleTarget, number | null> = {
+  today: 0,
+  tomorrow: 1,
+  noDate: null,
+};
+
+function describeReschedule(
+  { result }: TaskBatchResult,
+  target: RescheduleTarget,
+  { getDayOffset }: DateFormatter,
+): string {
   const destination = RESCHEDULE_LABELS[target];
-  const skippedCount = target === 'noDate' ? result.filter((task) => task.dueAt).length : 0;
+  const skippedCount = result.filter(
+    ({ dueAt }) => dueAt && getDayOffset(dueAt) !== TARGET_DAY_OFFSETS[target],
+  ).length;
   const movedCount = result.length - skippedCount;
   if (skippedCount === 0) {
     return movedCount === 1 ? `Moved to ${destination}` : `${movedCount} moved to ${destination}`;
@@ -34,12 +47,14 @@ function describeReschedule({ result }: TaskBatchResult, target: RescheduleTarge
 export function useTaskActions(): TaskActions {
   const { tasks } = useServices();
   const runAction = useRunAction();
-  const { formatDueAt } = useDateFormatter();
+  const formatter = useDateFormatter();
 
   function describeCompletion({ result }: TaskBatchResult): string {
     const [task] = result;
     if (result.length > 1) return `${result.length} tasks done`;
-    return task?.dueAt && !task.doneAt ? `Done. Next: ${formatDueAt(task.dueAt)}` : 'Done';
+    return task?.dueAt && !task.doneAt
+      ? `Done. Next: ${formatter.formatDueAt(task.dueAt)}`
+      : 'Done';
   }
 
   return {
@@ -48,12 +63,12 @@ export function useTaskActions(): TaskActions {
     rescheduleTasks: (ids, target) =>
       runAction(
         () => tasks.rescheduleTasks(ids, target),
-        (batch) => describeReschedule(batch, target),
+        (batch) => describeReschedule(batch, target, formatter),
       ),
     rescheduleOverdueTasks: (target) =>
       runAction(
         () => tasks.rescheduleOverdueTasks(target),
-        (batch) => describeReschedule(batch, target),
+        (batch) => describeReschedule(batch, target, formatter),
       ),
   };
 }

@@ -5,7 +5,7 @@ import { convertCapture, isSortable } from '@/services/captures/captureConversio
 import type { CoreServices } from '@/services/coreServices';
 import { findItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
-import { isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
+import { findOvertakenRound, isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import { buildCompletionPatch } from '@/services/tasks/taskCompletion';
@@ -21,7 +21,7 @@ import { type ActiveEntry, isActive } from './reminderEntry';
 import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
 import { buildSuggestedInputs } from './suggestedInputs';
 
-/** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. */
+/** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. Later rounds stay. */
 function postponeToTomorrow(
   task: Task,
   round: DueAt,
@@ -31,6 +31,8 @@ function postponeToTomorrow(
   const tomorrow = dayjs(now).add(1, 'day').startOf('day');
   const patch = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
   const dueAt = patch.dueAt ?? round;
+  const overtakenRound = findOvertakenRound(task, round, dueAt, now);
+  if (overtakenRound) return { ...patch, dueAt: overtakenRound };
   const alertMs = getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings);
   if (alertMs >= tomorrow.valueOf()) return patch;
   return { ...patch, snoozedUntil: new Date(getAlertTime(dueAt, 0, settings)).toISOString() };

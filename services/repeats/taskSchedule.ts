@@ -167,6 +167,20 @@ export function moveRoundToDay(task: ScheduleFields, day: Date): SchedulePatch {
 }
 
 /**
+ * The first round after `round` and `now`, if moving `round` to `movedDueAt` would pass it. Rounds
+ * before `dueAt` are closed, so the task has to become due at that round instead.
+ */
+export function findOvertakenRound(
+  task: RepeatFields,
+  round: DueAt,
+  movedDueAt: DueAt,
+  now: Date,
+): DueAt | null {
+  const [nextRound] = generateRounds(task, Math.max(getWallTime(round), getWallTime(now)));
+  return nextRound && getWallTime(nextRound) < getWallTime(movedDueAt) ? nextRound : null;
+}
+
+/**
  * Sets or removes the repeat. The due date (today when there is none) moves to the rule's first
  * occurrence. Throws `UserFacingError` when the rule is unsupported or has no occurrence.
  */

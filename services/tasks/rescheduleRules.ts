@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import {
   changeDueAt,
+  findOvertakenRound,
   moveRoundToDay,
   type ScheduleFields,
   type SchedulePatch,
@@ -20,8 +21,8 @@ export function isOverdue(dueAt: DueAt, now: Date): boolean {
 }
 
 /**
- * The result is never overdue. A repeating task keeps its rule: only the current round moves, and
- * `noDate` skips that round.
+ * The result is never overdue. A repeating task keeps its rule: only the current round moves, at
+ * most to the next one, and `noDate` skips that round.
  */
 export function buildReschedulePatch(
   task: ScheduleFields,
@@ -31,7 +32,9 @@ export function buildReschedulePatch(
   if (target === 'noDate') return skipRound(task, now);
   if (!task.repeatRule) return changeDueAt(task, applyQuickDate(task.dueAt, target, now));
   const patch = moveRoundToDay(task, resolveQuickDate(target, now).toDate());
-  return patch.dueAt && isOverdue(patch.dueAt, now)
-    ? { ...patch, dueAt: serializeDueAt(getNextHourToday(now), 'local') }
-    : patch;
+  if (!task.dueAt || !patch.dueAt) return patch;
+  const dueAt = isOverdue(patch.dueAt, now)
+    ? serializeDueAt(getNextHourToday(now), 'local')
+    : patch.dueAt;
+  return { ...patch, dueAt: findOvertakenRound(task, task.dueAt, dueAt, now) ?? dueAt };
 }

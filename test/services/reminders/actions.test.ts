@@ -70,6 +70,23 @@ describe('Snooze', () => {
 });
 
 describe('Tomorrow', () => {
+  test('keeps the rounds before the same time tomorrow', async () => {
+    const fields = { dueAt: '2027-01-08T18:00', repeatRule: 'FREQ=HOURLY;INTERVAL=8' };
+    const { app } = await createAppWithReminder(fields, '2027-01-08T18:00');
+    await app.pressAction('Pills', 'tomorrow');
+    expect((await app.listAlarmTimes()).slice(0, 3)).toEqual([
+      '01-09 02:00',
+      '01-09 10:00',
+      '01-09 18:00',
+    ]);
+  });
+
+  test("on an overdue round in the list keeps today's round", async () => {
+    const { app, id } = await createAppWithReminder(DAILY, '2027-01-09T08:00');
+    await app.services.tasks.rescheduleTasks([id], 'tomorrow');
+    expect((await app.listAlarmTimes())[0]).toBe('01-09 11:00');
+  });
+
   test.each([
     ['a timed task', { dueAt: NOON }, '2027-01-09T12:00:00.000Z', '01-09 12:00'],
     [
