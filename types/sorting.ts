@@ -59,6 +59,10 @@ export interface Proposal {
   /** `fallback` means that the AI's answer was unusable. */
   origin: 'ai' | 'fallback' | 'suggestion';
   items: ProposedItem[];
+  /** True once it holds the user's edits. It then outlives a change of the capture's text. */
+  isEdited?: boolean;
+  /** The capture's text when Sort Review loaded the proposal. */
+  captureText?: string;
 }
 
 export type SortStatus =

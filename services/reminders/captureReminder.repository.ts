@@ -1,13 +1,23 @@
 import { findItemsByCaptureIds, selectItems } from '@/services/items/itemRead.repository';
-import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SqlExecutor } from '@/types/database';
-import type { Capture } from '@/types/items';
+import type { Capture, DueAt } from '@/types/items';
 
 import { findMatchingTask } from './taskMatching';
 
+export interface DatedTask {
+  title: string;
+  dueAt: DueAt;
+  repeatRule: string | null;
+  offsetMin: number;
+}
+
 export interface ParsedCapture {
   capture: Capture;
-  datedTasks: Suggestion[];
+  datedTasks: DatedTask[];
+}
+
+export async function queueCaptureReminders(writer: SqlExecutor, captureId: string): Promise<void> {
+  await writer.runStatement('INSERT OR IGNORE INTO capture_reminder_queue VALUES (?)', [captureId]);
 }
 
 export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Promise<Capture[]> {
@@ -37,11 +47,12 @@ export async function replaceCaptureReminders(
      AND id NOT IN (SELECT value FROM json_each(?))`,
     [captureIdsJson, JSON.stringify(reminders.map((reminder) => reminder.id))],
   );
-  for (const { id, captureId, title, dueAt, repeatRule } of reminders) {
+  for (const { id, captureId, title, dueAt, repeatRule, offsetMin } of reminders) {
     await writer.runStatement(
-      `INSERT INTO capture_reminders VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
-       SET title = excluded.title, due_at = excluded.due_at, repeat_rule = excluded.repeat_rule`,
-      [id, captureId, title, dueAt, repeatRule],
+      `INSERT INTO capture_reminders VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE
+       SET title = excluded.title, due_at = excluded.due_at, repeat_rule = excluded.repeat_rule,
+         offset_min = excluded.offset_min`,
+      [id, captureId, title, dueAt, repeatRule, offsetMin],
     );
     await writer.runStatement(
       `INSERT INTO reminder_index (source_id, next_alert_ms) VALUES (?, 0)

@@ -1,14 +1,18 @@
 import { isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
+import type { ItemInput } from '@/services/items/itemFactory';
 import { findItemsOfType } from '@/services/items/itemRead.repository';
 import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
-import type { Suggestion } from '@/services/suggestions/suggestion';
+import { findProposal } from '@/services/sorting/proposal.repository';
+import { buildProposalInputs } from '@/services/sorting/proposedItems';
+import { buildItemInput } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 import { yieldToEventLoop } from '@/utils/concurrency';
 
 import {
+  type DatedTask,
   type ParsedCapture,
   replaceCaptureReminders,
   selectUnparsedCaptures,
@@ -27,19 +31,38 @@ async function filterUnchanged(
   return parsedCaptures.filter(({ capture }) => storedJson.has(JSON.stringify(capture)));
 }
 
+/** The tasks among `inputs` that have a date and a reminder. */
+function listDatedTasks(inputs: ItemInput[]): DatedTask[] {
+  return inputs.flatMap((input) => {
+    if (input.type !== 'task' || !input.dueAt || input.reminderOffsetMin === null) return [];
+    return {
+      title: input.title,
+      dueAt: input.dueAt,
+      repeatRule: input.repeatRule ? normalizeRepeatRule(input.repeatRule) : null,
+      offsetMin: input.reminderOffsetMin ?? 0,
+    };
+  });
+}
+
 /** Parses each capture that is new or has changed, once, and stores its dated tasks. */
 export async function processCaptureQueue(
   { database, crashLog }: CoreServices,
   suggestions: SuggestionService,
 ): Promise<void> {
-  async function parseDatedTasks(capture: Capture): Promise<Suggestion[]> {
+  /** The user's edits in Sort Review replace what the text says. */
+  async function loadInputs(capture: Capture): Promise<ItemInput[]> {
+    const proposal = await database.runRead((reader) => findProposal(reader, capture.id));
+    const suggestedTasks =
+      capture.source === 'import' ? [] : await suggestions.findDatedTasks(capture);
+    return proposal?.isEdited
+      ? buildProposalInputs(capture, proposal, suggestedTasks)
+      : suggestedTasks.map(buildItemInput);
+  }
+
+  async function parseDatedTasks(capture: Capture): Promise<DatedTask[]> {
     if (!isSortable(capture) || capture.parkedAt) return [];
     try {
-      const datedTasks = await suggestions.findDatedTasks(capture);
-      return datedTasks.map((task) => ({
-        ...task,
-        repeatRule: task.repeatRule && normalizeRepeatRule(task.repeatRule),
-      }));
+      return listDatedTasks(await loadInputs(capture));
     } catch (error) {
       // A capture that stayed queued would fail every later reconcile.
       await crashLog.reportError('reminders.parseCapture', error);

@@ -34,8 +34,8 @@ const SELECT_ENTRIES = `
     coalesce(tasks.due_at, unsorted.due_at) AS dueAt,
     coalesce(tasks.repeat_rule, unsorted.repeat_rule) AS repeatRule,
     repeat_start AS repeatStart, repeat_from_done AS repeatFromDone,
-    reminder_offset_min AS reminderOffsetMin, nudge_interval_min AS nudgeIntervalMin,
-    snoozed_until AS snoozedUntil
+    coalesce(reminder_offset_min, unsorted.offset_min) AS reminderOffsetMin,
+    nudge_interval_min AS nudgeIntervalMin, snoozed_until AS snoozedUntil
   FROM reminder_index
   LEFT JOIN tasks ON tasks.id = source_id AND ${OPEN_TASK_CONDITION}
   LEFT JOIN capture_reminders AS unsorted ON unsorted.id = source_id`;
@@ -52,7 +52,7 @@ function decodeSource(row: EntryRow, settings: SourceSettings): ReminderSource |
     repeatRule: row.repeatRule,
     repeatStart: row.repeatStart,
     repeatFromDone: row.repeatFromDone === 1,
-    reminderOffsetMin: row.reminderOffsetMin ?? 0,
+    reminderOffsetMin: row.reminderOffsetMin,
     nudgeIntervalMin: isCapture ? settings.defaultNudgeIntervalMin : row.nudgeIntervalMin,
     snoozedUntil: row.snoozedUntil,
   };

@@ -1,7 +1,7 @@
 import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { convertToItemInput } from '@/services/sorting/proposedItems';
+import { buildProposalInputs } from '@/services/sorting/proposedItems';
 import { buildItemInput, type Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture } from '@/types/items';
@@ -33,15 +33,19 @@ export async function buildSuggestedInputs(
 ): Promise<ItemInput[]> {
   const datedTasks = await suggestions.findDatedTasks(capture);
   const proposal = await database.runRead((reader) => findProposal(reader, capture.id));
+  const captureSuggestions = await suggestions.suggestForCapture(capture);
   if (proposal) {
-    const inputs = proposal.items.map(convertToItemInput);
+    const inputs = buildProposalInputs(capture, proposal, captureSuggestions);
+    const isAnnounced = (input: ItemInput): boolean =>
+      input.type === 'task' && input.title === reminder.title && input.dueAt === reminder.dueAt;
+    if (proposal.isEdited && inputs.some(isAnnounced)) return inputs;
     const task = findMatchingTask(datedTasks, reminder);
     if (!task || isTaskProposed(proposal, task, datedTasks)) return inputs;
     // First, so that no other task with the same `dueAt` takes over its reminder.
     return [buildItemInput(task), ...inputs];
   }
   // A learned correction can suggest a memory for a part that has just reminded as a task.
-  return (await suggestions.suggestForCapture(capture)).map((suggestion) => {
+  return captureSuggestions.map((suggestion) => {
     const datedTask = datedTasks.find(({ sourceText }) => sourceText === suggestion.sourceText);
     return buildItemInput(datedTask ? { ...datedTask, tags: suggestion.tags } : suggestion);
   });

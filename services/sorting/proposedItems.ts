@@ -1,10 +1,11 @@
 import { LIMITS } from '@/constants/limits';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import type { ItemInput } from '@/services/items/itemFactory';
+import { extractTerms } from '@/services/search/tokenizer';
 import { buildItemInput, type Suggestion } from '@/services/suggestions/suggestion';
 import { cleanTagName, normalizeTags } from '@/services/tags/tagNames';
 import type { Capture, DueAt } from '@/types/items';
-import type { ProposedItem, ProposedSchedule, SortResult } from '@/types/sorting';
+import type { Proposal, ProposedItem, ProposedSchedule, SortResult } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
 import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
 import { fitTitle } from '@/utils/titles';
@@ -86,7 +87,37 @@ export function buildAiItem(
   };
 }
 
-export function convertToItemInput(item: ProposedItem): ItemInput {
+/** Items for those of the capture's `suggestions` whose words are newer than `proposal`. */
+export function buildAddedItems(
+  capture: Capture,
+  { captureText }: Proposal,
+  suggestions: Suggestion[],
+): UnkeyedItem[] {
+  if (captureText === undefined || captureText === getCaptureText(capture)) return [];
+  const earlierTerms = extractTerms(captureText).join(' ');
+  return suggestions
+    .filter(({ sourceText }) => !earlierTerms.includes(extractTerms(sourceText).join(' ')))
+    .map(buildSuggestedItem);
+}
+
+/** The items of an unconfirmed `proposal` and of `buildAddedItems`, all of `type` when given. */
+export function buildProposalInputs(
+  capture: Capture,
+  proposal: Proposal,
+  suggestions: Suggestion[],
+  type?: ProposedItem['type'],
+): ItemInput[] {
+  const items = [...proposal.items, ...buildAddedItems(capture, proposal, suggestions)];
+  return items.map((item) =>
+    convertToItemInput({
+      ...item,
+      type: type ?? item.type,
+      title: item.title.trim() || buildVerbatimItem(capture).title,
+    }),
+  );
+}
+
+export function convertToItemInput(item: UnkeyedItem): ItemInput {
   const { type, tags } = item;
   const { title, details } = fitTitle(item.title, item.body);
   if (type === 'memory') return { type, title, body: details, tags };

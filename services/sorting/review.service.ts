@@ -1,14 +1,19 @@
 import { convertCapture, isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
+import type { Transaction } from '@/services/database/database';
 import { findItem, requireItem } from '@/services/items/itemRead.repository';
+import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { queueCaptureReminders } from '@/services/reminders/captureReminder.repository';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import type { Proposal, ProposedItem } from '@/types/sorting';
+import { getCaptureText } from '@/utils/items';
 
 import { deleteProposal, findProposal, upsertProposal } from './proposal.repository';
 import { mergeItems, splitItem, type SuggestItem } from './proposalEditing';
 import {
+  buildAddedItems,
   buildSuggestedItem,
   buildVerbatimItem,
   convertToItemInput,
@@ -59,13 +64,32 @@ export function createReviewService(
     return { origin: 'suggestion', items: items.map(assignKey) };
   }
 
-  function saveProposal(captureId: string, proposal: Proposal): Promise<void> {
+  /** Adds items for the words that the capture gained after `storedProposal` was edited. */
+  async function extendProposal(capture: Capture, storedProposal: Proposal): Promise<Proposal> {
+    const captureSuggestions = await suggestions.suggestForCapture(capture);
+    const addedItems = buildAddedItems(capture, storedProposal, captureSuggestions).map(assignKey);
+    return { ...storedProposal, items: [...storedProposal.items, ...addedItems] };
+  }
+
+  /** An edited proposal decides the capture's reminders, and the item change starts a reconcile. */
+  async function refreshReminders(transaction: Transaction, captureId: string): Promise<void> {
+    const capture = await requireItem(transaction, 'capture', captureId);
+    await queueCaptureReminders(transaction, captureId);
+    await updateItem(transaction, capture, { updatedAt: platform.clock.getNow().toISOString() });
+  }
+
+  function storeProposal(captureId: string, proposal: Proposal): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const capture = await findItem(transaction, 'capture', captureId);
       if (!capture || !isSortable(capture)) return;
       await finishSortJob(transaction, captureId);
       await upsertProposal(transaction, captureId, proposal);
+      await refreshReminders(transaction, captureId);
     });
+  }
+
+  function saveProposal(captureId: string, proposal: Proposal): Promise<void> {
+    return storeProposal(captureId, { ...proposal, isEdited: true });
   }
 
   return {
@@ -75,7 +99,10 @@ export function createReviewService(
         storedProposal: await findProposal(reader, captureId),
       }));
       if (!capture || !isSortable(capture)) return null;
-      return { capture, proposal: storedProposal ?? (await suggestProposal(capture)) };
+      const proposal = storedProposal
+        ? await extendProposal(capture, storedProposal)
+        : await suggestProposal(capture);
+      return { capture, proposal: { ...proposal, captureText: getCaptureText(capture) } };
     },
 
     saveProposal,
@@ -99,11 +126,12 @@ export function createReviewService(
       const discardedProposal = await database.runTransaction(async (transaction) => {
         const proposal = await findProposal(transaction, captureId);
         await deleteProposal(transaction, captureId);
+        if (proposal?.isEdited) await refreshReminders(transaction, captureId);
         return proposal;
       });
       return {
         async undo() {
-          if (discardedProposal) await saveProposal(captureId, discardedProposal);
+          if (discardedProposal) await storeProposal(captureId, discardedProposal);
         },
       };
     },

@@ -6,7 +6,7 @@ import { requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { convertToItemInput } from '@/services/sorting/proposedItems';
+import { buildProposalInputs } from '@/services/sorting/proposedItems';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
@@ -36,7 +36,10 @@ export interface SuggestionService {
    * capture with neither stays in the Inbox.
    */
   acceptSuggestions(captureIds: string[]): Promise<Conversion>;
-  /** Make Task and Make Memory: one item per capture. A task takes the suggested date. */
+  /**
+   * Make Task and Make Memory: one item per capture, or the items of its edited proposal. A task
+   * takes the suggested date.
+   */
   convertCapturesToType(captureIds: string[], type: Suggestion['type']): Promise<Conversion>;
   rejectSuggestion(captureId: string): Promise<Undoable>;
 }
@@ -82,9 +85,14 @@ export function createSuggestionService(
       const suggester = await loadSuggester();
       return captures.convertCaptures(captureIds, async (capture, reader) => {
         const proposal = await findProposal(reader, capture.id);
-        if (proposal) return proposal.items.map(convertToItemInput);
-        const text = getSuggestibleText(capture);
-        return (await suggester.suggestItems(reader, text, capture)).map(buildItemInput);
+        const suggestions = await suggester.suggestItems(
+          reader,
+          getSuggestibleText(capture),
+          capture,
+        );
+        return proposal
+          ? buildProposalInputs(capture, proposal, suggestions)
+          : suggestions.map(buildItemInput);
       });
     },
 
@@ -92,6 +100,11 @@ export function createSuggestionService(
       const suggester = await loadSuggester();
       return captures.convertCaptures(captureIds, async (capture, reader) => {
         const text = getSuggestibleText(capture);
+        const proposal = await findProposal(reader, capture.id);
+        if (proposal?.isEdited && proposal.items.length > 0) {
+          const suggestions = await suggester.suggestItems(reader, text, capture);
+          return buildProposalInputs(capture, proposal, suggestions, type);
+        }
         if (!text) return [buildVerbatimInput(capture, type)];
         return [buildItemInput(await suggester.suggestSingleItem(reader, text, capture, type))];
       });

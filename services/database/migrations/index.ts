@@ -3,6 +3,7 @@ import { UserFacingError } from '@/utils/errors';
 
 import { BACKUP_MIGRATION } from './backup.migration';
 import { DRAFTS_MIGRATION } from './drafts.migration';
+import { EDITED_PROPOSALS_MIGRATION } from './editedProposals.migration';
 import { RETURNS_MIGRATION } from './returns.migration';
 import { TRIAGE_MIGRATION } from './triage.migration';
 import { runInTransaction } from '../sql';
@@ -35,6 +36,7 @@ export const MIGRATIONS: readonly string[] = [
   VACUUM_MIGRATION,
   SEARCH_MARKERS_MIGRATION,
   SEARCH_LONG_TITLES_MIGRATION,
+  EDITED_PROPOSALS_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

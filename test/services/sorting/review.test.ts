@@ -15,7 +15,7 @@ async function openReview(text: string) {
 
 function editFirstItem(proposal: Proposal, patch: Partial<ProposedItem>): Proposal {
   const [firstItem, ...otherItems] = proposal.items;
-  return { ...proposal, items: [editItem(firstItem!, patch), ...otherItems] };
+  return { ...proposal, items: [editItem(firstItem!, patch), ...otherItems], isEdited: true };
 }
 
 function findWordIndex(item: ProposedItem, text: string) {
