@@ -7,6 +7,7 @@ import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
 import { buildProposalInputs } from '@/services/sorting/proposedItems';
+import { isOverdue } from '@/services/tasks/rescheduleRules';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 
@@ -47,6 +48,19 @@ export interface SuggestionService {
 /** The text to analyse; empty when the capture must get no suggestion. */
 function getSuggestibleText(capture: Capture): string {
   return capture.suggestionRejected ? '' : getCaptureText(capture).trim();
+}
+
+/** One task holds one date, so of several it takes the first that can still ring. */
+function applyUpcomingDate(
+  suggestion: Suggestion,
+  datedTasks: Suggestion[],
+  now: Date,
+): Suggestion {
+  const { dueAt, repeatRule } =
+    [suggestion, ...datedTasks].find(
+      (task) => task.repeatRule || (task.dueAt && !isOverdue(task.dueAt, now)),
+    ) ?? suggestion;
+  return { ...suggestion, dueAt, repeatRule };
 }
 
 export function createSuggestionService(
@@ -106,7 +120,9 @@ export function createSuggestionService(
           return buildProposalInputs(capture, proposal, suggestions, type);
         }
         if (!text) return [buildVerbatimInput(capture, type)];
-        return [buildItemInput(await suggester.suggestSingleItem(reader, text, capture, type))];
+        const suggestion = await suggester.suggestSingleItem(reader, text, capture, type);
+        const datedTasks = type === 'task' ? suggester.findDatedTasks(text, capture) : [];
+        return [buildItemInput(applyUpcomingDate(suggestion, datedTasks, platform.clock.getNow()))];
       });
     },
 

@@ -8,6 +8,7 @@ import { silenceWarnings } from '@/test/support/warnings';
 import { createReminderApp } from './reminderApp';
 
 const NINE_TOMORROW = '2027-01-09T09:00:00.000Z';
+const TWO_DATES_TEXT = 'call mum today at 11am and pay the rent today at 5pm';
 
 async function createAppWithCapture(text = RAMBLE, settings = {}) {
   const app = await createReminderApp({ settings });
@@ -155,6 +156,15 @@ describe('actions', () => {
       { title: 'Pay the rent', doneAt: NINE_TOMORROW },
     ]);
   });
+});
+
+test('Make Task keeps the second reminder of a capture whose first has passed', async () => {
+  const { app, capture } = await createAppWithCapture(TWO_DATES_TEXT);
+  await app.advanceTo('2027-01-08T12:00');
+
+  await app.services.suggestions.convertCapturesToType([capture.id], 'task');
+
+  expect(await app.listAlarmTimes()).toEqual(['01-08 17:00']);
 });
 
 describe('getScheduledCaptureReminders', () => {
