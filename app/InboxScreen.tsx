@@ -86,7 +86,7 @@ export function InboxScreen(): ReactNode {
         renderItem={({ item }) => (
           <InboxRow
             capture={item}
-            remindAt={reminderTimes?.[item.id]}
+            reminderTimes={reminderTimes?.[item.id]}
             onOpenMenu={setMenuCapture}
             selection={selection}
           />

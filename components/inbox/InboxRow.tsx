@@ -31,12 +31,17 @@ const MAX_TASK_TITLE_LENGTH = 40;
 interface InboxRowProps {
   capture: Capture;
   /** The ISO time of the capture's scheduled reminder. */
-  remindAt: string | undefined;
+  reminderTimes: string[] | undefined;
   selection: Selection;
   onOpenMenu(capture: Capture): void;
 }
 
-export function InboxRow({ capture, remindAt, selection, onOpenMenu }: InboxRowProps): ReactNode {
+export function InboxRow({
+  capture,
+  reminderTimes,
+  selection,
+  onOpenMenu,
+}: InboxRowProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const now = useNow();
@@ -56,7 +61,8 @@ export function InboxRow({ capture, remindAt, selection, onOpenMenu }: InboxRowP
       const taskTitle = abbreviateText(duplicate.task.title, MAX_TASK_TITLE_LENGTH);
       return formatDuplicateNote(duplicate, formatter, taskTitle);
     }
-    if (remindAt && new Date(remindAt) > now) {
+    const remindAt = reminderTimes?.find((time) => new Date(time) > now);
+    if (remindAt) {
       return suggestions.length > 1
         ? describeScheduledReminder(remindAt, formatter)
         : 'Reminder set';

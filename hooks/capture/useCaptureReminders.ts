@@ -5,7 +5,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useSettings } from '@/hooks/useSettings';
 
 /** When each unsorted capture will ring, by id. Holds only reminders that are really scheduled. */
-export function useCaptureReminders(isEnabled: boolean): Record<string, string> | undefined {
+export function useCaptureReminders(isEnabled: boolean): Record<string, string[]> | undefined {
   const { reminders } = useServices();
   const settings = useSettings();
   const { status: permissionStatus } = usePermission('notifications');

@@ -29,7 +29,7 @@ export interface ReminderService extends Worker {
    */
   getScheduledReminder(itemId: string): Promise<string | null>;
   /** The result of `getScheduledReminder` for every capture that has one, by capture id. */
-  getScheduledCaptureReminders(): Promise<Record<string, string>>;
+  getScheduledCaptureReminders(): Promise<Record<string, string[]>>;
   /** The alert that the task has raised for its current round; null when there is none. */
   findUnhandledAlert(taskId: string): Promise<Alert | null>;
   /** Idempotent. Resolves after the change is stored and the alarms match it. */
@@ -107,9 +107,9 @@ export function createReminderService(
     },
 
     async getScheduledCaptureReminders() {
-      const timesByCaptureId: Record<string, string> = {};
+      const timesByCaptureId: Record<string, string[]> = {};
       for (const { target, atISO } of await listScheduledReminders()) {
-        if (target.type === 'capture') timesByCaptureId[target.itemId] ??= atISO;
+        if (target.type === 'capture') (timesByCaptureId[target.itemId] ??= []).push(atISO);
       }
       return timesByCaptureId;
     },

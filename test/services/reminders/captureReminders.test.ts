@@ -172,7 +172,14 @@ describe('getScheduledCaptureReminders', () => {
     const { app, capture } = await createAppWithCapture();
     await app.addTextCapture('the gate code is 4417');
     expect(await app.services.reminders.getScheduledCaptureReminders()).toEqual({
-      [capture.id]: NINE_TOMORROW,
+      [capture.id]: [NINE_TOMORROW],
+    });
+  });
+
+  test('gives every time of a capture, earliest first', async () => {
+    const { app, capture } = await createAppWithCapture(TWO_DATES_TEXT);
+    expect(await app.services.reminders.getScheduledCaptureReminders()).toEqual({
+      [capture.id]: ['2027-01-08T11:00:00.000Z', '2027-01-08T17:00:00.000Z'],
     });
   });
 
