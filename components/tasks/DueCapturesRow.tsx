@@ -5,7 +5,7 @@ import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 
 /** Sorts the due captures, so that their tasks appear in the list. Renders nothing without any. */
 export function DueCapturesRow({ captureIds }: { captureIds: string[] }): ReactNode {
-  const { acceptSelection } = useCaptureActions();
+  const { acceptDueCaptures } = useCaptureActions();
   if (captureIds.length === 0) return null;
 
   return (
@@ -13,7 +13,7 @@ export function DueCapturesRow({ captureIds }: { captureIds: string[] }): ReactN
       icon="file-tray-outline"
       title={`Add ${captureIds.length} due from your Inbox`}
       trailingIcon="add"
-      onPress={() => acceptSelection(captureIds)}
+      onPress={() => acceptDueCaptures(captureIds)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { findProposal } from '@/services/sorting/proposal.repository';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture, DueAt, Memory, Task, Undoable } from '@/types/items';
+import { parseDueAt } from '@/utils/dueAt';
 import { UserFacingError } from '@/utils/errors';
 import { getCaptureText } from '@/utils/items';
 
@@ -29,6 +30,8 @@ export interface DuplicateMatch {
   newDueAt: DueAt | null;
 }
 
+type MatchFilter = (match: DuplicateMatch) => boolean;
+
 export interface AcceptedProposals extends Undoable {
   createdItems: (Task | Memory)[];
   mergedCount: number;
@@ -42,6 +45,8 @@ export interface DuplicateService {
   mergeIntoTask(captureId: string, taskId: string): Promise<Undoable>;
   /** Merges each capture that repeats a task, and accepts the suggestions of the others. */
   acceptProposals(captureIds: string[]): Promise<AcceptedProposals>;
+  /** As `acceptProposals`, but merges only where the task is then due and loses no later date. */
+  acceptDueCaptures(captureIds: string[]): Promise<AcceptedProposals>;
 }
 
 export function createDuplicateService(
@@ -51,7 +56,10 @@ export function createDuplicateService(
   const { clock } = platform;
 
   /** The task that each capture repeats, by capture id. A stored proposal takes precedence. */
-  async function findMergeTargets(captureIds: string[]): Promise<Map<string, Task>> {
+  async function findMergeTargets(
+    captureIds: string[],
+    canMerge: MatchFilter,
+  ): Promise<Map<string, Task>> {
     const captures = await database.runRead((reader) =>
       findItemsOfType(reader, 'capture', captureIds),
     );
@@ -59,7 +67,7 @@ export function createDuplicateService(
     for (const capture of captures.filter(isSortable)) {
       if (await database.runRead((reader) => findProposal(reader, capture.id))) continue;
       const match = await findDuplicate(capture, await suggestions.suggestForCapture(capture));
-      if (match) targets.set(capture.id, match.task);
+      if (match && canMerge(match)) targets.set(capture.id, match.task);
     }
     return targets;
   }
@@ -105,8 +113,11 @@ export function createDuplicateService(
     });
   }
 
-  async function acceptProposals(captureIds: string[]): Promise<AcceptedProposals> {
-    const targets = await findMergeTargets(captureIds);
+  async function acceptProposals(
+    captureIds: string[],
+    canMerge: MatchFilter,
+  ): Promise<AcceptedProposals> {
+    const targets = await findMergeTargets(captureIds, canMerge);
     const conversion = await suggestions.acceptSuggestions(
       captureIds.filter((id) => !targets.has(id)),
     );
@@ -121,5 +132,14 @@ export function createDuplicateService(
     return { createdItems: conversion.result, mergedCount: targets.size, undo };
   }
 
-  return { findDuplicate, mergeIntoTask, acceptProposals };
+  function isDueAfterMerge({ task, newDueAt }: DuplicateMatch): boolean {
+    return task.dueAt ? !parseDueAt(task.dueAt).isAfter(clock.getNow(), 'day') : newDueAt !== null;
+  }
+
+  return {
+    findDuplicate,
+    mergeIntoTask,
+    acceptProposals: (captureIds) => acceptProposals(captureIds, () => true),
+    acceptDueCaptures: (captureIds) => acceptProposals(captureIds, isDueAfterMerge),
+  };
 }

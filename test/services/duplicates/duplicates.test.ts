@@ -190,3 +190,28 @@ describe('acceptProposals', () => {
     expect(await app.services.tasks.getTask(task.id)).toEqual(task);
   });
 });
+
+describe('acceptDueCaptures', () => {
+  const CAPTURE_DUE_AT = '2027-01-08T17:00:00.000Z';
+
+  test.each([
+    ['a later date', '2027-02-11', '12:00', ['2027-02-11', CAPTURE_DUE_AT]],
+    ['a later date', '2027-02-11', '18:00', ['2027-02-11', CAPTURE_DUE_AT]],
+    ['no date', null, '18:00', [null, CAPTURE_DUE_AT]],
+    ['no date', null, '12:00', [CAPTURE_DUE_AT]],
+    ['an overdue date', '2027-01-01', '12:00', [CAPTURE_DUE_AT]],
+  ])(
+    'beside a task with %s (%s), at %s, leaves tasks due %j',
+    async (_, dueAt, clockTime, expectedDates) => {
+      const app = await createTestApp();
+      const task = await app.addTask('Pay the rent', { dueAt });
+      const capture = await app.addTextCapture('pay the rent today at 5pm');
+      app.platform.clock.setTime(new Date(`2027-01-08T${clockTime}`));
+
+      const { createdItems } = await app.services.duplicates.acceptDueCaptures([capture.id]);
+
+      const tasks = [await app.services.tasks.getTask(task.id), ...createdItems];
+      expect(tasks.map((item) => item.dueAt)).toEqual(expectedDates);
+    },
+  );
+});
