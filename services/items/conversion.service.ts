@@ -1,4 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
+import { restoreLastAlerts, selectEntries } from '@/services/reminders/reminderIndex.repository';
 import type { Memory, Task, Undoable } from '@/types/items';
 import { joinParagraphs } from '@/utils/text';
 
@@ -22,21 +23,35 @@ export function createConversionService({
   database,
   itemFactory,
   platform,
+  settings,
 }: CoreServices): ConversionService {
   return {
-    convertTaskToMemory: (id) =>
-      runUndoable(database, async (transaction) => {
-        const task = await requireItem(transaction, 'task', id);
-        const [memory, ...continuations] = itemFactory.buildMemories({
-          ...task,
-          type: 'memory',
-          body: buildMemoryBody(task),
-          updatedAt: platform.clock.getNow().toISOString(),
-        });
-        await applyItemChanges(transaction, [{ previous: task, current: memory }]);
-        await insertItems(transaction, continuations);
-        return memory;
-      }),
+    async convertTaskToMemory(id) {
+      const conversion = await runUndoable(
+        database,
+        async (transaction) => {
+          const task = await requireItem(transaction, 'task', id);
+          const entries = await selectEntries(
+            transaction,
+            settings.getSettings(),
+            'bySourceId',
+            id,
+          );
+          const [memory, ...continuations] = itemFactory.buildMemories({
+            ...task,
+            type: 'memory',
+            body: buildMemoryBody(task),
+            updatedAt: platform.clock.getNow().toISOString(),
+          });
+          await applyItemChanges(transaction, [{ previous: task, current: memory }]);
+          await insertItems(transaction, continuations);
+          return { memory, entries };
+        },
+        // The task's entry was deleted with it, and nudges count from the entry's last alert.
+        (transaction, { entries }) => restoreLastAlerts(transaction, entries),
+      );
+      return { ...conversion, result: conversion.result.memory };
+    },
 
     convertMemoryToTask: (id) =>
       runUndoable(database, async (transaction) => {

@@ -60,10 +60,14 @@ async function revertChanges(transaction: Transaction, changes: ItemChange[]): P
   await applyItemChanges(transaction, reversals);
 }
 
-/** Runs `job` in a transaction. `undo` reverts its item changes, at most once. */
+/**
+ * Runs `job` in a transaction. `undo` reverts its item changes, at most once, and then runs
+ * `restoreOtherRows` in the same transaction.
+ */
 export async function runUndoable<Result>(
   database: Database,
   job: (transaction: Transaction) => Promise<Result>,
+  restoreOtherRows?: (transaction: Transaction, result: Result) => Promise<void>,
 ): Promise<Undoable & { result: Result }> {
   const { result, changes } = await database.runTransaction(async (transaction) => ({
     result: await job(transaction),
@@ -72,7 +76,10 @@ export async function runUndoable<Result>(
 
   let reversal: Promise<void> | null = null;
   async function undo(): Promise<void> {
-    reversal ??= database.runTransaction((transaction) => revertChanges(transaction, changes));
+    reversal ??= database.runTransaction(async (transaction) => {
+      await revertChanges(transaction, changes);
+      await restoreOtherRows?.(transaction, result);
+    });
     try {
       await reversal;
     } catch (error) {

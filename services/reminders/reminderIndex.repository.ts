@@ -145,6 +145,18 @@ export async function discardNextAlerts(writer: SqlExecutor): Promise<void> {
   );
 }
 
+export async function restoreLastAlerts(
+  writer: SqlExecutor,
+  entries: ReminderEntry[],
+): Promise<void> {
+  for (const { sourceId, lastAlert } of entries) {
+    await writer.runStatement('UPDATE reminder_index SET last_alert = ? WHERE source_id = ?', [
+      lastAlert && JSON.stringify(lastAlert),
+      sourceId,
+    ]);
+  }
+}
+
 export async function clearMissedFlags(writer: SqlExecutor): Promise<void> {
   await writer.runStatement('UPDATE reminder_index SET is_missed = 0 WHERE is_missed = 1');
 }

@@ -10,6 +10,18 @@ describe('keep nudging', () => {
     expect(app.listDeliveryTimes()).toEqual(['01-08 12:00', '01-08 12:15', '01-08 12:30']);
   });
 
+  test('continues after Make Memory is undone', async () => {
+    const app = await createReminderApp();
+    const { id } = await app.addTask('Pills', { dueAt: NOON, nudgeIntervalMin: 15 });
+    await app.advanceTo('2027-01-08T12:10');
+    const conversion = await app.services.conversion.convertTaskToMemory(id);
+    await app.reconcileReminders();
+
+    await conversion.undo();
+
+    expect((await app.listAlarmTimes())[0]).toBe('01-08 12:15');
+  });
+
   test('two tasks ignored for four rounds leave two notifications', async () => {
     const app = await createReminderApp();
     await app.addTask('Pills', { dueAt: NOON, nudgeIntervalMin: 10 });
