@@ -30,7 +30,7 @@ const MAX_TASK_TITLE_LENGTH = 40;
 
 interface InboxRowProps {
   capture: Capture;
-  /** The ISO time of the capture's scheduled reminder. */
+  /** The ISO times of the capture's scheduled reminders, earliest first. */
   reminderTimes: string[] | undefined;
   selection: Selection;
   onOpenMenu(capture: Capture): void;

@@ -28,7 +28,7 @@ export interface ReminderService extends Worker {
    * a reconcile. Null when it holds none. Never rejects.
    */
   getScheduledReminder(itemId: string): Promise<string | null>;
-  /** The result of `getScheduledReminder` for every capture that has one, by capture id. */
+  /** The ISO times of the scheduled reminders, earliest first, by capture id. */
   getScheduledCaptureReminders(): Promise<Record<string, string[]>>;
   /** The alert that the task has raised for its current round; null when there is none. */
   findUnhandledAlert(taskId: string): Promise<Alert | null>;
