@@ -1,4 +1,4 @@
-import type { Task } from './items';
+import type { DueAt, Task } from './items';
 
 export interface SortResult {
   type: 'task' | 'memory';
@@ -53,6 +53,8 @@ export interface ProposedItem extends ProposedSchedule {
   tags: string[];
   /** The capture's words behind this item. Null once the user has edited what they produced. */
   sourceText: string | null;
+  /** The `sourceText` that an edit cleared. */
+  formerSourceText?: string;
 }
 
 export interface Proposal {
@@ -63,6 +65,8 @@ export interface Proposal {
   isEdited?: boolean;
   /** The capture's text when Sort Review loaded the proposal. */
   captureText?: string;
+  /** The due dates of `items` before any edit. */
+  proposedDueAts?: DueAt[];
 }
 
 export type SortStatus =

@@ -10,6 +10,8 @@ import {
   updateItems,
 } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { findProposal } from '@/services/sorting/proposal.repository';
+import { formatEditedItems } from '@/services/sorting/proposalInputs';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { getTagKey } from '@/services/tags/tagNames';
 import type { Memory, Page, PageCursor, Undoable } from '@/types/items';
@@ -104,8 +106,13 @@ export function createMemoryService({
         if (memory.deletedAt) {
           throw new UserFacingError(`Memory ${memoryId} is in Trash`, 'That memory is in Trash.');
         }
+        const proposal = await findProposal(transaction, captureId);
         await applyPatch(transaction, memory, {
-          body: joinParagraphs([memory.body, getItemTitle(capture)]),
+          body: joinParagraphs([
+            memory.body,
+            getItemTitle(capture),
+            proposal && formatEditedItems(proposal),
+          ]),
         });
         await markCaptureSorted(transaction, capture, memoryId, clock.getNow());
       }),

@@ -2,13 +2,18 @@ import { findItemsByCaptureIds, selectItems } from '@/services/items/itemRead.re
 import type { SqlExecutor } from '@/types/database';
 import type { Capture, DueAt } from '@/types/items';
 
-import { findMatchingTask } from './taskMatching';
+import { findMatchingTask, pairTasks } from './taskMatching';
 
 export interface DatedTask {
   title: string;
   dueAt: DueAt;
   repeatRule: string | null;
   offsetMin: number;
+}
+
+interface StoredReminder extends Pick<DatedTask, 'title' | 'dueAt'> {
+  id: string;
+  captureId: string;
 }
 
 export interface ParsedCapture {
@@ -29,18 +34,37 @@ export function selectUnparsedCaptures(reader: SqlExecutor, limit: number): Prom
   );
 }
 
+/** A task keeps the id of its stored reminder, which its notification and its nudges refer to. */
+function assignReminderIds(
+  { capture, datedTasks }: ParsedCapture,
+  storedReminders: StoredReminder[],
+): (DatedTask & StoredReminder)[] {
+  const storedByTask = pairTasks(datedTasks, storedReminders);
+  const usedIndexes = storedReminders.map(({ id }) => Number(id.slice(capture.id.length + 1)));
+  const firstFreeIndex = Math.max(-1, ...usedIndexes) + 1;
+  return datedTasks.map((task, index) => ({
+    ...task,
+    id: storedByTask.get(task)?.id ?? `${capture.id}:${firstFreeIndex + index}`,
+    captureId: capture.id,
+  }));
+}
+
 /** Stores each capture's dated tasks as its reminders and removes the captures from the queue. */
 export async function replaceCaptureReminders(
   writer: SqlExecutor,
   parsedCaptures: ParsedCapture[],
 ): Promise<void> {
   const captureIdsJson = JSON.stringify(parsedCaptures.map(({ capture }) => capture.id));
-  const reminders = parsedCaptures.flatMap(({ capture, datedTasks }) =>
-    datedTasks.map((task, index) => ({
-      ...task,
-      id: `${capture.id}:${index}`,
-      captureId: capture.id,
-    })),
+  const storedReminders = await writer.queryRows<StoredReminder>(
+    `SELECT id, capture_id AS captureId, title, due_at AS dueAt FROM capture_reminders
+     WHERE capture_id IN (SELECT value FROM json_each(?))`,
+    [captureIdsJson],
+  );
+  const reminders = parsedCaptures.flatMap((parsed) =>
+    assignReminderIds(
+      parsed,
+      storedReminders.filter(({ captureId }) => captureId === parsed.capture.id),
+    ),
   );
   await writer.runStatement(
     `DELETE FROM capture_reminders WHERE capture_id IN (SELECT value FROM json_each(?))

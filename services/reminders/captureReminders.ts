@@ -4,7 +4,7 @@ import type { ItemInput } from '@/services/items/itemFactory';
 import { findItemsOfType } from '@/services/items/itemRead.repository';
 import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { buildProposalInputs } from '@/services/sorting/proposedItems';
+import { buildProposalInputs } from '@/services/sorting/proposalInputs';
 import { buildItemInput } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { SqlExecutor } from '@/types/database';
@@ -35,10 +35,12 @@ async function filterUnchanged(
 function listDatedTasks(inputs: ItemInput[]): DatedTask[] {
   return inputs.flatMap((input) => {
     if (input.type !== 'task' || !input.dueAt || input.reminderOffsetMin === null) return [];
+    // A repeat that counts from completion has only its first round until then.
+    const repeatRule = input.repeatFromDone ? null : input.repeatRule;
     return {
       title: input.title,
       dueAt: input.dueAt,
-      repeatRule: input.repeatRule ? normalizeRepeatRule(input.repeatRule) : null,
+      repeatRule: repeatRule ? normalizeRepeatRule(repeatRule) : null,
       offsetMin: input.reminderOffsetMin ?? 0,
     };
   });
@@ -49,14 +51,20 @@ export async function processCaptureQueue(
   { database, crashLog }: CoreServices,
   suggestions: SuggestionService,
 ): Promise<void> {
-  /** The user's edits in Sort Review replace what the text says. */
+  /** The items of an edited proposal, and the text's tasks with a date that it never offered. */
   async function loadInputs(capture: Capture): Promise<ItemInput[]> {
+    // The dates in an imported text are relative to an unknown day.
+    const textTasks = capture.source === 'import' ? [] : await suggestions.findDatedTasks(capture);
     const proposal = await database.runRead((reader) => findProposal(reader, capture.id));
-    const suggestedTasks =
-      capture.source === 'import' ? [] : await suggestions.findDatedTasks(capture);
-    return proposal?.isEdited
-      ? buildProposalInputs(capture, proposal, suggestedTasks)
-      : suggestedTasks.map(buildItemInput);
+    if (!proposal?.isEdited) return textTasks.map(buildItemInput);
+
+    const inputs = await buildProposalInputs(capture, proposal, suggestions.suggestForCapture);
+    if (proposal.origin === 'suggestion') return inputs;
+    const knownDueAts = listDatedTasks(inputs)
+      .map(({ dueAt }) => dueAt)
+      .concat(proposal.proposedDueAts ?? []);
+    const otherTasks = textTasks.filter(({ dueAt }) => dueAt && !knownDueAts.includes(dueAt));
+    return [...inputs, ...otherTasks.map(buildItemInput)];
   }
 
   async function parseDatedTasks(capture: Capture): Promise<DatedTask[]> {

@@ -1,7 +1,7 @@
 import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { buildProposalInputs } from '@/services/sorting/proposedItems';
+import { buildProposalInputs } from '@/services/sorting/proposalInputs';
 import { buildItemInput, type Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture } from '@/types/items';
@@ -33,9 +33,8 @@ export async function buildSuggestedInputs(
 ): Promise<ItemInput[]> {
   const datedTasks = await suggestions.findDatedTasks(capture);
   const proposal = await database.runRead((reader) => findProposal(reader, capture.id));
-  const captureSuggestions = await suggestions.suggestForCapture(capture);
   if (proposal) {
-    const inputs = buildProposalInputs(capture, proposal, captureSuggestions);
+    const inputs = await buildProposalInputs(capture, proposal, suggestions.suggestForCapture);
     const isAnnounced = (input: ItemInput): boolean =>
       input.type === 'task' && input.title === reminder.title && input.dueAt === reminder.dueAt;
     if (proposal.isEdited && inputs.some(isAnnounced)) return inputs;
@@ -45,7 +44,7 @@ export async function buildSuggestedInputs(
     return [buildItemInput(task), ...inputs];
   }
   // A learned correction can suggest a memory for a part that has just reminded as a task.
-  return captureSuggestions.map((suggestion) => {
+  return (await suggestions.suggestForCapture(capture)).map((suggestion) => {
     const datedTask = datedTasks.find(({ sourceText }) => sourceText === suggestion.sourceText);
     return buildItemInput(datedTask ? { ...datedTask, tags: suggestion.tags } : suggestion);
   });

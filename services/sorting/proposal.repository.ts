@@ -1,3 +1,4 @@
+import { selectColumn } from '@/services/database/sql';
 import type { SqlExecutor } from '@/types/database';
 import type { Proposal } from '@/types/sorting';
 
@@ -22,6 +23,20 @@ export async function findProposedCaptureIds(
     [JSON.stringify(captureIds)],
   );
   return new Set(rows.map((row) => row.capture_id));
+}
+
+/** The subset of `captureIds` whose proposal holds the user's edits. */
+export function selectEditedCaptureIds(
+  reader: SqlExecutor,
+  captureIds: string[],
+): Promise<string[]> {
+  return selectColumn(
+    reader,
+    'capture_id',
+    `SELECT capture_id FROM sort_proposals
+     WHERE capture_id IN (SELECT value FROM json_each(?)) AND proposal ->> 'isEdited'`,
+    [JSON.stringify(captureIds)],
+  );
 }
 
 export async function upsertProposal(

@@ -21,7 +21,8 @@ export interface SplitWord {
 /** An edit of the text or schedule clears `sourceText`, so a merge or split cannot revert it. */
 export function editItem(item: ProposedItem, patch: Partial<ProposedItem>): ProposedItem {
   const keepsSourceText = Object.keys(patch).every((field) => field === 'type' || field === 'tags');
-  return { ...item, ...patch, sourceText: keepsSourceText ? item.sourceText : null };
+  if (keepsSourceText || item.sourceText === null) return { ...item, ...patch };
+  return { ...item, ...patch, sourceText: null, formerSourceText: item.sourceText };
 }
 
 /**

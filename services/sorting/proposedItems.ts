@@ -1,11 +1,10 @@
 import { LIMITS } from '@/constants/limits';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import type { ItemInput } from '@/services/items/itemFactory';
-import { extractTerms } from '@/services/search/tokenizer';
 import { buildItemInput, type Suggestion } from '@/services/suggestions/suggestion';
 import { cleanTagName, normalizeTags } from '@/services/tags/tagNames';
 import type { Capture, DueAt } from '@/types/items';
-import type { Proposal, ProposedItem, ProposedSchedule, SortResult } from '@/types/sorting';
+import type { ProposedItem, ProposedSchedule, SortResult } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
 import { collapseWhitespace, truncateAtGrapheme } from '@/utils/text';
 import { fitTitle } from '@/utils/titles';
@@ -48,6 +47,13 @@ export function buildVerbatimItem(capture: Capture): UnkeyedItem {
   return buildFromInput(input, getCaptureText(capture) || null);
 }
 
+/** What Sort Review shows without a stored proposal. */
+export function buildOfflineItems(capture: Capture, suggestions: Suggestion[]): UnkeyedItem[] {
+  return suggestions.length > 0
+    ? suggestions.map(buildSuggestedItem)
+    : [buildVerbatimItem(capture)];
+}
+
 /** Replaces an unusable answer for `text`, which is all or part of `capture`. */
 export function buildFallbackItem(capture: Capture, text: string): UnkeyedItem {
   return {
@@ -85,36 +91,6 @@ export function buildAiItem(
     sourceText: text,
     ...buildSchedule(schedule),
   };
-}
-
-/** Items for those of the capture's `suggestions` whose words are newer than `proposal`. */
-export function buildAddedItems(
-  capture: Capture,
-  { captureText }: Proposal,
-  suggestions: Suggestion[],
-): UnkeyedItem[] {
-  if (captureText === undefined || captureText === getCaptureText(capture)) return [];
-  const earlierTerms = extractTerms(captureText).join(' ');
-  return suggestions
-    .filter(({ sourceText }) => !earlierTerms.includes(extractTerms(sourceText).join(' ')))
-    .map(buildSuggestedItem);
-}
-
-/** The items of an unconfirmed `proposal` and of `buildAddedItems`, all of `type` when given. */
-export function buildProposalInputs(
-  capture: Capture,
-  proposal: Proposal,
-  suggestions: Suggestion[],
-  type?: ProposedItem['type'],
-): ItemInput[] {
-  const items = [...proposal.items, ...buildAddedItems(capture, proposal, suggestions)];
-  return items.map((item) =>
-    convertToItemInput({
-      ...item,
-      type: type ?? item.type,
-      title: item.title.trim() || buildVerbatimItem(capture).title,
-    }),
-  );
 }
 
 export function convertToItemInput(item: UnkeyedItem): ItemInput {

@@ -12,13 +12,8 @@ import { getCaptureText } from '@/utils/items';
 
 import { deleteProposal, findProposal, upsertProposal } from './proposal.repository';
 import { mergeItems, splitItem, type SuggestItem } from './proposalEditing';
-import {
-  buildAddedItems,
-  buildSuggestedItem,
-  buildVerbatimItem,
-  convertToItemInput,
-  type UnkeyedItem,
-} from './proposedItems';
+import { rebaseProposal } from './proposalRebase';
+import { buildOfflineItems, convertToItemInput, type UnkeyedItem } from './proposedItems';
 import { finishSortJob } from './sortTransitions';
 
 export interface Review {
@@ -59,16 +54,21 @@ export function createReviewService(
   }
 
   async function suggestProposal(capture: Capture): Promise<Proposal> {
-    const suggestedItems = (await suggestions.suggestForCapture(capture)).map(buildSuggestedItem);
-    const items = suggestedItems.length > 0 ? suggestedItems : [buildVerbatimItem(capture)];
+    const items = buildOfflineItems(capture, await suggestions.suggestForCapture(capture));
     return { origin: 'suggestion', items: items.map(assignKey) };
   }
 
-  /** Adds items for the words that the capture gained after `storedProposal` was edited. */
-  async function extendProposal(capture: Capture, storedProposal: Proposal): Promise<Proposal> {
-    const captureSuggestions = await suggestions.suggestForCapture(capture);
-    const addedItems = buildAddedItems(capture, storedProposal, captureSuggestions).map(assignKey);
-    return { ...storedProposal, items: [...storedProposal.items, ...addedItems] };
+  /** Brings `proposal` up to the capture's text, and records what later edits start from. */
+  async function prepareForEditing(capture: Capture, proposal: Proposal): Promise<Proposal> {
+    const items = await rebaseProposal(capture, proposal, suggestions.suggestForCapture);
+    return {
+      ...proposal,
+      items: items.map((item) => ({ key: platform.generateId(), ...item })),
+      captureText: getCaptureText(capture),
+      proposedDueAts:
+        proposal.proposedDueAts ??
+        items.flatMap(({ type, dueAt }) => (type === 'task' && dueAt ? dueAt : [])),
+    };
   }
 
   /** An edited proposal decides the capture's reminders, and the item change starts a reconcile. */
@@ -88,7 +88,7 @@ export function createReviewService(
     });
   }
 
-  function saveProposal(captureId: string, proposal: Proposal): Promise<void> {
+  function storeEditedProposal(captureId: string, proposal: Proposal): Promise<void> {
     return storeProposal(captureId, { ...proposal, isEdited: true });
   }
 
@@ -99,13 +99,11 @@ export function createReviewService(
         storedProposal: await findProposal(reader, captureId),
       }));
       if (!capture || !isSortable(capture)) return null;
-      const proposal = storedProposal
-        ? await extendProposal(capture, storedProposal)
-        : await suggestProposal(capture);
-      return { capture, proposal: { ...proposal, captureText: getCaptureText(capture) } };
+      const proposal = storedProposal ?? (await suggestProposal(capture));
+      return { capture, proposal: await prepareForEditing(capture, proposal) };
     },
 
-    saveProposal,
+    saveProposal: storeEditedProposal,
 
     async confirmProposal(captureId, proposal) {
       const conversion = await runUndoable(database, async (transaction) => {
@@ -117,7 +115,7 @@ export function createReviewService(
         result: conversion.result,
         async undo() {
           await conversion.undo();
-          await saveProposal(captureId, proposal);
+          await storeEditedProposal(captureId, proposal);
         },
       };
     },

@@ -2,13 +2,17 @@ import type { CaptureService } from '@/services/captures/capture.service';
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import { getCaptureTime } from '@/services/captures/captureTime';
 import type { CoreServices } from '@/services/coreServices';
+import { type ItemInput, splitTitleFromText } from '@/services/items/itemFactory';
 import { requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { buildProposalInputs } from '@/services/sorting/proposedItems';
+import { buildProposalInputs } from '@/services/sorting/proposalInputs';
+import type { SuggestForCapture } from '@/services/sorting/proposalRebase';
 import { isOverdue } from '@/services/tasks/rescheduleRules';
+import type { SqlExecutor } from '@/types/database';
 import type { Capture, Memory, Task, Undoable } from '@/types/items';
+import { parseDueAt } from '@/utils/dueAt';
 import { getCaptureText } from '@/utils/items';
 
 import type { Suggester } from './suggester';
@@ -50,17 +54,17 @@ function getSuggestibleText(capture: Capture): string {
   return capture.suggestionRejected ? '' : getCaptureText(capture).trim();
 }
 
-/** One task holds one date, so of several it takes the first that can still ring. */
-function applyUpcomingDate(
-  suggestion: Suggestion,
-  datedTasks: Suggestion[],
-  now: Date,
-): Suggestion {
-  const { dueAt, repeatRule } =
-    [suggestion, ...datedTasks].find(
-      (task) => task.repeatRule || (task.dueAt && !isOverdue(task.dueAt, now)),
-    ) ?? suggestion;
-  return { ...suggestion, dueAt, repeatRule };
+/** `suggestForCapture` inside the transaction of `reader`. */
+function bindReader(suggester: Suggester, reader: SqlExecutor): SuggestForCapture {
+  return (capture) => suggester.suggestItems(reader, getSuggestibleText(capture), capture);
+}
+
+/** The earliest of `tasks` that can still ring. */
+function findUpcomingTask(tasks: Suggestion[], now: Date): Suggestion | undefined {
+  const getDueMs = ({ dueAt }: Suggestion): number => (dueAt ? parseDueAt(dueAt).valueOf() : 0);
+  return tasks
+    .filter(({ dueAt, repeatRule }) => repeatRule || (dueAt && !isOverdue(dueAt, now)))
+    .sort((a, b) => getDueMs(a) - getDueMs(b))[0];
 }
 
 export function createSuggestionService(
@@ -77,6 +81,23 @@ export function createSuggestionService(
     if (!text) return [];
     const suggester = await loadSuggester();
     return suggester.previewItems(database, text, origin);
+  }
+
+  async function buildSingleInput(
+    suggester: Suggester,
+    reader: SqlExecutor,
+    capture: Capture,
+    type: Suggestion['type'],
+  ): Promise<ItemInput> {
+    const text = getSuggestibleText(capture);
+    if (!text) return buildVerbatimInput(capture, type);
+    const suggestion = await suggester.suggestSingleItem(reader, text, capture, type);
+    const datedTasks = type === 'task' ? suggester.findDatedTasks(text, capture) : [];
+    const upcomingTask = findUpcomingTask([suggestion, ...datedTasks], platform.clock.getNow());
+    if (!upcomingTask || upcomingTask === suggestion) return buildItemInput(suggestion);
+    // The suggested title omits the date that is being replaced, so the whole text is used.
+    const { dueAt, repeatRule } = upcomingTask;
+    return buildItemInput({ ...suggestion, ...splitTitleFromText(text), dueAt, repeatRule });
   }
 
   return {
@@ -99,30 +120,20 @@ export function createSuggestionService(
       const suggester = await loadSuggester();
       return captures.convertCaptures(captureIds, async (capture, reader) => {
         const proposal = await findProposal(reader, capture.id);
-        const suggestions = await suggester.suggestItems(
-          reader,
-          getSuggestibleText(capture),
-          capture,
-        );
-        return proposal
-          ? buildProposalInputs(capture, proposal, suggestions)
-          : suggestions.map(buildItemInput);
+        const suggestForCapture = bindReader(suggester, reader);
+        if (proposal) return buildProposalInputs(capture, proposal, suggestForCapture);
+        return (await suggestForCapture(capture)).map(buildItemInput);
       });
     },
 
     async convertCapturesToType(captureIds, type) {
       const suggester = await loadSuggester();
       return captures.convertCaptures(captureIds, async (capture, reader) => {
-        const text = getSuggestibleText(capture);
         const proposal = await findProposal(reader, capture.id);
         if (proposal?.isEdited && proposal.items.length > 0) {
-          const suggestions = await suggester.suggestItems(reader, text, capture);
-          return buildProposalInputs(capture, proposal, suggestions, type);
+          return buildProposalInputs(capture, proposal, bindReader(suggester, reader), type);
         }
-        if (!text) return [buildVerbatimInput(capture, type)];
-        const suggestion = await suggester.suggestSingleItem(reader, text, capture, type);
-        const datedTasks = type === 'task' ? suggester.findDatedTasks(text, capture) : [];
-        return [buildItemInput(applyUpcomingDate(suggestion, datedTasks, platform.clock.getNow()))];
+        return [await buildSingleInput(suggester, reader, capture, type)];
       });
     },
 

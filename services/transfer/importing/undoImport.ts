@@ -5,6 +5,7 @@ import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { encodeItem } from '@/services/items/itemTables';
+import { selectEditedCaptureIds } from '@/services/sorting/proposal.repository';
 import { MAX_PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
 import type { Item } from '@/types/items';
 import type { UndoResult } from '@/types/transfer';
@@ -53,6 +54,7 @@ async function undoBatch(
   const storedItems = await findItems(transaction, itemIds);
   const itemsById = new Map(storedItems.map((item) => [item.id, item]));
   const extendedItemIds = await findItemIdsWithNewCaptures(transaction, storedItems);
+  for (const id of await selectEditedCaptureIds(transaction, itemIds)) extendedItemIds.add(id);
 
   const removed: string[] = [];
   const kept: string[] = [];

@@ -40,14 +40,22 @@ describe.each([
   ['completeTasks', (app, id) => app.services.tasks.completeTasks([id])],
 ])("%s on yesterday's all-day round", (_name, completeTask) => {
   test.each([
-    ['00:20', '01-10 09:00'],
-    ['09:20', '01-11 09:00'],
-  ])('at %s leaves the next alarm at %s', async (clockTime, expectedAlarm) => {
-    const fields = { dueAt: '2027-01-09', repeatRule: 'FREQ=DAILY' };
-    const { app, id } = await createAppWithReminder(fields, `2027-01-10T${clockTime}`);
-    await completeTask(app, id);
-    expect((await app.listAlarmTimes())[0]).toBe(expectedAlarm);
-  });
+    ['00:20', 0, '01-10 09:00'],
+    ['09:20', 0, '01-11 09:00'],
+    ['07:50', 60, '01-10 08:00'],
+    ['08:10', 60, '01-11 08:00'],
+  ])(
+    'at %s with offset %i moves to the round that rings at %s',
+    async (clockTime, reminderOffsetMin, expectedAlarm) => {
+      const fields = { dueAt: '2027-01-09', repeatRule: 'FREQ=DAILY', reminderOffsetMin };
+      const { app, id } = await createAppWithReminder(fields, `2027-01-10T${clockTime}`);
+      await completeTask(app, id);
+      expect((await app.services.tasks.getTask(id)).dueAt).toBe(
+        `2027-${expectedAlarm.slice(0, 5)}`,
+      );
+      expect((await app.listAlarmTimes())[0]).toBe(expectedAlarm);
+    },
+  );
 });
 
 describe('Snooze', () => {

@@ -167,6 +167,13 @@ test('Make Task keeps the second reminder of a capture whose first has passed', 
   expect(await app.listAlarmTimes()).toEqual(['01-08 17:00']);
 });
 
+test('Make Task takes the earliest date and keeps the other in the title', async () => {
+  const text = 'call the vet on Thursday at 3pm, oh also pay the rent tomorrow at 9am';
+  const { app, capture } = await createAppWithCapture(text);
+  const { result } = await app.services.suggestions.convertCapturesToType([capture.id], 'task');
+  expect(result).toMatchObject([{ title: text, dueAt: NINE_TOMORROW }]);
+});
+
 describe('getScheduledCaptureReminders', () => {
   test('gives the time of each reminding capture by id', async () => {
     const { app, capture } = await createAppWithCapture();

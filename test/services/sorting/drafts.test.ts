@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
 import { MIGRATIONS } from '@/services/database/migrations';
+import { upsertProposal } from '@/services/sorting/proposal.repository';
 import { editItem } from '@/services/sorting/proposalEditing';
 import { createReminderApp } from '@/test/services/reminders/reminderApp';
+import { previewFile } from '@/test/services/transfer/support';
 
 const TEXT = 'call the dentist on Thursday at 3pm';
 const NOTES = 'reference 88213';
@@ -13,9 +15,9 @@ async function saveEdit(app, { capture, proposal }, patch) {
   await app.services.review.saveProposal(capture.id, { ...proposal, items });
 }
 
-async function createAppWithDraft(patch) {
+async function createAppWithDraft(patch, text = TEXT) {
   const app = await createReminderApp();
-  const { id } = await app.addTextCapture(TEXT);
+  const { id } = await app.addTextCapture(text);
   await app.reconcileReminders();
   await saveEdit(app, await app.services.review.loadReview(id), patch);
   return { app, id };
@@ -23,12 +25,19 @@ async function createAppWithDraft(patch) {
 
 describe('unconfirmed edits', () => {
   test.each([
-    ['task', 'notes'],
-    ['memory', 'body'],
-  ])('are kept when the capture is made a %s', async (type, field) => {
+    ['task', { notes: NOTES, dueAt: '2027-01-14T15:00:00.000Z' }],
+    ['memory', { body: `${NOTES}\n\nDue Thu 14 Jan 2027, 15:00` }],
+  ])('are kept, with the date, when the capture is made a %s', async (type, fields) => {
     const { app, id } = await createAppWithDraft({ body: NOTES });
     const { result } = await app.services.suggestions.convertCapturesToType([id], type);
-    expect(result).toMatchObject([{ type, [field]: NOTES }]);
+    expect(result).toMatchObject([{ type, ...fields }]);
+  });
+
+  test('are kept when the capture is added to a memory', async () => {
+    const { app, id } = await createAppWithDraft({ body: NOTES });
+    const memory = await app.addMemory('Teeth');
+    await app.services.memories.appendCapture(memory.id, id);
+    expect((await app.services.memories.getMemory(memory.id)).body).toContain(NOTES);
   });
 
   test("with a blank title take the capture's text as the title", async () => {
@@ -64,15 +73,83 @@ describe('unconfirmed edits', () => {
   });
 });
 
+test.each([
+  [{ body: NOTES }, 'call the dentist tomorrow at 3pm', { notes: NOTES, dueAt: TOMORROW_AT_3PM }],
+  [
+    { dueAt: TOMORROW_AT_3PM },
+    'call the doctor on Thursday at 3pm',
+    { title: 'Call the doctor', dueAt: TOMORROW_AT_3PM },
+  ],
+  [
+    { title: 'Ring Dr Patel' },
+    'call the doctor on Thursday at 3pm',
+    { title: 'Ring Dr Patel', notes: 'Call the doctor' },
+  ],
+  [{ tags: ['teeth'] }, 'call the dentist', { tags: ['teeth'], dueAt: null }],
+])('the edit %j and the later text "%s" give one task', async (patch, text, expectedTask) => {
+  const { app, id } = await createAppWithDraft(patch);
+  await app.services.captures.editCaptureText(id, text);
+  expect((await app.services.suggestions.acceptSuggestions([id])).result).toMatchObject([
+    expectedTask,
+  ]);
+});
+
+test.each([
+  [{ tags: ['teeth'] }, ['Call the dentist']],
+  [{ body: NOTES }, ['Call the dentist', 'Buy milk']],
+])(
+  'with the edit %j, deleting a thought from the text leaves %j',
+  async (patch, expectedTitles) => {
+    const { app, id } = await createAppWithDraft(patch, `${TEXT}, oh also buy milk`);
+    await app.services.captures.editCaptureText(id, TEXT);
+    const { result } = await app.services.suggestions.acceptSuggestions([id]);
+    expect(result.map(({ title }) => title)).toEqual(expectedTitles);
+  },
+);
+
 describe('the reminder of a capture with unconfirmed edits', () => {
   test.each([
     [{ dueAt: TOMORROW_AT_3PM }, ['01-09 15:00']],
     [{ reminderOffsetMin: 60 }, ['01-14 14:00']],
     [{ reminderOffsetMin: null }, []],
     [{ type: 'memory' }, []],
+    [{ repeatRule: 'FREQ=DAILY', repeatFromDone: true }, ['01-14 15:00']],
   ])('follows %j', async (patch, expectedAlarms) => {
     const { app } = await createAppWithDraft(patch);
     expect(await app.listAlarmTimes()).toEqual(expectedAlarms);
+  });
+
+  test.each([
+    ['never offered it', null, { tags: ['teeth'] }, ['01-14 15:00']],
+    ['offered it', '2027-01-14T15:00:00.000Z', { dueAt: TOMORROW_AT_3PM }, ['01-09 15:00']],
+  ])(
+    "keeps the text's date only if the AI never offered it: %s",
+    async (_, dueAt, patch, expectedAlarms) => {
+      const app = await createReminderApp();
+      const { database, review } = app.services;
+      const { id } = await app.addTextCapture(TEXT);
+      const [item] = (await review.loadReview(id)).proposal.items;
+      const proposal = { origin: 'ai', items: [{ ...item, dueAt }] };
+      await database.runTransaction((writer) => upsertProposal(writer, id, proposal));
+
+      await saveEdit(app, await review.loadReview(id), patch);
+
+      expect(await app.listAlarmTimes()).toEqual(expectedAlarms);
+    },
+  );
+
+  test('keeps its notification when an earlier item is dropped', async () => {
+    const app = await createReminderApp();
+    const { id } = await app.addTextCapture(
+      'call the vet today at 11am, oh also pay the rent today at 11am',
+    );
+    await app.advanceTo('2027-01-08T11:01');
+    const { proposal } = await app.services.review.loadReview(id);
+
+    await app.services.review.saveProposal(id, { ...proposal, items: proposal.items.slice(1) });
+    await app.reconcileReminders();
+
+    expect(app.listShadeTitles()).toEqual(['Pay the rent']);
   });
 
   test('is scheduled without another trigger', async () => {
@@ -95,6 +172,33 @@ describe('the reminder of a capture with unconfirmed edits', () => {
     await saveEdit(app, review, { title: 'From the car' });
 
     expect(await app.listAlarmTimes()).toEqual(['01-14 15:00']);
+  });
+});
+
+describe('an imported capture with a date from Sort Review', () => {
+  async function createAppWithImportedDraft() {
+    const app = await createReminderApp();
+    const { captures, review, transfer } = app.services;
+    await previewFile(app, 'list.txt', 'renew the passport');
+    await transfer.changeReadOptions({ isCapturePerLine: true });
+    const run = await transfer.runImport({ parksLateTasks: false });
+    const [{ id }] = (await captures.listInbox()).items;
+    const patch = { type: 'task', dueAt: TOMORROW_AT_3PM, reminderOffsetMin: 0 };
+    await saveEdit(app, await review.loadReview(id), patch);
+    expect(await app.listAlarmTimes()).toEqual(['01-09 15:00']);
+    return { app, id, run };
+  }
+
+  test('does not ring from Trash', async () => {
+    const { app, id } = await createAppWithImportedDraft();
+    await app.services.trash.moveToTrash([id]);
+    expect(await app.listAlarmTimes()).toEqual([]);
+  });
+
+  test('is kept when the import is undone', async () => {
+    const { app, run } = await createAppWithImportedDraft();
+    await app.services.transfer.undoImport(run.runId);
+    expect(await app.services.captures.countInbox()).toBe(1);
   });
 });
 
