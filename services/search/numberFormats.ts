@@ -23,7 +23,7 @@ const NO_UNIT_AFTER = `(?! ?(?:\\p{Sc}(?! ?\\d)|%|(?:${UNITS})\\b))`;
 /** With digit groups in the Western or Indian style: 1,250,000 and 12,50,000. */
 const INTEGER = "(?<!\\d,)(\\d{1,3}(?:(?:,\\d\\d){0,4}[.,'’ ]\\d{3}){1,4}|\\d+)";
 /** "2 500mg tablets" are not 2,500mg. */
-const UNSPACED_INTEGER = '(?<!\\d,)(\\d{1,3}(?:[.,]\\d{3})+|\\d+)';
+const UNSPACED_INTEGER = '(?<!\\d,)(\\d{1,3}(?:[.,]\\d{3}){1,4}|\\d+)';
 const FRACTION = '(?:[.,](\\d\\d?))';
 const AMOUNT_END = `${NUMBER_END}(?!,\\d)`;
 const AMOUNT = `${NUMBER_START}${INTEGER}${FRACTION}?${AMOUNT_END}`;
