@@ -39,9 +39,15 @@ export async function downgradeSchema(writer: SqlExecutor, version: number) {
   for (const { type, name } of objects) {
     if (!definitions.has(name)) await writer.executeScript(`DROP ${type} IF EXISTS ${name}`);
   }
-  for (const { name, sql } of objects) {
+  for (const { type, name, sql } of objects) {
     const definition = definitions.get(name);
-    if (definition && definition !== sql) await recreateTable(writer, name, definition);
+    if (!definition || definition === sql) continue;
+    if (type === 'table') await recreateTable(writer, name, definition);
+    else await writer.executeScript(`DROP ${type} IF EXISTS ${name}`);
   }
+  // The changed triggers, and the indexes and triggers that were dropped with their tables.
+  const remainingObjects = await writer.queryRows<SchemaObject>(SCHEMA_QUERY);
+  for (const { name } of remainingObjects) definitions.delete(name);
+  for (const definition of definitions.values()) await writer.executeScript(definition);
   await writer.executeScript(`PRAGMA user_version = ${version}`);
 }
