@@ -104,18 +104,26 @@ export function matchWithOptionalS(clause: QueryClause): string {
   return joinWithOr([exactExpression, quoteTerm(`${terms.join(' ')}s`)]);
 }
 
-/** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
-export function buildLiteralStages(clauses: QueryClause[]): string[] {
+/** Whole words in titles, then the stages of `buildMiddleStages`, then prefixes. */
+function buildExactToPrefixStages(
+  clauses: QueryClause[],
+  buildMiddleStages: (ownTextStage: string) => string[],
+): string[] {
   if (clauses.some((clause) => clause.completions.length === 0)) return [];
   const exact = buildExactExpression(clauses);
-  const prefix = buildPrefixExpression(clauses);
   return [
     restrictToTitle(exact),
-    restrictToOwnText(exact),
-    restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
-    restrictToTitle(prefix),
-    prefix,
+    ...buildMiddleStages(restrictToOwnText(exact)),
+    ...buildTitleFirstStages(buildPrefixExpression(clauses)),
   ];
+}
+
+/** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
+export function buildLiteralStages(clauses: QueryClause[]): string[] {
+  return buildExactToPrefixStages(clauses, (ownTextStage) => [
+    ownTextStage,
+    restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
+  ]);
 }
 
 function matchWordForms(clause: ExpandedClause): string {
@@ -128,16 +136,10 @@ function matchWordForms(clause: ExpandedClause): string {
  * several words can be far apart.
  */
 export function buildMultiWordStages(clauses: ExpandedClause[]): string[] {
-  if (clauses.some((clause) => clause.completions.length === 0)) return [];
-  const exact = buildExactExpression(clauses);
-  const prefix = buildPrefixExpression(clauses);
-  return [
-    restrictToTitle(exact),
+  return buildExactToPrefixStages(clauses, (ownTextStage) => [
     restrictToTitle(matchEveryClause(clauses, matchWordForms)),
-    restrictToOwnText(exact),
-    restrictToTitle(prefix),
-    prefix,
-  ];
+    ownTextStage,
+  ]);
 }
 
 /** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */
