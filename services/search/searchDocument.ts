@@ -2,7 +2,7 @@ import { SECOND_MS } from '@/constants/time';
 import type { SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 
-import { tokenizeNumbers } from './numberFormats';
+import { type NumberToken, tokenizeNumbers } from './numberFormats';
 import type { IndexTable } from './search.repository';
 import { getSearchableText, getTitleScopeTerm, getTypeScopeTerm } from './searchableText';
 import { extractTerms } from './tokenizer';
@@ -51,9 +51,8 @@ function getMinDocumentId(createdAt: string): number {
   return clampedSecond * DOCUMENT_IDS_PER_SECOND;
 }
 
-/** The markers of the numbers that start before `endIndex`. */
-function listNumberMarkers(text: string, endIndex = text.length): string[] {
-  return tokenizeNumbers(text).flatMap(({ term, start }) => (start < endIndex ? term : []));
+function listMarkers(numbers: NumberToken[]): string[] {
+  return numbers.map(({ term }) => term);
 }
 
 function formatColumn(...termLists: string[][]): string {
@@ -73,6 +72,9 @@ export function buildSearchDocument(
   const titleStartTerms = isTitleLong
     ? titleTerms.slice(0, extractTerms(titleStart).length)
     : titleTerms;
+  const titleNumbers = tokenizeNumbers(title);
+  const titleStartNumbers = titleNumbers.filter(({ start }) => start < titleStart.length);
+  const bodyMarkers = listMarkers(tokenizeNumbers(body));
   const tagTerms = extractTerms(tags);
   const bodyTerms = extractTerms(body);
   const original = originalText === title ? '' : originalText;
@@ -93,13 +95,12 @@ export function buildSearchDocument(
     title: formatColumn(
       titleStartTerms,
       tagTerms,
-      listNumberMarkers(title, titleStart.length),
-      listNumberMarkers(tags),
+      listMarkers(titleStartNumbers.concat(tokenizeNumbers(tags))),
     ),
     body: isTitleLong
-      ? formatColumn(titleTerms, bodyTerms, listNumberMarkers(title), listNumberMarkers(body))
-      : formatColumn(bodyTerms, listNumberMarkers(body)),
-    original: formatColumn(originalTerms, listNumberMarkers(original)),
+      ? formatColumn(titleTerms, bodyTerms, listMarkers(titleNumbers), bodyMarkers)
+      : formatColumn(bodyTerms, bodyMarkers),
+    original: formatColumn(originalTerms, listMarkers(tokenizeNumbers(original))),
     scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(titleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),
