@@ -60,8 +60,12 @@ export function createCaptureService(core: CoreServices): CaptureService {
         if (!text) {
           throw new UserFacingError(`text is empty for capture ${id}`, 'Some text is needed.');
         }
-        const [firstPart, ...laterParts] = splitTextCapture(capture, text, platform.generateId);
-        const updated = await updateItem(transaction, capture, { ...firstPart, updatedAt });
+        const [firstPart, ...laterParts] = splitTextCapture(
+          { ...capture, updatedAt },
+          text,
+          platform.generateId,
+        );
+        const updated = await updateItem(transaction, capture, firstPart);
         const replacedParts = await findItemsOfType(transaction, 'capture', replacedPartIds);
         await deleteItems(transaction, replacedParts.filter(isSortable));
         await insertItems(transaction, laterParts);

@@ -2,6 +2,7 @@ import { isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findItemsOfType } from '@/services/items/itemRead.repository';
+import { updateItems } from '@/services/items/itemWrite.repository';
 import { normalizeRepeatRule } from '@/services/repeats/repeatRule';
 import { findProposal } from '@/services/sorting/proposal.repository';
 import { buildProposalInputs } from '@/services/sorting/proposalInputs';
@@ -11,6 +12,7 @@ import type { SqlExecutor } from '@/types/database';
 import type { Capture } from '@/types/items';
 import { yieldToEventLoop } from '@/utils/concurrency';
 
+import { findNextAlert } from './alerts';
 import {
   type DatedTask,
   type ParsedCapture,
@@ -46,9 +48,16 @@ function listDatedTasks(inputs: ItemInput[]): DatedTask[] {
   });
 }
 
+/** A parked capture never rings, so one that has gained a reminder returns to the Inbox. */
+function listCapturesToUnpark(parsedCaptures: ParsedCapture[]): Capture[] {
+  return parsedCaptures.flatMap(({ capture, datedTasks }) =>
+    capture.parkedAt && datedTasks.length > 0 ? capture : [],
+  );
+}
+
 /** Parses each capture that is new or has changed, once, and stores its dated tasks. */
 export async function processCaptureQueue(
-  { database, crashLog }: CoreServices,
+  { database, crashLog, platform, settings }: CoreServices,
   suggestions: SuggestionService,
 ): Promise<void> {
   /** The items of an edited proposal, and the text's tasks with a date that it never offered. */
@@ -67,10 +76,24 @@ export async function processCaptureQueue(
     return [...inputs, ...otherTasks.map(buildItemInput)];
   }
 
+  function hasFutureAlert(task: DatedTask): boolean {
+    const source = {
+      ...task,
+      reminderOffsetMin: task.offsetMin,
+      repeatStart: null,
+      repeatFromDone: false,
+    };
+    const nowMs = platform.clock.getNow().getTime();
+    return findNextAlert(source, nowMs, settings.getSettings()) !== null;
+  }
+
   async function parseDatedTasks(capture: Capture): Promise<DatedTask[]> {
-    if (!isSortable(capture) || capture.parkedAt) return [];
+    const { parkedAt, updatedAt } = capture;
+    // Parking queues every capture, but only a later edit can give one a future alert.
+    if (!isSortable(capture) || (parkedAt && updatedAt <= parkedAt)) return [];
     try {
-      return listDatedTasks(await loadInputs(capture));
+      const datedTasks = listDatedTasks(await loadInputs(capture));
+      return !parkedAt || datedTasks.some(hasFutureAlert) ? datedTasks : [];
     } catch (error) {
       // A capture that stayed queued would fail every later reconcile.
       await crashLog.reportError('reminders.parseCapture', error);
@@ -93,9 +116,10 @@ export async function processCaptureQueue(
         for (const { capture } of unchangedCaptures) {
           if (capture.state === 'sorted') await transferCaptureReminders(transaction, capture.id);
         }
+        await updateItems(transaction, listCapturesToUnpark(unchangedCaptures), { parkedAt: null });
         await replaceCaptureReminders(transaction, unchangedCaptures);
       },
-      { isSilent: true },
+      { isSilent: listCapturesToUnpark(parsedCaptures).length === 0 },
     );
     return captures.length;
   }
