@@ -17,6 +17,7 @@ import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
 import { getAlertTime, type ReminderSource } from './alerts';
 import { transferCaptureReminders } from './captureReminder.repository';
+import { getElapsedCutoff } from './movedAlerts';
 import { type ActiveEntry, isActive } from './reminderEntry';
 import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
 import { buildSuggestedInputs } from './suggestedInputs';
@@ -31,7 +32,8 @@ function postponeToTomorrow(
   const tomorrow = dayjs(now).add(1, 'day').startOf('day');
   const patch = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
   const dueAt = patch.dueAt ?? round;
-  const overtakenRound = findOvertakenRound(task, round, dueAt, now);
+  const cutoff = getElapsedCutoff(task, now, settings);
+  const overtakenRound = findOvertakenRound(task, round, dueAt, cutoff);
   if (overtakenRound) return { ...patch, dueAt: overtakenRound };
   const alertMs = getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings);
   if (alertMs >= tomorrow.valueOf()) return patch;

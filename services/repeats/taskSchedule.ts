@@ -91,7 +91,8 @@ function findNextRound(task: RepeatFields, now: Date, round?: DueAt): SchedulePa
   if (rule.count === 1) return null;
   const start =
     rule.frequency === 'HOURLY' ? serializeDueAt(now, 'local') : replaceDate(dueAt, now);
-  const nextDueAt = findOccurrence({ ...rule, count: null }, start, getWallTime(start));
+  const afterMs = Math.max(getWallTime(start), getWallTime(now));
+  const nextDueAt = findOccurrence({ ...rule, count: null }, start, afterMs);
   const nextRule = serializeRepeatRule({ ...rule, count: rule.count && rule.count - 1 });
   return nextDueAt ? { dueAt: nextDueAt, repeatStart: nextDueAt, repeatRule: nextRule } : null;
 }
@@ -167,16 +168,16 @@ export function moveRoundToDay(task: ScheduleFields, day: Date): SchedulePatch {
 }
 
 /**
- * The first round after `round` and `now`, if moving `round` to `movedDueAt` would pass it. Rounds
- * before `dueAt` are closed, so the task has to become due at that round instead.
+ * The first round after `round` and `cutoff`, if moving `round` to `movedDueAt` would pass it.
+ * Rounds before `dueAt` are closed, so the task has to become due at that round instead.
  */
 export function findOvertakenRound(
   task: RepeatFields,
   round: DueAt,
   movedDueAt: DueAt,
-  now: Date,
+  cutoff: Date,
 ): DueAt | null {
-  const [nextRound] = generateRounds(task, Math.max(getWallTime(round), getWallTime(now)));
+  const [nextRound] = generateRounds(task, Math.max(getWallTime(round), getWallTime(cutoff)));
   return nextRound && getWallTime(nextRound) < getWallTime(movedDueAt) ? nextRound : null;
 }
 

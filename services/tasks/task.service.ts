@@ -4,7 +4,7 @@ import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRea
 import { validateText, validateTitle } from '@/services/items/itemValidation';
 import { applyItemChanges, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
-import { changeDueAt, type SchedulePatch } from '@/services/repeats/taskSchedule';
+import type { SchedulePatch } from '@/services/repeats/taskSchedule';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { SqlExecutor } from '@/types/database';
@@ -12,7 +12,7 @@ import type { DueAt, Page, Task, Undoable } from '@/types/items';
 
 import { selectFocusCandidates } from './focus.repository';
 import { chooseFocusTask } from './focusRules';
-import { buildReschedulePatch, type RescheduleTarget } from './rescheduleRules';
+import { buildDueAtPatch, buildReschedulePatch, type RescheduleTarget } from './rescheduleRules';
 import {
   countSectionRows,
   selectOverdueTasks,
@@ -42,7 +42,7 @@ export interface TaskService {
   /** The task for "Just one thing" at `time` (default: now); null when none is eligible. */
   getFocusTask(excludedIds: readonly string[], time?: Date): Promise<Task | null>;
   updateTask(id: string, content: Partial<TaskContent>): Promise<Task>;
-  /** Also adjusts the reminder and the repeat, as `changeDueAt` describes. */
+  /** Also adjusts the reminder and the repeat, as `buildDueAtPatch` describes. */
   updateDueAt(id: string, dueAt: DueAt | null): Promise<Task>;
   /** Stores `patch` as given. Build a change of repeat with `changeRepeat`. */
   updateSchedule(id: string, patch: TaskSchedulePatch): Promise<Task>;
@@ -125,7 +125,10 @@ export function createTaskService({ database, platform, settings }: CoreServices
         });
       }),
 
-    updateDueAt: (id, dueAt) => patchSchedule(id, (task) => changeDueAt(task, dueAt)),
+    updateDueAt: (id, dueAt) =>
+      patchSchedule(id, (task) =>
+        buildDueAtPatch(task, dueAt, clock.getNow(), settings.getSettings()),
+      ),
 
     updateSchedule: (id, patch) => patchSchedule(id, () => patch),
 
@@ -143,13 +146,13 @@ export function createTaskService({ database, platform, settings }: CoreServices
 
     rescheduleTasks: (ids, target) =>
       patchTasks(createTaskLoader(ids, 'open'), (task, now) =>
-        buildReschedulePatch(task, target, now),
+        buildReschedulePatch(task, target, now, settings.getSettings()),
       ),
 
     rescheduleOverdueTasks: (target) =>
       patchTasks(
         (reader, now) => selectOverdueTasks(reader, now, Number.MAX_SAFE_INTEGER),
-        (task, now) => buildReschedulePatch(task, target, now),
+        (task, now) => buildReschedulePatch(task, target, now, settings.getSettings()),
       ),
   };
 }

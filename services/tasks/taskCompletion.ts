@@ -1,16 +1,7 @@
-import { MINUTE_MS } from '@/constants/time';
-import { getPreviousClockTime } from '@/services/reminders/clockTime';
-import { completeRound, hasAllDayRounds } from '@/services/repeats/taskSchedule';
+import { getElapsedCutoff, replaceElapsedAlert } from '@/services/reminders/movedAlerts';
+import { completeRound } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
-
-/** A time on the last day, up to today, whose all-day round has reached its alert. */
-function getAllDayCutoff({ reminderOffsetMin }: Task, now: Date, settings: Settings): Date {
-  const shiftedNowMs = now.getTime() + (reminderOffsetMin ?? 0) * MINUTE_MS;
-  return new Date(
-    Math.min(now.getTime(), getPreviousClockTime(settings.allDayReminderTime, shiftedNowMs)),
-  );
-}
 
 /** `completeRound`, which also unchecks the steps when the task moves to another round. */
 export function buildCompletionPatch(
@@ -19,8 +10,10 @@ export function buildCompletionPatch(
   settings: Settings,
   round?: DueAt,
 ): Partial<Task> {
-  const missedUntil = hasAllDayRounds(task) ? getAllDayCutoff(task, now, settings) : now;
+  const missedUntil = getElapsedCutoff(task, now, settings);
   const patch = completeRound(task, now, { round, missedUntil });
   if (patch.doneAt) return patch;
-  return { ...patch, steps: task.steps.map((step) => ({ ...step, done: false })) };
+  // On a fixed schedule, an elapsed alert of the next round has already rung.
+  const schedule = task.repeatFromDone ? replaceElapsedAlert(task, patch, now, settings) : patch;
+  return { ...schedule, steps: task.steps.map((step) => ({ ...step, done: false })) };
 }
