@@ -141,7 +141,7 @@ export function createDeviceNotifier(): Notifier {
         if (event) listener(event);
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      // While a native sheet is open, a button starts no task and is only kept as the last response.
+      // The task of a press made during startup runs a second later, and then changes nothing.
       handleResponse(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },

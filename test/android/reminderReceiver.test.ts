@@ -41,6 +41,22 @@ describe('ReminderReceiver', () => {
     );
   });
 
+  test.each([
+    ['service/delegates/ExpoHandlingDelegate.kt', /^ {2}fun isAppInForeground\(\)/m],
+    [
+      'service/delegates/FirebaseMessagingDelegate.kt',
+      /^ {4}fun runTaskManagerTasks\(\w+: Context, \w+: Bundle\)/m,
+    ],
+    [
+      'notifications/NotificationSerializer.java',
+      /public static Bundle toBundle\(NotificationResponse \w+\)/,
+    ],
+  ])("starts a button's task through a public function of %s", (file, declaration) => {
+    expect(readText(libraryDirectory, 'java/expo/modules/notifications', file)).toMatch(
+      declaration,
+    );
+  });
+
   test('has a higher priority than the receiver of expo-notifications', () => {
     expect(getEventPriority(MODULE_SOURCE_DIRECTORY)).toBeGreaterThan(
       getEventPriority(libraryDirectory),
