@@ -1,11 +1,13 @@
 import type { Database, Transaction } from '@/services/database/database';
-import type { Item, ItemChange, Undoable } from '@/types/items';
+import type { Item, ItemChange, Task, TaskStep, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
 
 import { findItems } from './itemRead.repository';
 import { applyItemChanges } from './itemWrite.repository';
 
-const TEXT_FIELDS = ['text', 'transcript', 'title', 'notes', 'body', 'steps', 'tags'];
+const TEXT_FIELDS = ['text', 'transcript', 'title', 'notes', 'body', 'tags'];
+const DATE_FIELDS = ['dueAt', 'repeatRule', 'repeatStart', 'repeatFromDone'];
+const SCHEDULE_FIELDS = [...DATE_FIELDS, 'reminderOffsetMin', 'snoozedUntil'];
 
 function isFieldEqual(first: Item, second: Item, field: string): boolean {
   return JSON.stringify(first[field as keyof Item]) === JSON.stringify(second[field as keyof Item]);
@@ -23,13 +25,27 @@ function mergeChangesById(changes: ItemChange[]): Map<string, ItemChange> {
   return changesById;
 }
 
-/** Reverts only the fields that `change` modified, so later edits of other fields survive. */
+/** No undoable action changes more of a step than `done`. */
+function revertSteps(stored: Task, previous: Task, current: Task): TaskStep[] {
+  return stored.steps.map((step) => {
+    const isDone = ({ steps }: Task): boolean =>
+      steps.some(({ id, done }) => done && id === step.id);
+    return isDone(previous) === isDone(current) ? step : { ...step, done: isDone(previous) };
+  });
+}
+
+/** Reverts the fields that were not edited after `change`. */
 function revertItem(stored: Item | null, { previous, current }: ItemChange): Item | null {
   if (!stored || !previous || previous.type !== current?.type) return previous;
-  const modifiedFields = Object.entries(previous).filter(
-    ([field]) => !isFieldEqual(previous, current, field),
+  // A schedule's fields are valid only together, so a later date or repeat keeps all of them.
+  const isRescheduled = DATE_FIELDS.some((field) => !isFieldEqual(stored, current, field));
+  const uneditedFields = Object.entries(previous).filter(
+    ([field]) =>
+      isFieldEqual(stored, current, field) && !(isRescheduled && SCHEDULE_FIELDS.includes(field)),
   );
-  return { ...stored, ...Object.fromEntries(modifiedFields) };
+  const reverted = { ...stored, ...Object.fromEntries(uneditedFields) };
+  if (reverted.type !== 'task') return reverted;
+  return { ...reverted, steps: revertSteps(reverted, previous as Task, current as Task) };
 }
 
 function canRevert(stored: Item | null, { previous, current }: ItemChange): boolean {
