@@ -17,7 +17,9 @@ function TaskEditor({ task }: { task: Task }): ReactNode {
   const { tasks } = useServices();
   const autosave = useAutosave<TaskContent>(task, (content) => {
     const { title, details } = fitTitle(content.title, content.notes);
-    return tasks.updateTask(task.id, { ...content, title, notes: details });
+    // Unedited steps are omitted, because Undo can change the stored ones before this save runs.
+    const steps = content.steps === task.steps ? undefined : content.steps;
+    return tasks.updateTask(task.id, { ...content, title, notes: details, steps });
   });
 
   return (
