@@ -94,11 +94,11 @@ export async function createServices(platform: Platform): Promise<Services> {
   const drafts = createDraftService(core, intake);
   const captures = createCaptureService(core);
   const tasks = createTaskService(core);
-  const memories = createMemoryService(core);
   const trash = createTrashService(core);
   const search = createSearchService(core);
   const searchCompactionWorker = createSearchCompactionWorker(core);
   const suggestions = createSuggestionService(core, captures);
+  const memories = createMemoryService(core, suggestions);
   const recording = createRecordingService(core, intake, platform.recorder);
   const duplicates = createDuplicateService(core, suggestions);
   const triage = createTriageService(core);

@@ -39,7 +39,7 @@ export function getPartCreatedAt(createdAt: string, partIndex: number): string {
   return new Date(Date.parse(createdAt) - partIndex).toISOString();
 }
 
-function buildContinuationTitle(title: string, partNumber: number): string {
+export function buildContinuationTitle(title: string, partNumber: number): string {
   const suffix = ` (${partNumber})`;
   return abbreviateText(title, LIMITS.maxTitleLength - suffix.length) + suffix;
 }

@@ -35,6 +35,23 @@ export async function selectMemoryPage(
   return buildPage(memories, pageSize, getSortKey);
 }
 
+/** Newest first. The `sort_key` ranges, for unpinned and pinned rows, use `memories_list`. */
+export function selectMemoriesCreatedBetween(
+  reader: SqlExecutor,
+  start: string,
+  end: string,
+): Promise<Memory[]> {
+  return selectItems(
+    reader,
+    'memory',
+    `WHERE created_at BETWEEN ? AND ? AND rowid IN (
+       SELECT rowid FROM memories WHERE deleted_at IS NULL AND sort_key BETWEEN ? AND ?
+       UNION ALL SELECT rowid FROM memories WHERE deleted_at IS NULL AND sort_key > '~'
+     ) ORDER BY created_at DESC, rowid`,
+    [start, end, start, end],
+  );
+}
+
 export function countMemoryRows(reader: SqlExecutor): Promise<number> {
   return countRowsCapped(reader, 'memories WHERE deleted_at IS NULL');
 }

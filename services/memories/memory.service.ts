@@ -3,15 +3,11 @@ import { isSortable, markCaptureSorted } from '@/services/captures/captureConver
 import type { CoreServices } from '@/services/coreServices';
 import type { Transaction } from '@/services/database/database';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
-import {
-  deleteItems,
-  insertItems,
-  updateItem,
-  updateItems,
-} from '@/services/items/itemWrite.repository';
+import { deleteItems, updateItem, updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
-import { formatEditedItems } from '@/services/sorting/proposalInputs';
+import { formatDraftAdditions } from '@/services/sorting/proposalInputs';
+import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { getTagKey } from '@/services/tags/tagNames';
 import type { Memory, Page, PageCursor, Undoable } from '@/types/items';
@@ -20,6 +16,7 @@ import { getItemTitle } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
 
 import { countMemoryRows, selectMemoryPage } from './memory.repository';
+import { findMemoryParts, insertMemoryParts } from './memoryParts';
 
 export type MemoryPatch = Partial<Pick<Memory, 'title' | 'body' | 'tags'>>;
 
@@ -43,21 +40,21 @@ export interface MemoryService {
     replacedContinuationIds?: readonly string[],
   ): Promise<[Memory, ...Memory[]]>;
   setMemoriesPinned(ids: string[], isPinned: boolean): Promise<Undoable>;
-  /** Appends the capture's text to the body. The sorted capture keeps its words and audio. */
+  /** Appends the capture's text to the last part. The sorted capture keeps its words and audio. */
   appendCapture(memoryId: string, captureId: string): Promise<Undoable>;
 }
 
-export function createMemoryService({
-  database,
-  itemFactory,
-  platform,
-}: CoreServices): MemoryService {
+export function createMemoryService(
+  { database, itemFactory, platform }: CoreServices,
+  suggestions: SuggestionService,
+): MemoryService {
   const { clock } = platform;
 
   async function applyPatch(
     transaction: Transaction,
     previous: Memory,
     patch: MemoryPatch,
+    replacedParts: Memory[] = [],
   ): Promise<[Memory, ...Memory[]]> {
     const [memory, ...continuations] = itemFactory.buildMemories({
       ...previous,
@@ -66,8 +63,9 @@ export function createMemoryService({
       updatedAt: clock.getNow().toISOString(),
     });
     await updateItem(transaction, previous, memory);
-    await insertItems(transaction, continuations);
-    return [memory, ...continuations];
+    if (continuations.length === 0 && replacedParts.length === 0) return [memory];
+    await deleteItems(transaction, replacedParts);
+    return [memory, ...(await insertMemoryParts(transaction, memory, continuations))];
   }
 
   return {
@@ -84,8 +82,7 @@ export function createMemoryService({
       database.runTransaction(async (transaction) => {
         const memory = await requireItem(transaction, 'memory', id);
         const replaced = await findItemsOfType(transaction, 'memory', replacedContinuationIds);
-        await deleteItems(transaction, replaced);
-        return applyPatch(transaction, memory, patch);
+        return applyPatch(transaction, memory, patch, replaced);
       }),
 
     setMemoriesPinned: (ids, isPinned) =>
@@ -98,23 +95,25 @@ export function createMemoryService({
         );
       }),
 
-    appendCapture: (memoryId, captureId) =>
-      runUndoable(database, async (transaction) => {
+    async appendCapture(memoryId, captureId) {
+      const draftAdditions = await formatDraftAdditions(
+        await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
+        await database.runRead((reader) => findProposal(reader, captureId)),
+        suggestions.suggestForCapture,
+      );
+      return runUndoable(database, async (transaction) => {
         const memory = await requireItem(transaction, 'memory', memoryId);
         const capture = await requireItem(transaction, 'capture', captureId);
         if (!isSortable(capture)) return;
         if (memory.deletedAt) {
           throw new UserFacingError(`Memory ${memoryId} is in Trash`, 'That memory is in Trash.');
         }
-        const proposal = await findProposal(transaction, captureId);
-        await applyPatch(transaction, memory, {
-          body: joinParagraphs([
-            memory.body,
-            getItemTitle(capture),
-            proposal && formatEditedItems(proposal),
-          ]),
+        const lastPart = (await findMemoryParts(transaction, memory)).laterParts.pop() ?? memory;
+        await applyPatch(transaction, lastPart, {
+          body: joinParagraphs([lastPart.body, getItemTitle(capture), draftAdditions]),
         });
-        await markCaptureSorted(transaction, capture, memoryId, clock.getNow());
-      }),
+        await markCaptureSorted(transaction, capture, lastPart.id, clock.getNow());
+      });
+    },
   };
 }

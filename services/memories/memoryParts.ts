@@ -1,0 +1,57 @@
+import type { Transaction } from '@/services/database/database';
+import { buildContinuationTitle, getPartCreatedAt } from '@/services/items/itemFactory';
+import { applyItemChanges } from '@/services/items/itemWrite.repository';
+import type { SqlExecutor } from '@/types/database';
+import type { Memory } from '@/types/items';
+
+import { selectMemoriesCreatedBetween } from './memory.repository';
+
+/** Bounds the lookup at five million characters. */
+const MAX_PART_COUNT = 500;
+
+function getPartIndex(firstPart: Memory, part: Memory): number {
+  return Date.parse(firstPart.createdAt) - Date.parse(part.createdAt);
+}
+
+/** No column links the parts, so a continuation is recognized by its `createdAt` and `title`. */
+function isContinuation(firstPart: Memory, memory: Memory): boolean {
+  const index = getPartIndex(firstPart, memory);
+  return index > 0 && memory.title === buildContinuationTitle(firstPart.title, index + 1);
+}
+
+/** `laterParts` follow `memory` in reading order. Parts in Trash are ignored. */
+export async function findMemoryParts(
+  reader: SqlExecutor,
+  memory: Memory,
+): Promise<{ firstPart: Memory; laterParts: Memory[] }> {
+  const candidates = await selectMemoriesCreatedBetween(
+    reader,
+    getPartCreatedAt(memory.createdAt, MAX_PART_COUNT),
+    getPartCreatedAt(memory.createdAt, -MAX_PART_COUNT),
+  );
+  const firstPart = candidates.find((candidate) => isContinuation(candidate, memory)) ?? memory;
+  const laterParts = candidates.filter(
+    (candidate) => candidate.createdAt < memory.createdAt && isContinuation(firstPart, candidate),
+  );
+  return { firstPart, laterParts };
+}
+
+/** Inserts `newParts` after `memory`, and numbers them and its later parts consecutively. */
+export async function insertMemoryParts(
+  transaction: Transaction,
+  memory: Memory,
+  newParts: Memory[],
+): Promise<Memory[]> {
+  const { firstPart, laterParts } = await findMemoryParts(transaction, memory);
+  const changes = [...newParts, ...laterParts].map((part, offset) => {
+    const index = getPartIndex(firstPart, memory) + offset + 1;
+    const title = buildContinuationTitle(firstPart.title, index + 1);
+    const createdAt = getPartCreatedAt(firstPart.createdAt, index);
+    return {
+      previous: offset < newParts.length ? null : part,
+      current: { ...part, title, createdAt },
+    };
+  });
+  await applyItemChanges(transaction, changes);
+  return changes.slice(0, newParts.length).map(({ current }) => current);
+}
