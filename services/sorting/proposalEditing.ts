@@ -4,7 +4,12 @@ import type { ProposedItem } from '@/types/sorting';
 import { joinParagraphs } from '@/utils/text';
 import { fitTitle } from '@/utils/titles';
 
-import { buildSchedule, buildSuggestedItem, type UnkeyedItem } from './proposedItems';
+import {
+  buildSchedule,
+  buildSuggestedItem,
+  getSourceText,
+  type UnkeyedItem,
+} from './proposedItems';
 
 // Chinese and Japanese have no spaces, so their punctuation also ends a word.
 const WORD_PATTERN = /[^\s，。、；]+[，。、；]*/g;
@@ -67,7 +72,12 @@ export async function splitItem(
   // A date in the original words follows those words. Any other schedule stays with the first item.
   const isScheduleInText = item.sourceText !== null && (first.dueAt ?? second.dueAt) !== null;
   const firstSchedule = buildSchedule(isScheduleInText || !item.dueAt ? first : item);
-  return [{ ...first, ...firstSchedule, tags: item.tags }, second];
+  // Edited words are not the capture's, so the first item keeps the link to its segment.
+  const source = item.sourceText === null && {
+    sourceText: null,
+    formerSourceText: getSourceText(item),
+  };
+  return [{ ...first, ...firstSchedule, ...source, tags: item.tags }, second];
 }
 
 async function mergeTexts(
@@ -96,6 +106,7 @@ export async function mergeItems(
   return {
     type: first.type,
     tags: normalizeTags([...first.tags, ...second.tags]),
+    formerSourceText: `${getSourceText(first)} ${getSourceText(second)}`,
     ...(await mergeTexts(first, second, suggestItem)),
     ...buildSchedule(first.dueAt ? first : second),
   };

@@ -14,6 +14,11 @@ const MAX_AI_TAG_COUNT = 5;
 
 export type UnkeyedItem = Omit<ProposedItem, 'key'>;
 
+/** The capture's words behind `item`, even when it has been edited. */
+export function getSourceText(item: UnkeyedItem): string {
+  return item.sourceText ?? item.formerSourceText ?? '';
+}
+
 /** Omitted fields take the defaults of a new task. */
 export function buildSchedule(fields: Partial<ProposedSchedule>): ProposedSchedule {
   const {

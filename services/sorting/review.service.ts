@@ -106,10 +106,16 @@ export function createReviewService(
     saveProposal: storeEditedProposal,
 
     async confirmProposal(captureId, proposal) {
+      // A transcript can arrive while Sort Review is open.
+      const items = await rebaseProposal(
+        await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
+        proposal,
+        suggestions.suggestForCapture,
+      );
       const conversion = await runUndoable(database, async (transaction) => {
         const capture = await requireItem(transaction, 'capture', captureId);
         await deleteProposal(transaction, captureId);
-        return convertCapture(core, transaction, capture, proposal.items.map(convertToItemInput));
+        return convertCapture(core, transaction, capture, items.map(convertToItemInput));
       });
       return {
         result: conversion.result,

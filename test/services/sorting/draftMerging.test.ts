@@ -1,0 +1,325 @@
+import { describe, expect, test } from 'vitest';
+
+import { DAY_MS } from '@/constants/time';
+import { editItem, listSplitWords } from '@/services/sorting/proposalEditing';
+import { restoreFile, saveArchive } from '@/test/services/backup/support';
+import { createTestApp } from '@/test/support/testApp';
+
+import { captureAndSort, createAutoSortApp, deferAnswers } from './support';
+
+const DENTIST = 'call the dentist on Thursday at 3pm';
+const RAMBLE = `${DENTIST}, oh also buy milk`;
+const NOTES = 'reference 88213';
+const TEXT_DUE_AT = '2027-01-14T15:00:00.000Z';
+const CHOSEN_SCHEDULE = { dueAt: '2027-01-20T09:00:00.000Z', reminderOffsetMin: 0 };
+const LONG_TEXT = Array.from({ length: 300 }, (_, index) => `word${index}`).join(' ');
+
+/** The user's actions on the capture `id`. Each one in Sort Review stores a draft. */
+function createEditor(app, id) {
+  const { captures, memories, review, suggestions } = app.services;
+
+  async function saveItems(changeItems) {
+    const { capture, proposal } = await review.loadReview(id);
+    const items = await changeItems(proposal.items, capture);
+    await review.saveProposal(id, { ...proposal, items });
+  }
+
+  return {
+    app,
+    id,
+    editDraft: (patch, index = 0) =>
+      saveItems((items) => items.with(index, editItem(items[index], patch))),
+    dropItem: (index) => saveItems((items) => items.toSpliced(index, 1)),
+    mergeItems: () =>
+      saveItems(async (items, capture) => [await review.mergeItems(capture, ...items)]),
+    splitAtWord: (word) =>
+      saveItems(([item], capture) => {
+        const { startIndex } = listSplitWords(item).find(({ text }) => text === word);
+        return review.splitItem(capture, item, startIndex);
+      }),
+    editText: (text) => captures.editCaptureText(id, text),
+    acceptDraft: async () => (await suggestions.acceptSuggestions([id])).result,
+    async addToEmptyMemory() {
+      const memory = await app.addMemory('Journal');
+      await memories.appendCapture(memory.id, id);
+      return (await memories.getMemory(memory.id)).body;
+    },
+  };
+}
+
+/** A recording without a transcript when `text` is null. */
+async function createCapture(text) {
+  const app = await createTestApp();
+  const { id } = await (text === null ? app.addVoiceCapture() : app.addTextCapture(text));
+  return createEditor(app, id);
+}
+
+describe('edits stay with their thought', () => {
+  test('when another is typed before it', async () => {
+    const editor = await createCapture(DENTIST);
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText(`buy milk, oh also ${DENTIST}`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call the dentist', notes: NOTES, ...CHOSEN_SCHEDULE },
+      { title: 'Buy milk', notes: '', dueAt: null },
+    ]);
+  });
+
+  test('when it is reworded and the one before it is deleted', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.editDraft({ body: NOTES }, 1);
+    await editor.editText('buy oat milk');
+    expect(await editor.acceptDraft()).toMatchObject([{ title: 'Buy oat milk', notes: NOTES }]);
+  });
+
+  test('when it is deleted and an unrelated one is typed elsewhere', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('buy milk, oh also walk the dog');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call the dentist', notes: NOTES },
+      { title: 'Buy milk', notes: '' },
+      { title: 'Walk the dog', notes: '' },
+    ]);
+  });
+
+  test('when its only word is corrected', async () => {
+    const editor = await createCapture('Dentsit');
+    await editor.editDraft({ type: 'task', body: NOTES });
+    await editor.editText('Dentist');
+    expect(await editor.acceptDraft()).toMatchObject([{ title: 'Dentist', notes: NOTES }]);
+  });
+});
+
+describe('a later edit of the text', () => {
+  test('reaches the draft when it changes only case or punctuation', async () => {
+    const editor = await createCapture('The wifi password is blue-fox');
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('The wifi password is Blue_Fox');
+    expect(await editor.acceptDraft()).toMatchObject([{ title: 'The wifi password is Blue_Fox' }]);
+  });
+
+  test('replaces a tag that it corrects', async () => {
+    const editor = await createCapture('buy milk #shoping');
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('buy milk #shopping');
+    expect(await editor.acceptDraft()).toMatchObject([{ tags: ['shopping'] }]);
+  });
+
+  test('does not repeat a long body that the draft changed elsewhere', async () => {
+    const editor = await createCapture(LONG_TEXT);
+    const correctedText = LONG_TEXT.replace('word150', 'corrected');
+    await editor.editDraft({ type: 'memory', body: `${LONG_TEXT}\n${NOTES}` });
+    await editor.editText(correctedText);
+    expect(await editor.acceptDraft()).toMatchObject([{ body: `${correctedText}\n${NOTES}` }]);
+  });
+
+  test('repeats only the line that the draft changed too', async () => {
+    const editor = await createCapture('Safe\nleft 10\nright 20');
+    await editor.app.services.suggestions.rejectSuggestion(editor.id);
+    await editor.editDraft({ body: 'left 10\nright 25' });
+    await editor.editText('Safe\nleft 10\nright 2');
+    expect(await editor.acceptDraft()).toMatchObject([{ body: 'left 10\nright 25\n\nright 2' }]);
+  });
+
+  test('does not bring back a dropped thought that only moved', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.dropItem(1);
+    await editor.editText(`buy milk, oh also ${DENTIST}`);
+    expect(await editor.acceptDraft()).toMatchObject([{ title: 'Call the dentist' }]);
+  });
+
+  test('never leaves the draft without an item', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.dropItem(0);
+    await editor.editText(DENTIST);
+    expect(await editor.acceptDraft()).toMatchObject([{ title: 'Call the dentist' }]);
+  });
+
+  test.each([
+    JSON.stringify({ type: 'task', title: 'Send 500', body: 'To Sam', dueAt: null, tags: [] }),
+    'not JSON',
+  ])('replaces the unedited wording of the answer %s', async (answer) => {
+    const app = await createAutoSortApp();
+    app.platform.aiClient.getAnswer = async () => answer;
+    const editor = createEditor(app, (await captureAndSort(app, 'pay Sam 500')).capture.id);
+    await editor.editDraft({ type: 'task', tags: ['money'] });
+    await editor.editText('pay Kim 50');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Pay Kim 50', notes: '', tags: ['money'] },
+    ]);
+  });
+});
+
+describe('a schedule chosen in Sort Review', () => {
+  test.each(['call the dentist', 'the dentist is called Patel'])(
+    'survives the later text "%s"',
+    async (text) => {
+      const editor = await createCapture(DENTIST);
+      await editor.editDraft(CHOSEN_SCHEDULE);
+      await editor.editText(text);
+      expect(await editor.acceptDraft()).toMatchObject([{ type: 'task', ...CHOSEN_SCHEDULE }]);
+    },
+  );
+
+  test('survives a transcript whose date was spoken before it', async () => {
+    const editor = await createCapture(null);
+    await editor.editDraft({ type: 'task', ...CHOSEN_SCHEDULE });
+    await editor.editText(DENTIST);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call the dentist', notes: DENTIST, ...CHOSEN_SCHEDULE },
+    ]);
+  });
+
+  test.each([
+    [{ reminderOffsetMin: 60 }, '2027-01-09T15:00:00.000Z'],
+    [{ reminderOffsetMin: null }, '2027-01-09T15:00:00.000Z'],
+    [{ repeatRule: 'FREQ=DAILY' }, '2027-01-09T15:00'],
+  ])('keeps %j when the text changes the date', async (patch, dueAt) => {
+    const editor = await createCapture(DENTIST);
+    await editor.editDraft(patch);
+    await editor.editText('call the dentist tomorrow at 3pm');
+    expect(await editor.acceptDraft()).toMatchObject([{ ...patch, dueAt }]);
+  });
+});
+
+describe('thoughts that were merged', () => {
+  test.each([{ tags: ['errands'] }, { body: NOTES }])(
+    'after the edit %j stay one task when the text changes',
+    async (patch) => {
+      const editor = await createCapture(RAMBLE);
+      await editor.editDraft(patch);
+      await editor.mergeItems();
+      await editor.editText(RAMBLE.replace('milk', 'oat milk'));
+      expect(await editor.acceptDraft()).toMatchObject([
+        { title: expect.stringMatching(/^Call the dentist.* oat milk$/), dueAt: TEXT_DUE_AT },
+      ]);
+    },
+  );
+
+  test('stay one task through alternating edits of the text and the draft', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.mergeItems();
+    await editor.editText(RAMBLE.replace('milk', 'eggs'));
+    await editor.editDraft({ tags: ['errands'] });
+    await editor.editText(RAMBLE.replace('milk', 'eggs').replace('3pm', '4pm'));
+    expect(await editor.acceptDraft()).toMatchObject([{ dueAt: '2027-01-14T16:00:00.000Z' }]);
+  });
+});
+
+describe('a thought that was split', () => {
+  test.each([
+    ['buy oat milk birthday card', [{ title: 'Buy oat milk' }, { title: 'Birthday card' }]],
+    ['buy eggs birthday card', [{ title: 'Buy eggs' }, { title: 'Birthday card' }]],
+    ['buy milk birthday cake', [{ title: 'Buy milk' }, { title: 'Birthday cake' }]],
+  ])('takes the later text "%s" in the part that changed', async (text, expectedItems) => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject(expectedItems);
+  });
+
+  test('after it was renamed is not added again', async () => {
+    const editor = await createCapture(DENTIST);
+    await editor.editDraft({ title: 'Ring Patel find card' });
+    await editor.splitAtWord('find');
+    await editor.editText(DENTIST.replace('3pm', '4pm'));
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Ring Patel', dueAt: '2027-01-14T16:00:00.000Z' },
+      { title: 'Find card' },
+    ]);
+  });
+});
+
+test('Confirm includes a transcript that arrived while Sort Review was open', async () => {
+  const { app, id, editText } = await createCapture(null);
+  const { proposal } = await app.services.review.loadReview(id);
+  await editText(DENTIST);
+  const items = [editItem(proposal.items[0], { body: NOTES })];
+  const { result } = await app.services.review.confirmProposal(id, { ...proposal, items });
+  expect(result).toMatchObject([{ title: 'Call the dentist', notes: NOTES, dueAt: TEXT_DUE_AT }]);
+});
+
+test('an answer of the AI that arrives after an edit leaves the draft alone', async () => {
+  const app = await createAutoSortApp();
+  const { waitForRequest } = deferAnswers(app);
+  const editor = createEditor(app, (await app.addTextCapture(DENTIST)).id);
+  const request = await waitForRequest();
+  await editor.editDraft({ body: NOTES });
+  request.resolve('not JSON');
+  await app.services.processPendingWork();
+  expect(await editor.acceptDraft()).toMatchObject([{ notes: NOTES }]);
+});
+
+describe('a draft and a later edit of the text both survive', () => {
+  const EXPECTED_TASKS = [{ title: 'Call the doctor', notes: NOTES, ...CHOSEN_SCHEDULE }];
+
+  async function createEditedCapture() {
+    const editor = await createCapture('call the dentist');
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText('call the doctor');
+    return editor;
+  }
+
+  test('Trash', async () => {
+    const { app, id, acceptDraft } = await createEditedCapture();
+    await app.services.trash.moveToTrash([id]);
+    await app.services.trash.restoreItems([id]);
+    expect(await acceptDraft()).toMatchObject(EXPECTED_TASKS);
+  });
+
+  test('parking', async () => {
+    const { app, id, acceptDraft } = await createEditedCapture();
+    app.platform.clock.advanceBy(30 * DAY_MS);
+    expect((await app.services.parking.parkStaleItems()).result).toBe(1);
+    await app.services.parking.unparkItems([id]);
+    expect(await acceptDraft()).toMatchObject(EXPECTED_TASKS);
+  });
+
+  test('the undo of Make Memory', async () => {
+    const { app, id, acceptDraft } = await createEditedCapture();
+    await (await app.services.suggestions.convertCapturesToType([id], 'memory')).undo();
+    expect(await acceptDraft()).toMatchObject(EXPECTED_TASKS);
+  });
+
+  test('a backup and restore', async () => {
+    const { app, id } = await createEditedCapture();
+    const restoredApp = await createTestApp();
+    await restoreFile(restoredApp, await saveArchive(app));
+    expect(await createEditor(restoredApp, id).acceptDraft()).toMatchObject(EXPECTED_TASKS);
+  });
+});
+
+describe('Add to a Memory', () => {
+  test('keeps notes that were typed before a split', async () => {
+    const editor = await createCapture('buy milk');
+    await editor.editDraft({ body: NOTES });
+    await editor.splitAtWord('reference');
+    expect(await editor.addToEmptyMemory()).toBe('buy milk\n\nReference 88213');
+  });
+
+  test('keeps a title whose edit changed only case or punctuation', async () => {
+    const editor = await createCapture('Password blue-fox');
+    await editor.editDraft({ title: 'Password Blue_Fox' });
+    expect(await editor.addToEmptyMemory()).toBe('Password blue-fox\n\nPassword Blue_Fox');
+  });
+
+  test('keeps the tags of the draft as text', async () => {
+    const editor = await createCapture('buy milk');
+    await editor.editDraft({ tags: ['errands'] });
+    expect(await editor.addToEmptyMemory()).toBe('buy milk\n\n#errands');
+  });
+
+  test("does not repeat the capture's words", async () => {
+    const editor = await createCapture(LONG_TEXT);
+    await editor.editDraft({ body: `${LONG_TEXT}\n${NOTES}` });
+    expect(await editor.addToEmptyMemory()).toBe(`${LONG_TEXT}\n\n${NOTES}`);
+  });
+
+  test('does not bring back words that were corrected since', async () => {
+    const editor = await createCapture('pay Sam 500');
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('pay Sam 50');
+    expect(await editor.addToEmptyMemory()).toBe(`pay Sam 50\n\n${NOTES}`);
+  });
+});
