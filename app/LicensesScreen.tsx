@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { ListRow, PagedListView, Screen, Sheet, StyledText } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { Page } from '@/types/items';
 import type { LicenseNotice } from '@/types/licenses';
-import { joinParagraphs } from '@/utils/text';
 
 interface LicensedPackage {
   /** The package name. */
@@ -12,8 +12,7 @@ interface LicensedPackage {
   notice: LicenseNotice;
 }
 
-async function loadPackages(): Promise<Page<LicensedPackage>> {
-  const { notices } = await import('@/assets/licenses.json');
+function listPackages(notices: LicenseNotice[]): Page<LicensedPackage> {
   const packages = notices.flatMap((notice) => notice.packageNames.map((id) => ({ id, notice })));
   return {
     items: packages.sort((left, right) => (left.id < right.id ? -1 : 1)),
@@ -22,7 +21,8 @@ async function loadPackages(): Promise<Page<LicensedPackage>> {
 }
 
 export function LicensesScreen(): ReactNode {
-  const list = usePagedList(['licenses'], loadPackages);
+  const { platform } = useServices();
+  const list = usePagedList(['licenses'], () => platform.readLicenses().then(listPackages));
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
 
   return (
@@ -42,7 +42,7 @@ export function LicensesScreen(): ReactNode {
       {openPackage && (
         <Sheet isOpen title={openPackage.id} onClose={() => setOpenPackage(null)}>
           <StyledText variant="caption" selectable>
-            {joinParagraphs(openPackage.notice.paragraphs)}
+            {openPackage.notice.text}
           </StyledText>
         </Sheet>
       )}

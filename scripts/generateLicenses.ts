@@ -75,16 +75,12 @@ async function generateLicenses(): Promise<void> {
     if (listedNames.has(name)) continue;
     listedNames.add(name);
     const text = readLicenseText(directory) || `Released under the ${license} licence.`;
-    const notice = noticesByText.get(text) ?? {
-      packageNames: [],
-      license,
-      paragraphs: text.split('\n\n'),
-    };
+    const notice = noticesByText.get(text) ?? { packageNames: [], license, text };
     notice.packageNames.push(name);
     noticesByText.set(text, notice);
   }
 
-  const json = JSON.stringify({ notices: [...noticesByText.values()] });
+  const json = JSON.stringify([...noticesByText.values()]);
   fs.writeFileSync(OUTPUT_PATH, await format(json, { parser: 'json', printWidth: 100 }));
 }
 

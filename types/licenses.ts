@@ -3,6 +3,5 @@ export interface LicenseNotice {
   packageNames: string[];
   /** SPDX expression. */
   license: string;
-  /** Separate strings, so that the bytecode stores a paragraph that licences share only once. */
-  paragraphs: string[];
+  text: string;
 }

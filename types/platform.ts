@@ -2,6 +2,7 @@ import type { BackupAccount, BackupStore } from './backup';
 import type { DatabaseDriver } from './database';
 import type { FileStore, Sharing } from './files';
 import type { HardwareKeyboard } from './hardwareKeyboard';
+import type { LicenseNotice } from './licenses';
 import type { Notifier } from './notifier';
 import type { Outbox, QuickAccess, Links } from './quickAccess';
 import type { Recorder } from './recorder';
@@ -40,5 +41,6 @@ export interface Platform {
   backupStore: BackupStore;
   backupAccount: BackupAccount;
   hardwareKeyboard: HardwareKeyboard;
+  readLicenses(): Promise<LicenseNotice[]>;
   generateId(): string;
 }

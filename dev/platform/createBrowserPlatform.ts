@@ -60,6 +60,7 @@ export function createBrowserPlatform() {
     backupStore: drive.backupStore,
     backupAccount: drive.backupAccount,
     hardwareKeyboard: createBrowserHardwareKeyboard(),
+    readLicenses: async () => (await import('@/assets/licenses.json')).default,
     generateId: (): string => crypto.randomUUID(),
   } satisfies Platform;
 

@@ -9,6 +9,7 @@ import { createDeviceDatabaseDriver } from './deviceDatabaseDriver';
 import { createDeviceFileStore } from './deviceFileStore';
 import { createDeviceHardwareKeyboard } from './deviceHardwareKeyboard';
 import { createDeviceSecretStore, createDeviceSettingsStore } from './deviceKeyValueStores';
+import { readDeviceLicenses } from './deviceLicenses';
 import { createDeviceNetwork } from './deviceNetwork';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePermissions } from './devicePermissions';
@@ -48,6 +49,7 @@ export function createDevicePlatform(): Platform {
     transcriber: createDeviceTranscriber(),
     ...createDeviceBackup(files, clock),
     hardwareKeyboard: createDeviceHardwareKeyboard(),
+    readLicenses: readDeviceLicenses,
     generateId: randomUUID,
   };
 }

@@ -317,6 +317,12 @@ describe('the Gradle project', () => {
     expect(kotlinDeclarations).toContain(className);
   });
 
+  test('embeds the licences as an asset', () => {
+    expect(readText(appSourceDirectory, 'assets/licenses.json')).toBe(
+      readText(PROJECT_DIRECTORY, 'assets/licenses.json'),
+    );
+  });
+
   test.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
     'keeps the constructor of each %s, which WorkManager calls by reflection',
     (className) => {

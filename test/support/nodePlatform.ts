@@ -53,6 +53,7 @@ export function createNodePlatform(rootDirectory: string, startTime?: string) {
     links: createFakeLinks(),
     transcriber: createFakeTranscriber(),
     ...createFakeDrive(files, join(rootDirectory, 'drive')),
+    readLicenses: async () => (await import('@/assets/licenses.json')).default,
     generateId: (): string => randomUUID(),
   } satisfies Platform;
   return { ...platform, aiClient };

@@ -8,6 +8,10 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 /** Android's `filesDir`. */
 export const filesDirectory = fs.mkdtempSync(join(tmpdir(), 'ohalso-phone-'));
 
+/** Stands for the APK's assets. `prebuild.test.ts` checks which files are embedded there. */
+const ASSETS_DIRECTORY_URL = `${pathToFileURL('assets').href}/`;
+const ASSET_ROOT_URI = 'asset:///';
+
 class FileHandle {
   offset = 0;
 
@@ -31,9 +35,11 @@ class FileHandle {
 
 class FileSystemPath {
   readonly path: string;
+  readonly assetUri: string | null;
 
   constructor(uri: string) {
-    this.path = fileURLToPath(uri).replace(/\/$/, '');
+    this.assetUri = uri.startsWith(ASSET_ROOT_URI) ? uri : null;
+    this.path = fileURLToPath(uri.replace(ASSET_ROOT_URI, ASSETS_DIRECTORY_URL)).replace(/\/$/, '');
   }
 
   get stats() {
@@ -49,7 +55,7 @@ class FileSystemPath {
 
 class FileSystemFile extends FileSystemPath {
   get uri() {
-    return pathToFileURL(this.path).href;
+    return this.assetUri ?? pathToFileURL(this.path).href;
   }
 
   get exists() {
@@ -96,7 +102,7 @@ class FileSystemFile extends FileSystemPath {
 
 class FileSystemDirectory extends FileSystemPath {
   get uri() {
-    return `${pathToFileURL(this.path).href}/`;
+    return this.assetUri ?? `${pathToFileURL(this.path).href}/`;
   }
 
   get exists() {
@@ -118,6 +124,7 @@ class FileSystemDirectory extends FileSystemPath {
 
 export const fileSystemModule = {
   availableDiskSpace: 2 ** 30,
+  bundleDirectory: 'asset://',
   documentDirectory: `${pathToFileURL(filesDirectory).href}/`,
   FileSystemFile,
   FileSystemDirectory,
