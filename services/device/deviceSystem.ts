@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
-import { modelName } from 'expo-device';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import type { AppLifecycle, BackButton, DeviceInfo, LocalePreferences } from '@/types/system';
 
@@ -43,7 +42,8 @@ export function createDeviceInfo(): DeviceInfo {
   });
 
   return {
-    model: modelName ?? 'Android phone',
+    // The comparison narrows the type of `constants`.
+    model: Platform.OS === 'android' ? Platform.constants.Model : 'Unknown device',
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     getLocale: () => (localePreferences ??= readLocalePreferences()),
   };

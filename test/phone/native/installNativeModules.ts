@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { jest } from '@jest/globals';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import { audioModule } from './audio';
 import { fileSystemModule } from './fileSystem';
@@ -70,5 +70,6 @@ Object.assign(globalThis, {
   requestIdleCallback: setImmediate,
   cancelIdleCallback: clearImmediate,
 });
+Object.assign(Platform.constants, { Model: 'Pixel 9' });
 AppState.currentState = 'background';
 jest.mocked(AccessibilityInfo.getRecommendedTimeoutMillis).mockImplementation(async (ms) => ms);
