@@ -6,15 +6,43 @@ const PROJECT_ROOT = path.dirname(require.resolve('./package.json'));
 const COMMONJS_DIRECTORIES = ['constants', 'design', 'node_modules', 'services', 'utils'];
 const STYLES_FILE_SUFFIX = '.styles.ts';
 
-/** @param {string | undefined} filename Undefined while Metro computes its cache key. */
+const WORKLET_PACKAGES = [
+  '@gorhom/bottom-sheet',
+  'react-native-gesture-handler',
+  'react-native-keyboard-controller',
+  'react-native-reanimated',
+];
+
+/** `filename` is undefined while Metro computes its cache key. */
+function isInDirectory(filename, directory) {
+  return Boolean(filename?.startsWith(path.join(PROJECT_ROOT, directory, path.sep)));
+}
+
 function usesCommonJsTransform(filename) {
-  const relativePath = path.relative(PROJECT_ROOT, filename ?? PROJECT_ROOT);
-  const [directory] = relativePath.split(path.sep);
-  return COMMONJS_DIRECTORIES.includes(directory) || relativePath.endsWith(STYLES_FILE_SUFFIX);
+  return (
+    COMMONJS_DIRECTORIES.some((directory) => isInDirectory(filename, directory)) ||
+    Boolean(filename?.endsWith(STYLES_FILE_SUFFIX))
+  );
+}
+
+function isInWorkletPackage(filename) {
+  return WORKLET_PACKAGES.some((name) => isInDirectory(filename, `node_modules/${name}`));
+}
+
+/** Each worklet's factory takes an array pattern, for which Hermes inlines the iterator protocol. */
+function createDestructuringPreset() {
+  return {
+    test: isInWorkletPackage,
+    plugins: [
+      [require('@babel/plugin-transform-destructuring'), { useBuiltIns: true }],
+      require('@babel/plugin-transform-parameters'),
+    ],
+  };
 }
 
 module.exports = {
-  presets: ['babel-preset-expo'],
+  // Presets run from last to first. Expo's must extract each worklet's code before it is changed.
+  presets: [createDestructuringPreset, 'babel-preset-expo'],
   overrides: [
     {
       // Babel assigns exports, where Metro defines a getter for each, so the bytecode is smaller.
