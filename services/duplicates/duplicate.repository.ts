@@ -1,7 +1,7 @@
 import { selectItems } from '@/services/items/itemRead.repository';
 import { joinWithAnd, joinWithOr, quoteTerm } from '@/services/search/ftsSyntax';
+import { getTypeScopeTerm } from '@/services/search/markers';
 import { selectMatchingItemIds } from '@/services/search/search.repository';
-import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
 import type { Task } from '@/types/items';
 

@@ -1,8 +1,8 @@
 import type { CoreServices } from '@/services/coreServices';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
 import { selectMemoryPage } from '@/services/memories/memory.repository';
+import { getTypeScopeTerm } from '@/services/search/markers';
 import { selectMatchingItemIds } from '@/services/search/search.repository';
-import { getTypeScopeTerm } from '@/services/search/searchableText';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture, Item, ItemType, Memory, Task } from '@/types/items';
 

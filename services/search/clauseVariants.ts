@@ -3,7 +3,7 @@ import type { SqlExecutor } from '@/types/database';
 import { listDateAbbreviations } from './dateWords';
 import { findPhoneSpellings } from './phoneNumbers';
 import { areDifferentQuantities, endsWithUnit, movesDecimalPoint } from './quantities';
-import { getClauseWord, type QueryClause } from './queryClauses';
+import { getClauseWord, isCommon, type QueryClause } from './queryClauses';
 import {
   isKnownPhrase,
   listJoinedSpellings,
@@ -29,8 +29,6 @@ import {
 
 /** A correction either edits one of a word's first letters, or has them as its prefix. */
 const NEIGHBOR_PREFIX_LENGTH = 3;
-/** A word with this `sampleCount` is in about 40 items. */
-const MIN_COMMON_SAMPLE_COUNT = 5;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
 
@@ -137,12 +135,12 @@ function listSpacingVariants(clause: QueryClause, segmentations: string[]): Vari
 function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
-  const isCommon = isInUse && clause.sampleCount >= MIN_COMMON_SAMPLE_COUNT;
+  const isCommonWord = isInUse && isCommon(clause);
   const inflections = new Set(listInflections(word));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
-  const isKeptWhole = isCommon || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
+  const isKeptWhole = isCommonWord || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
   // The amount of "1250 €" is a word of its own, which also stands for that of "1,250 euros".
   const isAmount = hasFixedValue(clause) && /^\d+$/.test(word);
   const hasOtherSpacing = !isKeptWhole && (isAmount || !hasFixedValue(clause));
@@ -151,7 +149,8 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
-  const hasNeighbors = !isCommon && isCorrectable(word);
+  const hasNeighbors =
+    !(process.env.X2 && isInUse && clauses.length > 4) && !isCommonWord && isCorrectable(word);
   return {
     word,
     inflections,
@@ -165,7 +164,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommon && !isAmount && clause.terms.length === 1,
+    includesSuperstrings: !isCommonWord && !isAmount && clause.terms.length === 1,
   };
 }
 

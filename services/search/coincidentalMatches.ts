@@ -1,5 +1,5 @@
 import { type ExpandedClause, isInVocabulary, listUnlikelyVariants } from './clauseVariants';
-import { quoteTerm } from './ftsSyntax';
+import { containsTerm } from './ftsSyntax';
 import { buildApproximateExpression, buildTitleFirstStages } from './matchExpressions';
 import {
   isTitleOrShortTextMatch,
@@ -31,7 +31,7 @@ async function hasReliableMatch(
   const unlikelyVariants =
     clauses.length > MAX_COINCIDENTAL_CLAUSE_COUNT ? [] : clauses.flatMap(listUnlikelyVariants);
   const hasLikelyStage = ({ stage }: RankedMatch): boolean =>
-    unlikelyVariants.every(({ term }) => !stage.includes(quoteTerm(term)));
+    unlikelyVariants.every(({ term }) => !containsTerm(stage, term));
   // Saves the statement below for most queries.
   if (matches.filter(hasLikelyStage).some(isTitleOrShortTextMatch)) return true;
 

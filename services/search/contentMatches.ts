@@ -10,7 +10,6 @@ import {
   REORDERED_MATCH_COUNT,
   runStages,
 } from './matchLists';
-import { runNarrowQuery } from './narrowQuery';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 
@@ -19,9 +18,6 @@ async function findContentMatches(
   contentClauses: ExpandedClause[],
   limit: number,
 ): Promise<RankedMatch[]> {
-  if (contentClauses.length > 1) {
-    return (await runNarrowQuery(scope, contentClauses, limit)).matches;
-  }
   const matches = await findLiteralMatches(scope, contentClauses, limit);
   if (matches.length >= limit) return matches;
   return appendApproximateMatches(scope, matches, contentClauses, limit);
@@ -36,11 +32,13 @@ function listLeadingTitleMatches(matches: RankedMatch[]): RankedMatch[] {
 /**
  * Adds the items that lack only stop words. Their titles precede the long texts in `fullMatches`,
  * except those with the query as a phrase. `fullMatches` must extend past `REORDERED_MATCH_COUNT`.
+ * `knownContentMatches` are those items, if they have been ranked already.
  */
 export async function mergeContentMatches(
   scope: SearchScope,
   { clauses, matches: fullMatches }: QueryMatches,
   limit: number,
+  knownContentMatches?: RankedMatch[],
 ): Promise<RankedMatch[]> {
   const contentClauses = removeStopWords(clauses);
   if (contentClauses.length === clauses.length) return fullMatches;
@@ -52,7 +50,8 @@ export async function mergeContentMatches(
     : mergeMatches(listLeadingTitleMatches(fullMatches), shortMatches);
   if (bestMatches.length >= limit) return bestMatches;
 
-  const contentMatches = await findContentMatches(scope, contentClauses, limit);
+  const contentMatches =
+    knownContentMatches ?? (await findContentMatches(scope, contentClauses, limit));
   const titleMatches = listLeadingTitleMatches(contentMatches);
   const demotesMatches = titleMatches.length > 0 && bestMatches.length < fullMatches.length;
   const phraseMatches = demotesMatches

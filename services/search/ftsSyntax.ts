@@ -1,13 +1,40 @@
+import { getTagMarker, getTitleWordMarker } from './markers';
+
+/** Matches the `prefix` option of `search_index`. */
+export const MAX_INDEXED_PREFIX_LENGTH = 3;
+
 /** A marker that no item has. */
 const UNUSED_TERM = '_none';
+const TAG_PREFIX = '# ';
+/** A quoted term or prefix, except for a marker, a phrase and a prefix that has its own index. */
+const QUOTED_WORD_PATTERN = new RegExp(
+  `"(?![^"]{1,${MAX_INDEXED_PREFIX_LENGTH}}"\\*)([^"_ ]+)"`,
+  'g',
+);
 
-/** Terms contain no quotes, so a quoted term is never FTS5 syntax. */
+/** Terms contain no quotes, so a quoted term or phrase is never FTS5 syntax. */
+export function quoteText(text: string): string {
+  return `"${text}"`;
+}
+
+/** As `quoteText`, but a tag becomes its marker. */
 export function quoteTerm(term: string): string {
-  return `"${term}"`;
+  const isTag = term.startsWith(TAG_PREFIX) && !term.includes(' ', TAG_PREFIX.length);
+  return quoteText(isTag ? getTagMarker(term.slice(TAG_PREFIX.length)) : term);
 }
 
 export function quotePrefix(prefix: string): string {
-  return `${quoteTerm(prefix)}*`;
+  return `${quoteText(prefix)}*`;
+}
+
+/** Matches the same titles as `expression`, without reading the matches in other columns. */
+export function replaceWordsWithTitleMarkers(expression: string): string {
+  return expression.replace(QUOTED_WORD_PATTERN, quoteText(getTitleWordMarker('$1')));
+}
+
+/** Whether `expression` looks up `term` or its title marker. */
+export function containsTerm(expression: string, term: string): boolean {
+  return [term, getTitleWordMarker(term)].some((text) => expression.includes(quoteText(text)));
 }
 
 /** The FTS5 expression for items that match at least one of `expressions`. */

@@ -10,8 +10,11 @@ import {
   joinWithOr,
   quotePrefix,
   quoteTerm,
+  quoteText,
+  replaceWordsWithTitleMarkers,
   shortenPhrases,
 } from './ftsSyntax';
+import { getTitleScopeTerm } from './markers';
 import {
   getClauseWord,
   hasAllCompletions,
@@ -19,15 +22,14 @@ import {
   type QueryClause,
   sortByFrequency,
 } from './queryClauses';
-import { getTitleScopeTerm } from './searchableText';
-import { isFunctionWord } from './stopWords';
+import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk } from './tokenizer';
 
 const TITLE_FILTER = 'title : ';
 const OWN_TEXT_FILTER = '{title body} : ';
 
 export function restrictToTitle(expression: string): string {
-  return `${TITLE_FILTER}(${expression})`;
+  return `${TITLE_FILTER}(${replaceWordsWithTitleMarkers(expression)})`;
 }
 
 export function buildTitleFirstStages(expression: string): [title: string, anywhere: string] {
@@ -152,24 +154,22 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
 
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
-  const terms = listTerms(clauses);
-  const phrase = quoteTerm(terms.join(' '));
+  const phrase = quoteTerm(listTerms(clauses).join(' '));
   // The phrase implies the words, but by itself it advances all of its terms at each step.
-  const expression =
-    terms.length > 2 ? filterMatches(buildExactExpression(clauses), phrase) : phrase;
+  const expression = filterMatches(buildExactExpression(removeStopWords(clauses)), phrase);
   return restrictToTitle(requireEqualNumbers(expression, clauses));
 }
 
 /** Items whose own text has the clauses adjacent and in order, the last one as a prefix. */
 export function buildOwnTextPhraseStage(clauses: QueryClause[]): string {
   const phrase = quotePrefix(listTerms(clauses).join(' '));
-  return restrictToOwnText(filterMatches(buildPrefixExpression(clauses), phrase));
+  return restrictToOwnText(filterMatches(buildPrefixExpression(removeStopWords(clauses)), phrase));
 }
 
 /** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */
 export function buildWholeTitleStage(terms: string[], clauses: QueryClause[]): string {
-  const titleStart = requireEqualNumbers(`^${quoteTerm(terms.join(' '))}`, clauses);
-  return `${restrictToTitle(titleStart)} AND ${getTitleScopeTerm(terms)}`;
+  const titleStart = requireEqualNumbers(`^${quoteText(terms.join(' '))}`, clauses);
+  return `${TITLE_FILTER}(${titleStart}) AND ${getTitleScopeTerm(terms)}`;
 }
 
 /** Items with the query's numbers as typed, then in other forms, then with possible forms. */

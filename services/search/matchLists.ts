@@ -16,6 +16,8 @@ export const REORDERED_MATCH_COUNT = 25;
 export interface RankedMatch extends DocumentMatch {
   /** The FTS5 expression that ranked the item. */
   stage: string;
+  /** Set when the item's clauses were counted. */
+  missingClauseCount?: number;
   /** True for a partial match that follows full ones. */
   isTrailingPartialMatch?: boolean;
 }

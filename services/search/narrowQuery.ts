@@ -9,6 +9,11 @@ import {
 import { type QueryMatches, runNestedStages } from './matchLists';
 import { endsWithKnownTerm, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
+import { removeStopWords } from './stopWords';
+
+export function isNarrowQuery(clauses: QueryClause[]): boolean {
+  return removeStopWords(clauses).length > 1 || clauses.some(({ number }) => number);
+}
 
 function buildStages(clauses: ExpandedClause[]): string[] {
   return [

@@ -1,5 +1,5 @@
 import { type ExpandedClause, isInVocabulary } from './clauseVariants';
-import { joinWithAnd, joinWithOr } from './ftsSyntax';
+import { findCountedMatches } from './countedMatches';
 import {
   buildExactExpression,
   buildPartialExpression,
@@ -7,8 +7,7 @@ import {
 } from './matchExpressions';
 import { type RankedMatch, runStages } from './matchLists';
 import { sortByFrequency } from './queryClauses';
-import { type SearchScope, selectSubsetMatches } from './search.repository';
-import { MIN_FREQUENT_SAMPLE_COUNT } from './vocabulary.repository';
+import type { SearchScope } from './search.repository';
 
 /** Each way to leave out one of `clauses`, starting with the last. */
 function listSubsets(clauses: ExpandedClause[]): ExpandedClause[][] {
@@ -20,28 +19,6 @@ export function buildRankedPartialStages(clauses: ExpandedClause[]): string[] {
   return [buildExactExpression(clauses), buildPartialExpression(clauses)].flatMap(
     buildTitleFirstStages,
   );
-}
-
-/** Counts the clauses of each item. `clauses` are sorted by frequency, and `minCount` is at least 2. */
-async function findCountedMatches(
-  scope: SearchScope,
-  clauses: ExpandedClause[],
-  minCount: number,
-  limit: number,
-): Promise<RankedMatch[]> {
-  const expressions = clauses.map((clause) => buildPartialExpression([clause]));
-  const countedExpressions = expressions.map((expression, index) => {
-    const isFrequent = (clauses[index]?.sampleCount ?? 0) >= MIN_FREQUENT_SAMPLE_COUNT;
-    if (!isFrequent || scope.table !== 'search_index') return expression;
-    // A match lacks at most `clauses.length - minCount` clauses, so it has one of these as well.
-    const others = expressions.filter((_, otherIndex) => otherIndex !== index);
-    return joinWithAnd([joinWithOr(others.slice(0, clauses.length - minCount + 1)), expression]);
-  });
-  const matches = await selectSubsetMatches(scope, countedExpressions, minCount, limit);
-  return matches.map(({ expressionIndexes, ...match }) => ({
-    ...match,
-    stage: joinWithAnd(expressions.filter((_, index) => expressionIndexes.includes(index))),
-  }));
 }
 
 /** Items that match at least half of `queryClauses`: most clauses first, then the rarest. */

@@ -1,20 +1,17 @@
 import type { SqlExecutor } from '@/types/database';
 
-import { joinWithOr, quotePrefix, quoteTerm } from './ftsSyntax';
+import { joinWithOr, MAX_INDEXED_PREFIX_LENGTH, quotePrefix, quoteTerm } from './ftsSyntax';
 import { type NumberQuery, type NumberToken, tokenizeNumbers } from './numberFormats';
 import { isFunctionWord, removeStopWords } from './stopWords';
 import { containsCjk, extractTerms, tokenizeText } from './tokenizer';
-import {
-  MAX_EXPANSION_COUNT,
-  MAX_INDEXED_PREFIX_LENGTH,
-  selectWordUsage,
-  type WordUsage,
-} from './vocabulary.repository';
+import { MAX_EXPANSION_COUNT, selectWordUsage, type WordUsage } from './vocabulary.repository';
 
 const MAX_QUERY_LENGTH = 500;
 const MAX_CLAUSE_COUNT = 12;
 /** FTS5 reads a term's matches once per occurrence, so a pasted row of `#` would take seconds. */
 const MAX_PHRASE_TERM_COUNT = 16;
+/** A word with this `sampleCount` is in about 40 items. */
+const MIN_COMMON_SAMPLE_COUNT = 5;
 /** Commas, semicolons and colons in their ASCII, CJK and Arabic forms. */
 const PUNCTUATION = '[,;:，；：、､\\u060C\\u061B]';
 /** Whitespace, and punctuation that is not inside a number. */
@@ -103,6 +100,10 @@ function getLastTerm(terms: string[]): string {
 
 export function hasAllCompletions({ completions }: Pick<WordUsage, 'completions'>): boolean {
   return completions.length < MAX_EXPANSION_COUNT;
+}
+
+export function isCommon({ sampleCount }: WordUsage): boolean {
+  return sampleCount >= MIN_COMMON_SAMPLE_COUNT;
 }
 
 /** False when no item can match the clause's `exactExpression`. */

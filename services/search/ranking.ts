@@ -1,5 +1,5 @@
 import { runBroadQuery } from './broadQuery';
-import { expandClauses, type ExpandedClause } from './clauseVariants';
+import { ensureExpanded, expandClauses, type ExpandedClause } from './clauseVariants';
 import { appendPartialMatches } from './coincidentalMatches';
 import { mergeContentMatches } from './contentMatches';
 import {
@@ -8,7 +8,7 @@ import {
   hasOptionalDeterminer,
   isOptionalDeterminer,
 } from './determiners';
-import { buildWholeTitleStage } from './matchExpressions';
+import { buildPhraseStage, buildWholeTitleStage } from './matchExpressions';
 import {
   isTitleMatch,
   isTitleOrShortTextMatch,
@@ -18,7 +18,7 @@ import {
   REORDERED_MATCH_COUNT,
   runStages,
 } from './matchLists';
-import { runNarrowQuery } from './narrowQuery';
+import { isNarrowQuery, runNarrowQuery } from './narrowQuery';
 import { findPartialMatches } from './partialMatches';
 import {
   endsWithKnownTerm,
@@ -52,24 +52,32 @@ async function prependWholeTitleMatches(
   // Literal title matches come first, so a single one needs no ranking.
   if (!matches[1] || !isTitleMatch(matches[1])) return matches;
   if (!clauses.every(endsWithKnownTerm)) return matches;
+  // Nor does the only title that has `terms` as a phrase.
+  const hasPhraseStage = isNarrowQuery(clauses) && listTerms(clauses).length === terms.length;
+  if (hasPhraseStage && matches[1].stage !== buildPhraseStage(clauses)) return matches;
   const titleMatches = await runStages(scope, [buildWholeTitleStage(terms, clauses)], limit);
   return mergeMatches(titleMatches, matches);
 }
 
-/** Tries all of the clauses, then those that are not stop words. */
-async function rankRequiredClauses(
+/** Tries all of the clauses, then those that are not stop words, whose result can be `content`. */
+async function rankClauses(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
   queryTerms: string[] = listTerms(queryClauses),
+  content?: RankedQuery,
 ): Promise<RankedQuery> {
-  const contentCount = removeStopWords(queryClauses).length;
-  const isNarrow = contentCount > 1 || queryClauses.some(({ number }) => number);
-  const runQuery = isNarrow ? runNarrowQuery : runBroadQuery;
-  const minLimit = contentCount < queryClauses.length ? REORDERED_MATCH_COUNT + 1 : 0;
+  const hasStopWords = removeStopWords(queryClauses).length < queryClauses.length;
+  const runQuery = isNarrowQuery(queryClauses) ? runNarrowQuery : runBroadQuery;
+  const minLimit = hasStopWords ? REORDERED_MATCH_COUNT + 1 : 0;
   const { clauses, matches } = await runQuery(scope, queryClauses, Math.max(limit, minLimit));
   if (matches.length > 0) {
-    const allMatches = await mergeContentMatches(scope, { clauses, matches }, limit);
+    const allMatches = await mergeContentMatches(
+      scope,
+      { clauses, matches },
+      limit,
+      content?.matches,
+    );
     const rankedMatches = await prependWholeTitleMatches(
       scope,
       { clauses, matches: allMatches },
@@ -78,11 +86,25 @@ async function rankRequiredClauses(
     );
     return { clauses, matches: rankedMatches, hasAllClauses: true, isPartialMatch: false };
   }
-  const contentClauses = removeStopWords(clauses);
-  if (contentClauses.length < clauses.length) {
-    return { ...(await rankRequiredClauses(scope, contentClauses, limit)), isPartialMatch: true };
+  if (!hasStopWords) return { clauses, matches, hasAllClauses: false, isPartialMatch: true };
+  const ranked = content ?? (await rankClauses(scope, removeStopWords(clauses), limit));
+  return { ...ranked, isPartialMatch: true };
+}
+
+/** Several words rarely occur together, so their stop words are looked up only when they do. */
+async function rankRequiredClauses(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+  queryTerms?: string[],
+): Promise<RankedQuery> {
+  const contentCount = removeStopWords(queryClauses).length;
+  if (contentCount === 1 || contentCount === queryClauses.length) {
+    return rankClauses(scope, queryClauses, limit, queryTerms);
   }
-  return { clauses, matches, hasAllClauses: false, isPartialMatch: true };
+  const clauses = await ensureExpanded(scope.reader, queryClauses);
+  const content = await rankClauses(scope, removeStopWords(clauses), limit);
+  return content.hasAllClauses ? rankClauses(scope, clauses, limit, queryTerms, content) : content;
 }
 
 /** Ranks without determiners, except in titles, so that notes do not hide "Passport" from "my passport". */

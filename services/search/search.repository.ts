@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/types/database';
 import type { ItemType } from '@/types/items';
 
 import { filterMatches } from './ftsSyntax';
-import { getTypeScopeTerm } from './searchableText';
+import { getTypeScopeTerm } from './markers';
 
 export const INDEX_TABLES = ['search_index', 'search_trash_index'] as const;
 export type IndexTable = (typeof INDEX_TABLES)[number];

@@ -2,9 +2,10 @@ import { SECOND_MS } from '@/constants/time';
 import type { SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 
+import { getTagMarker, getTitleScopeTerm, getTitleWordMarker, getTypeScopeTerm } from './markers';
 import { type NumberToken, tokenizeNumbers } from './numberFormats';
 import type { IndexTable } from './search.repository';
-import { getSearchableText, getTitleScopeTerm, getTypeScopeTerm } from './searchableText';
+import { getSearchableText } from './searchableText';
 import { extractTerms } from './tokenizer';
 
 // A document id is the item's creation second times this value, plus a sequence number.
@@ -51,12 +52,10 @@ function getMinDocumentId(createdAt: string): number {
   return clampedSecond * DOCUMENT_IDS_PER_SECOND;
 }
 
-function listMarkers(numbers: NumberToken[]): string[] {
-  return numbers.map(({ term }) => term);
-}
-
-function formatColumn(...termLists: string[][]): string {
-  return termLists.map((terms) => terms.join(' ')).join(' ');
+function formatColumn(terms: string[], numbers: NumberToken[], wordMarkers: string[] = []): string {
+  const numberMarkers = numbers.map(({ term }) => term);
+  const tagMarkers = terms.filter((_, index) => terms[index - 1] === '#').map(getTagMarker);
+  return terms.concat(numberMarkers, tagMarkers, wordMarkers).join(' ');
 }
 
 /** Terms are sampled only when `isNew`, so that edits do not make an item's words look common. */
@@ -74,8 +73,9 @@ export function buildSearchDocument(
     : titleTerms;
   const titleNumbers = tokenizeNumbers(title);
   const titleStartNumbers = titleNumbers.filter(({ start }) => start < titleStart.length);
-  const bodyMarkers = listMarkers(tokenizeNumbers(body));
+  const bodyNumbers = tokenizeNumbers(body);
   const tagTerms = extractTerms(tags);
+  const titleColumnTerms = titleStartTerms.concat(tagTerms);
   const bodyTerms = extractTerms(body);
   const original = originalText === title ? '' : originalText;
   const originalTerms = extractTerms(original);
@@ -93,14 +93,14 @@ export function buildSearchDocument(
     min_id: minId,
     max_id: minId + DOCUMENT_IDS_PER_SECOND - 1,
     title: formatColumn(
-      titleStartTerms,
-      tagTerms,
-      listMarkers(titleStartNumbers.concat(tokenizeNumbers(tags))),
+      titleColumnTerms,
+      titleStartNumbers.concat(tokenizeNumbers(tags)),
+      titleColumnTerms.map(getTitleWordMarker),
     ),
     body: isTitleLong
-      ? formatColumn(titleTerms, bodyTerms, listMarkers(titleNumbers), bodyMarkers)
-      : formatColumn(bodyTerms, bodyMarkers),
-    original: formatColumn(originalTerms, listMarkers(tokenizeNumbers(original))),
+      ? formatColumn(titleTerms.concat(bodyTerms), titleNumbers.concat(bodyNumbers))
+      : formatColumn(bodyTerms, bodyNumbers),
+    original: formatColumn(originalTerms, tokenizeNumbers(original)),
     scope: `${getTypeScopeTerm(item.type)} ${getTitleScopeTerm(titleTerms)}`,
     is_sampled: Number(isNew && textLength % TERM_SAMPLING_INTERVAL === 0),
     terms: JSON.stringify([...terms]),

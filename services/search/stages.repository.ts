@@ -16,14 +16,14 @@ export interface StageMatch extends DocumentMatch {
 }
 
 /** Binds the expressions, then the number of matches of one stage at which the rest are skipped. */
-function buildStageTableSql(table: IndexTable, orderAndLimitSql = ''): string {
-  return `WITH RECURSIVE stage (stage_index, expressions, document_ids) AS (
+function buildStageTableSql(table: IndexTable, restrictionSql: string): string {
+  return `stage (stage_index, expressions, document_ids) AS (
     SELECT -1, ?, '[]'
     UNION ALL
     SELECT stage_index + 1, expressions, (
       SELECT json_group_array(rowid) FROM (
         SELECT rowid FROM ${table} WHERE ${table} MATCH expressions ->> (stage_index + 1)
-        ${orderAndLimitSql}
+        ${restrictionSql}
       )
     ) FROM stage
     WHERE stage_index + 1 < json_array_length(expressions) AND json_array_length(document_ids) < ?
@@ -41,7 +41,7 @@ export async function selectStageMatches(
 ): Promise<StageMatch[]> {
   if (stages.length === 0) return [];
   return scope.reader.queryRows<StageMatch>(
-    `${buildStageTableSql(scope.table, `ORDER BY rowid DESC LIMIT ${limit}`)}
+    `WITH RECURSIVE ${buildStageTableSql(scope.table, `ORDER BY rowid DESC LIMIT ${limit}`)}
      SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
        SELECT value AS document_id, min(stage_index) AS stageIndex
        FROM stage, json_each(document_ids) GROUP BY value
@@ -67,9 +67,9 @@ export async function selectCandidateIds(
 }
 
 /**
- * The first `limit` of `candidateIds`, ordered by `stages` that match no other items. Each stage is
- * read in full and oldest first, the direction in which FTS5 skips fastest. Stages stop when one
- * candidate is left. A candidate that none has ranked gets the index `stages.length`.
+ * The first `limit` of `candidateIds`, ordered by `stages`. Each stage is read in full and oldest
+ * first, the direction in which FTS5 skips fastest. Stages stop when one candidate is left. A
+ * candidate that none has ranked gets the index `stages.length`.
  */
 export function selectRankedCandidates(
   scope: SearchScope,
@@ -77,9 +77,11 @@ export function selectRankedCandidates(
   stages: string[],
   limit: number,
 ): Promise<StageMatch[]> {
+  const idsJson = JSON.stringify(candidateIds);
   const stopCount = Math.min(limit, candidateIds.length - 1);
   return scope.reader.queryRows<StageMatch>(
-    `${buildStageTableSql(scope.table)}
+    `WITH RECURSIVE candidate (id) AS (SELECT value FROM json_each(?)),
+     ${buildStageTableSql(scope.table, 'AND +rowid IN candidate')}
      SELECT ${DOCUMENT_COLUMNS}, stageIndex FROM (
        SELECT value AS document_id, min(stage_index) AS stageIndex
        FROM (SELECT stage_index, document_ids FROM stage UNION ALL SELECT ?, ?)
@@ -87,6 +89,6 @@ export function selectRankedCandidates(
        GROUP BY value ORDER BY stageIndex, document_id DESC LIMIT ${limit}
      ) CROSS JOIN search_documents ON search_documents.id = document_id
      ORDER BY stageIndex, document_id DESC`,
-    [serializeExpressions(scope, stages), stopCount, stages.length, JSON.stringify(candidateIds)],
+    [idsJson, JSON.stringify(stages), stopCount, stages.length, idsJson],
   );
 }

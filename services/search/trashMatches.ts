@@ -2,6 +2,7 @@ import { MAX_DISPLAYED_COUNT } from '@/constants/limits';
 import type { TrashFilter } from '@/types/items';
 
 import type { ExpandedClause } from './clauseVariants';
+import { findAllButOneMatches, isNearMatch } from './countedMatches';
 import { joinWithOr } from './ftsSyntax';
 import { buildApproximateExpression } from './matchExpressions';
 import { findPartialMatches } from './partialMatches';
@@ -34,10 +35,11 @@ async function countFullMatches(
 
 async function countPartialMatches(
   scope: SearchScope,
-  clauseLists: ExpandedClause[][],
+  { clauseLists, matches: liveMatches }: QueryOutcome,
 ): Promise<TrashMatches | null> {
+  const findMatches = liveMatches.some(isNearMatch) ? findAllButOneMatches : findPartialMatches;
   for (const clauses of clauseLists) {
-    const matches = await findPartialMatches(scope, clauses, COUNT_LIMIT);
+    const matches = await findMatches(scope, clauses, COUNT_LIMIT);
     if (matches.length === 0) continue;
     const stages = matches.map((match) => match.stage);
     const expression = joinWithOr(stages);
@@ -50,10 +52,11 @@ async function countPartialMatches(
 /** Counts the full matches, or the partial ones when no item, live or trashed, is a full match. */
 export async function countTrashMatches(
   { reader, type }: SearchScope,
-  { clauseLists, hasAllClauses }: QueryOutcome,
+  outcome: QueryOutcome,
 ): Promise<TrashMatches> {
+  const { clauseLists, hasAllClauses } = outcome;
   const scope: SearchScope = { reader, table: 'search_trash_index', type };
-  const partialMatches = hasAllClauses ? null : await countPartialMatches(scope, clauseLists);
+  const partialMatches = hasAllClauses ? null : await countPartialMatches(scope, outcome);
   // Saves a statement: a full match of several clauses is also a partial match.
   const hasSeveralClauses = clauseLists.every((clauses) => clauses.length > 1);
   if (!hasAllClauses && !partialMatches && hasSeveralClauses) return NO_TRASH_MATCHES;

@@ -1,15 +1,15 @@
 import { selectColumn } from '@/services/database/sql';
 import type { SqlExecutor } from '@/types/database';
 
+import { MAX_INDEXED_PREFIX_LENGTH } from './ftsSyntax';
+
 /** Upper bound on the vocabulary terms that start with, or contain, one query word. */
 export const MAX_EXPANSION_COUNT = 32;
 /** The bound on the terms that contain the only word of a query. "board" is in about 180. */
 const MAX_SINGLE_WORD_SUPERSTRING_COUNT = 256;
 
-/** Matches the `prefix` option of `search_index`. */
-export const MAX_INDEXED_PREFIX_LENGTH = 3;
 /** A word with this `sampleCount` is in about 500 items, which take longer to read than to skip. */
-export const MIN_FREQUENT_SAMPLE_COUNT = 64;
+const MIN_FREQUENT_SAMPLE_COUNT = 64;
 
 /** A country code has up to three digits, and can follow 00. */
 const DIALING_PREFIX_LENGTHS = [1, 2, 3, 4, 5];

@@ -14,6 +14,7 @@ import { SEARCH_FOLDING_MIGRATION } from './searchFolding.migration';
 import { SEARCH_LONG_TITLES_MIGRATION } from './searchLongTitles.migration';
 import { SEARCH_MARKERS_MIGRATION } from './searchMarkers.migration';
 import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
+import { SEARCH_TAGS_MIGRATION } from './searchTags.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import { TRANSFER_MIGRATION } from './transfer.migration';
@@ -37,6 +38,7 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_MARKERS_MIGRATION,
   SEARCH_LONG_TITLES_MIGRATION,
   EDITED_PROPOSALS_MIGRATION,
+  SEARCH_TAGS_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

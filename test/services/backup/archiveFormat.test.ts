@@ -55,17 +55,20 @@ test.each([
   expect(await readLibrary(app)).toEqual(await readLibrary(source));
 });
 
-test.each(['backup-v1', 'backup-schema-12', 'backup-schema-13', 'backup-schema-14'])(
-  'the fixture %s restores',
-  async (name) => {
-    const app = await createTestApp();
+test.each([
+  'backup-v1',
+  'backup-schema-12',
+  'backup-schema-13',
+  'backup-schema-14',
+  'backup-schema-16',
+])('the fixture %s restores', async (name) => {
+  const app = await createTestApp();
 
-    await restoreFile(app, join(FIXTURE_DIRECTORY, `${name}.zip`));
+  await restoreFile(app, join(FIXTURE_DIRECTORY, `${name}.zip`));
 
-    const expected = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${name}.json`), 'utf8'));
-    expect(await readLibrary(app)).toMatchObject(expected);
-  },
-);
+  const expected = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${name}.json`), 'utf8'));
+  expect(await readLibrary(app)).toMatchObject(expected);
+});
 
 test('an older database is migrated', async () => {
   const olderVersion = SCHEMA_VERSION - 1;

@@ -137,6 +137,17 @@ test('the end of a long title of a version 14 database ranks lower after the rei
   expect(await searchTitles(app, 'gate')).toEqual(titles);
 });
 
+test('a tag of a version 16 database is found as a word before the reindex', async () => {
+  const app = await createUpgradedApp(buildDatabaseScript(16, ['paint # garden']));
+  expect(await searchTitles(app, '#garden')).toEqual(['paint # garden']);
+});
+
+test('a tag of a version 16 database excludes its word after the reindex', async () => {
+  const app = await createUpgradedApp(buildDatabaseScript(16, ['paint # garden', 'garden hose']));
+  await app.services.processPendingWork();
+  expect(await searchTitles(app, '#garden')).toEqual(['paint # garden']);
+});
+
 test('every task and memory of the version 1 backup is found by its title', async () => {
   const app = await createTestApp();
   await restoreFile(app, join(__dirname, '../../fixtures/backup-v1.zip'));

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { getTitleScopeTerm } from '@/services/search/searchableText';
+import { getTitleScopeTerm } from '@/services/search/markers';
 import { createTestApp } from '@/test/support/testApp';
 
 import { createLibrary, searchTitles } from './support';

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 
 import { buildVerbatimInput } from '@/services/captures/captureConversion';
 import { selectItems } from '@/services/items/itemRead.repository';
-import { getTitleScopeTerm } from '@/services/search/searchableText';
+import { getTagMarker, getTitleScopeTerm, getTitleWordMarker } from '@/services/search/markers';
 import { listFilesContaining, purgeItem } from '@/test/support/appActions';
 import { createTestApp } from '@/test/support/testApp';
 import { UserFacingError } from '@/utils/errors';
@@ -95,15 +95,20 @@ async function expectIndexToMatchTables(app) {
     expect(await selectMatches('search_index', word)).toEqual(liveIds.sort());
     expect(await selectMatches('search_trash_index', word)).toEqual(trashedIds.sort());
   }
-  const [wholeTitle] = WORDS;
-  const titledItems = items.filter(
-    (item) =>
-      item.state !== 'sorted' &&
-      !item.deletedAt &&
-      (item.text ?? item.title).toLowerCase() === wholeTitle,
+  const listLiveIds = (predicate) =>
+    items
+      .filter((item) => item.state !== 'sorted' && !item.deletedAt && predicate(item))
+      .map((item) => item.id)
+      .sort();
+  const [markedWord] = WORDS;
+  expect(await selectMatches('search_index', getTitleScopeTerm([markedWord]))).toEqual(
+    listLiveIds((item) => (item.text ?? item.title).toLowerCase() === markedWord),
   );
-  expect(await selectMatches('search_index', getTitleScopeTerm([wholeTitle]))).toEqual(
-    titledItems.map((item) => item.id).sort(),
+  expect(await selectMatches('search_index', getTitleWordMarker(markedWord))).toEqual(
+    listLiveIds((item) => [item.text, item.title, item.tags].join().includes(markedWord)),
+  );
+  expect(await selectMatches('search_index', getTagMarker(markedWord))).toEqual(
+    listLiveIds((item) => item.tags?.includes(markedWord)),
   );
   expect(await selectColumn(app, "SELECT term FROM search_terms WHERE term <> '#'")).toEqual(
     WORDS.filter((word) => items.some((item) => containsWord(item, word))),

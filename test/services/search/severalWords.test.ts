@@ -131,3 +131,35 @@ test('a query with the most phrases, each with the most terms, finds its item', 
   ]);
   expect(await searchTitles(app, text, { type: 'memory' })).toEqual(['second', 'first']);
 });
+
+describe('an item with half of the words', () => {
+  const QUERY = 'renew passport call office';
+  const NEAR_MATCH = 'renew passport office';
+  const LONG_NEAR_MATCH = ['Newsletter', `${NEAR_MATCH} ${'filler '.repeat(50)}`];
+
+  async function createLibraryWithCommonWords(entries, commonWords) {
+    const app = await createLibrary(entries);
+    await app.services.database.runTransaction((writer) =>
+      writer.runStatement(
+        'INSERT OR REPLACE INTO search_term_counts SELECT value, 10 FROM json_each(?)',
+        [JSON.stringify(commonWords)],
+      ),
+    );
+    return app;
+  }
+
+  test('is left out after a short item that lacks one word, if all its words are common', async () => {
+    const titles = [NEAR_MATCH, 'passport office', 'call office'];
+    const app = await createLibraryWithCommonWords(titles, ['call', 'office']);
+    expect(await searchTitles(app, QUERY)).toEqual([NEAR_MATCH, 'passport office']);
+  });
+
+  test.each([
+    ['one of its words is not common', NEAR_MATCH, ['call']],
+    ['only a long text lacks one word', LONG_NEAR_MATCH, ['call', 'office']],
+    ['no item lacks only one word', 'renew passport', ['call', 'office']],
+  ])('is listed when %s', async (_, otherEntry, commonWords) => {
+    const app = await createLibraryWithCommonWords([otherEntry, 'call office'], commonWords);
+    expect(await searchTitles(app, QUERY)).toEqual([[otherEntry].flat()[0], 'call office']);
+  });
+});

@@ -59,6 +59,18 @@ test.each(['blue kitchen paint', 'matt blue kitchen paint'])(
   },
 );
 
+test.each(['blue kitchen paint', 'matt kitchen paint', 'matt blue paint', 'matt blue kitchen'])(
+  'beside a live item that lacks one of four words, "%s" is counted but half of them is not',
+  async (title) => {
+    const app = await createTestApp();
+    await app.addTask('buy blue kitchen paint');
+    await addTrashedTask(app, title);
+    await addTrashedTask(app, 'kitchen paint');
+
+    await expectCountedAndListed(app, 'matt blue kitchen paint', {}, [title]);
+  },
+);
+
 test('partial matches are not counted beside a full match in Trash', async () => {
   const app = await createTestApp();
   await addTrashedTask(app, 'gate code');
