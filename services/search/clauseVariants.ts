@@ -149,8 +149,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
-  const hasNeighbors =
-    !(process.env.X2 && isInUse && clauses.length > 4) && !isCommonWord && isCorrectable(word);
+  const hasNeighbors = !isCommonWord && isCorrectable(word);
   return {
     word,
     inflections,
