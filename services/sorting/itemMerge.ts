@@ -6,6 +6,10 @@ import { joinParagraphs } from '@/utils/text';
 import { buildSchedule, getSourceText, type UnkeyedItem } from './proposedItems';
 import { excludeLines, mergeText } from './textMerge';
 
+export function hasSameSchedule(first: UnkeyedItem, second: UnkeyedItem): boolean {
+  return first.dueAt === second.dueAt && first.repeatRule === second.repeatRule;
+}
+
 /** The date of `current`, with the reminder and repeat that the user chose in `edited`. */
 function applyTextSchedule(
   base: UnkeyedItem,
@@ -26,12 +30,16 @@ export function mergeVersions(
   edited: UnkeyedItem,
   current: UnkeyedItem,
 ): UnkeyedItem {
-  const hasNewSchedule = current.dueAt !== base.dueAt || current.repeatRule !== base.repeatRule;
+  const hasNewSchedule = !hasSameSchedule(base, current);
   // Only a date typed later replaces a chosen one. A first transcript's was spoken earlier.
   const hasLaterDate = hasNewSchedule && current.dueAt !== null && base.sourceText !== null;
   const hasChosenDate =
     edited.sourceText === null && ![null, base.dueAt, current.dueAt].includes(edited.dueAt);
   const keepsChosenDate = hasChosenDate && !hasLaterDate;
+  const schedule =
+    hasNewSchedule && !keepsChosenDate ? applyTextSchedule(base, edited, current) : edited;
+  // A memory has no date, so the type of `current` must not discard one from another source.
+  const hasOtherDate = ![null, current.dueAt].includes(schedule.dueAt);
 
   const title = mergeText(base.title, edited.title, current.title);
   const body = mergeText(base.body, edited.body, current.body);
@@ -45,7 +53,7 @@ export function mergeVersions(
   );
   const addedTags = current.tags.filter((tag) => !base.tags.includes(tag));
   return {
-    type: edited.type === base.type && !keepsChosenDate ? current.type : edited.type,
+    type: edited.type === base.type && !hasOtherDate ? current.type : edited.type,
     title: title ?? edited.title,
     body: joinParagraphs([
       body ?? edited.body,
@@ -54,9 +62,7 @@ export function mergeVersions(
     tags: normalizeTags([...keptTags, ...addedTags]),
     sourceText: edited.sourceText === null || conflictingText ? null : sourceText,
     formerSourceText: sourceText,
-    ...buildSchedule(
-      hasNewSchedule && !keepsChosenDate ? applyTextSchedule(base, edited, current) : edited,
-    ),
+    ...buildSchedule(schedule),
   };
 }
 

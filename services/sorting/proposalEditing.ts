@@ -72,10 +72,10 @@ export async function splitItem(
   // A date in the original words follows those words. Any other schedule stays with the first item.
   const isScheduleInText = item.sourceText !== null && (first.dueAt ?? second.dueAt) !== null;
   const firstSchedule = buildSchedule(isScheduleInText || !item.dueAt ? first : item);
-  // Edited words are not the capture's, so the first item keeps the link to its segment.
+  // The first item can hold a chosen schedule, so it still counts as edited.
   const source = item.sourceText === null && {
     sourceText: null,
-    formerSourceText: getSourceText(item),
+    formerSourceText: getSourceText(first),
   };
   return [{ ...first, ...firstSchedule, ...source, tags: item.tags }, second];
 }

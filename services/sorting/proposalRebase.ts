@@ -4,8 +4,9 @@ import type { Capture } from '@/types/items';
 import type { Proposal } from '@/types/sorting';
 import { getCaptureText } from '@/utils/items';
 
-import { mergeSourceText, mergeVersions } from './itemMerge';
+import { hasSameSchedule, mergeSourceText, mergeVersions } from './itemMerge';
 import { buildOfflineItems, getSourceText, type UnkeyedItem } from './proposedItems';
+import { getWording, matchSegments } from './segmentMatching';
 
 export type SuggestForCapture = (capture: Capture) => Promise<Suggestion[]>;
 
@@ -14,51 +15,24 @@ function getSegmentKey(item: UnkeyedItem): string {
   return ` ${extractTerms(getSourceText(item)).join(' ')} `;
 }
 
-function getWording({ title, body }: UnkeyedItem): string {
-  return `${title}\n${body}`;
-}
-
-interface Segment {
-  item: UnkeyedItem;
-  index: number;
-  terms: Set<string>;
-}
-
-function buildSegment(item: UnkeyedItem, index: number): Segment {
-  return { item, index, terms: new Set(extractTerms(getWording(item))) };
-}
-
-/** The shared terms as a fraction of the shorter segment's. */
-function getTermOverlap(first: Segment, second: Segment): number {
-  const sharedTerms = [...first.terms].filter((term) => second.terms.has(term));
-  return sharedTerms.length / Math.min(first.terms.size, second.terms.size);
-}
-
-/** In descending order of certainty. */
-const MATCH_CRITERIA: ((base: Segment, current: Segment) => boolean)[] = [
-  (base, current) => base.item.sourceText === current.item.sourceText,
-  (base, current) => getTermOverlap(base, current) === 1,
-  (base, current) => getTermOverlap(base, current) >= 0.5,
-  (base, current) => base.index === current.index,
-];
-
-/** Maps each of `baseItems` that still exists to its version in `currentItems`. */
-function matchSegments(
+/** Extends `matchSegments` by index, where that cannot move a date or notes among segments. */
+function pairSegments(
   baseItems: UnkeyedItem[],
   currentItems: UnkeyedItem[],
+  draftItems: UnkeyedItem[],
 ): Map<UnkeyedItem, UnkeyedItem> {
-  const matches = new Map<UnkeyedItem, UnkeyedItem>();
-  const baseSegments = baseItems.map(buildSegment);
-  let unmatchedSegments = currentItems.map(buildSegment);
-  for (const isMatch of MATCH_CRITERIA) {
-    for (const base of baseSegments) {
-      if (matches.has(base.item)) continue;
-      const match = unmatchedSegments.find((current) => isMatch(base, current));
-      if (!match) continue;
-      matches.set(base.item, match.item);
-      unmatchedSegments = unmatchedSegments.filter((segment) => segment !== match);
-    }
-  }
+  const matches = matchSegments(baseItems, currentItems);
+  const matchedItems = new Set(matches.values());
+  const isOnlyChange = Math.max(baseItems.length, currentItems.length) === matches.size + 1;
+  baseItems.forEach((base, index) => {
+    const current = currentItems[index];
+    if (!current || matches.has(base) || matchedItems.has(current)) return;
+    const isFirstTranscript = base.sourceText === null;
+    const isUnedited = draftItems.some(
+      ({ sourceText, dueAt }) => sourceText === base.sourceText && dueAt === base.dueAt,
+    );
+    if (isOnlyChange || isFirstTranscript || isUnedited) matches.set(base, current);
+  });
   return matches;
 }
 
@@ -72,7 +46,7 @@ export async function rebaseProposal(
   const baseCapture = { ...capture, text: captureText, transcript: captureText };
   const baseItems = buildOfflineItems(baseCapture, await suggestForCapture(baseCapture));
   const currentItems = buildOfflineItems(capture, await suggestForCapture(capture));
-  const matches = matchSegments(baseItems, currentItems);
+  const matches = pairSegments(baseItems, currentItems, items);
   const baseKeys = baseItems.map(getSegmentKey);
   const addedItems = new Set(currentItems);
   let entries = items.map((item: UnkeyedItem) => ({ key: getSegmentKey(item), item }));
@@ -85,15 +59,22 @@ export async function rebaseProposal(
       entries = entries.filter((entry) => entry !== deleted);
       continue;
     }
-    // A merged item includes the segment's words, and the segment includes a split item's.
-    const candidates = entries.filter(({ key }) =>
-      baseKeys.includes(key) ? key === baseKey : key.includes(baseKey) || baseKey.includes(key),
-    );
-    const entry =
-      candidates.find(({ item }) => mergeSourceText(base, item, current) !== null) ?? candidates[0];
+    const isRescheduled = !hasSameSchedule(base, current);
+    const isDateShared = baseItems.filter(({ dueAt }) => dueAt && dueAt === base.dueAt).length > 1;
+    const candidates = entries.filter(({ key, item }) => {
+      if (baseKeys.includes(key)) return key === baseKey;
+      // A merged item includes the segment's words, and the segment includes a split item's.
+      // Its date changes only if it came from this segment alone.
+      return (
+        (key.includes(baseKey) || baseKey.includes(key)) &&
+        (!isRescheduled || (item.dueAt === base.dueAt && !isDateShared)) &&
+        mergeSourceText(base, item, current) !== null
+      );
+    });
+    const entry = candidates.length === 1 ? candidates[0] : undefined;
     const isReworded = getWording(base) !== getWording(current);
-    // A dropped segment comes back only when it says something new.
-    if (entry || (!isReworded && base.dueAt === current.dueAt)) addedItems.delete(current);
+    // A segment without an item of its own is added only when it says something new.
+    if (entry || (!isReworded && !isRescheduled)) addedItems.delete(current);
     if (!entry || base.sourceText === current.sourceText) continue;
     // The AI's unedited wording describes the old text, so it is replaced instead of merged.
     const isReplaced =

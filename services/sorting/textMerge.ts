@@ -8,6 +8,12 @@ function countCommonPrefix(first: string[], second: string[]): number {
   return index === -1 ? first.length : index;
 }
 
+function differsOnlyAtEnds(first: string, second: string): boolean {
+  const lowerFirst = first.toLowerCase();
+  const lowerSecond = second.toLowerCase();
+  return lowerFirst.includes(lowerSecond) || lowerSecond.includes(lowerFirst);
+}
+
 /** Null unless every change of `first` comes before every change of `second`. */
 function mergeOrderedChanges(base: string, first: string, second: string): string | null {
   const baseTokens = splitTokens(base);
@@ -16,13 +22,25 @@ function mergeOrderedChanges(base: string, first: string, second: string): strin
   const suffixCount = countCommonPrefix(baseTokens.reverse(), splitTokens(first).reverse());
   const splitIndex = baseTokens.length - suffixCount;
   if (prefixCount === 0 || suffixCount === 0 || splitIndex > prefixCount) return null;
+  // Changes with no word between them conflict, unless one comes from a merge or split of items.
+  const isAdjacent = secondTokens.slice(splitIndex, prefixCount).join('').trim() === '';
+  if (isAdjacent && !differsOnlyAtEnds(base, first) && !differsOnlyAtEnds(base, second)) {
+    return null;
+  }
   return splitTokens(first).slice(0, -suffixCount).concat(secondTokens.slice(splitIndex)).join('');
 }
 
-/** A three-way merge by words. Null when the changed ranges of `first` and `second` overlap. */
+function hasCommonAddition(base: string, first: string, second: string): boolean {
+  const addedTokens = new Set(splitTokens(first));
+  for (const token of splitTokens(base)) addedTokens.delete(token);
+  return splitTokens(second).some((token) => token.trim() && addedTokens.has(token));
+}
+
+/** A three-way merge by words. Null when `first` and `second` change one range or add one word. */
 export function mergeText(base: string, first: string, second: string): string | null {
   if (first === base || first === second) return second;
   if (second === base) return first;
+  if (hasCommonAddition(base, first, second)) return null;
   return mergeOrderedChanges(base, first, second) ?? mergeOrderedChanges(base, second, first);
 }
 

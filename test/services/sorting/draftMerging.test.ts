@@ -83,6 +83,51 @@ describe('edits stay with their thought', () => {
     ]);
   });
 
+  test.each([
+    'phone my mother, oh also call the bank',
+    'call the bank, oh also phone my mother',
+    'email the bank, oh also call the vet',
+  ])('when "%s" has no clear version of it', async (text) => {
+    const editor = await createCapture('call mum, oh also email the bank');
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call mum', notes: NOTES, ...CHOSEN_SCHEDULE },
+      { notes: '', dueAt: null },
+      { notes: '', dueAt: null },
+    ]);
+  });
+
+  test('when only the date tells it from a deleted one', async () => {
+    const editor = await createCapture(`call the dentist on Monday at 9am, oh also ${DENTIST}`);
+    await editor.editDraft({ body: NOTES }, 1);
+    await editor.editText(DENTIST.replace('3pm', '4pm'));
+    expect(await editor.acceptDraft()).toMatchObject([
+      { notes: NOTES, dueAt: '2027-01-14T16:00:00.000Z' },
+    ]);
+  });
+
+  test('when two new ones resemble it equally', async () => {
+    const editor = await createCapture('buy milk');
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('buy milk chocolate, oh also buy oat milk');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Buy milk', notes: NOTES },
+      { notes: '' },
+      { notes: '' },
+    ]);
+  });
+
+  test('when they are only tags and every thought is corrected', async () => {
+    const editor = await createCapture('call the dentsit, oh also call the bnak');
+    await editor.editDraft({ tags: ['health'] });
+    await editor.editText('call the dentist, oh also call the bank');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call the dentist', tags: ['health'] },
+      { title: 'Call the bank', tags: [] },
+    ]);
+  });
+
   test('when its only word is corrected', async () => {
     const editor = await createCapture('Dentsit');
     await editor.editDraft({ type: 'task', body: NOTES });
@@ -112,6 +157,17 @@ describe('a later edit of the text', () => {
     await editor.editDraft({ type: 'memory', body: `${LONG_TEXT}\n${NOTES}` });
     await editor.editText(correctedText);
     expect(await editor.acceptDraft()).toMatchObject([{ body: `${correctedText}\n${NOTES}` }]);
+  });
+
+  test.each([
+    ['Call the new dentist about pain', 'Call the new dentist about tooth pain'],
+    ['Call the old dentist about pain', 'Call the new dentist about pain'],
+    ['Ask the nurse or the dentist about pain', 'Call the nurse or the dentist about tooth pain'],
+  ])('leaves the title "%s" alone when it inserts at the same position', async (title, text) => {
+    const editor = await createCapture('call the dentist about pain');
+    await editor.editDraft({ title });
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject([{ title, notes: text }]);
   });
 
   test('repeats only the line that the draft changed too', async () => {
@@ -197,6 +253,36 @@ describe('thoughts that were merged', () => {
     },
   );
 
+  test.each([
+    ['buy milk tomorrow', 'buy milk', null],
+    ['buy milk on Thursday at 3pm', 'buy milk', null],
+    ['buy milk tomorrow', 'buy milk on Sunday', '2027-01-10'],
+    ['buy milk', 'buy milk on Sunday', '2027-01-10'],
+  ])('keep the first date when "%s" becomes "%s"', async (baseText, text, dueAt) => {
+    const editor = await createCapture(`${DENTIST}, oh also ${baseText}`);
+    await editor.mergeItems();
+    await editor.editText(`${DENTIST}, oh also ${text}`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { dueAt: TEXT_DUE_AT, reminderOffsetMin: 0 },
+      { title: 'Buy milk', dueAt },
+    ]);
+  });
+
+  test('keep a chosen date when the text gains one', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.mergeItems();
+    await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.editText(`${RAMBLE} tomorrow`);
+    expect(await editor.acceptDraft()).toMatchObject([CHOSEN_SCHEDULE, { dueAt: '2027-01-09' }]);
+  });
+
+  test('stay a dated task when one becomes a memory', async () => {
+    const editor = await createCapture(RAMBLE);
+    await editor.mergeItems();
+    await editor.editText(`${DENTIST}, oh also the gate code is 4417`);
+    expect(await editor.acceptDraft()).toMatchObject([{ type: 'task', dueAt: TEXT_DUE_AT }]);
+  });
+
   test('stay one task through alternating edits of the text and the draft', async () => {
     const editor = await createCapture(RAMBLE);
     await editor.mergeItems();
@@ -219,14 +305,41 @@ describe('a thought that was split', () => {
     expect(await editor.acceptDraft()).toMatchObject(expectedItems);
   });
 
-  test('after it was renamed is not added again', async () => {
+  test.each([
+    ['before', 'buy milk and a card for Sam tomorrow'],
+    ['after', 'buy oat milk and a card for Sam tomorrow'],
+  ])('keeps a date chosen %s the split when the text becomes "%s"', async (order, text) => {
+    const editor = await createCapture('buy milk and a card for Sam');
+    if (order === 'before') await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.splitAtWord('and');
+    if (order === 'after') await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.editText(text);
+    const tasks = await editor.acceptDraft();
+    expect(tasks[0]).toMatchObject({ title: 'Buy milk', ...CHOSEN_SCHEDULE });
+    expect(tasks.at(-1)).toMatchObject({
+      title: expect.stringContaining('card for Sam'),
+      dueAt: '2027-01-09',
+    });
+  });
+
+  test('does not take the new date of a dropped part', async () => {
+    const editor = await createCapture('buy milk and a card for Sam');
+    await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.splitAtWord('and');
+    await editor.dropItem(1);
+    await editor.editText('buy milk and a card for Sam tomorrow');
+    expect(await editor.acceptDraft()).toMatchObject([CHOSEN_SCHEDULE, { dueAt: '2027-01-09' }]);
+  });
+
+  test('after it was renamed keeps its date, and the new date becomes a further item', async () => {
     const editor = await createCapture(DENTIST);
     await editor.editDraft({ title: 'Ring Patel find card' });
     await editor.splitAtWord('find');
     await editor.editText(DENTIST.replace('3pm', '4pm'));
     expect(await editor.acceptDraft()).toMatchObject([
-      { title: 'Ring Patel', dueAt: '2027-01-14T16:00:00.000Z' },
+      { title: 'Ring Patel', dueAt: TEXT_DUE_AT },
       { title: 'Find card' },
+      { title: 'Call the dentist', dueAt: '2027-01-14T16:00:00.000Z' },
     ]);
   });
 });

@@ -1,0 +1,64 @@
+import { extractKeywords } from '@/services/duplicates/duplicateRules';
+
+import { getSourceText, type UnkeyedItem } from './proposedItems';
+
+/** Exclusive, because "call mum" and "call the bank" share half of their keywords. */
+const MIN_KEYWORD_OVERLAP = 0.5;
+
+interface Segment {
+  item: UnkeyedItem;
+  keywords: string[];
+  /** Includes the words of the date, which tell apart segments with the same title. */
+  sourceKeywords: string[];
+}
+
+export function getWording({ title, body }: UnkeyedItem): string {
+  return `${title}\n${body}`;
+}
+
+function buildSegment(item: UnkeyedItem): Segment {
+  return {
+    item,
+    keywords: extractKeywords(getWording(item)),
+    sourceKeywords: extractKeywords(getSourceText(item)),
+  };
+}
+
+/** The shared keywords as a fraction of the length that `selectLength` returns. */
+function getOverlap(first: string[], second: string[], selectLength: typeof Math.min): number {
+  const sharedCount = first.length + second.length - new Set([...first, ...second]).size;
+  return sharedCount / selectLength(first.length, second.length);
+}
+
+/** Maps each of `baseItems` to the identical or the single most similar one of `currentItems`. */
+export function matchSegments(
+  baseItems: UnkeyedItem[],
+  currentItems: UnkeyedItem[],
+): Map<UnkeyedItem, UnkeyedItem> {
+  const matches = new Map<UnkeyedItem, UnkeyedItem>();
+  let changedItems = currentItems;
+  for (const base of baseItems) {
+    const match = changedItems.find(({ sourceText }) => sourceText === base.sourceText);
+    if (match) matches.set(base, match);
+    changedItems = changedItems.filter((item) => item !== match);
+  }
+
+  const baseSegments = baseItems.filter((item) => !matches.has(item)).map(buildSegment);
+  const currentSegments = changedItems.map(buildSegment);
+  const pairs = baseSegments.flatMap((base) =>
+    currentSegments
+      .filter(({ keywords }) => getOverlap(base.keywords, keywords, Math.min) > MIN_KEYWORD_OVERLAP)
+      .map(({ item, sourceKeywords }) => ({
+        base: base.item,
+        current: item,
+        score: getOverlap(base.sourceKeywords, sourceKeywords, Math.max),
+      })),
+  );
+  for (const { base, current, score } of pairs) {
+    const bestPairs = pairs.filter(
+      (pair) => (pair.base === base || pair.current === current) && pair.score >= score,
+    );
+    if (bestPairs.length === 1) matches.set(base, current);
+  }
+  return matches;
+}
