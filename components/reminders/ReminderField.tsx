@@ -40,6 +40,12 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
     async () => (id ? reminders.findUnhandledAlert(id) : null),
     { isEnabled: hasElapsed },
   );
+  const hasSnoozeAlert = nextAlert?.isSnooze === true;
+  const { data: isSnoozed } = useDatabaseQuery(
+    ['isSnoozed', id],
+    async () => (id ? reminders.isSnoozed(id) : false),
+    { isEnabled: hasSnoozeAlert },
+  );
   const isDenied = problems.includes('permission');
   const hasRung = unhandledAlert?.offsetMin === reminderOffsetMin;
   const isPast = hasElapsed && unhandledAlert !== undefined && !hasRung;
@@ -66,7 +72,7 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
     if (isDenied) return undefined;
     if (!dueAt) return 'Pick a due date first';
     if (nextAlert) {
-      const label = nextAlert.isSnooze ? 'Snoozed until' : 'Next';
+      const label = hasSnoozeAlert && isSnoozed ? 'Snoozed until' : 'Next';
       return `${label}: ${formatDateTime(new Date(nextAlert.atMs))}`;
     }
     return hasRung ? `Last: ${formatDateTime(new Date(unhandledAlert.atMs))}` : undefined;

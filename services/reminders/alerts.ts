@@ -24,6 +24,8 @@ export interface Alert {
   /** The offset at which `round` alerts or, for a snooze, last alerted. */
   offsetMin: number | null;
   isSnooze: boolean;
+  /** True for a snooze that a move set in place of the round's reminder. */
+  isReplacement?: boolean;
 }
 
 /** Covers the difference between wall time and elapsed time at a daylight-saving change. */
@@ -40,12 +42,22 @@ export function getAlertTime(round: DueAt, offsetMin: number, settings: AlertSet
   return time.getTime() - (offsetMs % DAY_MS);
 }
 
-function findSnoozeAlert(source: AlertFields, lastAlert: Alert | null): Alert | null {
-  if (!source.snoozedUntil || !source.dueAt) return null;
-  const atMs = Date.parse(source.snoozedUntil);
-  return lastAlert && isRoundOpen(source, lastAlert.round)
-    ? { ...lastAlert, atMs, isSnooze: true }
-    : { atMs, round: source.dueAt, offsetMin: null, isSnooze: true };
+/** The Snooze button postpones `lastAlert`. A snooze that a move set belongs to the round `dueAt`. */
+function findSnoozeAlert(
+  source: AlertFields,
+  settings: AlertSettings,
+  lastAlert: Alert | null,
+): Alert | null {
+  const { snoozedUntil, dueAt } = source;
+  if (!snoozedUntil || !dueAt) return null;
+  const atMs = Date.parse(snoozedUntil);
+  const isDueTime = (round: DueAt): boolean => atMs === getAlertTime(round, 0, settings);
+  const isForLastRound =
+    lastAlert &&
+    (isDueTime(dueAt) ? lastAlert.round === dueAt : isRoundOpen(source, lastAlert.round));
+  return isForLastRound
+    ? { ...lastAlert, atMs, isSnooze: true, isReplacement: isDueTime(lastAlert.round) }
+    : { atMs, round: dueAt, offsetMin: null, isSnooze: true, isReplacement: true };
 }
 
 /** Yields the alerts later than `afterMs`, in order. `lastAlert` is the last one that elapsed. */
@@ -57,7 +69,7 @@ export function* generateAlerts(
 ): Generator<Alert, undefined> {
   const { dueAt, reminderOffsetMin: offsetMin } = source;
   if (!dueAt || offsetMin === null) return;
-  let snooze = findSnoozeAlert(source, lastAlert);
+  let snooze = findSnoozeAlert(source, settings, lastAlert);
   if (snooze && snooze.atMs <= afterMs) snooze = null;
 
   const marginMs = DAYLIGHT_SAVING_MARGIN_MS + (isAllDay(dueAt) ? DAY_MS : 0);

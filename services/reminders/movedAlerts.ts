@@ -1,7 +1,12 @@
 import { MINUTE_MS } from '@/constants/time';
-import { hasAllDayRounds, type SchedulePatch } from '@/services/repeats/taskSchedule';
+import {
+  generateRounds,
+  hasAllDayRounds,
+  isRoundOpen,
+  type SchedulePatch,
+} from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
-import type { Task } from '@/types/items';
+import type { DueAt, Task } from '@/types/items';
 
 import { findNextAlert, getAlertTime } from './alerts';
 import { getPreviousClockTime } from './clockTime';
@@ -18,6 +23,39 @@ export function getElapsedCutoff(task: Task, now: Date, settings: Settings): Dat
   );
 }
 
+/** A snooze until `dueAt` if its alert comes before `earliestMs`, and otherwise no change. */
+export function deferAlertToDueTime(
+  task: Task,
+  dueAt: DueAt,
+  earliestMs: number,
+  settings: Settings,
+): SchedulePatch {
+  if (getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings) >= earliestMs) return {};
+  return { snoozedUntil: new Date(getAlertTime(dueAt, 0, settings)).toISOString() };
+}
+
+/** Adds a snooze to `patch` that ends at `endMs`, or at the next reminder of `task` if earlier. */
+function snoozeMovedRound(
+  task: Task,
+  patch: SchedulePatch,
+  endMs: number,
+  nowMs: number,
+  settings: Settings,
+): SchedulePatch {
+  const [movedRound, nextRound] = generateRounds({ ...task, ...patch }, -Infinity);
+  const keepsAlertedRound = [movedRound, nextRound].some(
+    (round) =>
+      round &&
+      isRoundOpen(task, round) &&
+      getAlertTime(round, task.reminderOffsetMin ?? 0, settings) <= nowMs,
+  );
+  // That round keeps its nudges and snooze, and a new snooze would be attributed to it.
+  if (keepsAlertedRound) return { ...patch, snoozedUntil: task.snoozedUntil };
+  const nextAlert = findNextAlert({ ...task, snoozedUntil: null }, nowMs, settings);
+  const snoozeEnd = new Date(Math.min(endMs, nextAlert?.atMs ?? Infinity));
+  return { ...patch, snoozedUntil: snoozeEnd.toISOString() };
+}
+
 /**
  * Adds a snooze to a `patch` that puts the alert of `task` in the past, where it would never ring
  * or nudge. The snooze ends at the new due time or, once that has passed, at the next nudge.
@@ -31,20 +69,33 @@ export function replaceElapsedAlert(
   const { dueAt } = patch;
   const { reminderOffsetMin: offsetMin, nudgeIntervalMin } = task;
   const nowMs = now.getTime();
-  if (!dueAt || offsetMin === null || getAlertTime(dueAt, offsetMin, settings) > nowMs) {
-    return patch;
-  }
+  if (!dueAt || offsetMin === null) return patch;
   if (dueAt === task.dueAt) return { ...patch, snoozedUntil: task.snoozedUntil };
-
-  let snoozeEndMs = getAlertTime(dueAt, 0, settings);
-  if (snoozeEndMs <= nowMs) {
-    const pendingAlert = findNextAlert({ ...task, repeatRule: null }, nowMs, settings);
-    // The round would not have rung again without the move either.
-    if (!pendingAlert && !nudgeIntervalMin) return patch;
-    snoozeEndMs = Math.min(
-      pendingAlert?.atMs ?? Infinity,
-      getNextNudgeTime(nowMs, nudgeIntervalMin ?? REPLACEMENT_DELAY_MIN, nowMs, settings),
-    );
+  if (getAlertTime(dueAt, 0, settings) > nowMs) {
+    return { ...patch, ...deferAlertToDueTime(task, dueAt, nowMs + 1, settings) };
   }
-  return { ...patch, snoozedUntil: new Date(snoozeEndMs).toISOString() };
+
+  const pendingAlert = findNextAlert({ ...task, repeatRule: null }, nowMs, settings);
+  // The round would not have rung again without the move either.
+  if (!pendingAlert && !nudgeIntervalMin) return patch;
+  const endMs = Math.min(
+    pendingAlert?.atMs ?? Infinity,
+    getNextNudgeTime(nowMs, nudgeIntervalMin ?? REPLACEMENT_DELAY_MIN, nowMs, settings),
+  );
+  return snoozeMovedRound(task, patch, endMs, nowMs, settings);
+}
+
+/** Postpones the alert of the round `patch.dueAt` to the end of quiet hours, if it falls in them. */
+export function applyQuietHours(
+  task: Task,
+  patch: SchedulePatch,
+  now: Date,
+  settings: Settings,
+): SchedulePatch {
+  const nowMs = now.getTime();
+  const alert = findNextAlert({ ...task, ...patch, repeatRule: null }, nowMs, settings);
+  if (!alert) return patch;
+  // The time at which a nudge planned for `alert.atMs` would ring.
+  const endMs = getNextNudgeTime(alert.atMs - MINUTE_MS, 1, nowMs, settings);
+  return endMs > alert.atMs ? snoozeMovedRound(task, patch, endMs, nowMs, settings) : patch;
 }

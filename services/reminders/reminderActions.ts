@@ -1,44 +1,23 @@
-import dayjs from 'dayjs';
-
 import { MINUTE_MS } from '@/constants/time';
 import { convertCapture, isSortable } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
 import { findItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
-import { findOvertakenRound, isRoundOpen, moveRoundToDay } from '@/services/repeats/taskSchedule';
+import { isRoundOpen } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
+import { postponeToTomorrow } from '@/services/tasks/rescheduleRules';
 import { buildCompletionPatch } from '@/services/tasks/taskCompletion';
 import type { SqlExecutor } from '@/types/database';
 import type { DueAt, Task } from '@/types/items';
 import type { NotificationActionEvent, ReminderAction } from '@/types/notifier';
-import { parseDueAt } from '@/utils/dueAt';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
-import { getAlertTime, type ReminderSource } from './alerts';
+import type { ReminderSource } from './alerts';
 import { transferCaptureReminders } from './captureReminder.repository';
-import { getElapsedCutoff } from './movedAlerts';
 import { type ActiveEntry, isActive } from './reminderEntry';
 import { markNotificationHandled, selectEntries } from './reminderIndex.repository';
 import { buildSuggestedInputs } from './suggestedInputs';
-
-/** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. Later rounds stay. */
-function postponeToTomorrow(
-  task: Task,
-  round: DueAt,
-  now: Date,
-  settings: Settings,
-): Partial<Task> {
-  const tomorrow = dayjs(now).add(1, 'day').startOf('day');
-  const patch = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
-  const dueAt = patch.dueAt ?? round;
-  const cutoff = getElapsedCutoff(task, now, settings);
-  const overtakenRound = findOvertakenRound(task, round, dueAt, cutoff);
-  if (overtakenRound) return { ...patch, dueAt: overtakenRound };
-  const alertMs = getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings);
-  if (alertMs >= tomorrow.valueOf()) return patch;
-  return { ...patch, snoozedUntil: new Date(getAlertTime(dueAt, 0, settings)).toISOString() };
-}
 
 function buildActionPatch(
   action: ReminderAction,

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
+import { isOverdue } from '@/services/tasks/rescheduleRules';
 import type { DueAt } from '@/types/items';
 import type { ScheduledNotification } from '@/types/notifier';
 import type { DateFormatter } from '@/utils/dateFormatter';
@@ -13,6 +14,7 @@ import { formatMinutes } from './reminderLabels';
 
 const MAX_QUOTED_LENGTH = 48;
 const MAX_MISSED_TITLE_COUNT = 5;
+const NUDGE_STATUS = 'Still to do';
 
 /** The first titles of `totalCount` items, such as "Call the vet, Bin bags and 3 more". */
 export function formatTitleList(titles: string[], totalCount: number): string {
@@ -38,8 +40,11 @@ function buildReminder(
   });
 }
 
-function describeAlert({ round, offsetMin, isSnooze }: Alert): string {
-  if (isSnooze) return 'Back from snooze';
+function describeAlert(alert: Alert): string {
+  const { atMs, round, isSnooze, isReplacement } = alert;
+  if (isSnooze && !isReplacement) return 'Back from snooze';
+  if (isReplacement && isOverdue(round, new Date(atMs))) return NUDGE_STATUS;
+  const offsetMin = isReplacement ? 0 : alert.offsetMin;
   const offsetMs = (offsetMin ?? 0) * MINUTE_MS;
   if (offsetMs === DAY_MS) return 'Due tomorrow';
   if (isAllDay(round) && offsetMs < DAY_MS) return 'Due today';
@@ -55,7 +60,7 @@ export function buildNudgeNotification(
   atMs: number,
   round: DueAt,
 ): ScheduledNotification {
-  return buildReminder(entry, atMs, round, 'Still to do');
+  return buildReminder(entry, atMs, round, NUDGE_STATUS);
 }
 
 /** One missed reminder keeps its action buttons; several share one notification. */

@@ -1,9 +1,15 @@
 import dayjs from 'dayjs';
 
-import { getElapsedCutoff, replaceElapsedAlert } from '@/services/reminders/movedAlerts';
+import {
+  applyQuietHours,
+  deferAlertToDueTime,
+  getElapsedCutoff,
+  replaceElapsedAlert,
+} from '@/services/reminders/movedAlerts';
 import {
   changeDueAt,
   findOvertakenRound,
+  isRoundOpen,
   moveRoundToDay,
   type SchedulePatch,
   skipRound,
@@ -21,21 +27,24 @@ export function isOverdue(dueAt: DueAt, now: Date): boolean {
   return dayjs(now).isAfter(parseDueAt(dueAt), isAllDay(dueAt) ? 'day' : 'minute');
 }
 
-function buildMovePatch(
+/** Limits a `patch` that moves `round`, so that it passes no round that is still ahead. */
+function limitToNextRound(
   task: Task,
-  target: RescheduleTarget,
+  round: DueAt,
+  patch: SchedulePatch,
   now: Date,
   settings: Settings,
 ): SchedulePatch {
+  // Without a reminder, today's all-day round has no alert to wait for.
+  const cutoff = task.reminderOffsetMin === null ? now : getElapsedCutoff(task, now, settings);
+  const dueAt = findOvertakenRound(task, round, patch.dueAt ?? round, cutoff);
+  return dueAt ? { ...patch, dueAt, snoozedUntil: null } : patch;
+}
+
+function buildMovePatch(task: Task, target: RescheduleTarget, now: Date): SchedulePatch {
   if (target === 'noDate') return skipRound(task, now);
   if (!task.repeatRule) return changeDueAt(task, applyQuickDate(task.dueAt, target, now));
-  const patch = moveRoundToDay(task, resolveQuickDate(target, now).toDate());
-  if (!task.dueAt || !patch.dueAt) return patch;
-  const dueAt = isOverdue(patch.dueAt, now)
-    ? serializeDueAt(getNextHourToday(now), 'local')
-    : patch.dueAt;
-  const cutoff = getElapsedCutoff(task, now, settings);
-  return { ...patch, dueAt: findOvertakenRound(task, task.dueAt, dueAt, cutoff) ?? dueAt };
+  return moveRoundToDay(task, resolveQuickDate(target, now).toDate());
 }
 
 /**
@@ -48,7 +57,30 @@ export function buildReschedulePatch(
   now: Date,
   settings: Settings,
 ): SchedulePatch {
-  return replaceElapsedAlert(task, buildMovePatch(task, target, now, settings), now, settings);
+  const move = buildMovePatch(task, target, now);
+  if (target === 'noDate' || !task.repeatRule || !task.dueAt || !move.dueAt) {
+    return replaceElapsedAlert(task, move, now, settings);
+  }
+  const dueAt = isOverdue(move.dueAt, now)
+    ? serializeDueAt(getNextHourToday(now), 'local')
+    : move.dueAt;
+  const limitedMove = limitToNextRound(task, task.dueAt, { ...move, dueAt }, now, settings);
+  const patch = replaceElapsedAlert(task, limitedMove, now, settings);
+  const isChosenTime = dueAt === move.dueAt || isRoundOpen(task, patch.dueAt ?? dueAt);
+  return isChosenTime ? patch : applyQuietHours(task, patch, now, settings);
+}
+
+/** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. Later rounds stay. */
+export function postponeToTomorrow(
+  task: Task,
+  round: DueAt,
+  now: Date,
+  settings: Settings,
+): SchedulePatch {
+  const tomorrow = resolveQuickDate('tomorrow', now);
+  const move = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
+  const snooze = deferAlertToDueTime(task, move.dueAt ?? round, tomorrow.valueOf(), settings);
+  return limitToNextRound(task, round, { ...move, ...snooze }, now, settings);
 }
 
 /**

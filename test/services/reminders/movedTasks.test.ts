@@ -5,6 +5,7 @@ import { createReminderApp, NOON } from './reminderApp';
 const NUDGING = { dueAt: NOON, nudgeIntervalMin: 30 };
 const DAY_BEFORE = { dueAt: '2027-01-09T12:00:00.000Z', reminderOffsetMin: 1440 };
 const DAILY_ALL_DAY = { dueAt: '2027-01-09', repeatRule: 'FREQ=DAILY' };
+const DAILY_TIMED = { dueAt: '2027-01-09T15:00', repeatRule: 'FREQ=DAILY' };
 const SUNDAY_AFTERNOON = '2027-01-10T14:05';
 
 async function createFixture(fields, time) {
@@ -145,5 +146,85 @@ describe.each([
     const fixture = await createFixture(fields, `2027-01-10T${time}`);
     await moveToTomorrow(fixture);
     expect((await fixture.listNextAlarms())[0]).toBe(expectedAlarm);
+  });
+});
+
+test('Tomorrow makes an all-day repeat without a reminder due tomorrow', async () => {
+  const fields = { ...DAILY_ALL_DAY, reminderOffsetMin: null };
+  const { app, id, moveTask } = await createFixture(fields, '2027-01-10T08:30');
+  await moveTask('tomorrow');
+  expect((await app.services.tasks.getTask(id)).dueAt).toBe('2027-01-11');
+});
+
+describe("Today, after the early reminder of tomorrow's round", () => {
+  test('rings for the moved round, so Done closes only that one', async () => {
+    const fields = { ...DAILY_TIMED, reminderOffsetMin: 1440 };
+    const { app, id, moveTask } = await createFixture(fields, '2027-01-09T16:10');
+    await moveTask('today');
+    await app.advanceTo('2027-01-09T17:01');
+    await app.pressAction('Pills', 'done');
+    expect((await app.services.tasks.getTask(id)).dueAt).toBe('2027-01-10T15:00');
+  });
+
+  test('leaves the nudges of an all-day repeat as they are', async () => {
+    const fields = { ...NUDGING, ...DAILY_ALL_DAY, reminderOffsetMin: 1440 };
+    const { moveTask, listNextAlarms } = await createFixture(fields, SUNDAY_AFTERNOON);
+    await moveTask('today');
+    expect(await listNextAlarms()).toEqual(['01-10 14:30', '01-10 15:00']);
+  });
+});
+
+describe('Today in quiet hours', () => {
+  test.each([
+    [0, ['01-10 08:00', '01-10 15:00']],
+    [10, ['01-10 08:00', '01-10 14:50']],
+    [60, ['01-10 08:00', '01-10 14:00']],
+    [1440, ['01-10 15:00', '01-11 15:00']],
+  ])('holds back the time that the app picks, at offset %i', async (offsetMin, expectedAlarms) => {
+    const fields = { ...DAILY_TIMED, reminderOffsetMin: offsetMin };
+    const { moveTask, listNextAlarms } = await createFixture(fields, '2027-01-09T23:30');
+    await moveTask('today');
+    expect(await listNextAlarms()).toEqual(expectedAlarms);
+  });
+
+  test('still holds it back after a second tap', async () => {
+    const { moveTask, listNextAlarms } = await createFixture(DAILY_TIMED, '2027-01-09T23:30');
+    await moveTask('today');
+    await moveTask('today');
+    expect(await listNextAlarms()).toEqual(['01-10 08:00', '01-10 15:00']);
+  });
+
+  test.each([
+    ['2027-01-08T23:45', 'FREQ=DAILY', ['01-09 23:45', '01-10 23:45']],
+    ['2027-01-09T06:00', 'FREQ=DAILY', ['01-10 06:00', '01-11 06:00']],
+    ['2027-01-09T15:00', 'FREQ=HOURLY', ['01-09 23:00', '01-10 00:00']],
+  ])('rings at the chosen times of %s %s', async (dueAt, repeatRule, expectedAlarms) => {
+    const fixture = await createFixture({ dueAt, repeatRule }, '2027-01-09T22:30');
+    await fixture.moveTask('today');
+    expect(await fixture.listNextAlarms()).toEqual(expectedAlarms);
+  });
+});
+
+describe('the wording of an alarm', () => {
+  test.each([
+    ['Due today', { dueAt: '2027-01-12' }, SUNDAY_AFTERNOON],
+    ['Due now', DAY_BEFORE, '2027-01-10T10:00'],
+    ['Still to do', { dueAt: '2027-01-12' }, '2027-01-10T21:30'],
+  ])('is "%s" after a move', async (expectedBody, fields, time) => {
+    const { app, id, moveTask } = await createFixture(fields, time);
+    await moveTask('today');
+    expect(await app.services.reminders.isSnoozed(id)).toBe(false);
+    await app.advanceTo('2027-01-11T08:01');
+    expect(app.findPresented('Pills').payload.body).toBe(expectedBody);
+  });
+
+  test('is "Back from snooze" once the alarm of a move is snoozed', async () => {
+    const { app, id, moveTask } = await createFixture({ dueAt: '2027-01-12' }, SUNDAY_AFTERNOON);
+    await moveTask('today');
+    await app.advanceTo('2027-01-10T15:06');
+    await app.pressAction('Pills', 'snooze');
+    expect(await app.services.reminders.isSnoozed(id)).toBe(true);
+    await app.advanceTo('2027-01-10T15:17');
+    expect(app.findPresented('Pills').payload.body).toBe('Back from snooze');
   });
 });
