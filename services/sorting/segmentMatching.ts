@@ -4,6 +4,8 @@ import { getSourceText, type UnkeyedItem } from './proposedItems';
 
 /** Exclusive, because "call mum" and "call the bank" share half of their keywords. */
 const MIN_KEYWORD_OVERLAP = 0.5;
+/** Exclusive. "Shawn" and "Sean" share 0.6 of their letters, and "bank" and "bins" 0.5. */
+const MIN_LETTER_OVERLAP = 0.5;
 
 interface Segment {
   item: UnkeyedItem;
@@ -24,10 +26,28 @@ function buildSegment(item: UnkeyedItem): Segment {
   };
 }
 
-/** The shared keywords as a fraction of the length that `selectLength` returns. */
+/** The shared values as a fraction of the length that `selectLength` returns. */
 function getOverlap(first: string[], second: string[], selectLength: typeof Math.min): number {
   const sharedCount = first.length + second.length - new Set([...first, ...second]).size;
   return sharedCount / selectLength(first.length, second.length);
+}
+
+function hasSimilarSpelling(first: string, second: string): boolean {
+  return (
+    first[0] === second[0] &&
+    getOverlap([...new Set(first)], [...new Set(second)], Math.max) > MIN_LETTER_OVERLAP
+  );
+}
+
+/** True when `current` has most keywords of `base`, or all of them with corrected spellings. */
+function isSimilarSegment(base: Segment, current: Segment): boolean {
+  if (getOverlap(base.keywords, current.keywords, Math.min) > MIN_KEYWORD_OVERLAP) return true;
+  return (
+    base.keywords.length > 0 &&
+    base.keywords.every((keyword) =>
+      current.keywords.some((candidate) => hasSimilarSpelling(keyword, candidate)),
+    )
+  );
 }
 
 /** Maps each of `baseItems` to the identical or the single most similar one of `currentItems`. */
@@ -47,7 +67,7 @@ export function matchSegments(
   const currentSegments = changedItems.map(buildSegment);
   const pairs = baseSegments.flatMap((base) =>
     currentSegments
-      .filter(({ keywords }) => getOverlap(base.keywords, keywords, Math.min) > MIN_KEYWORD_OVERLAP)
+      .filter((current) => isSimilarSegment(base, current))
       .map(({ item, sourceKeywords }) => ({
         base: base.item,
         current: item,

@@ -128,6 +128,20 @@ describe('edits stay with their thought', () => {
     ]);
   });
 
+  test.each([
+    ['call the dentsit, oh also buy mlik', 'the dentist'],
+    ['call the dentsit', 'the dentist'],
+    ['call Shawn, oh also buy mlik', 'Sean'],
+  ])('when "%s" is corrected and another thought changes', async (text, name) => {
+    const editor = await createCapture(text);
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText(`call ${name}, oh also buy milk`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: `Call ${name}`, notes: NOTES, ...CHOSEN_SCHEDULE },
+      { title: 'Buy milk', notes: '', dueAt: null },
+    ]);
+  });
+
   test('when its only word is corrected', async () => {
     const editor = await createCapture('Dentsit');
     await editor.editDraft({ type: 'task', body: NOTES });
