@@ -84,18 +84,3 @@ export function replaceElapsedAlert(
   );
   return snoozeMovedRound(task, patch, endMs, nowMs, settings);
 }
-
-/** Postpones the alert of the round `patch.dueAt` to the end of quiet hours, if it falls in them. */
-export function applyQuietHours(
-  task: Task,
-  patch: SchedulePatch,
-  now: Date,
-  settings: Settings,
-): SchedulePatch {
-  const nowMs = now.getTime();
-  const alert = findNextAlert({ ...task, ...patch, repeatRule: null }, nowMs, settings);
-  if (!alert) return patch;
-  // The time at which a nudge planned for `alert.atMs` would ring.
-  const endMs = getNextNudgeTime(alert.atMs - MINUTE_MS, 1, nowMs, settings);
-  return endMs > alert.atMs ? snoozeMovedRound(task, patch, endMs, nowMs, settings) : patch;
-}

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
 import {
-  applyQuietHours,
   deferAlertToDueTime,
   getElapsedCutoff,
   replaceElapsedAlert,
@@ -9,7 +8,6 @@ import {
 import {
   changeDueAt,
   findOvertakenRound,
-  isRoundOpen,
   moveRoundToDay,
   type SchedulePatch,
   skipRound,
@@ -65,9 +63,7 @@ export function buildReschedulePatch(
     ? serializeDueAt(getNextHourToday(now), 'local')
     : move.dueAt;
   const limitedMove = limitToNextRound(task, task.dueAt, { ...move, dueAt }, now, settings);
-  const patch = replaceElapsedAlert(task, limitedMove, now, settings);
-  const isChosenTime = dueAt === move.dueAt || isRoundOpen(task, patch.dueAt ?? dueAt);
-  return isChosenTime ? patch : applyQuietHours(task, patch, now, settings);
+  return replaceElapsedAlert(task, limitedMove, now, settings);
 }
 
 /** Makes `round` due tomorrow, unless it already is, and makes it alert tomorrow. Later rounds stay. */
