@@ -1,7 +1,9 @@
 import type { CoreServices } from '@/services/coreServices';
+import { getFullText } from '@/services/search/searchableText';
 import { applyPendingSettings } from '@/services/settings/pendingSettings';
 import type { StoredBackup } from '@/types/backup';
 import type { PickedFile } from '@/types/files';
+import type { Item } from '@/types/items';
 import type { Worker } from '@/types/worker';
 
 import { createBackupWorker } from './backup.worker';
@@ -41,6 +43,12 @@ export interface BackupService
   finishInterruptedRestore(): Promise<void>;
 }
 
+/** Excludes a sorted capture's late transcript, whose copy would return it to the Inbox. */
+function isTextEdit(previous: Item, current: Item): boolean {
+  if (current.type === 'capture' && current.state === 'sorted') return false;
+  return getFullText(previous) !== getFullText(current);
+}
+
 export function createBackupService(core: CoreServices): BackupService {
   const { database, settings, crashLog, platform } = core;
   const runner = createOperationRunner(core);
@@ -48,17 +56,17 @@ export function createBackupService(core: CoreServices): BackupService {
   const getTimestamp = (): string => platform.clock.getNow().toISOString();
 
   function runRestore(kind: OperationKind, source: RestoreSource): Promise<void> {
-    const addedItemIds: string[] = [];
+    const keptItemIds: string[] = [];
     const unsubscribe = database.addChangeListener(({ itemChanges }) => {
       for (const { previous, current } of itemChanges) {
-        if (current && !previous) addedItemIds.push(current.id);
+        if (current && (!previous || isTextEdit(previous, current))) keptItemIds.push(current.id);
       }
     });
     return runner
       .runOperation(kind, async (operation) => {
         if ('backup' in source) assertConnected(core);
         const { restoreArchive } = await import('./restore/restoreArchive');
-        await restoreArchive(core, operation, source, () => addedItemIds);
+        await restoreArchive(core, operation, source, () => keptItemIds);
       })
       .finally(unsubscribe);
   }

@@ -108,7 +108,7 @@ function isCaptureSave({ itemChanges, isImport }: DatabaseEvent): boolean {
 async function swapWithSafetyCopy(
   core: CoreServices,
   settingsPatch: Partial<Settings>,
-  getAddedItemIds: () => string[],
+  getKeptItemIds: () => string[],
 ): Promise<void> {
   const { database, platform } = core;
   const safetyCopy = {
@@ -143,7 +143,7 @@ async function swapWithSafetyCopy(
       await copyRows(live, incoming, 'audio_holds', 'WHERE holder <> ?', [OPERATION_HOLDER]);
       await insertSafetyCopy(incoming, safetyCopy);
       await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-      await copyItems(live, incoming, getAddedItemIds(), platform.generateId);
+      await copyItems(live, incoming, getKeptItemIds(), platform.generateId);
     });
   } finally {
     unsubscribe();
@@ -152,13 +152,13 @@ async function swapWithSafetyCopy(
 
 /**
  * Verifies the archive, waits for confirmation and replaces the library.
- * `getAddedItemIds` names the items created since the restore was requested, which are kept.
+ * `getKeptItemIds` names the items that were created or reworded since the restore was requested.
  */
 export async function restoreArchive(
   core: CoreServices,
   operation: Operation,
   source: RestoreSource,
-  getAddedItemIds: () => string[],
+  getKeptItemIds: () => string[],
 ): Promise<void> {
   const { platform, settings } = core;
   await runWithPeriodicSync(platform.files, WORK_ARCHIVE_PATH, () =>
@@ -189,5 +189,5 @@ export async function restoreArchive(
     }),
   };
   await prepareExtractedDatabase(core, await installAudio(core, audioFiles), settingsPatch);
-  await swapWithSafetyCopy(core, settingsPatch, getAddedItemIds);
+  await swapWithSafetyCopy(core, settingsPatch, getKeptItemIds);
 }

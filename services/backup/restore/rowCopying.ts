@@ -1,7 +1,7 @@
 import type { Transaction } from '@/services/database/database';
 import { findItems } from '@/services/items/itemRead.repository';
 import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
-import { getSearchableText } from '@/services/search/searchableText';
+import { getFullText, getSearchableText } from '@/services/search/searchableText';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 import { getSourceCaptureId } from '@/utils/items';
@@ -37,7 +37,7 @@ function unsortCapturesWithoutResult(items: Item[]): Item[] {
 
 /** True when `replacement` lacks part of the text of `item`. */
 function isTextLost(item: Item, replacement: Item): boolean {
-  const replacementText = Object.values(getSearchableText(replacement)).join('\n');
+  const replacementText = getFullText(replacement);
   return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
 }
 

@@ -121,7 +121,7 @@ describe("during a restore's safety copy", () => {
 
     await restoreEmptyArchive(app);
 
-    expect(await readTitles(app)).toEqual(['milk']);
+    expect(await readTitles(app)).toEqual(['Gate 44', 'milk']);
   });
 
   test('an edit during the second copy comes back with the undo', async () => {

@@ -111,3 +111,14 @@ test('a file that was imported before Undo restore is not imported twice', async
 
   expect(await importFile(app, 'tasks.csv', buildCsv(3))).toMatchObject({ importedCount: 0 });
 });
+
+test('notes that were typed during a restore are kept', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('Pay the rent');
+
+  await restoreFile(app, await saveArchive(app), {
+    onPreview: () => app.services.tasks.updateTask(id, { notes: 'reference 88213' }),
+  });
+
+  expect((await app.services.tasks.getTask(id)).notes).toBe('reference 88213');
+});
