@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { EditorScreen } from '@/components/detail/EditorScreen';
@@ -17,6 +17,7 @@ import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
+import { joinParagraphs } from '@/utils/text';
 
 import { useStyles } from './CaptureEditor.styles';
 import { CaptureTextField } from './CaptureTextField';
@@ -31,20 +32,34 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const actions = useCaptureActions();
   const analysis = useCaptureAnalysis(capture);
   const continuationIdsRef = useRef<string[]>([]);
+  const hasSavedTextRef = useRef(false);
   const [openSheet, setOpenSheet] = useState<'menu' | 'addToMemory' | null>(null);
   const { id } = capture;
   const isVoice = capture.kind === 'voice';
 
   async function saveText({ text }: { text: string }): Promise<void> {
     if (!isVoice && text.trim() === '') return;
+    hasSavedTextRef.current = text.trim() !== '';
     const parts = await captures.editCaptureText(id, text, continuationIdsRef.current);
     continuationIdsRef.current = parts.slice(1).map((part) => part.id);
   }
 
-  const autosave = useAutosave({ text: getCaptureText(capture) }, saveText, () => {
+  const storedText = getCaptureText(capture);
+  const autosave = useAutosave({ text: storedText }, saveText, () => {
     continuationIdsRef.current = [];
   });
   const { flushChanges } = autosave;
+
+  // A draft would hide a transcript that arrives later, and its next save would overwrite it.
+  const addTranscriptToDraft = useEffectEvent(() => {
+    const { draft } = autosave.store.getState();
+    if (!draft || hasSavedTextRef.current) return;
+    autosave.updateValue({ text: joinParagraphs([storedText, draft.text]) });
+  });
+  const hasStoredText = storedText !== '';
+  useEffect(() => {
+    if (hasStoredText) addTranscriptToDraft();
+  }, [hasStoredText]);
 
   /** Every action reads the stored capture, so it must wait for the text on screen. */
   async function runAfterSave(action: () => void): Promise<void> {

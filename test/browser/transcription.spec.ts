@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getInboxRow } from './support/inboxPage';
+import { disableClockTimers, getField } from './support/itemPages';
 
 const TRANSCRIPT = 'the spare key is in the shed';
 
@@ -69,3 +70,26 @@ test('Settings says why an old phone cannot transcribe', async ({ app, phone, pa
   await expect(getSwitch(phone)).toContainText('Needs Android 13 or later');
   await expect(getSwitch(phone)).toBeDisabled();
 });
+
+for (const [typedText, expectedText] of [
+  ['', TRANSCRIPT],
+  ['ask Sam', `${TRANSCRIPT}\n\nask Sam`],
+]) {
+  test(`a transcript is added to the unsaved text "${typedText}"`, async ({
+    app,
+    phone,
+    panel,
+  }) => {
+    await app.launchApp();
+    await panel.getByLabel('Words heard').fill(TRANSCRIPT);
+    await app.addVoiceCapture(3000);
+    await getButton(phone, /^Voice note/).click();
+    await disableClockTimers(app);
+    await getField(phone, 'Transcript').fill('a');
+    await getField(phone, 'Transcript').fill(typedText);
+
+    await app.runWithServices(({ settings }) => settings.updateSettings({ transcribe: true }));
+
+    await expect(getField(phone, 'Transcript')).toHaveValue(expectedText);
+  });
+}
