@@ -7,7 +7,6 @@ import { DETAIL_ROUTES } from '@/constants/routes';
 import type { PagedList } from '@/hooks/usePagedList';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { SearchRequest } from '@/hooks/useSearch';
-import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
 import type { SearchResult } from '@/services/search/searchPreview';
 import type { Item } from '@/types/items';
 
@@ -43,7 +42,7 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
         </>
       )}
       // The first page is short, and the default would load the second after every keystroke.
-      onEndReachedThreshold={list.items.length > SEARCH_PAGE_SIZE ? undefined : 1}
+      isPrefetchDeferred
       onScrollBeginDrag={Keyboard.dismiss}
       emptyState={
         <EmptyState

@@ -24,6 +24,8 @@ interface PagedListViewProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'on
   emptyState: ReactNode;
   /** Identifies the list's filter. A new value scrolls to the top, and keeps the rows for recycling. */
   filterKey?: string | null;
+  /** Loads the next page early only once the list is scrolled. */
+  isPrefetchDeferred?: boolean;
 }
 
 /** A FlashList with loading, error and empty states. Its end scrolls clear of the floating button. */
@@ -33,18 +35,24 @@ export function PagedListView<Row>({
   filterKey,
   contentContainerStyle,
   ListHeaderComponent,
-  onEndReachedThreshold = PREFETCH_SCREEN_COUNT,
+  isPrefetchDeferred = false,
   ...listProps
 }: PagedListViewProps<Row>): ReactNode {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
   const [scrollTracker] = useState(createFastScrollTracker);
+  const [isScrolled, setIsScrolled] = useState(false);
   // Stable, so that FlashList does not render for a new filter before its rows have loaded.
   const loadMore = useLatestCallback(() => list.loadMore());
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filterKey]);
+
+  function handleScroll(offset: number): void {
+    scrollTracker.recordOffset(offset);
+    if (isPrefetchDeferred) setIsScrolled(offset > 0);
+  }
 
   // FlashList mounts while the rows load, so that they do not wait for it.
   const isLoading = list.status === 'pending';
@@ -58,7 +66,7 @@ export function PagedListView<Row>({
         data={list.items}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
-        onEndReachedThreshold={onEndReachedThreshold}
+        onEndReachedThreshold={isPrefetchDeferred && !isScrolled ? 1 : PREFETCH_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         // The default anchors the first visible row, which hides a new row inserted above it.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -70,7 +78,7 @@ export function PagedListView<Row>({
         ListHeaderComponent={isLoading ? null : ListHeaderComponent}
         ListEmptyComponent={LoadingState}
         {...listProps}
-        onScroll={(event) => scrollTracker.recordOffset(event.nativeEvent.contentOffset.y)}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
       />
     </FastScrollContext>
   );

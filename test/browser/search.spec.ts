@@ -10,14 +10,14 @@ function getListHeightInRows(row) {
   return list.scrollHeight / row.offsetHeight;
 }
 
-async function scrollToSecondRecipePage(phone, page) {
+async function scrollRecipeResults(phone, page, distancePx = 10_000) {
   await phone.getByRole('searchbox').fill('recipe');
   await expect(phone.getByText('25+ results')).toBeVisible();
   const row = getButton(phone, /Recipe/).first();
   // The rows are added one by one, so the list reaches the height of its page after the count.
   await expect.poll(() => row.evaluate(getListHeightInRows)).toBeGreaterThanOrEqual(25);
   await row.hover();
-  await page.mouse.wheel(0, 10_000);
+  await page.mouse.wheel(0, distancePx);
 }
 
 test.beforeEach(async ({ app, phone }) => {
@@ -99,7 +99,19 @@ test('"2 more in Trash" opens only the matching trashed items', async ({ app, ph
 test('scrolling loads the results after the first page', async ({ app, phone, page }) => {
   await addRecipeMemories(app, 60);
 
-  await scrollToSecondRecipePage(phone, page);
+  await scrollRecipeResults(phone, page);
+
+  await expect(phone.getByText('60 results')).toBeVisible();
+});
+
+test('the second page of results loads as soon as scrolling starts', async ({
+  app,
+  phone,
+  page,
+}) => {
+  await addRecipeMemories(app, 60);
+
+  await scrollRecipeResults(phone, page, 50);
 
   await expect(phone.getByText('60 results')).toBeVisible();
 });
@@ -108,7 +120,7 @@ test('loading more results does not change the count in Trash', async ({ app, ph
   await moveToTrash(app, [await app.addMemory('Old recipe'), await app.addMemory('Recite')]);
   await addRecipeMemories(app, 30);
 
-  await scrollToSecondRecipePage(phone, page);
+  await scrollRecipeResults(phone, page);
 
   await expect(phone.getByText('30 results')).toBeVisible();
   await expect(getButton(phone, '1 more in Trash')).toBeVisible();
@@ -124,7 +136,7 @@ test('the items of one capture are one result across two pages', async ({ app, p
   }, id);
   await addRecipeMemories(app, 24);
 
-  await scrollToSecondRecipePage(phone, page);
+  await scrollRecipeResults(phone, page);
 
   await expect(phone.getByText('25 results')).toBeVisible();
 });
