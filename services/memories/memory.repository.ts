@@ -40,15 +40,16 @@ export function selectMemoriesCreatedBetween(
   reader: SqlExecutor,
   start: string,
   end: string,
+  titlePrefix: string,
 ): Promise<Memory[]> {
   return selectItems(
     reader,
     'memory',
-    `WHERE created_at BETWEEN ? AND ? AND rowid IN (
+    `WHERE instr(title, ?) = 1 AND created_at BETWEEN ? AND ? AND rowid IN (
        SELECT rowid FROM memories WHERE deleted_at IS NULL AND sort_key BETWEEN ? AND ?
        UNION ALL SELECT rowid FROM memories WHERE deleted_at IS NULL AND sort_key > '~'
      ) ORDER BY created_at DESC, rowid`,
-    [start, end, start, end],
+    [titlePrefix, start, end, start, end],
   );
 }
 

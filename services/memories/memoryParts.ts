@@ -3,11 +3,15 @@ import { buildContinuationTitle, getPartCreatedAt } from '@/services/items/itemF
 import { applyItemChanges } from '@/services/items/itemWrite.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Memory } from '@/types/items';
+import { truncateAtGrapheme } from '@/utils/text';
 
 import { selectMemoriesCreatedBetween } from './memory.repository';
 
 /** Bounds the lookup at five million characters. */
 const MAX_PART_COUNT = 500;
+/** Well below the length at which `buildContinuationTitle` abbreviates a title. */
+const SHARED_TITLE_LENGTH = 50;
+const PART_NUMBER_PATTERN = / \(\d+\)$/;
 
 function getPartIndex(firstPart: Memory, part: Memory): number {
   return Date.parse(firstPart.createdAt) - Date.parse(part.createdAt);
@@ -28,6 +32,8 @@ export async function findMemoryParts(
     reader,
     getPartCreatedAt(memory.createdAt, MAX_PART_COUNT),
     getPartCreatedAt(memory.createdAt, -MAX_PART_COUNT),
+    // An import can give thousands of memories the same `createdAt`.
+    truncateAtGrapheme(memory.title.replace(PART_NUMBER_PATTERN, ''), SHARED_TITLE_LENGTH),
   );
   const firstPart = candidates.find((candidate) => isContinuation(candidate, memory)) ?? memory;
   const laterParts = candidates.filter(
