@@ -61,6 +61,7 @@ test.each([
   'backup-schema-13',
   'backup-schema-14',
   'backup-schema-16',
+  'backup-schema-17',
 ])('the fixture %s restores', async (name) => {
   const app = await createTestApp();
 
