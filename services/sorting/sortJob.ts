@@ -13,7 +13,7 @@ import {
   isSortJobCurrent,
   pauseQueue,
 } from './sortQueue.repository';
-import { finishSortJob, releaseCapture } from './sortTransitions';
+import { finishSortJob, finishStaleRequest, releaseCapture } from './sortTransitions';
 
 export const MAX_SORT_ATTEMPT_COUNT = 3;
 
@@ -24,10 +24,13 @@ function storeProposal(
   proposal: Proposal | null,
 ): Promise<boolean> {
   return database.runTransaction(async (transaction) => {
-    const isCurrent = proposal !== null && (await isSortJobCurrent(transaction, capture));
-    if (isCurrent) await upsertProposal(transaction, capture.id, proposal);
+    if (proposal === null || !(await isSortJobCurrent(transaction, capture))) {
+      await finishStaleRequest(transaction, capture);
+      return false;
+    }
+    await upsertProposal(transaction, capture.id, proposal);
     await finishSortJob(transaction, capture.id);
-    return isCurrent && !(await hasJobWithText(transaction));
+    return !(await hasJobWithText(transaction));
   });
 }
 
@@ -44,7 +47,7 @@ async function storeFailure(
       await pauseQueue(transaction, platform.clock.getNow().getTime() + retryAfterMs);
     }
     if (!(await isSortJobCurrent(transaction, capture))) {
-      return finishSortJob(transaction, capture.id);
+      return finishStaleRequest(transaction, capture);
     }
     const attemptCount = (await findAttemptCount(transaction, capture.id)) ?? 0;
     const isRetryable =

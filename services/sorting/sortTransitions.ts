@@ -3,6 +3,7 @@ import type { Transaction } from '@/services/database/database';
 import { findItem, findItemsOfType } from '@/services/items/itemRead.repository';
 import { updateItem, updateItems } from '@/services/items/itemWrite.repository';
 import type { Capture } from '@/types/items';
+import { getCaptureText } from '@/utils/items';
 
 import { findProposedCaptureIds } from './proposal.repository';
 import {
@@ -14,6 +15,7 @@ import {
   selectAutomaticJobIds,
   selectProcessingCaptures,
   selectQueuedCaptures,
+  selectTrashedProcessingCaptures,
   setAttemptCount,
   type SortJobOrigin,
 } from './sortQueue.repository';
@@ -72,6 +74,24 @@ export async function finishSortJob(
   await updateItem(transaction, capture, { state, error });
 }
 
+/**
+ * Ends a request for `requested` whose outcome is dropped. A capture that Undo brought back
+ * unchanged stays `processing`, so `requeueOrphanedCaptures` retries it.
+ */
+export async function finishStaleRequest(
+  transaction: Transaction,
+  requested: Capture,
+): Promise<void> {
+  const capture = await findItem(transaction, 'capture', requested.id);
+  if (capture?.state !== 'processing') return;
+  if (getCaptureText(capture) !== getCaptureText(requested)) {
+    await finishSortJob(transaction, capture.id);
+  } else if (capture.deletedAt) {
+    // Restore can come weeks later, so it offers Retry instead of sending the capture again.
+    await finishSortJob(transaction, capture.id, 'It was deleted while it was being sorted.');
+  }
+}
+
 /** Requeues `processing` rows that have no request: left by a killed process or by Undo. */
 export async function requeueOrphanedCaptures(
   transaction: Transaction,
@@ -89,7 +109,12 @@ export async function cancelAutomaticSortJobs(transaction: Transaction): Promise
   for (const id of await selectAutomaticJobIds(transaction)) await finishSortJob(transaction, id);
 }
 
+/** Includes Trash, because Restore retries a `processing` capture. */
 export async function cancelAllSortJobs(transaction: Transaction): Promise<void> {
   await deleteAllSortJobs(transaction);
-  await updateItems(transaction, await selectProcessingCaptures(transaction), { state: 'inbox' });
+  const captures = [
+    ...(await selectProcessingCaptures(transaction)),
+    ...(await selectTrashedProcessingCaptures(transaction)),
+  ];
+  await updateItems(transaction, captures, { state: 'inbox' });
 }

@@ -90,6 +90,20 @@ test('a restore does not send the captures that were being sorted in the backup'
   expect(await listSentTexts(app)).toEqual([]);
 });
 
+test("a capture in a backup's Trash that was being sorted is not sent when it is restored", async () => {
+  const source = await createAutoSortApp();
+  const answers = deferAnswers(source);
+  const { id } = await source.addTextCapture('private');
+  await answers.waitForRequest();
+  await source.services.trash.moveToTrash([id]);
+  const app = await createAutoSortApp();
+  await restoreFile(app, await saveArchive(source));
+
+  await app.services.trash.restoreItems([id]);
+
+  expect(await listSentTexts(app)).toEqual([]);
+});
+
 test('a recording imported from an OhAlso export is not sent when it is transcribed', async () => {
   const source = await createTestApp();
   const { id } = await source.addVoiceCapture();

@@ -242,11 +242,20 @@ describe('an answer is dropped', () => {
     expect(await app.services.sorting.getSortStatus(capture.id)).toBe('idle');
   });
 
-  test('for a capture deleted since', async () => {
+  test('for a capture deleted since, which offers Retry after Undo', async () => {
     const { app, capture, finishRequest } = await startSortRequest();
     const deletion = await app.services.trash.moveToTrash([capture.id]);
     await finishRequest();
     await deletion.undo();
+    expect(await app.services.sorting.getSortStatus(capture.id)).toBe('failed');
+  });
+
+  test('for a capture deleted, restored and edited since', async () => {
+    const { app, capture, finishRequest } = await startSortRequest();
+    await (await app.services.trash.moveToTrash([capture.id])).undo();
+    await app.services.captures.editCaptureText(capture.id, 'buy oat milk');
+    answerRequests(app);
+    await finishRequest();
     expect(await app.services.sorting.getSortStatus(capture.id)).toBe('idle');
   });
 
@@ -273,5 +282,40 @@ describe('a processing row without a request is retried', () => {
     answerRequests(app);
     await conversion.undo();
     await expectProposalReady(app, capture.id);
+  });
+});
+
+describe.each([
+  ['Delete', ({ services }: TestApp, id: string) => services.trash.moveToTrash([id])],
+  [
+    'Make Task',
+    ({ services }: TestApp, id: string) => services.suggestions.convertCapturesToType([id], 'task'),
+  ],
+])('the undo of %s during a request', (_name, removeCapture) => {
+  test('sorts the capture again when it precedes the answer', async () => {
+    const { app, capture, finishRequest } = await startSortRequest();
+    await (await removeCapture(app, capture.id)).undo();
+    answerRequests(app);
+    await finishRequest();
+    expect(await app.services.sorting.getSortStatus(capture.id)).toBe('ready');
+    expect(app.platform.aiClient.sortCalls).toHaveLength(2);
+  });
+
+  test('sorts the capture again when it precedes a failure', async () => {
+    const { app, capture, request } = await startSortRequest();
+    await (await removeCapture(app, capture.id)).undo();
+    answerRequests(app);
+    request.reject(new AiRequestError('serverError'));
+    await app.services.processPendingWork();
+    expect(await app.services.sorting.getSortStatus(capture.id)).toBe('ready');
+  });
+
+  test('sends nothing more once AI is off', async () => {
+    const { app, capture, finishRequest } = await startSortRequest();
+    await (await removeCapture(app, capture.id)).undo();
+    await app.services.settings.updateSettings({ aiEnabled: false });
+    await finishRequest();
+    expect(await getState(app, capture.id)).toBe('inbox');
+    expect(app.platform.aiClient.sortCalls).toHaveLength(1);
   });
 });
