@@ -11,7 +11,7 @@ import { selectMemoriesCreatedBetween } from './memory.repository';
 const MAX_PART_COUNT = 500;
 /** Well below the length at which `buildContinuationTitle` abbreviates a title. */
 const SHARED_TITLE_LENGTH = 50;
-const PART_NUMBER_PATTERN = / \(\d+\)$/;
+const PART_NUMBER_PATTERN = / \((\d+)\)$/;
 
 function getPartIndex(firstPart: Memory, part: Memory): number {
   return Date.parse(firstPart.createdAt) - Date.parse(part.createdAt);
@@ -23,22 +23,38 @@ function isContinuation(firstPart: Memory, memory: Memory): boolean {
   return index > 0 && memory.title === buildContinuationTitle(firstPart.title, index + 1);
 }
 
+/** The memories with a related title from `firstOffset` to `lastOffset` parts after `memory`. */
+function selectPartCandidates(
+  reader: SqlExecutor,
+  memory: Memory,
+  firstOffset: number,
+  lastOffset: number,
+): Promise<Memory[]> {
+  return selectMemoriesCreatedBetween(
+    reader,
+    getPartCreatedAt(memory.createdAt, lastOffset),
+    getPartCreatedAt(memory.createdAt, firstOffset),
+    truncateAtGrapheme(memory.title.replace(PART_NUMBER_PATTERN, ''), SHARED_TITLE_LENGTH),
+  );
+}
+
+/** The part number in a continuation's title gives the `createdAt` of its first part. */
+async function findFirstPart(reader: SqlExecutor, memory: Memory): Promise<Memory> {
+  const index = Number(PART_NUMBER_PATTERN.exec(memory.title)?.[1] ?? 1) - 1;
+  if (index < 1 || index > MAX_PART_COUNT) return memory;
+  const candidates = await selectPartCandidates(reader, memory, -index, -index);
+  return candidates.find((candidate) => isContinuation(candidate, memory)) ?? memory;
+}
+
 /** `laterParts` follow `memory` in reading order. Parts in Trash are ignored. */
 export async function findMemoryParts(
   reader: SqlExecutor,
   memory: Memory,
 ): Promise<{ firstPart: Memory; laterParts: Memory[] }> {
-  const candidates = await selectMemoriesCreatedBetween(
-    reader,
-    getPartCreatedAt(memory.createdAt, MAX_PART_COUNT),
-    getPartCreatedAt(memory.createdAt, -MAX_PART_COUNT),
-    // An import can give thousands of memories the same `createdAt`.
-    truncateAtGrapheme(memory.title.replace(PART_NUMBER_PATTERN, ''), SHARED_TITLE_LENGTH),
-  );
-  const firstPart = candidates.find((candidate) => isContinuation(candidate, memory)) ?? memory;
-  const laterParts = candidates.filter(
-    (candidate) => candidate.createdAt < memory.createdAt && isContinuation(firstPart, candidate),
-  );
+  const firstPart = await findFirstPart(reader, memory);
+  // Skips the `createdAt` of `memory`, which an import can give to thousands of memories.
+  const candidates = await selectPartCandidates(reader, memory, 1, MAX_PART_COUNT);
+  const laterParts = candidates.filter((candidate) => isContinuation(firstPart, candidate));
   return { firstPart, laterParts };
 }
 

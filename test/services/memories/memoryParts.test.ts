@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
+import { findMemoryParts } from '@/services/memories/memoryParts';
 import { createTestApp } from '@/test/support/testApp';
 
 const FIRST_BODY = 'one '.repeat(2499).trim();
@@ -64,6 +65,20 @@ test('a capture does not continue in the part of another memory with the same ti
   const otherDiary = await app.addMemory('Diary');
   await appendText(otherDiary, 'saw a heron');
   expect((await memories.getMemory(otherDiary.id)).body).toBe('saw a heron');
+});
+
+test('finding parts reads no other memory with the same createdAt', async () => {
+  const { app, parts } = await createDiary();
+  const [firstPart, secondPart] = parts;
+  for (let index = 0; index < 20; index += 1) {
+    await app.addMemory(`Diary ${index}`, { createdAt: firstPart.createdAt });
+  }
+  await app.services.database.runRead(async (reader) => {
+    const queryRows = vi.fn(reader.queryRows);
+    const { laterParts } = await findMemoryParts({ ...reader, queryRows }, firstPart);
+    expect(laterParts).toEqual([secondPart]);
+    expect(queryRows.mock.settledResults.flatMap(({ value }) => value)).toHaveLength(1);
+  });
 });
 
 test('an edit that overflows the first part again renumbers the later parts', async () => {
