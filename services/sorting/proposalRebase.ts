@@ -7,8 +7,16 @@ import { getCaptureText } from '@/utils/items';
 import { hasSameSchedule, mergeSourceText, mergeVersions } from './itemMerge';
 import { buildOfflineItems, getSourceText, type UnkeyedItem } from './proposedItems';
 import { getWording, matchSegments } from './segmentMatching';
+import { mergeSplitParts } from './splitMerge';
 
 export type SuggestForCapture = (capture: Capture) => Promise<Suggestion[]>;
+
+interface DraftEntry {
+  key: string;
+  item: UnkeyedItem;
+  /** True once a segment has changed the schedule of `item` during this rebase. */
+  hasNewSchedule?: boolean;
+}
 
 /** Identifies the words that `item` was made from. Padded, so `includes` matches whole words. */
 function getSegmentKey(item: UnkeyedItem): string {
@@ -36,6 +44,20 @@ function pairSegments(
   return matches;
 }
 
+/** True when another segment had the date of `base` and does not get the schedule of `current`. */
+function isDateShared(
+  base: UnkeyedItem,
+  current: UnkeyedItem,
+  baseItems: UnkeyedItem[],
+  matches: Map<UnkeyedItem, UnkeyedItem>,
+): boolean {
+  return baseItems.some((other) => {
+    if (other.dueAt === null || other.dueAt !== base.dueAt) return false;
+    const otherCurrent = matches.get(other);
+    return !otherCurrent || !hasSameSchedule(otherCurrent, current);
+  });
+}
+
 /** The items of `proposal` with the changes that the text of `capture` has had since. */
 export async function rebaseProposal(
   capture: Capture,
@@ -43,13 +65,16 @@ export async function rebaseProposal(
   suggestForCapture: SuggestForCapture,
 ): Promise<UnkeyedItem[]> {
   if (captureText === undefined || captureText === getCaptureText(capture)) return items;
-  const baseCapture = { ...capture, text: captureText, transcript: captureText };
-  const baseItems = buildOfflineItems(baseCapture, await suggestForCapture(baseCapture));
+  const suggestItems = async (text: string): Promise<UnkeyedItem[]> => {
+    const version = { ...capture, text, transcript: text };
+    return buildOfflineItems(version, await suggestForCapture(version));
+  };
+  const baseItems = await suggestItems(captureText);
   const currentItems = buildOfflineItems(capture, await suggestForCapture(capture));
   const matches = pairSegments(baseItems, currentItems, items);
   const baseKeys = baseItems.map(getSegmentKey);
   const addedItems = new Set(currentItems);
-  let entries = items.map((item: UnkeyedItem) => ({ key: getSegmentKey(item), item }));
+  let entries = items.map((item): DraftEntry => ({ key: getSegmentKey(item), item }));
 
   for (const base of baseItems) {
     const baseKey = getSegmentKey(base);
@@ -60,19 +85,32 @@ export async function rebaseProposal(
       continue;
     }
     const isRescheduled = !hasSameSchedule(base, current);
-    const isDateShared = baseItems.filter(({ dueAt }) => dueAt && dueAt === base.dueAt).length > 1;
-    const candidates = entries.filter(({ key, item }) => {
+    // A date changes only if it came from this segment, and never replaces another's new date.
+    const canTakeSchedule = ({ item, hasNewSchedule }: DraftEntry): boolean =>
+      hasNewSchedule
+        ? item.type === 'task' && (item.dueAt === null || hasSameSchedule(item, current))
+        : item.dueAt === base.dueAt && !isDateShared(base, current, baseItems, matches);
+    const candidates = entries.filter((candidate) => {
+      const { key, item } = candidate;
       if (baseKeys.includes(key)) return key === baseKey;
       // A merged item includes the segment's words, and the segment includes a split item's.
-      // Its date changes only if it came from this segment alone.
       return (
         (key.includes(baseKey) || baseKey.includes(key)) &&
-        (!isRescheduled || (item.dueAt === base.dueAt && !isDateShared)) &&
+        (!isRescheduled || canTakeSchedule(candidate)) &&
         mergeSourceText(base, item, current) !== null
       );
     });
     const entry = candidates.length === 1 ? candidates[0] : undefined;
     const isReworded = getWording(base) !== getWording(current);
+    if (candidates.length === 0 && isReworded && !isRescheduled) {
+      const partEntries = entries.filter(({ key }) => baseKey.includes(key));
+      const parts = partEntries.map(({ item }) => item);
+      const mergedParts = await mergeSplitParts(base, parts, current, suggestItems);
+      for (const [index, part] of partEntries.entries()) {
+        part.item = mergedParts?.[index] ?? part.item;
+      }
+      if (mergedParts) addedItems.delete(current);
+    }
     // A segment without an item of its own is added only when it says something new.
     if (entry || (!isReworded && !isRescheduled)) addedItems.delete(current);
     if (!entry || base.sourceText === current.sourceText) continue;
@@ -84,6 +122,7 @@ export async function rebaseProposal(
       entry.item.sourceText !== null;
     const { title, body } = isReplaced ? base : entry.item;
     entry.item = mergeVersions(base, { ...entry.item, title, body }, current);
+    entry.hasNewSchedule ||= isRescheduled;
   }
   const rebasedItems = [...entries.map(({ item }) => item), ...addedItems];
   return rebasedItems.length > 0 ? rebasedItems : currentItems;

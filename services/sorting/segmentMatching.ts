@@ -1,4 +1,5 @@
 import { extractKeywords } from '@/services/duplicates/duplicateRules';
+import { classifyTypo, generateTypoVariants } from '@/services/search/termVariants';
 
 import { getSourceText, type UnkeyedItem } from './proposedItems';
 
@@ -32,20 +33,25 @@ function getOverlap(first: string[], second: string[], selectLength: typeof Math
   return sharedCount / selectLength(first.length, second.length);
 }
 
+/** Shared letters alone would also pair "dentist" with "dinner", so two edits are the limit. */
 function hasSimilarSpelling(first: string, second: string): boolean {
   return (
     first[0] === second[0] &&
-    getOverlap([...new Set(first)], [...new Set(second)], Math.max) > MIN_LETTER_OVERLAP
+    getOverlap([...new Set(first)], [...new Set(second)], Math.max) > MIN_LETTER_OVERLAP &&
+    [first, ...generateTypoVariants(first)].some((variant) => classifyTypo(variant, second))
   );
 }
 
 /** True when `current` has most keywords of `base`, or all of them with corrected spellings. */
 function isSimilarSegment(base: Segment, current: Segment): boolean {
   if (getOverlap(base.keywords, current.keywords, Math.min) > MIN_KEYWORD_OVERLAP) return true;
+  // A keyword of both corrects nothing: "call" is not a spelling of "Carl" in "call Carl".
+  const removedKeywords = base.keywords.filter((keyword) => !current.keywords.includes(keyword));
+  const addedKeywords = current.keywords.filter((keyword) => !base.keywords.includes(keyword));
   return (
-    base.keywords.length > 0 &&
-    base.keywords.every((keyword) =>
-      current.keywords.some((candidate) => hasSimilarSpelling(keyword, candidate)),
+    removedKeywords.length > 0 &&
+    removedKeywords.every((keyword) =>
+      addedKeywords.some((candidate) => hasSimilarSpelling(keyword, candidate)),
     )
   );
 }

@@ -142,6 +142,22 @@ describe('edits stay with their thought', () => {
     ]);
   });
 
+  test.each([
+    ['call Carl', 'call the bank'],
+    ['pay Pat', 'pay the plumber'],
+    ['book the dentist', 'book dinner'],
+    ['buy bread', 'buy beer'],
+  ])('when "%s" is deleted and "%s" only has similar letters', async (baseText, text) => {
+    const editor = await createCapture(`${baseText}, oh also water the plants`);
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText(`water the plants, oh also ${text}`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: expect.stringContaining(baseText.slice(1)), notes: NOTES, ...CHOSEN_SCHEDULE },
+      { title: 'Water the plants' },
+      { title: expect.stringContaining(text.slice(1)), notes: '', dueAt: null },
+    ]);
+  });
+
   test('when its only word is corrected', async () => {
     const editor = await createCapture('Dentsit');
     await editor.editDraft({ type: 'task', body: NOTES });
@@ -282,6 +298,38 @@ describe('thoughts that were merged', () => {
     ]);
   });
 
+  test.each([
+    ['Thursday at 3pm', 'Thursday at 3pm'],
+    ['Thursday at 3pm', 'Sunday'],
+  ])('stay one task when the dates "%s" and "%s" become one date', async (first, second) => {
+    const editor = await createCapture(`call mum on ${first}, oh also buy milk on ${second}`);
+    await editor.mergeItems();
+    await editor.editText('call mum on Monday at 9am, oh also buy milk on Monday at 9am');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { dueAt: '2027-01-11T09:00:00.000Z', reminderOffsetMin: 0 },
+    ]);
+  });
+
+  test('keep a reminder for each of two different new dates', async () => {
+    const editor = await createCapture(`${RAMBLE} tomorrow`);
+    await editor.mergeItems();
+    await editor.editText(`${RAMBLE.replace('3pm', '4pm')} on Sunday`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { dueAt: '2027-01-14T16:00:00.000Z', reminderOffsetMin: 0 },
+      { title: 'Buy milk', dueAt: '2027-01-10', reminderOffsetMin: 0 },
+    ]);
+  });
+
+  test("keep both reminders when the first takes the second's former date", async () => {
+    const editor = await createCapture('call mum on Sunday, oh also buy milk on Monday');
+    await editor.mergeItems();
+    await editor.editText('call mum on Monday, oh also buy milk on Tuesday');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { dueAt: '2027-01-11', reminderOffsetMin: 0 },
+      { title: 'Buy milk', dueAt: '2027-01-12', reminderOffsetMin: 0 },
+    ]);
+  });
+
   test('keep a chosen date when the text gains one', async () => {
     const editor = await createCapture(RAMBLE);
     await editor.mergeItems();
@@ -312,6 +360,7 @@ describe('a thought that was split', () => {
     ['buy oat milk birthday card', [{ title: 'Buy oat milk' }, { title: 'Birthday card' }]],
     ['buy eggs birthday card', [{ title: 'Buy eggs' }, { title: 'Birthday card' }]],
     ['buy milk birthday cake', [{ title: 'Buy milk' }, { title: 'Birthday cake' }]],
+    ['buy eggs birthday cake', [{ title: 'Buy eggs' }, { title: 'Birthday cake' }]],
   ])('takes the later text "%s" in the part that changed', async (text, expectedItems) => {
     const editor = await createCapture('buy milk birthday card');
     await editor.splitAtWord('birthday');
@@ -334,6 +383,55 @@ describe('a thought that was split', () => {
       title: expect.stringContaining('card for Sam'),
       dueAt: '2027-01-09',
     });
+  });
+
+  test('keeps the edits of its parts when the text changes in both', async () => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.editDraft({ type: 'task', body: NOTES }, 1);
+    await editor.editText('buy oat milk birthday cake');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Buy oat milk', ...CHOSEN_SCHEDULE },
+      { title: 'Birthday cake', notes: NOTES },
+    ]);
+  });
+
+  test.each(['buy eggs wedding cake', 'buy birthday candles birthday cake'])(
+    'becomes a further item when "%s" has no single word to split at',
+    async (text) => {
+      const editor = await createCapture('buy milk birthday card');
+      await editor.splitAtWord('birthday');
+      await editor.editText(text);
+      expect(await editor.acceptDraft()).toMatchObject([
+        { title: 'Buy milk' },
+        { title: 'Birthday card' },
+        { title: text.replace('buy', 'Buy') },
+      ]);
+    },
+  );
+
+  test('becomes a further item when no part holds its date', async () => {
+    const editor = await createCapture('buy milk birthday card tomorrow');
+    await editor.splitAtWord('birthday');
+    await editor.editDraft({ type: 'memory' }, 1);
+    await editor.editText('buy eggs birthday cake tomorrow');
+    expect((await editor.acceptDraft()).at(-1)).toMatchObject({
+      title: 'Buy eggs birthday cake',
+      dueAt: '2027-01-09',
+    });
+  });
+
+  test('before its transcript arrived gains the transcript as a further item', async () => {
+    const editor = await createCapture(null);
+    await editor.editDraft({ title: 'Ring Patel find card' });
+    await editor.splitAtWord('find');
+    await editor.editText('buy milk');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Ring Patel' },
+      { title: 'Find card' },
+      { title: 'Buy milk' },
+    ]);
   });
 
   test('does not take the new date of a dropped part', async () => {
