@@ -61,7 +61,12 @@ export interface Task extends ItemBase {
   reminderOffsetMin: number | null;
   /** Null disables "Keep nudging". */
   nudgeIntervalMin: number | null;
+  /** The time of one extra alert, set by the Snooze button or by a move. */
   snoozedUntil: string | null;
+  /** The round of that alert. It belongs to `dueAt` when this is null or no longer open. */
+  snoozedRound: DueAt | null;
+  /** False when a move set the snooze in place of the round's reminder. */
+  snoozeFromButton: boolean;
   /** RRULE text without the `RRULE:` prefix. */
   repeatRule: string | null;
   /** DTSTART of `repeatRule`, as a plain date or local clock time. */

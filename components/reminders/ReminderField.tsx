@@ -7,9 +7,13 @@ import { useDateFormatter, useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useReminderHealth } from '@/hooks/useReminderHealth';
 import { useSettings } from '@/hooks/useSettings';
-import { type Alert, type AlertFields, findNextAlert } from '@/services/reminders/alerts';
+import { type Alert, findNextAlert, isButtonSnooze } from '@/services/reminders/alerts';
 import { describeReminderOffset } from '@/services/reminders/reminderLabels';
-import type { SchedulePatch } from '@/services/repeats/taskSchedule';
+import {
+  NO_SNOOZE,
+  type ScheduleFields,
+  type SchedulePatch,
+} from '@/services/repeats/taskSchedule';
 import type { Task } from '@/types/items';
 
 import { ChoiceRow } from './ChoiceRow';
@@ -18,7 +22,7 @@ import { useStyles } from './ProblemBanner.styles';
 
 interface ReminderFieldProps {
   /** With the `id` of a stored task, a reminder that has rung gets no warning about its time. */
-  value: AlertFields & Partial<Pick<Task, 'id' | 'doneAt'>>;
+  value: ScheduleFields & Partial<Pick<Task, 'id' | 'doneAt'>>;
   onChange(patch: SchedulePatch): void;
 }
 
@@ -40,12 +44,6 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
     async () => (id ? reminders.findUnhandledAlert(id) : null),
     { isEnabled: hasElapsed },
   );
-  const hasSnoozeAlert = nextAlert?.isSnooze === true;
-  const { data: isSnoozed } = useDatabaseQuery(
-    ['isSnoozed', id],
-    async () => (id ? reminders.isSnoozed(id) : false),
-    { isEnabled: hasSnoozeAlert },
-  );
   const isDenied = problems.includes('permission');
   const hasRung = unhandledAlert?.offsetMin === reminderOffsetMin;
   const isPast = hasElapsed && unhandledAlert !== undefined && !hasRung;
@@ -53,12 +51,12 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
 
   function changeOffset(offsetMin: number | null): void {
     if (offsetMin !== reminderOffsetMin) {
-      onChange({ reminderOffsetMin: offsetMin, snoozedUntil: null });
+      onChange({ reminderOffsetMin: offsetMin, ...NO_SNOOZE });
     }
   }
 
   function findAlertAtOffset(offsetMin: number): Alert | null {
-    const fields = { ...value, reminderOffsetMin: offsetMin, snoozedUntil: null };
+    const fields = { ...value, reminderOffsetMin: offsetMin, ...NO_SNOOZE };
     return findNextAlert(fields, nowMs, settings);
   }
 
@@ -72,7 +70,7 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
     if (isDenied) return undefined;
     if (!dueAt) return 'Pick a due date first';
     if (nextAlert) {
-      const label = hasSnoozeAlert && isSnoozed ? 'Snoozed until' : 'Next';
+      const label = isButtonSnooze(nextAlert) ? 'Snoozed until' : 'Next';
       return `${label}: ${formatDateTime(new Date(nextAlert.atMs))}`;
     }
     return hasRung ? `Last: ${formatDateTime(new Date(unhandledAlert.atMs))}` : undefined;

@@ -22,6 +22,8 @@ export function TaskScheduleFields({ task }: { task: Task }): ReactNode {
     reminderOffsetMin: task.reminderOffsetMin,
     nudgeIntervalMin: task.nudgeIntervalMin,
     snoozedUntil: task.snoozedUntil,
+    snoozedRound: task.snoozedRound,
+    snoozeFromButton: task.snoozeFromButton,
     repeatRule: task.repeatRule,
     repeatStart: task.repeatStart,
     repeatFromDone: task.repeatFromDone,

@@ -1,3 +1,4 @@
+import { NO_SNOOZE } from '@/services/repeats/taskSchedule';
 import { generateInflections, generateTypoVariants } from '@/services/search/termVariants';
 import { extractTerms } from '@/services/search/tokenizer';
 import type { Suggestion } from '@/services/suggestions/suggestion';
@@ -84,7 +85,7 @@ function buildSchedulePatch(
   // The capture reminds while it is unsorted, and merging hands that reminder to the task.
   if (isAlreadySet) return { reminderOffsetMin: task.reminderOffsetMin ?? 0 };
   const repeatStart = repeatRule ? dueAt : null;
-  return { dueAt, repeatRule, repeatStart, reminderOffsetMin: 0, snoozedUntil: null };
+  return { dueAt, repeatRule, repeatStart, reminderOffsetMin: 0, ...NO_SNOOZE };
 }
 
 /** What merging a capture with the text `captureText` changes in `task`. */

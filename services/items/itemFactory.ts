@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { normalizeRepeatFields } from '@/services/repeats/taskSchedule';
+import { getSnoozeFields, normalizeRepeatFields } from '@/services/repeats/taskSchedule';
 import type { SettingsService } from '@/services/settings/settings.service';
 import { normalizeTags } from '@/services/tags/tagNames';
 import type { Memory, Task } from '@/types/items';
@@ -76,7 +76,7 @@ export function createItemFactory(
       ...schedule,
       reminderOffsetMin,
       nudgeIntervalMin,
-      snoozedUntil: input.snoozedUntil ?? null,
+      ...getSnoozeFields(input),
       lastDoneAt: input.lastDoneAt ?? null,
       doneAt: input.doneAt ?? null,
       parkedAt: input.parkedAt ?? null,

@@ -84,6 +84,8 @@ export const ITEM_TABLES: Record<ItemType, ItemTable> = {
     reminderOffsetMin: 'scalar',
     nudgeIntervalMin: 'scalar',
     snoozedUntil: 'scalar',
+    snoozedRound: 'scalar',
+    snoozeFromButton: 'boolean',
     repeatRule: 'scalar',
     repeatStart: 'scalar',
     repeatFromDone: 'boolean',
@@ -103,7 +105,11 @@ export const ITEM_TABLES: Record<ItemType, ItemTable> = {
 
 /** Values in the order of the table's `columns`. */
 export function encodeItem(item: Item): SqlValue[] {
-  return ITEM_TABLES[item.type].columns.map(({ field, encoding }) => {
+  return encodeColumns(item, ITEM_TABLES[item.type].columns);
+}
+
+export function encodeColumns(item: Item, columns: Column[]): SqlValue[] {
+  return columns.map(({ field, encoding }) => {
     const value = item[field as keyof Item];
     if (encoding === 'json') return JSON.stringify(value);
     return encoding === 'boolean' ? Number(value) : value;

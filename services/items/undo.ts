@@ -7,7 +7,8 @@ import { applyItemChanges } from './itemWrite.repository';
 
 const TEXT_FIELDS = ['text', 'transcript', 'title', 'notes', 'body', 'tags'];
 const DATE_FIELDS = ['dueAt', 'repeatRule', 'repeatStart', 'repeatFromDone'];
-const SCHEDULE_FIELDS = [...DATE_FIELDS, 'reminderOffsetMin', 'snoozedUntil'];
+const SNOOZE_FIELDS = ['snoozedUntil', 'snoozedRound', 'snoozeFromButton'];
+const SCHEDULE_FIELDS = [...DATE_FIELDS, ...SNOOZE_FIELDS, 'reminderOffsetMin'];
 
 function isFieldEqual(first: Item, second: Item, field: string): boolean {
   return JSON.stringify(first[field as keyof Item]) === JSON.stringify(second[field as keyof Item]);
@@ -37,11 +38,14 @@ function revertSteps(stored: Task, previous: Task, current: Task): TaskStep[] {
 /** Reverts the fields that were not edited after `change`. */
 function revertItem(stored: Item | null, { previous, current }: ItemChange): Item | null {
   if (!stored || !previous || previous.type !== current?.type) return previous;
-  // A schedule's fields are valid only together, so a later date or repeat keeps all of them.
-  const isRescheduled = DATE_FIELDS.some((field) => !isFieldEqual(stored, current, field));
+  const isEdited = (field: string): boolean => !isFieldEqual(stored, current, field);
+  // The fields of a schedule or a snooze are valid only together, so a later edit keeps them all.
+  const keptFields = [
+    ...(DATE_FIELDS.some(isEdited) ? SCHEDULE_FIELDS : []),
+    ...(SNOOZE_FIELDS.some(isEdited) ? SNOOZE_FIELDS : []),
+  ];
   const uneditedFields = Object.entries(previous).filter(
-    ([field]) =>
-      isFieldEqual(stored, current, field) && !(isRescheduled && SCHEDULE_FIELDS.includes(field)),
+    ([field]) => !isEdited(field) && !keptFields.includes(field),
   );
   const reverted = { ...stored, ...Object.fromEntries(uneditedFields) };
   if (reverted.type !== 'task') return reverted;

@@ -1,5 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-import { generateRounds, isRoundOpen, type ScheduleFields } from '@/services/repeats/taskSchedule';
+import {
+  findSnoozedRound,
+  generateRounds,
+  type ScheduleFields,
+} from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
 import type { ReminderTarget } from '@/types/notifier';
@@ -8,11 +12,10 @@ import { isAllDay, parseDueAt } from '@/utils/dueAt';
 
 import { getClockTimeOnDay } from './clockTime';
 
-export type AlertFields = ScheduleFields & Partial<Pick<Task, 'snoozedUntil'>>;
 export type AlertSettings = Pick<Settings, 'allDayReminderTime'>;
 
 /** An open task, or one dated task inside an unsorted capture. */
-export interface ReminderSource extends AlertFields, Pick<Task, 'title' | 'nudgeIntervalMin'> {
+export interface ReminderSource extends ScheduleFields, Pick<Task, 'title' | 'nudgeIntervalMin'> {
   type: ReminderTarget['type'];
   itemId: string;
 }
@@ -21,7 +24,7 @@ export interface ReminderSource extends AlertFields, Pick<Task, 'title' | 'nudge
 export interface Alert {
   atMs: number;
   round: DueAt;
-  /** The offset at which `round` alerts or, for a snooze, last alerted. */
+  /** The source's `reminderOffsetMin` when the alert was computed. */
   offsetMin: number | null;
   isSnooze: boolean;
   /** True for a snooze that a move set in place of the round's reminder. */
@@ -42,34 +45,32 @@ export function getAlertTime(round: DueAt, offsetMin: number, settings: AlertSet
   return time.getTime() - (offsetMs % DAY_MS);
 }
 
-/** The Snooze button postpones `lastAlert`. A snooze that a move set belongs to the round `dueAt`. */
-function findSnoozeAlert(
-  source: AlertFields,
-  settings: AlertSettings,
-  lastAlert: Alert | null,
-): Alert | null {
-  const { snoozedUntil, dueAt } = source;
-  if (!snoozedUntil || !dueAt) return null;
-  const atMs = Date.parse(snoozedUntil);
-  const isDueTime = (round: DueAt): boolean => atMs === getAlertTime(round, 0, settings);
-  const isForLastRound =
-    lastAlert &&
-    (isDueTime(dueAt) ? lastAlert.round === dueAt : isRoundOpen(source, lastAlert.round));
-  return isForLastRound
-    ? { ...lastAlert, atMs, isSnooze: true, isReplacement: isDueTime(lastAlert.round) }
-    : { atMs, round: dueAt, offsetMin: null, isSnooze: true, isReplacement: true };
+export function findSnoozeAlert(source: ScheduleFields): Alert | null {
+  const round = findSnoozedRound(source);
+  if (!round || !source.snoozedUntil) return null;
+  return {
+    atMs: Date.parse(source.snoozedUntil),
+    round,
+    offsetMin: source.reminderOffsetMin,
+    isSnooze: true,
+    isReplacement: !source.snoozeFromButton,
+  };
+}
+
+export function isButtonSnooze(alert: Alert): boolean {
+  return alert.isSnooze && !alert.isReplacement;
 }
 
 /** Yields the alerts later than `afterMs`, in order. `lastAlert` is the last one that elapsed. */
 export function* generateAlerts(
-  source: AlertFields,
+  source: ScheduleFields,
   afterMs: number,
   settings: AlertSettings,
   lastAlert: Alert | null = null,
 ): Generator<Alert, undefined> {
   const { dueAt, reminderOffsetMin: offsetMin } = source;
   if (!dueAt || offsetMin === null) return;
-  let snooze = findSnoozeAlert(source, settings, lastAlert);
+  let snooze = findSnoozeAlert(source);
   if (snooze && snooze.atMs <= afterMs) snooze = null;
 
   const marginMs = DAYLIGHT_SAVING_MARGIN_MS + (isAllDay(dueAt) ? DAY_MS : 0);
@@ -90,7 +91,7 @@ export function* generateAlerts(
 }
 
 export function findNextAlert(
-  source: AlertFields,
+  source: ScheduleFields,
   afterMs: number,
   settings: AlertSettings,
   lastAlert: Alert | null = null,

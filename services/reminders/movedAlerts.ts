@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/constants/time';
 import {
   generateRounds,
+  getSnoozeFields,
   hasAllDayRounds,
   isRoundOpen,
   type SchedulePatch,
@@ -23,6 +24,14 @@ export function getElapsedCutoff(task: Task, now: Date, settings: Settings): Dat
   );
 }
 
+function buildReplacementSnooze(round: DueAt, atMs: number): SchedulePatch {
+  return {
+    snoozedUntil: new Date(atMs).toISOString(),
+    snoozedRound: round,
+    snoozeFromButton: false,
+  };
+}
+
 /** A snooze until `dueAt` if its alert comes before `earliestMs`, and otherwise no change. */
 export function deferAlertToDueTime(
   task: Task,
@@ -31,13 +40,13 @@ export function deferAlertToDueTime(
   settings: Settings,
 ): SchedulePatch {
   if (getAlertTime(dueAt, task.reminderOffsetMin ?? 0, settings) >= earliestMs) return {};
-  return { snoozedUntil: new Date(getAlertTime(dueAt, 0, settings)).toISOString() };
+  return buildReplacementSnooze(dueAt, getAlertTime(dueAt, 0, settings));
 }
 
 /** Adds a snooze to `patch` that ends at `endMs`, or at the next reminder of `task` if earlier. */
 function snoozeMovedRound(
   task: Task,
-  patch: SchedulePatch,
+  patch: SchedulePatch & { dueAt: DueAt },
   endMs: number,
   nowMs: number,
   settings: Settings,
@@ -49,11 +58,11 @@ function snoozeMovedRound(
       isRoundOpen(task, round) &&
       getAlertTime(round, task.reminderOffsetMin ?? 0, settings) <= nowMs,
   );
-  // That round keeps its nudges and snooze, and a new snooze would be attributed to it.
-  if (keepsAlertedRound) return { ...patch, snoozedUntil: task.snoozedUntil };
+  // That round keeps its nudges and snooze, and a task has only one snooze.
+  if (keepsAlertedRound) return { ...patch, ...getSnoozeFields(task) };
   const nextAlert = findNextAlert({ ...task, snoozedUntil: null }, nowMs, settings);
-  const snoozeEnd = new Date(Math.min(endMs, nextAlert?.atMs ?? Infinity));
-  return { ...patch, snoozedUntil: snoozeEnd.toISOString() };
+  const atMs = Math.min(endMs, nextAlert?.atMs ?? Infinity);
+  return { ...patch, ...buildReplacementSnooze(patch.dueAt, atMs) };
 }
 
 /**
@@ -69,8 +78,10 @@ export function replaceElapsedAlert(
   const { dueAt } = patch;
   const { reminderOffsetMin: offsetMin, nudgeIntervalMin } = task;
   const nowMs = now.getTime();
-  if (!dueAt || offsetMin === null) return patch;
-  if (dueAt === task.dueAt) return { ...patch, snoozedUntil: task.snoozedUntil };
+  if (!dueAt || dueAt === task.dueAt || offsetMin === null) return patch;
+  // A round that was already open has had its own alert, so it does not displace a snooze.
+  const isSnoozeAhead = patch.snoozedUntil && Date.parse(patch.snoozedUntil) > nowMs;
+  if (isSnoozeAhead && isRoundOpen(task, dueAt)) return patch;
   if (getAlertTime(dueAt, 0, settings) > nowMs) {
     return { ...patch, ...deferAlertToDueTime(task, dueAt, nowMs + 1, settings) };
   }
@@ -82,5 +93,5 @@ export function replaceElapsedAlert(
     pendingAlert?.atMs ?? Infinity,
     getNextNudgeTime(nowMs, nudgeIntervalMin ?? REPLACEMENT_DELAY_MIN, nowMs, settings),
   );
-  return snoozeMovedRound(task, patch, endMs, nowMs, settings);
+  return snoozeMovedRound(task, { ...patch, dueAt }, endMs, nowMs, settings);
 }

@@ -14,7 +14,7 @@ import { isDailyNoteUseful } from './dailyNote';
 import { createReminderWorker } from './reminder.worker';
 import { applyReminderAction } from './reminderActions';
 import { buildTestNotification } from './reminderContent';
-import { isUnhandled, refreshEntry, type ReminderEntry } from './reminderEntry';
+import { isUnhandled, refreshEntry } from './reminderEntry';
 import { selectEntries } from './reminderIndex.repository';
 
 export const TEST_REMINDER_DELAY_SEC = 5;
@@ -32,8 +32,6 @@ export interface ReminderService extends Worker {
   getScheduledCaptureReminders(): Promise<Record<string, string[]>>;
   /** The alert that the task has raised for its current round; null when there is none. */
   findUnhandledAlert(taskId: string): Promise<Alert | null>;
-  /** True when the task's next alert comes from the Snooze button, not from a move. */
-  isSnoozed(taskId: string): Promise<boolean>;
   /** Idempotent. Resolves after the change is stored and the alarms match it. */
   handleAction(event: NotificationActionEvent): Promise<void>;
   /** The item to open for a tap: a sorted capture gives its task. Null when it was deleted. */
@@ -75,12 +73,13 @@ export function createReminderService(
     await worker.processPendingWork();
   }
 
-  async function findCurrentEntry(taskId: string): Promise<ReminderEntry | undefined> {
+  async function findUnhandledAlert(taskId: string): Promise<Alert | null> {
     const settings = core.settings.getSettings();
     const [stored] = await database.runRead((reader) =>
       selectEntries(reader, settings, 'bySourceId', taskId),
     );
-    return stored && refreshEntry(stored, clock.getNow().getTime(), settings, 0);
+    const entry = stored && refreshEntry(stored, clock.getNow().getTime(), settings, 0);
+    return entry && isUnhandled(entry) ? entry.lastAlert : null;
   }
 
   /** Earliest first. Empty when no reminder can ring. */
@@ -110,6 +109,7 @@ export function createReminderService(
         ),
       ]),
     handleAction,
+    findUnhandledAlert,
 
     async getScheduledReminder(itemId) {
       const reminders = await listScheduledReminders();
@@ -122,16 +122,6 @@ export function createReminderService(
         if (target.type === 'capture') (timesByCaptureId[target.itemId] ??= []).push(atISO);
       }
       return timesByCaptureId;
-    },
-
-    async findUnhandledAlert(taskId) {
-      const entry = await findCurrentEntry(taskId);
-      return entry && isUnhandled(entry) ? entry.lastAlert : null;
-    },
-
-    async isSnoozed(taskId) {
-      const alert = (await findCurrentEntry(taskId))?.nextAlert;
-      return alert?.isSnooze === true && !alert.isReplacement;
     },
 
     isDailyNoteUseful: () =>

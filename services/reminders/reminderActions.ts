@@ -28,7 +28,8 @@ function buildActionPatch(
 ): Partial<Task> {
   if (action === 'done') return buildCompletionPatch(task, now, settings, round);
   if (action === 'tomorrow') return postponeToTomorrow(task, round, now, settings);
-  return { snoozedUntil: new Date(now.getTime() + settings.snoozeMin * MINUTE_MS).toISOString() };
+  const snoozedUntil = new Date(now.getTime() + settings.snoozeMin * MINUTE_MS).toISOString();
+  return { snoozedUntil, snoozedRound: round, snoozeFromButton: true };
 }
 
 /** Creates every item suggested for the capture, so that no part of a ramble is lost. */

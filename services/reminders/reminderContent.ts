@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/items';
 import { buildNotification } from '@/utils/notifications';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
-import type { Alert } from './alerts';
+import { type Alert, isButtonSnooze } from './alerts';
 import type { ActiveEntry, UnhandledEntry } from './reminderEntry';
 import { formatMinutes } from './reminderLabels';
 
@@ -41,8 +41,8 @@ function buildReminder(
 }
 
 function describeAlert(alert: Alert): string {
-  const { atMs, round, isSnooze, isReplacement } = alert;
-  if (isSnooze && !isReplacement) return 'Back from snooze';
+  const { atMs, round, isReplacement } = alert;
+  if (isButtonSnooze(alert)) return 'Back from snooze';
   if (isReplacement && isOverdue(round, new Date(atMs))) return NUDGE_STATUS;
   const offsetMin = isReplacement ? 0 : alert.offsetMin;
   const offsetMs = (offsetMin ?? 0) * MINUTE_MS;

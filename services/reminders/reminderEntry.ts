@@ -4,6 +4,7 @@ import {
   type Alert,
   type AlertSettings,
   findNextAlert,
+  findSnoozeAlert,
   generateAlerts,
   getAlertTime,
   type ReminderSource,
@@ -35,7 +36,10 @@ export function isActive(entry: ReminderEntry): entry is ActiveEntry {
 export function isUnhandled(entry: ReminderEntry): entry is UnhandledEntry {
   const { source, lastAlert, nextAlert } = entry;
   if (!source || !lastAlert) return false;
-  return nextAlert?.round !== lastAlert.round && isRoundOpen(source, lastAlert.round);
+  const snooze = findSnoozeAlert(source);
+  // Another round can alert before the snooze ends.
+  const isSnoozed = nextAlert && snooze?.round === lastAlert.round && snooze.atMs >= nextAlert.atMs;
+  return !isSnoozed && nextAlert?.round !== lastAlert.round && isRoundOpen(source, lastAlert.round);
 }
 
 export function getNudgeStartTime(entry: ReminderEntry): number | null {

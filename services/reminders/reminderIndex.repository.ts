@@ -24,6 +24,8 @@ interface EntryRow {
   reminderOffsetMin: number | null;
   nudgeIntervalMin: number | null;
   snoozedUntil: string | null;
+  snoozedRound: string | null;
+  snoozeFromButton: number | null;
 }
 
 const SELECT_ENTRIES = `
@@ -35,7 +37,8 @@ const SELECT_ENTRIES = `
     coalesce(tasks.repeat_rule, unsorted.repeat_rule) AS repeatRule,
     repeat_start AS repeatStart, repeat_from_done AS repeatFromDone,
     coalesce(reminder_offset_min, unsorted.offset_min) AS reminderOffsetMin,
-    nudge_interval_min AS nudgeIntervalMin, snoozed_until AS snoozedUntil
+    nudge_interval_min AS nudgeIntervalMin, snoozed_until AS snoozedUntil,
+    snoozed_round AS snoozedRound, snooze_from_button AS snoozeFromButton
   FROM reminder_index
   LEFT JOIN tasks ON tasks.id = source_id AND ${OPEN_TASK_CONDITION}
   LEFT JOIN capture_reminders AS unsorted ON unsorted.id = source_id`;
@@ -55,6 +58,8 @@ function decodeSource(row: EntryRow, settings: SourceSettings): ReminderSource |
     reminderOffsetMin: row.reminderOffsetMin,
     nudgeIntervalMin: isCapture ? settings.defaultNudgeIntervalMin : row.nudgeIntervalMin,
     snoozedUntil: row.snoozedUntil,
+    snoozedRound: row.snoozedRound,
+    snoozeFromButton: row.snoozeFromButton === 1,
   };
 }
 

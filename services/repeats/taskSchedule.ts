@@ -10,9 +10,12 @@ import { generateOccurrences } from './occurrences';
 import { parseRepeatRule, type RepeatRule, serializeRepeatRule } from './repeatRule';
 
 export type RepeatFields = Pick<Task, 'dueAt' | 'repeatRule' | 'repeatStart' | 'repeatFromDone'>;
-export type ScheduleFields = RepeatFields & Pick<Task, 'reminderOffsetMin'>;
-export type SchedulePatch = Partial<ScheduleFields & Pick<Task, 'snoozedUntil'>>;
+type SnoozeFields = Pick<Task, 'snoozedUntil' | 'snoozedRound' | 'snoozeFromButton'>;
+type RoundFields = RepeatFields & Partial<SnoozeFields>;
+export type ScheduleFields = RoundFields & Pick<Task, 'reminderOffsetMin'>;
+export type SchedulePatch = Partial<ScheduleFields>;
 
+export const NO_SNOOZE = { snoozedUntil: null, snoozedRound: null, snoozeFromButton: false };
 const NO_REPEAT = { repeatRule: null, repeatStart: null, repeatFromDone: false } as const;
 
 /** The start of an hourly rule on a task that had no time. */
@@ -75,6 +78,26 @@ export function isRoundOpen(task: RepeatFields, round: DueAt): boolean {
   return generateRounds(task, getWallTime(round) - 1).next().value === round;
 }
 
+export function getSnoozeFields(task: Partial<SnoozeFields>): SnoozeFields {
+  const { snoozedUntil = null, snoozedRound = null, snoozeFromButton = false } = task;
+  return { snoozedUntil, snoozedRound, snoozeFromButton };
+}
+
+/** The round that the snooze of `task` belongs to; null without a snooze. */
+export function findSnoozedRound(task: RoundFields): DueAt | null {
+  const { snoozedUntil, snoozedRound, dueAt } = task;
+  if (!snoozedUntil) return null;
+  return snoozedRound && isRoundOpen(task, snoozedRound) ? snoozedRound : dueAt;
+}
+
+/** `patch` with the snooze of `task` if its round stays open, and otherwise with no snooze. */
+export function carrySnooze(task: RoundFields, patch: SchedulePatch): SchedulePatch {
+  const snoozedRound = findSnoozedRound(task);
+  return snoozedRound && isRoundOpen({ ...task, ...patch }, snoozedRound)
+    ? { ...patch, ...getSnoozeFields(task), snoozedRound }
+    : { ...patch, ...NO_SNOOZE };
+}
+
 /** The fields of the first round after both `now` and `round`; null when the repeat has ended. */
 function findNextRound(task: RepeatFields, now: Date, round?: DueAt): SchedulePatch | null {
   const { dueAt, repeatRule } = task;
@@ -111,14 +134,14 @@ export function hasAllDayRounds({ dueAt, repeatFromDone }: RepeatFields): boolea
 
 /** Completes a task. A repeating task moves to its next round instead, and missed rounds collapse. */
 export function completeRound(
-  task: RepeatFields,
+  task: RoundFields,
   now: Date,
   { round, missedUntil = now }: CompletionOptions = {},
 ): Partial<Task> {
   const nextRound = findNextRound(task, missedUntil, round);
   return nextRound
-    ? { ...nextRound, lastDoneAt: now.toISOString(), snoozedUntil: null }
-    : { doneAt: now.toISOString(), snoozedUntil: null };
+    ? { ...carrySnooze(task, nextRound), lastDoneAt: now.toISOString() }
+    : { doneAt: now.toISOString(), ...NO_SNOOZE };
 }
 
 /** Moves to the next round without a completion. With no round left, it removes the due date. */
@@ -128,7 +151,7 @@ export function skipRound(task: ScheduleFields, now: Date): SchedulePatch {
     ? dayjs(now).startOf('day').subtract(1, 'minute').toDate()
     : now;
   const nextRound = findNextRound(task, cutoff);
-  return nextRound ? { ...nextRound, snoozedUntil: null } : changeDueAt(task, null);
+  return nextRound ? carrySnooze(task, nextRound) : changeDueAt(task, null);
 }
 
 /** The rule of `task` as if it started at `dueAt`: COUNT excludes the earlier rounds. */
@@ -141,22 +164,22 @@ export function getRemainingRepeat(task: RepeatFields & { repeatRule: string }):
 
 /** An edit of the due date. A repeat restarts from a new date, and ends when `dueAt` is null. */
 export function changeDueAt(task: ScheduleFields, newDueAt: DueAt | null): SchedulePatch {
-  if (!newDueAt) return { ...NO_REPEAT, dueAt: null, reminderOffsetMin: null, snoozedUntil: null };
+  if (!newDueAt) return { ...NO_REPEAT, dueAt: null, reminderOffsetMin: null, ...NO_SNOOZE };
   const dueAt = task.repeatRule
     ? getRuleStart(parseRepeatRule(task.repeatRule), newDueAt)
     : convertDueKind(newDueAt, false);
   if (dueAt === task.dueAt) return { dueAt };
-  if (!task.dueAt) return { dueAt, reminderOffsetMin: 0, snoozedUntil: null };
-  if (!task.repeatRule) return { dueAt, snoozedUntil: null };
+  if (!task.dueAt) return { dueAt, reminderOffsetMin: 0, ...NO_SNOOZE };
+  if (!task.repeatRule) return { dueAt, ...NO_SNOOZE };
 
   const start = task.repeatStart ?? task.dueAt;
   const isSameDate = replaceDate(dueAt, task.dueAt) === dueAt;
   if (isSameDate && parseRepeatRule(task.repeatRule).frequency !== 'HOURLY') {
     // Keeps the anchor day: a new time on 28 February must not end "monthly on the 30th".
-    return { dueAt, repeatStart: replaceDate(dueAt, start), snoozedUntil: null };
+    return carrySnooze(task, { dueAt, repeatStart: replaceDate(dueAt, start) });
   }
   const rule = getRemainingRepeat({ ...task, repeatRule: task.repeatRule });
-  return { dueAt, repeatRule: serializeRepeatRule(rule), repeatStart: dueAt, snoozedUntil: null };
+  return carrySnooze(task, { dueAt, repeatRule: serializeRepeatRule(rule), repeatStart: dueAt });
 }
 
 /** Moves only the current round to the local date of `day`, keeping its time and the anchor. */
@@ -164,7 +187,7 @@ export function moveRoundToDay(task: ScheduleFields, day: Date): SchedulePatch {
   if (!task.dueAt) return changeDueAt(task, serializeDueAt(day, 'date'));
   const dueAt = convertDueKind(replaceDate(task.dueAt, day), task.repeatRule !== null);
   const repeatStart = task.repeatRule && (task.repeatStart ?? convertDueKind(task.dueAt, true));
-  return { dueAt, repeatStart, snoozedUntil: null };
+  return carrySnooze(task, { dueAt, repeatStart });
 }
 
 /**
@@ -203,14 +226,14 @@ export function changeRepeat(
       'That repeat has no dates left.',
     );
   }
-  return {
+  const patch = {
     dueAt,
     repeatRule: serializeRepeatRule(rule),
     repeatStart: dueAt,
     repeatFromDone: repeat.repeatFromDone ?? false,
     reminderOffsetMin: task.dueAt ? task.reminderOffsetMin : 0,
-    ...(dueAt !== start && { snoozedUntil: null }),
   };
+  return dueAt === start ? patch : carrySnooze(task, patch);
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   replaceElapsedAlert,
 } from '@/services/reminders/movedAlerts';
 import {
+  carrySnooze,
   changeDueAt,
   findOvertakenRound,
   moveRoundToDay,
@@ -36,7 +37,7 @@ function limitToNextRound(
   // Without a reminder, today's all-day round has no alert to wait for.
   const cutoff = task.reminderOffsetMin === null ? now : getElapsedCutoff(task, now, settings);
   const dueAt = findOvertakenRound(task, round, patch.dueAt ?? round, cutoff);
-  return dueAt ? { ...patch, dueAt, snoozedUntil: null } : patch;
+  return dueAt ? carrySnooze(task, { ...patch, dueAt }) : patch;
 }
 
 function buildMovePatch(task: Task, target: RescheduleTarget, now: Date): SchedulePatch {
@@ -62,7 +63,8 @@ export function buildReschedulePatch(
   const dueAt = isOverdue(move.dueAt, now)
     ? serializeDueAt(getNextHourToday(now), 'local')
     : move.dueAt;
-  const limitedMove = limitToNextRound(task, task.dueAt, { ...move, dueAt }, now, settings);
+  const patch = carrySnooze(task, { ...move, dueAt });
+  const limitedMove = limitToNextRound(task, task.dueAt, patch, now, settings);
   return replaceElapsedAlert(task, limitedMove, now, settings);
 }
 

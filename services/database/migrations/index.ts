@@ -15,6 +15,7 @@ import { SEARCH_LONG_TITLES_MIGRATION } from './searchLongTitles.migration';
 import { SEARCH_MARKERS_MIGRATION } from './searchMarkers.migration';
 import { SEARCH_RANKING_MIGRATION } from './searchRanking.migration';
 import { SEARCH_TAGS_MIGRATION } from './searchTags.migration';
+import { SNOOZES_MIGRATION } from './snoozes.migration';
 import { SORTING_MIGRATION } from './sorting.migration';
 import { TRANSCRIPTION_MIGRATION } from './transcription.migration';
 import { TRANSFER_MIGRATION } from './transfer.migration';
@@ -39,6 +40,7 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_LONG_TITLES_MIGRATION,
   EDITED_PROPOSALS_MIGRATION,
   SEARCH_TAGS_MIGRATION,
+  SNOOZES_MIGRATION,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

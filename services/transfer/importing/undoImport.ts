@@ -4,7 +4,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { runWithManualCheckpoints } from '@/services/database/checkpoints';
 import type { Transaction } from '@/services/database/database';
 import { findItems, findOriginalCaptures } from '@/services/items/itemRead.repository';
-import { encodeItem } from '@/services/items/itemTables';
+import { encodeColumns, ITEM_TABLES } from '@/services/items/itemTables';
 import { selectEditedCaptureIds } from '@/services/sorting/proposal.repository';
 import { MAX_PURGE_BATCH_SIZE, purgeItems } from '@/services/trash/purge';
 import type { Item } from '@/types/items';
@@ -24,10 +24,15 @@ import {
 import { IMPORT_AUDIO_HOLDER } from './importAudio';
 
 const IGNORED_FIELDS = { updatedAt: '', deletedAt: null, parkedAt: null };
+/** Stored hashes cover the columns of schema 17. These fields change only with a hashed one. */
+const UNHASHED_FIELDS = ['snoozedRound', 'snoozeFromButton'];
 
 /** Changes with any edit of `item`. Parking it or moving it to Trash is not an edit. */
 export function hashItem(item: Item): string {
-  return hashValues(encodeItem({ ...item, ...IGNORED_FIELDS }));
+  const columns = ITEM_TABLES[item.type].columns.filter(
+    ({ field }) => !UNHASHED_FIELDS.includes(field),
+  );
+  return hashValues(encodeColumns({ ...item, ...IGNORED_FIELDS }, columns));
 }
 
 /** Purging an item also deletes the captures that were added to it, so those items are kept. */

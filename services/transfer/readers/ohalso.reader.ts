@@ -51,7 +51,7 @@ const sortedItemFields = {
   captureId: id.nullable(),
 };
 
-const itemSchema: z.ZodType<Item> = z.discriminatedUnion('type', [
+const itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown> = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('capture'),
     ...commonFields,
@@ -79,6 +79,9 @@ const itemSchema: z.ZodType<Item> = z.discriminatedUnion('type', [
     reminderOffsetMin: minuteCount.nullable(),
     nudgeIntervalMin: minuteCount.nullable(),
     snoozedUntil: timestamp.nullable(),
+    // Exports from before schema 18 lack these two fields.
+    snoozedRound: dueAt.nullable().default(null),
+    snoozeFromButton: z.boolean().default(false),
     repeatRule: z.string().refine(normalizeRepeatRule).nullable(),
     repeatStart: dueAt.nullable(),
     repeatFromDone: z.boolean(),

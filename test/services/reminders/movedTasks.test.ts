@@ -204,7 +204,7 @@ describe('the wording of an alarm', () => {
   ])('is "%s" after a move', async (expectedBody, fields, time) => {
     const { app, id, moveTask } = await createFixture(fields, time);
     await moveTask('today');
-    expect(await app.services.reminders.isSnoozed(id)).toBe(false);
+    expect((await app.services.tasks.getTask(id)).snoozeFromButton).toBe(false);
     await app.advanceTo('2027-01-11T08:01');
     expect(app.findPresented('Pills').payload.body).toBe(expectedBody);
   });
@@ -214,7 +214,7 @@ describe('the wording of an alarm', () => {
     await moveTask('today');
     await app.advanceTo('2027-01-10T15:06');
     await app.pressAction('Pills', 'snooze');
-    expect(await app.services.reminders.isSnoozed(id)).toBe(true);
+    expect((await app.services.tasks.getTask(id)).snoozeFromButton).toBe(true);
     await app.advanceTo('2027-01-10T15:17');
     expect(app.findPresented('Pills').payload.body).toBe('Back from snooze');
   });

@@ -67,6 +67,12 @@ export async function createReminderApp({ settings = {}, ...options } = {}) {
       return notifier.getState().alarms.map(({ atISO }) => formatLocalTime(atISO));
     },
 
+    async getNextAlarm() {
+      await reconcileReminders();
+      const { atISO, payload } = notifier.getState().alarms[0];
+      return { time: formatLocalTime(atISO), body: payload.body, round: payload.target.round };
+    },
+
     listDeliveryTimes: () => notifier.deliveries.map(({ atISO }) => formatLocalTime(atISO)),
     listShadeTitles: () => notifier.getState().presented.map(({ payload }) => payload.title),
   });

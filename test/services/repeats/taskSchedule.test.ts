@@ -5,6 +5,7 @@ import {
   changeRepeat,
   completeRound,
   moveRoundToDay,
+  NO_SNOOZE,
   normalizeRepeatFields,
   skipRound,
 } from '@/services/repeats/taskSchedule';
@@ -29,7 +30,7 @@ describe('completeRound', () => {
       dueAt: '2027-01-09T11:00',
       repeatStart: '2027-01-08T11:00',
       lastDoneAt: NOW.toISOString(),
-      snoozedUntil: null,
+      ...NO_SNOOZE,
     });
   });
 
@@ -137,7 +138,7 @@ test('moveRoundToDay leaves the later rounds where they were', () => {
 
 test("skipRound keeps today's all-day round and records no completion", () => {
   const patch = skipRound(buildSchedule('2027-01-01', 'FREQ=DAILY'), NOW);
-  expect(patch).toEqual({ dueAt: '2027-01-08', repeatStart: '2027-01-01', snoozedUntil: null });
+  expect(patch).toEqual({ dueAt: '2027-01-08', repeatStart: '2027-01-01', ...NO_SNOOZE });
 });
 
 test('normalizeRepeatFields keeps an imported due date that is not an occurrence', () => {

@@ -58,6 +58,8 @@ const library = fc.record({
       reminderOffsetMin: fc.constantFrom(null, 0, 1440),
       nudgeIntervalMin: fc.constantFrom(null, 15),
       snoozedUntil: fc.option(timestamp),
+      snoozedRound: fc.constantFrom(null, '2027-01-10', '2027-01-10T15:00'),
+      snoozeFromButton: fc.boolean(),
       lastDoneAt: fc.option(timestamp),
       doneAt: fc.option(timestamp, { freq: 2 }),
       parkedAt: fc.option(timestamp, { freq: 2 }),
