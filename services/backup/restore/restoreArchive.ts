@@ -29,7 +29,7 @@ import { MAX_CONTENT_BYTES, unpackArchive } from '../format/archiveReader';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 import type { Operation } from '../operationRunner';
 import { copyItems, copyRows } from './rowCopying';
-import { insertSafetyCopy, markAllItemsRestored } from './safetyCopy.repository';
+import { insertSafetyCopy, markAllItemsRestored, markItemsRestored } from './safetyCopy.repository';
 
 const TRASH_BATCH_SIZE = 200;
 
@@ -143,7 +143,8 @@ async function swapWithSafetyCopy(
       await copyRows(live, incoming, 'audio_holds', 'WHERE holder <> ?', [OPERATION_HOLDER]);
       await insertSafetyCopy(incoming, safetyCopy);
       await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-      await copyItems(live, incoming, getKeptItemIds(), platform.generateId);
+      const duplicateIds = await copyItems(live, incoming, getKeptItemIds(), platform.generateId);
+      await markItemsRestored(incoming, duplicateIds);
     });
   } finally {
     unsubscribe();

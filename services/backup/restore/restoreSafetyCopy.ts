@@ -23,7 +23,7 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
   );
   // The app may have been updated since the restore.
   await migrateWorkDatabase(core.platform);
-  await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) =>
-    copyItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId),
-  );
+  await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) => {
+    await copyItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId);
+  });
 }

@@ -1,5 +1,10 @@
+import { isSortable } from '@/services/captures/captureConversion';
 import type { Transaction } from '@/services/database/database';
-import { findItems } from '@/services/items/itemRead.repository';
+import {
+  findItems,
+  findItemsByCaptureIds,
+  findItemsOfType,
+} from '@/services/items/itemRead.repository';
 import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
 import { getFullText, getSearchableText } from '@/services/search/searchableText';
 import type { SqlExecutor, SqlValue } from '@/types/database';
@@ -41,6 +46,17 @@ function isTextLost(item: Item, replacement: Item): boolean {
   return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
 }
 
+/** All results of the captures that `destination` has unsorted, whose copies will leave its Inbox. */
+async function findNewResultIds(
+  source: SqlExecutor,
+  destination: SqlExecutor,
+  captureIds: string[],
+): Promise<string[]> {
+  const storedCaptures = await findItemsOfType(destination, 'capture', captureIds);
+  const unsortedIds = storedCaptures.filter(isSortable).map((capture) => capture.id);
+  return (await findItemsByCaptureIds(source, unsortedIds)).map((item) => item.id);
+}
+
 /** Keeps imported items undoable, and recognisable when their file is imported again. */
 async function copyImportHistory(
   source: SqlExecutor,
@@ -62,17 +78,18 @@ async function copyImportHistory(
 
 /**
  * Copies the items with `itemIds`, their source captures, AI proposals and import history. An item
- * in `destination` whose text would be overwritten is kept under a new id.
+ * in `destination` whose text would be overwritten is kept under a new id. Resolves to those ids.
  */
 export async function copyItems(
   source: SqlExecutor,
   destination: Transaction,
   itemIds: string[],
   generateId: () => string,
-): Promise<void> {
+): Promise<string[]> {
   const newItems = await findItems(source, itemIds);
   const sourceCaptureIds = newItems.flatMap((item) => getSourceCaptureId(item) ?? []);
-  const items = await findItems(source, [...itemIds, ...sourceCaptureIds]);
+  const resultIds = await findNewResultIds(source, destination, sourceCaptureIds);
+  const items = await findItems(source, [...itemIds, ...sourceCaptureIds, ...resultIds]);
   const ids = items.map((item) => item.id);
   const storedItems = await findItems(destination, ids);
   const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
@@ -95,4 +112,5 @@ export async function copyItems(
     await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);
   }
   await copyImportHistory(source, destination, ids);
+  return overwrittenItems.map((item) => item.id);
 }

@@ -42,6 +42,12 @@ export async function markAllItemsRestored(writer: SqlExecutor): Promise<void> {
   await writer.runStatement(`INSERT INTO restored_items ${ITEM_IDS_QUERY}`);
 }
 
+export async function markItemsRestored(writer: SqlExecutor, ids: string[]): Promise<void> {
+  await writer.runStatement('INSERT INTO restored_items SELECT value FROM json_each(?)', [
+    JSON.stringify(ids),
+  ]);
+}
+
 export async function selectItemIdsAddedSinceRestore(reader: SqlExecutor): Promise<string[]> {
   const rows = await reader.queryRows<{ id: string }>(
     `${ITEM_IDS_QUERY} EXCEPT SELECT id FROM restored_items`,

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { insertItems } from '@/services/items/itemWrite.repository';
 import { buildCsv, importFile } from '@/test/services/transfer/support';
-import { readLibrary } from '@/test/support/libraryState';
+import { readLibrary, readTitles } from '@/test/support/libraryState';
 import { createTestApp } from '@/test/support/testApp';
 import { silenceWarnings } from '@/test/support/warnings';
 
@@ -121,4 +121,33 @@ test('notes that were typed during a restore are kept', async () => {
   });
 
   expect((await app.services.tasks.getTask(id)).notes).toBe('reference 88213');
+});
+
+test("Undo restore removes the backup's version of an item reworded during the restore", async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('Pay the rent');
+  await restoreFile(app, await saveArchive(app), {
+    onPreview: () => app.services.tasks.updateTask(id, { title: 'Pay the landlord' }),
+  });
+  expect(await readTitles(app)).toEqual(['Pay the landlord', 'Pay the rent']);
+
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Pay the landlord']);
+});
+
+test('a task reworded during a restore keeps the other tasks of a capture sorted since', async () => {
+  const app = await createTestApp();
+  const capture = await app.addTextCapture('rent and milk');
+  const archivePath = await saveArchive(app);
+  const { result } = await app.services.captures.convertCaptures([capture.id], () => [
+    { type: 'task', title: 'Rent' },
+    { type: 'task', title: 'Milk' },
+  ]);
+
+  await restoreFile(app, archivePath, {
+    onPreview: () => app.services.tasks.updateTask(result[0].id, { notes: 'reference 88213' }),
+  });
+
+  expect(await readTitles(app)).toEqual(['Milk', 'Rent', 'rent and milk']);
 });
