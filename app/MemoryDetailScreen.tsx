@@ -5,7 +5,8 @@ import { ItemEditorScreen } from '@/components/detail/ItemEditorScreen';
 import { MemoryFields } from '@/components/memories/MemoryFields';
 import { Button } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { type Autosave, useAutosave } from '@/hooks/useAutosave';
+import type { Autosave } from '@/hooks/useAutosave';
+import { useItemAutosave } from '@/hooks/useItemAutosave';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { MemoryPatch } from '@/services/memories/memory.service';
 import type { Memory } from '@/types/items';
@@ -26,8 +27,12 @@ function useMemoryAutosave(memory: Memory): Autosave<Required<MemoryPatch>> {
     continuationIdsRef.current = parts.slice(1).map((part) => part.id);
   }
 
-  return useAutosave(memory, saveContent, () => {
-    continuationIdsRef.current = [];
+  return useItemAutosave(memory, {
+    selectValue: ({ title, body, tags }) => ({ title, body, tags }),
+    saveValue: saveContent,
+    onDraftReset() {
+      continuationIdsRef.current = [];
+    },
   });
 }
 

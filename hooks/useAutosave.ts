@@ -6,7 +6,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { type Autosaver, type AutosaveState, createAutosaver } from '@/utils/autosaver';
 import { getUserMessage, UserFacingError } from '@/utils/errors';
 
-type AutosaveStore<Value> = Pick<Autosaver<Value>, 'getState' | 'addChangeListener'>;
+type AutosaveStore<Value> = Pick<
+  Autosaver<Value>,
+  'getState' | 'addChangeListener' | 'replaceSavedDraft'
+>;
 
 /** Does not change with an edit. Read its state with `useEditedValue` and `useAutosaveStatus`. */
 export interface Autosave<Value extends object = object> {
@@ -31,16 +34,16 @@ function useAutosaveState<Value, Selected>(
 }
 
 /**
- * Calls `saveValue` shortly after an edit, on moving to the background and on unmount. When the
- * screen regains focus, a saved draft is dropped and `onDraftReset` is called, because another
- * screen may have changed the item.
+ * Calls `saveValue` shortly after an edit, on moving to the background, on `flushEdits` and on
+ * unmount. When the screen regains focus, a saved draft is dropped and `onDraftReset` is called,
+ * because another screen may have changed the item.
  */
 export function useAutosave<Value extends object>(
   storedValue: Value,
   saveValue: (value: Value) => Promise<unknown>,
   onDraftReset?: () => void,
 ): Autosave<Value> {
-  const { crashLog, platform } = useServices();
+  const { crashLog, pendingEdits, platform } = useServices();
   const { clock, lifecycle } = platform;
   const navigation = use(NavigationContext);
   const [autosaver] = useState(() => createAutosaver<Value>(clock));
@@ -53,6 +56,8 @@ export function useAutosave<Value extends object>(
       void autosaver.flushDraft();
     };
   }, [autosaver, lifecycle]);
+
+  useEffect(() => pendingEdits.addEditor(autosaver.flushDraft), [autosaver, pendingEdits]);
 
   useEffect(() => {
     if (!failure || failure.error instanceof UserFacingError) return;

@@ -49,13 +49,19 @@ export function useErrorToast(): ErrorToast {
 }
 
 export function useRunAction(): RunAction {
+  const { pendingEdits } = useServices();
   const showToast = useToast();
   const { showError, dismissError } = useErrorToast();
   const { startTapGuard } = useUiActions();
 
+  async function undoAction({ undo }: Undoable): Promise<void> {
+    await pendingEdits.flushEdits();
+    await undo();
+  }
+
   function showSuccess(message: string, result: unknown): void {
     const action = isUndoable(result)
-      ? { label: 'Undo', onPress: () => void result.undo().catch(showError) }
+      ? { label: 'Undo', onPress: () => void undoAction(result).catch(showError) }
       : undefined;
     playHaptic('success');
     showToast({ message, action });

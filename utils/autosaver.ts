@@ -22,6 +22,8 @@ export interface Autosaver<Value> {
   setDraft(draft: Value, saveDraft: (draft: Value) => Promise<unknown>): void;
   /** Saves now. Resolves to false when the save failed; never rejects. */
   flushDraft(): Promise<boolean>;
+  /** Schedules no save. Call it only while `hasUnsavedChanges` is false. */
+  replaceSavedDraft(draft: Value): void;
   discardDraft(): void;
 }
 
@@ -64,6 +66,7 @@ export function createAutosaver<Value>(clock: Pick<Clock, 'startTimer'>): Autosa
       updateState({ draft });
     },
     flushDraft,
+    replaceSavedDraft: (draft) => updateState({ draft }),
     discardDraft() {
       pendingSave = null;
       updateState({ draft: null, failure: null });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { EditorScreen } from '@/components/detail/EditorScreen';
@@ -11,13 +11,10 @@ import { TranscriptionBadge } from '@/components/transcription/TranscriptionBadg
 import { ShareItemButton } from '@/components/transfer/ShareItemButton';
 import { Button, Card, IconButton } from '@/components/ui';
 import { ITEM_TYPE_DISPLAY } from '@/constants/itemTypes';
-import { useServices } from '@/contexts/ServicesContext';
 import { useCaptureActions } from '@/hooks/capture/useCaptureActions';
 import { useCaptureAnalysis } from '@/hooks/capture/useCaptureAnalysis';
-import { useAutosave } from '@/hooks/useAutosave';
+import { useCaptureAutosave } from '@/hooks/capture/useCaptureAutosave';
 import type { Capture } from '@/types/items';
-import { getCaptureText } from '@/utils/items';
-import { joinParagraphs } from '@/utils/text';
 
 import { useStyles } from './CaptureEditor.styles';
 import { CaptureTextField } from './CaptureTextField';
@@ -28,38 +25,13 @@ import { ProposalCard } from './ProposalCard';
 export function CaptureEditor({ capture }: { capture: Capture }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { captures } = useServices();
   const actions = useCaptureActions();
   const analysis = useCaptureAnalysis(capture);
-  const continuationIdsRef = useRef<string[]>([]);
-  const hasSavedTextRef = useRef(false);
   const [openSheet, setOpenSheet] = useState<'menu' | 'addToMemory' | null>(null);
   const { id } = capture;
   const isVoice = capture.kind === 'voice';
-
-  async function saveText({ text }: { text: string }): Promise<void> {
-    if (!isVoice && text.trim() === '') return;
-    hasSavedTextRef.current = text.trim() !== '';
-    const parts = await captures.editCaptureText(id, text, continuationIdsRef.current);
-    continuationIdsRef.current = parts.slice(1).map((part) => part.id);
-  }
-
-  const storedText = getCaptureText(capture);
-  const autosave = useAutosave({ text: storedText }, saveText, () => {
-    continuationIdsRef.current = [];
-  });
+  const autosave = useCaptureAutosave(capture);
   const { flushChanges } = autosave;
-
-  // A draft would hide a transcript that arrives later, and its next save would overwrite it.
-  const addTranscriptToDraft = useEffectEvent(() => {
-    const { draft } = autosave.store.getState();
-    if (!draft || hasSavedTextRef.current) return;
-    autosave.updateValue({ text: joinParagraphs([storedText, draft.text]) });
-  });
-  const hasStoredText = storedText !== '';
-  useEffect(() => {
-    if (hasStoredText) addTranscriptToDraft();
-  }, [hasStoredText]);
 
   /** Every action reads the stored capture, so it must wait for the text on screen. */
   async function runAfterSave(action: () => void): Promise<void> {

@@ -52,6 +52,8 @@ export async function swapDatabase(
   await updateIncoming(core, discardPendingWork);
   // The whole replacement goes through the write-ahead log.
   await runWithManualCheckpoints(core, async () => {
+    // `prepareIncoming` keeps an edited item only if the edit is committed.
+    await core.pendingEdits.flushEdits();
     await database.runExclusive(async (live) => {
       await updateIncoming(core, async (incoming) => {
         await prepareIncoming(live, incoming);

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { findItem } from '@/services/items/itemRead.repository';
+import { getSearchableText } from '@/services/search/searchableText';
+import type { Item } from '@/types/items';
+import { joinParagraphs } from '@/utils/text';
+
+import { type Autosave, useAutosave } from './useAutosave';
+import { useRunAction } from './useRunAction';
+
+interface ItemAutosaveOptions<Edited extends Item, Value> {
+  /** The fields of an item that the editor changes. */
+  selectValue(item: Edited): Value;
+  saveValue(value: Value): Promise<unknown>;
+  /** Called when a saved draft has given way to the stored item. */
+  onDraftReset?(): void;
+  /** Returns the `draft` to keep when a commit, which may be the editor's own, finds it unsaved. */
+  mergeUnsavedDraft?(draft: Value, previous: Value, current: Value): Value;
+}
+
+/**
+ * `useAutosave` for an item that others can change while it is open. A saved draft follows the
+ * stored item, and the unsaved text of a removed item becomes a capture.
+ */
+export function useItemAutosave<Edited extends Item, Value extends Partial<Edited> & object>(
+  item: Edited,
+  { selectValue, saveValue, onDraftReset, mergeUnsavedDraft }: ItemAutosaveOptions<Edited, Value>,
+): Autosave<Value> {
+  const { crashLog, database, intake } = useServices();
+  const runAction = useRunAction();
+  const autosave = useAutosave(selectValue(item), saveValue, onDraftReset);
+
+  function readStoredItem(): Promise<Item | null> {
+    return database.runRead((reader) => findItem(reader, item.type, item.id));
+  }
+
+  function isEditedItem(candidate: Item | null): candidate is Edited {
+    return candidate?.id === item.id && candidate.type === item.type;
+  }
+
+  const updateDraft = useEffectEvent((previousItem: Item | null, currentItem: Item | null) => {
+    const { draft, hasUnsavedChanges } = autosave.store.getState();
+    if (!draft || !isEditedItem(previousItem) || !isEditedItem(currentItem)) return;
+    const previous = selectValue(previousItem);
+    const current = selectValue(currentItem);
+    if (hasUnsavedChanges) {
+      const mergedDraft = mergeUnsavedDraft?.(draft, previous, current) ?? draft;
+      if (mergedDraft !== draft) autosave.updateValue(mergedDraft);
+    } else if (JSON.stringify(previous) !== JSON.stringify(current)) {
+      autosave.store.replaceSavedDraft(current);
+      onDraftReset?.();
+    }
+  });
+
+  const rereadRestoredItem = useEffectEvent(async () => updateDraft(item, await readStoredItem()));
+
+  const captureOrphanedDraft = useEffectEvent(async () => {
+    if ((await autosave.flushChanges()) || (await readStoredItem())) return;
+    const editedItem: Edited = { ...item, ...autosave.store.getState().draft };
+    const text = joinParagraphs(Object.values(getSearchableText(editedItem)));
+    await runAction(
+      () => intake.saveCapture({ kind: 'text', source: 'app', text }),
+      'That item is gone, so your text is in the Inbox',
+    );
+  });
+
+  useEffect(() => {
+    const unsubscribe = database.addChangeListener(({ itemChanges, isReplaced }) => {
+      if (isReplaced) crashLog.runInBackground('autosave.reread', rereadRestoredItem);
+      for (const { previous, current } of itemChanges) updateDraft(previous, current);
+    });
+    return () => {
+      unsubscribe();
+      // The screen unmounts the editor as soon as its item is removed.
+      crashLog.runInBackground('autosave.capture', captureOrphanedDraft);
+    };
+  }, [crashLog, database]);
+
+  return autosave;
+}

@@ -1,0 +1,221 @@
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { DETAIL_ROUTES } from '@/constants/routes';
+import { findItems } from '@/services/items/itemRead.repository';
+import { deleteItems, updateItem } from '@/services/items/itemWrite.repository';
+import { confirmRestore } from '@/test/support/backupActions';
+import type { Capture, Item } from '@/types/items';
+import { AUTOSAVE_DELAY_MS } from '@/utils/autosaver';
+import { UserFacingError } from '@/utils/errors';
+
+import { loadServices } from './support/appProcess';
+import { addTask, listInboxCaptures } from './support/items';
+import { navigationRef } from './support/navigationRef';
+import { openHome, pressButton } from './support/phone';
+
+const UNCHECKED_STEP = { id: 'fill', text: 'Fill the can', done: false };
+const CHECKED_STEP = { ...UNCHECKED_STEP, done: true };
+
+let timerSpy: { mockRestore(): void } | undefined;
+
+afterEach(() => timerSpy?.mockRestore());
+
+/** The autosave delay never elapses, so an edit stays pending until something flushes it. */
+async function openEditor({ type, id }: Item) {
+  const { clock } = (await loadServices()).platform;
+  const { startTimer } = clock;
+  timerSpy = jest
+    .spyOn(clock, 'startTimer')
+    .mockImplementation((callback, delayMs) =>
+      delayMs === AUTOSAVE_DELAY_MS ? () => {} : startTimer(callback, delayMs),
+    );
+  await openHome();
+  await act(() => navigationRef.navigate(DETAIL_ROUTES[type], { id }));
+}
+
+async function typeText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function flushEdits() {
+  const { pendingEdits } = await loadServices();
+  await act(() => pendingEdits.flushEdits());
+}
+
+async function readItem(id: string) {
+  const { database } = await loadServices();
+  const [item] = await database.runRead((reader) => findItems(reader, [id]));
+  return item;
+}
+
+/** Resolves to a function that restores the library as it is now. */
+async function saveBackup() {
+  const { backup, platform } = await loadServices();
+  await backup.saveBackupFile();
+  const file = (await platform.sharing.pickFile())!;
+  return () => act(() => confirmRestore(backup, backup.restoreFromFile(file)));
+}
+
+describe('Undo', () => {
+  test('of a round checks a step that has an unsaved edit', async () => {
+    const fields = { dueAt: '2099-01-08', repeatRule: 'FREQ=DAILY', steps: [CHECKED_STEP] };
+    const task = await addTask('Water the plants', fields);
+    await openEditor(task);
+    await fireEvent.press(await screen.findByRole('checkbox', { name: 'Water the plants' }));
+    await screen.findByRole('checkbox', { name: /Fill the can/, checked: false });
+    await typeText('Step 1', 'Fill the big can');
+
+    await pressButton('Undo');
+
+    await screen.findByRole('checkbox', { name: /Fill the big can/, checked: true });
+    expect(await readItem(task.id)).toMatchObject({
+      dueAt: fields.dueAt,
+      steps: [{ text: 'Fill the big can', done: true }],
+    });
+  });
+
+  test('of a conversion does not drop an unsaved edit', async () => {
+    const task = await addTask('Gate');
+    await openEditor(task);
+    await pressButton('Make Memory');
+    await screen.findByRole('button', { name: 'Make Task' });
+    await typeText('Title', 'Gate 4417');
+
+    await pressButton('Undo');
+
+    await screen.findByText("That has changed since, so it can't be undone.");
+    expect(await readItem(task.id)).toMatchObject({ type: 'memory', title: 'Gate 4417' });
+  });
+});
+
+describe('a restore', () => {
+  test('keeps an unsaved edit of an item that the backup lacks', async () => {
+    const restoreBackup = await saveBackup();
+    const task = await addTask('Pay the rent');
+    await openEditor(task);
+    await typeText('Notes', 'reference 88213');
+
+    await restoreBackup();
+
+    expect(await readItem(task.id)).toMatchObject({ notes: 'reference 88213' });
+  });
+
+  test('replaces a saved draft with the restored item', async () => {
+    const task = await addTask('Pay the rent', { notes: 'in the backup' });
+    const restoreBackup = await saveBackup();
+    await openEditor(task);
+    await typeText('Notes', 'before the restore');
+    await flushEdits();
+
+    await restoreBackup();
+
+    expect(await screen.findByDisplayValue('in the backup')).toBeOnTheScreen();
+  });
+});
+
+test('Undo restore keeps an unsaved edit of a restored item', async () => {
+  const { backup, database } = await loadServices();
+  const task = await addTask('Pay the rent');
+  const restoreBackup = await saveBackup();
+  await database.runTransaction((writer) => deleteItems(writer, [task]));
+  await restoreBackup();
+  await openEditor(task);
+  await typeText('Notes', 'reference 88213');
+
+  await act(() => backup.undoRestore());
+
+  expect(await readItem(task.id)).toMatchObject({ notes: 'reference 88213' });
+});
+
+test('an edit does not revert a change that was made after the previous save', async () => {
+  const { tasks } = await loadServices();
+  const task = await addTask('Water the plants', { steps: [UNCHECKED_STEP] });
+  await openEditor(task);
+  await typeText('Notes', 'rain');
+  await flushEdits();
+  await act(() => tasks.completeStep(task.id, UNCHECKED_STEP.id));
+
+  await typeText('Notes', 'rain water');
+  await flushEdits();
+
+  expect(await readItem(task.id)).toMatchObject({ notes: 'rain water', steps: [CHECKED_STEP] });
+});
+
+test('the unsaved text of an item that is removed goes to the Inbox', async () => {
+  const { database } = await loadServices();
+  const task = await addTask('Pay the rent');
+  await openEditor(task);
+  await typeText('Notes', 'reference 88213');
+
+  await act(() => database.runTransaction((writer) => deleteItems(writer, [task])));
+
+  await screen.findByText('That item is gone, so your text is in the Inbox');
+  expect(await listInboxCaptures()).toMatchObject([{ text: 'Pay the rent\n\nreference 88213' }]);
+});
+
+describe('a late transcript', () => {
+  const TRANSCRIPT = 'the key is in the shed';
+
+  async function openVoiceNote() {
+    const { database, intake } = await loadServices();
+    await intake.saveCapture({ kind: 'text', source: 'app', text: 'placeholder' });
+    const [textCapture] = await listInboxCaptures();
+    const capture: Capture = { ...textCapture!, kind: 'voice', text: null };
+    await database.runTransaction((writer) => updateItem(writer, textCapture!, capture));
+    await openEditor(capture);
+    return capture;
+  }
+
+  async function storeTranscript(capture: Capture) {
+    const { database } = await loadServices();
+    await database.runTransaction((writer) =>
+      updateItem(writer, capture, { transcript: TRANSCRIPT }),
+    );
+  }
+
+  test('is added to text whose save failed', async () => {
+    const { captures } = await loadServices();
+    const capture = await openVoiceNote();
+    const error = new UserFacingError('The save failed', "Couldn't save.");
+    jest.spyOn(captures, 'editCaptureText').mockRejectedValueOnce(error);
+    await typeText('Transcript', 'ask Sam');
+    await flushEdits();
+
+    await act(() => storeTranscript(capture));
+    await flushEdits();
+
+    expect(await readItem(capture.id)).toMatchObject({ transcript: `${TRANSCRIPT}\n\nask Sam` });
+  });
+
+  test('is added to text whose save is queued behind it', async () => {
+    const { pendingEdits } = await loadServices();
+    const capture = await openVoiceNote();
+    await typeText('Transcript', 'ask Sam');
+
+    await act(() => Promise.all([storeTranscript(capture), pendingEdits.flushEdits()]));
+    await flushEdits();
+
+    expect(await readItem(capture.id)).toMatchObject({ transcript: `${TRANSCRIPT}\n\nask Sam` });
+  });
+
+  test('appears once in a field that was emptied and saved', async () => {
+    const capture = await openVoiceNote();
+    await typeText('Transcript', '');
+    await flushEdits();
+
+    await act(() => storeTranscript(capture));
+
+    expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
+  });
+
+  test("is not confused with the editor's own first save", async () => {
+    const capture = await openVoiceNote();
+    await typeText('Transcript', 'ask Sam ');
+
+    await flushEdits();
+    await flushEdits();
+
+    expect(await readItem(capture.id)).toMatchObject({ transcript: 'ask Sam' });
+  });
+});
