@@ -68,6 +68,7 @@ export function createReminderService(
   const worker = createReminderWorker(core, suggestions);
 
   async function handleAction(event: NotificationActionEvent): Promise<void> {
+    await core.pendingEdits.flushEdits();
     await applyReminderAction(core, suggestions, event);
     // The reconcile also dismisses the notification, so a failed write leaves it in the shade.
     await worker.processPendingWork();

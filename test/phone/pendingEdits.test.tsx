@@ -2,6 +2,8 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DETAIL_ROUTES } from '@/constants/routes';
+import { DAY_MS } from '@/constants/time';
+import { REMINDER_ACTION_TASK } from '@/services/device/notificationResponses';
 import { findItems } from '@/services/items/itemRead.repository';
 import { deleteItems, updateItem } from '@/services/items/itemWrite.repository';
 import { confirmRestore } from '@/test/support/backupActions';
@@ -9,6 +11,8 @@ import type { Capture, Item } from '@/types/items';
 import { AUTOSAVE_DELAY_MS } from '@/utils/autosaver';
 import { UserFacingError } from '@/utils/errors';
 
+import { createResponse } from './native/notifications';
+import { executeTask } from './native/taskManager';
 import { loadServices } from './support/appProcess';
 import { addTask, listInboxCaptures } from './support/items';
 import { navigationRef } from './support/navigationRef';
@@ -86,6 +90,26 @@ describe('Undo', () => {
 
     await screen.findByText("That has changed since, so it can't be undone.");
     expect(await readItem(task.id)).toMatchObject({ type: 'memory', title: 'Gate 4417' });
+  });
+});
+
+test('Done on a notification unchecks a step that has an unsaved edit', async () => {
+  const { reminders } = await loadServices();
+  const task = await addTask('Water the plants', {
+    dueAt: new Date(Date.now() + DAY_MS).toISOString(),
+    reminderOffsetMin: 0,
+    repeatRule: 'FREQ=YEARLY',
+    steps: [CHECKED_STEP],
+  });
+  await openEditor(task);
+  await act(() => reminders.processPendingWork());
+  await typeText('Step 1', 'Fill the big can');
+
+  await act(() => executeTask(REMINDER_ACTION_TASK, createResponse(task.title, 'done')));
+  await flushEdits();
+
+  expect(await readItem(task.id)).toMatchObject({
+    steps: [{ text: 'Fill the big can', done: false }],
   });
 });
 
