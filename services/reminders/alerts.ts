@@ -24,7 +24,7 @@ export interface ReminderSource extends ScheduleFields, Pick<Task, 'title' | 'nu
 export interface Alert {
   atMs: number;
   round: DueAt;
-  /** The source's `reminderOffsetMin` when the alert was computed. */
+  /** The source's `reminderOffsetMin`. Null for a snooze that was not set for `round`. */
   offsetMin: number | null;
   isSnooze: boolean;
   /** True for a snooze that a move set in place of the round's reminder. */
@@ -51,7 +51,7 @@ export function findSnoozeAlert(source: ScheduleFields): Alert | null {
   return {
     atMs: Date.parse(source.snoozedUntil),
     round,
-    offsetMin: source.reminderOffsetMin,
+    offsetMin: round === source.snoozedRound ? source.reminderOffsetMin : null,
     isSnooze: true,
     isReplacement: !source.snoozeFromButton,
   };

@@ -58,8 +58,13 @@ function snoozeMovedRound(
       isRoundOpen(task, round) &&
       getAlertTime(round, task.reminderOffsetMin ?? 0, settings) <= nowMs,
   );
-  // That round keeps its nudges and snooze, and a task has only one snooze.
-  if (keepsAlertedRound) return { ...patch, ...getSnoozeFields(task) };
+  const hasDeferredNudges =
+    task.nudgeIntervalMin &&
+    task.snoozedUntil &&
+    !task.snoozeFromButton &&
+    Date.parse(task.snoozedUntil) > endMs;
+  // That round keeps its nudges and snooze, unless an earlier move paused them beyond `endMs`.
+  if (keepsAlertedRound && !hasDeferredNudges) return { ...patch, ...getSnoozeFields(task) };
   const nextAlert = findNextAlert({ ...task, snoozedUntil: null }, nowMs, settings);
   const atMs = Math.min(endMs, nextAlert?.atMs ?? Infinity);
   return { ...patch, ...buildReplacementSnooze(patch.dueAt, atMs) };

@@ -172,3 +172,21 @@ describe('the alarm of a move does not say "Back from snooze"', () => {
     expect((await app.getNextAlarm()).body).toBe('Due today');
   });
 });
+
+test('a snooze does not replace the first reminder of a new hourly repeat', async () => {
+  const settings = { allDayReminderTime: '07:00' };
+  const fields = { dueAt: '2027-01-09' };
+  const { app, id, tasks } = await createFixture(fields, '2027-01-09T07:05', 'snooze', settings);
+  const repeat = { repeatRule: 'FREQ=HOURLY;INTERVAL=8' };
+  const now = app.platform.clock.getNow();
+  await tasks.updateSchedule(id, changeRepeat(await tasks.getTask(id), repeat, now));
+  await app.advanceTo('2027-01-09T07:16');
+  expect((await app.getNextAlarm()).time).toBe('01-09 09:00');
+});
+
+test('Today resumes the nudges that Tomorrow on an early reminder paused', async () => {
+  const fields = { ...DAILY_DAY_BEFORE, dueAt: '2027-01-10', nudgeIntervalMin: 60 };
+  const { app, id, tasks } = await createFixture(fields, '2027-01-09T09:05', 'tomorrow');
+  await tasks.rescheduleTasks([id], 'today');
+  expect((await app.getNextAlarm()).time).toMatch(/^01-09 10:0/);
+});
