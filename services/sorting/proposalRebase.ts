@@ -121,7 +121,12 @@ export async function rebaseProposal(
       entry.key === baseKey &&
       entry.item.sourceText !== null;
     const { title, body } = isReplaced ? base : entry.item;
-    entry.item = mergeVersions(base, { ...entry.item, title, body }, current);
+    // The title of a merged item can quote the segment, with the words of its former date.
+    const isQuoteOutdated = isRescheduled && !isReworded && entry.key !== baseKey;
+    const datedTitle = isQuoteOutdated
+      ? title.replace(getSourceText(base), () => getSourceText(current))
+      : title;
+    entry.item = mergeVersions(base, { ...entry.item, title: datedTitle, body }, current);
     entry.hasNewSchedule ||= isRescheduled;
   }
   const rebasedItems = [...entries.map(({ item }) => item), ...addedItems];

@@ -310,6 +310,15 @@ describe('thoughts that were merged', () => {
     ]);
   });
 
+  test('do not keep the former date in their title', async () => {
+    const editor = await createCapture('call mum on Sunday, oh also buy milk on Sunday');
+    await editor.mergeItems();
+    await editor.editText('call mum on Monday, oh also buy milk on Monday');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call mum, oh also buy milk on Monday', dueAt: '2027-01-11' },
+    ]);
+  });
+
   test('keep a reminder for each of two different new dates', async () => {
     const editor = await createCapture(`${RAMBLE} tomorrow`);
     await editor.mergeItems();
