@@ -18,8 +18,8 @@ import { resolveAnswerDate } from './sortDates';
 import { isSortJobCurrent } from './sortQueue.repository';
 
 /**
- * Resolves to null when the capture's job was cancelled between two requests. Rejects when a
- * request fails. An unusable answer resolves to the fallback instead.
+ * Resolves to null when the capture's job was cancelled or its text edited between two requests.
+ * Rejects when a request fails. An unusable answer resolves to the fallback instead.
  */
 export type RequestProposal = (capture: Capture) => Promise<Proposal | null>;
 

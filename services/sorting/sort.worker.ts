@@ -40,7 +40,7 @@ function isFirstTranscript({ previous, current }: ItemChange): boolean {
   return getCaptureText(previous) === '' && getCaptureText(current) !== '';
 }
 
-/** True when Undo or Restore brings back a capture that was `processing` when it left the Inbox. */
+/** True when Undo brings back a capture that was `processing` when it left the Inbox. */
 function isRestoredAsProcessing({ previous, current }: ItemChange): boolean {
   if (previous?.type !== 'capture' || current?.type !== 'capture') return false;
   return !isSortable(previous) && current.state === 'processing';

@@ -9,9 +9,11 @@ import type { RequestProposal } from './aiProposal';
 import { upsertProposal } from './proposal.repository';
 import {
   findAttemptCount,
+  findJobOrigin,
   hasJobWithText,
   isSortJobCurrent,
   pauseQueue,
+  type SortJobOrigin,
 } from './sortQueue.repository';
 import { finishSortJob, finishStaleRequest, releaseCapture } from './sortTransitions';
 
@@ -21,11 +23,12 @@ export const MAX_SORT_ATTEMPT_COUNT = 3;
 function storeProposal(
   { database }: CoreServices,
   capture: Capture,
+  origin: SortJobOrigin,
   proposal: Proposal | null,
 ): Promise<boolean> {
   return database.runTransaction(async (transaction) => {
     if (proposal === null || !(await isSortJobCurrent(transaction, capture))) {
-      await finishStaleRequest(transaction, capture);
+      await finishStaleRequest(transaction, capture, origin);
       return false;
     }
     await upsertProposal(transaction, capture.id, proposal);
@@ -37,6 +40,7 @@ function storeProposal(
 async function storeFailure(
   { database, platform }: CoreServices,
   capture: Capture,
+  origin: SortJobOrigin,
   error: unknown,
 ): Promise<void> {
   const retryAfterMs = error instanceof AiRequestError ? error.retryAfterMs : null;
@@ -47,7 +51,7 @@ async function storeFailure(
       await pauseQueue(transaction, platform.clock.getNow().getTime() + retryAfterMs);
     }
     if (!(await isSortJobCurrent(transaction, capture))) {
-      return finishStaleRequest(transaction, capture);
+      return finishStaleRequest(transaction, capture, origin);
     }
     const attemptCount = (await findAttemptCount(transaction, capture.id)) ?? 0;
     const isRetryable =
@@ -68,11 +72,13 @@ export async function runSortJob(
   requestProposal: RequestProposal,
   capture: Capture,
 ): Promise<boolean> {
+  const origin =
+    (await core.database.runRead((reader) => findJobOrigin(reader, capture.id))) ?? 'automatic';
   try {
-    return await storeProposal(core, capture, await requestProposal(capture));
+    return await storeProposal(core, capture, origin, await requestProposal(capture));
   } catch (error) {
     if (!(error instanceof UserFacingError)) await core.crashLog.reportError('sort.job', error);
-    await storeFailure(core, capture, error);
+    await storeFailure(core, capture, origin, error);
     return false;
   }
 }

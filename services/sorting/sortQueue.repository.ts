@@ -27,10 +27,6 @@ export function selectProcessingCaptures(reader: SqlExecutor): Promise<Capture[]
   return selectItems(reader, 'capture', `WHERE ${PROCESSING_CONDITION}`);
 }
 
-export function selectTrashedProcessingCaptures(reader: SqlExecutor): Promise<Capture[]> {
-  return selectItems(reader, 'capture', "WHERE state = 'processing' AND deleted_at IS NOT NULL");
-}
-
 /** The oldest queued captures that have words and are not being sorted. */
 export function selectQueuedCaptures(reader: SqlExecutor, maxCount: number): Promise<Capture[]> {
   return selectItems(

@@ -15,7 +15,6 @@ import {
   selectAutomaticJobIds,
   selectProcessingCaptures,
   selectQueuedCaptures,
-  selectTrashedProcessingCaptures,
   setAttemptCount,
   type SortJobOrigin,
 } from './sortQueue.repository';
@@ -74,21 +73,28 @@ export async function finishSortJob(
   await updateItem(transaction, capture, { state, error });
 }
 
+/** Restore can come weeks later, so it offers Retry instead of sending the capture again. */
+export function failTrashedSort(transaction: Transaction, captureId: string): Promise<void> {
+  return finishSortJob(transaction, captureId, 'It was deleted while it was being sorted.');
+}
+
 /**
  * Ends a request for `requested` whose outcome is dropped. A capture that Undo brought back
- * unchanged stays `processing`, so `requeueOrphanedCaptures` retries it.
+ * unchanged gets a job of the same `origin`, so that turning auto-sort off still cancels it.
  */
 export async function finishStaleRequest(
   transaction: Transaction,
   requested: Capture,
+  origin: SortJobOrigin,
 ): Promise<void> {
   const capture = await findItem(transaction, 'capture', requested.id);
   if (capture?.state !== 'processing') return;
   if (getCaptureText(capture) !== getCaptureText(requested)) {
     await finishSortJob(transaction, capture.id);
   } else if (capture.deletedAt) {
-    // Restore can come weeks later, so it offers Retry instead of sending the capture again.
-    await finishSortJob(transaction, capture.id, 'It was deleted while it was being sorted.');
+    await failTrashedSort(transaction, capture.id);
+  } else {
+    await insertSortJobs(transaction, [capture.id], origin);
   }
 }
 
@@ -109,12 +115,7 @@ export async function cancelAutomaticSortJobs(transaction: Transaction): Promise
   for (const id of await selectAutomaticJobIds(transaction)) await finishSortJob(transaction, id);
 }
 
-/** Includes Trash, because Restore retries a `processing` capture. */
 export async function cancelAllSortJobs(transaction: Transaction): Promise<void> {
   await deleteAllSortJobs(transaction);
-  const captures = [
-    ...(await selectProcessingCaptures(transaction)),
-    ...(await selectTrashedProcessingCaptures(transaction)),
-  ];
-  await updateItems(transaction, captures, { state: 'inbox' });
+  await updateItems(transaction, await selectProcessingCaptures(transaction), { state: 'inbox' });
 }

@@ -10,6 +10,7 @@ import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import { findPendingSettings } from '@/services/settings/pendingSettings';
+import { failTrashedSort } from '@/services/sorting/sortTransitions';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
 import { createBatchSizer } from '@/utils/batchSizer';
 
@@ -94,6 +95,12 @@ export function createTrashService(core: CoreServices): TrashService {
       );
       const deletedAt = isTrashed ? clock.getNow().toISOString() : null;
       await updateItems(transaction, affectedItems, { deletedAt });
+      // A process that is killed during a request leaves its capture `processing` in Trash.
+      for (const item of isTrashed ? [] : affectedItems) {
+        if (item.type === 'capture' && item.state === 'processing') {
+          await failTrashedSort(transaction, item.id);
+        }
+      }
     });
   }
 

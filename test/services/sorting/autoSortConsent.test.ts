@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { createServices } from '@/services/createServices';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
 import { exportFile, importFile } from '@/test/services/transfer/support';
 import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
@@ -102,6 +103,21 @@ test("a capture in a backup's Trash that was being sorted is not sent when it is
   await app.services.trash.restoreItems([id]);
 
   expect(await listSentTexts(app)).toEqual([]);
+});
+
+test('a capture whose request was killed while it was in Trash offers Retry when restored', async () => {
+  const app = await createAutoSortApp();
+  const answers = deferAnswers(app);
+  const { id } = await app.addTextCapture('private');
+  await answers.waitForRequest();
+  await app.services.trash.moveToTrash([id]);
+  app.services = await createServices(app.platform);
+
+  await app.services.trash.restoreItems([id]);
+  await app.services.processPendingWork();
+
+  expect(await app.services.sorting.getSortStatus(id)).toBe('failed');
+  expect(app.platform.aiClient.sortCalls).toHaveLength(1);
 });
 
 test('a recording imported from an OhAlso export is not sent when it is transcribed', async () => {

@@ -310,6 +310,15 @@ describe.each([
     expect(await app.services.sorting.getSortStatus(capture.id)).toBe('ready');
   });
 
+  test('sends nothing more once auto-sort is off', async () => {
+    const { app, capture, finishRequest } = await startSortRequest();
+    await (await removeCapture(app, capture.id)).undo();
+    await app.services.settings.updateSettings({ autoSort: false });
+    answerRequests(app);
+    await finishRequest();
+    expect(app.platform.aiClient.sortCalls).toHaveLength(1);
+  });
+
   test('sends nothing more once AI is off', async () => {
     const { app, capture, finishRequest } = await startSortRequest();
     await (await removeCapture(app, capture.id)).undo();
