@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { findItem } from '@/services/items/itemRead.repository';
@@ -30,6 +30,8 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
   const { crashLog, database, intake } = useServices();
   const runAction = useRunAction();
   const autosave = useAutosave(selectValue(item), saveValue, onDraftReset);
+  // `item` can already be the restored one when the `isReplaced` event arrives.
+  const lastCommittedItemRef = useRef<Item>(item);
 
   function readStoredItem(): Promise<Item | null> {
     return database.runRead((reader) => findItem(reader, item.type, item.id));
@@ -40,8 +42,10 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
   }
 
   const updateDraft = useEffectEvent((previousItem: Item | null, currentItem: Item | null) => {
+    if (!isEditedItem(previousItem) || !isEditedItem(currentItem)) return;
+    lastCommittedItemRef.current = currentItem;
     const { draft, hasUnsavedChanges } = autosave.store.getState();
-    if (!draft || !isEditedItem(previousItem) || !isEditedItem(currentItem)) return;
+    if (!draft) return;
     const previous = selectValue(previousItem);
     const current = selectValue(currentItem);
     if (hasUnsavedChanges) {
@@ -53,7 +57,10 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
     }
   });
 
-  const rereadRestoredItem = useEffectEvent(async () => updateDraft(item, await readStoredItem()));
+  const rereadRestoredItem = useEffectEvent(async () => {
+    const restoredItem = await readStoredItem();
+    updateDraft(lastCommittedItemRef.current, restoredItem);
+  });
 
   const captureOrphanedDraft = useEffectEvent(async () => {
     if ((await autosave.flushChanges()) || (await readStoredItem())) return;

@@ -1,6 +1,7 @@
 import type { CoreServices } from '@/services/coreServices';
 import { getFullText } from '@/services/search/searchableText';
 import { applyPendingSettings } from '@/services/settings/pendingSettings';
+import { selectCaptureIdsReviewedSince } from '@/services/sorting/proposal.repository';
 import type { StoredBackup } from '@/types/backup';
 import type { PickedFile } from '@/types/files';
 import type { Item } from '@/types/items';
@@ -56,6 +57,7 @@ export function createBackupService(core: CoreServices): BackupService {
   const getTimestamp = (): string => platform.clock.getNow().toISOString();
 
   function runRestore(kind: OperationKind, source: RestoreSource): Promise<void> {
+    const requestedAt = getTimestamp();
     const keptItemIds: string[] = [];
     const unsubscribe = database.addChangeListener(({ itemChanges }) => {
       for (const { previous, current } of itemChanges) {
@@ -66,7 +68,10 @@ export function createBackupService(core: CoreServices): BackupService {
       .runOperation(kind, async (operation) => {
         if ('backup' in source) assertConnected(core);
         const { restoreArchive } = await import('./restore/restoreArchive');
-        await restoreArchive(core, operation, source, () => keptItemIds);
+        await restoreArchive(core, operation, source, async (live) => [
+          ...keptItemIds,
+          ...(await selectCaptureIdsReviewedSince(live, requestedAt)),
+        ]);
       })
       .finally(unsubscribe);
   }

@@ -39,6 +39,20 @@ export function selectEditedCaptureIds(
   );
 }
 
+/** The captures with an edited proposal whose `updatedAt` is later than `sinceISO`. */
+export function selectCaptureIdsReviewedSince(
+  reader: SqlExecutor,
+  sinceISO: string,
+): Promise<string[]> {
+  return selectColumn(
+    reader,
+    'capture_id',
+    `SELECT capture_id FROM sort_proposals JOIN captures ON captures.id = capture_id
+     WHERE proposal ->> 'isEdited' AND updated_at > ? AND state <> 'sorted' AND deleted_at IS NULL`,
+    [sinceISO],
+  );
+}
+
 export async function upsertProposal(
   writer: SqlExecutor,
   captureId: string,

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { DAY_MS } from '@/constants/time';
@@ -9,12 +9,13 @@ import { deleteItems, updateItem } from '@/services/items/itemWrite.repository';
 import { confirmRestore } from '@/test/support/backupActions';
 import type { Capture, Item } from '@/types/items';
 import { AUTOSAVE_DELAY_MS } from '@/utils/autosaver';
+import { yieldToEventLoop } from '@/utils/concurrency';
 import { UserFacingError } from '@/utils/errors';
 
 import { createResponse } from './native/notifications';
 import { executeTask } from './native/taskManager';
 import { loadServices } from './support/appProcess';
-import { addTask, listInboxCaptures } from './support/items';
+import { addCapture, addTask, listInboxCaptures } from './support/items';
 import { navigationRef } from './support/navigationRef';
 import { openHome, pressButton } from './support/phone';
 
@@ -133,6 +134,27 @@ describe('a restore', () => {
     await flushEdits();
 
     await restoreBackup();
+
+    expect(await screen.findByDisplayValue('in the backup')).toBeOnTheScreen();
+  });
+
+  test('replaces a saved draft when the restored item renders before the isReplaced event', async () => {
+    const { database, tasks } = await loadServices();
+    const task = await addTask('Pay the rent', { notes: 'in the backup' });
+    const restoreBackup = await saveBackup();
+    await openEditor(task);
+    await typeText('Notes', 'before the restore');
+    await flushEdits();
+    const notifySpy = jest.spyOn(database, 'notifyReplaced').mockImplementationOnce(() => {});
+    await restoreBackup();
+    const getTaskSpy = jest.spyOn(tasks, 'getTask');
+    await act(() => addCapture('causes a reread'));
+    await waitFor(() => expect(getTaskSpy).toHaveBeenCalled());
+    await act(() => getTaskSpy.mock.results.at(-1)?.value);
+    await act(yieldToEventLoop);
+    notifySpy.mockRestore();
+
+    await act(() => database.notifyReplaced());
 
     expect(await screen.findByDisplayValue('in the backup')).toBeOnTheScreen();
   });

@@ -108,7 +108,7 @@ function isCaptureSave({ itemChanges, isImport }: DatabaseEvent): boolean {
 async function swapWithSafetyCopy(
   core: CoreServices,
   settingsPatch: Partial<Settings>,
-  getKeptItemIds: () => string[],
+  selectKeptItemIds: (live: SqlExecutor) => Promise<string[]>,
 ): Promise<void> {
   const { database, platform } = core;
   const safetyCopy = {
@@ -143,7 +143,8 @@ async function swapWithSafetyCopy(
       await copyRows(live, incoming, 'audio_holds', 'WHERE holder <> ?', [OPERATION_HOLDER]);
       await insertSafetyCopy(incoming, safetyCopy);
       await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
-      const duplicateIds = await copyItems(live, incoming, getKeptItemIds(), platform.generateId);
+      const keptItemIds = await selectKeptItemIds(live);
+      const duplicateIds = await copyItems(live, incoming, keptItemIds, platform.generateId);
       await markItemsRestored(incoming, duplicateIds);
     });
   } finally {
@@ -153,13 +154,13 @@ async function swapWithSafetyCopy(
 
 /**
  * Verifies the archive, waits for confirmation and replaces the library.
- * `getKeptItemIds` names the items that were created or reworded since the restore was requested.
+ * `selectKeptItemIds` names the items created, reworded or reviewed since the restore was requested.
  */
 export async function restoreArchive(
   core: CoreServices,
   operation: Operation,
   source: RestoreSource,
-  getKeptItemIds: () => string[],
+  selectKeptItemIds: (live: SqlExecutor) => Promise<string[]>,
 ): Promise<void> {
   const { platform, settings } = core;
   await runWithPeriodicSync(platform.files, WORK_ARCHIVE_PATH, () =>
@@ -190,5 +191,5 @@ export async function restoreArchive(
     }),
   };
   await prepareExtractedDatabase(core, await installAudio(core, audioFiles), settingsPatch);
-  await swapWithSafetyCopy(core, settingsPatch, getKeptItemIds);
+  await swapWithSafetyCopy(core, settingsPatch, selectKeptItemIds);
 }

@@ -1,4 +1,5 @@
 import type { CoreServices } from '@/services/coreServices';
+import { selectCaptureIdsReviewedSince } from '@/services/sorting/proposal.repository';
 import { runWithPeriodicSync } from '@/utils/periodicSync';
 
 import { BackupError } from '../backupErrors';
@@ -9,7 +10,7 @@ import type { Operation } from '../operationRunner';
 import { copyItems } from './rowCopying';
 import { selectItemIdsAddedSinceRestore, selectSafetyCopies } from './safetyCopy.repository';
 
-/** Undoes the latest restore, and keeps the items that were created or reworded since. */
+/** Undoes the latest restore, and keeps the items that were created, reworded or reviewed since. */
 export async function restoreSafetyCopy(core: CoreServices, operation: Operation): Promise<void> {
   const { files, generateId } = core.platform;
   const [safetyCopy] = await core.database.runRead(selectSafetyCopies);
@@ -24,6 +25,10 @@ export async function restoreSafetyCopy(core: CoreServices, operation: Operation
   // The app may have been updated since the restore.
   await migrateWorkDatabase(core.platform);
   await swapDatabase(core, safetyCopy.previousSettings, async (live, incoming) => {
-    await copyItems(live, incoming, await selectItemIdsAddedSinceRestore(live), generateId);
+    const keptItemIds = [
+      ...(await selectItemIdsAddedSinceRestore(live)),
+      ...(await selectCaptureIdsReviewedSince(live, safetyCopy.createdAt)),
+    ];
+    await copyItems(live, incoming, keptItemIds, generateId);
   });
 }
