@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { NotesField } from '@/components/fields/NotesField';
 import { LIMITS } from '@/constants/limits';
+import { selectCaptureContent } from '@/hooks/capture/useCaptureAutosave';
 import { type Autosave, useEditedValue } from '@/hooks/useAutosave';
 import type { Capture } from '@/types/items';
-import { getCaptureText } from '@/utils/items';
 
 interface CaptureTextFieldProps {
   capture: Capture;
@@ -20,7 +20,7 @@ function getHelperText(text: string): string | undefined {
 
 /** Edits the text of a typed capture, or the transcript of a recording. */
 export function CaptureTextField({ capture, autosave }: CaptureTextFieldProps): ReactNode {
-  const { text } = useEditedValue(autosave, { text: getCaptureText(capture) });
+  const { text } = useEditedValue(autosave, selectCaptureContent(capture));
   const isVoice = capture.kind === 'voice';
   return (
     <NotesField

@@ -3,10 +3,14 @@ import { useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Autosave } from '@/hooks/useAutosave';
 import { useItemAutosave } from '@/hooks/useItemAutosave';
-import { validateText } from '@/services/items/itemValidation';
+import { validateCaptureText } from '@/services/items/itemValidation';
 import type { Capture } from '@/types/items';
 import { getCaptureText } from '@/utils/items';
 import { joinParagraphs } from '@/utils/text';
+
+export function selectCaptureContent(capture: Capture): { text: string } {
+  return { text: getCaptureText(capture) };
+}
 
 /** Saves the text of a typed capture, or the transcript of a recording. */
 export function useCaptureAutosave(capture: Capture): Autosave<{ text: string }> {
@@ -15,11 +19,11 @@ export function useCaptureAutosave(capture: Capture): Autosave<{ text: string }>
   const submittedTextRef = useRef('');
 
   return useItemAutosave(capture, {
-    selectValue: (stored) => ({ text: getCaptureText(stored) }),
+    selectValue: selectCaptureContent,
 
     async saveValue({ text }) {
       if (capture.kind === 'text' && text.trim() === '') return;
-      submittedTextRef.current = validateText(text).trim();
+      submittedTextRef.current = validateCaptureText(text);
       const parts = await captures.editCaptureText(capture.id, text, continuationIdsRef.current);
       continuationIdsRef.current = parts.slice(1).map((part) => part.id);
     },

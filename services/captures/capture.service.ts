@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@/constants/limits';
 import type { CoreServices } from '@/services/coreServices';
 import type { ItemInput } from '@/services/items/itemFactory';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
-import { validateText } from '@/services/items/itemValidation';
+import { validateCaptureText } from '@/services/items/itemValidation';
 import { deleteItems, insertItems, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
 import type { SqlExecutor } from '@/types/database';
@@ -52,7 +52,7 @@ export function createCaptureService(core: CoreServices): CaptureService {
     editCaptureText: (id, rawText, replacedPartIds = []) =>
       database.runTransaction(async (transaction) => {
         const capture = await requireItem(transaction, 'capture', id);
-        const text = validateText(rawText).trim();
+        const text = validateCaptureText(rawText);
         const updatedAt = platform.clock.getNow().toISOString();
         if (capture.kind === 'voice') {
           return [await updateItem(transaction, capture, { transcript: text || null, updatedAt })];

@@ -4,7 +4,7 @@ import { queueUnreferencedAudio } from '@/services/audio/audio.repository';
 import { deleteQueuedAudio } from '@/services/audio/audioDeletion';
 import type { CoreServices } from '@/services/coreServices';
 import { findItemsOfType } from '@/services/items/itemRead.repository';
-import { validateText } from '@/services/items/itemValidation';
+import { validateCaptureText } from '@/services/items/itemValidation';
 import { insertItems } from '@/services/items/itemWrite.repository';
 import type { Capture } from '@/types/items';
 import type { Platform } from '@/types/platform';
@@ -61,7 +61,7 @@ export function buildCaptures(input: CaptureInput, platform: Platform): Capture[
     return [{ ...capture, audioPath, audioLevels, durationSec }];
   }
 
-  const text = validateText(input.text).trim();
+  const text = validateCaptureText(input.text);
   return text ? splitTextCapture(capture, text, platform.generateId) : [];
 }
 

@@ -13,6 +13,11 @@ export function validateText(text: string): string {
   return text.replaceAll('\0', '');
 }
 
+/** Returns the text or transcript of a capture as it is stored. */
+export function validateCaptureText(text: string): string {
+  return validateText(text).trim();
+}
+
 /** Returns the title on one line. */
 export function validateTitle(title: string): string {
   const normalizedTitle = collapseWhitespace(validateText(title));
