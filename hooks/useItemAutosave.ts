@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { findItem } from '@/services/items/itemRead.repository';
-import { getSearchableText } from '@/services/search/searchableText';
+import { getFullText } from '@/services/search/searchableText';
 import type { Item } from '@/types/items';
-import { joinParagraphs } from '@/utils/text';
 
 import { type Autosave, useAutosave } from './useAutosave';
 import { useRunAction } from './useRunAction';
@@ -27,9 +27,30 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
   item: Edited,
   { selectValue, saveValue, onDraftReset, mergeUnsavedDraft }: ItemAutosaveOptions<Edited, Value>,
 ): Autosave<Value> {
-  const { crashLog, database, intake } = useServices();
+  const { backup, crashLog, database, intake, pendingEdits } = useServices();
   const runAction = useRunAction();
-  const autosave = useAutosave(selectValue(item), saveValue, onDraftReset);
+  const replacementCountRef = useRef(database.getReplacementCount());
+  const itemBeforeEditRef = useRef(item);
+
+  /** A draft has every field, so its save would erase restored text that the editor never showed. */
+  async function saveKeepingRestoredText(value: Value): Promise<unknown> {
+    // Otherwise the save could be queued behind a replacement that is not counted yet.
+    const savePause = pendingEdits.getSavePause();
+    if (savePause) await savePause;
+    const replacementCount = database.getReplacementCount();
+    if (replacementCount !== replacementCountRef.current) {
+      await backup.keepRestoredVersion(itemBeforeEditRef.current);
+      replacementCountRef.current = replacementCount;
+    }
+    return saveValue(value);
+  }
+
+  const autosave = useAutosave(selectValue(item), saveKeepingRestoredText, onDraftReset);
+  const updateValue = useLatestCallback((patch: Partial<Value>) => {
+    const { draft, hasUnsavedChanges } = autosave.store.getState();
+    if (!hasUnsavedChanges) itemBeforeEditRef.current = { ...item, ...draft };
+    autosave.updateValue(patch);
+  });
   // `item` can already be the restored one when the `isReplaced` event arrives.
   const lastCommittedItemRef = useRef<Item>(item);
 
@@ -65,10 +86,10 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
   const captureOrphanedDraft = useEffectEvent(async () => {
     if ((await autosave.flushChanges()) || (await readStoredItem())) return;
     const editedItem: Edited = { ...item, ...autosave.store.getState().draft };
-    const text = joinParagraphs(Object.values(getSearchableText(editedItem)));
+    const text = getFullText(editedItem);
     await runAction(
       () => intake.saveCapture({ kind: 'text', source: 'app', text }),
-      'That item is gone, so your text is in the Inbox',
+      'Your last edit is in the Inbox',
     );
   });
 
@@ -84,5 +105,5 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
     };
   }, [crashLog, database]);
 
-  return autosave;
+  return { ...autosave, updateValue };
 }

@@ -37,6 +37,8 @@ export interface BackupService
   /** The copy that `undoRestore` would bring back; null when there is none. */
   findSafetyCopy(): Promise<SafetyCopy | null>;
   undoRestore(): Promise<void>;
+  /** Duplicates the stored item if it has text that `shownItem`, an editor's version, lacks. */
+  keepRestoredVersion(shownItem: Item): Promise<void>;
   /** Ends the undo period now, and deletes the replaced data with its recordings. */
   deleteSafetyCopies(): Promise<void>;
   dismissWarning(): Promise<void>;
@@ -121,6 +123,14 @@ export function createBackupService(core: CoreServices): BackupService {
         const { restoreSafetyCopy } = await import('./restore/restoreSafetyCopy');
         await restoreSafetyCopy(core, operation);
       }),
+    async keepRestoredVersion(shownItem) {
+      const { duplicateUnseenVersion } = await import('./restore/rowCopying');
+      await database.runTransaction(
+        (transaction) => duplicateUnseenVersion(transaction, shownItem, platform.generateId),
+        // A restored capture must not be sent to the AI unasked.
+        { isImport: shownItem.type === 'capture' },
+      );
+    },
     async deleteSafetyCopies() {
       await platform.files.deleteDirectory(SAFETY_COPY_DIRECTORY);
       await runner.runCleanup();

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { DAY_MS } from '@/constants/time';
 import { REMINDER_ACTION_TASK } from '@/services/device/notificationResponses';
-import { findItems } from '@/services/items/itemRead.repository';
+import { findItems, selectItems } from '@/services/items/itemRead.repository';
 import { deleteItems, updateItem } from '@/services/items/itemWrite.repository';
 import { confirmRestore } from '@/test/support/backupActions';
 import type { Capture, Item } from '@/types/items';
@@ -160,6 +160,102 @@ describe('a restore', () => {
   });
 });
 
+describe('an edit that overlaps the database replacement', () => {
+  const BOTH_VERSIONS = [
+    { title: 'Pay the rent', notes: 'only in the backup' },
+    { title: 'Pay the rent!', notes: '' },
+  ];
+
+  async function readTasks() {
+    const { database } = await loadServices();
+    return database.runRead((reader) => selectItems(reader, 'task', 'ORDER BY title'));
+  }
+
+  /** Resolves to a function that restores notes which the open editor does not show. */
+  async function openOutdatedEditor() {
+    const { tasks } = await loadServices();
+    const task = await addTask('Pay the rent', { notes: 'only in the backup' });
+    const restoreBackup = await saveBackup();
+    await tasks.updateTask(task.id, { notes: '' });
+    await openEditor(task);
+    return restoreBackup;
+  }
+
+  /** Types the title while the replacement holds the database, and then calls `onTyped`. */
+  async function typeDuringReplacement(onTyped?: () => void) {
+    const { database } = await loadServices();
+    const { onChangeText } = (await screen.findByLabelText('Title')).props;
+    const { runExclusive } = database;
+    jest.spyOn(database, 'runExclusive').mockImplementationOnce((job) =>
+      runExclusive((connection) => {
+        onChangeText('Pay the rent!');
+        onTyped?.();
+        return job(connection);
+      }),
+    );
+  }
+
+  test("keeps the backup's version when it is saved after the restore", async () => {
+    const restoreBackup = await openOutdatedEditor();
+    await typeDuringReplacement();
+
+    await restoreBackup();
+    await flushEdits();
+
+    expect(await readTasks()).toMatchObject(BOTH_VERSIONS);
+  });
+
+  test("keeps the backup's version when its save starts during the replacement", async () => {
+    const { pendingEdits } = await loadServices();
+    const restoreBackup = await openOutdatedEditor();
+    await typeDuringReplacement(() => void pendingEdits.flushEdits());
+
+    await restoreBackup();
+    await flushEdits();
+
+    expect(await readTasks()).toMatchObject(BOTH_VERSIONS);
+  });
+
+  test("keeps the backup's version when it is typed before the restored item renders", async () => {
+    const { database } = await loadServices();
+    const restoreBackup = await openOutdatedEditor();
+    const { onChangeText } = (await screen.findByLabelText('Title')).props;
+    const { notifyReplaced } = database;
+    jest.spyOn(database, 'notifyReplaced').mockImplementationOnce(() => {
+      onChangeText('Pay the rent!');
+      notifyReplaced();
+    });
+
+    await restoreBackup();
+    await flushEdits();
+
+    expect(await readTasks()).toMatchObject(BOTH_VERSIONS);
+  });
+
+  test('is the only version after Undo restore', async () => {
+    const { backup } = await loadServices();
+    const restoreBackup = await openOutdatedEditor();
+    await typeDuringReplacement();
+    await restoreBackup();
+    await flushEdits();
+
+    await act(() => backup.undoRestore());
+
+    expect(await readTasks()).toMatchObject([{ title: 'Pay the rent!', notes: '' }]);
+  });
+
+  test('is not assumed when the user deletes restored text that the editor shows', async () => {
+    const restoreBackup = await openOutdatedEditor();
+    await restoreBackup();
+    await screen.findByDisplayValue('only in the backup');
+
+    await typeText('Notes', '');
+    await flushEdits();
+
+    expect(await readTasks()).toMatchObject([{ title: 'Pay the rent', notes: '' }]);
+  });
+});
+
 test('Undo restore keeps an unsaved edit of a restored item', async () => {
   const { backup, database } = await loadServices();
   const task = await addTask('Pay the rent');
@@ -196,7 +292,7 @@ test('the unsaved text of an item that is removed goes to the Inbox', async () =
 
   await act(() => database.runTransaction((writer) => deleteItems(writer, [task])));
 
-  await screen.findByText('That item is gone, so your text is in the Inbox');
+  await screen.findByText('Your last edit is in the Inbox');
   expect(await listInboxCaptures()).toMatchObject([{ text: 'Pay the rent\n\nreference 88213' }]);
 });
 

@@ -53,15 +53,16 @@ export async function swapDatabase(
   // The whole replacement goes through the write-ahead log.
   await runWithManualCheckpoints(core, async () => {
     // `prepareIncoming` keeps an edited item only if the edit is committed.
-    await core.pendingEdits.flushEdits();
-    await database.runExclusive(async (live) => {
-      await updateIncoming(core, async (incoming) => {
-        await prepareIncoming(live, incoming);
-        await transferInstallState(live, incoming);
-        await setPendingSettings(incoming, settingsPatch);
-      });
-      await live.replaceFromFile(WORK_DATABASE_PATH);
-    });
+    await core.pendingEdits.runWithSavesPaused(() =>
+      database.runExclusive(async (live) => {
+        await updateIncoming(core, async (incoming) => {
+          await prepareIncoming(live, incoming);
+          await transferInstallState(live, incoming);
+          await setPendingSettings(incoming, settingsPatch);
+        });
+        await live.replaceFromFile(WORK_DATABASE_PATH);
+      }),
+    );
     await applyPendingSettings(core);
     database.notifyReplaced();
     await deleteQueuedAudio(core);

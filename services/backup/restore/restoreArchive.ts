@@ -29,7 +29,7 @@ import { MAX_CONTENT_BYTES, unpackArchive } from '../format/archiveReader';
 import { runOnDatabaseFile } from '../format/databaseChecks';
 import type { Operation } from '../operationRunner';
 import { copyItems, copyRows } from './rowCopying';
-import { insertSafetyCopy, markAllItemsRestored, markItemsRestored } from './safetyCopy.repository';
+import { insertSafetyCopy, markAllItemsRestored } from './safetyCopy.repository';
 
 const TRASH_BATCH_SIZE = 200;
 
@@ -144,8 +144,7 @@ async function swapWithSafetyCopy(
       await insertSafetyCopy(incoming, safetyCopy);
       await holdAudio(incoming, safetyCopy.id, await selectItemAudio(live));
       const keptItemIds = await selectKeptItemIds(live);
-      const duplicateIds = await copyItems(live, incoming, keptItemIds, platform.generateId);
-      await markItemsRestored(incoming, duplicateIds);
+      await copyItems(live, incoming, keptItemIds, platform.generateId);
     });
   } finally {
     unsubscribe();

@@ -1,6 +1,7 @@
 import { isSortable } from '@/services/captures/captureConversion';
 import type { Transaction } from '@/services/database/database';
 import {
+  findItem,
   findItems,
   findItemsByCaptureIds,
   findItemsOfType,
@@ -10,6 +11,8 @@ import { getFullText, getSearchableText } from '@/services/search/searchableText
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 import { getSourceCaptureId } from '@/utils/items';
+
+import { copyRestoredMark, deleteRestoredMarks } from './safetyCopy.repository';
 
 /** Copies rows between two databases of the same schema. `clauses` follows the table name. */
 export async function copyRows(
@@ -46,6 +49,24 @@ function isTextLost(item: Item, replacement: Item): boolean {
   return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
 }
 
+/** Call it before `original` is overwritten, which deletes its row in `restored_items`. */
+async function prepareDuplicate(writer: SqlExecutor, original: Item, id: string): Promise<Item> {
+  await copyRestoredMark(writer, original.id, id);
+  return { ...original, id };
+}
+
+/** Copies the stored version of `shownItem` to a new id if it has text that `shownItem` lacks. */
+export async function duplicateUnseenVersion(
+  transaction: Transaction,
+  shownItem: Item,
+  generateId: () => string,
+): Promise<void> {
+  const stored = await findItem(transaction, shownItem.type, shownItem.id);
+  if (!stored || !isTextLost(stored, shownItem)) return;
+  const duplicate = await prepareDuplicate(transaction, stored, generateId());
+  await insertItems(transaction, unsortCapturesWithoutResult([duplicate]));
+}
+
 /** All results of the captures that `destination` has unsorted, whose copies will leave its Inbox. */
 async function findNewResultIds(
   source: SqlExecutor,
@@ -78,14 +99,14 @@ async function copyImportHistory(
 
 /**
  * Copies the items with `itemIds`, their source captures, AI proposals and import history. An item
- * in `destination` whose text would be overwritten is kept under a new id. Resolves to those ids.
+ * in `destination` whose text would be overwritten is kept under a new id.
  */
 export async function copyItems(
   source: SqlExecutor,
   destination: Transaction,
   itemIds: string[],
   generateId: () => string,
-): Promise<string[]> {
+): Promise<void> {
   const newItems = await findItems(source, itemIds);
   const sourceCaptureIds = newItems.flatMap((item) => getSourceCaptureId(item) ?? []);
   const resultIds = await findNewResultIds(source, destination, sourceCaptureIds);
@@ -94,6 +115,13 @@ export async function copyItems(
   const storedItems = await findItems(destination, ids);
   const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
 
+  const duplicates: Item[] = [];
+  for (const item of items) {
+    const stored = storedItemsById.get(item.id);
+    if (stored && isTextLost(stored, item)) {
+      duplicates.push(await prepareDuplicate(destination, stored, generateId()));
+    }
+  }
   await applyItemChanges(
     destination,
     unsortCapturesWithoutResult(items).map((item) => ({
@@ -101,16 +129,13 @@ export async function copyItems(
       current: item,
     })),
   );
-  const overwrittenItems = items.flatMap((item) => {
-    const stored = storedItemsById.get(item.id);
-    return stored && isTextLost(stored, item) ? { ...stored, id: generateId() } : [];
-  });
-  await insertItems(destination, unsortCapturesWithoutResult(overwrittenItems));
+  await insertItems(destination, unsortCapturesWithoutResult(duplicates));
+  // The UPDATE triggers miss an item that is inserted, as it is after a change of type.
+  await deleteRestoredMarks(destination, itemIds);
 
   const clauses = 'WHERE capture_id IN (SELECT value FROM json_each(?))';
   for (const tableName of ['sort_jobs', 'sort_proposals']) {
     await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);
   }
   await copyImportHistory(source, destination, ids);
-  return overwrittenItems.map((item) => item.id);
 }

@@ -42,10 +42,23 @@ export async function markAllItemsRestored(writer: SqlExecutor): Promise<void> {
   await writer.runStatement(`INSERT INTO restored_items ${ITEM_IDS_QUERY}`);
 }
 
-export async function markItemsRestored(writer: SqlExecutor, ids: string[]): Promise<void> {
-  await writer.runStatement('INSERT INTO restored_items SELECT value FROM json_each(?)', [
-    JSON.stringify(ids),
-  ]);
+/** Marks `duplicateId` as restored if `originalId` is. */
+export async function copyRestoredMark(
+  writer: SqlExecutor,
+  originalId: string,
+  duplicateId: string,
+): Promise<void> {
+  await writer.runStatement(
+    'INSERT INTO restored_items SELECT ? FROM restored_items WHERE id = ?',
+    [duplicateId, originalId],
+  );
+}
+
+export async function deleteRestoredMarks(writer: SqlExecutor, ids: string[]): Promise<void> {
+  await writer.runStatement(
+    'DELETE FROM restored_items WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
 }
 
 export async function selectItemIdsAddedSinceRestore(reader: SqlExecutor): Promise<string[]> {

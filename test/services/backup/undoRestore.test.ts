@@ -153,3 +153,49 @@ test('undo keeps one version of an item whose edit only added words', async () =
 
   expect(await readTitles(app)).toEqual(['Gate 4417']);
 });
+
+test("two undos remove the backup's version of an item reworded after two restores", async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('From backup');
+  const archivePath = await saveArchive(app);
+  await app.services.tasks.updateTask(id, { title: 'Original' });
+  await restoreFile(app, archivePath);
+  await restoreFile(app, archivePath);
+  await app.services.tasks.updateTask(id, { title: 'Reworded' });
+
+  await app.services.backup.undoRestore();
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Original', 'Reworded']);
+});
+
+test('two undos keep an edit that was made between the restores', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('From backup');
+  const archivePath = await saveArchive(app);
+  await app.services.tasks.updateTask(id, { title: 'Original' });
+  await restoreFile(app, archivePath);
+  await app.services.tasks.updateTask(id, { title: 'Between' });
+  await restoreFile(app, archivePath);
+  await app.services.tasks.updateTask(id, { title: 'Reworded' });
+
+  await app.services.backup.undoRestore();
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Between', 'Original', 'Reworded']);
+});
+
+test('two undos keep the edit of a restored item whose type has changed', async () => {
+  const app = await createTestApp();
+  const { id } = await app.addTask('Gate');
+  const archivePath = await saveArchive(app);
+  await restoreFile(app, archivePath);
+  await restoreFile(app, archivePath);
+  await app.services.conversion.convertTaskToMemory(id);
+  await app.services.memories.updateMemory(id, { title: 'Gate 4417' });
+
+  await app.services.backup.undoRestore();
+  await app.services.backup.undoRestore();
+
+  expect(await readTitles(app)).toEqual(['Gate 4417']);
+});
