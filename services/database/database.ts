@@ -63,8 +63,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
-  -- 16 MB keeps the search vocabulary in memory. The default is 2 MB.
-  PRAGMA cache_size = -16000;
+  -- Up to 64 MB, allocated as pages are read, for the search index. The default is 2 MB.
+  PRAGMA cache_size = -64000;
 `;
 
 export async function executeTransaction<Result>(
