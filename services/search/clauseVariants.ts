@@ -10,7 +10,7 @@ import {
   listParts,
   listSegmentations,
 } from './spacingVariants';
-import { isFunctionWord } from './stopWords';
+import { isFunctionWord, removeStopWords } from './stopWords';
 import {
   classifyTypo,
   generateElidedCorrections,
@@ -31,6 +31,8 @@ import {
 const NEIGHBOR_PREFIX_LENGTH = 3;
 /** Words that one person writes both joined and split are short: wifi, email, pickup. */
 const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
+/** With this many words besides stop words, an item is found even when one of them fails. */
+const MIN_LONG_QUERY_WORD_COUNT = 4;
 
 type VariantKind =
   TypoKind | 'inflection' | 'spacing' | 'ambiguousNumber' | 'abbreviation' | 'elision';
@@ -131,16 +133,19 @@ function listSpacingVariants(clause: QueryClause, segmentations: string[]): Vari
 /**
  * Among several words, one that is in use is probably meant, so its first letters can only be
  * swapped. A common one gets only endings and swapped letters: "the" does not stand for "other".
+ * So does a long word in a long query, because its other variants are slow to find and seldom meant.
  */
 function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
-  const isCommonWord = isInUse && isCommon(clause);
+  const isLongWord = word.length > MAX_AMBIGUOUS_SPACING_LENGTH;
+  const isLongQuery = removeStopWords(clauses).length >= MIN_LONG_QUERY_WORD_COUNT;
+  const hasFewVariants = isInUse && (isCommon(clause) || (isLongWord && isLongQuery));
   const inflections = new Set(listInflections(word));
   const transpositions =
     isCorrectable(word) || !clause.completions.includes(word) ? generateTranspositions(word) : [];
   const corrections = isInUse ? [] : generateTypoVariants(word, NEIGHBOR_PREFIX_LENGTH - 1);
-  const isKeptWhole = isCommonWord || (isInUse && word.length > MAX_AMBIGUOUS_SPACING_LENGTH);
+  const isKeptWhole = hasFewVariants || (isInUse && isLongWord);
   // The amount of "1250 €" is a word of its own, which also stands for that of "1,250 euros".
   const isAmount = hasFixedValue(clause) && /^\d+$/.test(word);
   const hasOtherSpacing = !isKeptWhole && (isAmount || !hasFixedValue(clause));
@@ -149,7 +154,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
     ...listCompounds(clauses[index - 1], clause),
     ...listCompounds(clause, clauses[index + 1]),
   ];
-  const hasNeighbors = !isCommonWord && isCorrectable(word);
+  const hasNeighbors = !hasFewVariants && isCorrectable(word);
   return {
     word,
     inflections,
@@ -163,7 +168,7 @@ function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[])
       spellings.flatMap(listParts),
     ),
     neighborPrefix: hasNeighbors ? [...word].slice(0, NEIGHBOR_PREFIX_LENGTH).join('') : null,
-    includesSuperstrings: !isCommonWord && !isAmount && clause.terms.length === 1,
+    includesSuperstrings: !hasFewVariants && !isAmount && clause.terms.length === 1,
   };
 }
 

@@ -6,10 +6,11 @@ const CALENDAR_NAMES = `monday mon, tuesday tue tues, wednesday wed weds, thursd
   july jul, august aug, september sep sept, october oct, november nov, december dec`
   .split(/,\s+/)
   .map((forms) => forms.split(' '));
+const ABBREVIATIONS_BY_NAME = new Map(CALENDAR_NAMES.map(([name, ...forms]) => [name, forms]));
 
 /** The shorter forms of a weekday, month or ordinal: "tue" for "tuesday", "14" for "14th". */
 export function listDateAbbreviations(word: string): string[] {
   const day = ORDINAL_PATTERN.exec(word)?.[1];
   if (day) return day.length === 1 ? [day, `0${day}`] : [day];
-  return CALENDAR_NAMES.find(([name]) => name === word)?.slice(1) ?? [];
+  return ABBREVIATIONS_BY_NAME.get(word) ?? [];
 }

@@ -23,6 +23,11 @@ export function quoteTerm(term: string): string {
   return quoteText(isTag ? getTagMarker(term.slice(TAG_PREFIX.length)) : term);
 }
 
+/** A title's word markers are indexed in the order of its terms, so they form the same phrases. */
+export function quoteTitlePhrase(terms: string[]): string {
+  return quoteText(terms.map(getTitleWordMarker).join(' '));
+}
+
 export function quotePrefix(prefix: string): string {
   return `${quoteText(prefix)}*`;
 }

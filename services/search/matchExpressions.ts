@@ -11,11 +11,13 @@ import {
   quotePrefix,
   quoteTerm,
   quoteText,
+  quoteTitlePhrase,
   replaceWordsWithTitleMarkers,
   shortenPhrases,
 } from './ftsSyntax';
 import { getTitleScopeTerm } from './markers';
 import {
+  endsWithKnownTerm,
   getClauseWord,
   hasAllCompletions,
   listTerms,
@@ -109,21 +111,21 @@ export function matchWithOptionalS(clause: QueryClause): string {
 /** Whole words in titles, then the stages of `buildMiddleStages`, then prefixes. */
 function buildExactToPrefixStages(
   clauses: QueryClause[],
-  buildMiddleStages: (ownTextStage: string) => string[],
+  buildMiddleStages: (ownTextStages: string[]) => string[],
 ): string[] {
   if (clauses.some((clause) => clause.completions.length === 0)) return [];
-  const exact = buildExactExpression(clauses);
+  const exactExpressions = clauses.every(endsWithKnownTerm) ? [buildExactExpression(clauses)] : [];
   return [
-    restrictToTitle(exact),
-    ...buildMiddleStages(restrictToOwnText(exact)),
+    ...exactExpressions.map(restrictToTitle),
+    ...buildMiddleStages(exactExpressions.map(restrictToOwnText)),
     ...buildTitleFirstStages(buildPrefixExpression(clauses)),
   ];
 }
 
 /** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
 export function buildLiteralStages(clauses: QueryClause[]): string[] {
-  return buildExactToPrefixStages(clauses, (ownTextStage) => [
-    ownTextStage,
+  return buildExactToPrefixStages(clauses, (ownTextStages) => [
+    ...ownTextStages,
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
   ]);
 }
@@ -138,9 +140,9 @@ function matchWordForms(clause: ExpandedClause): string {
  * several words can be far apart.
  */
 export function buildMultiWordStages(clauses: ExpandedClause[]): string[] {
-  return buildExactToPrefixStages(clauses, (ownTextStage) => [
+  return buildExactToPrefixStages(clauses, (ownTextStages) => [
     restrictToTitle(matchEveryClause(clauses, matchWordForms)),
-    ownTextStage,
+    ...ownTextStages,
   ]);
 }
 
@@ -154,10 +156,7 @@ function requireEqualNumbers(expression: string, clauses: QueryClause[]): string
 
 /** Titles that have the clauses as whole words, adjacent and in the order of the query. */
 export function buildPhraseStage(clauses: QueryClause[]): string {
-  const phrase = quoteTerm(listTerms(clauses).join(' '));
-  // The phrase implies the words, but by itself it advances all of its terms at each step.
-  const expression = filterMatches(buildExactExpression(removeStopWords(clauses)), phrase);
-  return restrictToTitle(requireEqualNumbers(expression, clauses));
+  return restrictToTitle(requireEqualNumbers(quoteTitlePhrase(listTerms(clauses)), clauses));
 }
 
 /** Items whose own text has the clauses adjacent and in order, the last one as a prefix. */
@@ -166,10 +165,11 @@ export function buildOwnTextPhraseStage(clauses: QueryClause[]): string {
   return restrictToOwnText(filterMatches(buildPrefixExpression(removeStopWords(clauses)), phrase));
 }
 
-/** Titles that consist of `terms`, tags aside. The phrase excludes hash collisions. */
+/** Titles that consist of `terms`, tags aside. The words exclude hash collisions. */
 export function buildWholeTitleStage(terms: string[], clauses: QueryClause[]): string {
-  const titleStart = requireEqualNumbers(`^${quoteText(terms.join(' '))}`, clauses);
-  return `${TITLE_FILTER}(${titleStart}) AND ${getTitleScopeTerm(terms)}`;
+  // One flat AND ends at once without the marker. A phrase or a nested AND first seeks its own match.
+  const words = requireEqualNumbers(terms.map(quoteText).join(' AND '), clauses);
+  return `${restrictToTitle(words)} AND ${getTitleScopeTerm(terms)}`;
 }
 
 /** Items with the query's numbers as typed, then in other forms, then with possible forms. */

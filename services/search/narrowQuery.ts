@@ -6,13 +6,25 @@ import {
   buildNumberStages,
   buildPhraseStage,
 } from './matchExpressions';
-import { type QueryMatches, runNestedStages } from './matchLists';
-import { endsWithKnownTerm, type QueryClause } from './queryClauses';
+import { type QueryMatches, runNestedStages, runStages } from './matchLists';
+import { endsWithKnownTerm, hasAllCompletions, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
+import { MIN_FREQUENT_SAMPLE_COUNT } from './vocabulary.repository';
+
+const MAX_SHORT_PREFIX_LENGTH = 2;
 
 export function isNarrowQuery(clauses: QueryClause[]): boolean {
   return removeStopWords(clauses).length > 1 || clauses.some(({ number }) => number);
+}
+
+/** True for a frequent word and a short prefix, as in "call d". Listing their matches would fail. */
+function hasTooManyCandidates(clauses: QueryClause[]): boolean {
+  const [first, last] = clauses;
+  if (!first || !last || clauses.length > 2) return false;
+  const isShortPrefix =
+    last.terms.join(' ').length <= MAX_SHORT_PREFIX_LENGTH && !hasAllCompletions(last);
+  return isShortPrefix && first.sampleCount >= MIN_FREQUENT_SAMPLE_COUNT;
 }
 
 function buildStages(clauses: ExpandedClause[]): string[] {
@@ -33,6 +45,8 @@ export async function runNarrowQuery(
   const clauses = await ensureExpanded(scope.reader, queryClauses);
   if (!clauses.every(isInVocabulary)) return { clauses, matches: [] };
   const outerStage = buildApproximateExpression(clauses);
-  const matches = await runNestedStages(scope, outerStage, limit, () => buildStages(clauses));
+  const matches = hasTooManyCandidates(clauses)
+    ? await runStages(scope, [...buildStages(clauses), outerStage], limit)
+    : await runNestedStages(scope, outerStage, limit, () => buildStages(clauses));
   return { clauses, matches };
 }

@@ -98,6 +98,9 @@ const IRREGULAR_FORMS = `child children, person people, tooth teeth, foot feet, 
   sleep slept, steal stole stolen, swim swam, teach taught, throw threw thrown, wear wore worn`
   .split(/,\s+/)
   .map((forms) => forms.split(' '));
+const IRREGULAR_FORMS_BY_WORD = new Map(
+  IRREGULAR_FORMS.flatMap((forms) => forms.map((word) => [word, forms])),
+);
 
 function findRoots(term: string): string[] {
   const roots = [term, term.replace(DOUBLED_CONSONANT_PATTERN, '$1')];
@@ -112,7 +115,7 @@ export function generateInflections(term: string): string[] {
   const inflections = PLURAL_PATTERN.test(term) ? [term.slice(0, -1)] : [];
   if (!/^[a-z]+$/.test(term)) return inflections;
   for (const root of findRoots(term)) {
-    inflections.push(root, ...(IRREGULAR_FORMS.find((forms) => forms.includes(root)) ?? []));
+    inflections.push(root, ...(IRREGULAR_FORMS_BY_WORD.get(root) ?? []));
     for (const [rootEnding, ending] of INFLECTION_RULES) {
       if (!root.endsWith(rootEnding)) continue;
       inflections.push(root.slice(0, root.length - rootEnding.length) + ending);

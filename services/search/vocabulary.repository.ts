@@ -9,7 +9,7 @@ export const MAX_EXPANSION_COUNT = 32;
 const MAX_SINGLE_WORD_SUPERSTRING_COUNT = 256;
 
 /** A word with this `sampleCount` is in about 500 items, which take longer to read than to skip. */
-const MIN_FREQUENT_SAMPLE_COUNT = 64;
+export const MIN_FREQUENT_SAMPLE_COUNT = 64;
 
 /** A country code has up to three digits, and can follow 00. */
 const DIALING_PREFIX_LENGTHS = [1, 2, 3, 4, 5];

@@ -120,6 +120,38 @@ test('a word that is in many items has the same results as one in fewer', async 
   );
 });
 
+test('a frequent word and a short prefix rank as a less frequent word does', async () => {
+  const completions = [...'abcdefghijklmnopq'].flatMap((letter) => [`de${letter}`, `de${letter}x`]);
+  const app = await createLibrary([
+    'call dentist',
+    ['note', 'call the depot'],
+    'calling Dennis',
+    completions.join(' '),
+  ]);
+  const expectedTitles = ['calling Dennis', 'call dentist', 'note'];
+  expect(await searchTitles(app, 'call de')).toEqual(expectedTitles);
+
+  await app.services.database.runTransaction((writer) =>
+    writer.runStatement("INSERT OR REPLACE INTO search_term_counts VALUES ('call', 1000)"),
+  );
+  expect(await searchTitles(app, 'call de')).toEqual(expectedTitles);
+});
+
+test.each([
+  ['renew insurance policy', false],
+  ['renew insurance policy online', true],
+])(
+  '"%s" finds its long word inside another, and isPartialMatch is %s',
+  async (query, isPartialMatch) => {
+    const title = 'renew reinsurance policy online';
+    const app = await createLibrary([title, 'insurance']);
+    expect(await app.services.search.searchItems(query)).toMatchObject({
+      results: [{ item: { title } }],
+      isPartialMatch,
+    });
+  },
+);
+
 test('a query with the most phrases, each with the most terms, finds its item', async () => {
   const characters = buildList(12 * 16, (index) => String.fromCodePoint(0x4e00 + index));
   const text = buildList(12, (index) =>
