@@ -30,29 +30,31 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
   const { backup, crashLog, database, intake, pendingEdits } = useServices();
   const runAction = useRunAction();
   const replacementCountRef = useRef(database.getReplacementCount());
-  const itemBeforeEditRef = useRef(item);
+  // `item` can already be the restored one when the `isReplaced` event arrives.
+  const lastCommittedItemRef = useRef<Item>(item);
+  // The stored version that the draft is based on. A draft itself is not normalized.
+  const baseItemRef = useRef<Item>(item);
 
   /** A draft has every field, so its save would erase restored text that the editor never showed. */
-  async function saveKeepingRestoredText(value: Value): Promise<unknown> {
+  async function saveKeepingRestoredText(value: Value): Promise<void> {
     // Otherwise the save could be queued behind a replacement that is not counted yet.
     const savePause = pendingEdits.getSavePause();
     if (savePause) await savePause;
     const replacementCount = database.getReplacementCount();
     if (replacementCount !== replacementCountRef.current) {
-      await backup.keepRestoredVersion(itemBeforeEditRef.current);
+      await backup.keepRestoredVersion(baseItemRef.current);
       replacementCountRef.current = replacementCount;
     }
-    return saveValue(value);
+    await saveValue(value);
+    baseItemRef.current = lastCommittedItemRef.current;
   }
 
   const autosave = useAutosave(selectValue(item), saveKeepingRestoredText, onDraftReset);
   const updateValue = useLatestCallback((patch: Partial<Value>) => {
     const { draft, hasUnsavedChanges } = autosave.store.getState();
-    if (!hasUnsavedChanges) itemBeforeEditRef.current = { ...item, ...draft };
+    if (!hasUnsavedChanges) baseItemRef.current = draft ? lastCommittedItemRef.current : item;
     autosave.updateValue(patch);
   });
-  // `item` can already be the restored one when the `isReplaced` event arrives.
-  const lastCommittedItemRef = useRef<Item>(item);
 
   function readStoredItem(): Promise<Item | null> {
     return database.runRead((reader) => findItem(reader, item.type, item.id));
@@ -71,7 +73,9 @@ export function useItemAutosave<Edited extends Item, Value extends Partial<Edite
     const current = selectValue(currentItem);
     if (hasUnsavedChanges) {
       const mergedDraft = mergeUnsavedDraft?.(draft, previous, current) ?? draft;
-      if (mergedDraft !== draft) autosave.updateValue(mergedDraft);
+      if (mergedDraft === draft) return;
+      baseItemRef.current = currentItem;
+      autosave.updateValue(mergedDraft);
     } else if (JSON.stringify(previous) !== JSON.stringify(current)) {
       autosave.store.replaceSavedDraft(current);
       onDraftReset?.();

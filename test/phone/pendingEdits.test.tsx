@@ -256,6 +256,45 @@ describe('an edit that overlaps the database replacement', () => {
   });
 });
 
+describe('a restore does not duplicate an item that the editor has saved', () => {
+  test('when a keystroke overlaps the last save before the replacement', async () => {
+    const { database, tasks } = await loadServices();
+    const task = await addTask('Pay the rent');
+    const restoreBackup = await saveBackup();
+    await openEditor(task);
+    await typeText('Notes', 'ref');
+    const { onChangeText } = (await screen.findByLabelText('Notes')).props;
+    const { updateTask } = tasks;
+    jest.spyOn(tasks, 'updateTask').mockImplementationOnce((id, patch) => {
+      onChangeText('refe');
+      return updateTask(id, patch);
+    });
+
+    await restoreBackup();
+    await flushEdits();
+
+    expect(await database.runRead((reader) => selectItems(reader, 'task', ''))).toMatchObject([
+      { notes: 'refe' },
+    ]);
+  });
+
+  test('when the stored title is a normalized form of the draft', async () => {
+    const { database } = await loadServices();
+    const task = await addTask('Pay');
+    const restoreBackup = await saveBackup();
+    await openEditor(task);
+    await typeText('Title', 'Pay  the rent');
+    await restoreBackup();
+
+    await typeText('Notes', 'by Friday');
+    await flushEdits();
+
+    expect(await database.runRead((reader) => selectItems(reader, 'task', ''))).toMatchObject([
+      { title: 'Pay the rent', notes: 'by Friday' },
+    ]);
+  });
+});
+
 test('Undo restore keeps an unsaved edit of a restored item', async () => {
   const { backup, database } = await loadServices();
   const task = await addTask('Pay the rent');
@@ -328,6 +367,18 @@ describe('a late transcript', () => {
     await flushEdits();
 
     expect(await readItem(capture.id)).toMatchObject({ transcript: `${TRANSCRIPT}\n\nask Sam` });
+  });
+
+  test('is not duplicated by the first save after a restore', async () => {
+    const capture = await openVoiceNote();
+    const restoreBackup = await saveBackup();
+    await restoreBackup();
+    await typeText('Transcript', 'ask Sam');
+
+    await act(() => storeTranscript(capture));
+    await flushEdits();
+
+    expect(await listInboxCaptures()).toMatchObject([{ transcript: `${TRANSCRIPT}\n\nask Sam` }]);
   });
 
   test('is added to text whose save is queued behind it', async () => {
