@@ -39,7 +39,7 @@ export function selectEditedCaptureIds(
   );
 }
 
-/** The captures with an edited proposal whose `updatedAt` is later than `sinceISO`. */
+/** The captures that were updated after `sinceISO` and have an edited proposal. */
 export function selectCaptureIdsReviewedSince(
   reader: SqlExecutor,
   sinceISO: string,

@@ -8,8 +8,14 @@ import {
 } from '@/services/items/itemRead.repository';
 import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
 import { getFullText, getSearchableText } from '@/services/search/searchableText';
+import {
+  findProposal,
+  selectEditedCaptureIds,
+  upsertProposal,
+} from '@/services/sorting/proposal.repository';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
+import type { Proposal } from '@/types/sorting';
 import { getSourceCaptureId } from '@/utils/items';
 
 import { copyRestoredMark, deleteRestoredMarks } from './safetyCopy.repository';
@@ -47,6 +53,29 @@ function unsortCapturesWithoutResult(items: Item[]): Item[] {
 function isTextLost(item: Item, replacement: Item): boolean {
   const replacementText = getFullText(replacement);
   return Object.values(getSearchableText(item)).some((text) => !replacementText.includes(text));
+}
+
+function listProposalTexts({ items }: Proposal): string[] {
+  return items.flatMap(({ title, body, tags }) => [title, body, ...tags]);
+}
+
+/** The edited proposals in `destination` with text that those in `source` lack, by capture id. */
+async function findOverwrittenProposals(
+  source: SqlExecutor,
+  destination: SqlExecutor,
+  captureIds: string[],
+): Promise<Map<string, Proposal>> {
+  const proposalsById = new Map<string, Proposal>();
+  for (const id of await selectEditedCaptureIds(destination, captureIds)) {
+    const stored = await findProposal(destination, id);
+    const replacement = await findProposal(source, id);
+    if (!stored || !replacement) continue;
+    const replacementText = listProposalTexts(replacement).join('\n');
+    if (listProposalTexts(stored).some((text) => !replacementText.includes(text))) {
+      proposalsById.set(id, stored);
+    }
+  }
+  return proposalsById;
 }
 
 /** Call it before `original` is overwritten, which deletes its row in `restored_items`. */
@@ -99,7 +128,7 @@ async function copyImportHistory(
 
 /**
  * Copies the items with `itemIds`, their source captures, AI proposals and import history. An item
- * in `destination` whose text would be overwritten is kept under a new id.
+ * in `destination` whose text or edited proposal would be overwritten is kept under a new id.
  */
 export async function copyItems(
   source: SqlExecutor,
@@ -115,12 +144,16 @@ export async function copyItems(
   const storedItems = await findItems(destination, ids);
   const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
 
+  const overwrittenProposals = await findOverwrittenProposals(source, destination, ids);
   const duplicates: Item[] = [];
+  const duplicateProposals = new Map<string, Proposal>();
   for (const item of items) {
     const stored = storedItemsById.get(item.id);
-    if (stored && isTextLost(stored, item)) {
-      duplicates.push(await prepareDuplicate(destination, stored, generateId()));
-    }
+    const proposal = overwrittenProposals.get(item.id);
+    if (!stored || !(proposal || isTextLost(stored, item))) continue;
+    const duplicate = await prepareDuplicate(destination, stored, generateId());
+    duplicates.push(duplicate);
+    if (proposal) duplicateProposals.set(duplicate.id, proposal);
   }
   await applyItemChanges(
     destination,
@@ -130,6 +163,7 @@ export async function copyItems(
     })),
   );
   await insertItems(destination, unsortCapturesWithoutResult(duplicates));
+  for (const [id, proposal] of duplicateProposals) await upsertProposal(destination, id, proposal);
   // The UPDATE triggers miss an item that is inserted, as it is after a change of type.
   await deleteRestoredMarks(destination, itemIds);
 

@@ -13,10 +13,10 @@ async function createAppWithBackup() {
   const { id } = await app.addTextCapture('pay the rent');
   const loadProposal = async () => (await review.loadReview(id)).proposal;
 
-  async function editDraft() {
+  async function editDraft(title = EDITED_TITLE) {
     app.platform.clock.advanceBy(SECOND_MS);
     const proposal = await loadProposal();
-    const items = [{ ...proposal.items[0], title: EDITED_TITLE }];
+    const items = [{ ...proposal.items[0], title }];
     await review.saveProposal(id, { ...proposal, items });
   }
 
@@ -27,7 +27,7 @@ async function createAppWithBackup() {
 test('a restore keeps a Sort Review draft that was edited while it ran', async () => {
   const { app, archivePath, editDraft, readDraftTitle } = await createAppWithBackup();
 
-  await restoreFile(app, archivePath, { onPreview: editDraft });
+  await restoreFile(app, archivePath, { onPreview: () => editDraft() });
 
   expect(await readDraftTitle()).toBe(EDITED_TITLE);
 });
@@ -49,4 +49,19 @@ test('Undo restore keeps a Sort Review draft that was edited since the restore',
   await app.services.backup.undoRestore();
 
   expect(await readDraftTitle()).toBe(EDITED_TITLE);
+});
+
+test('Undo restore keeps both drafts when the earlier one has text that the later lacks', async () => {
+  const { app, archivePath, editDraft } = await createAppWithBackup();
+  const { backup, captures, review } = app.services;
+  await editDraft('Pay to account 4417');
+  await restoreFile(app, archivePath);
+  await editDraft();
+
+  await backup.undoRestore();
+
+  const { items } = await captures.listInbox();
+  const reviews = await Promise.all(items.map(({ id }) => review.loadReview(id)));
+  const titles = reviews.map(({ proposal }) => proposal.items[0].title);
+  expect(titles.sort()).toEqual([EDITED_TITLE, 'Pay to account 4417']);
 });
