@@ -67,7 +67,9 @@ function snoozeMovedRound(
   if (keepsAlertedRound && !hasDeferredNudges) return { ...patch, ...getSnoozeFields(task) };
   const nextAlert = findNextAlert({ ...task, snoozedUntil: null }, nowMs, settings);
   const atMs = Math.min(endMs, nextAlert?.atMs ?? Infinity);
-  return { ...patch, ...buildReplacementSnooze(patch.dueAt, atMs) };
+  // A later round keeps the snooze, so that it still nudges once the moved round is done.
+  const round = (keepsAlertedRound && patch.snoozedRound) || patch.dueAt;
+  return { ...patch, ...buildReplacementSnooze(round, atMs) };
 }
 
 /**

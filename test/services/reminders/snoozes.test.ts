@@ -190,3 +190,13 @@ test('Today resumes the nudges that Tomorrow on an early reminder paused', async
   await tasks.rescheduleTasks([id], 'today');
   expect((await app.getNextAlarm()).time).toMatch(/^01-09 10:0/);
 });
+
+test('a round that Tomorrow snoozed still nudges when a round moved to today is ticked', async () => {
+  const repeatRule = 'FREQ=MONTHLY;BYMONTHDAY=10';
+  const fields = { dueAt: '2027-01-10', repeatRule, reminderOffsetMin: 1440, nudgeIntervalMin: 60 };
+  const { app, id, tasks } = await createFixture(fields, '2027-01-09T09:05', 'tomorrow');
+  await tasks.rescheduleTasks([id], 'today');
+  await app.advanceTo('2027-01-09T10:30');
+  await tasks.completeTasks([id]);
+  expect(await app.getNextAlarm()).toMatchObject({ round: '2027-01-10' });
+});
