@@ -72,8 +72,8 @@ export function createSortWorker(
     const { isOnline } = await network.getState();
     return database.runTransaction(async (transaction) => {
       await enqueueCaptures(transaction, autoSortCaptureIds.splice(0), 'automatic');
-      if (!settings.getSettings().autoSort) await cancelAutomaticSortJobs(transaction);
       await requeueOrphanedCaptures(transaction, (captureId) => runningJobs.has(captureId));
+      if (!settings.getSettings().autoSort) await cancelAutomaticSortJobs(transaction);
       const pauseMs = (await getQueueResumeAtMs(transaction)) - clock.getNow().getTime();
       cancelResumeTimer?.();
       if (pauseMs > 0) cancelResumeTimer = clock.startTimer(startProcessing, pauseMs);

@@ -106,7 +106,8 @@ export async function requeueOrphanedCaptures(
   const captures = await selectProcessingCaptures(transaction);
   const orphanedCaptures = captures.filter((capture) => !isInFlight(capture.id));
   for (const { id } of orphanedCaptures) {
-    await insertSortJobs(transaction, [id], (await findJobOrigin(transaction, id)) ?? 'manual');
+    // Without a job the origin is unknown, and only an automatic one ends with auto-sort.
+    await insertSortJobs(transaction, [id], (await findJobOrigin(transaction, id)) ?? 'automatic');
   }
   await updateItems(transaction, orphanedCaptures, { state: 'inbox' });
 }

@@ -285,6 +285,17 @@ describe('a processing row without a request is retried', () => {
   });
 });
 
+test('the undo of Make Task after the answer sends nothing once auto-sort is off', async () => {
+  const { app, capture, finishRequest } = await startSortRequest();
+  const conversion = await app.services.suggestions.convertCapturesToType([capture.id], 'task');
+  await finishRequest();
+  answerRequests(app);
+  await app.services.settings.updateSettings({ autoSort: false });
+  await conversion.undo();
+  await app.services.processPendingWork();
+  expect(app.platform.aiClient.sortCalls).toHaveLength(1);
+});
+
 describe.each([
   ['Delete', ({ services }: TestApp, id: string) => services.trash.moveToTrash([id])],
   [
