@@ -29,8 +29,8 @@ import {
 
 /** A correction either edits one of a word's first letters, or has them as its prefix. */
 const NEIGHBOR_PREFIX_LENGTH = 3;
-/** Words that one person writes both joined and split are short: wifi, email, pickup. */
-const MAX_AMBIGUOUS_SPACING_LENGTH = 6;
+/** Only short words are often split, part of a compound or a typo for another: wifi, brush, pint. */
+const MAX_SHORT_WORD_LENGTH = 6;
 /** With this many words besides stop words, an item is found even when one of them fails. */
 const MIN_LONG_QUERY_WORD_COUNT = 4;
 
@@ -138,7 +138,7 @@ function listSpacingVariants(clause: QueryClause, segmentations: string[]): Vari
 function buildLookup(clause: QueryClause, index: number, clauses: QueryClause[]): ClauseLookup {
   const word = getCorrectableWord(clause);
   const isInUse = clauses.length > 1 && clause.completions.includes(word);
-  const isLongWord = word.length > MAX_AMBIGUOUS_SPACING_LENGTH;
+  const isLongWord = word.length > MAX_SHORT_WORD_LENGTH;
   const isLongQuery = removeStopWords(clauses).length >= MIN_LONG_QUERY_WORD_COUNT;
   const hasFewVariants = isInUse && (isCommon(clause) || (isLongWord && isLongQuery));
   const inflections = new Set(listInflections(word));

@@ -18,7 +18,7 @@ export function isNarrowQuery(clauses: QueryClause[]): boolean {
   return removeStopWords(clauses).length > 1 || clauses.some(({ number }) => number);
 }
 
-/** True for a frequent word and a short prefix, as in "call d". Listing their matches would fail. */
+/** True for a frequent word and a short prefix, as in "call d", which exceed the candidate limit. */
 function hasTooManyCandidates(clauses: QueryClause[]): boolean {
   const [first, last] = clauses;
   if (!first || !last || clauses.length > 2) return false;
