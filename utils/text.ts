@@ -38,7 +38,8 @@ export function splitText(text: string, maxLength: number): [string, ...string[]
 /** Shortens `text` to `maxLength`, between words where possible, and appends an ellipsis. */
 export function abbreviateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, findSplitIndex(text, maxLength - 1)).trimEnd()}…`;
+  const start = text.slice(0, findSplitIndex(text, maxLength - 1)).trimEnd();
+  return start.endsWith('…') ? start : `${start}…`;
 }
 
 export function collapseWhitespace(text: string): string {

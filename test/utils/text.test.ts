@@ -9,6 +9,10 @@ test('truncateAtGrapheme never cuts inside a grapheme', () => {
   expect(truncateAtGrapheme(`ab${FAMILY_EMOJI}`, 6)).toBe('ab');
 });
 
+test('abbreviateText does not repeat an ellipsis', () => {
+  expect(abbreviateText('call the dentist… today', 20)).toBe('call the dentist…');
+});
+
 test('abbreviateText cuts between words', () => {
   expect(abbreviateText('call the dentist today', 20)).toBe('call the dentist…');
 });
