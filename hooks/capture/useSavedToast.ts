@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { DETAIL_ROUTES } from '@/constants/routes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUiStore } from '@/contexts/UiContext';
 import { playHaptic } from '@/hooks/haptics';
@@ -34,6 +36,7 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   const runAction = useRunAction();
   const showToast = useToast();
   const uiStore = useUiStore();
+  const container = use(NavigationContainerRefContext);
   const [latestCaptureIds, setLatestCaptureIds] = useState<string[]>([]);
   const confirmedIdsRef = useRef<string[]>([]);
 
@@ -64,10 +67,12 @@ export function useSavedToast(): (options: SavedToastOptions) => void {
   useEffect(
     () =>
       database.addChangeListener(({ itemChanges }) => {
+        // In the capture editor, a first transcript can be the autosave of incomplete text.
+        if (container?.getCurrentRoute()?.name === DETAIL_ROUTES.capture) return;
         const captureIds = getNewlyTranscribedIds(itemChanges);
         if (captureIds.length > 0) setLatestCaptureIds(captureIds);
       }),
-    [database],
+    [container, database],
   );
 
   return ({ captureIds, message = SAVED_MESSAGE, hasUndo = false }) => {

@@ -93,3 +93,24 @@ for (const [typedText, expectedText] of [
     await expect(getField(phone, 'Transcript')).toHaveValue(expectedText);
   });
 }
+
+test('a typed transcript is not announced as transcribed', async ({ app, phone, panel }) => {
+  await app.launchApp();
+  await app.addVoiceCapture(3000);
+  await getButton(phone, /^Voice note/).click();
+
+  await getField(phone, 'Transcript').fill('call the vet tomorrow at 9');
+
+  await expect(panel.getByText('1 pending')).toBeVisible();
+  await expect(phone.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await phone.getByText('Voice note transcribed').count()).toBe(0);
+});
+
+test('a recording with a date announces its reminder', async ({ app, phone, panel }) => {
+  await app.launchApp({ settings: { transcribe: true } });
+  await panel.getByLabel('Words heard').fill('call the vet tomorrow at 9');
+
+  await app.addVoiceCapture(3000);
+
+  await expect(phone.getByRole('status')).toContainText('Voice note transcribed. Reminding you');
+});
