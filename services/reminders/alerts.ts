@@ -24,7 +24,7 @@ export interface ReminderSource extends ScheduleFields, Pick<Task, 'title' | 'nu
 export interface Alert {
   atMs: number;
   round: DueAt;
-  /** The source's `reminderOffsetMin`. Null for a snooze that was not set for `round`. */
+  /** The offset at which `round` alerts or last alerted. Null for a snooze not set for `round`. */
   offsetMin: number | null;
   isSnooze: boolean;
   /** True for a snooze that a move set in place of the round's reminder. */
@@ -72,6 +72,8 @@ export function* generateAlerts(
   if (!dueAt || offsetMin === null) return;
   let snooze = findSnoozeAlert(source);
   if (snooze && snooze.atMs <= afterMs) snooze = null;
+  // An offset that was set after the round alerted still has its own alert ahead.
+  if (snooze && snooze.round === lastAlert?.round) snooze.offsetMin = lastAlert.offsetMin;
 
   const marginMs = DAYLIGHT_SAVING_MARGIN_MS + (isAllDay(dueAt) ? DAY_MS : 0);
   const earliestRoundMs = getWallTime(new Date(afterMs)) + offsetMin * MINUTE_MS - marginMs;

@@ -63,6 +63,8 @@ function findLastElapsedAlert(
   let elapsedAlert: Alert | null = null;
   for (const alert of generateAlerts(source, startMs - 1, settings, lastAlert)) {
     if (alert.atMs > nowMs) break;
+    // When a snooze ends at another round's alert, only the round `dueAt` takes over the nudges.
+    if (alert.isSnooze && alert.atMs === lastAlert?.atMs && alert.round !== source.dueAt) continue;
     elapsedAlert = alert;
   }
   return elapsedAlert;

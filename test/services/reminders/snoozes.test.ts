@@ -200,3 +200,22 @@ test('a round that Tomorrow snoozed still nudges when a round moved to today is 
   await tasks.completeTasks([id]);
   expect(await app.getNextAlarm()).toMatchObject({ round: '2027-01-10' });
 });
+
+test('a reminder offset that is set during a snooze rings after the snooze', async () => {
+  const fields = { dueAt: NOON, reminderOffsetMin: 60 };
+  const { app, id, tasks } = await createFixture(fields, '2027-01-08T11:02');
+  await tasks.updateSchedule(id, { reminderOffsetMin: 0 });
+  await app.advanceTo('2027-01-08T11:12');
+  expect(await app.listAlarmTimes()).toEqual(['01-08 12:00']);
+});
+
+test("a round that rang in place of a snooze keeps nudging when today's round is ticked", async () => {
+  const fields = { ...DAILY_DAY_BEFORE, dueAt: '2027-01-08T15:00', nudgeIntervalMin: 60 };
+  const { app, id, tasks } = await createFixture(fields, '2027-01-08T15:02', 'tomorrow');
+  await app.advanceTo('2027-01-09T15:02');
+  await tasks.completeTasks([id]);
+  expect(await app.getNextAlarm()).toMatchObject({
+    time: '01-09 16:00',
+    round: '2027-01-10T15:00',
+  });
+});
