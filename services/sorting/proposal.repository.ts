@@ -2,6 +2,8 @@ import { selectColumn } from '@/services/database/sql';
 import type { SqlExecutor } from '@/types/database';
 import type { Proposal } from '@/types/sorting';
 
+const EDITED_CONDITION = "proposal ->> 'isEdited'";
+
 export async function findProposal(
   reader: SqlExecutor,
   captureId: string,
@@ -34,7 +36,7 @@ export function selectEditedCaptureIds(
     reader,
     'capture_id',
     `SELECT capture_id FROM sort_proposals
-     WHERE capture_id IN (SELECT value FROM json_each(?)) AND proposal ->> 'isEdited'`,
+     WHERE capture_id IN (SELECT value FROM json_each(?)) AND ${EDITED_CONDITION}`,
     [JSON.stringify(captureIds)],
   );
 }
@@ -48,7 +50,7 @@ export function selectCaptureIdsReviewedSince(
     reader,
     'capture_id',
     `SELECT capture_id FROM sort_proposals JOIN captures ON captures.id = capture_id
-     WHERE proposal ->> 'isEdited' AND updated_at > ? AND state <> 'sorted' AND deleted_at IS NULL`,
+     WHERE ${EDITED_CONDITION} AND updated_at > ? AND state <> 'sorted' AND deleted_at IS NULL`,
     [sinceISO],
   );
 }

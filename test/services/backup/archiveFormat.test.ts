@@ -7,10 +7,11 @@ import { expect, test } from 'vitest';
 import { DEFLATE_METHOD, STORED_METHOD } from '@/services/archive/zipDirectory';
 import { MAX_COMPRESSED_DATABASE_BYTES } from '@/services/archive/zipWriter';
 import { getAudioFilePath } from '@/services/audio/audioFiles';
-import { MIGRATIONS, SCHEMA_VERSION } from '@/services/database/migrations';
+import { SCHEMA_VERSION } from '@/services/database/migrations';
 import { advanceDays, purgeItem } from '@/test/support/appActions';
 import { padDatabase } from '@/test/support/databasePadding';
 import { listAudioFiles, readLibrary, readTitles } from '@/test/support/libraryState';
+import { buildOlderDatabaseScript } from '@/test/support/olderSchema';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
 import { runSqlInArchive, writeTemporaryFile } from './archiveEditing';
@@ -75,11 +76,11 @@ test('an older database is migrated', async () => {
   const olderVersion = SCHEMA_VERSION - 1;
   const entries = runSqlInArchive(
     { ...(await saveAndUnzip(await createTestApp())), 'ohalso.db': new Uint8Array() },
-    `BEGIN; ${MIGRATIONS.slice(0, olderVersion).join('')}
-     PRAGMA user_version = ${olderVersion};
-     INSERT INTO memories (id, created_at, updated_at, title, tags, body)
-     VALUES ('old', '2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z', 'Old', '[]', '');
-     COMMIT;`,
+    buildOlderDatabaseScript(
+      olderVersion,
+      `INSERT INTO memories (id, created_at, updated_at, title, tags, body)
+     VALUES ('old', '2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z', 'Old', '[]', '');`,
+    ),
   );
   const app = await createTestApp();
 

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { MIGRATIONS } from '@/services/database/migrations';
 import { hashItem } from '@/services/transfer/importing/undoImport';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
 import { exportFile, importFile } from '@/test/services/transfer/support';
+import { buildOlderDatabaseScript } from '@/test/support/olderSchema';
 
 import { createReminderApp } from './reminderApp';
 
@@ -38,15 +38,15 @@ describe('a snooze stored in schema 17', () => {
       now: NOW,
       async configurePlatform(platform) {
         const connection = await platform.databaseDriver.openMainDatabase();
-        await connection.executeScript(`
-          BEGIN;
-          ${MIGRATIONS.slice(0, 17).join('')}
-          PRAGMA user_version = 17;
-          INSERT INTO tasks (id, created_at, updated_at, due_at, reminder_offset_min, snoozed_until,
+        await connection.executeScript(
+          buildOlderDatabaseScript(
+            17,
+            `INSERT INTO tasks (id, created_at, updated_at, due_at, reminder_offset_min, snoozed_until,
             repeat_rule, repeat_start, repeat_from_done, title, tags, steps, notes)
           VALUES ('pills', '${NOW}', '${NOW}', '${TODAY}', 1440, '${SNOOZED_UNTIL}',
-            'FREQ=DAILY', '${TODAY}', 0, 'Pills', '[]', '[]', '');
-          COMMIT;`);
+            'FREQ=DAILY', '${TODAY}', 0, 'Pills', '[]', '[]', '');`,
+          ),
+        );
         await connection.runStatement(
           'UPDATE reminder_index SET next_alert = ?, last_alert = ?',
           [nextAlert, lastAlert].map((alert) => alert && JSON.stringify(alert)),

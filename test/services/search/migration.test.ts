@@ -2,21 +2,19 @@ import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
 
-import { MIGRATIONS } from '@/services/database/migrations';
 import { findLatestRequestId } from '@/services/search/compaction.repository';
 import { findPendingStep, runReindexBatch } from '@/services/search/reindex.repository';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
+import { buildOlderDatabaseScript } from '@/test/support/olderSchema';
 import { createTestApp } from '@/test/support/testApp';
 
 import { queryRows, searchTitles, searchTrashTitles } from './support';
 
 const TIMES = "'2026-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z'";
 
-const VERSION_9_DATABASE = `
-  BEGIN;
-  ${MIGRATIONS.slice(0, 9).join('')}
-  PRAGMA user_version = 9;
-  INSERT INTO captures (id, created_at, updated_at, source, kind, hint, state, suggestion_rejected,
+const VERSION_9_DATABASE = buildOlderDatabaseScript(
+  9,
+  `INSERT INTO captures (id, created_at, updated_at, source, kind, hint, state, suggestion_rejected,
     time_zone, utc_offset_min, audio_levels, text)
   VALUES ('c', ${TIMES}, 'app', 'text', 'none', 'inbox', 0, 'UTC', 0, '[]', 'gate 884417');
   INSERT INTO tasks (id, created_at, updated_at, repeat_from_done, title, tags, steps, notes)
@@ -30,28 +28,25 @@ const VERSION_9_DATABASE = `
   INSERT INTO search_trash_index (rowid, title, body, scope)
   VALUES (3, 'locker', 'downstairs', '_memory');
   INSERT INTO search_terms (term)
-  VALUES ('gate'), ('884417'), ('phone'), ('dentist'), ('soon'), ('dial'), ('locker'), ('downstairs');
-  COMMIT;
-`;
+  VALUES ('gate'), ('884417'), ('phone'), ('dentist'), ('soon'), ('dial'), ('locker'), ('downstairs');`,
+);
 
 /** Created in the same second, oldest first. */
 const VERSION_13_TITLES = ['call mum', 'call mum 6pm', 'call mum back'];
 
 /** `titles` are lower-case words, so that each is its own index text. */
-const buildDatabaseScript = (version, titles) => `
-  BEGIN;
-  ${MIGRATIONS.slice(0, version).join('')}
-  PRAGMA user_version = ${version};
-  INSERT INTO memories (id, created_at, updated_at, title, tags, body)
+const buildDatabaseScript = (version, titles) =>
+  buildOlderDatabaseScript(
+    version,
+    `INSERT INTO memories (id, created_at, updated_at, title, tags, body)
   SELECT 'm' || key, ${TIMES}, value, '[]', ''
   FROM json_each('${JSON.stringify(titles)}');
   INSERT INTO search_input
   SELECT id, 'memory', 'search_index', length(title), unixepoch(created_at) << 20,
     (unixepoch(created_at) << 20) + 9, title, '', '', '_memory', 0,
     '["' || replace(title, ' ', '","') || '"]', '[]'
-  FROM memories ORDER BY id;
-  COMMIT;
-`;
+  FROM memories ORDER BY id;`,
+  );
 
 const VERSION_13_DATABASE = buildDatabaseScript(13, VERSION_13_TITLES);
 

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { MIGRATIONS } from '@/services/database/migrations';
 import { upsertProposal } from '@/services/sorting/proposal.repository';
 import { editItem } from '@/services/sorting/proposalEditing';
 import { createReminderApp } from '@/test/services/reminders/reminderApp';
 import { previewFile } from '@/test/services/transfer/support';
+import { buildOlderDatabaseScript } from '@/test/support/olderSchema';
 
 const TEXT = 'call the dentist on Thursday at 3pm';
 const NOTES = 'reference 88213';
@@ -220,16 +220,16 @@ test.each([
     const app = await createReminderApp({
       async configurePlatform(platform) {
         const connection = await platform.databaseDriver.openMainDatabase();
-        await connection.executeScript(`
-          BEGIN;
-          ${MIGRATIONS.slice(0, 14).join('')}
-          PRAGMA user_version = 14;
-          INSERT INTO captures (id, created_at, updated_at, source, kind, hint, state,
+        await connection.executeScript(
+          buildOlderDatabaseScript(
+            14,
+            `INSERT INTO captures (id, created_at, updated_at, source, kind, hint, state,
             suggestion_rejected, time_zone, utc_offset_min, audio_levels, text)
           VALUES ('c', '2027-01-08T09:00:00.000Z', '2027-01-08T09:00:00.000Z', 'app', 'text', 'none',
             'inbox', 0, 'UTC', 0, '[]', '${TEXT}');
-          INSERT INTO sort_proposals VALUES ('c', '${JSON.stringify({ origin, items: [item] })}');
-          COMMIT;`);
+          INSERT INTO sort_proposals VALUES ('c', '${JSON.stringify({ origin, items: [item] })}');`,
+          ),
+        );
         await connection.close();
       },
     });
