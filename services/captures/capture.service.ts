@@ -4,7 +4,7 @@ import type { ItemInput } from '@/services/items/itemFactory';
 import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { validateCaptureText } from '@/services/items/itemValidation';
 import { deleteItems, insertItems, updateItem } from '@/services/items/itemWrite.repository';
-import { runUndoable } from '@/services/items/undo';
+import { runUndoableRemoval } from '@/services/sorting/sortUndo';
 import type { SqlExecutor } from '@/types/database';
 import type { Capture, Memory, Page, PageCursor, Task, Undoable } from '@/types/items';
 import { UserFacingError } from '@/utils/errors';
@@ -73,7 +73,7 @@ export function createCaptureService(core: CoreServices): CaptureService {
       }),
 
     convertCaptures: (ids, buildInputs) =>
-      runUndoable(database, async (transaction) => {
+      runUndoableRemoval(core, ids, async (transaction) => {
         // All inputs are built first, so that a new item cannot alter a suggestion the user saw.
         const inputsByCapture = new Map<Capture, ItemInput[]>();
         for (const capture of await findItemsOfType(transaction, 'capture', ids)) {

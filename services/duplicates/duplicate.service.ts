@@ -2,9 +2,9 @@ import { isSortable, markCaptureSorted } from '@/services/captures/captureConver
 import type { CoreServices } from '@/services/coreServices';
 import { findItemsOfType, requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
-import { runUndoable } from '@/services/items/undo';
 import { selectKnownTerms } from '@/services/search/vocabulary.repository';
 import { findProposal } from '@/services/sorting/proposal.repository';
+import { runUndoableRemoval } from '@/services/sorting/sortUndo';
 import type { Suggestion } from '@/services/suggestions/suggestion';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import type { Capture, DueAt, Memory, Task, Undoable } from '@/types/items';
@@ -50,10 +50,11 @@ export interface DuplicateService {
 }
 
 export function createDuplicateService(
-  { database, platform }: CoreServices,
+  core: CoreServices,
   suggestions: SuggestionService,
 ): DuplicateService {
-  const { clock } = platform;
+  const { database } = core;
+  const { clock } = core.platform;
 
   /** The task that each capture repeats, by capture id. A stored proposal takes precedence. */
   async function findMergeTargets(
@@ -96,7 +97,7 @@ export function createDuplicateService(
     const [suggestion] = await suggestions.suggestForCapture(
       await database.runRead((reader) => requireItem(reader, 'capture', captureId)),
     );
-    return runUndoable(database, async (transaction) => {
+    return runUndoableRemoval(core, [captureId], async (transaction) => {
       const capture = await requireItem(transaction, 'capture', captureId);
       if (!isSortable(capture)) return;
       const task = await requireItem(transaction, 'task', taskId);

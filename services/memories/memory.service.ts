@@ -7,6 +7,7 @@ import { deleteItems, updateItem, updateItems } from '@/services/items/itemWrite
 import { runUndoable } from '@/services/items/undo';
 import { findProposal } from '@/services/sorting/proposal.repository';
 import { formatDraftAdditions } from '@/services/sorting/proposalInputs';
+import { runUndoableRemoval } from '@/services/sorting/sortUndo';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { getTagKey } from '@/services/tags/tagNames';
@@ -45,10 +46,11 @@ export interface MemoryService {
 }
 
 export function createMemoryService(
-  { database, itemFactory, platform }: CoreServices,
+  core: CoreServices,
   suggestions: SuggestionService,
 ): MemoryService {
-  const { clock } = platform;
+  const { database, itemFactory } = core;
+  const { clock } = core.platform;
 
   async function applyPatch(
     transaction: Transaction,
@@ -101,7 +103,7 @@ export function createMemoryService(
         await database.runRead((reader) => findProposal(reader, captureId)),
         suggestions.suggestForCapture,
       );
-      return runUndoable(database, async (transaction) => {
+      return runUndoableRemoval(core, [captureId], async (transaction) => {
         const memory = await requireItem(transaction, 'memory', memoryId);
         const capture = await requireItem(transaction, 'capture', captureId);
         if (!isSortable(capture)) return;

@@ -20,7 +20,7 @@ import {
   cancelAutomaticSortJobs,
   claimQueuedCaptures,
   enqueueCaptures,
-  requeueOrphanedCaptures,
+  releaseOrphanedCaptures,
 } from './sortTransitions';
 
 export const MAX_CONCURRENT_SORT_COUNT = 3;
@@ -40,10 +40,10 @@ function isFirstTranscript({ previous, current }: ItemChange): boolean {
   return getCaptureText(previous) === '' && getCaptureText(current) !== '';
 }
 
-/** True when Undo brings back a capture that was `processing` when it left the Inbox. */
-function isRestoredAsProcessing({ previous, current }: ItemChange): boolean {
+/** Undo can bring a capture back with its job, or as `processing` without a request. */
+function isReturnToInbox({ previous, current }: ItemChange): boolean {
   if (previous?.type !== 'capture' || current?.type !== 'capture') return false;
-  return !isSortable(previous) && current.state === 'processing';
+  return !isSortable(previous) && isSortable(current);
 }
 
 export function createSortWorker(
@@ -72,7 +72,7 @@ export function createSortWorker(
     const { isOnline } = await network.getState();
     return database.runTransaction(async (transaction) => {
       await enqueueCaptures(transaction, autoSortCaptureIds.splice(0), 'automatic');
-      await requeueOrphanedCaptures(transaction, (captureId) => runningJobs.has(captureId));
+      await releaseOrphanedCaptures(transaction, (captureId) => runningJobs.has(captureId));
       if (!settings.getSettings().autoSort) await cancelAutomaticSortJobs(transaction);
       const pauseMs = (await getQueueResumeAtMs(transaction)) - clock.getNow().getTime();
       cancelResumeTimer?.();
@@ -110,8 +110,7 @@ export function createSortWorker(
     const triggers =
       aiEnabled && autoSort && !isImport ? itemChanges.filter(isAutoSortTrigger) : [];
     autoSortCaptureIds.push(...triggers.flatMap(({ current }) => current?.id ?? []));
-    const canResumeJob =
-      itemChanges.some(isFirstTranscript) || itemChanges.some(isRestoredAsProcessing);
+    const canResumeJob = itemChanges.some(isFirstTranscript) || itemChanges.some(isReturnToInbox);
     if (isReplaced || triggers.length > 0 || canResumeJob) startProcessing();
   }
 

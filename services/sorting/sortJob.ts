@@ -9,11 +9,9 @@ import type { RequestProposal } from './aiProposal';
 import { upsertProposal } from './proposal.repository';
 import {
   findAttemptCount,
-  findJobOrigin,
   hasJobWithText,
   isSortJobCurrent,
   pauseQueue,
-  type SortJobOrigin,
 } from './sortQueue.repository';
 import { finishSortJob, finishStaleRequest, releaseCapture } from './sortTransitions';
 
@@ -23,12 +21,11 @@ export const MAX_SORT_ATTEMPT_COUNT = 3;
 function storeProposal(
   { database }: CoreServices,
   capture: Capture,
-  origin: SortJobOrigin,
   proposal: Proposal | null,
 ): Promise<boolean> {
   return database.runTransaction(async (transaction) => {
     if (proposal === null || !(await isSortJobCurrent(transaction, capture))) {
-      await finishStaleRequest(transaction, capture, origin);
+      await finishStaleRequest(transaction, capture);
       return false;
     }
     await upsertProposal(transaction, capture.id, proposal);
@@ -40,7 +37,6 @@ function storeProposal(
 async function storeFailure(
   { database, platform }: CoreServices,
   capture: Capture,
-  origin: SortJobOrigin,
   error: unknown,
 ): Promise<void> {
   const retryAfterMs = error instanceof AiRequestError ? error.retryAfterMs : null;
@@ -51,7 +47,7 @@ async function storeFailure(
       await pauseQueue(transaction, platform.clock.getNow().getTime() + retryAfterMs);
     }
     if (!(await isSortJobCurrent(transaction, capture))) {
-      return finishStaleRequest(transaction, capture, origin);
+      return finishStaleRequest(transaction, capture);
     }
     const attemptCount = (await findAttemptCount(transaction, capture.id)) ?? 0;
     const isRetryable =
@@ -72,13 +68,11 @@ export async function runSortJob(
   requestProposal: RequestProposal,
   capture: Capture,
 ): Promise<boolean> {
-  const origin =
-    (await core.database.runRead((reader) => findJobOrigin(reader, capture.id))) ?? 'automatic';
   try {
-    return await storeProposal(core, capture, origin, await requestProposal(capture));
+    return await storeProposal(core, capture, await requestProposal(capture));
   } catch (error) {
     if (!(error instanceof UserFacingError)) await core.crashLog.reportError('sort.job', error);
-    await storeFailure(core, capture, origin, error);
+    await storeFailure(core, capture, error);
     return false;
   }
 }

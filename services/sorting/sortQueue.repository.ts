@@ -4,6 +4,11 @@ import type { Capture } from '@/types/items';
 
 export type SortJobOrigin = 'manual' | 'automatic';
 
+export interface SortJob {
+  captureId: string;
+  origin: SortJobOrigin;
+}
+
 const PROCESSING_CONDITION = "state = 'processing' AND deleted_at IS NULL";
 const HAS_TEXT_CONDITION = "coalesce(text, transcript, '') <> ''";
 
@@ -77,16 +82,13 @@ export async function insertSortJobs(
   );
 }
 
-/** Null when the capture has no job. */
-export async function findJobOrigin(
-  reader: SqlExecutor,
-  captureId: string,
-): Promise<SortJobOrigin | null> {
-  const [row] = await reader.queryRows<{ origin: SortJobOrigin }>(
-    "SELECT iif(is_automatic, 'automatic', 'manual') AS origin FROM sort_jobs WHERE capture_id = ?",
-    [captureId],
+/** The jobs of `captureIds`, in queue order. */
+export function selectSortJobs(reader: SqlExecutor, captureIds: string[]): Promise<SortJob[]> {
+  return reader.queryRows<SortJob>(
+    `SELECT capture_id AS captureId, iif(is_automatic, 'automatic', 'manual') AS origin
+     FROM sort_jobs WHERE capture_id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+    [JSON.stringify(captureIds)],
   );
-  return row?.origin ?? null;
 }
 
 export async function selectAutomaticJobIds(reader: SqlExecutor): Promise<string[]> {

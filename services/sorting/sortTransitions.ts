@@ -10,12 +10,12 @@ import {
   deleteAllSortJobs,
   deleteSortJob,
   findAttemptCount,
-  findJobOrigin,
   insertSortJobs,
   selectAutomaticJobIds,
   selectProcessingCaptures,
   selectQueuedCaptures,
   setAttemptCount,
+  type SortJob,
   type SortJobOrigin,
 } from './sortQueue.repository';
 
@@ -39,6 +39,14 @@ export async function enqueueCaptures(
   const failedCaptures = captures.filter((capture) => capture.state === 'failed');
   await updateItems(transaction, failedCaptures, { state: 'inbox', error: null });
   return captures;
+}
+
+/** Skips a capture whose request has failed since, which offers Retry instead. */
+export async function requeueSortJobs(transaction: Transaction, jobs: SortJob[]): Promise<void> {
+  for (const { captureId, origin } of jobs) {
+    const capture = await findItem(transaction, 'capture', captureId);
+    if (capture?.state !== 'failed') await enqueueCaptures(transaction, [captureId], origin);
+  }
 }
 
 /** `inbox` → `processing` for at most `maxCount` queued captures. */
@@ -78,14 +86,10 @@ export function failTrashedSort(transaction: Transaction, captureId: string): Pr
   return finishSortJob(transaction, captureId, 'It was deleted while it was being sorted.');
 }
 
-/**
- * Ends a request for `requested` whose outcome is dropped. A capture that Undo brought back
- * unchanged gets a job of the same `origin`, so that turning auto-sort off still cancels it.
- */
+/** Ends a request for `requested` whose outcome is dropped. */
 export async function finishStaleRequest(
   transaction: Transaction,
   requested: Capture,
-  origin: SortJobOrigin,
 ): Promise<void> {
   const capture = await findItem(transaction, 'capture', requested.id);
   if (capture?.state !== 'processing') return;
@@ -93,22 +97,19 @@ export async function finishStaleRequest(
     await finishSortJob(transaction, capture.id);
   } else if (capture.deletedAt) {
     await failTrashedSort(transaction, capture.id);
-  } else {
-    await insertSortJobs(transaction, [capture.id], origin);
   }
 }
 
-/** Requeues `processing` rows that have no request: left by a killed process or by Undo. */
-export async function requeueOrphanedCaptures(
+/**
+ * `processing` → `inbox` for rows without a request, left by a killed process or by Undo. Only one
+ * that has a job is retried.
+ */
+export async function releaseOrphanedCaptures(
   transaction: Transaction,
   isInFlight: (captureId: string) => boolean,
 ): Promise<void> {
   const captures = await selectProcessingCaptures(transaction);
   const orphanedCaptures = captures.filter((capture) => !isInFlight(capture.id));
-  for (const { id } of orphanedCaptures) {
-    // Without a job the origin is unknown, and only an automatic one ends with auto-sort.
-    await insertSortJobs(transaction, [id], (await findJobOrigin(transaction, id)) ?? 'automatic');
-  }
   await updateItems(transaction, orphanedCaptures, { state: 'inbox' });
 }
 

@@ -7,7 +7,7 @@ import { getCaptureText } from '@/utils/items';
 
 import { findProposedCaptureIds } from './proposal.repository';
 import type { SortWorker } from './sort.worker';
-import { findJobOrigin } from './sortQueue.repository';
+import { selectSortJobs } from './sortQueue.repository';
 import { enqueueCaptures } from './sortTransitions';
 
 export interface SortingService extends Pick<SortWorker, 'addProposalListener'> {
@@ -29,10 +29,10 @@ export function createSortingService(
     if ((await findProposedCaptureIds(reader, [captureId])).size > 0) return 'ready';
     if (!settings.getSettings().aiEnabled) return 'idle';
     if (capture.state === 'processing' || capture.state === 'failed') return capture.state;
-    const origin = await findJobOrigin(reader, captureId);
-    if (origin && getCaptureText(capture)) return 'queued';
+    const [job] = await selectSortJobs(reader, [captureId]);
+    if (job && getCaptureText(capture)) return 'queued';
     // Auto-sort queues every recording, including those that will never have a transcript.
-    return origin === 'manual' ? 'awaitingTranscript' : 'idle';
+    return job?.origin === 'manual' ? 'awaitingTranscript' : 'idle';
   }
 
   return {

@@ -8,9 +8,9 @@ import { guardAgainstRestore } from '@/services/database/restoreGuard';
 import { MAX_SORT_KEY } from '@/services/database/sql';
 import { findItems } from '@/services/items/itemRead.repository';
 import { updateItems } from '@/services/items/itemWrite.repository';
-import { runUndoable } from '@/services/items/undo';
 import { findPendingSettings } from '@/services/settings/pendingSettings';
 import { failTrashedSort } from '@/services/sorting/sortTransitions';
+import { runUndoableRemoval } from '@/services/sorting/sortUndo';
 import type { Item, Page, PageCursor, Undoable } from '@/types/items';
 import { createBatchSizer } from '@/utils/batchSizer';
 
@@ -85,7 +85,7 @@ export function createTrashService(core: CoreServices): TrashService {
   }
 
   function setItemsTrashed(ids: string[], isTrashed: boolean): Promise<Undoable> {
-    return runUndoable(database, async (transaction) => {
+    return runUndoableRemoval(core, ids, async (transaction) => {
       const items = await findItems(transaction, ids);
       // A sorted capture belongs to its items and is purged with the last of them.
       const affectedItems = items.filter(
