@@ -5,6 +5,7 @@ import {
   findItems,
   findItemsByCaptureIds,
   findItemsOfType,
+  requireItem,
 } from '@/services/items/itemRead.repository';
 import { applyItemChanges, insertItems } from '@/services/items/itemWrite.repository';
 import { getFullText, getSearchableText } from '@/services/search/searchableText';
@@ -13,6 +14,7 @@ import {
   selectEditedCaptureIds,
   upsertProposal,
 } from '@/services/sorting/proposal.repository';
+import { finishSortJob } from '@/services/sorting/sortTransitions';
 import type { SqlExecutor, SqlValue } from '@/types/database';
 import type { Item } from '@/types/items';
 import type { Proposal } from '@/types/sorting';
@@ -59,7 +61,16 @@ function listProposalTexts({ items }: Proposal): string[] {
   return items.flatMap(({ title, body, tags }) => [title, body, ...tags]);
 }
 
-/** The edited proposals in `destination` with text that those in `source` lack, by capture id. */
+/** The text of the capture's proposal and results. Null when it is unsorted and has no proposal. */
+async function readReplacementText(source: SqlExecutor, captureId: string): Promise<string | null> {
+  const capture = await requireItem(source, 'capture', captureId);
+  const proposal = await findProposal(source, captureId);
+  if (!proposal && capture.state !== 'sorted') return null;
+  const results = await findItemsByCaptureIds(source, [captureId]);
+  return [...(proposal ? listProposalTexts(proposal) : []), ...results.map(getFullText)].join('\n');
+}
+
+/** The edited proposals in `destination` that have text which `source` lacks, by capture id. */
 async function findOverwrittenProposals(
   source: SqlExecutor,
   destination: SqlExecutor,
@@ -67,10 +78,11 @@ async function findOverwrittenProposals(
 ): Promise<Map<string, Proposal>> {
   const proposalsById = new Map<string, Proposal>();
   for (const id of await selectEditedCaptureIds(destination, captureIds)) {
+    // The draft of a sorted capture is already in its results.
+    if ((await requireItem(destination, 'capture', id)).state === 'sorted') continue;
     const stored = await findProposal(destination, id);
-    const replacement = await findProposal(source, id);
-    if (!stored || !replacement) continue;
-    const replacementText = listProposalTexts(replacement).join('\n');
+    const replacementText = await readReplacementText(source, id);
+    if (!stored || replacementText === null) continue;
     if (listProposalTexts(stored).some((text) => !replacementText.includes(text))) {
       proposalsById.set(id, stored);
     }
@@ -81,7 +93,9 @@ async function findOverwrittenProposals(
 /** Call it before `original` is overwritten, which deletes its row in `restored_items`. */
 async function prepareDuplicate(writer: SqlExecutor, original: Item, id: string): Promise<Item> {
   await copyRestoredMark(writer, original.id, id);
-  return { ...original, id };
+  // The sort job stays with `original`.
+  const isProcessing = original.type === 'capture' && original.state === 'processing';
+  return isProcessing ? { ...original, id, state: 'inbox' } : { ...original, id };
 }
 
 /** Copies the stored version of `shownItem` to a new id if it has text that `shownItem` lacks. */
@@ -170,6 +184,10 @@ export async function copyItems(
   const clauses = 'WHERE capture_id IN (SELECT value FROM json_each(?))';
   for (const tableName of ['sort_jobs', 'sort_proposals']) {
     await copyRows(source, destination, tableName, clauses, [JSON.stringify(ids)]);
+  }
+  // The answer to a copied job would overwrite a draft that only `destination` had.
+  for (const id of await selectEditedCaptureIds(destination, ids)) {
+    await finishSortJob(destination, id);
   }
   await copyImportHistory(source, destination, ids);
 }

@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createServices } from '@/services/createServices';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
 import { exportFile, importFile } from '@/test/services/transfer/support';
+import { buildSortAnswer } from '@/test/support/fakeAiClient';
 import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
 import { createTestApp, type TestApp } from '@/test/support/testApp';
 
@@ -129,4 +130,31 @@ test('a recording imported from an OhAlso export is not sent when it is transcri
   await app.services.captures.editCaptureText(id, 'private');
 
   expect(await listSentTexts(app)).toEqual([]);
+});
+
+describe('the kept copy of a capture that is being sorted', () => {
+  async function duplicateDuringRequest() {
+    const app = await createAutoSortApp();
+    const answers = deferAnswers(app);
+    const capture = await app.addTextCapture('private');
+    const request = await answers.waitForRequest();
+    await app.services.backup.keepRestoredVersion({ ...capture, text: 'shown' });
+    const { items } = await app.services.captures.listInbox();
+    return { app, request, duplicate: items.find(({ id }) => id !== capture.id)! };
+  }
+
+  test('is not shown as being sorted', async () => {
+    const { app, duplicate } = await duplicateDuringRequest();
+
+    expect(await app.services.sorting.getSortStatus(duplicate.id)).toBe('idle');
+  });
+
+  test('is not sent', async () => {
+    const { app, request } = await duplicateDuringRequest();
+
+    app.platform.aiClient.getAnswer = async () => buildSortAnswer();
+    request.resolve(buildSortAnswer());
+
+    expect(await listSentTexts(app)).toEqual(['private']);
+  });
 });
