@@ -81,10 +81,27 @@ export async function rebaseProposal(
     const current = matches.get(base);
     if (!current) {
       const deleted = entries.find(({ key, item }) => key === baseKey && item.sourceText !== null);
+      const hasChosenTag =
+        origin === 'suggestion' && deleted?.item.tags.some((tag) => !base.tags.includes(tag));
+      // An unmatched segment can be this one rewritten, so a chosen tag keeps the item.
+      if (hasChosenTag && matches.size < currentItems.length) continue;
       entries = entries.filter((entry) => entry !== deleted);
       continue;
     }
     const isRescheduled = !hasSameSchedule(base, current);
+    const isReworded = getWording(base) !== getWording(current);
+    if (isReworded && !isRescheduled) {
+      const partEntries = entries.filter(({ key }) => baseKey.includes(key));
+      const parts = partEntries.map(({ item }) => item);
+      const mergedParts = await mergeSplitParts(base, parts, current, suggestItems);
+      for (const [index, part] of partEntries.entries()) {
+        part.item = mergedParts?.[index] ?? part.item;
+      }
+      if (mergedParts) {
+        addedItems.delete(current);
+        continue;
+      }
+    }
     // A date changes only if it came from this segment, and never replaces another's new date.
     const canTakeSchedule = ({ item, hasNewSchedule }: DraftEntry): boolean =>
       hasNewSchedule
@@ -101,16 +118,6 @@ export async function rebaseProposal(
       );
     });
     const entry = candidates.length === 1 ? candidates[0] : undefined;
-    const isReworded = getWording(base) !== getWording(current);
-    if (candidates.length === 0 && isReworded && !isRescheduled) {
-      const partEntries = entries.filter(({ key }) => baseKey.includes(key));
-      const parts = partEntries.map(({ item }) => item);
-      const mergedParts = await mergeSplitParts(base, parts, current, suggestItems);
-      for (const [index, part] of partEntries.entries()) {
-        part.item = mergedParts?.[index] ?? part.item;
-      }
-      if (mergedParts) addedItems.delete(current);
-    }
     // A segment without an item of its own is added only when it says something new.
     if (entry || (!isReworded && !isRescheduled)) addedItems.delete(current);
     if (!entry || base.sourceText === current.sourceText) continue;

@@ -1,5 +1,6 @@
 import { extractKeywords } from '@/services/duplicates/duplicateRules';
-import { classifyTypo, generateTypoVariants } from '@/services/search/termVariants';
+import { isCorrectable } from '@/services/search/termVariants';
+import { computeEditDistance } from '@/utils/editDistance';
 
 import { getSourceText, type UnkeyedItem } from './proposedItems';
 
@@ -7,6 +8,8 @@ import { getSourceText, type UnkeyedItem } from './proposedItems';
 const MIN_KEYWORD_OVERLAP = 0.5;
 /** Exclusive. "Shawn" and "Sean" share 0.6 of their letters, and "bank" and "bins" 0.5. */
 const MIN_LETTER_OVERLAP = 0.5;
+/** "resteraunt" is 0.3 edits a letter from "restaurant", and "batteries" 0.44 from "berries". */
+const MAX_EDITS_PER_LETTER = 0.4;
 
 interface Segment {
   item: UnkeyedItem;
@@ -33,12 +36,17 @@ function getOverlap(first: string[], second: string[], selectLength: typeof Math
   return sharedCount / selectLength(first.length, second.length);
 }
 
-/** Shared letters alone would also pair "dentist" with "dinner", so two edits are the limit. */
+function getMaxEditCount(first: string, second: string): number {
+  if (!isCorrectable(first)) return 1;
+  return Math.max(2, MAX_EDITS_PER_LETTER * Math.max(first.length, second.length));
+}
+
+/** Shared letters alone would also pair "dentist" with "dinner", so the edits are limited too. */
 function hasSimilarSpelling(first: string, second: string): boolean {
   return (
     first[0] === second[0] &&
     getOverlap([...new Set(first)], [...new Set(second)], Math.max) > MIN_LETTER_OVERLAP &&
-    [first, ...generateTypoVariants(first)].some((variant) => classifyTypo(variant, second))
+    computeEditDistance(first, second) <= getMaxEditCount(first, second)
   );
 }
 

@@ -1,26 +1,70 @@
+import { extractTerms } from '@/services/search/tokenizer';
 import { collapseWhitespace } from '@/utils/text';
 
 import { hasSameSchedule, mergeVersions } from './itemMerge';
 import { getSourceText, type UnkeyedItem } from './proposedItems';
+import { getWording } from './segmentMatching';
 
-/** Splits `text` before the first words of `partTexts`. Null unless each is unique and in order. */
+/** The index in `words` of each of `baseWords`. Null for one that is not unique in both. */
+function locateWords(baseWords: string[], words: string[]): (number | null)[] {
+  return baseWords.map((word) => {
+    const index = words.indexOf(word);
+    const isUnique = [baseWords, words].every(
+      (list) => list.indexOf(word) === list.lastIndexOf(word),
+    );
+    return index !== -1 && isUnique ? index : null;
+  });
+}
+
+/** The new index of the word at `splitIndex`, or of the word that has replaced it. */
+function locateSplit(wordIndexes: (number | null)[], splitIndex: number): number | null {
+  function inferFromNeighbor(offset: number): number | null {
+    const neighborIndex = wordIndexes[splitIndex + offset] ?? null;
+    return neighborIndex === null ? null : neighborIndex - offset;
+  }
+
+  const ownIndex = wordIndexes[splitIndex] ?? null;
+  if (ownIndex !== null) return ownIndex;
+  // When the words on both sides of the split have changed, the next pair must agree on it.
+  const outerIndex = inferFromNeighbor(-2) === inferFromNeighbor(1) ? inferFromNeighbor(1) : null;
+  const newIndex = inferFromNeighbor(-1) ?? outerIndex;
+  if (newIndex === null) return null;
+  const hasCrossingWord = wordIndexes.some((index, baseIndex) => {
+    if (index === null) return false;
+    return baseIndex < splitIndex ? index >= newIndex : index < newIndex;
+  });
+  return hasCrossingWord ? null : newIndex;
+}
+
+/** Splits `text` where `partTexts` meet. Null unless each split is found, in order. */
 function repeatSplit(text: string, partTexts: string[]): string[] | null {
-  const baseWords = partTexts.flatMap((partText) => partText.split(/\s+/));
-  const words = [...text.matchAll(/\S+/g)];
+  const partWords = partTexts.map((partText) => partText.split(/\s+/));
+  const matches = [...text.matchAll(/\S+/g)];
+  const wordIndexes = locateWords(
+    partWords.flat(),
+    matches.map((match) => match[0]),
+  );
   const startIndexes = [0];
-  for (const partText of partTexts.slice(1)) {
-    const [splitWord] = partText.split(/\s/);
-    const [match, otherMatch] = words.filter(([word]) => word === splitWord);
-    const isUnique = !otherMatch && baseWords.filter((word) => word === splitWord).length === 1;
-    if (!match || !isUnique || match.index <= Math.max(...startIndexes)) return null;
+  let splitIndex = 0;
+  for (const words of partWords.slice(0, -1)) {
+    splitIndex += words.length;
+    const match = matches[locateSplit(wordIndexes, splitIndex) ?? -1];
+    if (!match || match.index <= Math.max(...startIndexes)) return null;
     startIndexes.push(match.index);
   }
   return startIndexes.map((start, index) => text.slice(start, startIndexes[index + 1]).trim());
 }
 
+/** The terms in the title and body of `segment` that none of `parts` has. */
+function listMissingTerms(segment: UnkeyedItem, parts: UnkeyedItem[]): string[] {
+  const partTerms = extractTerms(parts.map(getWording).join('\n'));
+  return extractTerms(getWording(segment)).filter((term) => !partTerms.includes(term));
+}
+
 /**
  * Merges each of the draft's `parts` of the segment `base` with its own range of `current`. Null
- * when a part is missing, the split cannot be repeated, or a date would change or be lost.
+ * when a part is missing, the split cannot be repeated, a date would change, or a date or
+ * word would be lost.
  */
 export async function mergeSplitParts(
   base: UnkeyedItem,
@@ -41,7 +85,12 @@ export async function mergeSplitParts(
     const [partCurrent, ...otherCurrents] = await suggestItems(currentTexts[index] ?? '');
     if (!partBase || !partCurrent || otherBases.length + otherCurrents.length > 0) return null;
     if (!hasSameSchedule(partBase, partCurrent)) return null;
-    mergedParts.push(mergeVersions(partBase, part, partCurrent));
+    mergedParts.push({ ...mergeVersions(partBase, part, partCurrent), type: part.type });
+  }
+  // The engine omits a word such as "and" from the title of a part that starts or ends with it.
+  const omittedTerms = listMissingTerms(base, parts);
+  if (listMissingTerms(current, mergedParts).some((term) => !omittedTerms.includes(term))) {
+    return null;
   }
   const hasDate = mergedParts.some(
     (part) => part.type === 'task' && hasSameSchedule(part, current),

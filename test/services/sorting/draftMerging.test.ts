@@ -147,6 +147,8 @@ describe('edits stay with their thought', () => {
     ['pay Pat', 'pay the plumber'],
     ['book the dentist', 'book dinner'],
     ['buy bread', 'buy beer'],
+    ['buy batteries', 'buy berries'],
+    ['call 07700900123', 'call 07700900456'],
   ])('when "%s" is deleted and "%s" only has similar letters', async (baseText, text) => {
     const editor = await createCapture(`${baseText}, oh also water the plants`);
     await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
@@ -155,6 +157,31 @@ describe('edits stay with their thought', () => {
       { title: expect.stringContaining(baseText.slice(1)), notes: NOTES, ...CHOSEN_SCHEDULE },
       { title: 'Water the plants' },
       { title: expect.stringContaining(text.slice(1)), notes: '', dueAt: null },
+    ]);
+  });
+
+  test.each([
+    ['book the resteraunt', 'Book the restaurant'],
+    ['collect the perscripshun', 'Collect the prescription'],
+    ['call the elektrishun', 'Call the electrician'],
+  ])('when "%s" is moved and corrected by several letters', async (baseText, text) => {
+    const editor = await createCapture(`${baseText}, oh also water the plants`);
+    await editor.editDraft({ body: NOTES, ...CHOSEN_SCHEDULE });
+    await editor.editText(`water the plants, oh also ${text}`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: text, notes: NOTES, ...CHOSEN_SCHEDULE },
+      { title: 'Water the plants' },
+    ]);
+  });
+
+  test('when they are only tags and it is moved and rewritten', async () => {
+    const editor = await createCapture('call mum, oh also water the plants');
+    await editor.editDraft({ tags: ['family'] });
+    await editor.editText('water the plants, oh also phone my mother');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call mum', tags: ['family'] },
+      { title: 'Water the plants' },
+      { title: 'Phone my mother', tags: [] },
     ]);
   });
 
@@ -406,19 +433,66 @@ describe('a thought that was split', () => {
     ]);
   });
 
-  test.each(['buy eggs wedding cake', 'buy birthday candles birthday cake'])(
-    'becomes a further item when "%s" has no single word to split at',
-    async (text) => {
-      const editor = await createCapture('buy milk birthday card');
-      await editor.splitAtWord('birthday');
-      await editor.editText(text);
-      expect(await editor.acceptDraft()).toMatchObject([
-        { title: 'Buy milk' },
-        { title: 'Birthday card' },
-        { title: text.replace('buy', 'Buy') },
-      ]);
-    },
-  );
+  test.each([
+    ['buy milk wedding card', 'Buy milk', 'Wedding card'],
+    ['buy milk wedding cake', 'Buy milk', 'Wedding cake'],
+    ['buy milk card', 'Buy milk', 'Card'],
+    ['buy oat milk wedding card', 'Buy oat milk', 'Wedding card'],
+    ['buy eggs wedding card', 'Buy eggs', 'Wedding card'],
+  ])('stays split when "%s" changes the word at the split', async (text, first, second) => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editDraft({ type: 'task', body: NOTES, ...CHOSEN_SCHEDULE }, 1);
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: first, notes: '', dueAt: null },
+      { title: second, notes: NOTES, ...CHOSEN_SCHEDULE },
+    ]);
+  });
+
+  test('keeps the type of a part that is reworded', async () => {
+    const editor = await createCapture('collect the perscripshun');
+    await editor.splitAtWord('the');
+    await editor.editDraft({ type: 'memory' }, 1);
+    await editor.editText('collect the prescription');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { type: 'task', title: 'Collect' },
+      { type: 'memory', title: 'The prescription' },
+    ]);
+  });
+
+  test('loses no word that the title of a part would omit', async () => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editText('buy eggs plus card');
+    expect((await editor.acceptDraft()).at(-1)).toMatchObject({ title: 'Buy eggs plus card' });
+  });
+
+  test('keeps a typed title when the word at the split changes', async () => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editDraft({ type: 'task', title: 'Something for Sam' }, 1);
+    await editor.editText('buy eggs wedding card');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Buy eggs' },
+      { title: 'Something for Sam', notes: 'Wedding card' },
+    ]);
+  });
+
+  test.each([
+    'buy eggs wedding cake',
+    'buy birthday candles birthday cake',
+    'buy card milk powder',
+  ])('becomes a further item when "%s" has no single word to split at', async (text) => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Buy milk' },
+      { title: 'Birthday card' },
+      { title: text.replace('buy', 'Buy') },
+    ]);
+  });
 
   test('becomes a further item when no part holds its date', async () => {
     const editor = await createCapture('buy milk birthday card tomorrow');
