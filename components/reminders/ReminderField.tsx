@@ -50,9 +50,7 @@ export function ReminderField({ value, onChange }: ReminderFieldProps): ReactNod
   const problem = isDenied || nextAlert ? problems[0] : undefined;
 
   function changeOffset(offsetMin: number | null): void {
-    if (offsetMin !== reminderOffsetMin) {
-      onChange({ reminderOffsetMin: offsetMin, ...NO_SNOOZE });
-    }
+    if (offsetMin !== reminderOffsetMin) onChange({ reminderOffsetMin: offsetMin });
   }
 
   function findAlertAtOffset(offsetMin: number): Alert | null {

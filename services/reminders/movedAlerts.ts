@@ -4,12 +4,13 @@ import {
   getSnoozeFields,
   hasAllDayRounds,
   isRoundOpen,
+  NO_SNOOZE,
   type SchedulePatch,
 } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
 
-import { findNextAlert, getAlertTime } from './alerts';
+import { findNextAlert, findSnoozeAlert, getAlertTime } from './alerts';
 import { getPreviousClockTime } from './clockTime';
 import { getNextNudgeTime } from './nudges';
 
@@ -101,4 +102,26 @@ export function replaceElapsedAlert(
     getNextNudgeTime(nowMs, nudgeIntervalMin ?? REPLACEMENT_DELAY_MIN, nowMs, settings),
   );
   return snoozeMovedRound(task, { ...patch, dueAt }, endMs, nowMs, settings);
+}
+
+/**
+ * Ends the snooze when `patch` changes `reminderOffsetMin`, unless the new alert of the snoozed
+ * round has elapsed, which leaves the snooze as its only alert.
+ */
+export function clearSupersededSnooze(
+  task: Task,
+  patch: SchedulePatch,
+  now: Date,
+  settings: Settings,
+): SchedulePatch {
+  const { reminderOffsetMin: offsetMin } = patch;
+  if (offsetMin === undefined || offsetMin === task.reminderOffsetMin) return patch;
+  const snooze = findSnoozeAlert(task);
+  const nowMs = now.getTime();
+  const isOnlyAlert =
+    snooze &&
+    snooze.atMs > nowMs &&
+    offsetMin !== null &&
+    getAlertTime(snooze.round, offsetMin, settings) <= nowMs;
+  return isOnlyAlert ? patch : { ...NO_SNOOZE, ...patch };
 }

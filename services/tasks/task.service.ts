@@ -4,6 +4,7 @@ import { findItem, findItemsOfType, requireItem } from '@/services/items/itemRea
 import { validateText, validateTitle } from '@/services/items/itemValidation';
 import { applyItemChanges, updateItem } from '@/services/items/itemWrite.repository';
 import { runUndoable } from '@/services/items/undo';
+import { clearSupersededSnooze } from '@/services/reminders/movedAlerts';
 import type { SchedulePatch } from '@/services/repeats/taskSchedule';
 import { resolveTagSpellings } from '@/services/tags/tag.repository';
 import { normalizeTags } from '@/services/tags/tagNames';
@@ -44,7 +45,7 @@ export interface TaskService {
   updateTask(id: string, content: Partial<TaskContent>): Promise<Task>;
   /** Also adjusts the reminder and the repeat, as `buildDueAtPatch` describes. */
   updateDueAt(id: string, dueAt: DueAt | null): Promise<Task>;
-  /** Stores `patch` as given. Build a change of repeat with `changeRepeat`. */
+  /** A new reminder offset can end the snooze. Build a change of repeat with `changeRepeat`. */
   updateSchedule(id: string, patch: TaskSchedulePatch): Promise<Task>;
   /** A repeating task moves to its next occurrence instead of becoming done. */
   completeTasks(ids: string[]): Promise<TaskBatchResult>;
@@ -130,7 +131,10 @@ export function createTaskService({ database, platform, settings }: CoreServices
         buildDueAtPatch(task, dueAt, clock.getNow(), settings.getSettings()),
       ),
 
-    updateSchedule: (id, patch) => patchSchedule(id, () => patch),
+    updateSchedule: (id, patch) =>
+      patchSchedule(id, (task) =>
+        clearSupersededSnooze(task, patch, clock.getNow(), settings.getSettings()),
+      ),
 
     completeTasks: (ids) =>
       patchTasks(createTaskLoader(ids, 'open'), (task, now) =>

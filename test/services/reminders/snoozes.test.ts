@@ -201,11 +201,14 @@ test('a round that Tomorrow snoozed still nudges when a round moved to today is 
   expect(await app.getNextAlarm()).toMatchObject({ round: '2027-01-10' });
 });
 
-test('a reminder offset that is set during a snooze rings after the snooze', async () => {
+test('a new reminder offset rings after a snooze that Undo brings back', async () => {
   const fields = { dueAt: NOON, reminderOffsetMin: 60 };
   const { app, id, tasks } = await createFixture(fields, '2027-01-08T11:02');
+  const { undo } = await tasks.completeTasks([id]);
   await tasks.updateSchedule(id, { reminderOffsetMin: 0 });
+  await undo();
   await app.advanceTo('2027-01-08T11:12');
+  expect(app.listDeliveryTimes()).toEqual(['01-08 11:00', '01-08 11:12']);
   expect(await app.listAlarmTimes()).toEqual(['01-08 12:00']);
 });
 

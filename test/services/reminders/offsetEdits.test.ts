@@ -1,0 +1,86 @@
+import { describe, expect, test } from 'vitest';
+
+import { createReminderApp, NOON } from './reminderApp';
+
+const DAY_BEFORE = { dueAt: '2027-01-09T12:00:00.000Z', reminderOffsetMin: 1440 };
+
+async function createFixture(fields, time, settings = {}) {
+  const app = await createReminderApp({ settings });
+  const { id } = await app.addTask('Pills', fields);
+  await app.advanceTo(time);
+  const { tasks } = app.services;
+  return {
+    app,
+    moveToToday: () => tasks.rescheduleTasks([id], 'today'),
+    setOffset: (reminderOffsetMin) => tasks.updateSchedule(id, { reminderOffsetMin }),
+  };
+}
+
+describe('a new reminder time that is ahead replaces', () => {
+  test('the alarm of a move in the list', async () => {
+    const { app, moveToToday, setOffset } = await createFixture(DAY_BEFORE, '2027-01-10T10:00');
+    await moveToToday();
+    await setOffset(10);
+    expect(await app.listAlarmTimes()).toEqual(['01-10 11:50']);
+  });
+
+  test("the alarm of the notification's Tomorrow", async () => {
+    const { app, setOffset } = await createFixture(DAY_BEFORE, NOON);
+    await app.pressAction('Pills', 'tomorrow');
+    await setOffset(10);
+    expect(await app.listAlarmTimes()).toEqual(['01-09 11:50']);
+  });
+
+  test('the alarm of a move that was made in another time zone', async () => {
+    const fields = { ...DAY_BEFORE, dueAt: '2027-01-09T12:00', repeatRule: 'FREQ=WEEKLY' };
+    const { app, moveToToday, setOffset } = await createFixture(fields, '2027-01-10T10:00');
+    await moveToToday();
+    await app.changeTimeZone('America/New_York');
+    await setOffset(10);
+    app.platform.notifier.deliveries.length = 0;
+    await app.advanceTo('2027-01-10T08:00');
+    await app.advanceTo('2027-01-10T13:00');
+    expect(app.listDeliveryTimes()).toEqual(['01-10 11:50']);
+  });
+
+  test('a snooze that would end after it', async () => {
+    const fields = { dueAt: NOON, reminderOffsetMin: 60 };
+    const { app, setOffset } = await createFixture(fields, '2027-01-08T11:30', { snoozeMin: 60 });
+    await app.pressAction('Pills', 'snooze');
+    await setOffset(10);
+    expect(await app.listAlarmTimes()).toEqual(['01-08 11:50']);
+  });
+});
+
+describe('a new reminder time that has passed keeps', () => {
+  test('the alarm of a move', async () => {
+    const { app, moveToToday, setOffset } = await createFixture(DAY_BEFORE, '2027-01-10T11:30');
+    await moveToToday();
+    await setOffset(60);
+    expect(await app.listAlarmTimes()).toEqual(['01-10 12:00']);
+  });
+
+  test("the snooze of today's round", async () => {
+    const fields = { dueAt: '2027-01-08T12:00', repeatRule: 'FREQ=DAILY' };
+    const { app, setOffset } = await createFixture(fields, NOON);
+    await app.pressAction('Pills', 'snooze');
+    await setOffset(10);
+    expect((await app.listAlarmTimes()).slice(0, 2)).toEqual(['01-08 12:10', '01-09 11:50']);
+  });
+});
+
+test('a snooze does not return when the reminder is turned off and on', async () => {
+  const { app, setOffset } = await createFixture({ dueAt: NOON }, NOON);
+  await app.pressAction('Pills', 'snooze');
+  await setOffset(null);
+  await setOffset(0);
+  expect(await app.listAlarmTimes()).toEqual([]);
+});
+
+test('an unchanged offset keeps the alarm of a move', async () => {
+  const fields = { dueAt: '2027-01-09T00:30:00.000Z', reminderOffsetMin: 60 };
+  const { app, setOffset } = await createFixture(fields, '2027-01-09T10:00');
+  await app.pressAction('Pills', 'tomorrow');
+  await setOffset(60);
+  expect(await app.listAlarmTimes()).toEqual(['01-10 00:30']);
+});
