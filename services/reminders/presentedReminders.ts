@@ -7,7 +7,7 @@ import type { DateFormatter } from '@/utils/dateFormatter';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
 import { buildAlertNotification, buildMissedNotification } from './reminderContent';
-import { isUnhandled, type UnhandledEntry } from './reminderEntry';
+import { isRoundSnoozed, isUnhandled, type UnhandledEntry } from './reminderEntry';
 import { clearMissedFlags, selectEntries } from './reminderIndex.repository';
 import { createPlatformDateFormatter } from './reminderLabels';
 
@@ -62,17 +62,19 @@ export async function dismissHandledReminders(
   presented: NotificationRequest[],
   settings: Settings,
 ): Promise<void> {
-  const reminders = presented
-    .filter(({ payload }) => isReminderTarget(payload.target))
-    .map(({ id }) => ({ id, ...parseNotificationId(id) }));
+  const reminders = presented.flatMap(({ id, payload: { target } }) =>
+    isReminderTarget(target) ? { id, tag: parseNotificationId(id).tag, round: target.round } : [],
+  );
   if (reminders.length === 0) return;
 
   const tags = JSON.stringify(reminders.map(({ tag }) => tag));
   const entries = await database.runRead((reader) =>
     selectEntries(reader, settings, 'byTags', tags),
   );
-  const unhandledTags = new Set(entries.filter(isUnhandled).map(({ tag }) => tag));
-  for (const { id, tag } of reminders) {
-    if (!unhandledTags.has(tag)) await notifier.dismissPresented(id);
+  const unhandledByTag = new Map(entries.filter(isUnhandled).map((entry) => [entry.tag, entry]));
+  for (const { id, tag, round } of reminders) {
+    const entry = unhandledByTag.get(tag);
+    // `round` differs from that of `entry.lastAlert` when it alerted at the end of a snooze.
+    if (!entry || isRoundSnoozed(entry, round)) await notifier.dismissPresented(id);
   }
 }

@@ -1,4 +1,5 @@
 import { isRoundOpen } from '@/services/repeats/taskSchedule';
+import type { DueAt } from '@/types/items';
 
 import {
   type Alert,
@@ -32,14 +33,19 @@ export function isActive(entry: ReminderEntry): entry is ActiveEntry {
   return entry.source !== null;
 }
 
+/** True while `round` has a snooze ahead. */
+export function isRoundSnoozed({ source, nextAlert }: ReminderEntry, round: DueAt): boolean {
+  const snooze = source && findSnoozeAlert(source);
+  // Another round can alert before the snooze ends.
+  return nextAlert !== null && snooze?.round === round && snooze.atMs >= nextAlert.atMs;
+}
+
 /** True when an alert has elapsed and its round has not been completed, moved or snoozed. */
 export function isUnhandled(entry: ReminderEntry): entry is UnhandledEntry {
   const { source, lastAlert, nextAlert } = entry;
   if (!source || !lastAlert) return false;
-  const snooze = findSnoozeAlert(source);
-  // Another round can alert before the snooze ends.
-  const isSnoozed = nextAlert && snooze?.round === lastAlert.round && snooze.atMs >= nextAlert.atMs;
-  return !isSnoozed && nextAlert?.round !== lastAlert.round && isRoundOpen(source, lastAlert.round);
+  const { round } = lastAlert;
+  return !isRoundSnoozed(entry, round) && nextAlert?.round !== round && isRoundOpen(source, round);
 }
 
 export function getNudgeStartTime(entry: ReminderEntry): number | null {
