@@ -105,6 +105,29 @@ export function replaceElapsedAlert(
 }
 
 /**
+ * Adds a snooze until the due time of the next round to a `patch` that completes a snoozed round.
+ * If that snooze ended after the next round's alert, it took over the notification and the snooze
+ * of that round, which would never alert again.
+ */
+export function replaceDisplacedAlert(
+  task: Task,
+  patch: SchedulePatch,
+  now: Date,
+  settings: Settings,
+): SchedulePatch {
+  const { dueAt } = patch;
+  const { reminderOffsetMin: offsetMin, snoozedUntil } = task;
+  if (!dueAt || !snoozedUntil || patch.snoozedUntil || offsetMin === null) return patch;
+  const nowMs = now.getTime();
+  const dueMs = getAlertTime(dueAt, 0, settings);
+  const isDisplaced = getAlertTime(dueAt, offsetMin, settings) < Date.parse(snoozedUntil);
+  const nextAlertMs = findNextAlert({ ...task, ...patch }, nowMs, settings)?.atMs ?? Infinity;
+  // Any alert up to `dueMs` already brings the task back in time.
+  if (!isDisplaced || dueMs <= nowMs || nextAlertMs <= dueMs) return patch;
+  return { ...patch, ...buildReplacementSnooze(dueAt, dueMs) };
+}
+
+/**
  * Ends the snooze when `patch` changes `reminderOffsetMin`, unless the new alert of the snoozed
  * round has elapsed, which leaves the snooze as its only alert.
  */

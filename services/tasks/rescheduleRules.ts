@@ -77,8 +77,12 @@ export function postponeToTomorrow(
 ): SchedulePatch {
   const tomorrow = resolveQuickDate('tomorrow', now);
   const move = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
+  const limitedMove = limitToNextRound(task, round, move, now, settings);
+  // The round that stops the move keeps an alert that is ahead, even one that is today.
+  if (limitedMove.dueAt !== move.dueAt)
+    return replaceElapsedAlert(task, limitedMove, now, settings);
   const snooze = deferAlertToDueTime(task, move.dueAt ?? round, tomorrow.valueOf(), settings);
-  return limitToNextRound(task, round, { ...move, ...snooze }, now, settings);
+  return { ...move, ...snooze };
 }
 
 /**

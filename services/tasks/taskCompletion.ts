@@ -1,4 +1,8 @@
-import { getElapsedCutoff, replaceElapsedAlert } from '@/services/reminders/movedAlerts';
+import {
+  getElapsedCutoff,
+  replaceDisplacedAlert,
+  replaceElapsedAlert,
+} from '@/services/reminders/movedAlerts';
 import { completeRound } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
@@ -14,6 +18,8 @@ export function buildCompletionPatch(
   const patch = completeRound(task, now, { round, missedUntil });
   if (patch.doneAt) return patch;
   // On a fixed schedule, an elapsed alert of the next round has already rung.
-  const schedule = task.repeatFromDone ? replaceElapsedAlert(task, patch, now, settings) : patch;
+  const schedule = task.repeatFromDone
+    ? replaceElapsedAlert(task, patch, now, settings)
+    : replaceDisplacedAlert(task, patch, now, settings);
   return { ...schedule, steps: task.steps.map((step) => ({ ...step, done: false })) };
 }
