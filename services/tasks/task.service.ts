@@ -14,6 +14,7 @@ import type { DueAt, Page, Task, Undoable } from '@/types/items';
 import { selectFocusCandidates } from './focus.repository';
 import { chooseFocusTask } from './focusRules';
 import { buildDueAtPatch, buildReschedulePatch, type RescheduleTarget } from './rescheduleRules';
+import { clearSupersededMoveSnoozes } from './restoredSnoozes';
 import {
   countSectionRows,
   selectOverdueTasks,
@@ -71,20 +72,32 @@ export function createTaskService({ database, platform, settings }: CoreServices
     loadTasks: TaskLoader,
     buildPatch: (task: Task, now: Date) => Partial<Task>,
   ): Promise<TaskBatchResult> {
-    return runUndoable(database, async (transaction) => {
-      const now = clock.getNow();
-      const changes = (await loadTasks(transaction, now)).map((task) => ({
-        previous: task,
-        current: {
-          ...task,
-          ...buildPatch(task, now),
-          parkedAt: null,
-          updatedAt: now.toISOString(),
-        },
-      }));
-      await applyItemChanges(transaction, changes);
-      return changes.map((change) => change.current);
-    });
+    let previousTasks: Task[] = [];
+    return runUndoable(
+      database,
+      async (transaction) => {
+        const now = clock.getNow();
+        previousTasks = await loadTasks(transaction, now);
+        const changes = previousTasks.map((task) => ({
+          previous: task,
+          current: {
+            ...task,
+            ...buildPatch(task, now),
+            parkedAt: null,
+            updatedAt: now.toISOString(),
+          },
+        }));
+        await applyItemChanges(transaction, changes);
+        return changes.map((change) => change.current);
+      },
+      (transaction) =>
+        clearSupersededMoveSnoozes(
+          transaction,
+          previousTasks,
+          clock.getNow(),
+          settings.getSettings(),
+        ),
+    );
   }
 
   function patchSchedule(id: string, buildPatch: (task: Task) => TaskSchedulePatch): Promise<Task> {

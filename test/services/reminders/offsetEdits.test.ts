@@ -11,6 +11,8 @@ async function createFixture(fields, time, settings = {}) {
   const { tasks } = app.services;
   return {
     app,
+    completeTask: () => tasks.completeTasks([id]),
+    moveToTomorrow: () => tasks.rescheduleTasks([id], 'tomorrow'),
     moveToToday: () => tasks.rescheduleTasks([id], 'today'),
     setOffset: (reminderOffsetMin) => tasks.updateSchedule(id, { reminderOffsetMin }),
   };
@@ -83,4 +85,25 @@ test('an unchanged offset keeps the alarm of a move', async () => {
   await app.pressAction('Pills', 'tomorrow');
   await setOffset(60);
   expect(await app.listAlarmTimes()).toEqual(['01-10 00:30']);
+});
+
+describe.each(['completeTask', 'moveToTomorrow'])('Undo of %s after an offset edit', (action) => {
+  async function undoAfterOffsetEdit(time, offsetMin) {
+    const fixture = await createFixture(DAY_BEFORE, time);
+    await fixture.moveToToday();
+    const { undo } = await fixture[action]();
+    await fixture.setOffset(offsetMin);
+    await undo();
+    return fixture.app;
+  }
+
+  test("rings at the new reminder time instead of an earlier move's alarm", async () => {
+    const app = await undoAfterOffsetEdit('2027-01-10T10:00', 10);
+    expect(await app.listAlarmTimes()).toEqual(['01-10 11:50']);
+  });
+
+  test('brings that alarm back when the new reminder time has passed', async () => {
+    const app = await undoAfterOffsetEdit('2027-01-10T11:30', 60);
+    expect(await app.listAlarmTimes()).toEqual(['01-10 12:00']);
+  });
 });
