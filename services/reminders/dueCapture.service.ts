@@ -2,7 +2,7 @@ import { convertCapture } from '@/services/captures/captureConversion';
 import type { CoreServices } from '@/services/coreServices';
 import { requireItem } from '@/services/items/itemRead.repository';
 import { updateItem } from '@/services/items/itemWrite.repository';
-import { runUndoable } from '@/services/items/undo';
+import { runUndoableRemoval } from '@/services/sorting/sortUndo';
 import type { SuggestionService } from '@/services/suggestions/suggestion.service';
 import { buildCompletionPatch } from '@/services/tasks/taskCompletion';
 import type { Undoable } from '@/types/items';
@@ -56,7 +56,7 @@ export function createDueCaptureService(
       if (!dueTask) return null;
       const inputs = await buildSuggestedInputs(core, suggestions, capture, dueTask);
 
-      const completion = await runUndoable(database, async (transaction) => {
+      const completion = await runUndoableRemoval(core, [captureId], async (transaction) => {
         const stored = await requireItem(transaction, 'capture', captureId);
         if (getCaptureText(stored) !== getCaptureText(capture)) return [];
         const items = await convertCapture(core, transaction, stored, inputs);

@@ -5,15 +5,16 @@ import { buildSortAnswer } from '@/test/support/fakeAiClient';
 import { OFFLINE, WIFI } from '@/test/support/fakeSystem';
 import type { TestApp } from '@/test/support/testApp';
 
-import { createAutoSortApp, deferAnswers, expectProposalReady } from './support';
+import { createAutoSortApp, deferAnswers, expectProposalReady, loadReview } from './support';
 
 const TEXT = 'buy milk';
+const DUE_TEXT = 'pay rent today';
 const OTHER_ADDRESS = { aiBaseUrl: 'https://other.example/v1' };
 
-async function queueOfflineCapture() {
+async function queueOfflineCapture(text = TEXT) {
   const app = await createAutoSortApp();
   app.platform.network.setState(OFFLINE);
-  const { id } = await app.addTextCapture(TEXT);
+  const { id } = await app.addTextCapture(text);
   await app.services.processPendingWork();
   return { app, id };
 }
@@ -46,6 +47,21 @@ describe.each([
     await (await removeCapture(app, id)).undo();
     expect(await app.services.sorting.getSortStatus(id)).toBe('offline');
   });
+});
+
+test('the undo of Done requeues a due capture that was waiting offline', async () => {
+  const { app, id } = await queueOfflineCapture(DUE_TEXT);
+  const completion = await app.services.dueCaptures.completeDueTask(id);
+  await completion!.undo();
+  expect(await app.services.sorting.getSortStatus(id)).toBe('offline');
+});
+
+test('the undo of Confirm brings back the proposal and sends nothing', async () => {
+  const { app, id } = await queueOfflineCapture();
+  const { proposal } = await loadReview(app, id);
+  await (await app.services.review.confirmProposal(id, proposal)).undo();
+  expect(await countRequestsOnceOnline(app)).toBe(0);
+  expect(await app.services.sorting.getSortStatus(id)).toBe('ready');
 });
 
 describe('Undo of a capture that was waiting offline', () => {
@@ -85,6 +101,28 @@ describe('Undo of a capture that was waiting offline', () => {
     },
   );
 
+  test.each(['aiEnabled', 'autoSort'])(
+    'sends nothing after %s was turned off and on',
+    async (setting) => {
+      const { app, id } = await queueOfflineCapture();
+      const deletion = await app.services.trash.moveToTrash([id]);
+      await app.services.settings.updateSettings({ [setting]: false });
+      await app.services.settings.updateSettings({ [setting]: true });
+      await deletion.undo();
+      expect(await countRequestsOnceOnline(app)).toBe(0);
+    },
+  );
+
+  test('does not repeat the sort of a selected capture that stayed in the Inbox', async () => {
+    const { app, id } = await queueOfflineCapture();
+    await app.services.suggestions.rejectSuggestion(id);
+    const acceptance = await app.services.suggestions.acceptSuggestions([id]);
+    await countRequestsOnceOnline(app);
+    await app.services.review.discardProposal(id);
+    await acceptance.undo();
+    expect(await countRequestsOnceOnline(app)).toBe(1);
+  });
+
   test('sends nothing after a backup was restored', async () => {
     const { app, id } = await queueOfflineCapture();
     const deletion = await app.services.trash.moveToTrash([id]);
@@ -102,6 +140,19 @@ describe('Undo of a capture that was waiting offline', () => {
     await countRequestsOnceOnline(app);
     expect(app.platform.aiClient.sortCalls).toMatchObject([{ text: TEXT }]);
   });
+});
+
+test('a processing row that has no job returns to the Inbox unsent', async () => {
+  const app = await createAutoSortApp();
+  const { id } = await app.addTextCapture(TEXT);
+  await app.services.processPendingWork();
+  await app.services.review.discardProposal(id);
+  await app.services.database.runTransaction((writer) =>
+    writer.runStatement("UPDATE captures SET state = 'processing'"),
+  );
+  await app.restartApp();
+  expect(await app.services.sorting.getSortStatus(id)).toBe('idle');
+  expect(app.platform.aiClient.sortCalls).toHaveLength(1);
 });
 
 test('Restore does not requeue a capture that was waiting offline', async () => {
