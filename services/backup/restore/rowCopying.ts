@@ -58,7 +58,8 @@ function isTextLost(item: Item, replacement: Item): boolean {
 }
 
 function listProposalTexts({ items }: Proposal): string[] {
-  return items.flatMap(({ title, body, tags }) => [title, body, ...tags]);
+  // Confirm trims the text, so a draft's outer whitespace is not in its results.
+  return items.flatMap(({ title, body, tags }) => [title.trim(), body.trim(), ...tags]);
 }
 
 /** The text of the capture's proposal and results. Null when it is unsorted and has no proposal. */

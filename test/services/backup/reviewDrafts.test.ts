@@ -102,9 +102,9 @@ describe('Undo restore keeps the earlier draft of a capture', () => {
 });
 
 describe('Undo restore does not bring back a draft', () => {
-  test('that was confirmed since', async () => {
+  test.each([EDITED_TITLE, `${EDITED_TITLE} `])('"%s" that was confirmed since', async (title) => {
     const { app, id, editDraft, loadProposal, listDraftTitles } = await createAppWithBackup();
-    await editDraft();
+    await editDraft(title);
     await restoreFile(app, await saveArchive(app));
     await app.services.review.confirmProposal(id, await loadProposal());
 
