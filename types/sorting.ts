@@ -55,6 +55,8 @@ export interface ProposedItem extends ProposedSchedule {
   sourceText: string | null;
   /** The `sourceText` that an edit cleared. */
   formerSourceText?: string;
+  /** True once the user has changed `type` or added a tag, which leaves `sourceText` set. */
+  isRelabeled?: boolean;
 }
 
 export interface Proposal {

@@ -62,6 +62,7 @@ export function mergeVersions(
     tags: normalizeTags([...keptTags, ...addedTags]),
     sourceText: edited.sourceText === null || conflictingText ? null : sourceText,
     formerSourceText: sourceText,
+    isRelabeled: edited.isRelabeled,
     ...buildSchedule(schedule),
   };
 }

@@ -26,8 +26,12 @@ export interface SplitWord {
 /** An edit of the text or schedule clears `sourceText`, so a merge or split cannot revert it. */
 export function editItem(item: ProposedItem, patch: Partial<ProposedItem>): ProposedItem {
   const keepsSourceText = Object.keys(patch).every((field) => field === 'type' || field === 'tags');
-  if (keepsSourceText || item.sourceText === null) return { ...item, ...patch };
-  return { ...item, ...patch, sourceText: null, formerSourceText: item.sourceText };
+  const edited = { ...item, ...patch };
+  if (edited.type !== item.type || edited.tags.some((tag) => !item.tags.includes(tag))) {
+    edited.isRelabeled = true;
+  }
+  if (keepsSourceText || item.sourceText === null) return edited;
+  return { ...edited, sourceText: null, formerSourceText: item.sourceText };
 }
 
 /**

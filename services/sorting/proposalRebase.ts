@@ -81,10 +81,8 @@ export async function rebaseProposal(
     const current = matches.get(base);
     if (!current) {
       const deleted = entries.find(({ key, item }) => key === baseKey && item.sourceText !== null);
-      const hasChosenTag =
-        origin === 'suggestion' && deleted?.item.tags.some((tag) => !base.tags.includes(tag));
-      // An unmatched segment can be this one rewritten, so a chosen tag keeps the item.
-      if (hasChosenTag && matches.size < currentItems.length) continue;
+      // An unmatched segment can be this one rewritten, so a chosen type or tag keeps the item.
+      if (deleted?.item.isRelabeled && matches.size < currentItems.length) continue;
       entries = entries.filter((entry) => entry !== deleted);
       continue;
     }

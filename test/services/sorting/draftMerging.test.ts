@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '@/constants/time';
 import { editItem, listSplitWords } from '@/services/sorting/proposalEditing';
 import { restoreFile, saveArchive } from '@/test/services/backup/support';
+import { buildSortAnswer } from '@/test/support/fakeAiClient';
 import { createTestApp } from '@/test/support/testApp';
 
 import { captureAndSort, createAutoSortApp, deferAnswers } from './support';
@@ -185,11 +186,73 @@ describe('edits stay with their thought', () => {
     ]);
   });
 
+  test('when they are only a type and it is moved and rewritten', async () => {
+    const editor = await createCapture('call mum, oh also water the plants');
+    await editor.editDraft({ type: 'memory' });
+    await editor.editText('water the plants, oh also phone my mother');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call mum', type: 'memory' },
+      { title: 'Water the plants' },
+      { title: 'Phone my mother', type: 'task' },
+    ]);
+  });
+
+  test('when they are only tags and it is corrected before it is moved and rewritten', async () => {
+    const editor = await createCapture('call mum, oh also water the plants');
+    await editor.editDraft({ tags: ['family'] });
+    await editor.editText('call my mum, oh also water the plants');
+    await editor.editDraft({ body: NOTES }, 1);
+    await editor.editText('water the plants, oh also phone my mother');
+    expect((await editor.acceptDraft())[0]).toMatchObject({ tags: ['family'] });
+  });
+
   test('when its only word is corrected', async () => {
     const editor = await createCapture('Dentsit');
     await editor.editDraft({ type: 'task', body: NOTES });
     await editor.editText('Dentist');
     expect(await editor.acceptDraft()).toMatchObject([{ title: 'Dentist', notes: NOTES }]);
+  });
+});
+
+describe('a thought that the AI sorted', () => {
+  const REWRITTEN_TEXT = 'water the plants, oh also phone my mother';
+
+  async function createSortedCapture() {
+    const app = await createAutoSortApp();
+    app.platform.aiClient.getAnswer = async (text) =>
+      buildSortAnswer({ title: text.replace(',', ''), tags: ['home'] });
+    const { capture } = await captureAndSort(app, 'call mum, oh also water the plants');
+    return createEditor(app, capture.id);
+  }
+
+  test.each([{ tags: ['home', 'family'] }, { type: 'memory' }])(
+    'keeps the edit %j when it is moved and rewritten',
+    async (patch) => {
+      const editor = await createSortedCapture();
+      await editor.editDraft(patch);
+      await editor.editText(REWRITTEN_TEXT);
+      expect((await editor.acceptDraft())[0]).toMatchObject({ title: 'call mum', ...patch });
+    },
+  );
+
+  test.each([
+    [{ tags: [] }, 0],
+    [{ tags: ['home', 'garden'] }, 1],
+  ])('leaves no item when it is rewritten after the edit %j of item %i', async (patch, index) => {
+    const editor = await createSortedCapture();
+    await editor.editDraft(patch, index);
+    await editor.editText(REWRITTEN_TEXT);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: expect.stringContaining('water the plants') },
+      { title: 'Phone my mother' },
+    ]);
+  });
+
+  test('leaves no item when it is tagged and then only deleted', async () => {
+    const editor = await createSortedCapture();
+    await editor.editDraft({ tags: ['home', 'family'] });
+    await editor.editText('water the plants');
+    expect(await editor.acceptDraft()).toHaveLength(1);
   });
 });
 
