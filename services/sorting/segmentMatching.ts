@@ -1,5 +1,5 @@
 import { extractKeywords } from '@/services/duplicates/duplicateRules';
-import { isCorrectable } from '@/services/search/termVariants';
+import { classifyTypo, isCorrectable } from '@/services/search/termVariants';
 import { computeEditDistance } from '@/utils/editDistance';
 
 import { getSourceText, type UnkeyedItem } from './proposedItems';
@@ -36,9 +36,11 @@ function getOverlap(first: string[], second: string[], selectLength: typeof Math
   return sharedCount / selectLength(first.length, second.length);
 }
 
-function getMaxEditCount(first: string, second: string): number {
-  if (!isCorrectable(first)) return 1;
-  return Math.max(2, MAX_EDITS_PER_LETTER * Math.max(first.length, second.length));
+function isWithinEditLimit(first: string, second: string): boolean {
+  // This also keeps a pasted key away from `computeEditDistance`, which takes quadratic time.
+  if (!isCorrectable(first)) return classifyTypo(first, second) !== null;
+  const maxEditCount = Math.max(2, MAX_EDITS_PER_LETTER * Math.max(first.length, second.length));
+  return computeEditDistance(first, second) <= maxEditCount;
 }
 
 /** Shared letters alone would also pair "dentist" with "dinner", so the edits are limited too. */
@@ -46,7 +48,7 @@ function hasSimilarSpelling(first: string, second: string): boolean {
   return (
     first[0] === second[0] &&
     getOverlap([...new Set(first)], [...new Set(second)], Math.max) > MIN_LETTER_OVERLAP &&
-    computeEditDistance(first, second) <= getMaxEditCount(first, second)
+    isWithinEditLimit(first, second)
   );
 }
 

@@ -206,6 +206,17 @@ describe('edits stay with their thought', () => {
     expect((await editor.acceptDraft())[0]).toMatchObject({ tags: ['family'] });
   });
 
+  test('when a pasted key in it is corrected and it is moved', async () => {
+    const key = 'abcdefghij'.repeat(390);
+    const editor = await createCapture(`copy ${key}, oh also water the plants`);
+    await editor.editDraft(CHOSEN_SCHEDULE);
+    await editor.editText(`water the plants, oh also copy ${key}x`);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { notes: expect.stringContaining(`${key}x`), ...CHOSEN_SCHEDULE },
+      { title: 'Water the plants' },
+    ]);
+  });
+
   test('when its only word is corrected', async () => {
     const editor = await createCapture('Dentsit');
     await editor.editDraft({ type: 'task', body: NOTES });
