@@ -61,8 +61,8 @@ export interface Task extends ItemBase {
   reminderOffsetMin: number | null;
   /** Null disables "Keep nudging". */
   nudgeIntervalMin: number | null;
-  /** The time of one extra alert, set by the Snooze button or by a move. */
-  snoozedUntil: string | null;
+  /** One extra alert. The Snooze button sets an instant, and a move an instant or a local time. */
+  snoozedUntil: DueAt | null;
   /** The round of that alert. It belongs to `dueAt` when this is null or no longer open. */
   snoozedRound: DueAt | null;
   /** False when a move set the snooze in place of the round's reminder. */

@@ -8,7 +8,7 @@ import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
 import type { ReminderTarget } from '@/types/notifier';
 import { getWallTime } from '@/utils/calendar';
-import { isAllDay, parseDueAt } from '@/utils/dueAt';
+import { getDueKind, isAllDay, parseDueAt } from '@/utils/dueAt';
 
 import { getClockTimeOnDay } from './clockTime';
 
@@ -29,6 +29,8 @@ export interface Alert {
   isSnooze: boolean;
   /** True for a snooze that a move set in place of the round's reminder. */
   isReplacement?: boolean;
+  /** The end of a snooze that follows the local clock, so that travel changes its `atMs`. */
+  localTime?: DueAt;
 }
 
 /** Covers the difference between wall time and elapsed time at a daylight-saving change. */
@@ -47,18 +49,25 @@ export function getAlertTime(round: DueAt, offsetMin: number, settings: AlertSet
 
 export function findSnoozeAlert(source: ScheduleFields): Alert | null {
   const round = findSnoozedRound(source);
-  if (!round || !source.snoozedUntil) return null;
+  const { snoozedUntil } = source;
+  if (!round || !snoozedUntil) return null;
   return {
-    atMs: Date.parse(source.snoozedUntil),
+    atMs: parseDueAt(snoozedUntil).valueOf(),
     round,
     offsetMin: round === source.snoozedRound ? source.reminderOffsetMin : null,
     isSnooze: true,
     isReplacement: !source.snoozeFromButton,
+    localTime: getDueKind(snoozedUntil) === 'local' ? snoozedUntil : undefined,
   };
 }
 
 export function isButtonSnooze(alert: Alert): boolean {
   return alert.isSnooze && !alert.isReplacement;
+}
+
+/** After travel to the west, the local time of a snooze that has ended comes a second time. */
+function isSameLocalSnooze({ localTime, round }: Alert, lastAlert: Alert | null): boolean {
+  return localTime !== undefined && localTime === lastAlert?.localTime && round === lastAlert.round;
 }
 
 /** Yields the alerts later than `afterMs`, in order. `lastAlert` is the last one that elapsed. */
@@ -71,7 +80,7 @@ export function* generateAlerts(
   const { dueAt, reminderOffsetMin: offsetMin } = source;
   if (!dueAt || offsetMin === null) return;
   let snooze = findSnoozeAlert(source);
-  if (snooze && snooze.atMs <= afterMs) snooze = null;
+  if (snooze && (snooze.atMs <= afterMs || isSameLocalSnooze(snooze, lastAlert))) snooze = null;
   // An offset that was set after the round alerted still has its own alert ahead.
   if (snooze && snooze.round === lastAlert?.round) snooze.offsetMin = lastAlert.offsetMin;
 

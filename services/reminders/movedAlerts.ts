@@ -9,6 +9,7 @@ import {
 } from '@/services/repeats/taskSchedule';
 import type { Settings } from '@/services/settings/settings.schema';
 import type { DueAt, Task } from '@/types/items';
+import { getDueKind, parseDueAt, serializeDueAt } from '@/utils/dueAt';
 
 import { findNextAlert, findSnoozeAlert, getAlertTime } from './alerts';
 import { getPreviousClockTime } from './clockTime';
@@ -25,9 +26,18 @@ export function getElapsedCutoff(task: Task, now: Date, settings: Settings): Dat
   );
 }
 
+function isSnoozedPast({ snoozedUntil }: SchedulePatch, timeMs: number): boolean {
+  return Boolean(snoozedUntil && parseDueAt(snoozedUntil).isAfter(timeMs));
+}
+
+/** The snooze follows the local clock if `round` does. */
 function buildReplacementSnooze(round: DueAt, atMs: number): SchedulePatch {
+  const time = new Date(atMs);
+  const localTime = serializeDueAt(time, 'local');
+  // Local time cannot express a delay's seconds, or the hour that daylight saving repeats.
+  const isLocal = getDueKind(round) !== 'instant' && parseDueAt(localTime).isSame(time);
   return {
-    snoozedUntil: new Date(atMs).toISOString(),
+    snoozedUntil: isLocal ? localTime : time.toISOString(),
     snoozedRound: round,
     snoozeFromButton: false,
   };
@@ -60,10 +70,7 @@ function snoozeMovedRound(
       getAlertTime(round, task.reminderOffsetMin ?? 0, settings) <= nowMs,
   );
   const hasDeferredNudges =
-    task.nudgeIntervalMin &&
-    task.snoozedUntil &&
-    !task.snoozeFromButton &&
-    Date.parse(task.snoozedUntil) > endMs;
+    task.nudgeIntervalMin && !task.snoozeFromButton && isSnoozedPast(task, endMs);
   // That round keeps its nudges and snooze, unless an earlier move paused them beyond `endMs`.
   if (keepsAlertedRound && !hasDeferredNudges) return { ...patch, ...getSnoozeFields(task) };
   const nextAlert = findNextAlert({ ...task, snoozedUntil: null }, nowMs, settings);
@@ -88,8 +95,7 @@ export function replaceElapsedAlert(
   const nowMs = now.getTime();
   if (!dueAt || dueAt === task.dueAt || offsetMin === null) return patch;
   // A round that was already open has had its own alert, so it does not displace a snooze.
-  const isSnoozeAhead = patch.snoozedUntil && Date.parse(patch.snoozedUntil) > nowMs;
-  if (isSnoozeAhead && isRoundOpen(task, dueAt)) return patch;
+  if (isSnoozedPast(patch, nowMs) && isRoundOpen(task, dueAt)) return patch;
   if (getAlertTime(dueAt, 0, settings) > nowMs) {
     return { ...patch, ...deferAlertToDueTime(task, dueAt, nowMs + 1, settings) };
   }
@@ -116,14 +122,14 @@ export function replaceDisplacedAlert(
   settings: Settings,
 ): SchedulePatch {
   const { dueAt } = patch;
-  const { reminderOffsetMin: offsetMin, snoozedUntil } = task;
-  if (!dueAt || !snoozedUntil || patch.snoozedUntil || offsetMin === null) return patch;
+  const { reminderOffsetMin: offsetMin } = task;
+  if (!dueAt || patch.snoozedUntil || offsetMin === null) return patch;
+  if (!isSnoozedPast(task, getAlertTime(dueAt, offsetMin, settings))) return patch;
   const nowMs = now.getTime();
   const dueMs = getAlertTime(dueAt, 0, settings);
-  const isDisplaced = getAlertTime(dueAt, offsetMin, settings) < Date.parse(snoozedUntil);
   const nextAlertMs = findNextAlert({ ...task, ...patch }, nowMs, settings)?.atMs ?? Infinity;
   // Any alert up to `dueMs` already brings the task back in time.
-  if (!isDisplaced || dueMs <= nowMs || nextAlertMs <= dueMs) return patch;
+  if (dueMs <= nowMs || nextAlertMs <= dueMs) return patch;
   return { ...patch, ...buildReplacementSnooze(dueAt, dueMs) };
 }
 

@@ -1,5 +1,6 @@
 import { isRoundOpen } from '@/services/repeats/taskSchedule';
 import type { DueAt } from '@/types/items';
+import { parseDueAt } from '@/utils/dueAt';
 
 import {
   type Alert,
@@ -52,6 +53,12 @@ export function getNudgeStartTime(entry: ReminderEntry): number | null {
   return entry.source?.nudgeIntervalMin && isUnhandled(entry) ? entry.lastAlert.atMs : null;
 }
 
+/** The time of a stored `alert` in the current zone and with the current `settings`. */
+function recomputeAlertTime(alert: Alert, settings: AlertSettings): number {
+  if (!alert.isSnooze) return getAlertTime(alert.round, alert.offsetMin ?? 0, settings);
+  return alert.localTime ? parseDueAt(alert.localTime).valueOf() : alert.atMs;
+}
+
 /** The last alert from `entry.nextAlert` up to `nowMs`. */
 function findLastElapsedAlert(
   { source, nextAlert, lastAlert }: ReminderEntry,
@@ -60,10 +67,7 @@ function findLastElapsedAlert(
 ): Alert | null {
   if (!source || !nextAlert) return null;
   // A zone or settings change can move the stored alert into the past.
-  const movedAtMs = nextAlert.isSnooze
-    ? nextAlert.atMs
-    : getAlertTime(nextAlert.round, nextAlert.offsetMin ?? 0, settings);
-  const startMs = Math.min(nextAlert.atMs, movedAtMs);
+  const startMs = Math.min(nextAlert.atMs, recomputeAlertTime(nextAlert, settings));
   if (startMs > nowMs || !isRoundOpen(source, nextAlert.round)) return null;
 
   let elapsedAlert: Alert | null = null;

@@ -214,7 +214,11 @@ export function changeRepeat(
   now: Date,
 ): SchedulePatch {
   if (!repeat.repeatRule) {
-    return { ...NO_REPEAT, dueAt: task.dueAt && convertDueKind(task.dueAt, false) };
+    const { dueAt, snoozedUntil } = task;
+    const patch = { ...NO_REPEAT, dueAt: dueAt && convertDueKind(dueAt, false) };
+    if (!dueAt || !snoozedUntil || isAllDay(dueAt)) return patch;
+    // The due time stops following the local clock, so the snooze has to as well.
+    return { ...patch, snoozedUntil: convertDueKind(snoozedUntil, false) };
   }
   const rule = parseRepeatRule(repeat.repeatRule);
   const start = getRuleStart(rule, task.dueAt ?? serializeDueAt(now, 'date'));

@@ -78,7 +78,7 @@ const itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown> = z.discriminatedUnion(
     dueAt: dueAt.nullable(),
     reminderOffsetMin: minuteCount.nullable(),
     nudgeIntervalMin: minuteCount.nullable(),
-    snoozedUntil: timestamp.nullable(),
+    snoozedUntil: dueAt.nullable(),
     // Exports from before schema 18 lack these two fields.
     snoozedRound: dueAt.nullable().default(null),
     snoozeFromButton: z.boolean().default(false),

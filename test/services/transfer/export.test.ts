@@ -57,7 +57,7 @@ const library = fc.record({
       repeatFromDone: fc.boolean(),
       reminderOffsetMin: fc.constantFrom(null, 0, 1440),
       nudgeIntervalMin: fc.constantFrom(null, 15),
-      snoozedUntil: fc.option(timestamp),
+      snoozedUntil: fc.option(fc.oneof(timestamp, fc.constant('2027-01-10T15:00'))),
       snoozedRound: fc.constantFrom(null, '2027-01-10', '2027-01-10T15:00'),
       snoozeFromButton: fc.boolean(),
       lastDoneAt: fc.option(timestamp),
