@@ -79,8 +79,9 @@ export function postponeToTomorrow(
   const move = parseDueAt(round).isBefore(tomorrow) ? moveRoundToDay(task, tomorrow.toDate()) : {};
   const limitedMove = limitToNextRound(task, round, move, now, settings);
   // The round that stops the move keeps an alert that is ahead, even one that is today.
-  if (limitedMove.dueAt !== move.dueAt)
+  if (limitedMove.dueAt !== move.dueAt) {
     return replaceElapsedAlert(task, limitedMove, now, settings);
+  }
   const snooze = deferAlertToDueTime(task, move.dueAt ?? round, tomorrow.valueOf(), settings);
   return { ...move, ...snooze };
 }
