@@ -5,10 +5,11 @@ import {
   buildPhraseStage,
   buildWholeTitleStage,
   isRestrictedToTitle,
+  matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
 import { type RankedMatch, runNestedStages } from './matchLists';
-import type { QueryClause } from './queryClauses';
+import { endsWithKnownTerm, type QueryClause } from './queryClauses';
 import { countMatches, type SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 
@@ -25,6 +26,16 @@ export function hasOptionalDeterminer(clauses: QueryClause[]): boolean {
   return clauses.some(isOptionalDeterminer) && removeStopWords(clauses).length < clauses.length;
 }
 
+/** A word in use is whole or plural unless it is the last, which may still be being typed. */
+function removeCompletions(
+  clause: ExpandedClause,
+  index: number,
+  clauses: ExpandedClause[],
+): ExpandedClause {
+  const isWholeWord = index < clauses.length - 1 && endsWithKnownTerm(clause);
+  return isWholeWord ? { ...clause, prefixExpression: matchWithOptionalS(clause) } : clause;
+}
+
 /**
  * The titles that match all of `clauses`, determiners included: literally, unless a word has a typo.
  * `terms` are the whole query's.
@@ -35,7 +46,8 @@ export function findFullTitleMatches(
   terms: string[],
   limit: number,
 ): Promise<RankedMatch[]> {
-  const literalStages = buildLiteralStages(clauses).filter(isRestrictedToTitle);
+  const literalClauses = clauses.map(removeCompletions);
+  const literalStages = buildLiteralStages(literalClauses).filter(isRestrictedToTitle);
   const outerStage = literalStages.at(-1) ?? restrictToTitle(buildApproximateExpression(clauses));
   return runNestedStages(scope, outerStage, limit, () => [
     buildWholeTitleStage(terms, clauses),

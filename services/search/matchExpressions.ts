@@ -108,26 +108,25 @@ export function matchWithOptionalS(clause: QueryClause): string {
   return joinWithOr([exactExpression, quoteTerm(`${terms.join(' ')}s`)]);
 }
 
-/** Whole words in titles, then the stages of `buildMiddleStages`, then prefixes. */
-function buildExactToPrefixStages(
-  clauses: QueryClause[],
-  buildMiddleStages: (ownTextStages: string[]) => string[],
-): string[] {
-  if (clauses.some((clause) => clause.completions.length === 0)) return [];
-  const exactExpressions = clauses.every(endsWithKnownTerm) ? [buildExactExpression(clauses)] : [];
-  return [
-    ...exactExpressions.map(restrictToTitle),
-    ...buildMiddleStages(exactExpressions.map(restrictToOwnText)),
-    ...buildTitleFirstStages(buildPrefixExpression(clauses)),
-  ];
+function canMatchLiterally(clause: QueryClause): boolean {
+  return clause.completions.length > 0;
+}
+
+/** Empty when a clause is not a whole word of any item. */
+function listExactExpressions(clauses: QueryClause[]): string[] {
+  return clauses.every(endsWithKnownTerm) ? [buildExactExpression(clauses)] : [];
 }
 
 /** Whole words before starts of words, of which "Sam's" is before "Samsung"; titles first. */
 export function buildLiteralStages(clauses: QueryClause[]): string[] {
-  return buildExactToPrefixStages(clauses, (ownTextStages) => [
-    ...ownTextStages,
+  if (!clauses.every(canMatchLiterally)) return [];
+  const exactExpressions = listExactExpressions(clauses);
+  return [
+    ...exactExpressions.map(restrictToTitle),
+    ...exactExpressions.map(restrictToOwnText),
     restrictToTitle(matchEveryClause(clauses, matchWithOptionalS)),
-  ]);
+    ...buildTitleFirstStages(buildPrefixExpression(clauses)),
+  ];
 }
 
 function matchWordForms(clause: ExpandedClause): string {
@@ -135,15 +134,23 @@ function matchWordForms(clause: ExpandedClause): string {
   return joinWithOr([matchWithOptionalS(clause), ...forms.map(({ term }) => quoteTerm(term))]);
 }
 
+function matchPrefixOrInflection(clause: ExpandedClause): string {
+  return matchUpToCost(clause, VARIANT_COSTS.inflection);
+}
+
 /**
- * As `buildLiteralStages`, but titles with other endings or spacing precede the bodies, in which
- * several words can be far apart.
+ * As `buildLiteralStages`, but other endings rank with starts of words. Titles with other endings or
+ * spacing precede the bodies, in which several words can be far apart.
  */
 export function buildMultiWordStages(clauses: ExpandedClause[]): string[] {
-  return buildExactToPrefixStages(clauses, (ownTextStages) => [
+  if (!clauses.every(canMatchLiterally)) return [];
+  const exactExpressions = listExactExpressions(clauses);
+  return [
+    ...exactExpressions.map(restrictToTitle),
     restrictToTitle(matchEveryClause(clauses, matchWordForms)),
-    ...ownTextStages,
-  ]);
+    ...exactExpressions.map(restrictToOwnText),
+    ...buildTitleFirstStages(matchEveryClause(clauses, matchPrefixOrInflection)),
+  ];
 }
 
 /** Narrows `expression` to the values of the numbers in `clauses`: $20, but not $20.50. */
@@ -211,8 +218,8 @@ export function buildApproximateStages(clauses: ExpandedClause[]): string[] {
 
 /** Leaving a word out is already a guess, so a word that is in use is not also corrected. */
 function matchPartialClause(clause: ExpandedClause): string {
-  return getClauseWord(clause) && clause.completions.length > 0
-    ? matchUpToCost(clause, VARIANT_COSTS.inflection)
+  return getClauseWord(clause) && canMatchLiterally(clause)
+    ? matchPrefixOrInflection(clause)
     : matchApproximately(clause);
 }
 

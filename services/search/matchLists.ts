@@ -2,7 +2,8 @@ import type { ExpandedClause } from './clauseVariants';
 import { isRestrictedToTitle } from './matchExpressions';
 import type { DocumentMatch, SearchScope } from './search.repository';
 import {
-  selectCandidateIds,
+  MAX_CANDIDATE_COUNT,
+  selectCandidates,
   selectRankedCandidates,
   selectStageMatches,
   type StageMatch,
@@ -78,12 +79,15 @@ export async function runNestedStages(
   limit: number,
   buildInnerStages: () => string[],
 ): Promise<RankedMatch[]> {
-  const candidateIds = await selectCandidateIds(scope, outerStage);
-  if (!candidateIds) return runStages(scope, [...buildInnerStages(), outerStage], limit);
-  if (candidateIds.length === 0) return [];
+  const candidates = await selectCandidates(scope, outerStage);
+  if (!candidates) return [];
+  const { ids, firstMatch } = candidates;
+  if (ids.length === 1) return toRankedMatches([firstMatch], [outerStage]);
+  if (ids.length > MAX_CANDIDATE_COUNT) {
+    return runStages(scope, [...buildInnerStages(), outerStage], limit);
+  }
 
-  const expressions = candidateIds.length === 1 ? [] : buildInnerStages();
-  const innerStages = [...new Set(expressions)].filter((stage) => stage !== outerStage);
-  const matches = await selectRankedCandidates(scope, candidateIds, innerStages, limit);
+  const innerStages = [...new Set(buildInnerStages())].filter((stage) => stage !== outerStage);
+  const matches = await selectRankedCandidates(scope, ids, innerStages, limit);
   return toRankedMatches(matches, [...innerStages, outerStage]);
 }

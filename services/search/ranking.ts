@@ -8,7 +8,11 @@ import {
   hasOptionalDeterminer,
   isOptionalDeterminer,
 } from './determiners';
-import { buildPhraseStage, buildWholeTitleStage } from './matchExpressions';
+import {
+  buildApproximateExpression,
+  buildPhraseStage,
+  buildWholeTitleStage,
+} from './matchExpressions';
 import {
   isTitleMatch,
   isTitleOrShortTextMatch,
@@ -27,7 +31,7 @@ import {
   type QueryClause,
   splitPhrases,
 } from './queryClauses';
-import type { SearchScope } from './search.repository';
+import { isItemMatch, type SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
 import { findTruncatedMatches } from './truncatedMatches';
 
@@ -91,51 +95,67 @@ async function rankClauses(
   return { ...ranked, isPartialMatch: true };
 }
 
-/** Several words rarely occur together, so their stop words are looked up only when they do. */
-async function rankRequiredClauses(
+/**
+ * Ranks without determiners, except in titles, so that notes do not hide "Passport" from "my
+ * passport". `content` is the result for the clauses that are not stop words, if it is known.
+ */
+async function rankWithOptionalDeterminers(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
-  queryTerms?: string[],
-): Promise<RankedQuery> {
-  const contentCount = removeStopWords(queryClauses).length;
-  if (contentCount === 1 || contentCount === queryClauses.length) {
-    return rankClauses(scope, queryClauses, limit, queryTerms);
-  }
-  const clauses = await ensureExpanded(scope.reader, queryClauses);
-  const content = await rankClauses(scope, removeStopWords(clauses), limit);
-  return content.hasAllClauses ? rankClauses(scope, clauses, limit, queryTerms, content) : content;
-}
-
-/** Ranks without determiners, except in titles, so that notes do not hide "Passport" from "my passport". */
-async function findFullMatches(
-  scope: SearchScope,
-  queryClauses: QueryClause[],
-  limit: number,
-  queryTerms: string[] = listTerms(queryClauses),
+  queryTerms: string[],
+  content?: RankedQuery,
 ): Promise<RankedQuery> {
   if (!hasOptionalDeterminer(queryClauses)) {
-    return rankRequiredClauses(scope, queryClauses, limit, queryTerms);
+    return rankClauses(scope, queryClauses, limit, queryTerms, content);
   }
-  const clauses = await expandClauses(scope.reader, queryClauses);
+  const clauses = await ensureExpanded(scope.reader, queryClauses);
   const requiredClauses = clauses.filter((clause) => !isOptionalDeterminer(clause));
-  const ranked = await rankRequiredClauses(scope, requiredClauses, limit);
+  const contentClauses = removeStopWords(requiredClauses);
+  const hasOtherStopWords = contentClauses.length < requiredClauses.length;
+  const ranked =
+    content && !hasOtherStopWords
+      ? content
+      : await rankClauses(scope, requiredClauses, limit, listTerms(requiredClauses), content);
   if (ranked.isPartialMatch) return ranked;
 
   const titleMatches = await findFullTitleMatches(scope, clauses, queryTerms, limit);
   if (titleMatches.length === 0 && !(await hasFullMatch(scope, clauses))) {
-    const contentClauses = removeStopWords(requiredClauses);
-    const hasOtherStopWords = contentClauses.length < requiredClauses.length;
-    const content = hasOtherStopWords
-      ? await rankRequiredClauses(scope, contentClauses, limit)
+    const partial = hasOtherStopWords
+      ? (content ?? (await rankClauses(scope, contentClauses, limit)))
       : ranked;
-    return { ...content, isPartialMatch: true };
+    return { ...partial, isPartialMatch: true };
   }
   return {
     ...ranked,
     clauses: [...clauses.filter(isOptionalDeterminer), ...ranked.clauses],
     matches: mergeMatches(titleMatches, ranked.matches),
   };
+}
+
+/** Several words rarely occur together, so their stop words are looked up only when they do. */
+async function findFullMatches(
+  scope: SearchScope,
+  queryClauses: QueryClause[],
+  limit: number,
+  queryTerms: string[] = listTerms(queryClauses),
+): Promise<RankedQuery> {
+  const contentCount = removeStopWords(queryClauses).length;
+  if (contentCount === 1 || contentCount === queryClauses.length) {
+    return rankWithOptionalDeterminers(scope, queryClauses, limit, queryTerms);
+  }
+  const clauses = await expandClauses(scope.reader, queryClauses);
+  const contentClauses = removeStopWords(clauses);
+  const content = await rankClauses(scope, contentClauses, limit);
+  const [firstMatch, secondMatch] = content.matches;
+  if (!firstMatch) return content;
+  if (secondMatch) return rankWithOptionalDeterminers(scope, clauses, limit, queryTerms, content);
+
+  // One item needs no ranking, so only its stop words are looked up.
+  const stopClauses = clauses.filter((clause) => !contentClauses.includes(clause));
+  return (await isItemMatch(scope, firstMatch.id, buildApproximateExpression(stopClauses)))
+    ? { ...content, clauses }
+    : { ...content, isPartialMatch: true };
 }
 
 /** The partial matches of the first of `clauseLists` that has any. */

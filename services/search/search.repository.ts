@@ -75,6 +75,20 @@ export async function countMatches(
   return rows.map((row) => row.matchCount);
 }
 
+/** Fast only for an `expression` with many matches, because FTS5 starts by finding its first. */
+export async function isItemMatch(
+  { reader, table }: SearchScope,
+  itemId: string,
+  expression: string,
+): Promise<boolean> {
+  const rows = await reader.queryRows(
+    `SELECT 1 FROM ${table} WHERE ${table} MATCH ?
+     AND rowid = (SELECT id FROM search_documents WHERE item_id = ?)`,
+    [expression, itemId],
+  );
+  return rows.length > 0;
+}
+
 /**
  * The first `limit` items that match at least `minCount` of the FTS5 `expressions`: most expressions
  * first, then the earliest expressions, then newest first. Reads every match of each expression.

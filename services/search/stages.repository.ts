@@ -8,7 +8,7 @@ import {
 } from './search.repository';
 
 /** Up to this many matches are read faster in full than from the newest to the end of a page. */
-const MAX_CANDIDATE_COUNT = 200;
+export const MAX_CANDIDATE_COUNT = 200;
 
 export interface StageMatch extends DocumentMatch {
   /** The stage that ranked the item. */
@@ -51,19 +51,26 @@ export async function selectStageMatches(
   );
 }
 
-/** The row ids of all matches of `expression`; null when there are too many to rank in full. */
-export async function selectCandidateIds(
+interface Candidates {
+  ids: number[];
+  /** The first of `ids`. A single candidate needs no other statement. */
+  firstMatch: StageMatch;
+}
+
+/** The row ids of the matches of `expression`, up to one over `MAX_CANDIDATE_COUNT`; null for none. */
+export async function selectCandidates(
   scope: SearchScope,
   expression: string,
-): Promise<number[] | null> {
+): Promise<Candidates | null> {
   const { reader, table } = scope;
-  const [row] = await reader.queryRows<{ idsJson: string }>(
-    `SELECT json_group_array(rowid) AS idsJson
-     FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${MAX_CANDIDATE_COUNT + 1})`,
+  const [row] = await reader.queryRows<StageMatch & { idsJson: string }>(
+    `SELECT idsJson, ${DOCUMENT_COLUMNS}, 0 AS stageIndex FROM (
+       SELECT json_group_array(rowid) AS idsJson, min(rowid) AS first_id
+       FROM (SELECT rowid FROM ${table} WHERE ${table} MATCH ? LIMIT ${MAX_CANDIDATE_COUNT + 1})
+     ) CROSS JOIN search_documents ON search_documents.id = first_id`,
     [restrictToScope(scope, expression)],
   );
-  const ids = JSON.parse(row?.idsJson ?? '[]') as number[];
-  return ids.length > MAX_CANDIDATE_COUNT ? null : ids;
+  return row ? { ids: JSON.parse(row.idsJson) as number[], firstMatch: row } : null;
 }
 
 /**

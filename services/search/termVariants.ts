@@ -87,6 +87,8 @@ const INFLECTION_RULES: [rootEnding: string, inflectedEnding: string][] = Object
   endings.map((ending): [string, string] => [rootEnding, ending]),
 );
 const CONSONANT_DOUBLING_ENDINGS = ['ed', 'ing', 'er', 'ers', 'est', 'ation'];
+/** Only a consonant after a vowel is doubled: "stopped", "quizzed". */
+const DOUBLING_ROOT_PATTERN = /[aeiouy][^aeiouhwy]$/;
 const DOUBLED_CONSONANT_PATTERN = /^(.+([^aeiou]))\2(?:ed|ing|ers?|est|ation)$/;
 
 const IRREGULAR_FORMS = `child children, person people, tooth teeth, foot feet, mouse mice, man men,
@@ -120,6 +122,7 @@ export function generateInflections(term: string): string[] {
       if (!root.endsWith(rootEnding)) continue;
       inflections.push(root.slice(0, root.length - rootEnding.length) + ending);
     }
+    if (!DOUBLING_ROOT_PATTERN.test(root)) continue;
     for (const ending of CONSONANT_DOUBLING_ENDINGS) {
       inflections.push(root + root.slice(-1) + ending);
     }

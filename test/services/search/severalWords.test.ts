@@ -27,6 +27,16 @@ describe('"the" or "my" before another word', () => {
     expect(await searchTitles(await createLibrary(titles), 'call the vet')).toEqual(titles);
   });
 
+  test('puts first a title that has it and the start of the last word', async () => {
+    const titles = ['call the dentist', 'call about dent'];
+    expect(await searchTitles(await createLibrary(titles), 'call the dent')).toEqual(titles);
+  });
+
+  test('does not put first a title in which an earlier word only starts a word', async () => {
+    const titles = ['book vet', 'booklet from the vet'];
+    expect(await searchTitles(await createLibrary(titles), 'book the vet')).toEqual(titles);
+  });
+
   test.each([
     ['call the vets', false],
     ['call a vet', true],
@@ -68,6 +78,27 @@ test.each([
   ['#groceries milk', ['oat milk #groceries', 'milk #grocery']],
 ])('"%s" finds an approximate match after a literal one', async (query, titles) => {
   expect(await searchTitles(await createLibrary(titles), query)).toEqual(titles);
+});
+
+test('other endings rank with starts of words, newest first and ahead of typos', async () => {
+  const app = await createLibrary([
+    ['prefix', 'the tax formset'],
+    ['ending', 'the tax form'],
+    ['typo', 'the tax froms'],
+  ]);
+  expect(await searchTitles(app, 'tax forms')).toEqual(['ending', 'prefix', 'typo']);
+});
+
+test.each([
+  ['keys for the car', false],
+  ['keys in the car', true],
+  ['keys for my car', true],
+])('"%s" has one match, and isPartialMatch is %s', async (query, isPartialMatch) => {
+  const app = await createLibrary(['spare keys for the car', 'socks in my drawer']);
+  expect(await app.services.search.searchItems(query)).toMatchObject({
+    results: [{ item: { title: 'spare keys for the car' } }],
+    isPartialMatch,
+  });
 });
 
 test.each([3, 200, 201, 260])('%i matches of two words are ranked alike', async (matchCount) => {
