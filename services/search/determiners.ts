@@ -8,7 +8,7 @@ import {
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
-import { type RankedMatch, runNestedStages } from './matchLists';
+import { isTitleOrShortTextMatch, type RankedMatch, runNestedStages } from './matchLists';
 import { endsWithKnownTerm, type QueryClause } from './queryClauses';
 import { countMatches, type SearchScope } from './search.repository';
 import { removeStopWords } from './stopWords';
@@ -38,15 +38,18 @@ function removeCompletions(
 
 /**
  * The titles that match all of `clauses`, determiners included: literally, unless a word has a typo.
- * `terms` are the whole query's.
+ * `terms` are the whole query's, and `bestMatch` is the first match without the determiners.
  */
 export function findFullTitleMatches(
   scope: SearchScope,
   clauses: ExpandedClause[],
   terms: string[],
   limit: number,
+  bestMatch?: RankedMatch,
 ): Promise<RankedMatch[]> {
-  const literalClauses = clauses.map(removeCompletions);
+  // Completions are slow to search, but keep "Booked the vet" ahead of a long text for "book the vet".
+  const isLongTextFirst = bestMatch && !isTitleOrShortTextMatch(bestMatch);
+  const literalClauses = isLongTextFirst ? clauses : clauses.map(removeCompletions);
   const literalStages = buildLiteralStages(literalClauses).filter(isRestrictedToTitle);
   const outerStage = literalStages.at(-1) ?? restrictToTitle(buildApproximateExpression(clauses));
   return runNestedStages(scope, outerStage, limit, () => [

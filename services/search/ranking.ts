@@ -119,7 +119,8 @@ async function rankWithOptionalDeterminers(
       : await rankClauses(scope, requiredClauses, limit, listTerms(requiredClauses), content);
   if (ranked.isPartialMatch) return ranked;
 
-  const titleMatches = await findFullTitleMatches(scope, clauses, queryTerms, limit);
+  const [bestMatch] = ranked.matches;
+  const titleMatches = await findFullTitleMatches(scope, clauses, queryTerms, limit, bestMatch);
   if (titleMatches.length === 0 && !(await hasFullMatch(scope, clauses))) {
     const partial = hasOtherStopWords
       ? (content ?? (await rankClauses(scope, contentClauses, limit)))

@@ -37,6 +37,12 @@ describe('"the" or "my" before another word', () => {
     expect(await searchTitles(await createLibrary(titles), 'book the vet')).toEqual(titles);
   });
 
+  test('puts a title with another ending of an earlier word ahead of a long text', async () => {
+    const newsletter = ['Newsletter', `Book club. ${'More news. '.repeat(30)}Ask the vet.`];
+    const app = await createLibrary(['Booked the vet', newsletter]);
+    expect(await searchTitles(app, 'book the vet')).toEqual(['Booked the vet', 'Newsletter']);
+  });
+
   test.each([
     ['call the vets', false],
     ['call a vet', true],
