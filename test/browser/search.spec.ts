@@ -10,6 +10,12 @@ function getListHeightInRows(row) {
   return list.scrollHeight / row.offsetHeight;
 }
 
+/** Runs in the page. A row's divider is drawn in the gap below its button. */
+function getMinimumGapPx(buttons) {
+  const boxes = buttons.map((button) => button.getBoundingClientRect()).sort((a, b) => a.y - b.y);
+  return Math.min(...boxes.slice(1).map((box, index) => box.top - boxes[index].bottom));
+}
+
 async function scrollRecipeResults(phone, page, distancePx = 10_000) {
   await phone.getByRole('searchbox').fill('recipe');
   await expect(phone.getByText('25+ results')).toBeVisible();
@@ -114,6 +120,25 @@ test('the second page of results loads as soon as scrolling starts', async ({
   await scrollRecipeResults(phone, page, 50);
 
   await expect(phone.getByText('60 results')).toBeVisible();
+});
+
+test('no row covers the divider of the row above it', async ({ app, phone, page }) => {
+  // These rows differ by 2 px, so the list's estimate of a row's height is within 1 px of it.
+  // A unique word is each title's keyword, so the two heights stay interleaved.
+  const inputs = Array.from({ length: 40 }, (_, index) =>
+    index % 3 === 0
+      ? { type: 'memory', title: `Recipe number${index}`, body: 'Serves four' }
+      : { type: 'memory', title: `Recipe number${index}: the cake from the fair in May` },
+  );
+  await app.runWithPhone(({ seeder }, items) => seeder.addItems(items), inputs);
+  await scrollRecipeResults(phone, page, 50);
+  await expect(phone.getByText('40 results')).toBeVisible();
+
+  await page.mouse.wheel(0, 1500);
+
+  // The first row is recycled when the rows at the new offset are rendered.
+  await expect(getButton(phone, /Recipe number39/)).toHaveCount(0);
+  expect(await getButton(phone, /Recipe/).evaluateAll(getMinimumGapPx)).toBeGreaterThanOrEqual(1);
 });
 
 test('loading more results does not change the count in Trash', async ({ app, phone, page }) => {
