@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './dividers';
 export * from './metrics';
 export * from './shadows';
 export * from './theme';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { EmptyState, GroupHeading, PagedListView } from '@/components/ui';
 import { DETAIL_ROUTES } from '@/constants/routes';
@@ -34,12 +34,12 @@ export function SearchResultList({ query, type, results }: SearchResultListProps
       list={list}
       keyExtractor={(_result, index) => String(index)}
       renderItem={({ item: result, index }) => (
-        <View style={styles.cell}>
+        <>
           {index === firstPartialIndex && (
             <GroupHeading title="With fewer of the words" style={styles.heading} />
           )}
           <SearchResultRow result={result} onOpen={openItem} />
-        </View>
+        </>
       )}
       // The first page is short, and the default would load the second after every keystroke.
       isPrefetchDeferred

@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
-import { defineStyles, SPACING } from '@/design';
+import { buildCellDividerStyle, defineStyles, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   row: {
     paddingHorizontal: SPACING.lg,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
+    ...buildCellDividerStyle(colors),
     backgroundColor: colors.surface,
   },
   moveAllRow: {

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { defineStyles, SIZE, SPACING } from '@/design';
+import { buildCellDividerStyle, defineStyles, SIZE, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   header: {
@@ -10,8 +8,7 @@ export const useStyles = defineStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
+    ...buildCellDividerStyle(colors),
     outlineOffset: -2,
   },
   count: { flex: 1 },

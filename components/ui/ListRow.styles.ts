@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
-import { defineStyles, SIZE, SPACING } from '@/design';
+import { buildCellDividerStyle, defineStyles, SIZE, SPACING } from '@/design';
 
 export const useStyles = defineStyles((colors) => ({
   row: {
     backgroundColor: colors.surface,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
+    ...buildCellDividerStyle(colors),
   },
   pressedRow: { backgroundColor: colors.surfaceMuted },
   selectedRow: { backgroundColor: colors.brandSoft },
