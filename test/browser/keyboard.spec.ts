@@ -114,6 +114,8 @@ test('a setting is chosen by keyboard', async ({ app, phone }) => {
   await app.launchApp();
   await activateByKeyboard(getButton(phone, 'Settings'));
   await activateByKeyboard(getButton(phone, /^Trash retention/));
+  // The screen behind a sheet loses focus a frame later, sooner than a person can press a key.
+  await expect(phone.locator('[inert] [aria-label^="Trash retention"]')).toBeAttached();
 
   await activateByKeyboard(phone.getByRole('radio', { name: 'Never auto-purge' }), 'Space');
 
