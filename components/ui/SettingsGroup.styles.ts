@@ -12,6 +12,6 @@ export const useStyles = defineStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
-  // Every row draws its own divider; this offset clips those along the card's border.
-  rows: { marginVertical: -StyleSheet.hairlineWidth },
+  // Clips the rows' dividers along the card's border. That of a `ListRow` also has a margin below it.
+  rows: { marginTop: -StyleSheet.hairlineWidth, marginBottom: -2 * StyleSheet.hairlineWidth },
 }));
