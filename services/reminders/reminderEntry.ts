@@ -1,6 +1,7 @@
 import { isRoundOpen } from '@/services/repeats/taskSchedule';
 import type { DueAt } from '@/types/items';
 import { parseDueAt } from '@/utils/dueAt';
+import { parseNotificationId } from '@/utils/notifications';
 
 import {
   type Alert,
@@ -24,6 +25,7 @@ export interface ReminderEntry {
   lastAlert: Alert | null;
   /** True from when `lastAlert` elapses undelivered until it has been shown. */
   isMissed: boolean;
+  /** The last notification whose button was pressed, until another one can have the same id. */
   handledNotificationId: string | null;
 }
 
@@ -32,6 +34,10 @@ export type UnhandledEntry = ActiveEntry & { lastAlert: Alert };
 
 export function isActive(entry: ReminderEntry): entry is ActiveEntry {
   return entry.source !== null;
+}
+
+function getHandledNotificationTime({ handledNotificationId }: ReminderEntry): number {
+  return handledNotificationId ? parseNotificationId(handledNotificationId).atMs : -Infinity;
 }
 
 /** True while `round` has a snooze ahead. */
@@ -80,6 +86,16 @@ function findLastElapsedAlert(
   return elapsedAlert;
 }
 
+/**
+ * A notification's id is its tag and time. The handled id therefore recurs when travel moves a
+ * missed alert to that time, or when the clock is set back before it.
+ */
+function releaseHandledId(entry: ReminderEntry, nowMs: number): ReminderEntry {
+  const handledMs = getHandledNotificationTime(entry);
+  const canRecur = handledMs > nowMs || (entry.isMissed && entry.lastAlert?.atMs === handledMs);
+  return canRecur ? { ...entry, handledNotificationId: null } : entry;
+}
+
 /** Brings `entry` up to `nowMs`. `deliveredAtMs` is the time of its last delivered notification. */
 export function refreshEntry(
   entry: ReminderEntry,
@@ -103,5 +119,5 @@ export function refreshEntry(
 
   const nextAlert = entry.source && findNextAlert(entry.source, nowMs, settings, lastAlert);
   const refreshed = { ...entry, lastAlert, nextAlert };
-  return { ...refreshed, isMissed: isMissed && isUnhandled(refreshed) };
+  return releaseHandledId({ ...refreshed, isMissed: isMissed && isUnhandled(refreshed) }, nowMs);
 }
