@@ -81,7 +81,8 @@ export async function splitItem(
     sourceText: null,
     formerSourceText: getSourceText(first),
   };
-  return [{ ...first, ...firstSchedule, ...source, tags: item.tags }, second];
+  const { tags, isRelabeled } = item;
+  return [{ ...first, ...firstSchedule, ...source, tags, isRelabeled }, second];
 }
 
 async function mergeTexts(
@@ -110,6 +111,7 @@ export async function mergeItems(
   return {
     type: first.type,
     tags: normalizeTags([...first.tags, ...second.tags]),
+    isRelabeled: first.isRelabeled || second.isRelabeled,
     formerSourceText: `${getSourceText(first)} ${getSourceText(second)}`,
     ...(await mergeTexts(first, second, suggestItem)),
     ...buildSchedule(first.dueAt ? first : second),

@@ -23,13 +23,14 @@ function getSegmentKey(item: UnkeyedItem): string {
   return ` ${extractTerms(getSourceText(item)).join(' ')} `;
 }
 
-/** Extends `matchSegments` by index, where that cannot move a date or notes among segments. */
+/** Extends `textMatches` by index, where that cannot move a date or notes among segments. */
 function pairSegments(
   baseItems: UnkeyedItem[],
   currentItems: UnkeyedItem[],
   draftItems: UnkeyedItem[],
+  textMatches: Map<UnkeyedItem, UnkeyedItem>,
 ): Map<UnkeyedItem, UnkeyedItem> {
-  const matches = matchSegments(baseItems, currentItems);
+  const matches = new Map(textMatches);
   const matchedItems = new Set(matches.values());
   const isOnlyChange = Math.max(baseItems.length, currentItems.length) === matches.size + 1;
   baseItems.forEach((base, index) => {
@@ -71,7 +72,8 @@ export async function rebaseProposal(
   };
   const baseItems = await suggestItems(captureText);
   const currentItems = buildOfflineItems(capture, await suggestForCapture(capture));
-  const matches = pairSegments(baseItems, currentItems, items);
+  const textMatches = matchSegments(baseItems, currentItems);
+  const matches = pairSegments(baseItems, currentItems, items, textMatches);
   const baseKeys = baseItems.map(getSegmentKey);
   const addedItems = new Set(currentItems);
   let entries = items.map((item): DraftEntry => ({ key: getSegmentKey(item), item }));
@@ -81,8 +83,8 @@ export async function rebaseProposal(
     const current = matches.get(base);
     if (!current) {
       const deleted = entries.find(({ key, item }) => key === baseKey && item.sourceText !== null);
-      // An unmatched segment can be this one rewritten, so a chosen type or tag keeps the item.
-      if (deleted?.item.isRelabeled && matches.size < currentItems.length) continue;
+      // A segment without a text match can be this one rewritten, so a chosen type or tag stays.
+      if (deleted?.item.isRelabeled && textMatches.size < currentItems.length) continue;
       entries = entries.filter((entry) => entry !== deleted);
       continue;
     }

@@ -206,6 +206,29 @@ describe('edits stay with their thought', () => {
     expect((await editor.acceptDraft())[0]).toMatchObject({ tags: ['family'] });
   });
 
+  test('when they are only tags and it is rewritten in the position of a deleted one', async () => {
+    const editor = await createCapture('call mum, oh also buy milk, oh also water the plants');
+    await editor.editDraft({ tags: ['family'] });
+    await editor.editText('water the plants, oh also phone my mother');
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: 'Call mum', tags: ['family'] },
+      { title: 'Phone my mother', tags: [] },
+      { title: 'Water the plants', tags: [] },
+    ]);
+  });
+
+  test.each([0, 1])(
+    'when they are only tags of item %i and it is merged, split, moved and rewritten',
+    async (index) => {
+      const editor = await createCapture('call mum, oh also water the plants');
+      await editor.editDraft({ tags: ['family'] }, index);
+      await editor.mergeItems();
+      await editor.splitAtWord('oh');
+      await editor.editText('water the plants, oh also phone my mother');
+      expect((await editor.acceptDraft())[0]).toMatchObject({ tags: ['family'] });
+    },
+  );
+
   test('when a pasted key in it is corrected and it is moved', async () => {
     const key = 'abcdefghij'.repeat(390);
     const editor = await createCapture(`copy ${key}, oh also water the plants`);
