@@ -6,7 +6,7 @@ import { getSourceText, type UnkeyedItem } from './proposedItems';
 import { getWording } from './segmentMatching';
 
 /** The index in `words` of each of `baseWords`. Null for one that is not unique in both. */
-function locateWords(baseWords: string[], words: string[]): (number | null)[] {
+function locateExactWords(baseWords: string[], words: string[]): (number | null)[] {
   return baseWords.map((word) => {
     const index = words.indexOf(word);
     const isUnique = [baseWords, words].every(
@@ -14,6 +14,18 @@ function locateWords(baseWords: string[], words: string[]): (number | null)[] {
     );
     return index !== -1 && isUnique ? index : null;
   });
+}
+
+/** `locateExactWords`, with a fallback that ignores case and punctuation. */
+function locateWords(baseWords: string[], words: string[]): (number | null)[] {
+  const normalizeWord = (word: string): string => extractTerms(word).join(' ');
+  const normalizedIndexes = locateExactWords(
+    baseWords.map(normalizeWord),
+    words.map(normalizeWord),
+  );
+  return locateExactWords(baseWords, words).map(
+    (index, baseIndex) => index ?? normalizedIndexes[baseIndex] ?? null,
+  );
 }
 
 /** The new index of the word at `splitIndex`, or of the word that has replaced it. */

@@ -547,6 +547,21 @@ describe('a thought that was split', () => {
     ]);
   });
 
+  test.each([
+    ['Buy milk, Birthday card', 'Buy milk', 'Birthday card'],
+    ['Buy milk, wedding cake', 'Buy milk', 'Wedding cake'],
+    ['buy free range eggs, Birthday cake', 'Buy free range eggs', 'Birthday cake'],
+  ])('stays split when "%s" changes case or punctuation there', async (text, first, second) => {
+    const editor = await createCapture('buy milk birthday card');
+    await editor.splitAtWord('birthday');
+    await editor.editDraft({ type: 'task', body: NOTES, ...CHOSEN_SCHEDULE }, 1);
+    await editor.editText(text);
+    expect(await editor.acceptDraft()).toMatchObject([
+      { title: first, notes: '', dueAt: null },
+      { title: second, notes: NOTES, ...CHOSEN_SCHEDULE },
+    ]);
+  });
+
   test('keeps the type of a part that is reworded', async () => {
     const editor = await createCapture('collect the perscripshun');
     await editor.splitAtWord('the');
