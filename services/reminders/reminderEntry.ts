@@ -47,10 +47,22 @@ export function isRoundSnoozed({ source, nextAlert }: ReminderEntry, round: DueA
   return nextAlert !== null && snooze?.round === round && snooze.atMs >= nextAlert.atMs;
 }
 
+/**
+ * True when a button was pressed on `alert` and its round alerts again, as after a shorter offset.
+ * Rounds alert in order, so that is the case while an earlier round has its alert ahead.
+ */
+function isRoundPostponed(entry: ReminderEntry, alert: Alert): boolean {
+  const { source, nextAlert } = entry;
+  if (!nextAlert || getHandledNotificationTime(entry) < alert.atMs) return false;
+  // A snooze is outside that order, so it counts only after a change of the offset.
+  if (nextAlert.isSnooze && alert.offsetMin === source?.reminderOffsetMin) return false;
+  return parseDueAt(nextAlert.round).isBefore(parseDueAt(alert.round));
+}
+
 /** True when an alert has elapsed and its round has not been completed, moved or snoozed. */
 export function isUnhandled(entry: ReminderEntry): entry is UnhandledEntry {
   const { source, lastAlert, nextAlert } = entry;
-  if (!source || !lastAlert) return false;
+  if (!source || !lastAlert || isRoundPostponed(entry, lastAlert)) return false;
   const { round } = lastAlert;
   return !isRoundSnoozed(entry, round) && nextAlert?.round !== round && isRoundOpen(source, round);
 }

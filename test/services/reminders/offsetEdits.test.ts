@@ -107,3 +107,57 @@ describe.each(['completeTask', 'moveToTomorrow'])('Undo of %s after an offset ed
     expect(await app.listAlarmTimes()).toEqual(['01-10 12:00']);
   });
 });
+
+describe("a nudging hourly repeat whose reminder has rung for tomorrow's round", () => {
+  const fields = {
+    dueAt: '2027-01-08T12:00',
+    repeatRule: 'FREQ=HOURLY',
+    reminderOffsetMin: 1440,
+    nudgeIntervalMin: 15,
+  };
+  const createHourlyFixture = () => createFixture(fields, '2027-01-08T12:05');
+
+  test('keeps nudging when the offset is shortened', async () => {
+    const { app, setOffset } = await createHourlyFixture();
+    await setOffset(10);
+    expect((await app.getNextAlarm()).time).toBe('01-08 12:15');
+  });
+
+  test('Tomorrow after a shorter offset pauses the nudges until the next round', async () => {
+    const { app, setOffset } = await createHourlyFixture();
+    await setOffset(10);
+    await app.pressAction('Pills', 'tomorrow');
+    expect((await app.listAlarmTimes()).slice(0, 2)).toEqual(['01-08 12:50', '01-08 13:05']);
+  });
+
+  test('Tomorrow after a shorter offset clears the notification', async () => {
+    const { app, setOffset } = await createHourlyFixture();
+    await setOffset(10);
+    await app.pressAction('Pills', 'tomorrow');
+    expect(app.listShadeTitles()).toEqual([]);
+  });
+
+  test.each(['snooze', 'tomorrow'])(
+    'a shorter offset after %s leaves the nudges paused',
+    async (action) => {
+      const { app, setOffset } = await createHourlyFixture();
+      await app.pressAction('Pills', action);
+      await setOffset(10);
+      expect((await app.getNextAlarm()).time).toBe('01-08 12:50');
+    },
+  );
+});
+
+test("Tomorrow after a shorter offset pauses the nudges until a move's alarm", async () => {
+  const fields = {
+    dueAt: '2027-01-08T12:00',
+    repeatRule: 'FREQ=HOURLY;INTERVAL=6',
+    reminderOffsetMin: 1440,
+    nudgeIntervalMin: 15,
+  };
+  const { app, moveToToday, setOffset } = await createFixture(fields, '2027-01-08T12:05');
+  await moveToToday();
+  await setOffset(60);
+  await app.pressAction('Pills', 'tomorrow');
+  expect((await app.getNextAlarm()).time).toBe('01-08 13:00');
+});
