@@ -82,8 +82,10 @@ export function postponeToTomorrow(
   if (limitedMove.dueAt !== move.dueAt) {
     return replaceElapsedAlert(task, limitedMove, now, settings);
   }
-  const snooze = deferAlertToDueTime(task, move.dueAt ?? round, tomorrow.valueOf(), settings);
-  return { ...move, ...snooze };
+  const dueAt = move.dueAt ?? round;
+  // After travel to the west, a round whose alert has rung can be due later than tomorrow.
+  const dueDayMs = parseDueAt(dueAt).startOf('day').valueOf();
+  return { ...move, ...deferAlertToDueTime(task, dueAt, dueDayMs, settings) };
 }
 
 /**

@@ -44,6 +44,19 @@ describe('travel', () => {
     expect(app.listDeliveryTimes().slice(1)).toEqual(['01-09 12:10']);
   });
 
+  test('Tomorrow pauses the nudges of a round that travel puts two days ahead', async () => {
+    const app = await createReminderApp({ timeZone: 'Asia/Tokyo', now: '2027-01-08T07:00' });
+    await app.addTask('Pills', {
+      dueAt: '2027-01-09',
+      reminderOffsetMin: 1440,
+      nudgeIntervalMin: 60,
+    });
+    await app.advanceTo('2027-01-08T09:30');
+    await app.changeTimeZone(NEW_YORK);
+    await app.pressAction('Pills', 'tomorrow');
+    expect((await app.listAlarmTimes())[0]).toBe('01-09 09:00');
+  });
+
   test('a timed task without a repeat keeps its instant', async () => {
     const app = await createNewYorkApp();
     await app.addTask('Call', { dueAt: '2027-01-08T20:00:00.000Z' });
