@@ -66,7 +66,7 @@ export function isButtonSnooze(alert: Alert): boolean {
 }
 
 /** After travel to the west, the local time of a snooze that has ended comes a second time. */
-function isSameLocalSnooze({ localTime, round }: Alert, lastAlert: Alert | null): boolean {
+export function isSameLocalSnooze({ localTime, round }: Alert, lastAlert: Alert | null): boolean {
   return localTime !== undefined && localTime === lastAlert?.localTime && round === lastAlert.round;
 }
 

@@ -10,6 +10,7 @@ import {
   findSnoozeAlert,
   generateAlerts,
   getAlertTime,
+  isSameLocalSnooze,
   type ReminderSource,
 } from './alerts';
 
@@ -41,10 +42,12 @@ function getHandledNotificationTime({ handledNotificationId }: ReminderEntry): n
 }
 
 /** True while `round` has a snooze ahead. */
-export function isRoundSnoozed({ source, nextAlert }: ReminderEntry, round: DueAt): boolean {
+export function isRoundSnoozed(entry: ReminderEntry, round: DueAt): boolean {
+  const { source, nextAlert, lastAlert } = entry;
   const snooze = source && findSnoozeAlert(source);
+  if (!snooze || isSameLocalSnooze(snooze, lastAlert)) return false;
   // Another round can alert before the snooze ends.
-  return nextAlert !== null && snooze?.round === round && snooze.atMs >= nextAlert.atMs;
+  return nextAlert !== null && snooze.round === round && snooze.atMs >= nextAlert.atMs;
 }
 
 /**

@@ -57,6 +57,14 @@ describe("a move's alarm", () => {
     expect((await app.getNextAlarm()).time).toBe('01-15 12:00');
   });
 
+  test('that has rung keeps nudging after travel to the west', async () => {
+    const fields = { dueAt: '2027-01-10T12:00', repeatRule: 'FREQ=DAILY', nudgeIntervalMin: 30 };
+    const { app } = await createFixture(fields, '2027-01-09T12:05');
+    await app.advanceTo('2027-01-09T13:05');
+    await app.changeTimeZone(NEW_YORK);
+    expect(await app.getNextAlarm()).toMatchObject({ time: '01-09 08:30', body: 'Still to do' });
+  });
+
   test('that travel to the east skips is shown as missed', async () => {
     const { app } = await createFixture(WEEKLY);
     await app.changeTimeZone(TOKYO);
