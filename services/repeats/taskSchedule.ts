@@ -237,7 +237,10 @@ export function changeRepeat(
     repeatFromDone: repeat.repeatFromDone ?? false,
     reminderOffsetMin: task.dueAt ? task.reminderOffsetMin : 0,
   };
-  return dueAt === start ? patch : carrySnooze(task, patch);
+  if (dueAt !== start) return carrySnooze(task, patch);
+  // The due time starts following the local clock, so a snooze that ends at it has to as well.
+  const isSnoozedUntilDue = task.snoozedUntil === task.dueAt && parseDueAt(dueAt).isAfter(now);
+  return task.snoozedUntil && isSnoozedUntilDue ? { ...patch, snoozedUntil: dueAt } : patch;
 }
 
 /**

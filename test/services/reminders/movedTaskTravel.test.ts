@@ -50,6 +50,15 @@ describe("a move's alarm", () => {
     expect(await app.listAlarmTimes()).toEqual(['01-10 07:00']);
   });
 
+  test('follows the local clock once a repeat is added', async () => {
+    const { app, id, tasks } = await createFixture({ dueAt: '2027-01-09T12:00:00.000Z' });
+    const now = app.platform.clock.getNow();
+    const task = await tasks.getTask(id);
+    await tasks.updateSchedule(id, changeRepeat(task, { repeatRule: 'FREQ=WEEKLY' }, now));
+    await app.changeTimeZone(NEW_YORK);
+    expect((await app.getNextAlarm()).time).toBe('01-10 12:00');
+  });
+
   test('that has rung does not ring again after travel to the west', async () => {
     const { app } = await createFixture(WEEKLY);
     await app.advanceTo('2027-01-10T12:30');
