@@ -11,7 +11,13 @@ import {
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
-import { mergeMatches, type QueryMatches, type RankedMatch, runStages } from './matchLists';
+import {
+  mergeMatches,
+  type QueryMatches,
+  type RankedMatch,
+  REORDERED_MATCH_COUNT,
+  runStages,
+} from './matchLists';
 import { getClauseWord, hasAllCompletions, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
 
@@ -96,5 +102,13 @@ export async function runBroadQuery(
     return { clauses: queryClauses.map((clause) => ({ ...clause, ...NO_VARIANTS })), matches };
   }
   const clauses = await expandClauses(scope.reader, queryClauses);
-  return { clauses, matches: await appendApproximateMatches(scope, matches, clauses, limit) };
+  // Variants decide which items of a split capture are listed, and that must not depend on `limit`.
+  const ignoresVariants = matches.length > REORDERED_MATCH_COUNT;
+  const literalMatches = ignoresVariants
+    ? matches.map((match) => ({ ...match, ignoresVariants }))
+    : matches;
+  return {
+    clauses,
+    matches: await appendApproximateMatches(scope, literalMatches, clauses, limit),
+  };
 }

@@ -21,6 +21,8 @@ export interface RankedMatch extends DocumentMatch {
   missingClauseCount?: number;
   /** True for a partial match that follows full ones. */
   isTrailingPartialMatch?: boolean;
+  /** True when a lower limit finds the item without looking up the variants of the clauses. */
+  ignoresVariants?: boolean;
 }
 
 export interface QueryMatches {

@@ -3,6 +3,7 @@ import type { CoreServices } from '@/services/coreServices';
 import { findReferencedItems } from '@/services/items/itemRead.repository';
 import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
+import { getSourceCaptureId } from '@/utils/items';
 
 import { type ExpandedClause, listVariantTerms } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
@@ -10,6 +11,7 @@ import { isRestrictedToOwnText } from './matchExpressions';
 import { runStages } from './matchLists';
 import { parseQuery } from './queryClauses';
 import { findMatches, type QueryOutcome } from './ranking';
+import { countPageItems, findGroupStart } from './resultGroups';
 import type { SearchScope } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
@@ -22,6 +24,7 @@ export const SEARCH_PAGE_SIZE = 25;
 export interface SearchOptions {
   /** Null searches all types. */
   type?: ItemType | null;
+  /** Below `SEARCH_PAGE_SIZE`, for a list of one page: it can end inside a split capture. */
   limit?: number;
 }
 
@@ -72,17 +75,32 @@ async function loadPage(
   const trailingPartialIds = new Set(
     pageMatches.flatMap((match) => (match.isTrailingPartialMatch ? match.id : [])),
   );
+  const literalMatchIds = new Set(
+    pageMatches.filter((match) => match.ignoresVariants).map((match) => match.id),
+  );
   const matchers = clauses.map(buildMatcher);
-  const results = items.map((item) => ({
+  const literalMatchers = matchers.map((matcher) => ({ ...matcher, variants: [] }));
+  const captureIds = items.map((item) =>
+    ownTextMatchIds.has(item.id) ? null : getSourceCaptureId(item),
+  );
+  const itemCount =
+    endOffset < SEARCH_PAGE_SIZE
+      ? endOffset
+      : countPageItems(captureIds, endOffset - offset, matches.length - offset);
+  // Ranking can separate the items of a capture, so those of the default first page are one group.
+  const firstGroupSize =
+    offset === 0 ? countPageItems(captureIds, SEARCH_PAGE_SIZE, matches.length) : 0;
+  const results = items.slice(0, itemCount).map((item, index) => ({
     id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
-    matchers,
+    matchers: literalMatchIds.has(item.id) ? literalMatchers : matchers,
     isTrailingPartialMatch: trailingPartialIds.has(item.id),
+    groupOffset: index < firstGroupSize ? 0 : offset + findGroupStart(captureIds, index),
   }));
   return {
     results: deduplicateResults(results),
-    nextOffset: matches.length > endOffset ? endOffset : null,
+    nextOffset: matches.length > endOffset ? offset + itemCount : null,
   };
 }
 

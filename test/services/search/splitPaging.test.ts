@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
+import { deduplicateResults } from '@/services/search/searchPreview';
+import { createTestApp } from '@/test/support/testApp';
+
+import { createLibrary, searchTitles } from './support';
+
+const SINGLE_PAGE_LIMIT = 1000;
+
+async function addSplitCapture(app, text, tasks) {
+  const { id } = await app.addTextCapture(text);
+  await app.services.captures.convertCaptures([id], () =>
+    tasks.map((task) => ({ type: 'task', ...task })),
+  );
+}
+
+const buildTitles = (text, count) =>
+  Array.from({ length: count }, (_, index) => `${text} ${100 + index}`);
+
+/** The items that the Search screen lists after each page. */
+async function readListsByPage(app, query, limit = SEARCH_PAGE_SIZE) {
+  let page = await app.services.search.searchItems(query, { limit });
+  const results = [...page.results];
+  const lists = [deduplicateResults(results)];
+  while (page.nextOffset !== null) {
+    page = await app.services.search.listMoreResults(query, null, page.nextOffset);
+    results.push(...page.results);
+    lists.push(deduplicateResults(results));
+  }
+  return lists.map((list) => list.map(({ item }) => item));
+}
+
+function expectPagesToAppend(lists) {
+  for (const list of lists) expect(lists.at(-1).slice(0, list.length)).toEqual(list);
+}
+
+test('a capture at the end of a page is listed only as its best item', async () => {
+  // "Buy milk" is the last match of the first page, and "Dentist" is the next.
+  const app = await createLibrary(buildTitles('friday', SEARCH_PAGE_SIZE - 1));
+  await addSplitCapture(app, 'dentist on friday, oh also buy milk', [
+    { title: 'Dentist', dueAt: '2027-01-15' },
+    { title: 'Buy milk' },
+  ]);
+
+  const lists = await readListsByPage(app, 'friday');
+
+  const tasksByPage = lists.map((list) => list.filter((item) => item.type === 'task'));
+  expect(tasksByPage).toMatchObject([[], [{ title: 'Dentist' }]]);
+});
+
+test('a capture with more items than a page has does not stop the paging', async () => {
+  const app = await createTestApp();
+  const tasks = buildTitles('pack', 100).map((title) => ({ title, dueAt: '2027-01-15' }));
+  await addSplitCapture(app, 'pack it all on friday', tasks);
+
+  const lists = await readListsByPage(app, 'friday');
+
+  expect(lists.at(-1)).toHaveLength(100);
+});
+
+test('a list shorter than a page is filled', async () => {
+  const app = await createTestApp();
+  for (const title of buildTitles('dentist', 4)) {
+    await addSplitCapture(app, `${title} on friday`, [{ title }]);
+  }
+
+  expect(await searchTitles(app, 'friday', { limit: 3 })).toHaveLength(3);
+});
+
+/** For "vet at", the short item ranks before the titles with "vet", and the long item after them. */
+function addCaptureWithLongText(app) {
+  return addSplitCapture(app, 'ring the vet, oh also lunch at noon', [
+    { title: 'Lunch at noon' },
+    { title: 'Phone call', notes: `${'filler '.repeat(50)}vet` },
+  ]);
+}
+
+test('a better item on a later page does not remove a listed item of its capture', async () => {
+  const app = await createLibrary(buildTitles('vet', SEARCH_PAGE_SIZE));
+  await addCaptureWithLongText(app);
+
+  expectPagesToAppend(await readListsByPage(app, 'vet at'));
+});
+
+test('the first page compares items of a capture that are not adjacent', async () => {
+  const app = await createLibrary(['vet']);
+  await addCaptureWithLongText(app);
+
+  expect(await searchTitles(app, 'vet at')).toEqual(['vet', 'Phone call']);
+});
+
+test('an item that matches inside a word is listed alike at any page size', async () => {
+  const app = await createTestApp();
+  for (const title of buildTitles('groom', SEARCH_PAGE_SIZE)) {
+    await addSplitCapture(app, `brush ${title}`, [{ title }]);
+  }
+  await addSplitCapture(app, 'brush the dog, oh also new toothbrush', [
+    { title: 'Brush the dog' },
+    { title: 'New toothbrush' },
+  ]);
+
+  const lists = await readListsByPage(app, 'brush');
+
+  expect([lists.at(-1)]).toEqual(await readListsByPage(app, 'brush', SINGLE_PAGE_LIMIT));
+});
+
+test('pages only append, and end with the same items at any page size', async () => {
+  const words = ['plant', 'plants', 'eggplant', 'paint', 'garden', 'vet', 'milk', 'the', 'in'];
+  const phraseArbitrary = fc
+    .array(fc.constantFrom(...words), { minLength: 1, maxLength: 2 })
+    .map((terms) => terms.join(' '));
+  const taskArbitrary = fc.record({
+    title: phraseArbitrary,
+    dueAt: fc.constantFrom(null, '2027-01-15'),
+  });
+  const tasksArbitrary = fc.array(taskArbitrary, { minLength: 2, maxLength: 5 });
+  const app = await createTestApp();
+  for (const tasks of fc.sample(tasksArbitrary, { seed: 1, numRuns: 35 })) {
+    await addSplitCapture(app, `${tasks.map(({ title }) => title).join(', ')} friday`, tasks);
+  }
+  const queryArbitrary = fc.oneof(
+    phraseArbitrary,
+    fc.constantFrom('friday', 'plnat', 'lant', 'vet friday', 'paint zzz', 'garden in'),
+  );
+  const limitArbitrary = fc.integer({ min: SEARCH_PAGE_SIZE, max: 2 * SEARCH_PAGE_SIZE });
+
+  await fc.assert(
+    fc.asyncProperty(queryArbitrary, limitArbitrary, async (query, limit) => {
+      const lists = await readListsByPage(app, query, limit);
+      expectPagesToAppend(lists);
+      expect([lists.at(-1)]).toEqual(await readListsByPage(app, query, SINGLE_PAGE_LIMIT));
+    }),
+    { seed: 20270110, numRuns: 40 },
+  );
+});
