@@ -14,7 +14,7 @@ import type { DueAt, Page, Task, Undoable } from '@/types/items';
 import { selectFocusCandidates } from './focus.repository';
 import { chooseFocusTask } from './focusRules';
 import { buildDueAtPatch, buildReschedulePatch, type RescheduleTarget } from './rescheduleRules';
-import { clearSupersededMoveSnoozes } from './restoredSnoozes';
+import { restoreMoveSnoozes } from './restoredSnoozes';
 import {
   countSectionRows,
   selectOverdueTasks,
@@ -91,12 +91,7 @@ export function createTaskService({ database, platform, settings }: CoreServices
         return changes.map((change) => change.current);
       },
       (transaction) =>
-        clearSupersededMoveSnoozes(
-          transaction,
-          previousTasks,
-          clock.getNow(),
-          settings.getSettings(),
-        ),
+        restoreMoveSnoozes(transaction, previousTasks, clock.getNow(), settings.getSettings()),
     );
   }
 

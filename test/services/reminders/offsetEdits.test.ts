@@ -108,6 +108,16 @@ describe.each(['completeTask', 'moveToTomorrow'])('Undo of %s after an offset ed
   });
 });
 
+test("Undo brings back an earlier move's alarm after an offset edit ended the later one", async () => {
+  const fields = { dueAt: '2027-01-09', reminderOffsetMin: 1440, nudgeIntervalMin: 30 };
+  const fixture = await createFixture(fields, '2027-01-08T10:00');
+  await fixture.moveToToday();
+  const { undo } = await fixture.moveToTomorrow();
+  await fixture.setOffset(0);
+  await undo();
+  expect((await fixture.app.listAlarmTimes()).slice(0, 2)).toEqual(['01-08 10:30', '01-08 11:00']);
+});
+
 describe("a nudging hourly repeat whose reminder has rung for tomorrow's round", () => {
   const fields = {
     dueAt: '2027-01-08T12:00',
