@@ -29,6 +29,10 @@ async function discardPendingWork(incoming: Transaction): Promise<void> {
   await clearMissedFlags(incoming);
 }
 
+function changesAiBaseUrl({ settings }: CoreServices, { aiBaseUrl }: Partial<Settings>): boolean {
+  return aiBaseUrl !== undefined && aiBaseUrl !== settings.getSettings().aiBaseUrl;
+}
+
 async function updateIncoming(
   { platform }: CoreServices,
   job: (incoming: Transaction) => Promise<void>,
@@ -57,6 +61,8 @@ export async function swapDatabase(
       database.runExclusive(async (live) => {
         await updateIncoming(core, async (incoming) => {
           await prepareIncoming(live, incoming);
+          // The jobs of kept captures were requested for the current `aiBaseUrl`.
+          if (changesAiBaseUrl(core, settingsPatch)) await cancelAllSortJobs(incoming);
           await transferInstallState(live, incoming);
           await setPendingSettings(incoming, settingsPatch);
         });

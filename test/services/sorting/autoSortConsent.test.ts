@@ -80,6 +80,57 @@ test('a restore does not send the captures that were queued in the backup', asyn
   expect(await listSentTexts(app)).toEqual([]);
 });
 
+describe('a capture that is queued during a restore or before its undo', () => {
+  const CURRENT_URL = 'https://current.example/v1';
+  const OTHER_URL = 'https://other.example/v1';
+
+  async function createOfflineApp(aiBaseUrl: string) {
+    const app = await createAutoSortApp();
+    await app.services.settings.updateSettings({ aiBaseUrl });
+    app.platform.network.setState(OFFLINE);
+    return app;
+  }
+
+  async function queueCapture(app: TestApp) {
+    const { id } = await app.addTextCapture('private');
+    await expect.poll(() => app.services.sorting.getSortStatus(id)).toBe('offline');
+  }
+
+  async function queueDuringRestore(archivedUrl: string) {
+    const archivePath = await saveArchive(await createOfflineApp(archivedUrl));
+    const app = await createOfflineApp(CURRENT_URL);
+    await restoreFile(app, archivePath, {
+      includesAiSettings: true,
+      onPreview: () => queueCapture(app),
+    });
+    app.platform.network.setState(WIFI);
+    return app;
+  }
+
+  async function queueBeforeUndo(archivedUrl: string) {
+    const archivePath = await saveArchive(await createOfflineApp(archivedUrl));
+    const app = await createOfflineApp(CURRENT_URL);
+    await restoreFile(app, archivePath, { includesAiSettings: true });
+    await queueCapture(app);
+    await app.services.backup.undoRestore();
+    app.platform.network.setState(WIFI);
+    return app;
+  }
+
+  describe.each([
+    ['restore', queueDuringRestore],
+    ['undo', queueBeforeUndo],
+  ])('after the %s', (_, createApp) => {
+    test('is not sent if that changed the address', async () => {
+      expect(await listSentTexts(await createApp(OTHER_URL))).toEqual([]);
+    });
+
+    test('is sent if the address is the same', async () => {
+      expect(await listSentTexts(await createApp(CURRENT_URL))).toEqual(['private']);
+    });
+  });
+});
+
 test('a restore does not send the captures that were being sorted in the backup', async () => {
   const source = await createAutoSortApp();
   const answers = deferAnswers(source);
