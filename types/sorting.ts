@@ -57,6 +57,8 @@ export interface ProposedItem extends ProposedSchedule {
   formerSourceText?: string;
   /** True once the user has changed `type` or added a tag, which leaves `sourceText` set. */
   isRelabeled?: boolean;
+  /** True once the user's `type` has outlasted a change of the capture's text. */
+  hasChosenType?: boolean;
 }
 
 export interface Proposal {

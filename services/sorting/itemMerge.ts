@@ -40,6 +40,9 @@ export function mergeVersions(
     hasNewSchedule && !keepsChosenDate ? applyTextSchedule(base, edited, current) : edited;
   // A memory has no date, so the type of `current` must not discard one from another source.
   const hasOtherDate = ![null, current.dueAt].includes(schedule.dueAt);
+  // Stored, because a later `base` can have the chosen type, which then looks unedited.
+  const hasChosenType = edited.hasChosenType || (edited.isRelabeled && edited.type !== base.type);
+  const keepsType = hasChosenType || hasOtherDate || edited.type !== base.type;
 
   const title = mergeText(base.title, edited.title, current.title);
   const body = mergeText(base.body, edited.body, current.body);
@@ -53,7 +56,7 @@ export function mergeVersions(
   );
   const addedTags = current.tags.filter((tag) => !base.tags.includes(tag));
   return {
-    type: edited.type === base.type && !hasOtherDate ? current.type : edited.type,
+    type: keepsType ? edited.type : current.type,
     title: title ?? edited.title,
     body: joinParagraphs([
       body ?? edited.body,
@@ -63,6 +66,7 @@ export function mergeVersions(
     sourceText: edited.sourceText === null || conflictingText ? null : sourceText,
     formerSourceText: sourceText,
     isRelabeled: edited.isRelabeled,
+    hasChosenType,
     ...buildSchedule(schedule),
   };
 }

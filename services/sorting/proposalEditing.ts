@@ -81,8 +81,8 @@ export async function splitItem(
     sourceText: null,
     formerSourceText: getSourceText(first),
   };
-  const { tags, isRelabeled } = item;
-  return [{ ...first, ...firstSchedule, ...source, tags, isRelabeled }, second];
+  const { tags, isRelabeled, hasChosenType } = item;
+  return [{ ...first, ...firstSchedule, ...source, tags, isRelabeled, hasChosenType }, second];
 }
 
 async function mergeTexts(
@@ -112,6 +112,7 @@ export async function mergeItems(
     type: first.type,
     tags: normalizeTags([...first.tags, ...second.tags]),
     isRelabeled: first.isRelabeled || second.isRelabeled,
+    hasChosenType: first.hasChosenType,
     formerSourceText: `${getSourceText(first)} ${getSourceText(second)}`,
     ...(await mergeTexts(first, second, suggestItem)),
     ...buildSchedule(first.dueAt ? first : second),

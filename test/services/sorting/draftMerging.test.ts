@@ -55,6 +55,25 @@ async function createCapture(text) {
   return createEditor(app, id);
 }
 
+describe('after a text edit that suggests a task, and one that suggests a memory', () => {
+  async function acceptAfterEdits(patch) {
+    const editor = await createCapture('the gate code is 4821');
+    await editor.editDraft(patch);
+    await editor.editText('change the gate code to 4821');
+    await editor.editDraft({ body: NOTES });
+    await editor.editText('the gate code is now 4821');
+    return editor.acceptDraft();
+  }
+
+  test('an item that the user made a task stays one', async () => {
+    expect(await acceptAfterEdits({ type: 'task' })).toMatchObject([{ type: 'task' }]);
+  });
+
+  test('an item that the user only tagged is a memory', async () => {
+    expect(await acceptAfterEdits({ tags: ['home'] })).toMatchObject([{ type: 'memory' }]);
+  });
+});
+
 describe('edits stay with their thought', () => {
   test('when another is typed before it', async () => {
     const editor = await createCapture(DENTIST);
