@@ -144,13 +144,17 @@ export function completeRound(
     : { doneAt: now.toISOString(), ...NO_SNOOZE };
 }
 
+function getSkipCutoff(task: RepeatFields, now: Date): Date {
+  // An all-day round that is due today is not late, so it is not skipped with the late ones.
+  if (hasAllDayRounds(task)) return dayjs(now).startOf('day').subtract(1, 'minute').toDate();
+  // Counted from `now`, the next round of a repeat from completion could be the skipped one.
+  const dueTime = task.repeatFromDone && task.dueAt ? parseDueAt(task.dueAt) : null;
+  return dueTime?.isAfter(now) ? dueTime.toDate() : now;
+}
+
 /** Moves to the next round without a completion. With no round left, it removes the due date. */
 export function skipRound(task: ScheduleFields, now: Date): SchedulePatch {
-  // An all-day round that is due today is not late, so it is not skipped with the late ones.
-  const cutoff = hasAllDayRounds(task)
-    ? dayjs(now).startOf('day').subtract(1, 'minute').toDate()
-    : now;
-  const nextRound = findNextRound(task, cutoff);
+  const nextRound = findNextRound(task, getSkipCutoff(task, now));
   return nextRound ? carrySnooze(task, nextRound) : changeDueAt(task, null);
 }
 

@@ -124,6 +124,42 @@ describe('an early reminder that has passed rings at the due time', () => {
   });
 });
 
+describe.each([
+  ['in the list', ({ app, id }) => app.services.tasks.completeTasks([id])],
+  ['on the notification', ({ app }) => app.pressAction('Pills', 'done')],
+])('a daily repeat from completion that is ticked %s a day early', (_, completeTask) => {
+  async function createCompletedFixture() {
+    const repeat = { repeatRule: 'FREQ=DAILY', repeatFromDone: true, nudgeIntervalMin: 30 };
+    const fixture = await createFixture({ ...DAY_BEFORE, ...repeat }, '2027-01-08T12:05');
+    await completeTask(fixture);
+    await fixture.app.reconcileReminders();
+    return fixture;
+  }
+
+  test('leaves the shade', async () => {
+    const { app } = await createCompletedFixture();
+    expect(app.listShadeTitles()).toEqual([]);
+  });
+
+  test('next rings at its due time, which is unchanged', async () => {
+    const { listNextAlarms } = await createCompletedFixture();
+    expect(await listNextAlarms()).toEqual(['01-09 12:00', '01-09 12:30']);
+  });
+});
+
+test.each([
+  ['FREQ=DAILY', '2027-01-10T12:00'],
+  ['FREQ=WEEKLY', '2027-01-16T12:00'],
+])(
+  '%s from completion that is skipped early counts from its due date',
+  async (repeatRule, dueAt) => {
+    const fields = { dueAt: '2027-01-09T12:00', repeatRule, repeatFromDone: true };
+    const { app, id, moveTask } = await createFixture(fields, NOON);
+    await moveTask('noDate');
+    expect(await app.services.tasks.getTask(id)).toMatchObject({ dueAt });
+  },
+);
+
 test('a twice-daily repeat from completion that is ticked late moves to a future round', async () => {
   const repeat = { repeatRule: 'FREQ=DAILY;BYHOUR=8,20', repeatFromDone: true };
   const fields = { ...repeat, dueAt: '2027-01-09T08:00' };
