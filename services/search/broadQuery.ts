@@ -91,14 +91,15 @@ export async function appendApproximateMatches(
   );
 }
 
-/** Literal matches often fill the page, so variants are looked up only when they do not. */
+/** Literal matches often fill the first page, which then does not look up variants. */
 export async function runBroadQuery(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
 ): Promise<QueryMatches> {
   const matches = await findLiteralMatches(scope, queryClauses, limit);
-  if (matches.length >= limit) {
+  const fillsLimit = matches.length >= limit;
+  if (fillsLimit && limit <= REORDERED_MATCH_COUNT + 1) {
     return { clauses: queryClauses.map((clause) => ({ ...clause, ...NO_VARIANTS })), matches };
   }
   const clauses = await expandClauses(scope.reader, queryClauses);
@@ -107,6 +108,7 @@ export async function runBroadQuery(
   const literalMatches = ignoresVariants
     ? matches.map((match) => ({ ...match, ignoresVariants }))
     : matches;
+  if (fillsLimit) return { clauses, matches: literalMatches };
   return {
     clauses,
     matches: await appendApproximateMatches(scope, literalMatches, clauses, limit),

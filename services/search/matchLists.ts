@@ -21,7 +21,7 @@ export interface RankedMatch extends DocumentMatch {
   missingClauseCount?: number;
   /** True for a partial match that follows full ones. */
   isTrailingPartialMatch?: boolean;
-  /** True when a lower limit finds the item without looking up the variants of the clauses. */
+  /** True when the default first page finds its items without looking up variants. */
   ignoresVariants?: boolean;
 }
 

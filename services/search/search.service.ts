@@ -94,7 +94,7 @@ async function loadPage(
     id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
-    matchers: literalMatchIds.has(item.id) ? literalMatchers : matchers,
+    matchers: index < firstGroupSize && literalMatchIds.has(item.id) ? literalMatchers : matchers,
     isTrailingPartialMatch: trailingPartialIds.has(item.id),
     groupOffset: index < firstGroupSize ? 0 : offset + findGroupStart(captureIds, index),
   }));

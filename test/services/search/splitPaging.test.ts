@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { SEARCH_PAGE_SIZE } from '@/services/search/search.service';
-import { deduplicateResults } from '@/services/search/searchPreview';
+import { buildSearchPreview, deduplicateResults } from '@/services/search/searchPreview';
 import { createTestApp } from '@/test/support/testApp';
 
-import { createLibrary, searchTitles } from './support';
+import { createLibrary, getHighlights, searchTitles } from './support';
 
 const SINGLE_PAGE_LIMIT = 1000;
 
@@ -104,6 +104,29 @@ test('an item that matches inside a word is listed alike at any page size', asyn
   const lists = await readListsByPage(app, 'brush');
 
   expect([lists.at(-1)]).toEqual(await readListsByPage(app, 'brush', SINGLE_PAGE_LIMIT));
+});
+
+test('a later page lists an item of a split capture that has another form of the word', async () => {
+  const app = await createLibrary(buildTitles('wifi', SEARCH_PAGE_SIZE));
+  await addSplitCapture(app, 'pay wifi, oh also the wi-fi code', [
+    { title: 'Pay wifi' },
+    { title: 'Wi-Fi code' },
+  ]);
+
+  const lists = await readListsByPage(app, 'wifi');
+
+  expect(lists.at(-1).map(({ title }) => title)).toContain('Wi-Fi code');
+});
+
+test('a later page highlights another form of the word', async () => {
+  const app = await createLibrary([
+    ['Batteries', 'one battery is flat'],
+    ...buildTitles('battery', SEARCH_PAGE_SIZE),
+  ]);
+
+  const { results } = await app.services.search.listMoreResults('battery', null, SEARCH_PAGE_SIZE);
+
+  expect(getHighlights(buildSearchPreview(results[0]).title)).toEqual(['Batteries']);
 });
 
 test('pages only append, and end with the same items at any page size', async () => {
