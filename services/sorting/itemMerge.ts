@@ -40,8 +40,11 @@ export function mergeVersions(
     hasNewSchedule && !keepsChosenDate ? applyTextSchedule(base, edited, current) : edited;
   // A memory has no date, so the type of `current` must not discard one from another source.
   const hasOtherDate = ![null, current.dueAt].includes(schedule.dueAt);
+  const discardsLaterDate = hasLaterDate && edited.type === 'memory';
   // Stored, because a later `base` can have the chosen type, which then looks unedited.
-  const hasChosenType = edited.hasChosenType || (edited.isRelabeled && edited.type !== base.type);
+  const hasChosenType =
+    (edited.hasChosenType && !discardsLaterDate) ||
+    (edited.isRelabeled && edited.type !== base.type);
   const keepsType = hasChosenType || hasOtherDate || edited.type !== base.type;
 
   const title = mergeText(base.title, edited.title, current.title);

@@ -74,6 +74,17 @@ describe('after a text edit that suggests a task, and one that suggests a memory
   });
 });
 
+test('a date typed later makes a task of a chosen memory that the text also suggested', async () => {
+  const editor = await createCapture('change the gate code to 4821');
+  await editor.editDraft({ type: 'memory' });
+  await editor.editText('the gate code is now 4821');
+  await editor.editDraft({ body: NOTES });
+
+  await editor.editText('change the gate code to 4821 on Thursday at 3pm');
+
+  expect(await editor.acceptDraft()).toMatchObject([{ type: 'task', dueAt: TEXT_DUE_AT }]);
+});
+
 describe('edits stay with their thought', () => {
   test('when another is typed before it', async () => {
     const editor = await createCapture(DENTIST);
