@@ -7,7 +7,12 @@ import type { DateFormatter } from '@/utils/dateFormatter';
 import { isReminderTarget, parseNotificationId } from '@/utils/notifications';
 
 import { buildAlertNotification, buildMissedNotification } from './reminderContent';
-import { isRoundSnoozed, isUnhandled, type UnhandledEntry } from './reminderEntry';
+import {
+  isRoundSnoozed,
+  isUnhandled,
+  recomputeAlertTime,
+  type UnhandledEntry,
+} from './reminderEntry';
 import { clearMissedFlags, selectEntries } from './reminderIndex.repository';
 import { createPlatformDateFormatter } from './reminderLabels';
 
@@ -18,10 +23,11 @@ const MAX_LATE_ALERT_COUNT = 10;
 function buildUndeliveredNotifications(
   entries: UnhandledEntry[],
   nowMs: number,
+  settings: Settings,
   dateFormatter: DateFormatter,
 ): NotificationRequest[] {
   const lateEntries = entries
-    .filter((entry) => nowMs - entry.lastAlert.atMs < LATE_ALERT_MS)
+    .filter((entry) => nowMs - recomputeAlertTime(entry.lastAlert, settings) < LATE_ALERT_MS)
     .slice(0, MAX_LATE_ALERT_COUNT);
   const missedEntries = entries.filter((entry) => !lateEntries.includes(entry));
   return [
@@ -46,6 +52,7 @@ export async function presentMissedReminders(
   for (const request of buildUndeliveredNotifications(
     entries.filter(isUnhandled),
     nowMs,
+    settings,
     dateFormatter,
   )) {
     await platform.notifier.presentNow(request);

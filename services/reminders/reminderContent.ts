@@ -9,7 +9,7 @@ import { buildNotification } from '@/utils/notifications';
 import { abbreviateText, collapseWhitespace } from '@/utils/text';
 
 import { type Alert, isButtonSnooze } from './alerts';
-import type { ActiveEntry, UnhandledEntry } from './reminderEntry';
+import { type ActiveEntry, getHandledNotificationTime, type UnhandledEntry } from './reminderEntry';
 import { formatMinutes } from './reminderLabels';
 
 const MAX_QUOTED_LENGTH = 48;
@@ -27,12 +27,15 @@ export function formatTitleList(titles: string[], totalCount: number): string {
 }
 
 function buildReminder(
-  { tag, source }: ActiveEntry,
+  entry: ActiveEntry,
   atMs: number,
   round: DueAt,
   status: string,
 ): ScheduledNotification {
-  return buildNotification(tag, atMs, {
+  const { tag, source } = entry;
+  // Travel or a clock set back can repeat the handled time, whose id would disable the buttons.
+  const notificationMs = atMs === getHandledNotificationTime(entry) ? atMs + 1 : atMs;
+  return buildNotification(tag, notificationMs, {
     channel: 'reminders',
     title: source.title,
     body: source.type === 'capture' ? `${status} · From your Inbox` : status,

@@ -26,7 +26,7 @@ export interface ReminderEntry {
   lastAlert: Alert | null;
   /** True from when `lastAlert` elapses undelivered until it has been shown. */
   isMissed: boolean;
-  /** The last notification whose button was pressed, until another one can have the same id. */
+  /** The last notification whose button was pressed. */
   handledNotificationId: string | null;
 }
 
@@ -37,7 +37,7 @@ export function isActive(entry: ReminderEntry): entry is ActiveEntry {
   return entry.source !== null;
 }
 
-function getHandledNotificationTime({ handledNotificationId }: ReminderEntry): number {
+export function getHandledNotificationTime({ handledNotificationId }: ReminderEntry): number {
   return handledNotificationId ? parseNotificationId(handledNotificationId).atMs : -Infinity;
 }
 
@@ -56,7 +56,9 @@ export function isRoundSnoozed(entry: ReminderEntry, round: DueAt): boolean {
  */
 function isRoundPostponed(entry: ReminderEntry, alert: Alert): boolean {
   const { source, nextAlert } = entry;
-  if (!nextAlert || getHandledNotificationTime(entry) < alert.atMs) return false;
+  const handledMs = getHandledNotificationTime(entry);
+  // `handledMs` can be in the future after the clock is set back.
+  if (!nextAlert || handledMs < alert.atMs || handledMs >= nextAlert.atMs) return false;
   // A snooze is outside that order, so it counts only after a change of the offset.
   if (nextAlert.isSnooze && alert.offsetMin === source?.reminderOffsetMin) return false;
   return parseDueAt(nextAlert.round).isBefore(parseDueAt(alert.round));
@@ -75,7 +77,7 @@ export function getNudgeStartTime(entry: ReminderEntry): number | null {
 }
 
 /** The time of a stored `alert` in the current zone and with the current `settings`. */
-function recomputeAlertTime(alert: Alert, settings: AlertSettings): number {
+export function recomputeAlertTime(alert: Alert, settings: AlertSettings): number {
   if (!alert.isSnooze) return getAlertTime(alert.round, alert.offsetMin ?? 0, settings);
   return alert.localTime ? parseDueAt(alert.localTime).valueOf() : alert.atMs;
 }
@@ -101,14 +103,10 @@ function findLastElapsedAlert(
   return elapsedAlert;
 }
 
-/**
- * A notification's id is its tag and time. The handled id therefore recurs when travel moves a
- * missed alert to that time, or when the clock is set back before it.
- */
-function releaseHandledId(entry: ReminderEntry, nowMs: number): ReminderEntry {
+/** Travel can move a missed `alert` before the last press, which would then count for it. */
+function moveAfterHandledTime(entry: ReminderEntry, alert: Alert, nowMs: number): Alert {
   const handledMs = getHandledNotificationTime(entry);
-  const canRecur = handledMs > nowMs || (entry.isMissed && entry.lastAlert?.atMs === handledMs);
-  return canRecur ? { ...entry, handledNotificationId: null } : entry;
+  return alert.atMs <= handledMs && handledMs < nowMs ? { ...alert, atMs: handledMs + 1 } : alert;
 }
 
 /** Brings `entry` up to `nowMs`. `deliveredAtMs` is the time of its last delivered notification. */
@@ -124,15 +122,17 @@ export function refreshEntry(
     isMissed = false;
   }
   // The clock was set back, so the alert has not happened yet.
-  if (lastAlert && lastAlert.atMs > nowMs) lastAlert = null;
+  if (lastAlert && lastAlert.atMs > nowMs && recomputeAlertTime(lastAlert, settings) > nowMs) {
+    lastAlert = null;
+  }
 
   const elapsedAlert = findLastElapsedAlert({ ...entry, lastAlert }, nowMs, settings);
   if (elapsedAlert) {
-    lastAlert = elapsedAlert;
     isMissed = elapsedAlert.atMs > deliveredAtMs;
+    lastAlert = isMissed ? moveAfterHandledTime(entry, elapsedAlert, nowMs) : elapsedAlert;
   }
 
   const nextAlert = entry.source && findNextAlert(entry.source, nowMs, settings, lastAlert);
   const refreshed = { ...entry, lastAlert, nextAlert };
-  return releaseHandledId({ ...refreshed, isMissed: isMissed && isUnhandled(refreshed) }, nowMs);
+  return { ...refreshed, isMissed: isMissed && isUnhandled(refreshed) };
 }

@@ -116,20 +116,16 @@ export async function updateEntries(writer: SqlExecutor, entries: ReminderEntry[
     lastAlert: entry.lastAlert,
     nudgeStartMs: getNudgeStartTime(entry),
     isMissed: entry.isMissed,
-    handledNotificationId: entry.handledNotificationId,
   }));
   await writer.runStatement(
     `INSERT INTO reminder_index
-       (source_id, next_alert_ms, next_alert, last_alert, nudge_start_ms, is_missed,
-         handled_notification_id)
+       (source_id, next_alert_ms, next_alert, last_alert, nudge_start_ms, is_missed)
      SELECT value ->> 'sourceId', value ->> '$.nextAlert.atMs', value ->> 'nextAlert',
-       value ->> 'lastAlert', value ->> 'nudgeStartMs', value ->> 'isMissed',
-       value ->> 'handledNotificationId'
+       value ->> 'lastAlert', value ->> 'nudgeStartMs', value ->> 'isMissed'
      FROM json_each(?) WHERE true
      ON CONFLICT (source_id) DO UPDATE SET next_alert_ms = excluded.next_alert_ms,
        next_alert = excluded.next_alert, last_alert = excluded.last_alert,
-       nudge_start_ms = excluded.nudge_start_ms, is_missed = excluded.is_missed,
-       handled_notification_id = excluded.handled_notification_id`,
+       nudge_start_ms = excluded.nudge_start_ms, is_missed = excluded.is_missed`,
     [JSON.stringify(rows)],
   );
 }
