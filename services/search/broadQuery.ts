@@ -1,8 +1,8 @@
 import {
+  deferVariants,
   expandClauses,
   type ExpandedClause,
   listUnlikelyVariants,
-  NO_VARIANTS,
 } from './clauseVariants';
 import { findDistinctiveMatches, promoteKeywordMatches } from './distinctiveMatches';
 import {
@@ -11,13 +11,7 @@ import {
   matchWithOptionalS,
   restrictToTitle,
 } from './matchExpressions';
-import {
-  mergeMatches,
-  type QueryMatches,
-  type RankedMatch,
-  REORDERED_MATCH_COUNT,
-  runStages,
-} from './matchLists';
+import { mergeMatches, type QueryMatches, type RankedMatch, runStages } from './matchLists';
 import { getClauseWord, hasAllCompletions, type QueryClause } from './queryClauses';
 import type { SearchScope } from './search.repository';
 
@@ -91,26 +85,16 @@ export async function appendApproximateMatches(
   );
 }
 
-/** Literal matches often fill the first page, which then does not look up variants. */
+/** Literal matches often fill the page, so variants are looked up only when they do not. */
 export async function runBroadQuery(
   scope: SearchScope,
   queryClauses: QueryClause[],
   limit: number,
 ): Promise<QueryMatches> {
   const matches = await findLiteralMatches(scope, queryClauses, limit);
-  const fillsLimit = matches.length >= limit;
-  if (fillsLimit && limit <= REORDERED_MATCH_COUNT + 1) {
-    return { clauses: queryClauses.map((clause) => ({ ...clause, ...NO_VARIANTS })), matches };
+  if (matches.length >= limit) {
+    return { clauses: queryClauses.map(deferVariants), matches };
   }
   const clauses = await expandClauses(scope.reader, queryClauses);
-  // Variants decide which items of a split capture are listed, and that must not depend on `limit`.
-  const ignoresVariants = matches.length > REORDERED_MATCH_COUNT;
-  const literalMatches = ignoresVariants
-    ? matches.map((match) => ({ ...match, ignoresVariants }))
-    : matches;
-  if (fillsLimit) return { clauses, matches: literalMatches };
-  return {
-    clauses,
-    matches: await appendApproximateMatches(scope, literalMatches, clauses, limit),
-  };
+  return { clauses, matches: await appendApproximateMatches(scope, matches, clauses, limit) };
 }

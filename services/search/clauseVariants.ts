@@ -67,6 +67,8 @@ interface ClauseVariants {
   variants: Variant[];
   /** Terms that contain the word. */
   superstrings: string[];
+  /** True when both lists are empty because they were not looked up. */
+  hasDeferredVariants?: boolean;
 }
 
 export type ExpandedClause = QueryClause & ClauseVariants;
@@ -257,6 +259,21 @@ export async function ensureExpanded(
 ): Promise<ExpandedClause[]> {
   const isExpanded = clauses.every((clause): clause is ExpandedClause => 'variants' in clause);
   return isExpanded && clauses.length > 1 ? clauses : expandClauses(reader, clauses);
+}
+
+export function deferVariants(clause: QueryClause): ExpandedClause {
+  return { ...clause, ...NO_VARIANTS, hasDeferredVariants: true };
+}
+
+export async function loadDeferredVariants(
+  reader: SqlExecutor,
+  clauses: ExpandedClause[],
+): Promise<ExpandedClause[]> {
+  const deferredClauses = clauses.filter((clause) => clause.hasDeferredVariants);
+  if (deferredClauses.length === 0) return clauses;
+  return clauses
+    .filter((clause) => !clause.hasDeferredVariants)
+    .concat(await expandClauses(reader, deferredClauses));
 }
 
 export function listVariantTerms({ variants, superstrings }: ClauseVariants): string[] {

@@ -21,8 +21,6 @@ export interface RankedMatch extends DocumentMatch {
   missingClauseCount?: number;
   /** True for a partial match that follows full ones. */
   isTrailingPartialMatch?: boolean;
-  /** True when the default first page finds its items without looking up variants. */
-  ignoresVariants?: boolean;
 }
 
 export interface QueryMatches {

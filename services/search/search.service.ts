@@ -5,7 +5,7 @@ import type { SqlExecutor } from '@/types/database';
 import type { Item, ItemType, Page, TrashFilter } from '@/types/items';
 import { getSourceCaptureId } from '@/utils/items';
 
-import { type ExpandedClause, listVariantTerms } from './clauseVariants';
+import { type ExpandedClause, listVariantTerms, loadDeferredVariants } from './clauseVariants';
 import type { ClauseMatcher } from './highlighting';
 import { isRestrictedToOwnText } from './matchExpressions';
 import { runStages } from './matchLists';
@@ -56,6 +56,11 @@ function buildMatcher(clause: ExpandedClause): ClauseMatcher {
   return { terms: clause.terms, variants, isUnordered: containsCjk(clause.exactExpression) };
 }
 
+function hasSplitCapture(items: Item[]): boolean {
+  const captureIds = items.flatMap((item) => getSourceCaptureId(item) ?? []);
+  return new Set(captureIds).size < captureIds.length;
+}
+
 /** `matches` must extend past `endOffset` if there are more. */
 async function loadPage(
   reader: SqlExecutor,
@@ -75,11 +80,10 @@ async function loadPage(
   const trailingPartialIds = new Set(
     pageMatches.flatMap((match) => (match.isTrailingPartialMatch ? match.id : [])),
   );
-  const literalMatchIds = new Set(
-    pageMatches.filter((match) => match.ignoresVariants).map((match) => match.id),
-  );
-  const matchers = clauses.map(buildMatcher);
-  const literalMatchers = matchers.map((matcher) => ({ ...matcher, variants: [] }));
+  // Variants decide which items of a split capture are listed. Only the first page can omit them.
+  const needsVariants = offset > 0 || hasSplitCapture(items);
+  const pageClauses = needsVariants ? await loadDeferredVariants(reader, clauses) : clauses;
+  const matchers = pageClauses.map(buildMatcher);
   const captureIds = items.map((item) =>
     ownTextMatchIds.has(item.id) ? null : getSourceCaptureId(item),
   );
@@ -87,16 +91,14 @@ async function loadPage(
     endOffset < SEARCH_PAGE_SIZE
       ? endOffset
       : countPageItems(captureIds, endOffset - offset, matches.length - offset);
-  // Ranking can separate the items of a capture, so those of the default first page are one group.
-  const firstGroupSize =
-    offset === 0 ? countPageItems(captureIds, SEARCH_PAGE_SIZE, matches.length) : 0;
   const results = items.slice(0, itemCount).map((item, index) => ({
     id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
-    matchers: index < firstGroupSize && literalMatchIds.has(item.id) ? literalMatchers : matchers,
+    matchers,
     isTrailingPartialMatch: trailingPartialIds.has(item.id),
-    groupOffset: index < firstGroupSize ? 0 : offset + findGroupStart(captureIds, index),
+    // Ranking can separate the items of a capture, so the first page is one group.
+    groupOffset: offset === 0 ? 0 : offset + findGroupStart(captureIds, index),
   }));
   return {
     results: deduplicateResults(results),
