@@ -566,22 +566,10 @@ describe('a thought that was split', () => {
     ['buy milk card', 'Buy milk', 'Card'],
     ['buy oat milk wedding card', 'Buy oat milk', 'Wedding card'],
     ['buy eggs wedding card', 'Buy eggs', 'Wedding card'],
-  ])('stays split when "%s" changes the word at the split', async (text, first, second) => {
-    const editor = await createCapture('buy milk birthday card');
-    await editor.splitAtWord('birthday');
-    await editor.editDraft({ type: 'task', body: NOTES, ...CHOSEN_SCHEDULE }, 1);
-    await editor.editText(text);
-    expect(await editor.acceptDraft()).toMatchObject([
-      { title: first, notes: '', dueAt: null },
-      { title: second, notes: NOTES, ...CHOSEN_SCHEDULE },
-    ]);
-  });
-
-  test.each([
     ['Buy milk, Birthday card', 'Buy milk', 'Birthday card'],
     ['Buy milk, wedding cake', 'Buy milk', 'Wedding cake'],
     ['buy free range eggs, Birthday cake', 'Buy free range eggs', 'Birthday cake'],
-  ])('stays split when "%s" changes case or punctuation there', async (text, first, second) => {
+  ])('stays split when "%s" changes the words at the split', async (text, first, second) => {
     const editor = await createCapture('buy milk birthday card');
     await editor.splitAtWord('birthday');
     await editor.editDraft({ type: 'task', body: NOTES, ...CHOSEN_SCHEDULE }, 1);
