@@ -2,7 +2,7 @@
 type CaptureIds = (string | null)[];
 
 /** The first index of the adjacent items that have the same capture as the one at `index`. */
-export function findGroupStart(captureIds: CaptureIds, index: number): number {
+function findGroupStart(captureIds: CaptureIds, index: number): number {
   let start = index;
   while (captureIds[index] && captureIds[start - 1] === captureIds[index]) start -= 1;
   return start;

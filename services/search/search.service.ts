@@ -11,7 +11,7 @@ import { isRestrictedToOwnText } from './matchExpressions';
 import { runStages } from './matchLists';
 import { parseQuery } from './queryClauses';
 import { findMatches, type QueryOutcome } from './ranking';
-import { countPageItems, findGroupStart } from './resultGroups';
+import { countPageItems } from './resultGroups';
 import type { SearchScope } from './search.repository';
 import { loadOriginalTexts } from './searchIndex.repository';
 import { deduplicateResults, type SearchResult } from './searchPreview';
@@ -91,14 +91,12 @@ async function loadPage(
     endOffset < SEARCH_PAGE_SIZE
       ? endOffset
       : countPageItems(captureIds, endOffset - offset, matches.length - offset);
-  const results = items.slice(0, itemCount).map((item, index) => ({
+  const results = items.slice(0, itemCount).map((item) => ({
     id: item.id,
     item,
     originalText: originalTexts.get(item.id) ?? '',
     matchers,
     isTrailingPartialMatch: trailingPartialIds.has(item.id),
-    // Ranking can separate the items of a capture, so the first page is one group.
-    groupOffset: offset === 0 ? 0 : offset + findGroupStart(captureIds, index),
   }));
   return {
     results: deduplicateResults(results),

@@ -23,8 +23,6 @@ export interface SearchResult {
   matchers: ClauseMatcher[];
   /** True for an item with only some of the words, which follows items that have all. */
   isTrailingPartialMatch: boolean;
-  /** The offset of the first match in the result's group. A group is loaded in one page. */
-  groupOffset: number;
 }
 
 export interface SearchPreview {
@@ -96,7 +94,8 @@ function countClausesInOwnText({ item, matchers }: SearchResult): number {
 }
 
 /** The `siblings` whose own text matches the most clauses besides stop words. */
-function selectBestSiblings(siblings: SearchResult[], clauseCounts: number[]): SearchResult[] {
+function selectBestSiblings(siblings: SearchResult[]): SearchResult[] {
+  const clauseCounts = siblings.map(countClausesInOwnText);
   const maxCount = Math.max(...clauseCounts);
   if (maxCount > 0) return siblings.filter((_, index) => clauseCounts[index] === maxCount);
   // Sorting moves words such as "friday" from a task's title to its `dueAt`.
@@ -104,10 +103,7 @@ function selectBestSiblings(siblings: SearchResult[], clauseCounts: number[]): S
   return datedSiblings.length > 0 ? datedSiblings : siblings.slice(0, 1);
 }
 
-/**
- * All items of one capture match its original text, so only the best of them are kept. An item is
- * not compared with later groups, so that appending a page removes no earlier result.
- */
+/** All items of one capture match its original text, so only the best of them are kept. */
 export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const resultsByCaptureId = new Map<string, SearchResult[]>();
   for (const result of results) {
@@ -119,11 +115,8 @@ export function deduplicateResults(results: SearchResult[]): SearchResult[] {
   const duplicates = new Set<SearchResult>();
   for (const siblings of resultsByCaptureId.values()) {
     if (siblings.length === 1) continue;
-    const clauseCounts = siblings.map(countClausesInOwnText);
+    const bestSiblings = selectBestSiblings(siblings);
     for (const sibling of siblings) {
-      const end =
-        siblings.findLastIndex(({ groupOffset }) => groupOffset === sibling.groupOffset) + 1;
-      const bestSiblings = selectBestSiblings(siblings.slice(0, end), clauseCounts.slice(0, end));
       if (!bestSiblings.includes(sibling)) duplicates.add(sibling);
     }
   }

@@ -32,10 +32,6 @@ async function readListsByPage(app, query) {
   return lists.map((list) => list.map(({ item }) => item));
 }
 
-function expectPagesToAppend(lists) {
-  for (const list of lists) expect(lists.at(-1).slice(0, list.length)).toEqual(list);
-}
-
 test('a capture at the end of a page is listed only as its best item', async () => {
   // "Buy milk" is the last match of the first page, and "Dentist" is the next.
   const app = await createLibrary(buildTitles('friday', SEARCH_PAGE_SIZE - 1));
@@ -77,11 +73,14 @@ function addCaptureWithLongText(app) {
   ]);
 }
 
-test('a better item on a later page does not remove a listed item of its capture', async () => {
+test('a better item on a later page replaces a listed item of its capture', async () => {
   const app = await createLibrary(buildTitles('vet', SEARCH_PAGE_SIZE));
   await addCaptureWithLongText(app);
 
-  expectPagesToAppend(await readListsByPage(app, 'vet at'));
+  const lists = await readListsByPage(app, 'vet at');
+
+  const tasksByPage = lists.map((list) => list.filter((item) => item.type === 'task'));
+  expect(tasksByPage).toMatchObject([[{ title: 'Lunch at noon' }], [{ title: 'Phone call' }]]);
 });
 
 test('the first page compares items of a capture that are not adjacent', async () => {
@@ -127,7 +126,7 @@ test('a later page highlights another form of the word', async () => {
   expect(getHighlights(buildSearchPreview(results[0]).title)).toEqual(['Batteries']);
 });
 
-test('pages only append, and reach every item that one large page lists', async () => {
+test('paging ends with the items that one large page lists', async () => {
   const words = ['plant', 'plants', 'eggplant', 'paint', 'garden', 'vet', 'milk', 'the', 'in'];
   const phraseArbitrary = fc
     .array(fc.constantFrom(...words), { minLength: 1, maxLength: 2 })
@@ -149,11 +148,10 @@ test('pages only append, and reach every item that one large page lists', async 
   await fc.assert(
     fc.asyncProperty(queryArbitrary, async (query) => {
       const lists = await readListsByPage(app, query);
-      expectPagesToAppend(lists);
       const { results } = await app.services.search.searchItems(query, {
         limit: SINGLE_PAGE_LIMIT,
       });
-      expect(lists.at(-1)).toEqual(expect.arrayContaining(results.map(({ item }) => item)));
+      expect(lists.at(-1)).toEqual(results.map(({ item }) => item));
     }),
     { seed: 20270110, numRuns: 40 },
   );
